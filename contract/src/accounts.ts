@@ -1,0 +1,100 @@
+import {z} from 'zod';
+import {email, password, text, typedCode} from './fields';
+import {languages, type Language} from './languages';
+import type {Person} from './people';
+import {region} from './regions';
+import {returns, type Route} from './route';
+
+export const NICKNAME_MAX = 20;
+export const PASSWORD_MIN = 8;
+
+export const genders = ['male', 'female', 'other'] as const;
+export type Gender = (typeof genders)[number];
+
+export interface User extends Person {
+  email: string;
+  gender: Gender | null;
+  language: Language;
+  inviteCode: string;
+  invitedBy: string | null;
+  status: 'active' | 'suspended';
+  createdAt: string;
+}
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface SignedIn extends Tokens {
+  user: User;
+}
+
+const profile = z.object({
+  nickname: text({min: 2, max: NICKNAME_MAX}),
+  region,
+  gender: z.enum(genders).nullish(),
+});
+
+export const accountRoutes = {
+  signUp: {
+    method: 'post',
+    path: '/auth/signup',
+    open: true,
+    status: 201,
+    input: profile.extend({
+      email,
+      password: password(PASSWORD_MIN),
+      inviteCode: typedCode.nullish(),
+    }),
+    output: returns<SignedIn>(),
+  },
+  signIn: {
+    method: 'post',
+    path: '/auth/login',
+    open: true,
+    input: z.object({email, password: password(1)}),
+    output: returns<SignedIn>(),
+  },
+  refresh: {
+    method: 'post',
+    path: '/auth/refresh',
+    open: true,
+    input: z.object({refreshToken: text({max: 200})}),
+    output: returns<Tokens>(),
+  },
+  requestReset: {
+    method: 'post',
+    path: '/auth/reset',
+    open: true,
+    status: 202,
+    input: z.object({email}),
+  },
+  confirmReset: {
+    method: 'post',
+    path: '/auth/reset/confirm',
+    open: true,
+    input: z.object({
+      email,
+      code: typedCode.regex(/^\d{8}$/, 'notResetCode'),
+      password: password(PASSWORD_MIN),
+    }),
+  },
+  signOut: {method: 'post', path: '/auth/logout'},
+  me: {method: 'get', path: '/me', output: returns<User>()},
+  update: {
+    method: 'patch',
+    path: '/me',
+    input: profile.extend({language: z.enum(languages)}).partial(),
+    output: returns<User>(),
+  },
+} satisfies Record<string, Route>;
+
+export const accountRefusals = {
+  'email-taken': 409,
+  'password-too-common': 400,
+  'invite-code-unknown': 400,
+  'wrong-credentials': 401,
+  'reset-code-wrong': 400,
+  'account-suspended': 403,
+} as const;

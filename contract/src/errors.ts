@@ -1,0 +1,32 @@
+import {accountRefusals} from './accounts';
+import {eventRefusals} from './events';
+import {imageRefusals} from './images';
+import {teamRefusals} from './teams';
+
+/** Each error code with its HTTP status. Its words are `errors.<code>`. */
+export const errorStatuses = {
+  'invalid-input': 400,
+  'malformed-json': 400,
+  'malformed-request': 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  'not-found': 404,
+  'body-too-large': 413,
+  'too-many-requests': 429,
+  'server-error': 500,
+  unavailable: 503,
+  ...accountRefusals,
+  ...eventRefusals,
+  ...imageRefusals,
+  ...teamRefusals,
+} as const;
+
+export type ErrorCode = keyof typeof errorStatuses;
+
+export interface ErrorBody {
+  error: {
+    code: ErrorCode;
+    message: string;
+    fields?: Record<string, string>;
+  };
+}

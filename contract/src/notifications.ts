@@ -1,0 +1,66 @@
+import {z} from 'zod';
+import {eventNoticeKinds} from './events';
+import {instant, text, timeCursor} from './fields';
+import {imageNoticeKinds} from './images';
+import {returns, type Page, type Route} from './route';
+import {teamNoticeKinds} from './teams';
+
+/** The kinds that are stored and listed behind the bell. */
+export const notificationKinds = [
+  ...eventNoticeKinds,
+  ...imageNoticeKinds,
+  ...teamNoticeKinds,
+] as const;
+export type NotificationKind = (typeof notificationKinds)[number];
+
+/** What a tap on a notice opens. */
+export interface NoticeSubject {
+  eventId?: string;
+  tournamentId?: string;
+  teamId?: string;
+  conversationId?: string;
+}
+
+/** What a push or a banner shows, in its reader's language. */
+export interface Notice extends NoticeSubject {
+  id: string;
+  kind: NotificationKind | 'message';
+  title: string;
+  body: string;
+}
+
+export interface Notification extends Notice {
+  kind: NotificationKind;
+  read: boolean;
+  createdAt: string;
+}
+
+const pushDevice = z.object({
+  token: text({max: 1024}),
+  platform: text({max: 20}),
+});
+export type PushDevice = z.output<typeof pushDevice>;
+
+export const notificationRoutes = {
+  list: {
+    method: 'get',
+    path: '/me/notifications',
+    input: z.object({cursor: timeCursor}),
+    output: returns<Page<Notification>>(),
+  },
+  countUnread: {
+    method: 'get',
+    path: '/me/notifications/unread',
+    output: returns<{count: number}>(),
+  },
+  markRead: {
+    method: 'post',
+    path: '/me/notifications/read',
+    input: z.object({until: instant}),
+  },
+  registerDevice: {method: 'post', path: '/me/devices', input: pushDevice},
+} satisfies Record<string, Route>;
+
+export interface NotificationServerEvents {
+  'notification:new': (notification: Notification) => void;
+}

@@ -1,0 +1,40 @@
+import {z} from 'zod';
+import type {EventCounts, EventServerEvents} from './events';
+import {id} from './fields';
+import type {ImageServerEvents} from './images';
+import type {NotificationServerEvents} from './notifications';
+import {returns, type Command} from './route';
+import type {TeamServerEvents} from './teams';
+
+const room = z.object({
+  type: z.enum(['event', 'tournament', 'conversation']),
+  id,
+});
+export type Room = z.output<typeof room>;
+
+/** How things stand on joining, so nothing between fetch and join is missed. */
+export interface RoomGreeting {
+  counts?: EventCounts;
+  revision?: number;
+}
+
+export const roomCommands = {
+  join: {
+    name: 'room:join',
+    input: room,
+    output: returns<Room & RoomGreeting>(),
+  },
+  leave: {name: 'room:leave', input: room, output: returns<Room>()},
+} satisfies Record<string, Command>;
+
+export interface ServerEvents
+  extends
+    EventServerEvents,
+    ImageServerEvents,
+    NotificationServerEvents,
+    TeamServerEvents {
+  /** The server may have missed changes: refetch what is on screen. */
+  resync: () => void;
+  /** The viewer may no longer see this room's subject. */
+  'room:closed': (room: Room) => void;
+}

@@ -1,0 +1,33 @@
+import {inJapan, type Moment} from '@hitoase/contract/japanTime';
+import type {Language} from '@hitoase/contract/languages';
+import {format} from 'date-fns/format';
+import {enGB} from 'date-fns/locale/en-GB';
+import {ja} from 'date-fns/locale/ja';
+
+const locales = {en: enGB, ja};
+
+export const datePatterns = {
+  time: {en: 'HH:mm', ja: 'HH:mm'},
+  weekday: {en: 'EEEE', ja: 'EEEE'},
+  monthDay: {en: 'd MMM', ja: 'M月d日'},
+  day: {en: 'EEE d MMM', ja: 'M月d日(E)'},
+  dayTime: {en: 'EEE d MMM HH:mm', ja: 'M月d日(E) HH:mm'},
+  date: {en: 'd MMM yyyy', ja: 'yyyy年M月d日'},
+  month: {en: 'MMMM yyyy', ja: 'yyyy年M月'},
+  weekdayInitial: {en: 'EEEEE', ja: 'EEEEE'},
+};
+export type DateStyle = keyof typeof datePatterns;
+
+export const formatDate = (
+  moment: Moment,
+  style: DateStyle,
+  language: Language,
+): string =>
+  format(inJapan(moment), datePatterns[style][language], {
+    locale: locales[language],
+  });
+
+const thousands = new Intl.NumberFormat('ja-JP');
+
+export const formatYen = (amount: number): string =>
+  `¥${thousands.format(amount)}`;

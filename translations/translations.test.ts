@@ -1,0 +1,19 @@
+import {en} from './en';
+import {ja} from './ja';
+
+const keysOf = (messages, prefix = '') =>
+  Object.entries(messages).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? prefix + key
+      : keysOf(value, `${prefix}${key}.`),
+  );
+
+const allKeys = areas => areas.flatMap(area => keysOf(area)).sort();
+
+test('Japanese has every message, less the singulars it has no use for', () => {
+  expect(allKeys(ja)).toEqual(allKeys(en).filter(key => !key.endsWith('_one')));
+});
+
+test('no two areas define the same message', () => {
+  expect(allKeys(en)).toEqual([...new Set(allKeys(en))]);
+});

@@ -1,0 +1,48 @@
+import type {Moment} from '@hitoase/contract/japanTime';
+import {languages, type Language} from '@hitoase/contract/languages';
+import {createInstance, type TFunction} from 'i18next';
+import {en} from './en';
+import {datePatterns, formatDate, formatYen, type DateStyle} from './formats';
+import {ja} from './ja';
+
+type Merged<Parts> = Parts extends readonly [infer First, ...infer Rest]
+  ? First & Merged<Rest>
+  : unknown;
+type Messages = Merged<typeof en>;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: Messages};
+  }
+}
+
+/** The words of the app and of the server, merged from one file per area. */
+export const translator = createInstance();
+
+void translator.init({
+  lng: 'en',
+  resources: {},
+  // React and the page templates escape what they show.
+  interpolation: {escapeValue: false},
+});
+
+for (const language of languages) {
+  for (const area of {en, ja}[language]) {
+    translator.addResourceBundle(language, 'translation', area, true);
+  }
+}
+
+// Lets a message say {{fee, yen}} or {{startsAt, dayTime}}.
+const {formatter} = translator.services;
+formatter?.add('yen', formatYen);
+for (const style of Object.keys(datePatterns) as DateStyle[]) {
+  formatter?.add(style, (moment: Moment, language) =>
+    formatDate(moment, style, language as Language),
+  );
+}
+
+/** Words a field schema's issue, such as `tooLong:60`. */
+export function describeIssue(t: TFunction, issue: string): string {
+  const [key, limit] = issue.split(':');
+  return t(`issues.${key as keyof Messages['issues']}`, {limit});
+}
