@@ -1,0 +1,1 @@
+create index events_upcoming on events (starts_at, id) where state = 'open';

@@ -1,0 +1,36 @@
+import type {accountRoutes, User} from '@hitoase/contract/accounts';
+import type {Input} from '@hitoase/contract/route';
+import type {Context} from '../../platform/context';
+import type {Viewer} from '../../platform/viewer';
+import * as queries from './queries';
+import {openEmail, openGender, sealGender} from './sealedFields';
+
+export async function readUser(
+  {db, vault}: Context,
+  viewer: Viewer,
+): Promise<User> {
+  const {sealedEmail, sealedGender, ...user} = await queries.selectUser(
+    db,
+    viewer,
+  );
+  return {
+    ...user,
+    email: openEmail(vault, user.id, sealedEmail),
+    gender: openGender(vault, user.id, sealedGender),
+  };
+}
+
+export async function updateUser(
+  context: Context,
+  viewer: Viewer,
+  {gender, ...changes}: Input<typeof accountRoutes.update>,
+): Promise<User> {
+  await context.db.transaction(async tx => {
+    await queries.updateProfile(tx, viewer.id, changes);
+    if (gender !== undefined) {
+      const sealed = sealGender(context.vault, viewer.id, gender);
+      await queries.updateGender(tx, viewer.id, sealed);
+    }
+  });
+  return readUser(context, viewer);
+}

@@ -1,0 +1,131 @@
+import type {User} from '@hitoase/contract/accounts';
+import sql from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import type {Viewer} from '../../platform/viewer';
+import {personColumns} from '../visibility/queries';
+
+interface UserRow extends Omit<User, 'email' | 'gender'> {
+  sealedEmail: Buffer;
+  sealedGender: Buffer | null;
+}
+
+interface NewUser extends Omit<UserRow, 'avatar' | 'status' | 'createdAt'> {
+  emailIndex: Buffer;
+  passwordHash: string;
+}
+
+export interface Account extends Pick<
+  UserRow,
+  'id' | 'sealedEmail' | 'language' | 'status'
+> {
+  passwordHash: string;
+}
+
+/** Inserts nothing if the address is taken. */
+export const insertUser = (tx: Transaction, user: NewUser): Promise<number> =>
+  tx.run(sql`
+    insert into users (id, sealed_email, email_index, password_hash, nickname,
+      region, sealed_gender, language, invite_code, invited_by, created_at)
+    values (${user.id}, ${user.sealedEmail}, ${user.emailIndex},
+      ${user.passwordHash}, ${user.nickname}, ${user.region},
+      ${user.sealedGender}, ${user.language}, ${user.inviteCode},
+      ${user.invitedBy}, ${tx.now})
+    on conflict (email_index) do nothing`);
+
+export const selectUser = (db: Queryable, viewer: Viewer): Promise<UserRow> =>
+  db.one(sql`
+    select ${personColumns(viewer)}, sealed_email, sealed_gender, language,
+      invite_code, invited_by, status, created_at
+    from users person where id = ${viewer.id}`);
+
+export const findAccount = (
+  db: Queryable,
+  emailIndex: Buffer,
+): Promise<Account | undefined> =>
+  db.first(sql`
+    select id, sealed_email, language, status, password_hash
+    from users where email_index = ${emailIndex}`);
+
+/** Holds off a reset until the transaction ends; 0 if one came first. */
+export const lockPassword = (
+  tx: Transaction,
+  {id, passwordHash}: Account,
+): Promise<number> =>
+  tx.run(sql`
+    select from users where id = ${id} and password_hash = ${passwordHash}
+    for no key update`);
+
+export const findInviteCodeOwner = (
+  db: Queryable,
+  inviteCode: string,
+): Promise<{id: string} | undefined> =>
+  db.first(sql`select id from users where invite_code = ${inviteCode}`);
+
+export const updateProfile = (
+  tx: Transaction,
+  id: string,
+  {nickname, region, language}: Partial<UserRow>,
+): Promise<number> =>
+  tx.run(sql`
+    update users set
+      nickname = coalesce(${nickname}, nickname),
+      region = coalesce(${region}, region),
+      language = coalesce(${language}, language)
+    where id = ${id}`);
+
+export const updateGender = (
+  tx: Transaction,
+  id: string,
+  sealedGender: Buffer | null,
+): Promise<number> =>
+  tx.run(
+    sql`update users set sealed_gender = ${sealedGender} where id = ${id}`,
+  );
+
+export const updatePassword = (
+  tx: Transaction,
+  id: string,
+  passwordHash: string,
+): Promise<number> =>
+  tx.run(
+    sql`update users set password_hash = ${passwordHash} where id = ${id}`,
+  );
+
+export const replaceReset = (
+  db: Queryable,
+  userId: string,
+  codeHash: Buffer,
+  expiresAt: Date,
+): Promise<number> =>
+  db.run(sql`
+    insert into password_resets (user_id, code_hash, expires_at)
+    values (${userId}, ${codeHash}, ${expiresAt})
+    on conflict (user_id) do update
+    set code_hash = excluded.code_hash, expires_at = excluded.expires_at,
+      tries = 0`);
+
+export const countResetTry = (
+  db: Queryable,
+  emailIndex: Buffer,
+  now: Date,
+): Promise<{userId: string; codeHash: Buffer; tries: number} | undefined> =>
+  db.first(sql`
+    update password_resets set tries = tries + 1
+    where user_id = (select id from users where email_index = ${emailIndex})
+      and expires_at > ${now}
+    returning user_id, code_hash, tries`);
+
+export const deleteReset = (
+  tx: Transaction,
+  userId: string,
+  codeHash: Buffer,
+): Promise<number> =>
+  tx.run(sql`
+    delete from password_resets
+    where user_id = ${userId} and code_hash = ${codeHash}`);
+
+export const deleteExpiredResets = (
+  db: Queryable,
+  now: Date,
+): Promise<number> =>
+  db.run(sql`delete from password_resets where expires_at <= ${now}`);

@@ -1,0 +1,30 @@
+import {accountRoutes} from '@hitoase/contract/accounts';
+import type {Platform} from '../../platform/platform';
+import {
+  confirmReset,
+  mailResetCode,
+  requestReset,
+  resetMailJob,
+} from './passwordReset';
+import {readUser, updateUser} from './profile';
+import {deleteExpiredResets} from './queries';
+import {signIn} from './signIn';
+import {signUp} from './signUp';
+
+export function mountAccounts({context, api, jobs}: Platform): void {
+  api.serve(accountRoutes.signUp, call => signUp(context, call.input, call));
+  api.serve(accountRoutes.signIn, ({input, ip}) => signIn(context, input, ip));
+  api.serve(accountRoutes.requestReset, ({input, ip}) =>
+    requestReset(context, input.email, ip),
+  );
+  api.serve(accountRoutes.confirmReset, ({input}) =>
+    confirmReset(context, input),
+  );
+  api.serve(accountRoutes.me, ({viewer}) => readUser(context, viewer));
+  api.serve(accountRoutes.update, ({viewer, input}) =>
+    updateUser(context, viewer, input),
+  );
+
+  jobs.work(resetMailJob, ({emailIndex}) => mailResetCode(context, emailIndex));
+  jobs.everyMinute(() => deleteExpiredResets(context.db, context.clock.now()));
+}

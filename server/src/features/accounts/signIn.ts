@@ -1,0 +1,54 @@
+import type {accountRoutes, SignedIn} from '@hitoase/contract/accounts';
+import type {Input} from '@hitoase/contract/route';
+import type {Context} from '../../platform/context';
+import type {Limit} from '../../platform/limiter';
+import {Refusal} from '../../platform/refusal';
+import {viewerOf} from '../../platform/viewer';
+import {assertActive, startSession} from '../sessions/service';
+import {matchesPassword} from './passwords';
+import {readUser} from './profile';
+import {findAccount, lockPassword, type Account} from './queries';
+import {indexEmail} from './sealedFields';
+
+type Credentials = Input<typeof accountRoutes.signIn>;
+
+export const GUESS_LIMIT: Limit = {
+  name: 'sign-in',
+  uses: 10,
+  minutes: 15,
+  shared: true,
+};
+const ADDRESS_LIMIT: Limit = {...GUESS_LIMIT, name: 'sign-in-ip', uses: 1000};
+
+export async function checkCredentials(
+  {db, vault, limiter}: Context,
+  {email, password}: Credentials,
+  ip: string,
+): Promise<Account> {
+  const emailIndex = indexEmail(vault, email);
+  await limiter.spend(ADDRESS_LIMIT, vault.digest('ip', ip).toString('hex'));
+  await limiter.spend(GUESS_LIMIT, emailIndex.toString('hex'));
+  const account = await findAccount(db, emailIndex);
+  if (!(await matchesPassword(account?.passwordHash, password)) || !account) {
+    throw new Refusal('wrong-credentials');
+  }
+  await limiter.forget(GUESS_LIMIT, emailIndex.toString('hex'));
+  assertActive(account);
+  return account;
+}
+
+export async function signIn(
+  context: Context,
+  credentials: Credentials,
+  ip: string,
+): Promise<SignedIn> {
+  const account = await checkCredentials(context, credentials, ip);
+  const tokens = await context.db.transaction(async tx => {
+    if (!(await lockPassword(tx, account))) {
+      throw new Refusal('wrong-credentials');
+    }
+    return startSession(tx, context.vault, account.id);
+  });
+  const user = await readUser(context, viewerOf(context, account.id));
+  return {...tokens, user};
+}

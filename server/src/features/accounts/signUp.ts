@@ -1,0 +1,46 @@
+import {randomUUID} from 'node:crypto';
+import type {accountRoutes, SignedIn} from '@hitoase/contract/accounts';
+import type {Input} from '@hitoase/contract/route';
+import type {Context} from '../../platform/context';
+import type {Origin} from '../../platform/http/api';
+import type {Limit} from '../../platform/limiter';
+import {Refusal} from '../../platform/refusal';
+import {viewerOf} from '../../platform/viewer';
+import {startSession} from '../sessions/service';
+import {inviterOf, issueInviteCode} from './inviteCodes';
+import {hashNewPassword} from './passwords';
+import {readUser} from './profile';
+import {insertUser} from './queries';
+import {indexEmail, sealEmail, sealGender} from './sealedFields';
+
+const ADDRESS_LIMIT: Limit = {name: 'sign-up', uses: 1000, minutes: 60};
+
+export async function signUp(
+  context: Context,
+  form: Input<typeof accountRoutes.signUp>,
+  {language, ip}: Origin,
+): Promise<SignedIn> {
+  const {db, vault, limiter} = context;
+  await limiter.spend(ADDRESS_LIMIT, ip);
+  const id = randomUUID();
+  const passwordHash = await hashNewPassword(form.password);
+  const tokens = await db.transaction(async tx => {
+    const inserted = await insertUser(tx, {
+      id,
+      passwordHash,
+      language,
+      nickname: form.nickname,
+      region: form.region,
+      emailIndex: indexEmail(vault, form.email),
+      sealedEmail: sealEmail(vault, id, form.email),
+      sealedGender: sealGender(vault, id, form.gender ?? null),
+      inviteCode: await issueInviteCode(tx),
+      invitedBy: form.inviteCode ? await inviterOf(tx, form.inviteCode) : null,
+    });
+    if (!inserted) {
+      throw new Refusal('email-taken', {field: 'email'});
+    }
+    return startSession(tx, vault, id);
+  });
+  return {...tokens, user: await readUser(context, viewerOf(context, id))};
+}

@@ -1,0 +1,116 @@
+import type {
+  EventCounts,
+  EventDetail,
+  EventFields,
+  EventSummary,
+} from '@hitoase/contract/events';
+import sql, {type Sql} from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import type {Viewer} from '../../platform/viewer';
+import {
+  imageFor,
+  personColumns,
+  personFor,
+  seesEvent,
+  seesUser,
+} from '../visibility/queries';
+import {entryColumns} from './entries.queries';
+
+export type LockedEvent = Pick<
+  EventSummary,
+  | 'id'
+  | 'hostId'
+  | 'title'
+  | 'startsAt'
+  | 'genderCondition'
+  | 'tournamentId'
+  | 'status'
+>;
+
+// A tournament's event ends with its last result, never by the clock.
+const statusAt = (now: Date): Sql => sql`
+  case
+    when e.hidden then 'hidden'
+    when e.state <> 'open' then e.state
+    when e.tournament_id is null and e.ends_at <= ${now} then 'finished'
+    when e.joined_count >= e.capacity then 'full'
+    else 'open'
+  end as status`;
+
+/** The columns of an `EventSummary`, for `events e`. */
+export const summaryColumns = (viewer: Viewer, now: Date): Sql => sql`
+  e.id, e.host_id, e.title, e.sport, e.starts_at, e.ends_at, e.venue_name,
+  e.lat, e.lng, e.region, e.fee_yen, e.capacity, e.gender_condition,
+  e.joined_count, e.waitlist_count, ${statusAt(now)},
+  e.tournament_id, e.tournament_id is not null as is_tournament,
+  (select format from tournaments where id = e.tournament_id) as tournament_format,
+  (select coalesce(json_agg(photo) filter (where photo is not null), '[]') from (
+    select ${imageFor(viewer, sql`p.image_id`)} as photo
+    from event_photos p where p.event_id = e.id order by p.position
+  ) photos) as photos,
+  (select to_json(mine) from (
+    select ${entryColumns} from entries entry
+    where entry.event_id = e.id and entry.user_id = ${viewer.id}
+      and entry.status <> 'cancelled'
+  ) mine) as my_entry`;
+
+export const insertEvent = (
+  tx: Transaction,
+  hostId: string,
+  event: EventFields & {tournamentId?: string},
+): Promise<{id: string}> =>
+  tx.one(sql`
+    insert into events (host_id, tournament_id, title, sport, starts_at,
+      ends_at, venue_name, lat, lng, region, fee_yen, capacity,
+      gender_condition, level_note, age_note, description, created_at)
+    values (${hostId}, ${event.tournamentId}, ${event.title}, ${event.sport},
+      ${event.startsAt}, ${event.endsAt}, ${event.venueName}, ${event.lat},
+      ${event.lng}, ${event.region}, ${event.feeYen}, ${event.capacity},
+      ${event.genderCondition}, ${event.levelNote}, ${event.ageNote},
+      ${event.description}, ${tx.now})
+    returning id`);
+
+export const selectEvent = (
+  db: Queryable,
+  viewer: Viewer,
+  id: string,
+  now: Date,
+): Promise<EventDetail> =>
+  db.one(sql`
+    select ${summaryColumns(viewer, now)},
+      e.description, e.level_note, e.age_note, e.created_at,
+      ${personFor(viewer, sql`e.host_id`)} as host,
+      (select coalesce(json_agg(entrant), '[]') from (
+        select ${personColumns(viewer)}, entry.status
+        from entries entry join users person on person.id = entry.user_id
+        where entry.event_id = e.id and ${seesUser(viewer.id, sql`person.id`)}
+          and (entry.status = 'joined'
+            or entry.status = 'waitlisted' and e.host_id = ${viewer.id})
+        order by entry.turn
+      ) entrant) as entrants
+    from events e where e.id = ${id} and ${seesEvent(viewer.id)}`);
+
+export const isEventVisible = async (
+  db: Queryable,
+  userId: string,
+  id: string,
+): Promise<boolean> =>
+  Boolean(
+    await db.run(sql`
+      select from events e where e.id = ${id} and ${seesEvent(userId)}`),
+  );
+
+export const lockEvent = (tx: Transaction, id: string): Promise<LockedEvent> =>
+  tx.one(sql`
+    select e.id, e.host_id, e.title, e.starts_at, e.gender_condition,
+      e.tournament_id, ${statusAt(tx.now)}
+    from events e where e.id = ${id} for no key update`);
+
+export const selectCounts = (
+  db: Queryable,
+  id: string,
+  now: Date,
+): Promise<EventCounts> =>
+  db.one(sql`
+    select e.id as event_id, e.joined_count, e.waitlist_count, ${statusAt(now)}
+    from events e where e.id = ${id}`);

@@ -1,0 +1,127 @@
+import type {TimeCursor} from '@hitoase/contract/fields';
+import type {Language} from '@hitoase/contract/languages';
+import type {
+  NoticeSubject,
+  NotificationKind,
+} from '@hitoase/contract/notifications';
+import sql, {empty} from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import {PAGE_LIMIT} from '../../platform/database/pages';
+import {seesUser} from '../visibility/queries';
+
+export interface NewNotification {
+  /** Its words are `notices.<kind>.title` and `.body`. */
+  kind: NotificationKind;
+  subject?: NoticeSubject;
+  /** Fills the gaps in those words. Stored as plain text. */
+  words?: Record<string, unknown>;
+  /** Whose doing it is: those who don't see this user are not told. */
+  fromUserId?: string | null;
+  /** Nobody gets two notifications of one kind with the same key. */
+  onceKey?: string;
+}
+
+export interface NotificationRow extends Required<
+  Pick<NewNotification, 'kind' | 'subject' | 'words'>
+> {
+  id: string;
+  read: boolean;
+  createdAt: string;
+}
+
+interface BatchRow extends NotificationRow {
+  userId: string;
+  language: Language;
+  pushed: boolean;
+}
+
+export interface DeviceRow {
+  sessionId: string;
+  sealedToken: Buffer;
+  platform: string;
+}
+
+const columns = sql`n.id, n.kind, n.subject, n.words, n.read, n.created_at`;
+
+export const insertBatch = (
+  tx: Transaction,
+  batchId: string,
+  userIds: string[],
+  {kind, subject = {}, words = {}, fromUserId = null, onceKey}: NewNotification,
+): Promise<number> =>
+  tx.run(sql`
+    insert into notifications
+      (batch_id, user_id, kind, subject, words, once_key, created_at)
+    select ${batchId}, u.id, ${kind}, ${subject}, ${words}, ${onceKey}, ${tx.now}
+    from users u
+    where u.id = any(${userIds}) and ${seesUser(sql`u.id`, fromUserId)}
+    on conflict do nothing`);
+
+export const selectBatch = (
+  db: Queryable,
+  batchId: string,
+): Promise<BatchRow[]> =>
+  db.all(sql`
+    select ${columns}, n.user_id, n.pushed, u.language
+    from notifications n join users u on u.id = n.user_id
+    where n.batch_id = ${batchId}`);
+
+export const updatePushed = (db: Queryable, ids: string[]): Promise<number> =>
+  db.run(sql`update notifications set pushed = true where id = any(${ids})`);
+
+export const selectPage = (
+  db: Queryable,
+  userId: string,
+  cursor: TimeCursor,
+): Promise<NotificationRow[]> =>
+  db.all(sql`
+    select ${columns} from notifications n
+    where n.user_id = ${userId}
+      ${cursor ? sql`and (n.created_at, n.id) < (${cursor[0]}, ${cursor[1]})` : empty}
+    order by n.created_at desc, n.id desc
+    ${PAGE_LIMIT}`);
+
+export const countUnread = (
+  db: Queryable,
+  userId: string,
+): Promise<{count: number}> =>
+  db.one(sql`
+    select count(*) from notifications where user_id = ${userId} and not read`);
+
+export const updateRead = (
+  db: Queryable,
+  userId: string,
+  until: string,
+): Promise<number> =>
+  db.run(sql`
+    update notifications set read = true
+    where user_id = ${userId} and not read and created_at <= ${until}`);
+
+export const deleteOlderThan = (db: Queryable, moment: Date): Promise<number> =>
+  db.run(sql`delete from notifications where created_at < ${moment}`);
+
+export async function replaceDevice(
+  tx: Transaction,
+  tokenIndex: Buffer,
+  {sessionId, sealedToken, platform}: DeviceRow,
+): Promise<void> {
+  await tx.one(sql`select from sessions where id = ${sessionId} for update`);
+  await tx.run(sql`delete from devices where session_id = ${sessionId}`);
+  await tx.run(sql`
+    insert into devices (session_id, token_index, sealed_token, platform)
+    values (${sessionId}, ${tokenIndex}, ${sealedToken}, ${platform})
+    on conflict (token_index) do update
+    set session_id = excluded.session_id, sealed_token = excluded.sealed_token,
+      platform = excluded.platform`);
+}
+
+export const selectDevices = (
+  db: Queryable,
+  userIds: string[],
+): Promise<Array<DeviceRow & {userId: string}>> =>
+  db.all(sql`
+    select d.session_id, d.sealed_token, d.platform, s.user_id
+    from devices d
+      join sessions s on s.id = d.session_id
+      join users u on u.id = s.user_id
+    where s.user_id = any(${userIds}) and u.status = 'active'`);

@@ -1,0 +1,94 @@
+import {randomUUID} from 'node:crypto';
+import type {TimeCursor} from '@hitoase/contract/fields';
+import type {Language} from '@hitoase/contract/languages';
+import type {Notification} from '@hitoase/contract/notifications';
+import type {Page} from '@hitoase/contract/route';
+import {subDays} from 'date-fns/subDays';
+import {translator} from '../../../../translations/translator';
+import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
+import {pageByTime} from '../../platform/database/pages';
+import {defineJob} from '../../platform/jobs';
+import type {Sockets} from '../../platform/realtime/sockets';
+import {defineTopic} from '../../platform/realtime/topics';
+import {pushToUsers} from './push';
+import * as queries from './queries';
+
+const KEPT_DAYS = 90;
+
+export const batchStored = defineTopic('notifications-stored');
+export const pushBatchJob = defineJob<{id: string}>('push-notifications');
+
+/** The one way to tell users: stores it, then emits and pushes after commit. */
+export async function notify(
+  tx: Transaction,
+  userIds: string[],
+  notification: queries.NewNotification,
+): Promise<void> {
+  const id = randomUUID();
+  if (
+    userIds.length > 0 &&
+    (await queries.insertBatch(tx, id, userIds, notification))
+  ) {
+    await batchStored.announce(tx, {id});
+    await pushBatchJob.enqueue(tx, {id});
+  }
+}
+
+function inWords(
+  {id, kind, subject, words, read, createdAt}: queries.NotificationRow,
+  language: Language,
+): Notification {
+  const t = translator.getFixedT(language);
+  const title = t(`notices.${kind}.title`, words);
+  const body = t(`notices.${kind}.body`, words);
+  return {id, kind, ...subject, title, body, read, createdAt};
+}
+
+export async function listNotifications(
+  {db}: Context,
+  userId: string,
+  cursor: TimeCursor,
+  language: Language,
+): Promise<Page<Notification>> {
+  const rows = await queries.selectPage(db, userId, cursor);
+  return pageByTime(
+    rows.map(row => inWords(row, language)),
+    ({createdAt}) => createdAt,
+  );
+}
+
+export async function emitBatch(
+  {db}: Context,
+  sockets: Sockets,
+  batchId: string,
+): Promise<void> {
+  for (const row of await queries.selectBatch(db, batchId)) {
+    if (sockets.isConnected(row.userId)) {
+      const notification = inWords(row, row.language);
+      sockets.emitToUsers([row.userId], 'notification:new', notification);
+    }
+  }
+}
+
+export async function pushBatch(
+  context: Context,
+  batchId: string,
+): Promise<void> {
+  const batch = await queries.selectBatch(context.db, batchId);
+  const waiting = batch.filter(({pushed}) => !pushed);
+  const missed = await pushToUsers(
+    context,
+    new Map(waiting.map(row => [row.userId, inWords(row, row.language)])),
+  );
+  await queries.updatePushed(
+    context.db,
+    waiting.filter(({userId}) => !missed.has(userId)).map(({id}) => id),
+  );
+  if (missed.size > 0) {
+    throw new Error(`${missed.size} pushes wait for the next try.`);
+  }
+}
+
+export const pruneNotifications = ({db, clock}: Context): Promise<number> =>
+  queries.deleteOlderThan(db, subDays(clock.now(), KEPT_DAYS));

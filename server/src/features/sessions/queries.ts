@@ -1,0 +1,79 @@
+import type {User} from '@hitoase/contract/accounts';
+import sql from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+
+export interface TokenHashes {
+  familyHash: Buffer;
+  accessHash: Buffer;
+  refreshHash: Buffer;
+}
+
+export interface Session {
+  id: string;
+  userId: string;
+  status: User['status'];
+}
+
+export const insertSession = (
+  tx: Transaction,
+  userId: string,
+  {familyHash, accessHash, refreshHash}: TokenHashes,
+): Promise<number> =>
+  tx.run(sql`
+    insert into sessions
+      (user_id, family_hash, access_hash, refresh_hash, refreshed_at)
+    values (${userId}, ${familyHash}, ${accessHash}, ${refreshHash}, ${tx.now})`);
+
+export const findSessionByAccess = (
+  db: Queryable,
+  accessHash: Buffer,
+  refreshedAfter: Date,
+): Promise<Session | undefined> =>
+  db.first(sql`
+    select s.id, s.user_id, u.status
+    from sessions s join users u on u.id = s.user_id
+    where s.access_hash = ${accessHash} and s.refreshed_at > ${refreshedAfter}`);
+
+export const lockSessionByFamily = (
+  tx: Transaction,
+  familyHash: Buffer,
+  refreshedAfter: Date,
+): Promise<(Session & {refreshHash: Buffer}) | undefined> =>
+  tx.first(sql`
+    select s.id, s.user_id, s.refresh_hash, u.status
+    from sessions s join users u on u.id = s.user_id
+    where s.family_hash = ${familyHash} and s.refreshed_at > ${refreshedAfter}
+    for update of s`);
+
+export const updateSessionTokens = (
+  tx: Transaction,
+  {familyHash, accessHash, refreshHash}: TokenHashes,
+): Promise<number> =>
+  tx.run(sql`
+    update sessions
+    set access_hash = ${accessHash}, refresh_hash = ${refreshHash},
+      refreshed_at = ${tx.now}
+    where family_hash = ${familyHash}`);
+
+export const selectValidSessionIds = (
+  db: Queryable,
+  ids: string[],
+): Promise<string[]> =>
+  db.column(sql`
+    select s.id from sessions s join users u on u.id = s.user_id
+    where s.id = any(${ids}) and u.status = 'active'`);
+
+export const deleteSession = (tx: Transaction, id: string): Promise<number> =>
+  tx.run(sql`delete from sessions where id = ${id}`);
+
+export const deleteUserSessions = (
+  tx: Transaction,
+  userId: string,
+): Promise<number> =>
+  tx.run(sql`delete from sessions where user_id = ${userId}`);
+
+export const deleteIdleSessions = (
+  db: Queryable,
+  refreshedBefore: Date,
+): Promise<number> =>
+  db.run(sql`delete from sessions where refreshed_at <= ${refreshedBefore}`);

@@ -1,0 +1,106 @@
+import type {Tokens, User} from '@hitoase/contract/accounts';
+import {subDays} from 'date-fns/subDays';
+import {subMinutes} from 'date-fns/subMinutes';
+import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
+import {accessChanged} from '../../platform/realtime/rooms';
+import {Refusal} from '../../platform/refusal';
+import type {Vault} from '../../platform/vault';
+import {viewerOf, type Authenticator, type Caller} from '../../platform/viewer';
+import * as queries from './queries';
+import {firstTokens, hashToken, hashTokens, nextTokens} from './tokens';
+
+const ACCESS_MINUTES = 15;
+const IDLE_DAYS = 30;
+
+export function assertActive({status}: Pick<User, 'status'>): void {
+  if (status === 'suspended') {
+    throw new Refusal('account-suspended');
+  }
+}
+
+export function createAuthenticator(context: Context): Authenticator {
+  const {db, vault, clock} = context;
+  return {
+    async identify(accessToken) {
+      const session = await queries.findSessionByAccess(
+        db,
+        hashToken(vault, accessToken),
+        subMinutes(clock.now(), ACCESS_MINUTES),
+      );
+      if (!session) {
+        throw new Refusal('unauthenticated');
+      }
+      assertActive(session);
+      return {...viewerOf(context, session.userId), sessionId: session.id};
+    },
+    stillValid: sessionIds => queries.selectValidSessionIds(db, sessionIds),
+  };
+}
+
+export async function startSession(
+  tx: Transaction,
+  vault: Vault,
+  userId: string,
+): Promise<Tokens> {
+  const tokens = firstTokens(vault);
+  await queries.insertSession(tx, userId, hashTokens(vault, tokens));
+  return tokens;
+}
+
+async function endSession(
+  tx: Transaction,
+  userId: string,
+  sessionId: string,
+): Promise<void> {
+  await queries.deleteSession(tx, sessionId);
+  await accessChanged.announce(tx, {type: 'user', id: userId});
+}
+
+export async function endAllSessions(
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  await queries.deleteUserSessions(tx, userId);
+  await accessChanged.announce(tx, {type: 'user', id: userId});
+}
+
+export const signOut = ({db}: Context, caller: Caller): Promise<void> =>
+  db.transaction(tx => endSession(tx, caller.id, caller.sessionId));
+
+export async function refreshSession(
+  {db, vault}: Context,
+  refreshToken: string,
+): Promise<Tokens> {
+  const tokens = nextTokens(vault, refreshToken);
+  const hashes = hashTokens(vault, tokens);
+  const refreshed = await db.transaction(async tx => {
+    const session = await queries.lockSessionByFamily(
+      tx,
+      hashes.familyHash,
+      subDays(tx.now, IDLE_DAYS),
+    );
+    if (!session) {
+      return false;
+    }
+    assertActive(session);
+    const isCurrent = session.refreshHash.equals(
+      hashToken(vault, refreshToken),
+    );
+    const isRepeat = session.refreshHash.equals(hashes.refreshHash);
+    if (isCurrent || isRepeat) {
+      await queries.updateSessionTokens(tx, hashes);
+      return true;
+    }
+    // Throwing here would roll the sign-out back.
+    await endSession(tx, session.userId, session.id);
+    return false;
+  });
+  if (!refreshed) {
+    throw new Refusal('unauthenticated');
+  }
+  return tokens;
+}
+
+export const pruneSessions = ({db, clock}: Context): Promise<number> =>
+  queries.deleteIdleSessions(db, subDays(clock.now(), IDLE_DAYS));

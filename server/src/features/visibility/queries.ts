@@ -1,0 +1,58 @@
+// Who may see what. Every list, detail, room and notification builds its
+// query from these parts. Ids are values or SQL, such as sql`e.host_id`.
+import sql, {type Sql} from 'sql-template-tag';
+import type {Viewer} from '../../platform/viewer';
+
+type Id = Sql | string | null;
+
+/** Neither has blocked the other, and the user is not suspended. */
+export const seesUser = (viewerId: Id, userId: Id): Sql => sql`(
+  not exists (select from blocks
+    where blocker_id = ${viewerId} and blocked_id = ${userId})
+  and not exists (select from blocks
+    where blocked_id = ${viewerId} and blocker_id = ${userId})
+  and not exists (select from users suspended
+    where suspended.id = ${userId} and suspended.status = 'suspended'))`;
+
+/** For `events e`; a tournament is seen by those who see its event. */
+export const seesEvent = (viewerId: Id): Sql => sql`(
+  (not e.hidden or e.host_id = ${viewerId})
+  and ${seesUser(viewerId, sql`e.host_id`)})`;
+
+/** For `images image`: until it is approved, only its uploader sees it. */
+export const seesImage = (viewerId: Id): Sql => sql`(
+  image.status = 'approved' and ${seesUser(viewerId, sql`image.uploader_id`)}
+  or image.status = 'pending' and image.uploader_id = ${viewerId})`;
+
+/** For `images image`. The pass's key is secret, and the id has one length. */
+export const imageSignature = ({imagePass}: Viewer): Sql =>
+  sql`encode(sha256(${imagePass.key}::bytea || uuid_send(image.id)), 'hex')`;
+
+function imageUrl(viewer: Viewer, size: 'full' | 'thumbnail'): Sql {
+  const {origin, expires} = viewer.imagePass;
+  const tail = `/${size}?viewer=${viewer.id}&expires=${expires}&signature=`;
+  return sql`${`${origin}/media/`} || image.id::text || ${tail}
+    || ${imageSignature(viewer)}`;
+}
+
+/** An `Image` as JSON, or null if the viewer may not see it. */
+export const imageFor = (viewer: Viewer, imageId: Id): Sql => sql`(
+  select json_build_object(
+    'id', image.id,
+    'status', image.status,
+    'url', ${imageUrl(viewer, 'full')},
+    'thumbnailUrl', ${imageUrl(viewer, 'thumbnail')})
+  from images image
+  where image.id = ${imageId} and ${seesImage(viewer.id)})`;
+
+/** The columns of a `Person`, for `users person`. */
+export const personColumns = (viewer: Viewer): Sql => sql`
+  person.id, person.nickname, person.region,
+  ${imageFor(viewer, sql`person.avatar_id`)} as avatar`;
+
+/** A `Person` as JSON, or null if they are gone or hidden from the viewer. */
+export const personFor = (viewer: Viewer, userId: Id): Sql => sql`(
+  select to_json(card) from (
+    select ${personColumns(viewer)} from users person
+    where person.id = ${userId} and ${seesUser(viewer.id, sql`person.id`)}
+  ) card)`;

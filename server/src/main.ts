@@ -1,0 +1,51 @@
+import {pino} from 'pino';
+import {createServer} from './createServer';
+import {systemClock} from './platform/clock';
+import {createPool} from './platform/database/pool';
+import type {ImageScanner} from './platform/imageScanner';
+import {createLimiter} from './platform/limiter';
+import {loadModule} from './platform/loadModule';
+import {createSmtpMailer} from './platform/mailer';
+import type {PushSender} from './platform/pushSender';
+import {readSettings} from './settings';
+
+const log = pino();
+
+async function main(): Promise<void> {
+  const settings = readSettings(process.env);
+  const scanner = await loadModule<ImageScanner>(settings.IMAGE_SCANNER_MODULE);
+  const pushSender = await loadModule<PushSender>(settings.PUSH_SENDER_MODULE);
+  if (!scanner) {
+    log.warn('No IMAGE_SCANNER_MODULE: every image waits for a moderator.');
+  }
+  if (!pushSender) {
+    log.warn('No PUSH_SENDER_MODULE: notifications reach only an open app.');
+  }
+
+  const pool = createPool(settings.DATABASE_URL, log);
+  const server = await createServer({
+    pool,
+    log,
+    scanner,
+    pushSender,
+    clock: systemClock,
+    limiter: createLimiter(pool),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    keys: {encryption: settings.ENCRYPTION_KEYS, index: settings.INDEX_KEY},
+    site: {
+      publicUrl: settings.PUBLIC_URL,
+      mediaDir: settings.MEDIA_DIR,
+      contactEmail: settings.CONTACT_EMAIL,
+    },
+  });
+  server.app.set('trust proxy', settings.PROXY_HOPS);
+  server.io.attach(server.app.listen(settings.PORT));
+  log.info(`Listening on port ${settings.PORT}.`);
+
+  process.once('SIGTERM', () => void server.close().then(() => pool.end()));
+}
+
+main().catch((error: Error) => {
+  log.fatal(error.message);
+  process.exit(1);
+});

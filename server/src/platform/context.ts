@@ -1,0 +1,29 @@
+import type {Logger} from 'pino';
+import type {Clock} from './clock';
+import type {Database} from './database/database';
+import type {ImageScanner} from './imageScanner';
+import type {Limiter} from './limiter';
+import type {Mailer} from './mailer';
+import type {PushSender} from './pushSender';
+import type {Vault} from './vault';
+
+/** What an operator tells the features about this installation. */
+export interface Site {
+  /** Where phones and browsers reach this server, with no final slash. */
+  publicUrl: string;
+  mediaDir: string;
+  contactEmail: string;
+}
+
+/** All that a service needs from outside. */
+export interface Context {
+  site: Site;
+  db: Database;
+  vault: Vault;
+  clock: Clock;
+  limiter: Limiter;
+  mailer: Mailer;
+  log: Logger;
+  pushSender?: PushSender;
+  scanner?: ImageScanner;
+}

@@ -1,0 +1,109 @@
+import pg from 'pg';
+import type {Sql} from 'sql-template-tag';
+import type {Clock} from '../clock';
+import {Refusal} from '../refusal';
+
+/** Runs plain SQL. Rows come with camelCase keys and ISO 8601 times. */
+export interface Queryable {
+  all<Row>(query: Sql): Promise<Row[]>;
+  first<Row>(query: Sql): Promise<Row | undefined>;
+  /** The first row; without one, the caller gets a 404. */
+  one<Row>(query: Sql): Promise<Row>;
+  /** The first column of every row. */
+  column<Value>(query: Sql): Promise<Value[]>;
+  /** How many rows the statement touched. */
+  run(query: Sql): Promise<number>;
+}
+
+export interface Transaction extends Queryable {
+  /** The one moment at which everything in this transaction happens. */
+  now: Date;
+}
+
+export interface Database extends Queryable {
+  transaction<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+  ): Promise<Result>;
+}
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.DATE, String);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, value =>
+  new Date(value).toISOString(),
+);
+
+// A named statement is parsed and planned once per connection.
+const statementNames = new Map<string, string>();
+
+function prepared({text, values}: Sql): pg.QueryArrayConfig {
+  const name = statementNames.get(text) ?? `s${statementNames.size}`;
+  statementNames.set(text, name);
+  return {name, text, values, types, rowMode: 'array'};
+}
+
+type Rows = pg.QueryArrayResult<unknown[]>;
+
+function toRecords<Row>({fields, rows}: Rows): Row[] {
+  const keys = fields.map(({name}) =>
+    name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()),
+  );
+  return rows.map(row => {
+    const record: Record<string, unknown> = {};
+    keys.forEach((key, index) => (record[key] = row[index]));
+    return record as Row;
+  });
+}
+
+function queryable(send: (query: Sql) => Promise<Rows>): Queryable {
+  const all = async <Row>(query: Sql): Promise<Row[]> =>
+    toRecords(await send(query));
+  return {
+    all,
+    first: async <Row>(query: Sql) => (await all<Row>(query))[0],
+    async one<Row>(query: Sql) {
+      const [row] = await all<Row>(query);
+      if (!row) {
+        throw new Refusal('not-found');
+      }
+      return row;
+    },
+    column: async <Value>(query: Sql) =>
+      (await send(query)).rows.map(([value]) => value as Value),
+    run: async query => (await send(query)).rowCount ?? 0,
+  };
+}
+
+export function createDatabase(pool: pg.Pool, clock: Clock): Database {
+  async function withClient<Result>(
+    work: (client: pg.PoolClient) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await pool.connect().catch((cause: unknown) => {
+      throw new Refusal('unavailable', {cause});
+    });
+    try {
+      return await work(client);
+    } finally {
+      client.release();
+    }
+  }
+
+  return {
+    ...queryable(query => withClient(client => client.query(prepared(query)))),
+    transaction: work =>
+      withClient(async client => {
+        await client.query('begin');
+        try {
+          const result = await work({
+            ...queryable(query => client.query(prepared(query))),
+            now: clock.now(),
+          });
+          await client.query('commit');
+          return result;
+        } catch (error) {
+          await client.query('rollback');
+          throw error;
+        }
+      }),
+  };
+}

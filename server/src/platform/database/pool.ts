@@ -1,0 +1,18 @@
+import pg from 'pg';
+import type {Logger} from 'pino';
+
+export function createPool(connectionString: string, log: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString,
+    max: 16,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  });
+  // An error event that nobody hears ends the process, and the pool hears
+  // only those of idle clients.
+  const report = (err: Error): void =>
+    log.warn(`database connection lost: ${err.message}`);
+  pool.on('error', report);
+  pool.on('connect', client => client.on('error', report));
+  return pool;
+}

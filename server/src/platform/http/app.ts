@@ -1,0 +1,110 @@
+import {randomUUID} from 'node:crypto';
+import {errorStatuses} from '@hitoase/contract/errors';
+import compression from 'compression';
+import express, {
+  type ErrorRequestHandler,
+  type Express,
+  type Request,
+  type Response,
+  type Router,
+} from 'express';
+import helmet from 'helmet';
+import {pinoHttp} from 'pino-http';
+import type {Context} from '../context';
+import type {Limit} from '../limiter';
+import {ping} from '../queries';
+import {explain, Refusal} from '../refusal';
+import {languageOf} from './api';
+import {pageAssets} from './pages';
+
+// Loose, because a whole venue shares one address.
+const ADDRESS_LIMIT: Limit = {name: 'address', uses: 30_000, minutes: 1};
+
+const securityHeaders = helmet({
+  crossOriginResourcePolicy: {policy: 'same-site'},
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: "'self'",
+      formAction: "'self'",
+      baseUri: "'none'",
+      objectSrc: "'none'",
+      frameAncestors: "'none'",
+    },
+  },
+});
+
+/** Express and its body parser mark the caller's faults with a 4xx status. */
+function nameHttpFault(error: unknown): unknown {
+  const {status} = Object(error) as {status?: number};
+  if (!status || status >= 500) {
+    return error;
+  }
+  if (status === 413) {
+    return new Refusal('body-too-large');
+  }
+  return new Refusal(
+    error instanceof SyntaxError ? 'malformed-json' : 'malformed-request',
+  );
+}
+
+const answerError: ErrorRequestHandler = (error, request, response, next) => {
+  if (response.headersSent) {
+    return next(error);
+  }
+  const body = explain(nameHttpFault(error), languageOf(request), request.log);
+  response.status(errorStatuses[body.error.code]).json(body);
+};
+
+// The route's pattern stands for the URL, which may hold a token.
+const logEntry = (
+  request: Request,
+  response: Response,
+  ms: number,
+): object => ({
+  method: request.method,
+  route: (request.route as {path: string} | undefined)?.path,
+  status: response.statusCode,
+  ms,
+});
+
+interface Timed {
+  responseTime: number;
+}
+
+export function createApp(
+  {db, limiter, log}: Context,
+  routes: Router,
+): Express {
+  return express()
+    .disable('etag')
+    .use(
+      pinoHttp<Request, Response>({
+        logger: log,
+        genReqId: () => randomUUID(),
+        quietReqLogger: true,
+        quietResLogger: true,
+        customSuccessObject: (request, response, {responseTime}: Timed) =>
+          logEntry(request, response, responseTime),
+        customErrorObject: (request, response, _, {responseTime}: Timed) =>
+          logEntry(request, response, responseTime),
+      }),
+    )
+    .use(securityHeaders)
+    .use(compression())
+    .use(async (request, response, next) => {
+      response.setHeader('Cache-Control', 'no-store');
+      await limiter.spend(ADDRESS_LIMIT, String(request.ip));
+      next();
+    })
+    .get('/health', async (_, response) => {
+      await ping(db);
+      response.json({status: 'ok'});
+    })
+    .use('/assets', pageAssets)
+    .use(routes)
+    .use(() => {
+      throw new Refusal('not-found');
+    })
+    .use(answerError);
+}

@@ -1,0 +1,93 @@
+import {Logger, run, type Runner, type TaskList} from 'graphile-worker';
+import type pg from 'pg';
+import type {Context} from './context';
+import type {Queryable} from './database/database';
+import {insertJob, unlockAbandonedJobs} from './queries';
+
+/**
+ * Work that follows a commit and is retried until it succeeds. It may run
+ * twice, must end within a minute, and its payload holds ids only.
+ */
+export interface Job<Payload> {
+  name: string;
+  enqueue(tx: Queryable, payload: Payload): Promise<unknown>;
+}
+
+export const defineJob = <Payload>(name: string): Job<Payload> => ({
+  name,
+  enqueue: (tx, payload) => insertJob(tx, name, JSON.stringify(payload)),
+});
+
+/** Jobs in one lane never wait for those in another. */
+export interface Lane {
+  concurrency: number;
+}
+
+export interface Jobs {
+  work<Payload>(
+    job: Job<Payload>,
+    handler: (payload: Payload, attempt: number) => Promise<unknown>,
+    lane?: Lane,
+  ): void;
+  /** Every process runs each sweep, so a sweep claims the rows it acts on. */
+  everyMinute(sweep: () => Promise<unknown>): void;
+  sweep(): Promise<void>;
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+const MAIN_LANE: Lane = {concurrency: 4};
+
+export function createJobs(pgPool: pg.Pool, {db, log}: Context): Jobs {
+  const lanes = new Map<Lane, TaskList>();
+  const sweeps: Array<() => Promise<unknown>> = [() => unlockAbandonedJobs(db)];
+  const runners: Runner[] = [];
+  const logger = new Logger(
+    () => (level: string, message) =>
+      level === 'error' ? log.error(message) : log.debug(message),
+  );
+  let timer: NodeJS.Timeout | undefined;
+  let sweeping = Promise.resolve();
+
+  async function runSweeps(): Promise<void> {
+    for (const runSweep of sweeps) {
+      await runSweep().catch((err: unknown) =>
+        log.error({err}, 'sweep failed'),
+      );
+    }
+  }
+  const sweep = (): Promise<void> => (sweeping = sweeping.then(runSweeps));
+
+  return {
+    work(job, handler, lane = MAIN_LANE) {
+      lanes.set(lane, {
+        ...lanes.get(lane),
+        [job.name]: async (payload, helpers) => {
+          await handler(payload as never, helpers.job.attempts);
+        },
+      });
+    },
+    everyMinute: runSweep => sweeps.push(runSweep),
+    sweep,
+    async start() {
+      for (const [{concurrency}, taskList] of lanes) {
+        runners.push(
+          await run({
+            pgPool,
+            logger,
+            concurrency,
+            taskList,
+            parsedCronItems: [],
+            noHandleSignals: true,
+          }),
+        );
+      }
+      timer = setInterval(() => void sweep(), 60_000);
+      void sweep();
+    },
+    async stop() {
+      clearInterval(timer);
+      await Promise.all([sweeping, ...runners.map(runner => runner.stop())]);
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import {
+  roomCommands,
+  type Room,
+  type RoomGreeting,
+  type ServerEvents,
+} from '@hitoase/contract/socket';
+import {Refusal} from '../refusal';
+import type {Authenticator} from '../viewer';
+import type {Sockets, UserSocket} from './sockets';
+import {defineTopic, type Topics} from './topics';
+
+interface RoomRules {
+  admits(userId: string, id: string): Promise<boolean>;
+  /** Runs once the socket is in the room. */
+  greet?(id: string): Promise<RoomGreeting>;
+}
+
+type Audience = Room | {type: 'user'; id: string};
+
+export interface Rooms {
+  offer(type: Room['type'], rules: RoomRules): void;
+  /** Whether anyone on this process is in the room. */
+  isWatched(room: Room): boolean;
+  /** The payload is the same for all, so it holds no person or image URL. */
+  emit<Name extends keyof ServerEvents>(
+    room: Room,
+    name: Name,
+    ...payload: Parameters<ServerEvents[Name]>
+  ): void;
+}
+
+/**
+ * Checks the sockets of a user or a room again: one whose session has ended is
+ * disconnected, and the rest leave the rooms that no longer admit them.
+ */
+export const accessChanged = defineTopic<Audience>('access-changed');
+
+export const roomName = ({type, id}: Audience): string => `${type}:${id}`;
+
+export function createRooms(
+  sockets: Sockets,
+  topics: Topics,
+  auth: Authenticator,
+): Rooms {
+  const {io} = sockets;
+  const offered = new Map<string, RoomRules>();
+
+  async function leaveClosedRooms(socket: UserSocket): Promise<void> {
+    for (const name of [...socket.rooms]) {
+      const [type, id] = name.split(':') as [Room['type'], string];
+      if ((await offered.get(type)?.admits(socket.data.userId, id)) === false) {
+        await socket.leave(name);
+        socket.emit('room:closed', {type, id});
+      }
+    }
+  }
+
+  async function recheck(socketIds: Iterable<string> = []): Promise<void> {
+    const audience = [...socketIds].flatMap(
+      id => io.sockets.sockets.get(id) ?? [],
+    );
+    const valid = new Set(
+      await auth.stillValid(audience.map(({data}) => data.sessionId)),
+    );
+    for (const socket of audience) {
+      if (valid.has(socket.data.sessionId)) {
+        await leaveClosedRooms(socket);
+      } else {
+        socket.disconnect();
+      }
+    }
+  }
+
+  sockets.serve(roomCommands.join, async ({viewer, input: room, socket}) => {
+    const rules = offered.get(room.type);
+    if (!(await rules?.admits(viewer.id, room.id))) {
+      throw new Refusal('not-found');
+    }
+    await socket.join(roomName(room));
+    return {...room, ...(await rules?.greet?.(room.id))};
+  });
+  sockets.serve(roomCommands.leave, async ({input: room, socket}) => {
+    await socket.leave(roomName(room));
+    return room;
+  });
+
+  topics.on(accessChanged, audience =>
+    recheck(io.sockets.adapter.rooms.get(roomName(audience))),
+  );
+  topics.onGap(() => {
+    io.emit('resync');
+    return recheck(io.sockets.sockets.keys());
+  });
+
+  return {
+    offer: (type, rules) => offered.set(type, rules),
+    isWatched: room => io.sockets.adapter.rooms.has(roomName(room)),
+    emit: (room, name, ...payload) =>
+      io.to(roomName(room)).emit(name, ...(payload as never)),
+  };
+}

@@ -1,0 +1,127 @@
+import type {Language} from '@hitoase/contract/languages';
+import type {Command, Input, Output} from '@hitoase/contract/route';
+import type {ServerEvents} from '@hitoase/contract/socket';
+import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
+import type {Context} from '../context';
+import type {Limit} from '../limiter';
+import {explain, Refusal} from '../refusal';
+import {viewerOf, type Authenticator, type Viewer} from '../viewer';
+
+interface SocketData {
+  userId: string;
+  sessionId: string;
+}
+
+type Untyped = DefaultEventsMap;
+export type SocketServer = Server<Untyped, ServerEvents, Untyped, SocketData>;
+export type UserSocket = Socket<Untyped, ServerEvents, Untyped, SocketData>;
+
+interface CommandCall<C extends Command> {
+  viewer: Viewer;
+  input: Input<C>;
+  socket: UserSocket;
+}
+
+export interface Sockets {
+  io: SocketServer;
+  /** Serves a client event. One socket's events run in the order sent. */
+  serve<C extends Command>(
+    command: C,
+    handler: (call: CommandCall<C>) => Promise<Output<C>>,
+  ): void;
+  emitToUsers<Name extends keyof ServerEvents>(
+    userIds: string[],
+    name: Name,
+    ...payload: Parameters<ServerEvents[Name]>
+  ): void;
+  /** Whether the user has a socket on this process. */
+  isConnected(userId: string): boolean;
+}
+
+const COMMAND_LIMIT: Limit = {name: 'commands', uses: 1200, minutes: 1};
+
+export const userRoom = (userId: string): string => `user:${userId}`;
+
+// Browsers can't set a websocket's headers, so the handshake may name it too.
+const languageOf = ({handshake: {auth, headers}}: UserSocket): Language =>
+  /^"ja/.test(JSON.stringify(auth.language ?? headers['accept-language']))
+    ? 'ja'
+    : 'en';
+
+export function createSockets(context: Context, auth: Authenticator): Sockets {
+  const {limiter, log} = context;
+  const commands = new Map<
+    string,
+    (socket: UserSocket, sent: unknown) => Promise<unknown>
+  >();
+  // Websocket only, so several processes need no sticky routing.
+  const io: SocketServer = new Server({
+    transports: ['websocket'],
+    maxHttpBufferSize: 256 * 1024,
+  });
+
+  async function admit(socket: UserSocket): Promise<void> {
+    const token: unknown = socket.handshake.auth.token;
+    const caller = await auth.identify(typeof token === 'string' ? token : '');
+    socket.data = {userId: caller.id, sessionId: caller.sessionId};
+  }
+
+  async function answer(
+    socket: UserSocket,
+    name: string,
+    sent: unknown,
+    previous: Promise<unknown>,
+  ): Promise<unknown> {
+    await limiter.spend(COMMAND_LIMIT, socket.data.userId);
+    await previous;
+    const [valid] = await auth.stillValid([socket.data.sessionId]);
+    const command = commands.get(name);
+    if (!valid || !command) {
+      throw new Refusal(valid ? 'not-found' : 'unauthenticated');
+    }
+    return command(socket, sent);
+  }
+
+  io.use((socket, next) => {
+    admit(socket).then(
+      () => next(),
+      (error: unknown) => {
+        const data = explain(error, languageOf(socket), log);
+        next(Object.assign(new Error(data.error.message), {data}));
+      },
+    );
+  });
+
+  io.on('connection', socket => {
+    void socket.join(userRoom(socket.data.userId));
+    let latest: Promise<unknown> = Promise.resolve();
+    socket.onAny((name: string, ...sent: unknown[]) => {
+      const acknowledge = sent.at(-1);
+      latest = answer(socket, name, sent[0], latest)
+        .catch((error: unknown) => explain(error, languageOf(socket), log))
+        .then(
+          typeof acknowledge === 'function' ? (acknowledge as never) : null,
+        );
+    });
+  });
+
+  return {
+    io,
+    serve(command, handler) {
+      commands.set(command.name, (socket, sent) =>
+        handler({
+          socket,
+          viewer: viewerOf(context, socket.data.userId),
+          input: command.input.parse(sent) as Input<typeof command>,
+        }),
+      );
+    },
+    emitToUsers(userIds, name, ...payload) {
+      // To Socket.IO, no rooms at all means everyone.
+      if (userIds.length > 0) {
+        io.to(userIds.map(userRoom)).emit(name, ...(payload as never));
+      }
+    },
+    isConnected: userId => io.sockets.adapter.rooms.has(userRoom(userId)),
+  };
+}

@@ -1,0 +1,91 @@
+import AsyncLock from 'async-lock';
+import pg from 'pg';
+import type {Logger} from 'pino';
+import type {Queryable} from '../database/database';
+import {LISTEN, notifyChannel} from '../queries';
+
+/** Ids only, under 8 kB: each process loads what changed for itself. */
+interface Announcement {
+  id: string;
+}
+
+/** Tells every server process of a change, if and when it commits. */
+export interface Topic<Payload extends Announcement> {
+  name: string;
+  announce(tx: Queryable, payload: Payload): Promise<unknown>;
+}
+
+export const defineTopic = <Payload extends Announcement = Announcement>(
+  name: string,
+): Topic<Payload> => ({
+  name,
+  announce: (tx, payload) => notifyChannel(tx, JSON.stringify([name, payload])),
+});
+
+type Handler<Payload> = (payload: Payload) => Promise<unknown> | void;
+
+export interface Topics {
+  /** A topic's handler takes announcements with the same id one at a time. */
+  on<Payload extends Announcement>(
+    topic: Topic<Payload>,
+    handler: Handler<Payload>,
+  ): void;
+  /** Runs when listening resumes, since announcements were lost meanwhile. */
+  onGap(handler: Handler<void>): void;
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+const RECONNECT_MS = 500;
+
+export function createTopics(pool: pg.Pool, log: Logger): Topics {
+  const handlers = new Map<string, Handler<never>>();
+  const gapHandlers: Array<Handler<void>> = [];
+  const turns = new AsyncLock({maxPending: Infinity});
+  let client: pg.Client | undefined;
+  let retry: NodeJS.Timeout | undefined;
+  let stopped = false;
+
+  const report = (err: unknown): void => log.error({err}, 'live update failed');
+
+  async function dispatch(json: string): Promise<void> {
+    const [name, payload] = JSON.parse(json) as [string, Announcement];
+    await turns.acquire(`${name}:${payload.id}`, async () =>
+      handlers.get(name)?.(payload as never),
+    );
+  }
+
+  async function start(): Promise<void> {
+    client = new pg.Client({
+      ...pool.options,
+      application_name: 'hitoase-listen',
+    })
+      .on('error', report)
+      .on('notification', ({payload = ''}) => {
+        dispatch(payload).catch(report);
+      })
+      .once('end', () => {
+        if (!stopped) {
+          retry = setTimeout(() => void resume().catch(report), RECONNECT_MS);
+        }
+      });
+    await client.connect();
+    await client.query(LISTEN);
+  }
+
+  async function resume(): Promise<void> {
+    await start();
+    await Promise.all(gapHandlers.map(async handler => handler()));
+  }
+
+  return {
+    on: (topic, handler) => handlers.set(topic.name, handler),
+    onGap: handler => gapHandlers.push(handler),
+    start,
+    async stop() {
+      stopped = true;
+      clearTimeout(retry);
+      await client?.end();
+    },
+  };
+}

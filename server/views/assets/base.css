@@ -1,0 +1,124 @@
+@font-face {
+  font-family: Poppins;
+  font-weight: 400;
+  font-display: swap;
+  src: url('fonts/Poppins-Regular.ttf');
+}
+@font-face {
+  font-family: Poppins;
+  font-weight: 500;
+  font-display: swap;
+  src: url('fonts/Poppins-Medium.ttf');
+}
+@font-face {
+  font-family: Poppins;
+  font-weight: 600;
+  font-display: swap;
+  src: url('fonts/Poppins-SemiBold.ttf');
+}
+@font-face {
+  font-family: Poppins;
+  font-weight: 700;
+  font-display: swap;
+  src: url('fonts/Poppins-Bold.ttf');
+}
+
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+
+[hidden] {
+  display: none !important;
+}
+
+:focus-visible {
+  outline: 2px solid var(--ink);
+  outline-offset: 2px;
+}
+
+html {
+  color-scheme: light dark;
+}
+
+body {
+  min-height: 100dvh;
+  background: radial-gradient(
+      circle 20rem at 6rem 0,
+      color-mix(in srgb, var(--glow) 26%, transparent),
+      transparent
+    )
+    no-repeat var(--page);
+  color: var(--ink);
+  font:
+    500 0.875rem/1.45 Poppins,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+
+h1,
+h2,
+h3 {
+  font-weight: 600;
+}
+h1 {
+  font-size: 1.5rem;
+}
+h2 {
+  font-size: 1.25rem;
+}
+h3 {
+  font-size: 1rem;
+}
+
+a {
+  color: var(--accent-text);
+}
+
+.soft {
+  color: var(--soft);
+}
+
+.card {
+  padding: 1.25rem;
+  border: 1px solid var(--rim);
+  border-radius: 1.5rem;
+  background: var(--card);
+}
+
+.tag {
+  display: inline-block;
+  padding: 0.2rem 0.625rem;
+  border-radius: 1rem;
+  background: var(--raised);
+  color: var(--soft);
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+
+.button {
+  display: inline-flex;
+  align-items: center;
+  justify-content: center;
+  min-height: 2.75rem;
+  padding: 0 1.25rem;
+  border: 0;
+  border-radius: 2rem;
+  background: var(--ink);
+  color: var(--on-ink);
+  font: inherit;
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+.button:active {
+  opacity: 0.7;
+}
+.button.tonal {
+  background: var(--raised);
+  color: var(--ink);
+}
+.button.danger {
+  background: var(--error);
+}
