@@ -1,0 +1,33 @@
+import {clsx} from 'clsx';
+import type {ReactNode} from 'react';
+import {Icon, type Glyph} from './Icon';
+import {Touchable, type TouchableProps} from './Touchable';
+import {Typography} from './Typography';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  label: string;
+  selected?: boolean;
+  trailingIcon?: Glyph;
+}
+
+export function Chip({
+  label,
+  selected,
+  trailingIcon,
+  ...props
+}: Props): ReactNode {
+  const tone = selected ? 'on-ink' : 'ink';
+  return (
+    <Touchable
+      className={clsx(
+        'min-h-11 flex-row items-center gap-1.5 rounded-full px-4',
+        selected ? 'bg-ink' : 'bg-raised',
+      )}
+      {...props}>
+      <Typography variant="label" tone={tone}>
+        {label}
+      </Typography>
+      {trailingIcon && <Icon glyph={trailingIcon} tone={tone} size={14} />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,60 @@
+import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
+import {Typography, type Tone} from './Typography';
+
+interface Props {
+  title: string;
+  caption?: string;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Shown at the end, as part of the row. */
+  note?: ReactNode;
+  /** A button or switch of its own, in place of the arrow. */
+  control?: ReactNode;
+  onPress?: () => void;
+}
+
+const ROW = 'min-h-[52px] flex-1 flex-row items-center gap-3 py-1.5';
+
+export function ListRow({
+  title,
+  caption,
+  tone,
+  leading,
+  note,
+  control,
+  onPress,
+}: Props): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Typography variant="label" tone={tone}>
+          {title}
+        </Typography>
+        {caption ? (
+          <Typography variant="caption" tone="soft">
+            {caption}
+          </Typography>
+        ) : null}
+      </View>
+      {note}
+    </>
+  );
+  return (
+    <View className="flex-row items-center gap-2">
+      {onPress ? (
+        <Touchable onPress={onPress} className={ROW}>
+          {content}
+          {!control && <Icon glyph={ArrowRight2} tone="soft" size={16} />}
+        </Touchable>
+      ) : (
+        <View className={ROW}>{content}</View>
+      )}
+      {control}
+    </View>
+  );
+}

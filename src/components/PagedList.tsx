@@ -1,0 +1,66 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {GUTTER} from '../constants/layout';
+import {useBottomClearance} from '../hooks/useBottomClearance';
+import type {PagedQuery} from '../hooks/usePagedQuery';
+import {ActionButton} from './ActionButton';
+import {Loaded} from './states/Loaded';
+import {OfflineBanner} from './states/OfflineBanner';
+import {StaleBanner} from './states/StaleBanner';
+import {usePullToRefresh} from './states/usePullToRefresh';
+
+interface Props<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
+  query: PagedQuery<Item>;
+  header?: ReactElement;
+  skeleton: ReactElement;
+  empty: ReactElement;
+}
+
+/** A list with all its states, which pulls to refresh and pages as it scrolls. */
+export function PagedList<Item extends {id: string}>({
+  query,
+  header,
+  skeleton,
+  empty,
+  renderItem,
+}: Props<Item>): ReactNode {
+  const {t} = useTranslation();
+  const paddingBottom = useBottomClearance();
+  const refreshControl = usePullToRefresh(query.refetch);
+  const loadMore = (): void => void query.fetchNextPage({cancelRefetch: false});
+  return (
+    <>
+      <OfflineBanner className="mx-5 my-2" />
+      <StaleBanner query={query} />
+      <FlashList
+        data={query.data}
+        renderItem={renderItem}
+        keyExtractor={({id}) => id}
+        contentContainerStyle={{paddingHorizontal: GUTTER, paddingBottom}}
+        maintainVisibleContentPosition={{disabled: true}}
+        refreshControl={refreshControl}
+        onEndReached={query.hasNextPage ? loadMore : undefined}
+        onEndReachedThreshold={1.5}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Loaded query={query} skeleton={skeleton}>
+            {() => empty}
+          </Loaded>
+        }
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <ActionButton
+              variant="text"
+              compact
+              needsNetwork
+              label={t('actions.showMore')}
+              pending={query.isFetchingNextPage}
+              onPress={loadMore}
+            />
+          ) : null
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {BackButton} from './BackButton';
+import {TopBar} from './TopBar';
+import {Typography} from './Typography';
+
+interface Props {
+  title?: string;
+  subtitle?: ReactNode;
+  /** Buttons on the right. */
+  children?: ReactNode;
+}
+
+export const ScreenHeader = ({title, subtitle, children}: Props): ReactNode => (
+  <TopBar>
+    <BackButton />
+    <View className="flex-1 items-center">
+      {title ? (
+        <Typography
+          role="heading"
+          variant="subheading"
+          numberOfLines={2}
+          className="text-center">
+          {title}
+        </Typography>
+      ) : null}
+      {subtitle}
+    </View>
+    <View className="min-w-11 flex-row gap-2">{children}</View>
+  </TopBar>
+);

@@ -1,0 +1,48 @@
+import {clsx} from 'clsx';
+import type {ReactNode} from 'react';
+import {Text, type TextProps} from 'react-native';
+
+const variants = {
+  display: 'text-[32px] leading-[42px] font-bold',
+  title: 'text-2xl font-semibold',
+  heading: 'text-xl font-semibold',
+  subheading: 'text-base font-semibold',
+  label: 'text-sm font-semibold',
+  body: 'text-sm font-medium',
+  tag: 'text-xs leading-[18px] font-semibold',
+  caption: 'text-xs leading-[18px] font-normal',
+};
+
+const tones = {
+  ink: 'text-ink',
+  soft: 'text-soft',
+  'accent-text': 'text-accent-text',
+  price: 'text-price',
+  success: 'text-success',
+  warning: 'text-warning',
+  error: 'text-error',
+  info: 'text-info',
+  'on-ink': 'text-on-ink',
+  'on-tile': 'text-on-tile',
+  'on-cover': 'text-on-cover',
+};
+
+export type Tone = keyof typeof tones;
+
+interface Props extends TextProps {
+  variant?: keyof typeof variants;
+  tone?: Tone;
+}
+
+export const Typography = ({
+  variant = 'body',
+  tone = 'ink',
+  className,
+  ...props
+}: Props): ReactNode => (
+  <Text
+    maxFontSizeMultiplier={1.6}
+    className={clsx('font-sans', variants[variant], tones[tone], className)}
+    {...props}
+  />
+);

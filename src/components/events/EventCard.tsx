@@ -1,0 +1,78 @@
+import type {EventSummary} from '@hitoase/contract/events';
+import {useNavigation} from '@react-navigation/native';
+import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
+import {memo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useLiveCounts} from '../../hooks/events/useLiveCounts';
+import {useTimeSpan} from '../../hooks/events/useTimeSpan';
+import {SportTile} from '../art/SportTile';
+import {Card} from '../Card';
+import {Icon} from '../Icon';
+import {Tag} from '../Tag';
+import {Typography} from '../Typography';
+import {CapacityRing} from './CapacityRing';
+import {EventStatusTag} from './EventStatusTag';
+import {Fee} from './Fee';
+
+export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const hours = useTimeSpan(event);
+  const {id, joinedCount, capacity, genderCondition, tournamentFormat} = event;
+  useLiveCounts(id);
+
+  return (
+    <Card
+      className="gap-3"
+      onPress={() => navigation.navigate('EventDetail', {id})}>
+      <View className="flex-row items-center gap-3.5">
+        <SportTile sport={event.sport} />
+        <View className="flex-1">
+          <Typography variant="tag" tone="soft">
+            {hours}
+          </Typography>
+          <Typography variant="subheading" numberOfLines={2}>
+            {event.title}
+          </Typography>
+          <View className="flex-row items-center gap-1">
+            <Icon glyph={Location} tone="soft" size={14} />
+            <Typography
+              variant="caption"
+              tone="soft"
+              numberOfLines={1}
+              className="flex-1">
+              {event.venueName}
+            </Typography>
+          </View>
+        </View>
+      </View>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 flex-row flex-wrap gap-1.5">
+          <EventStatusTag event={event} />
+          {tournamentFormat && (
+            <Tag
+              icon={Cup}
+              tone="price"
+              label={t(`tournamentFormats.${tournamentFormat}`)}
+            />
+          )}
+          {genderCondition !== 'any' && (
+            <Tag label={t(`genderConditions.${genderCondition}`)} />
+          )}
+        </View>
+        <Fee yen={event.feeYen} />
+        <View className="flex-row items-center gap-1.5">
+          <CapacityRing taken={joinedCount} capacity={capacity} />
+          <Typography variant="label">
+            {joinedCount}
+            <Typography variant="caption" tone="soft">
+              /{capacity}
+            </Typography>
+          </Typography>
+        </View>
+      </View>
+    </Card>
+  );
+});

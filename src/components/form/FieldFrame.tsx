@@ -1,0 +1,71 @@
+import {clsx} from 'clsx';
+import type {ReactNode} from 'react';
+import type {Control, FieldError, FieldValues, Path} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {describeIssue} from '../../../translations/translator';
+import {Typography} from '../Typography';
+
+interface Labelled {
+  label: string;
+  hint?: string;
+  optional?: boolean;
+}
+
+export interface FieldProps<
+  Values extends FieldValues,
+  Parsed,
+> extends Labelled {
+  control: Control<Values, unknown, Parsed>;
+  name: Path<Values>;
+}
+
+interface Props extends Labelled {
+  error?: FieldError;
+  children: ReactNode;
+}
+
+/** The classes of an input's box. */
+export const fieldBox = (error?: FieldError, focused?: boolean): string =>
+  clsx(
+    'min-h-12 flex-row items-center gap-2 rounded-2xl',
+    focused ? 'border-2 px-[13px]' : 'border px-3.5',
+    error ? 'border-error' : focused ? 'border-ink' : 'border-outline',
+  );
+
+/** A field's label above it, and its error or hint below. */
+export function FieldFrame({
+  label,
+  hint,
+  optional,
+  error,
+  children,
+}: Props): ReactNode {
+  const {t} = useTranslation();
+  // The server words its own refusals.
+  const problem =
+    error?.message &&
+    (error.type === 'server' ? error.message : describeIssue(t, error.message));
+  return (
+    <View className="gap-1.5 pb-1">
+      <View className="flex-row items-baseline gap-1.5">
+        <Typography variant="label">{label}</Typography>
+        {optional && (
+          <Typography variant="caption" tone="soft">
+            {t('form.optional')}
+          </Typography>
+        )}
+      </View>
+      {children}
+      {problem ? (
+        <Typography role="alert" variant="caption" tone="error">
+          {problem}
+        </Typography>
+      ) : hint ? (
+        <Typography variant="caption" tone="soft">
+          {hint}
+        </Typography>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {useFormState, type FieldValues} from 'react-hook-form';
+import {useLeaveGuard} from '../../hooks/useLeaveGuard';
+import type {SchemaForm} from '../../hooks/useSchemaForm';
+import {BottomBar} from '../BottomBar';
+import {Screen} from '../Screen';
+import {ScreenHeader} from '../ScreenHeader';
+import {ScrollBody} from '../ScrollBody';
+import {SubmitButton} from './SubmitButton';
+
+interface Props<Values extends FieldValues, Parsed> {
+  form: SchemaForm<Values, Parsed>;
+  title: string;
+  action: string;
+  children: ReactNode;
+}
+
+/** A screen of fields with its button pinned. Navigate away inside `save`. */
+export function FormScreen<Values extends FieldValues, Parsed>({
+  form,
+  title,
+  action,
+  children,
+}: Props<Values, Parsed>): ReactNode {
+  const {isDirty, isSubmitting} = useFormState({control: form.control});
+  useLeaveGuard(isDirty && !isSubmitting);
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <ScrollBody>{children}</ScrollBody>
+      <BottomBar>
+        <SubmitButton form={form} label={action} />
+      </BottomBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import {countCharacters} from '@hitoase/contract/fields';
+import {clsx} from 'clsx';
+import {useState, type ReactNode} from 'react';
+import {useController, type FieldValues} from 'react-hook-form';
+import {View} from 'react-native';
+import {Typography} from '../Typography';
+import {fieldBox, FieldFrame, type FieldProps} from './FieldFrame';
+import {PlainInput, type PlainInputProps} from './PlainInput';
+
+export interface TextFieldProps<Values extends FieldValues, Parsed>
+  extends FieldProps<Values, Parsed>, PlainInputProps {
+  /** Shows a counter. The schema does the refusing. */
+  max?: number;
+  trailing?: ReactNode;
+}
+
+export function TextField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  label,
+  hint,
+  optional,
+  max,
+  trailing,
+  ...input
+}: TextFieldProps<Values, Parsed>): ReactNode {
+  const {
+    field,
+    fieldState: {error},
+  } = useController({control, name});
+  const [focused, setFocused] = useState(false);
+  const text = String(field.value ?? '');
+  const length = countCharacters(text);
+  return (
+    <FieldFrame label={label} hint={hint} optional={optional} error={error}>
+      <View className={fieldBox(error, focused)}>
+        <PlainInput
+          ref={field.ref}
+          aria-label={label}
+          defaultValue={text}
+          onChangeText={field.onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={clsx(
+            'flex-1 py-2.5 text-[14px] font-medium',
+            input.multiline ? 'min-h-28' : 'min-h-11',
+          )}
+          {...input}
+        />
+        {max !== undefined && length > 0 && (
+          <Typography
+            variant="caption"
+            tone={length > max ? 'error' : 'soft'}
+            className={clsx(input.multiline && 'self-end pb-2')}>
+            {length}/{max}
+          </Typography>
+        )}
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {Glyph} from '../Icon';
+import {IconDisc} from '../IconDisc';
+import {ListRow} from '../ListRow';
+import {Sheet, type SheetProps} from './Sheet';
+
+export interface MenuItem {
+  label: string;
+  caption?: string;
+  icon: Glyph;
+  destructive?: boolean;
+  onPress: () => unknown;
+}
+
+export const MenuSheet = ({
+  items,
+  ...sheet
+}: SheetProps & {items: MenuItem[]}): ReactNode => (
+  <Sheet {...sheet}>
+    <View className="gap-1">
+      {items.map(({label, caption, icon, destructive, onPress}) => (
+        <ListRow
+          key={label}
+          title={label}
+          caption={caption}
+          tone={destructive ? 'error' : 'ink'}
+          leading={<IconDisc icon={icon} />}
+          onPress={() => {
+            sheet.onClose();
+            onPress();
+          }}
+        />
+      ))}
+    </View>
+  </Sheet>
+);

@@ -1,0 +1,67 @@
+import type {FetchStatus} from '@tanstack/react-query';
+import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
+import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
+import SearchStatus from 'iconsax-react-nativejs/dist/esm/SearchStatus';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {hasCode} from '../../services/apiError';
+import {EmptyState} from './EmptyState';
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  fetchStatus: FetchStatus;
+  refetch: () => Promise<unknown>;
+}
+
+interface Props<Data> {
+  query: QueryState<Data>;
+  skeleton: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, or else why there is none and what to do about it. */
+export function Loaded<Data>({
+  query,
+  skeleton,
+  children,
+}: Props<Data>): ReactNode {
+  const {t} = useTranslation();
+  // Before the data: a cached copy must not outlive the right to see it.
+  if (hasCode(query.error, 'not-found', 'invalid-input')) {
+    return (
+      <EmptyState
+        icon={SearchStatus}
+        title={t('states.gone')}
+        message={t('errors.not-found')}
+      />
+    );
+  }
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  if (query.fetchStatus === 'paused') {
+    return (
+      <EmptyState
+        icon={CloudCross}
+        title={t('states.notSaved')}
+        message={t('states.notSavedMessage')}
+      />
+    );
+  }
+  if (query.error && query.fetchStatus === 'idle') {
+    const retry = {
+      label: t('actions.retry'),
+      onPress: () => void query.refetch(),
+    };
+    return (
+      <EmptyState
+        icon={Danger}
+        title={t('states.failed')}
+        message={query.error.message}
+        action={retry}
+      />
+    );
+  }
+  return skeleton;
+}

@@ -1,0 +1,23 @@
+import {uuid} from 'expo-modules-core';
+import Share from 'react-native-share';
+import {io} from 'socket.io-client';
+import type {Device} from '../device';
+import {crashReporter} from './crashReporter';
+import {dateTimePicker} from './dateTimePicker';
+import {createNetworkWatcher} from './network';
+import {notifier} from './notifier';
+import {photos} from './photos';
+import {tokenStorage} from './tokenStorage';
+
+export const createNativeDevice = (serverUrl: string): Device => ({
+  serverUrl,
+  tokenStorage,
+  crashReporter,
+  dateTimePicker,
+  notifier,
+  photos,
+  openSocket: io,
+  watchNetwork: createNetworkWatcher(serverUrl),
+  share: content => Share.open({...content, failOnCancel: false}),
+  createUuid: uuid.v4,
+});

@@ -1,0 +1,17 @@
+import type {SignedIn} from '@hitoase/contract/accounts';
+import {accountsApi} from '../../services/accountsApi';
+import {queryClient} from '../../services/queryClient';
+import {keepSession} from '../../services/session';
+import {useAction, type ActionOf} from '../useAction';
+import {meKey} from './useMe';
+
+function enter({user, ...tokens}: SignedIn): Promise<void> {
+  queryClient.setQueryData(meKey, user);
+  return keepSession({...tokens, userId: user.id});
+}
+
+export const useSignIn = (): ActionOf<typeof accountsApi.signIn> =>
+  useAction(accountsApi.signIn, enter);
+
+export const useSignUp = (): ActionOf<typeof accountsApi.signUp> =>
+  useAction(accountsApi.signUp, enter);

@@ -1,0 +1,27 @@
+import {useEffect} from 'react';
+import {queryClient} from '../../services/queryClient';
+import {getSocket} from '../../services/socket';
+import {useOnline} from '../../store/connection';
+import {useServerEvent} from './useServerEvent';
+
+const RESYNC_SPREAD_MS = 2000;
+
+const catchUp = (): void => void queryClient.invalidateQueries();
+
+/** Keeps the socket connected while online, and refetches what it missed. */
+export function useSocketConnection(): void {
+  const online = useOnline();
+
+  useServerEvent('connect', catchUp);
+  // Everyone hears a resync at once, so they don't all refetch at once.
+  useServerEvent('resync', () =>
+    setTimeout(catchUp, Math.random() * RESYNC_SPREAD_MS),
+  );
+
+  useEffect(() => {
+    if (online) {
+      const socket = getSocket().connect();
+      return () => void socket.disconnect();
+    }
+  }, [online]);
+}

@@ -1,0 +1,40 @@
+import {useLinkTo} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {getDevice} from '../../device/device';
+import type {Push} from '../../device/notices';
+import {showNotice} from '../../services/notices';
+import {notificationsApi} from '../../services/notificationsApi';
+import {queryClient} from '../../services/queryClient';
+import {noticePath} from '../../utils/noticePath';
+import {useServerEvent} from '../live/useServerEvent';
+import {notificationKeys} from './useNotifications';
+
+async function register(push: Push): Promise<void> {
+  const {token, platform} = await push.identify();
+  await push.gateway.registerToken(token, platform);
+  await notificationsApi.registerDevice({token, platform});
+}
+
+/** Shows the notices that come over the socket or as pushes, and opens them on a tap. */
+export function useNoticeDelivery(): void {
+  const {notifier, push} = getDevice();
+  const linkTo = useLinkTo();
+  const registration = useMutation({mutationFn: register});
+
+  useEffect(() => {
+    void notifier.requestPermission();
+    return push?.gateway.onReceive(showNotice);
+  }, [notifier, push]);
+  useEffect(
+    () =>
+      notifier.onTap(notice => linkTo(noticePath(notice) ?? '/notifications')),
+    [notifier, linkTo],
+  );
+
+  useServerEvent('connect', () => push && registration.mutate(push));
+  useServerEvent('notification:new', notification => {
+    showNotice(notification);
+    return queryClient.invalidateQueries({queryKey: notificationKeys.all});
+  });
+}

@@ -1,0 +1,67 @@
+import {useMutation} from '@tanstack/react-query';
+import {translator} from '../../translations/translator';
+import {isTransient} from '../services/apiError';
+import {askToConfirm, type Question} from '../store/confirmation';
+import {showToast} from '../utils/toast';
+
+export interface Action<Input, Result = unknown> {
+  /** For buttons: a refusal is shown as a toast. */
+  run: (input: Input, onDone?: (result: Result) => void) => void;
+  confirmThenRun: (
+    question: Question,
+    input: Input,
+    onDone?: (result: Result) => void,
+  ) => void;
+  /** For forms, which show a refusal themselves. */
+  attempt: (input: Input) => Promise<Result>;
+  pending: boolean;
+}
+
+/** The action that wraps one function of an API. */
+export type ActionOf<Send extends (input: never) => Promise<unknown>> = Action<
+  Parameters<Send>[0],
+  Awaited<ReturnType<Send>>
+>;
+
+async function withRetryPrompt<Result>(
+  send: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await send();
+  } catch (error) {
+    const again =
+      isTransient(error) &&
+      (await askToConfirm({
+        title: translator.t('states.failed'),
+        message: error.message,
+        action: translator.t('actions.retry'),
+      }));
+    if (!again) {
+      throw error;
+    }
+    return withRetryPrompt(send);
+  }
+}
+
+/** A write. A server error or a timeout offers to try it again. */
+export function useAction<Input, Result>(
+  send: (input: Input) => Promise<Result>,
+  onSuccess?: (result: Result, input: Input) => unknown,
+): Action<Input, Result> {
+  const {mutateAsync, isPending} = useMutation({
+    mutationFn: (input: Input) => withRetryPrompt(() => send(input)),
+    onSuccess,
+  });
+  const run: Action<Input, Result>['run'] = (input, onDone) => {
+    mutateAsync(input).then(onDone, ({message}: Error) =>
+      showToast(message, 'error'),
+    );
+  };
+  return {
+    run,
+    confirmThenRun: (question, input, onDone) =>
+      void askToConfirm(question).then(yes => yes && run(input, onDone)),
+    attempt: input => mutateAsync(input),
+    pending: isPending,
+  };
+}

@@ -1,0 +1,48 @@
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
+import {translator} from '../../translations/translator';
+import {installDevice, type Device} from '../device/device';
+import {followTrackingChoice} from '../services/crashReports';
+import {restoreSession} from '../services/session';
+import {prepareSocket} from '../services/socket';
+import {useConnection} from '../store/connection';
+import {usePreferences} from '../store/preferences';
+
+function applyLanguage(): void {
+  const {language} = usePreferences.getState();
+  const locale =
+    language === 'system'
+      ? Intl.DateTimeFormat().resolvedOptions().locale
+      : language;
+  void translator.changeLanguage(locale.startsWith('ja') ? 'ja' : 'en');
+}
+
+/** Connects the app to its device, and says when what was stored has been read. */
+export function useAppStart(device: Device): boolean {
+  const [started, setStarted] = useState(false);
+
+  useEffect(() => {
+    installDevice(device);
+    prepareSocket();
+    const foreground = AppState.addEventListener('change', state =>
+      focusManager.setFocused(state === 'active'),
+    );
+    const stops = [
+      () => foreground.remove(),
+      followTrackingChoice(),
+      usePreferences.subscribe(applyLanguage),
+      device.watchNetwork(online => {
+        useConnection.setState({online});
+        onlineManager.setOnline(online);
+      }),
+    ];
+    void Promise.allSettled([
+      usePreferences.persist.rehydrate(),
+      restoreSession(),
+    ]).then(() => setStarted(true));
+    return () => stops.forEach(stop => stop());
+  }, [device]);
+
+  return started;
+}

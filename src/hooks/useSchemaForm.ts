@@ -1,0 +1,53 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type {z} from 'zod';
+import {ApiError} from '../services/apiError';
+
+export type SchemaForm<Typed extends FieldValues, Parsed> = UseFormReturn<
+  Typed,
+  unknown,
+  Parsed
+> & {
+  submit: () => void;
+};
+
+/** A form checked by the contract's schema, with refusals shown at their fields. */
+export function useSchemaForm<
+  Typed extends FieldValues,
+  Parsed extends FieldValues,
+>(
+  schema: z.ZodType<Parsed, Typed>,
+  defaultValues: DefaultValues<NoInfer<Typed>>,
+  save: (values: Parsed) => Promise<unknown>,
+): SchemaForm<Typed, Parsed> {
+  const form = useForm<Typed, unknown, Parsed>({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+
+  function showRefusal(error: Error): void {
+    const problems = Object.entries(
+      error instanceof ApiError ? error.fields : {},
+    ).filter(([name]) => name in form.getValues());
+    for (const [name, message] of problems) {
+      form.setError(
+        name as Path<Typed>,
+        {type: 'server', message},
+        {shouldFocus: true},
+      );
+    }
+    if (problems.length === 0) {
+      form.setError('root', {message: error.message});
+    }
+  }
+
+  const {isSubmitting} = form.formState;
+  const submit = form.handleSubmit(values => save(values).catch(showRefusal));
+  return {...form, submit: () => void (isSubmitting || submit())};
+}

@@ -1,0 +1,30 @@
+import {LINK_PATH, LINK_SCHEME} from '@hitoase/contract/links';
+import {createStaticNavigation, DefaultTheme} from '@react-navigation/native';
+import {useMemo, type ReactNode} from 'react';
+import {getDevice} from '../device/device';
+import {useColours} from '../hooks/useTheme';
+import {rootStack} from './rootStack';
+
+const Navigation = createStaticNavigation(rootStack);
+
+export function AppNavigation(): ReactNode {
+  const {page} = useColours();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: {...DefaultTheme.colors, background: page},
+    }),
+    [page],
+  );
+  const linking = useMemo(
+    () => ({prefixes: [LINK_SCHEME, getDevice().serverUrl + LINK_PATH]}),
+    [],
+  );
+  return (
+    <Navigation
+      theme={theme}
+      linking={linking}
+      documentTitle={{enabled: false}}
+    />
+  );
+}

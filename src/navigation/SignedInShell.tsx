@@ -1,0 +1,32 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {useLanguageSync} from '../hooks/account/useLanguageSync';
+import {useEventUpdates} from '../hooks/events/useEventUpdates';
+import {useSocketConnection} from '../hooks/live/useSocketConnection';
+import {useNoticeDelivery} from '../hooks/notifications/useNoticeDelivery';
+import {TrackingChoiceScreen} from '../screens/auth/TrackingChoiceScreen';
+import {usePreferences} from '../store/preferences';
+import {useMyId} from '../store/session';
+
+/** What runs behind every screen while someone is signed in. */
+function LiveUpdates(): null {
+  useEventUpdates();
+  useNoticeDelivery();
+  useLanguageSync();
+  useSocketConnection();
+  return null;
+}
+
+export function SignedInShell({children}: PropsWithChildren): ReactNode {
+  const myId = useMyId();
+  const unasked = usePreferences(({tracking}) => tracking === 'unasked');
+  // Not a route, so that a link which led to sign-in still opens afterwards.
+  if (myId && unasked) {
+    return <TrackingChoiceScreen />;
+  }
+  return (
+    <>
+      {myId ? <LiveUpdates /> : null}
+      {children}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {clsx} from 'clsx';
+import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
+import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
+import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
+import Message from 'iconsax-react-nativejs/dist/esm/Message';
+import Profile from 'iconsax-react-nativejs/dist/esm/Profile';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {CountBadge} from '../components/CountBadge';
+import {Icon} from '../components/Icon';
+import {Touchable} from '../components/Touchable';
+import {Typography} from '../components/Typography';
+import {MOTION_MS} from '../constants/layout';
+import {useColours} from '../hooks/useTheme';
+
+const icons = {Home: Home2, Calendar, Map: Map1, Inbox: Message, Profile};
+
+interface TabProps {
+  name: keyof typeof icons;
+  active: boolean;
+  count?: number;
+  onPress: () => void;
+}
+
+const styles = StyleSheet.create({tab: {flexBasis: 44}});
+
+function DockTab({name, active, count, onPress}: TabProps): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'tabs'});
+  const width = useAnimatedStyle(
+    () => ({flexGrow: withTiming(active ? 12 : 1, {duration: MOTION_MS})}),
+    [active],
+  );
+  return (
+    <Animated.View style={[styles.tab, width]}>
+      <Touchable
+        role="tab"
+        aria-label={count ? t('unread', {tab: t(name), count}) : t(name)}
+        aria-selected={active}
+        onPress={onPress}
+        className={clsx(
+          'h-12 flex-row items-center justify-center gap-1.5 rounded-full',
+          active && 'bg-ink',
+        )}>
+        <View>
+          <Icon
+            glyph={icons[name]}
+            tone={active ? 'on-ink' : 'outline'}
+            size={22}
+            bold
+          />
+          <CountBadge count={count} className="absolute -right-2.5 -top-2.5" />
+        </View>
+        {active && (
+          <Typography
+            variant="tag"
+            tone="on-ink"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
+            className="shrink">
+            {t(name)}
+          </Typography>
+        )}
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+export function TabDock({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactNode {
+  const {shadow} = useColours();
+  return (
+    <View
+      role="tablist"
+      className="absolute inset-x-3 flex-row rounded-full border border-rim bg-card p-[7px]"
+      style={{
+        bottom: Math.max(insets.bottom, 16),
+        boxShadow: `0 6px 24px ${shadow}`,
+      }}>
+      {state.routes.map(({key, name}, index) => (
+        <DockTab
+          key={key}
+          name={name as TabProps['name']}
+          active={index === state.index}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import type {StaticParamList} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {ConfirmSheet} from '../components/sheets/ConfirmSheet';
+import {ForgotPasswordScreen} from '../screens/auth/ForgotPasswordScreen';
+import {NewPasswordScreen} from '../screens/auth/NewPasswordScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {SignUpScreen} from '../screens/auth/SignUpScreen';
+import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
+import {useMyId} from '../store/session';
+import {eventScreens} from './eventScreens';
+import {SignedInShell} from './SignedInShell';
+import {tabs} from './tabs';
+import {teamScreens} from './teamScreens';
+
+const useSignedIn = (): boolean => Boolean(useMyId());
+const useSignedOut = (): boolean => !useMyId();
+
+export const rootStack = createNativeStackNavigator({
+  screenOptions: {headerShown: false},
+  // Sheets stand inside the navigator, so that their content can navigate.
+  layout: ({children}) => (
+    <BottomSheetModalProvider>
+      <SignedInShell>{children}</SignedInShell>
+      <ConfirmSheet />
+    </BottomSheetModalProvider>
+  ),
+  // A link that needs a sign-in opens once the user has signed in.
+  UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
+  groups: {
+    SignedIn: {
+      if: useSignedIn,
+      screens: {
+        Tabs: tabs,
+        Notifications: {screen: NotificationsScreen, linking: 'notifications'},
+        ...eventScreens,
+        ...teamScreens,
+      },
+    },
+    SignedOut: {
+      if: useSignedOut,
+      screens: {
+        SignIn: {screen: SignInScreen, linking: 'sign-in'},
+        SignUp: {screen: SignUpScreen, linking: 'sign-up/:inviteCode?'},
+        ForgotPassword: {
+          screen: ForgotPasswordScreen,
+          linking: 'forgot-password',
+        },
+        NewPassword: {
+          screen: NewPasswordScreen,
+          linking: 'new-password/:email',
+        },
+      },
+    },
+  },
+});
+
+export type RootParams = StaticParamList<typeof rootStack>;

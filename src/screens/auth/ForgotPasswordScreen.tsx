@@ -1,0 +1,35 @@
+import {accountRoutes} from '@hitoase/contract/accounts';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FormScreen} from '../../components/form/FormScreen';
+import {Typography} from '../../components/Typography';
+import {useRequestReset} from '../../hooks/account/usePasswordReset';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {EmailField} from './components/EmailField';
+
+export function ForgotPasswordScreen(): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'reset'});
+  const navigation = useNavigation();
+  const request = useRequestReset();
+  const form = useSchemaForm(
+    accountRoutes.requestReset.input,
+    {email: ''},
+    async ({email}) => {
+      await request.attempt({email});
+      navigation.dispatch(StackActions.replace('NewPassword', {email}));
+    },
+  );
+
+  return (
+    <FormScreen form={form} title={t('title')} action={t('sendCode')}>
+      <Typography tone="soft">{t('intro')}</Typography>
+      <EmailField
+        control={form.control}
+        name="email"
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import {accountRoutes} from '@hitoase/contract/accounts';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StatusBar, View} from 'react-native';
+import {ActionButton} from '../../components/ActionButton';
+import {PasswordField} from '../../components/form/PasswordField';
+import {SubmitButton} from '../../components/form/SubmitButton';
+import {Screen} from '../../components/Screen';
+import {Banner} from '../../components/states/Banner';
+import {OfflineBanner} from '../../components/states/OfflineBanner';
+import {Typography} from '../../components/Typography';
+import {useSignIn} from '../../hooks/account/useSignIn';
+import {useBottomClearance} from '../../hooks/useBottomClearance';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useSession} from '../../store/session';
+import {EmailField} from './components/EmailField';
+import {WelcomeHero} from './components/WelcomeHero';
+
+export function SignInScreen(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const paddingBottom = useBottomClearance();
+  const endedBecause = useSession(state => state.endedBecause);
+  const form = useSchemaForm(
+    accountRoutes.signIn.input,
+    {email: '', password: ''},
+    useSignIn().attempt,
+  );
+
+  return (
+    <Screen>
+      {focused && <StatusBar barStyle="light-content" />}
+      <ScrollView
+        className="flex-1"
+        bounces={false}
+        keyboardShouldPersistTaps="handled">
+        <WelcomeHero />
+        <View className="-mt-6 gap-3 rounded-t-3xl bg-page px-5 pt-6">
+          <Typography role="heading" variant="heading">
+            {t('signIn.title')}
+          </Typography>
+          {endedBecause ? (
+            <Banner icon={InfoCircle} tone="warning" text={endedBecause} />
+          ) : null}
+          <EmailField
+            control={form.control}
+            name="email"
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+          <PasswordField
+            control={form.control}
+            name="password"
+            label={t('account.password')}
+            autoComplete="current-password"
+            enterKeyHint="go"
+            onSubmitEditing={form.submit}
+          />
+          <ActionButton
+            variant="text"
+            compact
+            label={t('signIn.forgot')}
+            className="-mt-2 self-end"
+            onPress={() => navigation.navigate('ForgotPassword')}
+          />
+        </View>
+      </ScrollView>
+      <View className="gap-2.5 px-5 pt-2" style={{paddingBottom}}>
+        <OfflineBanner />
+        <SubmitButton form={form} label={t('signIn.title')} />
+        <ActionButton
+          variant="outline"
+          label={t('signUp.title')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+      </View>
+    </Screen>
+  );
+}

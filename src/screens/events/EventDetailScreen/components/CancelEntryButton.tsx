@@ -1,0 +1,25 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../../../../components/ActionButton';
+import {useCancelEntry} from '../../../../hooks/events/useEntry';
+
+export function CancelEntryButton({eventId}: {eventId: string}): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'event.cancelEntry'});
+  const cancel = useCancelEntry();
+  const question = {
+    title: t('title'),
+    message: t('message'),
+    action: t('action'),
+    dismissal: t('keep'),
+    destructive: true,
+  };
+  return (
+    <ActionButton
+      variant="outline"
+      needsNetwork
+      label={t('action')}
+      pending={cancel.pending}
+      onPress={() => cancel.confirmThenRun(question, {id: eventId})}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import NotificationBing from 'iconsax-react-nativejs/dist/esm/NotificationBing';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {EmptyState} from '../../components/states/EmptyState';
+import {RowsSkeleton} from '../../components/states/Skeleton';
+import {useMarkRead} from '../../hooks/notifications/useMarkRead';
+import {useNotifications} from '../../hooks/notifications/useNotifications';
+import {NotificationCard} from './components/NotificationCard';
+
+export function NotificationsScreen(): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'notifications'});
+  const navigation = useNavigation();
+  const notifications = useNotifications();
+  useMarkRead(notifications.data?.find(({read}) => !read)?.createdAt);
+  const findGame = (): void =>
+    navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} />
+      <PagedList
+        query={notifications}
+        skeleton={<RowsSkeleton />}
+        empty={
+          <EmptyState
+            icon={NotificationBing}
+            title={t('empty')}
+            message={t('emptyMessage')}
+            action={{label: t('findGame'), onPress: findGame}}
+          />
+        }
+        renderItem={({item}) => <NotificationCard notification={item} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import {useQueryClient} from '@tanstack/react-query';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Screen} from '../../components/Screen';
+import {ScrollBody} from '../../components/ScrollBody';
+import {Loaded} from '../../components/states/Loaded';
+import {OfflineBanner} from '../../components/states/OfflineBanner';
+import {RowsSkeleton} from '../../components/states/Skeleton';
+import {useMe} from '../../hooks/account/useMe';
+import {MyTeams} from './components/MyTeams';
+import {ProfileHeader} from './components/ProfileHeader';
+import {SignOutButton} from './components/SignOutButton';
+
+export function ProfileScreen(): ReactNode {
+  const {top} = useSafeAreaInsets();
+  const queryClient = useQueryClient();
+  const me = useMe();
+  return (
+    <Screen>
+      <View style={{height: top}} />
+      <ScrollBody onRefresh={() => queryClient.invalidateQueries()}>
+        <View className="pt-6">
+          <Loaded query={me} skeleton={<RowsSkeleton rows={1} />}>
+            {user => <ProfileHeader me={user} />}
+          </Loaded>
+        </View>
+        <OfflineBanner />
+        <MyTeams />
+        <SignOutButton />
+      </ScrollBody>
+    </Screen>
+  );
+}

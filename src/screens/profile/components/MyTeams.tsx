@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import People from 'iconsax-react-nativejs/dist/esm/People';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ActionButton} from '../../../components/ActionButton';
+import {Avatar} from '../../../components/Avatar';
+import {Card} from '../../../components/Card';
+import {IconDisc} from '../../../components/IconDisc';
+import {ListRow} from '../../../components/ListRow';
+import {SectionHeader} from '../../../components/SectionHeader';
+import {Loaded} from '../../../components/states/Loaded';
+import {RowsSkeleton} from '../../../components/states/Skeleton';
+import {Tag} from '../../../components/Tag';
+import {useMyTeams} from '../../../hooks/teams/useMyTeams';
+import {useMyId} from '../../../store/session';
+
+export function MyTeams(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const myId = useMyId();
+  const query = useMyTeams();
+  return (
+    <View>
+      <SectionHeader title={t('teams.mine')}>
+        <ActionButton
+          variant="text"
+          compact
+          label={t('teams.create')}
+          onPress={() => navigation.navigate('CreateTeam')}
+        />
+      </SectionHeader>
+      <Loaded query={query} skeleton={<RowsSkeleton rows={2} />}>
+        {teams => (
+          <Card rows>
+            {teams.map(team => (
+              <ListRow
+                key={team.id}
+                leading={<Avatar of={team} />}
+                title={team.name}
+                caption={`${t(`sports.${team.sport}`)} · ${t('teams.members', {count: team.memberCount})}`}
+                note={
+                  team.ownerId === myId && (
+                    <Tag tone="price" label={t('teams.owner')} />
+                  )
+                }
+              />
+            ))}
+            {teams.length === 0 && (
+              <ListRow
+                leading={<IconDisc icon={People} />}
+                title={t('teams.none')}
+                caption={t('teams.noneMessage')}
+              />
+            )}
+          </Card>
+        )}
+      </Loaded>
+    </View>
+  );
+}

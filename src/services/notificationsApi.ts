@@ -1,0 +1,4 @@
+import {notificationRoutes} from '@hitoase/contract/notifications';
+import {createApi} from './http';
+
+export const notificationsApi = createApi(notificationRoutes);

@@ -1,0 +1,4 @@
+import {teamRoutes} from '@hitoase/contract/teams';
+import {createApi} from './http';
+
+export const teamsApi = createApi(teamRoutes);

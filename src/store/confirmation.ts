@@ -1,0 +1,32 @@
+import {create} from 'zustand';
+
+export interface Question {
+  title: string;
+  message?: string;
+  action: string;
+  /** Replaces "Not now". */
+  dismissal?: string;
+  destructive?: boolean;
+}
+
+interface Confirmation {
+  question?: Question;
+  /** Set while the question waits. */
+  answer?: (yes: boolean) => void;
+}
+
+export const useConfirmation = create<Confirmation>(() => ({}));
+
+/** Asks in a sheet, and resolves to whether the user chose the action. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  useConfirmation.getState().answer?.(false);
+  return new Promise(resolve =>
+    useConfirmation.setState({
+      question,
+      answer(yes) {
+        useConfirmation.setState({answer: undefined});
+        resolve(yes);
+      },
+    }),
+  );
+}

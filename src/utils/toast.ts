@@ -1,0 +1,6 @@
+import Toast from 'react-native-toast-message';
+
+export type ToastTone = 'success' | 'error' | 'info';
+
+export const showToast = (text: string, tone: ToastTone = 'success'): void =>
+  Toast.show({type: tone, text1: text});
