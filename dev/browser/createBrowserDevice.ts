@@ -1,0 +1,38 @@
+import {io} from 'socket.io-client';
+import type {Device} from '../../src/device/device';
+import {createLocalPush} from '../app/localPush';
+import {showBanner} from './banner';
+import {DateTimeInput} from './DateTimeInput';
+import {notifier} from './notifier';
+import {photos} from './photos';
+
+export const createBrowserDevice = (serverUrl: string): Device => ({
+  serverUrl,
+  notifier,
+  photos,
+  openSocket: io,
+  push: createLocalPush(serverUrl, 'web'),
+  dateTimePicker: {Inline: DateTimeInput},
+  createUuid: () => crypto.randomUUID(),
+  tokenStorage: {
+    read: async () => localStorage.getItem('session'),
+    write: async secret => localStorage.setItem('session', secret),
+    clear: async () => localStorage.removeItem('session'),
+  },
+  crashReporter: {
+    setEnabled: async enabled =>
+      console.info('Crash reports enabled:', enabled),
+    record: error => console.info('Crash report:', error),
+  },
+  watchNetwork(listener) {
+    const report = (): void => listener(navigator.onLine);
+    window.ononline = window.onoffline = report;
+    report();
+    return () => {
+      window.ononline = window.onoffline = null;
+    };
+  },
+  async share({message, url}) {
+    showBanner(message, url, () => void navigator.clipboard.writeText(url));
+  },
+});

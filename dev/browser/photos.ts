@@ -1,0 +1,22 @@
+import type {Photos} from '../../src/device/photos';
+
+export const photos: Photos = {
+  pick: limit =>
+    new Promise(resolve => {
+      const input = Object.assign(document.createElement('input'), {
+        type: 'file',
+        accept: 'image/*',
+        multiple: limit > 1,
+      });
+      input.onchange = input.oncancel = () =>
+        resolve(
+          Array.from(input.files ?? [])
+            .slice(0, limit)
+            .map(file => ({
+              uri: URL.createObjectURL(file),
+              fileName: file.name,
+            })),
+        );
+      input.click();
+    }),
+};

@@ -1,0 +1,22 @@
+import type {DevServer} from '../server/startDevServer';
+import {seedEvents} from './events';
+import {seedPeople} from './people';
+import {seedTeams} from './teams';
+
+/** Fills an empty database through the API, as its users would. */
+export async function seedIfEmpty({
+  pool,
+  clock,
+  url,
+}: DevServer): Promise<void> {
+  const {rowCount} = await pool.query('select from users limit 1');
+  if (rowCount) {
+    return;
+  }
+  // From a week ago, so that some things are already under way today.
+  clock.advance({weeks: -1});
+  const people = await seedPeople(url);
+  await seedEvents(people);
+  await seedTeams(people);
+  clock.set(Date.now());
+}

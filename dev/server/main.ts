@@ -1,0 +1,3 @@
+import {exitWith, startSeededServer} from './startSeededServer';
+
+startSeededServer().catch(exitWith);

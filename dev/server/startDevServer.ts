@@ -1,0 +1,105 @@
+import {createHash} from 'node:crypto';
+import path from 'node:path';
+import cors from 'cors';
+import express from 'express';
+import type pg from 'pg';
+import {pino} from 'pino';
+import {
+  createServer,
+  type HitoaseServer,
+  type ServerParts,
+} from '../../server/src/createServer';
+import {createPool} from '../../server/src/platform/database/pool';
+import {createLimiter, type Limiter} from '../../server/src/platform/limiter';
+import {createSmtpMailer, type Mail} from '../../server/src/platform/mailer';
+import {listenOnLoopback} from '../listenOnLoopback';
+import {databaseName, ensureDatabase} from './database';
+import {createLocalPushSender, type LocalPushSender} from './localPushSender';
+import {localScanner} from './localScanner';
+import {startMailbox} from './mailbox';
+import {createMovableClock, type MovableClock} from './movableClock';
+
+export interface DevServerOptions extends Partial<ServerParts> {
+  databaseUrl: string;
+  port?: number;
+  rateLimits?: boolean;
+  /** Runs before /health says that the server is ready. */
+  prepare?: (server: DevServer) => Promise<void>;
+}
+
+export interface DevServer extends HitoaseServer {
+  url: string;
+  pool: pg.Pool;
+  clock: MovableClock;
+  mails: Mail[];
+  pushes: LocalPushSender;
+}
+
+const noLimits: Limiter = {spend: async () => {}, forget: async () => {}};
+
+const devKey = (name: string): Buffer =>
+  createHash('sha256').update(`hitoase dev ${name}`).digest();
+
+export const mediaDirOf = (databaseUrl: string): string =>
+  path.join(__dirname, '../.media', databaseName(databaseUrl));
+
+/** The real server with the stand-ins handed in, and the /dev routes. */
+export async function startDevServer({
+  databaseUrl,
+  port,
+  rateLimits = true,
+  prepare,
+  ...parts
+}: DevServerOptions): Promise<DevServer> {
+  await ensureDatabase(databaseUrl);
+  let ready = false;
+  const app = express()
+    .disable('x-powered-by')
+    .use(cors({origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, maxAge: 600}))
+    .get('/health', (_, response, next) =>
+      ready ? next() : response.sendStatus(503),
+    );
+  const {http, url} = await listenOnLoopback(app, port);
+
+  const log = parts.log ?? pino({level: 'warn'});
+  const pool = createPool(databaseUrl, log);
+  const clock = createMovableClock();
+  const mailbox = await startMailbox();
+  const pushes = createLocalPushSender();
+  const server = await createServer({
+    pool,
+    log,
+    clock,
+    pushSender: pushes,
+    scanner: localScanner,
+    limiter: rateLimits ? createLimiter(pool) : noLimits,
+    mailer: createSmtpMailer(mailbox.smtpUrl, 'hello@hitoase.example'),
+    keys: {encryption: new Map([[1, devKey('data')]]), index: devKey('index')},
+    site: {
+      publicUrl: url,
+      contactEmail: 'hello@hitoase.example',
+      mediaDir: mediaDirOf(databaseUrl),
+    },
+    ...parts,
+  });
+  app.use('/dev', mailbox.router, pushes.router).use(server.app);
+  pushes.deliverThrough(server.io.attach(http));
+
+  const devServer: DevServer = {
+    ...server,
+    url,
+    pool,
+    clock,
+    pushes,
+    mails: mailbox.mails,
+    async close() {
+      const closing = server.close();
+      http.close().closeAllConnections();
+      await closing;
+      await Promise.all([pool.end(), mailbox.close()]);
+    },
+  };
+  await prepare?.(devServer);
+  ready = true;
+  return devServer;
+}
