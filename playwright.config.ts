@@ -1,0 +1,21 @@
+import {defineConfig} from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'test',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {actionTimeout: 20_000},
+  projects: [
+    {name: 'server', testMatch: 'server/**/*.spec.ts'},
+    {name: 'preview', testMatch: 'harness/preview.setup.ts', timeout: 600_000},
+    {
+      name: 'browser',
+      testMatch: 'browser/**/*.spec.ts',
+      dependencies: ['preview'],
+    },
+  ],
+});

@@ -1,0 +1,53 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {reportCrash} from '../../src/services/crashReports';
+import {renderApp} from '../harness/renderApp';
+
+const emptyHome = () => screen.findByText('No events yet – host one');
+
+test('declining tracking never touches the crash reporter', async () => {
+  const {crashReporter} = await renderApp({tracking: 'unasked'});
+
+  reportCrash(new Error('before the question'));
+  fireEvent.press(await screen.findByText("Don't allow"));
+  await emptyHome();
+  reportCrash(new Error('after declining'));
+
+  expect(crashReporter.setEnabled).not.toHaveBeenCalled();
+  expect(crashReporter.record).not.toHaveBeenCalled();
+});
+
+test('allowing tracking switches the crash reporter on', async () => {
+  const {crashReporter} = await renderApp({tracking: 'unasked'});
+
+  fireEvent.press(await screen.findByText('Allow'));
+  await emptyHome();
+
+  expect(crashReporter.setEnabled.mock.calls).toEqual([[true]]);
+});
+
+test('a notice that comes by socket and by push shows once', async () => {
+  const device = await renderApp();
+  await emptyHome();
+  const notice = {id: 'n1', kind: 'waitlist-promoted', title: "You're in!"};
+
+  await act(async () => {
+    device.socket.receive('notification:new', notice);
+    device.deliverPush(notice);
+  });
+
+  expect(device.notifier.show.mock.calls).toEqual([[notice]]);
+});
+
+test('a server error offers a retry', async () => {
+  let broken = true;
+  await renderApp({
+    answer: () =>
+      broken ? {error: {code: 'server-error', message: 'Oops.'}} : undefined,
+  });
+  const retry = await screen.findByText('Try again');
+
+  broken = false;
+  fireEvent.press(retry);
+
+  expect(await emptyHome()).toBeOnTheScreen();
+});

@@ -1,0 +1,102 @@
+import {PASSWORD} from '../../dev/seed/people';
+import {
+  button,
+  choose,
+  confirm,
+  expect,
+  input,
+  shown,
+  test,
+} from '../harness/browserTest';
+import {hostEvent} from '../harness/events';
+
+const email = 'taro@example.jp';
+
+test('a refused sign-up keeps the form, and tracking is asked once', async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  await button(page, 'Create an account').click();
+  await input(page, 'Nickname').fill('たろう');
+  await input(page, 'E-mail').fill(' Taro@Example.jp ');
+  await input(page, 'Password').fill(PASSWORD);
+  await choose(page, 'Prefecture', 'Tokyo');
+  await input(page, 'Invite code').fill('WRONG');
+  await button(page, 'Sign up').click();
+
+  await expect(shown(page, "We don't know this invite code")).toBeVisible();
+  await button(page, 'Back').click();
+  await confirm(page, 'Keep editing');
+  await expect(input(page, 'Nickname')).toHaveValue('たろう');
+
+  await input(page, 'Invite code').fill('');
+  await button(page, 'Sign up').click();
+  await button(page, 'Allow').click();
+  await expect(shown(page, 'No events yet – host one')).toBeVisible();
+
+  await page.getByRole('tab', {name: 'Profile'}).click();
+  await page.reload();
+  await expect(shown(page, 'たろう')).toBeVisible();
+});
+
+test('a password is reset through the mailbox', async ({world, openApp}) => {
+  await world.signUp('Taro', {email});
+  const page = await openApp();
+  await button(page, 'Forgot your password?').click();
+  await input(page, 'E-mail').fill(email);
+  await button(page, 'Send code').click();
+
+  await expect.poll(() => world.mails).toHaveLength(1);
+  const mailbox = await page.context().newPage();
+  await mailbox.goto(`${world.url}/dev/mailbox`);
+  const [code] = (await mailbox.locator('pre').textContent()).match(/\d{8}/);
+  await mailbox.close();
+
+  await input(page, 'Code').fill(code);
+  await input(page, 'New password').fill('a new long password');
+  await button(page, 'Save and sign in').click();
+  await button(page, "Don't allow").click();
+  await expect(shown(page, 'No events yet – host one')).toBeVisible();
+});
+
+test('a link opens its screen after sign-in', async ({world, openApp}) => {
+  const {id} = await hostEvent(await world.signUp('Taro', {email}));
+  const page = await openApp(undefined, {path: `/events/${id}`});
+
+  await input(page, 'E-mail').fill(email);
+  await input(page, 'Password').fill('not my password');
+  await button(page, 'Sign in').click();
+  await expect(shown(page, 'address or password is wrong')).toBeVisible();
+  await input(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await button(page, "Don't allow").click();
+
+  await expect(shown(page, 'Bring indoor shoes.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
+});
+
+test('an expired token is renewed, and signing out leaves nothing', async ({
+  world,
+  openApp,
+}) => {
+  const devices = async () =>
+    (await world.pool.query('select from devices')).rowCount;
+  const taro = await world.signUp('Taro');
+  world.clock.advance({minutes: 16});
+  const page = await openApp(taro, {path: '/profile'});
+  await expect(shown(page, 'Taro')).toBeVisible();
+  await expect.poll(devices).toBe(1);
+
+  await button(page, 'Sign out').click();
+  await confirm(page, 'Sign out');
+
+  await expect(button(page, 'Create an account')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  expect(await devices()).toBe(0);
+  await expect
+    .poll(async () =>
+      JSON.stringify(await page.context().storageState({indexedDB: true})),
+    )
+    .not.toMatch(/Taro|accessToken/);
+});

@@ -1,0 +1,9 @@
+/* global jest -- Jest provides it to set-up files */
+// The Jest set-ups that these libraries ship.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

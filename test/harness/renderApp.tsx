@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {renderAsync} from '@testing-library/react-native';
+import axios, {AxiosError} from 'axios';
+import {App} from '../../App';
+import {queryClient} from '../../src/services/queryClient';
+import {MemorySocket} from './memorySocket';
+
+export const session = {userId: 'ab12', accessToken: 'a1', refreshToken: 'r1'};
+
+const emptyPage = {items: [], nextCursor: null};
+const me = {
+  id: session.userId,
+  nickname: 'Aki',
+  region: 'tokyo',
+  language: 'en',
+};
+
+/** Answers each request with `answer(config)`: a body, or {error} to refuse. */
+export function answerRequests(answer) {
+  axios.defaults.adapter = async config => {
+    const data =
+      (await answer(config)) ?? (config.url === '/me' ? me : emptyPage);
+    if (data.error) {
+      throw new AxiosError('Refused', undefined, config, null, {data});
+    }
+    return {data};
+  };
+}
+
+export function createFakeDevice() {
+  const socket = new MemorySocket();
+  const pushHandlers = new Set();
+  return {
+    socket,
+    deliverPush: notice => pushHandlers.forEach(handler => handler(notice)),
+    serverUrl: 'https://hitoase.example',
+    openSocket: () => socket,
+    watchNetwork: () => () => {},
+    tokenStorage: {
+      read: async () => JSON.stringify(session),
+      write: jest.fn(),
+      clear: jest.fn(),
+    },
+    crashReporter: {setEnabled: jest.fn(), record: jest.fn()},
+    notifier: {
+      requestPermission: jest.fn(),
+      show: jest.fn(),
+      onTap: () => () => {},
+    },
+    push: {
+      identify: async () => ({token: 'device-1', platform: 'ios'}),
+      gateway: {
+        registerToken: jest.fn(),
+        onReceive(handler) {
+          pushHandlers.add(handler);
+          return () => pushHandlers.delete(handler);
+        },
+      },
+    },
+  };
+}
+
+/** The whole app, signed in, on a fake device. */
+export async function renderApp({
+  tracking = 'declined',
+  answer = () => {},
+} = {}) {
+  // Timers that collect the cache would keep Jest from exiting.
+  queryClient.setQueryDefaults([], {gcTime: Infinity});
+  queryClient.getDefaultOptions().mutations.gcTime = Infinity;
+  queryClient.clear();
+  await AsyncStorage.clear();
+  await AsyncStorage.setItem(
+    'preferences',
+    JSON.stringify({state: {tracking}, version: 0}),
+  );
+  answerRequests(answer);
+  const device = createFakeDevice();
+  await renderAsync(<App device={device} />);
+  return device;
+}

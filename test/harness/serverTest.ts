@@ -1,0 +1,23 @@
+import {test as base} from '@playwright/test';
+import {startWorld} from './world';
+
+export {expect} from '@playwright/test';
+
+export const test = base.extend<{
+  serverParts: object;
+  world: Awaited<ReturnType<typeof startWorld>>;
+}>({
+  serverParts: [{}, {option: true}],
+  world: async ({serverParts}, provide) => {
+    const world = await startWorld(serverParts);
+    await provide(world);
+    await world.close();
+  },
+});
+
+/** The refusal that a call ends in; it fails the test if the call succeeds. */
+export const refusalOf = call =>
+  call.then(
+    () => Promise.reject(new Error('The call was not refused.')),
+    ({status, code, message, fields}) => ({status, code, message, fields}),
+  );

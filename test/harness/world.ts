@@ -1,0 +1,88 @@
+import {spawn} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import {rm} from 'node:fs/promises';
+import {createInterface} from 'node:readline';
+import {accountRoutes} from '@hitoase/contract/accounts';
+import {pino} from 'pino';
+import {io} from 'socket.io-client';
+import {actorAt, callerAt} from '../../dev/apiClient';
+import {PASSWORD} from '../../dev/seed/people';
+import {dropDatabase, siblingUrl} from '../../dev/server/database';
+import {startDevServer} from '../../dev/server/startDevServer';
+
+/** A server on a database of its own, and the means to act as its users. */
+export async function startWorld(options = {}) {
+  const databaseUrl = siblingUrl(`hitoase_test_${randomUUID().slice(0, 8)}`);
+  const server = await startDevServer({
+    databaseUrl,
+    log: pino({level: 'error'}),
+    ...options,
+  });
+  const cleanups = [];
+
+  return {
+    ...server,
+    databaseUrl,
+    /** Calls a route signed out. */
+    call: callerAt(server.url),
+
+    async signUp(nickname = 'Player', {language, ...form} = {}) {
+      const call = callerAt(server.url, undefined, language);
+      const signedIn = await call(accountRoutes.signUp, {
+        nickname,
+        email: `${randomUUID()}@example.com`,
+        password: PASSWORD,
+        region: 'tokyo',
+        ...form,
+      });
+      return actorAt(server.url, signedIn);
+    },
+
+    /** A socket whose `heard(name)` lists the payloads of that event so far. */
+    async connect(actor, url = server.url) {
+      const events = [];
+      const socket = io(url, {
+        auth: {token: actor.tokens.accessToken},
+        transports: ['websocket'],
+        forceNew: true,
+        reconnection: false,
+      }).onAny((...event) => events.push(event));
+      cleanups.push(() => socket.close());
+      await new Promise((resolve, reject) =>
+        socket.on('connect', resolve).on('connect_error', reject),
+      );
+      return Object.assign(socket, {
+        heard: name =>
+          events.filter(([n]) => n === name).map(([, sent]) => sent),
+      });
+    },
+
+    /** Another server process on the same database, on the real clock. */
+    async startSecondProcess() {
+      const child = spawn(
+        process.execPath,
+        ['--import=tsx', require.resolve('./secondProcess.ts'), databaseUrl],
+        {stdio: ['pipe', 'pipe', 'inherit']},
+      );
+      cleanups.push(() => child.kill('SIGKILL'));
+      for await (const url of createInterface(child.stdout)) {
+        return {
+          url,
+          child,
+          /** The same user, calling this process. */
+          as: actor => actorAt(url, {...actor.tokens, user: actor}),
+        };
+      }
+      throw new Error('The second process did not start.');
+    },
+
+    async close() {
+      cleanups.forEach(cleanup => cleanup());
+      // Whatever is cut off from here on is no fault of the server's.
+      server.context.log.level = 'silent';
+      await server.close();
+      await dropDatabase(databaseUrl);
+      await rm(server.context.site.mediaDir, {recursive: true, force: true});
+    },
+  };
+}

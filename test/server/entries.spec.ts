@@ -1,0 +1,90 @@
+import {accountRoutes} from '@hitoase/contract/accounts';
+import {eventRoutes} from '@hitoase/contract/events';
+import {hostEvent} from '../harness/events';
+import {expect, refusalOf, test} from '../harness/serverTest';
+
+const signUpMany = (world, length) =>
+  Promise.all(Array.from({length}, () => world.signUp()));
+
+test('fifty joins over two processes take one place', async ({world}) => {
+  const [host, ...players] = await signUpMany(world, 51);
+  const {id} = await hostEvent(host);
+  await host.call(eventRoutes.join, {id});
+  const second = await world.startSecondProcess();
+
+  const entries = await Promise.all(
+    players.map((player, index) =>
+      (index % 2 ? second.as(player) : player).call(eventRoutes.join, {id}),
+    ),
+  );
+
+  expect(entries.filter(({status}) => status === 'joined')).toHaveLength(1);
+  expect(new Set(entries.map(entry => entry.waitlistPosition)).size).toBe(50);
+  expect(await players[7].call(eventRoutes.join, {id})).toEqual(entries[7]);
+  expect(await host.call(eventRoutes.read, {id})).toMatchObject({
+    joinedCount: 2,
+    waitlistCount: 49,
+    status: 'full',
+  });
+});
+
+test('a freed place goes to whoever waited longest', async ({world}) => {
+  const [host, ...players] = await signUpMany(world, 5);
+  const [first, , third] = players;
+  const {id} = await hostEvent(host);
+  for (const player of players) {
+    await player.call(eventRoutes.join, {id});
+  }
+  const watcher = await world.connect(host);
+  await watcher.emitWithAck('room:join', {type: 'event', id});
+
+  await first.call(eventRoutes.cancelEntry, {id});
+
+  const {myEntry, entrants} = await third.call(eventRoutes.read, {id});
+  expect(myEntry.status).toBe('joined');
+  expect(entrants).toHaveLength(2);
+  await expect
+    .poll(() => watcher.heard('event:counts').at(-1))
+    .toEqual({eventId: id, joinedCount: 2, waitlistCount: 1, status: 'full'});
+  expect((await first.call(eventRoutes.join, {id})).waitlistPosition).toBe(2);
+});
+
+test('joining and cancelling close at the start', async ({world}) => {
+  const [host, early, late] = await signUpMany(world, 3);
+  const {id, startsAt, endsAt} = await hostEvent(host);
+  await early.call(eventRoutes.join, {id});
+
+  world.clock.set(startsAt);
+  const join = await refusalOf(late.call(eventRoutes.join, {id}));
+  const cancel = await refusalOf(early.call(eventRoutes.cancelEntry, {id}));
+  expect([join.code, cancel.code]).toEqual(['event-started', 'event-started']);
+
+  world.clock.set(endsAt);
+  expect((await host.call(eventRoutes.read, {id})).status).toBe('finished');
+});
+
+test('a gender condition is checked, and gender stays private', async ({
+  world,
+}) => {
+  const [host, player] = await signUpMany(world, 2);
+  const mixed = await hostEvent(host, {genderCondition: 'mixed'});
+  const {id} = await hostEvent(host, {genderCondition: 'female'});
+  const join = () => player.call(eventRoutes.join, {id});
+
+  await player.call(eventRoutes.join, {id: mixed.id});
+  expect((await refusalOf(join())).code).toBe('gender-required');
+  await player.call(accountRoutes.update, {gender: 'other'});
+  expect((await refusalOf(join())).code).toBe('gender-condition');
+  await player.call(accountRoutes.update, {gender: 'female'});
+  await join();
+
+  expect((await host.call(eventRoutes.read, {id})).entrants).toEqual([
+    {
+      id: player.id,
+      nickname: 'Player',
+      region: 'tokyo',
+      avatar: null,
+      status: 'joined',
+    },
+  ]);
+});
