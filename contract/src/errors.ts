@@ -1,7 +1,9 @@
 import {accountRefusals} from './accounts';
+import {chatRefusals} from './chat';
 import {eventRefusals} from './events';
 import {imageRefusals} from './images';
 import {teamRefusals} from './teams';
+import {tournamentRefusals} from './tournaments';
 
 /** Each error code with its HTTP status. Its words are `errors.<code>`. */
 export const errorStatuses = {
@@ -16,9 +18,11 @@ export const errorStatuses = {
   'server-error': 500,
   unavailable: 503,
   ...accountRefusals,
+  ...chatRefusals,
   ...eventRefusals,
   ...imageRefusals,
   ...teamRefusals,
+  ...tournamentRefusals,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

@@ -4,12 +4,14 @@ import {instant, text, timeCursor} from './fields';
 import {imageNoticeKinds} from './images';
 import {returns, type Page, type Route} from './route';
 import {teamNoticeKinds} from './teams';
+import {tournamentNoticeKinds} from './tournaments';
 
 /** The kinds that are stored and listed behind the bell. */
 export const notificationKinds = [
   ...eventNoticeKinds,
   ...imageNoticeKinds,
   ...teamNoticeKinds,
+  ...tournamentNoticeKinds,
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 

@@ -1,10 +1,12 @@
 import {z} from 'zod';
+import type {ChatServerEvents} from './chat';
 import type {EventCounts, EventServerEvents} from './events';
 import {id} from './fields';
 import type {ImageServerEvents} from './images';
 import type {NotificationServerEvents} from './notifications';
 import {returns, type Command} from './route';
 import type {TeamServerEvents} from './teams';
+import type {TournamentServerEvents} from './tournaments';
 
 const room = z.object({
   type: z.enum(['event', 'tournament', 'conversation']),
@@ -29,10 +31,12 @@ export const roomCommands = {
 
 export interface ServerEvents
   extends
+    ChatServerEvents,
     EventServerEvents,
     ImageServerEvents,
     NotificationServerEvents,
-    TeamServerEvents {
+    TeamServerEvents,
+    TournamentServerEvents {
   /** The server may have missed changes: refetch what is on screen. */
   resync: () => void;
   /** The viewer may no longer see this room's subject. */

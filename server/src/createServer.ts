@@ -1,12 +1,20 @@
 import type {Express} from 'express';
 import type pg from 'pg';
 import {mountAccounts} from './features/accounts/router';
+import {mountChat} from './features/chat/router';
+import {mountConsole} from './features/console/router';
 import {mountDiscovery} from './features/discovery/router';
 import {mountEvents} from './features/events/router';
+import {mountFavourites} from './features/favourites/router';
+import {mountImages} from './features/images/router';
+import {mountLinks} from './features/links/router';
 import {mountNotifications} from './features/notifications/router';
 import {mountSessions} from './features/sessions/router';
-import {createAuthenticator} from './features/sessions/service';
+import {mountSpectators} from './features/spectators/router';
 import {mountTeams} from './features/teams/router';
+import {mountTournaments} from './features/tournaments/router';
+import {mountVenues} from './features/venues/router';
+import {createAuthenticator} from './features/sessions/service';
 import type {Context} from './platform/context';
 import {createDatabase} from './platform/database/database';
 import {migrate} from './platform/database/migrate';
@@ -20,11 +28,19 @@ import {createVault, type Keys} from './platform/vault';
 
 const features = [
   mountAccounts,
+  mountChat,
+  mountConsole,
   mountDiscovery,
   mountEvents,
+  mountFavourites,
+  mountImages,
+  mountLinks,
   mountNotifications,
   mountSessions,
+  mountSpectators,
   mountTeams,
+  mountTournaments,
+  mountVenues,
 ];
 
 export interface ServerParts extends Omit<Context, 'db' | 'vault'> {

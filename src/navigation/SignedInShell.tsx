@@ -3,6 +3,9 @@ import {useLanguageSync} from '../hooks/account/useLanguageSync';
 import {useEventUpdates} from '../hooks/events/useEventUpdates';
 import {useSocketConnection} from '../hooks/live/useSocketConnection';
 import {useNoticeDelivery} from '../hooks/notifications/useNoticeDelivery';
+import {useChatUpdates} from '../hooks/chat/useChatUpdates';
+import {useImageUpdates} from '../hooks/images/useImageUpdates';
+import {useTeamUpdates} from '../hooks/teams/useTeamUpdates';
 import {TrackingChoiceScreen} from '../screens/auth/TrackingChoiceScreen';
 import {usePreferences} from '../store/preferences';
 import {useMyId} from '../store/session';
@@ -10,6 +13,9 @@ import {useMyId} from '../store/session';
 /** What runs behind every screen while someone is signed in. */
 function LiveUpdates(): null {
   useEventUpdates();
+  useChatUpdates();
+  useImageUpdates();
+  useTeamUpdates();
   useNoticeDelivery();
   useLanguageSync();
   useSocketConnection();

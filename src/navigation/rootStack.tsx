@@ -8,10 +8,13 @@ import {SignInScreen} from '../screens/auth/SignInScreen';
 import {SignUpScreen} from '../screens/auth/SignUpScreen';
 import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
 import {useMyId} from '../store/session';
+import {chatScreens} from './chatScreens';
+import {discoveryScreens} from './discoveryScreens';
 import {eventScreens} from './eventScreens';
 import {SignedInShell} from './SignedInShell';
 import {tabs} from './tabs';
 import {teamScreens} from './teamScreens';
+import {tournamentScreens} from './tournamentScreens';
 
 const useSignedIn = (): boolean => Boolean(useMyId());
 const useSignedOut = (): boolean => !useMyId();
@@ -33,8 +36,11 @@ export const rootStack = createNativeStackNavigator({
       screens: {
         Tabs: tabs,
         Notifications: {screen: NotificationsScreen, linking: 'notifications'},
+        ...chatScreens,
+        ...discoveryScreens,
         ...eventScreens,
         ...teamScreens,
+        ...tournamentScreens,
       },
     },
     SignedOut: {

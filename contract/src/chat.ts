@@ -1,0 +1,9 @@
+export const chatRefusals = {} as const;
+
+export interface ChatServerEvents {
+  'message:new': (message: {
+    id: string;
+    conversationId: string;
+    seq: number;
+  }) => void;
+}
