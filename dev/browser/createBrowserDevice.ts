@@ -3,6 +3,7 @@ import type {Device} from '../../src/device/device';
 import {createLocalPush} from '../app/localPush';
 import {showBanner} from './banner';
 import {DateTimeInput} from './DateTimeInput';
+import {DrawnMap} from './map/DrawnMap';
 import {notifier} from './notifier';
 import {photos} from './photos';
 
@@ -10,6 +11,7 @@ export const createBrowserDevice = (serverUrl: string): Device => ({
   serverUrl,
   notifier,
   photos,
+  MapView: DrawnMap,
   openSocket: io,
   push: createLocalPush(serverUrl, 'web'),
   dateTimePicker: {Inline: DateTimeInput},
@@ -32,6 +34,13 @@ export const createBrowserDevice = (serverUrl: string): Device => ({
       window.ononline = window.onoffline = null;
     };
   },
+  locate: () =>
+    new Promise(resolve =>
+      navigator.geolocation.getCurrentPosition(
+        ({coords}) => resolve({lat: coords.latitude, lng: coords.longitude}),
+        () => resolve(null),
+      ),
+    ),
   async share({message, url}) {
     showBanner(message, url, () => void navigator.clipboard.writeText(url));
   },

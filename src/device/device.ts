@@ -1,5 +1,8 @@
+import type {Coordinates} from '@hitoase/contract/regions';
+import type {ComponentType} from 'react';
 import type {ManagerOptions, Socket, SocketOptions} from 'socket.io-client';
 import type {DateTimePicker} from './dateTimePicker';
+import type {MapSurfaceProps} from './map';
 import type {Notifier, Push} from './notices';
 import type {Photos} from './photos';
 
@@ -20,6 +23,7 @@ export interface Device {
   tokenStorage: TokenStorage;
   crashReporter: CrashReporter;
   dateTimePicker: DateTimePicker;
+  MapView: ComponentType<MapSurfaceProps>;
   notifier: Notifier;
   photos: Photos;
   /** Without it, notices reach only an open app. */
@@ -30,6 +34,8 @@ export interface Device {
   ): Socket;
   /** Reports now and at each change, until the returned function is called. */
   watchNetwork(listener: (online: boolean) => void): () => void;
+  /** Asks for permission if need be. Null if it is denied or there is no fix. */
+  locate(): Promise<Coordinates | null>;
   share(content: {message: string; url: string}): Promise<unknown>;
   createUuid(): string;
 }

@@ -36,6 +36,8 @@ export function createFakeDevice() {
     serverUrl: 'https://hitoase.example',
     openSocket: () => socket,
     watchNetwork: () => () => {},
+    MapView: () => null,
+    locate: async () => null,
     tokenStorage: {
       read: async () => JSON.stringify(session),
       write: jest.fn(),

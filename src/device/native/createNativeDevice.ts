@@ -4,6 +4,8 @@ import {io} from 'socket.io-client';
 import type {Device} from '../device';
 import {crashReporter} from './crashReporter';
 import {dateTimePicker} from './dateTimePicker';
+import {GoogleMap} from './GoogleMap';
+import {locate} from './locate';
 import {createNetworkWatcher} from './network';
 import {notifier} from './notifier';
 import {photos} from './photos';
@@ -16,6 +18,8 @@ export const createNativeDevice = (serverUrl: string): Device => ({
   dateTimePicker,
   notifier,
   photos,
+  locate,
+  MapView: GoogleMap,
   openSocket: io,
   watchNetwork: createNetworkWatcher(serverUrl),
   share: content => Share.open({...content, failOnCancel: false}),
