@@ -1,4 +1,4 @@
-import {inJapan, type Moment} from '@hitoase/contract/japanTime';
+import {inJapan, japanDay, type Moment} from '@hitoase/contract/japanTime';
 import type {Language} from '@hitoase/contract/languages';
 import {format} from 'date-fns/format';
 import {enGB} from 'date-fns/locale/en-GB';
@@ -26,6 +26,20 @@ export const formatDate = (
   format(inJapan(moment), datePatterns[style][language], {
     locale: locales[language],
   });
+
+export interface Span {
+  startsAt: string;
+  endsAt: string;
+}
+
+/** "19:00 – 21:00", with the end's day if it runs past midnight. */
+export function formatHours(
+  {startsAt, endsAt}: Span,
+  language: Language,
+): string {
+  const sameDay = japanDay(startsAt) === japanDay(Date.parse(endsAt) - 1);
+  return `${formatDate(startsAt, 'time', language)} – ${formatDate(endsAt, sameDay ? 'time' : 'dayTime', language)}`;
+}
 
 const thousands = new Intl.NumberFormat('ja-JP');
 

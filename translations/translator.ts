@@ -2,7 +2,14 @@ import type {Moment} from '@hitoase/contract/japanTime';
 import {languages, type Language} from '@hitoase/contract/languages';
 import {createInstance, type TFunction} from 'i18next';
 import {en} from './en';
-import {datePatterns, formatDate, formatYen, type DateStyle} from './formats';
+import {
+  datePatterns,
+  formatDate,
+  formatHours,
+  formatYen,
+  type DateStyle,
+  type Span,
+} from './formats';
 import {ja} from './ja';
 
 type Merged<Parts> = Parts extends readonly [infer First, ...infer Rest]
@@ -35,6 +42,9 @@ for (const language of languages) {
 // Lets a message say {{fee, yen}} or {{startsAt, dayTime}}.
 const {formatter} = translator.services;
 formatter?.add('yen', formatYen);
+formatter?.add('hours', (span: Span, language) =>
+  formatHours(span, language as Language),
+);
 for (const style of Object.keys(datePatterns) as DateStyle[]) {
   formatter?.add(style, (moment: Moment, language) =>
     formatDate(moment, style, language as Language),
