@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {email, password, text, typedCode} from './fields';
+import {email, id, password, text, typedCode} from './fields';
 import {languages, type Language} from './languages';
 import type {Person} from './people';
 import {region} from './regions';
@@ -85,7 +85,9 @@ export const accountRoutes = {
   update: {
     method: 'patch',
     path: '/me',
-    input: profile.extend({language: z.enum(languages)}).partial(),
+    input: profile
+      .extend({language: z.enum(languages), avatarId: id.nullable()})
+      .partial(),
     output: returns<User>(),
   },
 } satisfies Record<string, Route>;

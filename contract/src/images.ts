@@ -1,16 +1,57 @@
+import {byId} from './fields';
+import {returns, type Route} from './route';
+
+export const IMAGE_MEGABYTES_MAX = 15;
+export const IMAGE_MEGAPIXELS_MAX = 50;
+
+/** The longer side of each stored copy, in pixels. */
+export const imageSides = {full: 1600, thumbnail: 480};
+export type ImageSize = keyof typeof imageSides;
+
 export type ImageStatus = 'pending' | 'approved' | 'rejected';
 
-export interface Image {
+export interface ImageCheck {
   id: string;
   status: ImageStatus;
+}
+
+export interface Image extends ImageCheck {
   url: string;
   thumbnailUrl: string;
 }
 
-export const imageRefusals = {} as const;
+export interface RejectedImage extends ImageCheck {
+  status: 'rejected';
+  url: null;
+  thumbnailUrl: null;
+}
 
-export const imageNoticeKinds = [] as const;
+/** Takes a multipart `file`, under the name it had when picked; gives an `Image`. */
+export const UPLOAD_PATH = '/media';
+
+export const imageRoutes = {
+  read: {
+    method: 'get',
+    path: '/media/:id',
+    input: byId,
+    output: returns<Image | RejectedImage>(),
+  },
+} satisfies Record<string, Route>;
+
+export const imageRefusals = {
+  'image-missing': 400,
+  'image-damaged': 400,
+  'image-unknown': 404,
+  'image-too-large': 413,
+  'image-too-many-pixels': 413,
+  'image-unsupported': 415,
+} as const;
+
+export const imageNoticeKinds = ['image-rejected'] as const;
 
 export interface ImageServerEvents {
-  'image:checked': (check: Pick<Image, 'id' | 'status'>) => void;
+  /** To the uploader. */
+  'image:checked': (check: ImageCheck) => void;
+  /** To those looking at an event or team, when its photo appears or goes. */
+  'photos:changed': (change: {imageId: string}) => void;
 }

@@ -2,6 +2,7 @@ import type {accountRoutes, User} from '@hitoase/contract/accounts';
 import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
 import type {Viewer} from '../../platform/viewer';
+import {attachImages} from '../images/service';
 import * as queries from './queries';
 import {openEmail, openGender, sealGender} from './sealedFields';
 
@@ -23,13 +24,17 @@ export async function readUser(
 export async function updateUser(
   context: Context,
   viewer: Viewer,
-  {gender, ...changes}: Input<typeof accountRoutes.update>,
+  {gender, avatarId, ...changes}: Input<typeof accountRoutes.update>,
 ): Promise<User> {
   await context.db.transaction(async tx => {
     await queries.updateProfile(tx, viewer.id, changes);
     if (gender !== undefined) {
       const sealed = sealGender(context.vault, viewer.id, gender);
       await queries.updateGender(tx, viewer.id, sealed);
+    }
+    if (avatarId !== undefined) {
+      await attachImages(tx, viewer.id, avatarId ? [avatarId] : []);
+      await queries.updateAvatar(tx, viewer.id, avatarId);
     }
   });
   return readUser(context, viewer);

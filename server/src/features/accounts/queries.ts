@@ -82,6 +82,13 @@ export const updateGender = (
     sql`update users set sealed_gender = ${sealedGender} where id = ${id}`,
   );
 
+export const updateAvatar = (
+  tx: Transaction,
+  id: string,
+  avatarId: string | null,
+): Promise<number> =>
+  tx.run(sql`update users set avatar_id = ${avatarId} where id = ${id}`);
+
 export const updatePassword = (
   tx: Transaction,
   id: string,

@@ -1,0 +1,60 @@
+import {
+  IMAGE_MEGAPIXELS_MAX,
+  imageSides,
+  type ImageSize,
+} from '@hitoase/contract/images';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import {Refusal} from '../../platform/refusal';
+
+export type Copies = Record<ImageSize, Buffer>;
+
+// No other decoder, such as SVG's, ever reads an upload.
+sharp.block({operation: ['VipsForeignLoad']});
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp'].map(
+    format => `VipsForeignLoad${format}Buffer`,
+  ),
+});
+// Each picture is seen once, so a cache would only hold memory.
+sharp.cache(false);
+
+// Bounds memory, and leaves threads for passwords and file access.
+const twoAtATime = pLimit(2);
+
+const toJpeg = (bytes: Buffer, size: ImageSize): Promise<Buffer> =>
+  sharp(bytes, {
+    autoOrient: true,
+    // Some phones write headers that only earn a warning.
+    failOn: 'error',
+    limitInputPixels: IMAGE_MEGAPIXELS_MAX * 1e6,
+  })
+    .resize(imageSides[size], imageSides[size], {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .flatten({background: 'white'})
+    .jpeg()
+    .toBuffer();
+
+// sharp's errors differ only in their words.
+function nameFault(cause: Error): never {
+  if (cause.message.includes('pixel limit')) {
+    throw new Refusal('image-too-many-pixels', {
+      words: {limit: IMAGE_MEGAPIXELS_MAX},
+    });
+  }
+  throw new Refusal(
+    cause.message.includes('unsupported image format')
+      ? 'image-unsupported'
+      : 'image-damaged',
+  );
+}
+
+/** Upright JPEGs on white, with no metadata. */
+export const encodeCopies = (original: Buffer): Promise<Copies> =>
+  twoAtATime(async () => {
+    const full = await toJpeg(original, 'full').catch(nameFault);
+    // From the copy that is scanned, so that it can show nothing else.
+    return {full, thumbnail: await toJpeg(full, 'thumbnail')};
+  });

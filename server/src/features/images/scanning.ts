@@ -1,0 +1,97 @@
+import {once} from 'node:events';
+import {z} from 'zod';
+import type {Context} from '../../platform/context';
+import {
+  verdicts,
+  type ImageScanner,
+  type Scan,
+} from '../../platform/imageScanner';
+import {defineJob, type Lane} from '../../platform/jobs';
+import {readCopy} from './files';
+import {resemblesRejected} from './nearCopies';
+import {findUnscanned, updateScan, type Flag} from './queries';
+import {settleImage} from './verdicts';
+
+type Finding =
+  {scan: Scan; decision: 'approve' | 'reject'} | {scan?: Scan; flag: Flag};
+
+const DEADLINE_MS = 20_000;
+const TRIES = 3;
+
+export const SCAN_LANE: Lane = {concurrency: 2};
+export const scanJob = defineJob<{id: string}>('scan-image');
+
+export const fileNameOwner = (id: string): string => `images.file_name:${id}`;
+
+// A scanner is someone else's module: any other answer is a failure.
+const answer = z.object({
+  verdict: z.enum(verdicts),
+  model: z.string().optional(),
+  scores: z.record(z.string(), z.number()).optional(),
+});
+
+async function scanInTime(
+  scanner: ImageScanner,
+  bytes: Buffer,
+  fileName: string,
+): Promise<Scan> {
+  const signal = AbortSignal.timeout(scanner.deadlineMs ?? DEADLINE_MS);
+  const answered = await Promise.race([
+    scanner.scan({bytes, fileName, signal}),
+    once(signal, 'abort'),
+  ]);
+  signal.throwIfAborted();
+  return answer.parse(answered);
+}
+
+async function examine(
+  context: Context,
+  id: string,
+  sealedFileName: Buffer,
+): Promise<Finding> {
+  const {scanner, vault} = context;
+  const fileName = vault.open(sealedFileName, fileNameOwner(id)).toString();
+  const [scan, isNearCopy] = await Promise.all([
+    scanner &&
+      scanInTime(scanner, await readCopy(context, id, 'full'), fileName),
+    resemblesRejected(context, id),
+  ]);
+  if (isNearCopy) {
+    return {scan, flag: 'near-copy'};
+  }
+  if (!scan) {
+    return {flag: 'no-scanner'};
+  }
+  return scan.verdict === 'unsure'
+    ? {scan, flag: 'unsure'}
+    : {scan, decision: scan.verdict};
+}
+
+export async function scanImage(
+  context: Context,
+  id: string,
+  attempt: number,
+): Promise<void> {
+  const image = await findUnscanned(context.db, id);
+  if (!image) {
+    return;
+  }
+  function retryOrFlag(err: unknown): Finding {
+    if (attempt < TRIES) {
+      throw err;
+    }
+    context.log.error({err}, 'scan failed for the last time');
+    return {flag: 'scan-failed'};
+  }
+  // A try that takes the process down counts too, or it would do so for ever.
+  const finding =
+    attempt > TRIES
+      ? retryOrFlag(new Error('The last try was cut off.'))
+      : await examine(context, id, image.sealedFileName).catch(retryOrFlag);
+
+  await context.db.transaction(async tx => {
+    if ((await updateScan(tx, id, finding)) && 'decision' in finding) {
+      await settleImage(tx, id, finding.decision);
+    }
+  });
+}

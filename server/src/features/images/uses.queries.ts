@@ -1,0 +1,47 @@
+import sql, {type Sql} from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+
+/** A place that shows an image, by the id and name of its event, team or user. */
+export interface ImageUse {
+  type: 'event' | 'team' | 'avatar';
+  id: string;
+  name: string | null;
+}
+
+// A place that is missing here loses its images to the sweep.
+const USES = sql`(
+  select p.image_id, 'event' as type, e.id, e.title as name
+  from event_photos p join events e on e.id = p.event_id
+  union all
+  select photo_id, 'team', id, name from teams where owner_id is not null
+  union all
+  select avatar_id, 'avatar', id, nickname from users)`;
+
+/** A query for the first few `ImageUse`s of an image. */
+export const usesOf = (imageId: Sql | string): Sql => sql`
+  select place.type, place.id, place.name from ${USES} place
+  where place.image_id = ${imageId} limit 100`;
+
+export const selectUses = (db: Queryable, id: string): Promise<ImageUse[]> =>
+  db.all(usesOf(id));
+
+/** Those who share a team with this team photo or avatar. */
+export const selectTeammates = (db: Queryable, id: string): Promise<string[]> =>
+  db.column(sql`
+    select distinct user_id from memberships where team_id in (
+      select id from teams where photo_id = ${id}
+      union all
+      select m.team_id from memberships m join users u on u.id = m.user_id
+      where u.avatar_id = ${id})`);
+
+export const deleteUnused = (tx: Transaction): Promise<string[]> =>
+  tx.column(sql`
+    delete from images
+    where (uploader_id is null or kept_until <= ${tx.now}) and id = any(array(
+      select id from images where uploader_id is null
+      union all
+      select id from images image
+      where kept_until <= ${tx.now}
+        and not exists (select from ${USES} place where place.image_id = image.id)
+      limit 1000))
+    returning id`);

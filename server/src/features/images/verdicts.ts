@@ -1,0 +1,90 @@
+import type {NoticeSubject} from '@hitoase/contract/notifications';
+import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
+import {defineJob} from '../../platform/jobs';
+import type {Platform} from '../../platform/platform';
+import {defineTopic} from '../../platform/realtime/topics';
+import {notify} from '../notifications/service';
+import {deleteFilesJob} from './files';
+import {rememberRejected} from './nearCopies';
+import {updateStatus} from './queries';
+import {selectTeammates, selectUses, type ImageUse} from './uses.queries';
+
+const transitions = {
+  approve: {from: 'pending', to: 'approved'},
+  reject: {from: 'pending', to: 'rejected'},
+  'take-down': {from: 'approved', to: 'rejected'},
+} as const;
+
+export type Decision = keyof typeof transitions;
+export const decisions = Object.keys(transitions) as Decision[];
+
+interface Settled {
+  id: string;
+  uploaderId: string;
+  decision: Decision;
+}
+
+export const imageSettled = defineTopic<Settled>('image-settled');
+
+/** Follows each change of an image's status. Chat works it, for its messages. */
+export const imageSettledJob = defineJob<{id: string}>('image-settled');
+
+const subjectOf = ([use]: ImageUse[]): NoticeSubject =>
+  use && use.type !== 'avatar' ? {[`${use.type}Id`]: use.id} : {};
+
+/** The one way that a status changes. False if another decision came first. */
+export async function settleImage(
+  tx: Transaction,
+  id: string,
+  decision: Decision,
+): Promise<boolean> {
+  const {from, to} = transitions[decision];
+  const image = await updateStatus(tx, id, from, to);
+  if (!image) {
+    return false;
+  }
+  if (to === 'rejected') {
+    await deleteFilesJob.enqueue(tx, {ids: [id]});
+    await notify(tx, [image.uploaderId], {
+      kind: 'image-rejected',
+      subject: subjectOf(await selectUses(tx, id)),
+    });
+  }
+  await imageSettled.announce(tx, {id, decision, ...image});
+  await imageSettledJob.enqueue(tx, {id});
+  return true;
+}
+
+/** A moderator's removal also flags later copies of the picture. */
+export async function settleAsModerator(
+  context: Context,
+  tx: Transaction,
+  id: string,
+  decision: Decision,
+): Promise<boolean> {
+  const settled = await settleImage(tx, id, decision);
+  if (settled && decision !== 'approve') {
+    await rememberRejected(context, tx, id);
+  }
+  return settled;
+}
+
+export async function emitSettled(
+  {context: {db}, sockets, rooms}: Platform,
+  {id, uploaderId, decision}: Settled,
+): Promise<void> {
+  const status = transitions[decision].to;
+  sockets.emitToUsers([uploaderId], 'image:checked', {id, status});
+  // Nobody else ever knew of an image that was rejected while pending.
+  if (decision === 'reject') {
+    return;
+  }
+  const change = {imageId: id};
+  for (const use of await selectUses(db, id)) {
+    if (use.type === 'event') {
+      rooms.emit({type: 'event', id: use.id}, 'photos:changed', change);
+    }
+  }
+  sockets.emitToUsers(await selectTeammates(db, id), 'photos:changed', change);
+}

@@ -1,0 +1,66 @@
+import {createHash} from 'node:crypto';
+import {imageRoutes} from '@hitoase/contract/images';
+import {expect} from '@playwright/test';
+import sharp from 'sharp';
+import {localScanner} from '../../dev/server/localScanner';
+import {uploadImage} from '../../dev/uploadImage';
+import {settleAsModerator} from '../../server/src/features/images/verdicts';
+
+let drawn = 0;
+
+/** Soft blots of colour, as a sharp pipeline. Each seed draws another picture. */
+export function drawPicture(seed = `picture ${drawn++}`) {
+  const blots = createHash('shake256', {outputLength: 8 * 6 * 3});
+  return sharp(blots.update(seed).digest(), {
+    raw: {width: 8, height: 6, channels: 3},
+  })
+    .resize(640, 480)
+    .jpeg();
+}
+
+/** Gives the upload's answer at once. The name "reject.jpg" gets it rejected. */
+export const uploadPicture = async (world, actor, fileName?) =>
+  uploadImage(world.url, actor, await drawPicture().toBuffer(), fileName);
+
+export const expectStatus = (actor, {id}, status) =>
+  expect
+    .poll(() => actor.call(imageRoutes.read, {id}), {intervals: [25]})
+    .toMatchObject({status});
+
+export async function approvedPicture(world, actor) {
+  const image = await uploadPicture(world, actor);
+  await expectStatus(actor, image, 'approved');
+  return {...image, status: 'approved'};
+}
+
+/** From now on, the scanner leaves files named "unsure.jpg" to a moderator. */
+export function scanWithDoubts(world) {
+  world.context.scanner = {
+    scan: async image =>
+      image.fileName === 'unsure.jpg'
+        ? {verdict: 'unsure', model: 'doubter', scores: {Sexy: 0.62}}
+        : localScanner.scan(image),
+  };
+}
+
+/** A picture that stays pending until `decide` is called. */
+export function pendingPicture(world, actor) {
+  scanWithDoubts(world);
+  return uploadPicture(world, actor, 'unsure.jpg');
+}
+
+/** A moderator's 'approve', 'reject' or 'take-down'. */
+export const decide = ({context}, {id}, decision) =>
+  context.db.transaction(tx => settleAsModerator(context, tx, id, decision));
+
+/** Answers the photo picker that tapping `opener` opens, in Chromium. */
+export async function pickPictures(opener, ...names) {
+  const chooser = opener.page().waitForEvent('filechooser');
+  await opener.click();
+  const files = names.map(async name => ({
+    name,
+    mimeType: 'image/jpeg',
+    buffer: await drawPicture().toBuffer(),
+  }));
+  await (await chooser).setFiles(await Promise.all(files));
+}
