@@ -1,9 +1,124 @@
-export const chatRefusals = {} as const;
+import {z} from 'zod';
+import {byId, id, optionalText, timeCursor, wholeNumber} from './fields';
+import type {Image} from './images';
+import type {Person} from './people';
+import {returns, type Command, type Page, type Route} from './route';
+
+export const MESSAGE_MAX = 1000;
+
+/** How far back from `after` a catch-up looks for messages that have gone. */
+export const CATCH_UP_REACH = 1000;
+
+export interface Message {
+  id: string;
+  conversationId: string;
+  /** Null while its image is being checked; only its sender sees it then. */
+  seq: number | null;
+  clientId: string;
+  senderId: string;
+  senderNickname: string;
+  text: string | null;
+  image: Image | null;
+  createdAt: string;
+}
+
+/** Oldest first. With `after`, the `nextCursor` is the next `after`. */
+export interface MessagePage extends Page<Message> {
+  /** The conversation's newest seq, which the viewer may never get to see. */
+  lastSeq: number;
+  /** With `after`: messages up to it that were hidden or erased. */
+  removedIds: string[];
+}
+
+export interface Conversation {
+  id: string;
+  type: 'direct' | 'team';
+  teamId: string | null;
+  /** The team, or the other person. */
+  subject: {id: string; name: string; photo: Image | null};
+  muted: boolean;
+  /** Stops counting at 999. */
+  unreadCount: number;
+  lastMessage: Message | null;
+  activeAt: string;
+}
+
+export interface ConversationDetail extends Conversation {
+  ownerId: string | null;
+  memberCount: number;
+  memberIds: string[];
+  members: Person[];
+}
+
+const seq = wholeNumber(0, 2 ** 31 - 1);
+
+export const chatRoutes = {
+  list: {
+    method: 'get',
+    path: '/conversations',
+    input: z.object({cursor: timeCursor}),
+    output: returns<Page<Conversation>>(),
+  },
+  countUnread: {
+    method: 'get',
+    path: '/me/messages/unread',
+    output: returns<{count: number}>(),
+  },
+  openDirect: {
+    method: 'post',
+    path: '/conversations',
+    input: z.object({eventId: id, userId: id.nullish()}),
+    output: returns<ConversationDetail>(),
+  },
+  read: {
+    method: 'get',
+    path: '/conversations/:id',
+    input: byId,
+    output: returns<ConversationDetail>(),
+  },
+  update: {
+    method: 'patch',
+    path: '/conversations/:id',
+    input: byId.extend({muted: z.boolean()}),
+    output: returns<ConversationDetail>(),
+  },
+  markRead: {
+    method: 'post',
+    path: '/conversations/:id/read',
+    input: byId.extend({seq}),
+  },
+  messages: {
+    method: 'get',
+    path: '/conversations/:id/messages',
+    input: byId.extend({cursor: seq.optional(), after: seq.optional()}),
+    output: returns<MessagePage>(),
+  },
+} satisfies Record<string, Route>;
+
+export const chatCommands = {
+  send: {
+    name: 'message:send',
+    input: z
+      .object({
+        conversationId: id,
+        clientId: id,
+        text: optionalText({max: MESSAGE_MAX, multiline: true}),
+        imageId: id.nullish(),
+      })
+      .refine(({text, imageId}) => text ?? imageId, {
+        path: ['text'],
+        error: 'required',
+      }),
+    output: returns<Message>(),
+  },
+} satisfies Record<string, Command>;
+
+export const chatRefusals = {'chat-with-self': 400} as const;
 
 export interface ChatServerEvents {
-  'message:new': (message: {
-    id: string;
-    conversationId: string;
-    seq: number;
-  }) => void;
+  'message:new': (message: Message) => void;
+  /** Messages have gone from it: catch up. */
+  'conversation:changed': (change: {conversationId: string}) => void;
+  /** The user opened, read or muted it, perhaps on another device. */
+  'inbox:changed': (change: {conversationId: string}) => void;
 }

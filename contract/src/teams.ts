@@ -1,14 +1,18 @@
 import {z} from 'zod';
-import {text} from './fields';
+import {NICKNAME_MAX} from './accounts';
+import {byId, id, text} from './fields';
 import type {Image} from './images';
+import type {Person} from './people';
 import {returns, type Page, type Route} from './route';
 import {sport, type Sport} from './sports';
 
 export const TEAM_NAME_MAX = 30;
+export const INVITE_LINK_DAYS = 7;
 
 export interface Team {
   id: string;
   ownerId: string;
+  conversationId: string;
   name: string;
   sport: Sport;
   photo: Image | null;
@@ -16,22 +20,151 @@ export interface Team {
   createdAt: string;
 }
 
+export interface Member extends Person {
+  role: 'owner' | 'member';
+  joinedAt: string;
+}
+
+export interface TeamDetail extends Team {
+  /** The owner first, then in order of joining. */
+  members: Member[];
+}
+
+/** What an invite or a link shows of a team before joining. */
+export interface TeamPreview extends Team {
+  owner: Person;
+  joined: boolean;
+}
+
+export interface Candidate extends Person {
+  standing: 'member' | 'invited' | null;
+}
+
+/** The ways into a team that its owner has opened. */
+export interface OpenInvites {
+  people: Candidate[];
+  /** When the last link stops working, if any still works. */
+  linksExpireAt: string | null;
+}
+
+const teamFields = z.object({
+  name: text({max: TEAM_NAME_MAX}),
+  sport,
+  photoId: id.nullish(),
+});
+export type TeamFields = z.output<typeof teamFields>;
+
+const byMember = byId.extend({userId: id});
+export type TeamAndUser = z.output<typeof byMember>;
+
+const byToken = z.object({token: text({max: 200})});
+
 export const teamRoutes = {
   create: {
     method: 'post',
     path: '/teams',
     status: 201,
-    input: z.object({name: text({max: TEAM_NAME_MAX}), sport}),
-    output: returns<Team>(),
+    input: teamFields,
+    output: returns<TeamDetail>(),
   },
   mine: {method: 'get', path: '/me/teams', output: returns<Page<Team>>()},
+  read: {
+    method: 'get',
+    path: '/teams/:id',
+    input: byId,
+    output: returns<TeamDetail>(),
+  },
+  update: {
+    method: 'patch',
+    path: '/teams/:id',
+    input: teamFields.partial().extend({id}),
+    output: returns<TeamDetail>(),
+  },
+  delete: {method: 'delete', path: '/teams/:id', input: byId},
+  /** With one's own id, this is leaving. */
+  removeMember: {
+    method: 'delete',
+    path: '/teams/:id/members/:userId',
+    input: byMember,
+  },
+  transfer: {method: 'put', path: '/teams/:id/owner', input: byMember},
 } satisfies Record<string, Route>;
 
-export const teamRefusals = {} as const;
+export const inviteRoutes = {
+  search: {
+    method: 'get',
+    path: '/teams/:id/candidates',
+    input: byId.extend({q: text({max: NICKNAME_MAX})}),
+    output: returns<Page<Candidate>>(),
+  },
+  sent: {
+    method: 'get',
+    path: '/teams/:id/invites',
+    input: byId,
+    output: returns<OpenInvites>(),
+  },
+  invite: {method: 'put', path: '/teams/:id/invites/:userId', input: byMember},
+  /** With one's own id, this is declining. */
+  withdraw: {
+    method: 'delete',
+    path: '/teams/:id/invites/:userId',
+    input: byMember,
+  },
+  received: {
+    method: 'get',
+    path: '/me/team-invites',
+    output: returns<Page<TeamPreview>>(),
+  },
+  accept: {
+    method: 'post',
+    path: '/teams/:id/members',
+    input: byId,
+    output: returns<TeamDetail>(),
+  },
+  createLink: {
+    method: 'post',
+    path: '/teams/:id/invite-link',
+    status: 201,
+    input: byId,
+    output: returns<{token: string; url: string; expiresAt: string}>(),
+  },
+  revokeLinks: {method: 'delete', path: '/teams/:id/invite-link', input: byId},
+  previewLink: {
+    method: 'get',
+    path: '/team-invites',
+    input: byToken,
+    output: returns<TeamPreview>(),
+  },
+  joinByLink: {
+    method: 'post',
+    path: '/teams/join',
+    input: byToken,
+    output: returns<TeamDetail>(),
+  },
+} satisfies Record<string, Route>;
 
-export const teamNoticeKinds = [] as const;
+export const teamRefusals = {
+  'owner-only': 403,
+  'owner-cannot-leave': 409,
+  'team-full': 409,
+  'too-many-teams': 409,
+  'too-many-invites': 409,
+  'already-member': 409,
+  'invite-link-dead': 404,
+  'personal-invite-needed': 403,
+} as const;
+
+export const teamNoticeKinds = [
+  'team-invited',
+  'team-joined',
+  'team-removed',
+  'team-transferred',
+  'team-deleted',
+] as const;
 
 export interface TeamServerEvents {
+  /** Its details, members or invites changed: refetch them. */
+  'team:changed': (change: {teamId: string}) => void;
   'membership:removed': (lost: {
     teamId: string;
     conversationId: string;

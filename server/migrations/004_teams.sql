@@ -17,3 +17,35 @@ create table memberships (
   primary key (team_id, user_id)
 );
 create index memberships_user on memberships (user_id);
+
+create table team_invites (
+  team_id uuid not null references teams on delete cascade,
+  user_id uuid not null references users on delete cascade,
+  created_at timestamptz(3) not null,
+  primary key (team_id, user_id)
+);
+create index team_invites_user on team_invites (user_id, created_at);
+
+create table team_links (
+  token_hash bytea primary key,
+  team_id uuid not null references teams on delete cascade,
+  expires_at timestamptz(3) not null
+);
+create index team_links_team on team_links (team_id);
+
+-- Those whom the owner removed: a link no longer lets them in.
+create table team_removals (
+  team_id uuid not null references teams on delete cascade,
+  user_id uuid not null references users on delete cascade,
+  primary key (user_id, team_id)
+);
+
+-- Searches ignore case, width, spaces and the choice of kana.
+create function fold_nickname(nickname text) returns text
+language sql immutable
+return translate(lower(normalize(nickname, nfkc)),
+  'ァアィイゥウェエォオカガキギクグケゲコゴサザシジスズセゼソゾタダチヂッツヅテデトドナニヌネノハバパヒビピフブプヘベペホボポマミムメモャヤュユョヨラリルレロヮワヰヱヲンヴヵヶ ',
+  'ぁあぃいぅうぇえぉおかがきぎくぐけげこごさざしじすずせぜそぞただちぢっつづてでとどなにぬねのはばぱひびぴふぶぷへべぺほぼぽまみむめもゃやゅゆょよらりるれろゎわゐゑをんゔゕゖ');
+
+alter table users
+  add folded_nickname text generated always as (fold_nickname(nickname)) stored;

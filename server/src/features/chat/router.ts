@@ -1,3 +1,53 @@
+import {chatCommands, chatRoutes} from '@hitoase/contract/chat';
 import type {Platform} from '../../platform/platform';
+import {
+  emitMessage,
+  messagePosted,
+  pushMessage,
+  pushMessageJob,
+} from './delivery';
+import {listMessages} from './history';
+import * as inbox from './inbox';
+import {countUnread} from './inbox.queries';
+import {isChatVisible} from './members.queries';
+import {sendMessage} from './sending';
 
-export const mountChat: (platform: Platform) => void = () => {};
+export function mountChat(platform: Platform): void {
+  const {context, api, sockets, rooms, topics, jobs} = platform;
+
+  api.serve(chatRoutes.list, ({viewer, input}) =>
+    inbox.listConversations(context, viewer, input.cursor),
+  );
+  api.serve(chatRoutes.countUnread, ({viewer}) =>
+    countUnread(context.db, viewer.id),
+  );
+  api.serve(chatRoutes.openDirect, ({viewer, input}) =>
+    inbox.openDirectChat(context, viewer, input),
+  );
+  api.serve(chatRoutes.read, ({viewer, input}) =>
+    inbox.readConversation(context, viewer, input.id),
+  );
+  api.serve(chatRoutes.update, ({viewer, input}) =>
+    inbox.setMuted(context, viewer, input),
+  );
+  api.serve(chatRoutes.markRead, ({viewer, input}) =>
+    inbox.markRead(context, viewer.id, input),
+  );
+  api.serve(chatRoutes.messages, ({viewer, input}) =>
+    listMessages(context, viewer, input),
+  );
+  sockets.serve(chatCommands.send, ({viewer, input}) =>
+    sendMessage(context, viewer, input),
+  );
+
+  rooms.offer('conversation', {
+    admits: (userId, id) => isChatVisible(context.db, userId, id),
+  });
+  topics.on(messagePosted, ({messageId}) =>
+    emitMessage(context, sockets, messageId),
+  );
+  topics.on(inbox.inboxChanged, ({id, userId}) =>
+    sockets.emitToUsers([userId], 'inbox:changed', {conversationId: id}),
+  );
+  jobs.work(pushMessageJob, push => pushMessage(context, push));
+}

@@ -1,40 +1,94 @@
-import type {Team} from '@hitoase/contract/teams';
+import type {Team, TeamDetail, TeamFields} from '@hitoase/contract/teams';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
-import {imageFor} from '../visibility/queries';
+import {imageFor, personColumns, seesUser} from '../visibility/queries';
 
-const teamsOf = (viewer: Viewer): Sql => sql`
-  select t.id, t.owner_id, t.name, t.sport, t.created_at,
-    ${imageFor(viewer, sql`t.photo_id`)} as photo,
-    (select count(*) from memberships where team_id = t.id) as member_count
-  from teams t join memberships mine on mine.team_id = t.id
-  where mine.user_id = ${viewer.id}`;
+export interface LockedTeam extends Pick<
+  Team,
+  'id' | 'ownerId' | 'name' | 'conversationId'
+> {
+  photoId: string | null;
+}
+
+const conversationId = sql`
+  (select id from conversations where team_id = t.id) as conversation_id`;
+
+/** For `teams t`. */
+export const hasMember = (userId: Sql | string): Sql => sql`
+  exists (select from memberships where team_id = t.id and user_id = ${userId})`;
+
+/** The columns of a `Team`, for `teams t`. */
+export const teamColumns = (viewer: Viewer): Sql => sql`
+  t.id, t.owner_id, t.name, t.sport, t.created_at, ${conversationId},
+  ${imageFor(viewer, sql`t.photo_id`)} as photo,
+  (select count(*) from memberships where team_id = t.id) as member_count`;
 
 export const insertTeam = (
   tx: Transaction,
   ownerId: string,
-  {name, sport}: Pick<Team, 'name' | 'sport'>,
+  {name, sport, photoId}: TeamFields,
 ): Promise<{id: string}> =>
   tx.one(sql`
-    insert into teams (owner_id, name, sport, created_at)
-    values (${ownerId}, ${name}, ${sport}, ${tx.now})
+    insert into teams (owner_id, name, sport, photo_id, created_at)
+    values (${ownerId}, ${name}, ${sport}, ${photoId}, ${tx.now})
     returning id`);
 
-export const insertMembership = (
+export const updateTeam = (
   tx: Transaction,
-  teamId: string,
-  userId: string,
+  id: string,
+  {name, sport, photoId}: Partial<TeamFields>,
 ): Promise<number> =>
   tx.run(sql`
-    insert into memberships (team_id, user_id, joined_at)
-    values (${teamId}, ${userId}, ${tx.now})`);
+    update teams
+    set name = coalesce(${name}, name), sport = coalesce(${sport}, sport),
+      photo_id = ${photoId === undefined ? sql`photo_id` : photoId}
+    where id = ${id}`);
+
+export const updateOwner = (
+  tx: Transaction,
+  id: string,
+  userId: string,
+): Promise<number> =>
+  tx.run(sql`update teams set owner_id = ${userId} where id = ${id}`);
+
+export const keepOnlyName = (tx: Transaction, id: string): Promise<number> =>
+  tx.run(sql`
+    with removals as (delete from team_removals where team_id = ${id})
+    update teams set owner_id = null, photo_id = null where id = ${id}`);
+
+/** Every change to a team, its members or its invites holds this lock. */
+export const lockTeam = (tx: Transaction, id: string): Promise<LockedTeam> =>
+  tx.one(sql`
+    select t.id, t.owner_id, t.name, t.photo_id, ${conversationId} from teams t
+    where t.id = ${id} and t.owner_id is not null for no key update`);
 
 export const selectTeam = (
   db: Queryable,
   viewer: Viewer,
   id: string,
-): Promise<Team> => db.one(sql`${teamsOf(viewer)} and t.id = ${id}`);
+): Promise<TeamDetail> =>
+  db.one(sql`
+    select ${teamColumns(viewer)}, (select json_agg(member) from (
+      select ${personColumns(viewer)}, joined_at as "joinedAt",
+        case person.id when t.owner_id then 'owner' else 'member' end as role
+      from memberships join users person on person.id = user_id
+      where team_id = t.id and ${seesUser(viewer.id, sql`person.id`)}
+      order by person.id <> t.owner_id, joined_at, person.id
+    ) member) as members
+    from teams t where t.id = ${id} and ${hasMember(viewer.id)}`);
 
 export const selectTeams = (db: Queryable, viewer: Viewer): Promise<Team[]> =>
-  db.all(sql`${teamsOf(viewer)} order by mine.joined_at, t.id`);
+  db.all(sql`
+    select ${teamColumns(viewer)}
+    from teams t join memberships mine on mine.team_id = t.id
+    where mine.user_id = ${viewer.id} order by mine.joined_at, t.id`);
+
+/** Ends in a 404 for anyone who is not a member. */
+export const selectOwner = (
+  db: Queryable,
+  id: string,
+  memberId: string,
+): Promise<{ownerId: string}> =>
+  db.one(sql`
+    select t.owner_id from teams t where t.id = ${id} and ${hasMember(memberId)}`);

@@ -1,14 +1,89 @@
-import {teamRoutes} from '@hitoase/contract/teams';
+import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
 import {onlyPage} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
-import {selectTeams} from './queries';
+import * as invites from './invites';
+import {
+  deleteExpiredLinks,
+  selectCandidates,
+  selectOpenInvites,
+  selectReceived,
+} from './invites.queries';
+import * as members from './members';
+import {selectMemberIds} from './members.queries';
+import {selectTeam, selectTeams} from './queries';
 import {createTeam} from './service';
 
-export function mountTeams({context, api}: Platform): void {
+function mountInvites({context, api, jobs}: Platform): void {
+  const {db, clock} = context;
+
+  api.serve(inviteRoutes.search, async ({viewer, input}) => {
+    await members.assertOwner(db, viewer.id, input.id);
+    return onlyPage(await selectCandidates(db, viewer, input.id, input.q));
+  });
+  api.serve(inviteRoutes.sent, async ({viewer, input}) => {
+    await members.assertOwner(db, viewer.id, input.id);
+    return selectOpenInvites(db, viewer, input.id, clock.now());
+  });
+  api.serve(inviteRoutes.invite, ({viewer, input}) =>
+    invites.invitePerson(context, viewer.id, input),
+  );
+  api.serve(inviteRoutes.withdraw, ({viewer, input}) =>
+    invites.withdrawInvite(context, viewer.id, input),
+  );
+  api.serve(inviteRoutes.received, async ({viewer}) =>
+    onlyPage(await selectReceived(db, viewer)),
+  );
+  api.serve(inviteRoutes.accept, ({viewer, input}) =>
+    invites.joinTeam(context, viewer, input.id, 'invite'),
+  );
+
+  api.serve(inviteRoutes.createLink, ({viewer, input}) =>
+    invites.createLink(context, viewer.id, input.id),
+  );
+  api.serve(inviteRoutes.revokeLinks, ({viewer, input}) =>
+    invites.revokeLinks(context, viewer.id, input.id),
+  );
+  api.serve(inviteRoutes.previewLink, ({viewer, input}) =>
+    invites.previewLink(context, viewer, input.token),
+  );
+  api.serve(inviteRoutes.joinByLink, async ({viewer, input}) => {
+    const {id} = await invites.previewLink(context, viewer, input.token);
+    return invites.joinTeam(context, viewer, id, 'link');
+  });
+  jobs.everyMinute(() => deleteExpiredLinks(db, clock.now()));
+}
+
+/** Editing and deleting also touch tournaments, so they are workflows. */
+export function mountTeams(platform: Platform): void {
+  const {context, api, sockets, topics} = platform;
+
   api.serve(teamRoutes.create, ({viewer, input}) =>
     createTeam(context, viewer, input),
   );
   api.serve(teamRoutes.mine, async ({viewer}) =>
     onlyPage(await selectTeams(context.db, viewer)),
+  );
+  api.serve(teamRoutes.read, ({viewer, input}) =>
+    selectTeam(context.db, viewer, input.id),
+  );
+  api.serve(teamRoutes.removeMember, ({viewer, input}) =>
+    input.userId === viewer.id
+      ? members.leaveTeam(context, input)
+      : members.removeMember(context, viewer.id, input),
+  );
+  api.serve(teamRoutes.transfer, ({viewer, input}) =>
+    members.transferTeam(context, viewer.id, input),
+  );
+  mountInvites(platform);
+
+  topics.on(members.teamChanged, async ({id, inviteeIds = []}) => {
+    const userIds = inviteeIds.concat(await selectMemberIds(context.db, id));
+    sockets.emitToUsers(userIds, 'team:changed', {teamId: id});
+  });
+  topics.on(members.membersDropped, ({id: teamId, conversationId, userIds}) =>
+    sockets.emitToUsers(userIds, 'membership:removed', {
+      teamId,
+      conversationId,
+    }),
   );
 }

@@ -1,16 +1,50 @@
-import type {Input} from '@hitoase/contract/route';
-import type {Team, teamRoutes} from '@hitoase/contract/teams';
+import type {TeamDetail, TeamFields} from '@hitoase/contract/teams';
 import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
-import {insertMembership, insertTeam, selectTeam} from './queries';
+import {deleteTeamChat, insertTeamChat} from '../chat/members.queries';
+import {notify} from '../notifications/service';
+import {deleteInvites, deleteLinks} from './invites.queries';
+import {addMember, dropMembers, teamChanged} from './members';
+import {selectMemberIds} from './members.queries';
+import * as queries from './queries';
 
 export const createTeam = (
   {db}: Context,
   viewer: Viewer,
-  team: Input<typeof teamRoutes.create>,
-): Promise<Team> =>
+  team: TeamFields,
+): Promise<TeamDetail> =>
   db.transaction(async tx => {
-    const {id} = await insertTeam(tx, viewer.id, team);
-    await insertMembership(tx, id, viewer.id);
-    return selectTeam(tx, viewer, id);
+    const {id} = await queries.insertTeam(tx, viewer.id, team);
+    await insertTeamChat(tx, id);
+    await addMember(tx, id, viewer.id);
+    return queries.selectTeam(tx, viewer, id);
   });
+
+export async function editTeam(
+  tx: Transaction,
+  {id}: queries.LockedTeam,
+  changes: Partial<TeamFields>,
+): Promise<void> {
+  await queries.updateTeam(tx, id, changes);
+  await teamChanged.announce(tx, {id});
+}
+
+/** Erases the team's members, invites and chat. Past results keep its name. */
+export async function closeTeam(
+  tx: Transaction,
+  team: queries.LockedTeam,
+): Promise<void> {
+  const {id, ownerId, name} = team;
+  const memberIds = await selectMemberIds(tx, id);
+  await dropMembers(tx, team, memberIds);
+  await teamChanged.announce(tx, {id, inviteeIds: await deleteInvites(tx, id)});
+  await deleteLinks(tx, id);
+  await deleteTeamChat(tx, id);
+  await queries.keepOnlyName(tx, id);
+  await notify(
+    tx,
+    memberIds.filter(userId => userId !== ownerId),
+    {kind: 'team-deleted', words: {team: name}},
+  );
+}

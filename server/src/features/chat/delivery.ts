@@ -1,0 +1,84 @@
+import type {Message} from '@hitoase/contract/chat';
+import type {Language} from '@hitoase/contract/languages';
+import type {Notice} from '@hitoase/contract/notifications';
+import {messageNotice} from '../../../../translations/messageNotice';
+import {translator} from '../../../../translations/translator';
+import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
+import {defineJob} from '../../platform/jobs';
+import type {Sockets} from '../../platform/realtime/sockets';
+import {defineTopic} from '../../platform/realtime/topics';
+import {viewerOf} from '../../platform/viewer';
+import {pushToUsers} from '../notifications/push';
+import * as queries from './delivery.queries';
+import {openMessage} from './sealedText';
+
+interface MessagePush {
+  messageId: string;
+  /** Set for a second try, so that the others aren't pushed twice. */
+  userId?: string;
+}
+
+/** Its id is the conversation's, so each chat's messages are emitted in order. */
+export const messagePosted = defineTopic<{id: string; messageId: string}>(
+  'message-posted',
+);
+export const pushMessageJob = defineJob<MessagePush>('push-message');
+
+export async function deliver(
+  tx: Transaction,
+  {id, conversationId}: Pick<Message, 'id' | 'conversationId'>,
+): Promise<void> {
+  await messagePosted.announce(tx, {id: conversationId, messageId: id});
+  await pushMessageJob.enqueue(tx, {messageId: id});
+}
+
+/** Readers are looked up for each message, so no removal can be overtaken. */
+export async function emitMessage(
+  context: Context,
+  sockets: Sockets,
+  messageId: string,
+): Promise<void> {
+  const emission = await queries.findEmission(context.db, messageId);
+  if (!emission) {
+    return;
+  }
+  const {readerIds, imageId, ...row} = emission;
+  const message = openMessage(context.vault, row);
+  if (!imageId) {
+    return sockets.emitToUsers(readerIds, 'message:new', message);
+  }
+  // An image's URLs are signed for one viewer.
+  for (const id of readerIds.filter(each => sockets.isConnected(each))) {
+    const viewer = viewerOf(context, id);
+    const {image} = await queries.selectImage(context.db, viewer, imageId);
+    sockets.emitToUsers([id], 'message:new', {...message, image});
+  }
+}
+
+export async function pushMessage(
+  context: Context,
+  {messageId, userId}: MessagePush,
+): Promise<void> {
+  const alert = await queries.findAlert(context.db, messageId);
+  if (!alert) {
+    return;
+  }
+  const {readers, teamName, ...row} = alert;
+  const message = openMessage(context.vault, row);
+  const noticeIn = (language: Language): Notice =>
+    messageNotice(translator.getFixedT(language), message, teamName);
+  const notices = {en: noticeIn('en'), ja: noticeIn('ja')};
+  const due = readers.filter(({id}) => !userId || id === userId);
+
+  const missed = await pushToUsers(
+    context,
+    new Map(due.map(({id, language}) => [id, notices[language]])),
+  );
+  if (userId && missed.size > 0) {
+    throw new Error('A push waits for the next try.');
+  }
+  for (const id of missed) {
+    await pushMessageJob.enqueue(context.db, {messageId, userId: id});
+  }
+}

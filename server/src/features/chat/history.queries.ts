@@ -1,0 +1,74 @@
+import {CATCH_UP_REACH, type Message} from '@hitoase/contract/chat';
+import sql, {raw, type Sql} from 'sql-template-tag';
+import type {Queryable} from '../../platform/database/database';
+import type {Viewer} from '../../platform/viewer';
+import {conversationsOf, seesMessage} from '../visibility/chat.queries';
+import {imageFor} from '../visibility/queries';
+
+export interface MessageRow extends Omit<Message, 'text'> {
+  sealedText: Buffer | null;
+}
+
+export const MESSAGES_PER_PAGE = 50;
+const PAGE_AND_ONE = raw(`limit ${MESSAGES_PER_PAGE + 1}`);
+
+/** For `messages m`: all of a `MessageRow` that is the same for every viewer. */
+export const sharedColumns = sql`
+  m.id, m.conversation_id, m.seq, m.client_id, m.sender_id, m.sealed_text,
+  (select nickname from users where id = m.sender_id) as sender_nickname,
+  m.created_at`;
+
+export const messageColumns = (viewer: Viewer): Sql =>
+  sql`${sharedColumns}, ${imageFor(viewer, sql`m.image_id`)} as image`;
+
+const messagesIn = (viewer: Viewer, id: string): Sql => sql`
+  select ${messageColumns(viewer)} from messages m
+  where m.conversation_id = ${id} and ${seesMessage(viewer.id)}`;
+
+/** Ends in a 404 unless the conversation is one of the user's. */
+export const selectLastSeq = (
+  db: Queryable,
+  userId: string,
+  id: string,
+): Promise<{lastSeq: number}> =>
+  db.one(sql`
+    select c.last_seq from ${conversationsOf(userId)} where c.id = ${id}`);
+
+export const selectUpTo = (
+  db: Queryable,
+  viewer: Viewer,
+  id: string,
+  seq: number,
+): Promise<MessageRow[]> =>
+  db.all(sql`
+    ${messagesIn(viewer, id)} and m.seq <= ${seq}
+    order by m.seq desc ${PAGE_AND_ONE}`);
+
+export const selectAfter = (
+  db: Queryable,
+  viewer: Viewer,
+  id: string,
+  seq: number,
+): Promise<MessageRow[]> =>
+  db.all(sql`
+    ${messagesIn(viewer, id)} and m.seq > ${seq} order by m.seq ${PAGE_AND_ONE}`);
+
+export const selectWaiting = (
+  db: Queryable,
+  viewer: Viewer,
+  id: string,
+): Promise<MessageRow[]> =>
+  db.all(sql`
+    ${messagesIn(viewer, id)} and m.seq is null
+    order by m.created_at ${PAGE_AND_ONE}`);
+
+export const selectRemovedIds = (
+  db: Queryable,
+  userId: string,
+  id: string,
+  seq: number,
+): Promise<string[]> =>
+  db.column(sql`
+    select m.id from messages m
+    where m.conversation_id = ${id} and not ${seesMessage(userId)}
+      and m.seq between ${seq - CATCH_UP_REACH} and ${seq}`);

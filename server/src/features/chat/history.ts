@@ -1,0 +1,34 @@
+import type {chatRoutes, MessagePage} from '@hitoase/contract/chat';
+import type {Input} from '@hitoase/contract/route';
+import type {Context} from '../../platform/context';
+import type {Viewer} from '../../platform/viewer';
+import * as queries from './history.queries';
+import {openMessage} from './sealedText';
+
+/** Pages back from the newest message, or with `after`, forward from that seq. */
+export async function listMessages(
+  {db, vault}: Context,
+  viewer: Viewer,
+  {id, cursor, after}: Input<typeof chatRoutes.messages>,
+): Promise<MessagePage> {
+  // Read first: every message up to it has been committed by then.
+  const {lastSeq} = await queries.selectLastSeq(db, viewer.id, id);
+  const catchingUp = after !== undefined;
+  const rows = catchingUp
+    ? await queries.selectAfter(db, viewer, id, cursor ?? after)
+    : await queries.selectUpTo(db, viewer, id, (cursor ?? lastSeq + 1) - 1);
+  const [waiting, removedIds] = await Promise.all([
+    cursor === undefined ? queries.selectWaiting(db, viewer, id) : [],
+    catchingUp ? queries.selectRemovedIds(db, viewer.id, id, after) : [],
+  ]);
+
+  const page = rows.slice(0, queries.MESSAGES_PER_PAGE);
+  return {
+    items: [...(catchingUp ? page : page.toReversed()), ...waiting].map(row =>
+      openMessage(vault, row),
+    ),
+    nextCursor: rows.length > page.length ? String(page.at(-1)?.seq) : null,
+    lastSeq,
+    removedIds,
+  };
+}

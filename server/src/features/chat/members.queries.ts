@@ -1,0 +1,111 @@
+import sql from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import {conversationsOf} from '../visibility/chat.queries';
+import {seesEvent, seesUser} from '../visibility/queries';
+
+export const insertTeamChat = (
+  tx: Transaction,
+  teamId: string,
+): Promise<number> =>
+  tx.run(sql`insert into conversations (team_id) values (${teamId})`);
+
+export const deleteTeamChat = (
+  tx: Transaction,
+  teamId: string,
+): Promise<number> =>
+  tx.run(sql`delete from conversations where team_id = ${teamId}`);
+
+/** A newcomer can read what came before, but none of it counts as unread. */
+export const insertTeamChatMember = (
+  tx: Transaction,
+  teamId: string,
+  userId: string,
+): Promise<number> =>
+  tx.run(sql`
+    insert into conversation_members
+      (conversation_id, user_id, joined_seq, read_seq, opened_at)
+    select id, ${userId}, last_seq, last_seq, ${tx.now}
+    from conversations where team_id = ${teamId}`);
+
+/** Their images that still wait for the check go too, and never arrive. */
+export const deleteChatMembers = (
+  tx: Transaction,
+  id: string,
+  userIds: string[],
+): Promise<number> =>
+  tx.run(sql`
+    with waiting as (
+      delete from messages
+      where conversation_id = ${id} and seq is null and sender_id = any(${userIds}))
+    delete from conversation_members
+    where conversation_id = ${id} and user_id = any(${userIds})`);
+
+export const selectMemberIds = (db: Queryable, id: string): Promise<string[]> =>
+  db.column(sql`
+    select user_id from conversation_members where conversation_id = ${id}`);
+
+export const isChatVisible = async (
+  db: Queryable,
+  userId: string,
+  id: string,
+): Promise<boolean> =>
+  Boolean(
+    await db.run(sql`
+      select from ${conversationsOf(userId)} where c.id = ${id}`),
+  );
+
+/** Anyone may write to an event's host, and the host to those entered in it. */
+export const selectPartner = (
+  db: Queryable,
+  userId: string,
+  eventId: string,
+  partnerId: string | null,
+): Promise<{id: string}> =>
+  db.one(sql`
+    select partner.id
+    from events e join users partner on partner.id = coalesce(${partnerId}, e.host_id)
+    where e.id = ${eventId} and ${seesEvent(userId)}
+      and ${seesUser(userId, sql`partner.id`)}
+      and (partner.id = e.host_id or e.host_id = ${userId} and exists (
+        select from entries
+        where event_id = e.id and user_id = partner.id
+          and status in ('joined', 'waitlisted')))`);
+
+export const upsertDirectChat = (
+  tx: Transaction,
+  userId: string,
+  partnerId: string,
+): Promise<{id: string}> =>
+  tx.one(sql`
+    with chat as (
+      insert into conversations (first_user_id, second_user_id)
+      values (least(${userId}::uuid, ${partnerId}::uuid),
+        greatest(${userId}::uuid, ${partnerId}::uuid))
+      on conflict (first_user_id, second_user_id)
+        do update set last_seq = conversations.last_seq
+      returning id)
+    insert into conversation_members as member (conversation_id, user_id, opened_at)
+    values ((table chat), ${userId}, ${tx.now}), ((table chat), ${partnerId}, null)
+    on conflict (conversation_id, user_id)
+      do update set opened_at = coalesce(member.opened_at, excluded.opened_at)
+    returning conversation_id as id`);
+
+export const updateMuted = (
+  tx: Transaction,
+  userId: string,
+  id: string,
+  muted: boolean,
+): Promise<number> =>
+  tx.run(sql`
+    update conversation_members set muted = ${muted}
+    where conversation_id = ${id} and user_id = ${userId}`);
+
+export const updateReadSeq = (
+  tx: Transaction,
+  userId: string,
+  id: string,
+  seq: number,
+): Promise<number> =>
+  tx.run(sql`
+    update conversation_members set read_seq = ${seq}
+    where conversation_id = ${id} and user_id = ${userId} and read_seq < ${seq}`);

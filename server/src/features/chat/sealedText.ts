@@ -1,0 +1,16 @@
+import type {Message} from '@hitoase/contract/chat';
+import type {Vault} from '../../platform/vault';
+import type {MessageRow} from './history.queries';
+
+const ownerOf = (id: string): string => `messages.text:${id}`;
+
+export const sealText = (vault: Vault, id: string, text: string): Buffer =>
+  vault.seal(text, ownerOf(id));
+
+export const openMessage = (
+  vault: Vault,
+  {sealedText, ...message}: MessageRow,
+): Message => ({
+  ...message,
+  text: sealedText && vault.open(sealedText, ownerOf(message.id)).toString(),
+});

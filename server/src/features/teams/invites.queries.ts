@@ -1,0 +1,117 @@
+import type {
+  Candidate,
+  OpenInvites,
+  TeamPreview,
+} from '@hitoase/contract/teams';
+import sql, {type Sql} from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import type {Viewer} from '../../platform/viewer';
+import {personColumns, personFor, seesUser} from '../visibility/queries';
+import {hasMember, teamColumns} from './queries';
+
+const previewsFor = (viewer: Viewer, source: Sql): Sql => sql`
+  select ${teamColumns(viewer)}, ${hasMember(viewer.id)} as joined,
+    ${personFor(viewer, sql`t.owner_id`)} as owner
+  from ${source} join teams t on t.id = team_id
+  where ${seesUser(viewer.id, sql`t.owner_id`)}`;
+
+/** The closest nicknames first, and among equals those who live nearby. */
+export const selectCandidates = (
+  db: Queryable,
+  viewer: Viewer,
+  teamId: string,
+  typed: string,
+): Promise<Candidate[]> =>
+  db.all(sql`
+    select ${personColumns(viewer)},
+      case when ${hasMember(sql`person.id`)} then 'member'
+        when exists (select from team_invites
+          where team_id = t.id and user_id = person.id) then 'invited'
+      end as standing
+    from teams t join users owner on owner.id = t.owner_id, users person,
+      strpos(person.folded_nickname, (select fold_nickname(${typed}))) place
+    where t.id = ${teamId} and place > 0 and person.id <> owner.id
+      and ${seesUser(viewer.id, sql`person.id`)}
+    order by place, length(person.folded_nickname),
+      person.region <> owner.region, person.created_at desc
+    limit 30`);
+
+export const selectOpenInvites = (
+  db: Queryable,
+  viewer: Viewer,
+  teamId: string,
+  now: Date,
+): Promise<OpenInvites> =>
+  db.one(sql`
+    select coalesce(json_agg(invitee), '[]') as people,
+      (select max(expires_at) from team_links
+        where team_id = ${teamId} and expires_at > ${now}) as links_expire_at
+    from (
+      select ${personColumns(viewer)}, 'invited' as standing
+      from team_invites invite join users person on person.id = invite.user_id
+      where invite.team_id = ${teamId} and ${seesUser(viewer.id, sql`person.id`)}
+      order by invite.created_at desc
+    ) invitee`);
+
+/** The newest few; answering them brings up any older ones. */
+export const selectReceived = (
+  db: Queryable,
+  viewer: Viewer,
+): Promise<TeamPreview[]> =>
+  db.all(sql`
+    ${previewsFor(viewer, sql`team_invites invite`)}
+      and invite.user_id = ${viewer.id}
+    order by invite.created_at desc limit 20`);
+
+/** Gives how many invites were waiting before, or nothing for a repeat. */
+export const insertInvite = (
+  tx: Transaction,
+  teamId: string,
+  userId: string,
+): Promise<{waiting: number} | undefined> =>
+  tx.first(sql`
+    insert into team_invites (team_id, user_id, created_at)
+    values (${teamId}, ${userId}, ${tx.now})
+    on conflict do nothing
+    returning (select count(*) from team_invites where team_id = ${teamId}) as waiting`);
+
+export const deleteInvite = (
+  tx: Transaction,
+  teamId: string,
+  userId: string,
+): Promise<number> =>
+  tx.run(sql`
+    delete from team_invites where team_id = ${teamId} and user_id = ${userId}`);
+
+export const deleteInvites = (
+  tx: Transaction,
+  teamId: string,
+): Promise<string[]> =>
+  tx.column(sql`
+    delete from team_invites where team_id = ${teamId} returning user_id`);
+
+export const insertLink = (
+  tx: Transaction,
+  teamId: string,
+  tokenHash: Buffer,
+  expiresAt: Date,
+): Promise<number> =>
+  tx.run(sql`
+    insert into team_links (token_hash, team_id, expires_at)
+    values (${tokenHash}, ${teamId}, ${expiresAt})`);
+
+export const findLinkedTeam = (
+  db: Queryable,
+  viewer: Viewer,
+  tokenHash: Buffer,
+  now: Date,
+): Promise<TeamPreview | undefined> =>
+  db.first(sql`
+    ${previewsFor(viewer, sql`team_links link`)}
+      and link.token_hash = ${tokenHash} and link.expires_at > ${now}`);
+
+export const deleteLinks = (tx: Transaction, teamId: string): Promise<number> =>
+  tx.run(sql`delete from team_links where team_id = ${teamId}`);
+
+export const deleteExpiredLinks = (db: Queryable, now: Date): Promise<number> =>
+  db.run(sql`delete from team_links where expires_at <= ${now}`);

@@ -1,0 +1,133 @@
+import {randomBytes} from 'node:crypto';
+import {japanDay} from '@hitoase/contract/japanTime';
+import {LINK_PATH} from '@hitoase/contract/links';
+import type {Output} from '@hitoase/contract/route';
+import {
+  INVITE_LINK_DAYS,
+  type inviteRoutes,
+  type TeamAndUser,
+  type TeamDetail,
+  type TeamPreview,
+} from '@hitoase/contract/teams';
+import {addDays} from 'date-fns/addDays';
+import type {Context} from '../../platform/context';
+import {Refusal} from '../../platform/refusal';
+import type {Vault} from '../../platform/vault';
+import type {Viewer} from '../../platform/viewer';
+import {notify} from '../notifications/service';
+import * as queries from './invites.queries';
+import {addMember, asOwner, assertOwner, teamChanged} from './members';
+import {selectStanding} from './members.queries';
+import {lockTeam, selectTeam} from './queries';
+
+const WAITING_INVITES_MAX = 150;
+
+const hashToken = (vault: Vault, token: string): Buffer =>
+  vault.digest('team-link', token);
+
+export const invitePerson = (
+  context: Context,
+  ownerId: string,
+  {id, userId}: TeamAndUser,
+): Promise<void> =>
+  asOwner(context, ownerId, id, async (tx, team) => {
+    if ((await selectStanding(tx, id, userId)).member) {
+      throw new Refusal('already-member');
+    }
+    const before = await queries.insertInvite(tx, id, userId);
+    if (before && before.waiting >= WAITING_INVITES_MAX) {
+      throw new Refusal('too-many-invites', {
+        words: {limit: WAITING_INVITES_MAX},
+      });
+    }
+    await teamChanged.announce(tx, {id, inviteeIds: [userId]});
+    await notify(tx, [userId], {
+      kind: 'team-invited',
+      subject: {teamId: id},
+      words: {team: team.name},
+      // Inviting over and over can't be used to pester someone.
+      onceKey: `${id}:${japanDay(tx.now)}`,
+    });
+  });
+
+/** The owner takes an invite back, or the invited person declines it. */
+export const withdrawInvite = (
+  {db}: Context,
+  callerId: string,
+  {id, userId}: TeamAndUser,
+): Promise<void> =>
+  db.transaction(async tx => {
+    await lockTeam(tx, id);
+    if (callerId !== userId) {
+      await assertOwner(tx, callerId, id);
+    }
+    if (await queries.deleteInvite(tx, id, userId)) {
+      await teamChanged.announce(tx, {id, inviteeIds: [userId]});
+    }
+  });
+
+export const joinTeam = (
+  {db}: Context,
+  viewer: Viewer,
+  id: string,
+  by: 'invite' | 'link',
+): Promise<TeamDetail> =>
+  db.transaction(async tx => {
+    const team = await lockTeam(tx, id);
+    const standing = await selectStanding(tx, id, viewer.id);
+    if (!standing.member) {
+      if (!standing.invited && by === 'invite') {
+        throw new Refusal('not-found');
+      }
+      if (!standing.invited && standing.removed) {
+        throw new Refusal('personal-invite-needed');
+      }
+      await addMember(tx, id, viewer.id);
+      await notify(tx, [team.ownerId], {
+        kind: 'team-joined',
+        subject: {teamId: id},
+        words: {team: team.name, name: standing.nickname},
+        onceKey: `${id}:${viewer.id}:${japanDay(tx.now)}`,
+      });
+    }
+    return selectTeam(tx, viewer, id);
+  });
+
+export const createLink = (
+  context: Context,
+  ownerId: string,
+  id: string,
+): Promise<Output<typeof inviteRoutes.createLink>> =>
+  asOwner(context, ownerId, id, async tx => {
+    // Hex, because messengers cut a final "-" or "_" off a link.
+    const token = randomBytes(16).toString('hex');
+    const expiry = addDays(tx.now, INVITE_LINK_DAYS);
+    await queries.insertLink(tx, id, hashToken(context.vault, token), expiry);
+    return {
+      token,
+      url: `${context.site.publicUrl}${LINK_PATH}team-invites/${token}`,
+      expiresAt: expiry.toISOString(),
+    };
+  });
+
+export const revokeLinks = (
+  context: Context,
+  ownerId: string,
+  id: string,
+): Promise<void> =>
+  asOwner(context, ownerId, id, async tx => {
+    await queries.deleteLinks(tx, id);
+  });
+
+export async function previewLink(
+  {db, vault, clock}: Context,
+  viewer: Viewer,
+  token: string,
+): Promise<TeamPreview> {
+  const hash = hashToken(vault, token);
+  const team = await queries.findLinkedTeam(db, viewer, hash, clock.now());
+  if (!team) {
+    throw new Refusal('invite-link-dead');
+  }
+  return team;
+}

@@ -1,0 +1,69 @@
+import sql from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import {seesUser} from '../visibility/queries';
+import {hasMember} from './queries';
+
+interface Standing {
+  nickname: string;
+  member: boolean;
+  invited: boolean;
+  removed: boolean;
+}
+
+/** Ends in a 404 unless the user and the team's owner see each other. */
+export const selectStanding = (
+  db: Queryable,
+  teamId: string,
+  userId: string,
+): Promise<Standing> =>
+  db.one(sql`
+    select u.nickname, ${hasMember(userId)} as member,
+      exists (select from team_invites
+        where team_id = t.id and user_id = u.id) as invited,
+      exists (select from team_removals
+        where team_id = t.id and user_id = u.id) as removed
+    from teams t, users u
+    where t.id = ${teamId} and u.id = ${userId} and u.status = 'active'
+      and ${seesUser(userId, sql`t.owner_id`)}`);
+
+/** Uses up their invite. The counts are those from before they joined. */
+export const insertMembership = (
+  tx: Transaction,
+  teamId: string,
+  userId: string,
+): Promise<{memberCount: number; teamCount: number}> =>
+  tx.one(sql`
+    with invite as (
+      delete from team_invites where team_id = ${teamId} and user_id = ${userId}
+    ), removal as (
+      delete from team_removals where team_id = ${teamId} and user_id = ${userId}
+    )
+    insert into memberships (team_id, user_id, joined_at)
+    values (${teamId}, ${userId}, ${tx.now})
+    returning
+      (select count(*) from memberships where team_id = ${teamId}) as member_count,
+      (select count(*) from memberships where user_id = ${userId}) as team_count`);
+
+/** Ends in a 404 if none of them is a member. */
+export const deleteMemberships = (
+  tx: Transaction,
+  teamId: string,
+  userIds: string[],
+): Promise<unknown> =>
+  tx.one(sql`
+    delete from memberships where team_id = ${teamId} and user_id = any(${userIds})
+    returning user_id`);
+
+export const insertRemoval = (
+  tx: Transaction,
+  teamId: string,
+  userId: string,
+): Promise<number> =>
+  tx.run(sql`
+    insert into team_removals (team_id, user_id) values (${teamId}, ${userId})`);
+
+export const selectMemberIds = (
+  db: Queryable,
+  teamId: string,
+): Promise<string[]> =>
+  db.column(sql`select user_id from memberships where team_id = ${teamId}`);

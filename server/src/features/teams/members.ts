@@ -1,0 +1,132 @@
+import type {TeamAndUser} from '@hitoase/contract/teams';
+import type {Context} from '../../platform/context';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import {accessChanged} from '../../platform/realtime/rooms';
+import {defineTopic} from '../../platform/realtime/topics';
+import {Refusal} from '../../platform/refusal';
+import {deleteChatMembers, insertTeamChatMember} from '../chat/members.queries';
+import {notify} from '../notifications/service';
+import * as queries from './members.queries';
+import {lockTeam, selectOwner, updateOwner, type LockedTeam} from './queries';
+
+/** Their ids fit in one announcement. */
+const MEMBERS_MAX = 200;
+const TEAMS_MAX = 300;
+
+/** Reaches the members, and those whose invites it concerns. */
+export const teamChanged = defineTopic<{id: string; inviteeIds?: string[]}>(
+  'team-changed',
+);
+export const membersDropped = defineTopic<{
+  id: string;
+  conversationId: string;
+  userIds: string[];
+}>('members-dropped');
+
+export async function assertOwner(
+  db: Queryable,
+  userId: string,
+  teamId: string,
+): Promise<void> {
+  const {ownerId} = await selectOwner(db, teamId, userId);
+  if (ownerId !== userId) {
+    throw new Refusal('owner-only');
+  }
+}
+
+/** Runs a change under the team's lock, for its owner alone. */
+export const asOwner = <Result>(
+  {db}: Context,
+  userId: string,
+  teamId: string,
+  change: (tx: Transaction, team: LockedTeam) => Promise<Result>,
+): Promise<Result> =>
+  db.transaction(async tx => {
+    const team = await lockTeam(tx, teamId);
+    await assertOwner(tx, userId, teamId);
+    return change(tx, team);
+  });
+
+export async function addMember(
+  tx: Transaction,
+  teamId: string,
+  userId: string,
+): Promise<void> {
+  const before = await queries.insertMembership(tx, teamId, userId);
+  if (before.memberCount >= MEMBERS_MAX) {
+    throw new Refusal('team-full', {words: {limit: MEMBERS_MAX}});
+  }
+  if (before.teamCount >= TEAMS_MAX) {
+    throw new Refusal('too-many-teams', {words: {limit: TEAMS_MAX}});
+  }
+  await insertTeamChatMember(tx, teamId, userId);
+  await teamChanged.announce(tx, {id: teamId});
+}
+
+/** Takes people out of the team and its chat, on all their devices at once. */
+export async function dropMembers(
+  tx: Transaction,
+  {id, conversationId}: LockedTeam,
+  userIds: string[],
+): Promise<void> {
+  await queries.deleteMemberships(tx, id, userIds);
+  await deleteChatMembers(tx, conversationId, userIds);
+  await membersDropped.announce(tx, {id, conversationId, userIds});
+  await accessChanged.announce(tx, {type: 'conversation', id: conversationId});
+  await teamChanged.announce(tx, {id});
+}
+
+export const leaveTeam = (
+  {db}: Context,
+  {id, userId}: TeamAndUser,
+): Promise<void> =>
+  db.transaction(async tx => {
+    const team = await lockTeam(tx, id);
+    if (team.ownerId === userId) {
+      throw new Refusal('owner-cannot-leave');
+    }
+    await dropMembers(tx, team, [userId]);
+  });
+
+export const removeMember = (
+  context: Context,
+  ownerId: string,
+  {id, userId}: TeamAndUser,
+): Promise<void> =>
+  asOwner(context, ownerId, id, async (tx, team) => {
+    await dropMembers(tx, team, [userId]);
+    await queries.insertRemoval(tx, id, userId);
+    await notify(tx, [userId], {
+      kind: 'team-removed',
+      words: {team: team.name},
+    });
+  });
+
+export async function handTeamTo(
+  tx: Transaction,
+  {id, name}: LockedTeam,
+  userId: string,
+): Promise<void> {
+  await updateOwner(tx, id, userId);
+  await teamChanged.announce(tx, {id});
+  await notify(tx, [userId], {
+    kind: 'team-transferred',
+    subject: {teamId: id},
+    words: {team: name},
+  });
+}
+
+export const transferTeam = (
+  context: Context,
+  ownerId: string,
+  {id, userId}: TeamAndUser,
+): Promise<void> =>
+  asOwner(context, ownerId, id, async (tx, team) => {
+    const {member} = await queries.selectStanding(tx, id, userId);
+    if (!member) {
+      throw new Refusal('not-found');
+    }
+    if (userId !== ownerId) {
+      await handTeamTo(tx, team, userId);
+    }
+  });

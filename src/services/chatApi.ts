@@ -1,0 +1,4 @@
+import {chatRoutes} from '@hitoase/contract/chat';
+import {createApi} from './http';
+
+export const chatApi = createApi(chatRoutes);
