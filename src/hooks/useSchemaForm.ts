@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useRef} from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -15,6 +16,8 @@ export type SchemaForm<Typed extends FieldValues, Parsed> = UseFormReturn<
   Parsed
 > & {
   submit: () => void;
+  /** Makes a press of Save wait for work that will still change a value. */
+  waitFor: (work: Promise<unknown>) => void;
 };
 
 /** A form checked by the contract's schema, with refusals shown at their fields. */
@@ -26,9 +29,17 @@ export function useSchemaForm<
   defaultValues: DefaultValues<NoInfer<Typed>>,
   save: (values: Parsed) => Promise<unknown>,
 ): SchemaForm<Typed, Parsed> {
-  const form = useForm<Typed, unknown, Parsed>({
-    resolver: zodResolver(schema),
+  const unfinished = useRef<Array<Promise<unknown>>>([]);
+  const form: UseFormReturn<Typed, unknown, Parsed> = useForm<
+    Typed,
+    unknown,
+    Parsed
+  >({
     defaultValues,
+    async resolver(_, ...rest) {
+      await Promise.allSettled(unfinished.current);
+      return zodResolver(schema)(form.getValues(), ...rest);
+    },
   });
 
   function showRefusal(error: Error): void {
@@ -49,5 +60,9 @@ export function useSchemaForm<
 
   const {isSubmitting} = form.formState;
   const submit = form.handleSubmit(values => save(values).catch(showRefusal));
-  return {...form, submit: () => void (isSubmitting || submit())};
+  return {
+    ...form,
+    waitFor: work => void unfinished.current.push(work),
+    submit: () => void (isSubmitting || submit()),
+  };
 }

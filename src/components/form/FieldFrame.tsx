@@ -21,6 +21,8 @@ export interface FieldProps<
 }
 
 interface Props extends Labelled {
+  /** Stands at the end of the label's line. */
+  note?: string;
   error?: FieldError;
   children: ReactNode;
 }
@@ -38,6 +40,7 @@ export function FieldFrame({
   label,
   hint,
   optional,
+  note,
   error,
   children,
 }: Props): ReactNode {
@@ -55,6 +58,11 @@ export function FieldFrame({
             {t('form.optional')}
           </Typography>
         )}
+        {note ? (
+          <Typography variant="caption" tone="soft" className="ml-auto">
+            {note}
+          </Typography>
+        ) : null}
       </View>
       {children}
       {problem ? (
