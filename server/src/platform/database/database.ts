@@ -1,5 +1,5 @@
 import pg from 'pg';
-import type {Sql} from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Clock} from '../clock';
 import {Refusal} from '../refusal';
 
@@ -36,10 +36,13 @@ types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, value =>
 // A named statement is parsed and planned once per connection.
 const statementNames = new Map<string, string>();
 
-function prepared({text, values}: Sql): pg.QueryArrayConfig {
+/** Past this, the database counts as unreachable. */
+const ANSWER_MS = 10_000;
+
+function prepared({text, values}: Sql): pg.QueryArrayConfig & {query_timeout: number} {
   const name = statementNames.get(text) ?? `s${statementNames.size}`;
   statementNames.set(text, name);
-  return {name, text, values, types, rowMode: 'array'};
+  return {name, text, values, types, rowMode: 'array', query_timeout: ANSWER_MS};
 }
 
 type Rows = pg.QueryArrayResult<unknown[]>;
@@ -74,6 +77,20 @@ function queryable(send: (query: Sql) => Promise<Rows>): Queryable {
   };
 }
 
+const CONNECTION_LOST = /^(08|57P)/;
+const DEADLOCK = '40P01';
+
+const codeOf = (error: unknown): unknown => (error as {code?: unknown}).code;
+
+async function execute(client: pg.PoolClient, query: Sql): Promise<Rows> {
+  try {
+    return await client.query(prepared(query));
+  } catch (cause) {
+    const answered = cause instanceof pg.DatabaseError && !CONNECTION_LOST.test(cause.code ?? '');
+    throw answered ? cause : new Refusal('unavailable', {cause});
+  }
+}
+
 export function createDatabase(pool: pg.Pool, clock: Clock): Database {
   async function withClient<Result>(
     work: (client: pg.PoolClient) => Promise<Result>,
@@ -81,29 +98,38 @@ export function createDatabase(pool: pg.Pool, clock: Clock): Database {
     const client = await pool.connect().catch((cause: unknown) => {
       throw new Refusal('unavailable', {cause});
     });
+    let broken = false;
     try {
       return await work(client);
+    } catch (error) {
+      broken = codeOf(error) === 'unavailable';
+      throw error;
     } finally {
-      client.release();
+      client.release(broken);
     }
   }
 
-  return {
-    ...queryable(query => withClient(client => client.query(prepared(query)))),
-    transaction: work =>
-      withClient(async client => {
-        await client.query('begin');
-        try {
-          const result = await work({
-            ...queryable(query => client.query(prepared(query))),
-            now: clock.now(),
-          });
-          await client.query('commit');
-          return result;
-        } catch (error) {
-          await client.query('rollback');
-          throw error;
+  const transaction: Database['transaction'] = work =>
+    withClient(async client => {
+      const tx = {...queryable(query => execute(client, query)), now: clock.now()};
+      await tx.run(sql`begin`);
+      try {
+        const result = await work(tx);
+        await tx.run(sql`commit`);
+        return result;
+      } catch (error) {
+        if (codeOf(error) !== 'unavailable') {
+          await tx.run(sql`rollback`);
         }
-      }),
-  };
+        throw error;
+      }
+    }).catch((error: unknown) => {
+      // PostgreSQL undid this one so that the other could finish.
+      if (codeOf(error) === DEADLOCK) {
+        return transaction(work);
+      }
+      throw error;
+    });
+
+  return {...queryable(query => withClient(client => execute(client, query))), transaction};
 }
