@@ -1,6 +1,7 @@
 import type {Express} from 'express';
 import type pg from 'pg';
 import {mountAccounts} from './features/accounts/router';
+import {mountAppAssociation} from './features/appAssociation/router';
 import {mountChat} from './features/chat/router';
 import {mountConsole} from './features/console/router';
 import {mountDiscovery} from './features/discovery/router';
@@ -28,6 +29,7 @@ import {createVault, type Keys} from './platform/vault';
 
 const features = [
   mountAccounts,
+  mountAppAssociation,
   mountChat,
   mountConsole,
   mountDiscovery,

@@ -36,6 +36,8 @@ async function main(): Promise<void> {
       publicUrl: settings.PUBLIC_URL,
       mediaDir: settings.MEDIA_DIR,
       contactEmail: settings.CONTACT_EMAIL,
+      appleTeamId: settings.APPLE_TEAM_ID,
+      androidFingerprints: settings.ANDROID_FINGERPRINTS,
     },
   });
   server.app.set('trust proxy', settings.PROXY_HOPS);

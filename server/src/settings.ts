@@ -38,6 +38,11 @@ const settings = z.object({
   MAIL_FROM: required,
   CONTACT_EMAIL: required,
   MEDIA_DIR: required,
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_FINGERPRINTS: z
+    .string()
+    .optional()
+    .transform(list => list?.match(/[^\s,]+/g) ?? undefined),
   IMAGE_SCANNER_MODULE: z.string().optional(),
   PUSH_SENDER_MODULE: z.string().optional(),
 });

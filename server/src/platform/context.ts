@@ -13,6 +13,8 @@ export interface Site {
   publicUrl: string;
   mediaDir: string;
   contactEmail: string;
+  appleTeamId?: string;
+  androidFingerprints?: string[];
 }
 
 /** All that a service needs from outside. */

@@ -39,10 +39,20 @@ const statementNames = new Map<string, string>();
 /** Past this, the database counts as unreachable. */
 const ANSWER_MS = 10_000;
 
-function prepared({text, values}: Sql): pg.QueryArrayConfig & {query_timeout: number} {
+function prepared({
+  text,
+  values,
+}: Sql): pg.QueryArrayConfig & {query_timeout: number} {
   const name = statementNames.get(text) ?? `s${statementNames.size}`;
   statementNames.set(text, name);
-  return {name, text, values, types, rowMode: 'array', query_timeout: ANSWER_MS};
+  return {
+    name,
+    text,
+    values,
+    types,
+    rowMode: 'array',
+    query_timeout: ANSWER_MS,
+  };
 }
 
 type Rows = pg.QueryArrayResult<unknown[]>;
@@ -86,7 +96,9 @@ async function execute(client: pg.PoolClient, query: Sql): Promise<Rows> {
   try {
     return await client.query(prepared(query));
   } catch (cause) {
-    const answered = cause instanceof pg.DatabaseError && !CONNECTION_LOST.test(cause.code ?? '');
+    const answered =
+      cause instanceof pg.DatabaseError &&
+      !CONNECTION_LOST.test(cause.code ?? '');
     throw answered ? cause : new Refusal('unavailable', {cause});
   }
 }
@@ -111,7 +123,10 @@ export function createDatabase(pool: pg.Pool, clock: Clock): Database {
 
   const transaction: Database['transaction'] = work =>
     withClient(async client => {
-      const tx = {...queryable(query => execute(client, query)), now: clock.now()};
+      const tx = {
+        ...queryable(query => execute(client, query)),
+        now: clock.now(),
+      };
       await tx.run(sql`begin`);
       try {
         const result = await work(tx);
@@ -131,5 +146,8 @@ export function createDatabase(pool: pg.Pool, clock: Clock): Database {
       throw error;
     });
 
-  return {...queryable(query => withClient(client => execute(client, query))), transaction};
+  return {
+    ...queryable(query => withClient(client => execute(client, query))),
+    transaction,
+  };
 }
