@@ -1,4 +1,5 @@
 import type {Photos} from '../../src/device/photos';
+import {compressToJpeg} from '../../src/device/native/compressToJpeg';
 
 export const photos: Photos = {
   pick: limit =>
@@ -19,4 +20,10 @@ export const photos: Photos = {
         );
       input.click();
     }),
+  async compress(photo) {
+    const uri = await compressToJpeg(photo.uri);
+    const form = new FormData();
+    form.append('file', await (await fetch(uri)).blob(), photo.fileName);
+    return {uri, form};
+  },
 };

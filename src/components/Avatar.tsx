@@ -1,8 +1,9 @@
 import {tileOf} from '@hitoase/contract/colours';
 import type {Image} from '@hitoase/contract/images';
 import type {ReactNode} from 'react';
-import {Image as Picture, View} from 'react-native';
+import {View} from 'react-native';
 import {splitGraphemes} from 'unicode-segmenter/grapheme';
+import {Photo} from './images/Photo';
 import {Typography} from './Typography';
 
 /** A person or a team. */
@@ -34,10 +35,7 @@ export function Avatar({of: subject, size = 40}: Props): ReactNode {
         {initial.toUpperCase()}
       </Typography>
       {image && (
-        <Picture
-          source={{uri: image.thumbnailUrl}}
-          className="absolute inset-0"
-        />
+        <Photo image={image} badge="icon" className="absolute inset-0" />
       )}
     </View>
   );

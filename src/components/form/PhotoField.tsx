@@ -1,0 +1,113 @@
+import type {Image} from '@hitoase/contract/images';
+import {clsx} from 'clsx';
+import GalleryAdd from 'iconsax-react-nativejs/dist/esm/GalleryAdd';
+import {useEffect, useState, type ReactNode} from 'react';
+import {useController, type FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useUploads} from '../../hooks/images/useUploads';
+import type {SchemaForm} from '../../hooks/useSchemaForm';
+import {useOnline} from '../../store/connection';
+import {Icon} from '../Icon';
+import {Photo} from '../images/Photo';
+import {RemovePhotoButton} from '../images/RemovePhotoButton';
+import {UploadTile} from '../images/UploadTile';
+import {Touchable} from '../Touchable';
+import {FieldFrame, type FieldProps} from './FieldFrame';
+
+interface Props<Values extends FieldValues, Parsed> extends Omit<
+  FieldProps<Values, Parsed>,
+  'control'
+> {
+  form: SchemaForm<Values, Parsed>;
+  /** With it, the value is a list of ids; without, one id or null. */
+  max?: number;
+  /** The images whose ids the form starts with. */
+  initial?: Image[] | Image | null;
+}
+
+const TILE = 'h-24 w-[108px]';
+
+/** Stands for an unfinished upload. It is no id, so the form can't save without it. */
+const UNFINISHED = 'unfinished';
+
+export function PhotoField<Values extends FieldValues, Parsed>({
+  form: {control, waitFor},
+  name,
+  max,
+  initial,
+  ...frame
+}: Props<Values, Parsed>): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'photos'});
+  const online = useOnline();
+  const {field, fieldState} = useController({control, name});
+  const [images, setImages] = useState([initial ?? []].flat());
+  const {uploads, pick, retry, remove} = useUploads(image =>
+    setImages(others => [...others, image]),
+  );
+  const ids = [...images.map(({id}) => id), ...uploads.map(() => UNFINISHED)];
+  const room = (max ?? 1) - ids.length;
+  const uploading = uploads.some(({error}) => !error);
+
+  useEffect(() => {
+    if (String(ids) !== String(field.value ?? '')) {
+      field.onChange(max ? ids : (ids[0] ?? null));
+    }
+  });
+  useEffect(() => {
+    if (uploading) {
+      let finish: () => void;
+      waitFor(new Promise<void>(resolve => (finish = resolve)));
+      return () => finish();
+    }
+  }, [uploading, waitFor]);
+
+  return (
+    <FieldFrame
+      hint={t('private')}
+      note={max ? t('count', {taken: ids.length, max}) : undefined}
+      error={
+        uploads.some(({error}) => error)
+          ? {type: 'upload', message: 'photoNotUploaded'}
+          : fieldState.error
+      }
+      {...frame}>
+      <View className="flex-row flex-wrap gap-3">
+        {images.map(image => (
+          <View key={image.id}>
+            <Photo
+              image={image}
+              showsApproval
+              className={clsx(TILE, 'rounded-2xl bg-raised')}
+            />
+            <RemovePhotoButton
+              onPress={() => setImages(images.filter(kept => kept !== image))}
+            />
+          </View>
+        ))}
+        {uploads.map(upload => (
+          <UploadTile
+            key={upload.key}
+            upload={upload}
+            onRetry={retry}
+            onRemove={remove}
+            className={TILE}
+          />
+        ))}
+        {room > 0 && (
+          <Touchable
+            aria-label={t('add')}
+            disabled={!online}
+            className={clsx(
+              TILE,
+              'items-center justify-center rounded-2xl border border-dashed border-outline',
+              !online && 'opacity-40',
+            )}
+            onPress={() => pick(room)}>
+            <Icon glyph={GalleryAdd} size={26} />
+          </Touchable>
+        )}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,40 @@
+import type {Image} from '@hitoase/contract/images';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Touchable} from '../Touchable';
+import {Photo} from './Photo';
+import {PhotoPager} from './PhotoPager';
+import {PhotoViewer} from './PhotoViewer';
+
+/** Fills a cover with photos to swipe through. A tap shows them full screen. */
+export function Gallery({images}: {images: Image[]}): ReactNode {
+  const {t} = useTranslation();
+  const [opened, setOpened] = useState<number>();
+  return (
+    images.length > 0 && (
+      <>
+        <PhotoPager images={images}>
+          {(image, index) => (
+            <Touchable
+              aria-label={t('photos.open', {number: index + 1})}
+              className="flex-1"
+              onPress={() => setOpened(index)}>
+              <Photo
+                image={image}
+                size="full"
+                badge="cover"
+                className="flex-1"
+              />
+            </Touchable>
+          )}
+        </PhotoPager>
+        <PhotoViewer
+          images={images}
+          startAt={opened}
+          open={opened !== undefined}
+          onClose={() => setOpened(undefined)}
+        />
+      </>
+    )
+  );
+}

@@ -1,0 +1,54 @@
+import type {Image, ImageSize} from '@hitoase/contract/images';
+import {clsx} from 'clsx';
+import GallerySlash from 'iconsax-react-nativejs/dist/esm/GallerySlash';
+import type {ReactNode} from 'react';
+import {Image as Picture, View} from 'react-native';
+import {useImage} from '../../hooks/images/useImage';
+import {Icon} from '../Icon';
+import {CheckBadge, type BadgeStyle} from './CheckBadge';
+
+interface Props {
+  image: Image;
+  size?: ImageSize;
+  fit?: 'cover' | 'contain';
+  badge?: BadgeStyle;
+  /** Says Approved too, and not only Checking and Removed. */
+  showsApproval?: boolean;
+  /** Gives its size and corners. */
+  className: string;
+}
+
+/** Any uploaded image. What lies under it shows until it has loaded. */
+export function Photo({
+  image,
+  size = 'thumbnail',
+  fit = 'cover',
+  badge = 'short',
+  showsApproval,
+  className,
+}: Props): ReactNode {
+  const {status, uri, onError} = useImage(image, size);
+  return (
+    <View className={clsx('overflow-hidden', className)}>
+      {uri ? (
+        <Picture
+          // A recycled list row must not go on showing its last picture.
+          key={image.id}
+          source={{uri}}
+          resizeMode={fit}
+          onError={onError}
+          accessibilityIgnoresInvertColors
+          className="absolute inset-0"
+        />
+      ) : null}
+      {status === 'rejected' && (
+        <View className="flex-1 items-center justify-center bg-raised">
+          <Icon glyph={GallerySlash} tone="soft" size={24} />
+        </View>
+      )}
+      {(status !== 'approved' || showsApproval) && (
+        <CheckBadge status={status} variant={badge} />
+      )}
+    </View>
+  );
+}
