@@ -1,7 +1,7 @@
 import type {Image} from '@hitoase/contract/images';
 import {clsx} from 'clsx';
 import GalleryAdd from 'iconsax-react-nativejs/dist/esm/GalleryAdd';
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -54,13 +54,14 @@ export function PhotoField<Values extends FieldValues, Parsed>({
       field.onChange(max ? ids : (ids[0] ?? null));
     }
   });
+  const holdSave = useEffectEvent(waitFor);
   useEffect(() => {
     if (uploading) {
-      let finish: () => void;
-      waitFor(new Promise<void>(resolve => (finish = resolve)));
-      return () => finish();
+      let release: () => void;
+      holdSave(new Promise<void>(resolve => (release = resolve)));
+      return () => release();
     }
-  }, [uploading, waitFor]);
+  }, [uploading]);
 
   return (
     <FieldFrame

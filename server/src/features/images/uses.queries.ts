@@ -1,9 +1,9 @@
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 
-/** A place that shows an image, by the id and name of its event, team or user. */
+/** A place that shows an image. An avatar's id and name are its user's. */
 export interface ImageUse {
-  type: 'event' | 'team' | 'avatar';
+  type: 'event' | 'team' | 'conversation' | 'avatar';
   id: string;
   name: string | null;
 }
@@ -14,6 +14,8 @@ const USES = sql`(
   from event_photos p join events e on e.id = p.event_id
   union all
   select photo_id, 'team', id, name from teams where owner_id is not null
+  union all
+  select image_id, 'conversation', conversation_id, null from messages
   union all
   select avatar_id, 'avatar', id, nickname from users)`;
 

@@ -1,9 +1,11 @@
 import sql, {type Sql} from 'sql-template-tag';
+import {seesMessageWithImage} from './chat.queries';
 import {seesEvent, seesImage} from './queries';
 
 /**
  * For `images image`, asked for by its id or URL: besides the image itself, the
- * viewer has to see something that it belongs to.
+ * viewer has to see something that it belongs to. Anyone may meet a team, in
+ * a tournament or through an invite link.
  */
 export const opensImage = (viewerId: string): Sql => sql`(
   ${seesImage(viewerId)} and (
@@ -12,4 +14,5 @@ export const opensImage = (viewerId: string): Sql => sql`(
     or exists (select from event_photos p join events e on e.id = p.event_id
       where p.image_id = image.id and ${seesEvent(viewerId)})
     or exists (select from teams t
-      where t.photo_id = image.id and t.owner_id is not null)))`;
+      where t.photo_id = image.id and t.owner_id is not null)
+    or ${seesMessageWithImage(viewerId, sql`image.id`)}))`;
