@@ -1,6 +1,7 @@
 import {accountRefusals} from './accounts';
 import {chatRefusals} from './chat';
 import {eventRefusals} from './events';
+import {favouriteRefusals} from './favourites';
 import {imageRefusals} from './images';
 import {teamRefusals} from './teams';
 import {tournamentRefusals} from './tournaments';
@@ -20,6 +21,7 @@ export const errorStatuses = {
   ...accountRefusals,
   ...chatRefusals,
   ...eventRefusals,
+  ...favouriteRefusals,
   ...imageRefusals,
   ...teamRefusals,
   ...tournamentRefusals,

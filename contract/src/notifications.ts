@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {eventNoticeKinds} from './events';
+import {favouriteNoticeKinds} from './favourites';
 import {instant, text, timeCursor} from './fields';
 import {imageNoticeKinds} from './images';
 import {returns, type Page, type Route} from './route';
@@ -9,6 +10,7 @@ import {tournamentNoticeKinds} from './tournaments';
 /** The kinds that are stored and listed behind the bell. */
 export const notificationKinds = [
   ...eventNoticeKinds,
+  ...favouriteNoticeKinds,
   ...imageNoticeKinds,
   ...teamNoticeKinds,
   ...tournamentNoticeKinds,

@@ -26,6 +26,7 @@ import {createRooms} from './platform/realtime/rooms';
 import {createSockets, type SocketServer} from './platform/realtime/sockets';
 import {createTopics} from './platform/realtime/topics';
 import {createVault, type Keys} from './platform/vault';
+import {mountTeamWorkflows} from './workflows/teams';
 
 const features = [
   mountAccounts,
@@ -43,6 +44,7 @@ const features = [
   mountTeams,
   mountTournaments,
   mountVenues,
+  mountTeamWorkflows,
 ];
 
 export interface ServerParts extends Omit<Context, 'db' | 'vault'> {

@@ -1,4 +1,5 @@
 import type {Language} from '@hitoase/contract/languages';
+import type {Region} from '@hitoase/contract/regions';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
@@ -7,6 +8,8 @@ interface Preferences {
   language: Language | 'system';
   theme: 'light' | 'dark' | 'system';
   tracking: 'unasked' | 'allowed' | 'declined';
+  /** The region filter; without one, all of Japan. */
+  region?: Region;
 }
 
 /** Choices that belong to this phone and outlast a sign-out. */

@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {ActionButton} from '../ActionButton';
@@ -9,6 +10,8 @@ interface Props {
   title: string;
   message: string;
   action?: {label: string; onPress: () => void};
+  /** For part of a screen. */
+  compact?: boolean;
 }
 
 export const EmptyState = ({
@@ -16,17 +19,31 @@ export const EmptyState = ({
   title,
   message,
   action,
+  compact,
 }: Props): ReactNode => (
-  <View className="items-center gap-3 px-4 py-16">
-    <View className="h-[120px] w-[120px] items-center justify-center rounded-full bg-accent-soft">
-      <Icon glyph={icon} tone="accent-text" size={52} />
+  <View
+    className={clsx(
+      'items-center px-4',
+      compact ? 'gap-2 py-4' : 'gap-3 py-16',
+    )}>
+    <View
+      className={clsx(
+        'rounded-full bg-accent-soft',
+        compact ? 'p-5' : 'p-[34px]',
+      )}>
+      <Icon glyph={icon} tone="accent-text" size={compact ? 32 : 52} />
     </View>
-    <Typography role="heading" variant="heading" className="text-center">
+    <Typography
+      role="heading"
+      variant={compact ? 'subheading' : 'heading'}
+      className="text-center">
       {title}
     </Typography>
     <Typography tone="soft" className="text-center">
       {message}
     </Typography>
-    {action && <ActionButton {...action} className="mt-1 min-w-44" />}
+    {action && (
+      <ActionButton {...action} compact={compact} className="mt-1 min-w-44" />
+    )}
   </View>
 );

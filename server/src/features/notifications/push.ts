@@ -18,25 +18,27 @@ export const registerDevice = (
     }),
   );
 
-/** Pushes each user's notice to their devices, and gives back who was missed. */
+/** Pushes each notice to its user's devices, and gives back who was missed. */
 export async function pushToUsers(
   {db, vault, pushSender, log}: Context,
-  noticeByUser: Map<string, Notice>,
+  notices: Iterable<readonly [userId: string, notice: Notice]>,
 ): Promise<Set<string>> {
   const missed = new Set<string>();
   if (!pushSender) {
     return missed;
   }
-  const devices = await selectDevices(db, [...noticeByUser.keys()]);
+  const noticesOf = new Map<string, Notice[]>();
+  for (const [userId, notice] of notices) {
+    noticesOf.set(userId, [...(noticesOf.get(userId) ?? []), notice]);
+  }
+  const devices = await selectDevices(db, [...noticesOf.keys()]);
   await Promise.all(
     devices.map(async ({userId, sessionId, sealedToken, platform}) => {
       try {
-        await pushSender.send({
-          userId,
-          platform,
-          token: vault.open(sealedToken, tokenOwner(sessionId)).toString(),
-          notice: noticeByUser.get(userId) as Notice,
-        });
+        const token = vault.open(sealedToken, tokenOwner(sessionId)).toString();
+        for (const notice of noticesOf.get(userId) ?? []) {
+          await pushSender.send({userId, platform, token, notice});
+        }
       } catch (err) {
         log.warn({err}, 'push failed');
         missed.add(userId);

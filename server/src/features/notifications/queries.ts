@@ -21,6 +21,10 @@ export interface NewNotification {
   onceKey?: string;
 }
 
+export interface Addressed extends NewNotification {
+  userIds: string[];
+}
+
 export interface NotificationRow extends Required<
   Pick<NewNotification, 'kind' | 'subject' | 'words'>
 > {
@@ -46,15 +50,18 @@ const columns = sql`n.id, n.kind, n.subject, n.words, n.read, n.created_at`;
 export const insertBatch = (
   tx: Transaction,
   batchId: string,
-  userIds: string[],
-  {kind, subject = {}, words = {}, fromUserId = null, onceKey}: NewNotification,
+  notifications: Addressed[],
 ): Promise<number> =>
   tx.run(sql`
     insert into notifications
       (batch_id, user_id, kind, subject, words, once_key, created_at)
-    select ${batchId}, u.id, ${kind}, ${subject}, ${words}, ${onceKey}, ${tx.now}
-    from users u
-    where u.id = any(${userIds}) and ${seesUser(sql`u.id`, fromUserId)}
+    select ${batchId}, u.id, n.kind, coalesce(n.subject, '{}'),
+      coalesce(n.words, '{}'), n."onceKey", ${tx.now}
+    from jsonb_to_recordset(${JSON.stringify(notifications)}) n (
+        kind text, subject jsonb, words jsonb,
+        "onceKey" text, "fromUserId" uuid, "userIds" uuid[])
+      join users u on u.id = any(n."userIds")
+    where ${seesUser(sql`u.id`, sql`n."fromUserId"`)}
     on conflict do nothing`);
 
 export const selectBatch = (

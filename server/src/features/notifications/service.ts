@@ -20,20 +20,25 @@ export const batchStored = defineTopic('notifications-stored');
 export const pushBatchJob = defineJob<{id: string}>('push-notifications');
 
 /** The one way to tell users: stores it, then emits and pushes after commit. */
-export async function notify(
+export async function notifyAll(
   tx: Transaction,
-  userIds: string[],
-  notification: queries.NewNotification,
+  notifications: queries.Addressed[],
 ): Promise<void> {
   const id = randomUUID();
   if (
-    userIds.length > 0 &&
-    (await queries.insertBatch(tx, id, userIds, notification))
+    notifications.some(({userIds}) => userIds.length > 0) &&
+    (await queries.insertBatch(tx, id, notifications))
   ) {
     await batchStored.announce(tx, {id});
     await pushBatchJob.enqueue(tx, {id});
   }
 }
+
+export const notify = (
+  tx: Transaction,
+  userIds: string[],
+  notification: queries.NewNotification,
+): Promise<void> => notifyAll(tx, [{...notification, userIds}]);
 
 function inWords(
   {id, kind, subject, words, read, createdAt}: queries.NotificationRow,
@@ -79,7 +84,7 @@ export async function pushBatch(
   const waiting = batch.filter(({pushed}) => !pushed);
   const missed = await pushToUsers(
     context,
-    new Map(waiting.map(row => [row.userId, inWords(row, row.language)])),
+    waiting.map(row => [row.userId, inWords(row, row.language)] as const),
   );
   await queries.updatePushed(
     context.db,

@@ -1,4 +1,5 @@
 import {palettes, tiles} from '@hitoase/contract/colours';
+import type {Language} from '@hitoase/contract/languages';
 import {Eta} from 'eta';
 import express, {Router, type Response} from 'express';
 import {formatDate, type DateStyle} from '../../../../translations/formats';
@@ -8,13 +9,20 @@ import {languageOf} from './api';
 
 const views = new Eta({views: serverPath('views'), cache: true});
 
-/** Sends a template from views/, which also gets `t`, `date` and `language`. */
-export function sendPage(response: Response, view: string, data: object): void {
-  const language = languageOf(response.req);
+/** Fills a template from views/, which also gets `t`, `date` and `language`. */
+export function renderView(
+  view: string,
+  data: object,
+  language: Language,
+): string {
   const t = translator.getFixedT(language);
   const date = (moment: string, style: DateStyle): string =>
     formatDate(moment, style, language);
-  response.send(views.render(view, {...data, t, date, language}));
+  return views.render(view, {...data, t, date, language});
+}
+
+export function sendPage(response: Response, view: string, data: object): void {
+  response.send(renderView(view, data, languageOf(response.req)));
 }
 
 const variables = (colours: Record<string, string>): string =>

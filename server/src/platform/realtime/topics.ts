@@ -39,19 +39,23 @@ export interface Topics {
 const RECONNECT_MS = 500;
 
 export function createTopics(pool: pg.Pool, log: Logger): Topics {
-  const handlers = new Map<string, Handler<never>>();
+  const handlers = new Map<string, Array<Handler<never>>>();
   const gapHandlers: Array<Handler<void>> = [];
   const turns = new AsyncLock({maxPending: Infinity});
   let client: pg.Client | undefined;
   let retry: NodeJS.Timeout | undefined;
   let stopped = false;
 
+  const handlersOf = (name: string): Array<Handler<never>> =>
+    handlers.get(name) ?? [];
   const report = (err: unknown): void => log.error({err}, 'live update failed');
 
   async function dispatch(json: string): Promise<void> {
     const [name, payload] = JSON.parse(json) as [string, Announcement];
-    await turns.acquire(`${name}:${payload.id}`, async () =>
-      handlers.get(name)?.(payload as never),
+    await turns.acquire(`${name}:${payload.id}`, () =>
+      Promise.all(
+        handlersOf(name).map(async handler => handler(payload as never)),
+      ),
     );
   }
 
@@ -79,7 +83,8 @@ export function createTopics(pool: pg.Pool, log: Logger): Topics {
   }
 
   return {
-    on: (topic, handler) => handlers.set(topic.name, handler),
+    on: (topic, handler) =>
+      handlers.set(topic.name, [...handlersOf(topic.name), handler]),
     onGap: handler => gapHandlers.push(handler),
     start,
     async stop() {
