@@ -9,12 +9,14 @@ import {Banner} from '../states/Banner';
 interface Props<Values extends FieldValues, Parsed> {
   form: SchemaForm<Values, Parsed>;
   label: string;
+  destructive?: boolean;
 }
 
 /** A form's button, under the reason why the last press did not go through. */
 export function SubmitButton<Values extends FieldValues, Parsed>({
   form,
   label,
+  destructive,
 }: Props<Values, Parsed>): ReactNode {
   const {t} = useTranslation();
   const {errors, isSubmitting} = useFormState({control: form.control});
@@ -29,6 +31,7 @@ export function SubmitButton<Values extends FieldValues, Parsed>({
       )}
       <ActionButton
         needsNetwork
+        variant={destructive ? 'danger' : 'fill'}
         label={label}
         pending={isSubmitting}
         onPress={form.submit}
