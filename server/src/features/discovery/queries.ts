@@ -1,35 +1,113 @@
-import type {EventFilters} from '@hitoase/contract/discovery';
+import {
+  squareSize,
+  type Area,
+  type EventSearch,
+  type MapSpot,
+} from '@hitoase/contract/discovery';
 import type {EventSummary} from '@hitoase/contract/events';
 import type {TimeCursor} from '@hitoase/contract/fields';
-import {atJapanTime, shiftDay} from '@hitoase/contract/japanTime';
-import sql, {empty, type Sql} from 'sql-template-tag';
+import sql, {empty, join, raw, type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
 import {PAGE_LIMIT} from '../../platform/database/pages';
 import type {Viewer} from '../../platform/viewer';
 import {summaryColumns} from '../events/queries';
 import {seesEvent} from '../visibility/queries';
+import {restOfDay, restOfMonth, type Period} from './periods';
 
-const touchesDay = (day: string): Sql => sql`
-  e.starts_at < ${atJapanTime(shiftDay(day, 1))}
-  and e.ends_at > ${atJapanTime(day)}`;
+const inArea = ([west, south, east, north]: Area): Sql =>
+  sql`e.lat between ${south} and ${north} and e.lng between ${west} and ${east}`;
 
-const matches = ({region, sport, tournamentsOnly, date}: EventFilters): Sql =>
-  sql`
+const matches = ({region, sport, tournamentsOnly, area}: EventSearch): Sql =>
+  sql`e.state = 'open'
     ${region ? sql`and e.region = ${region}` : empty}
     ${sport ? sql`and e.sport = ${sport}` : empty}
-    ${tournamentsOnly ? sql`and e.tournament_id is not null` : empty}
-    ${date ? sql`and ${touchesDay(date)}` : empty}`;
+    ${tournamentsOnly ? sql`and e.for_teams` : empty}
+    ${area ? sql`and ${inArea(area)}` : empty}`;
 
-export const selectUpcoming = (
+const touches = ({from, until}: Period): Sql =>
+  sql`e.ends_at > ${from} and e.starts_at < ${until}`;
+
+/** The parts of an index that a search reads, one after the other. */
+const kinds = ({tournamentsOnly}: EventSearch): Sql[] =>
+  (tournamentsOnly ? ['true'] : ['not e.for_teams', 'e.for_teams']).map(raw);
+
+export function selectUpcoming(
   db: Queryable,
   viewer: Viewer,
-  {cursor, ...filters}: EventFilters & {cursor?: TimeCursor},
+  {cursor, ...search}: EventSearch & {cursor?: TimeCursor},
   now: Date,
-): Promise<EventSummary[]> =>
-  db.all(sql`
-    select ${summaryColumns(viewer, now)} from events e
-    where e.state = 'open' and e.ends_at > ${now} and ${seesEvent(viewer.id)}
-      ${matches(filters)}
-      ${cursor ? sql`and (e.starts_at, e.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+): Promise<EventSummary[]> {
+  const period = restOfDay(search.date, now);
+  // Each part is read in index order, and only as far as the page needs.
+  const parts = kinds(search).flatMap(kind =>
+    [
+      sql`not e.overnight and e.starts_at >= ${period.midnight}`,
+      sql`e.overnight`,
+    ].map(
+      length => sql`(
+        select * from events e
+        where ${length} and ${kind} and ${matches(search)} and ${touches(period)}
+          ${cursor ? sql`and (e.starts_at, e.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+        order by e.starts_at, e.id)`,
+    ),
+  );
+  return db.all(sql`
+    select ${summaryColumns(viewer, now)} from (${join(parts, ' union all ')}) e
+    where ${seesEvent(viewer.id)}
     order by e.starts_at, e.id
     ${PAGE_LIMIT}`);
+}
+
+export function selectDaysWithEvents(
+  db: Queryable,
+  viewerId: string,
+  {month, ...search}: EventSearch & {month: string},
+  now: Date,
+): Promise<string[]> {
+  const period = restOfMonth(month, now);
+  const shown = sql`${matches(search)} and ${seesEvent(viewerId)}`;
+  const beforeNextDay = sql`e.starts_at < midnight + interval '24 hours'`;
+  const startsThatDay = kinds(search).map(
+    kind => sql`(
+      select true from events e
+      where not e.overnight and ${kind} and ${shown}
+        and e.starts_at >= midnight and ${beforeNextDay}
+        and e.ends_at > ${period.from}
+      order by e.starts_at desc limit 1)`,
+  );
+  const overnight = kinds(search).map(
+    kind => sql`
+      select e.starts_at, e.ends_at from events e
+      where e.overnight and ${kind} and ${shown} and ${touches(period)}`,
+  );
+  // The overnight events are read only if a day has no other.
+  return db.column(sql`
+    with overnight as materialized (${join(overnight, ' union all ')})
+    select (midnight at time zone interval '9 hours')::date
+    from generate_series(${period.midnight}::timestamptz,
+      ${period.until}::timestamptz - interval '24 hours', '24 hours') midnight
+    where coalesce(${join(startsThatDay)}, exists (
+      select from overnight e where e.ends_at > midnight and ${beforeNextDay}))
+    order by midnight`);
+}
+
+export function selectSpots(
+  db: Queryable,
+  viewerId: string,
+  search: EventSearch & {area: Area},
+  now: Date,
+): Promise<MapSpot[]> {
+  const side = squareSize(search.area);
+  return db.all(sql`
+    select count(*),
+      round(avg(e.lat)::numeric, 6)::float8 as lat,
+      round(avg(e.lng)::numeric, 6)::float8 as lng,
+      case when min(e.sport collate "C") = max(e.sport collate "C")
+        then min(e.sport collate "C") end as sport,
+      array[min(e.lng), min(e.lat), max(e.lng), max(e.lat)] as area
+    from events e
+    where ${matches(search)} and ${touches(restOfDay(search.date, now))}
+      and ${seesEvent(viewerId)}
+    group by floor(e.lat / ${side}), floor(e.lng / ${side})
+    order by 1 desc, 2, 3`);
+}

@@ -1,7 +1,7 @@
 import {discoveryRoutes} from '@hitoase/contract/discovery';
-import {pageByTime} from '../../platform/database/pages';
+import {onlyPage, pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
-import {selectUpcoming} from './queries';
+import {selectDaysWithEvents, selectSpots, selectUpcoming} from './queries';
 
 export function mountDiscovery({context: {db, clock}, api}: Platform): void {
   api.serve(discoveryRoutes.list, async ({viewer, input}) =>
@@ -9,5 +9,11 @@ export function mountDiscovery({context: {db, clock}, api}: Platform): void {
       await selectUpcoming(db, viewer, input, clock.now()),
       ({startsAt}) => startsAt,
     ),
+  );
+  api.serve(discoveryRoutes.calendar, async ({viewer, input}) =>
+    onlyPage(await selectDaysWithEvents(db, viewer.id, input, clock.now())),
+  );
+  api.serve(discoveryRoutes.map, async ({viewer, input}) =>
+    onlyPage(await selectSpots(db, viewer.id, input, clock.now())),
   );
 }

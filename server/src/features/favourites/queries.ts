@@ -1,0 +1,85 @@
+import type {EventSummary} from '@hitoase/contract/events';
+import type {Favourite, FavouriteFields} from '@hitoase/contract/favourites';
+import sql, {empty} from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+
+type AlertedEvent = Pick<
+  EventSummary,
+  | 'hostId'
+  | 'tournamentId'
+  | 'title'
+  | 'startsAt'
+  | 'region'
+  | 'sport'
+  | 'genderCondition'
+>;
+
+const columns = sql`id, user_id, region, sport, gender, notify`;
+
+export const selectFavourites = (
+  db: Queryable,
+  userId: string,
+): Promise<Favourite[]> =>
+  db.all(sql`
+    select ${columns} from favourites where user_id = ${userId} order by turn`);
+
+/** The user's favourites, which no other save can change until the commit. */
+export async function lockFavourites(
+  tx: Transaction,
+  userId: string,
+): Promise<Favourite[]> {
+  await tx.one(sql`select from users where id = ${userId} for no key update`);
+  return selectFavourites(tx, userId);
+}
+
+export const insertFavourite = (
+  tx: Transaction,
+  userId: string,
+  {region, sport, gender, notify = true}: FavouriteFields,
+): Promise<Favourite> =>
+  tx.one(sql`
+    insert into favourites (user_id, region, sport, gender, notify)
+    values (${userId}, ${region}, ${sport}, ${gender}, ${notify})
+    returning ${columns}`);
+
+export const updateFavourite = (
+  tx: Transaction,
+  {id, region, sport, gender, notify}: Favourite,
+): Promise<Favourite> =>
+  tx.one(sql`
+    update favourites
+    set region = ${region}, sport = ${sport}, gender = ${gender},
+      notify = ${notify}
+    where id = ${id} returning ${columns}`);
+
+export const deleteFavourite = (
+  db: Queryable,
+  userId: string,
+  id: string,
+): Promise<unknown> =>
+  db.one(sql`
+    delete from favourites where id = ${id} and user_id = ${userId}
+    returning id`);
+
+export const findOpenEvent = (
+  db: Queryable,
+  id: string,
+): Promise<AlertedEvent | undefined> =>
+  db.first(sql`
+    select host_id, tournament_id, title, starts_at, region, sport,
+      gender_condition
+    from events where id = ${id} and state = 'open' and not hidden`);
+
+export const selectMatchingUsers = (
+  db: Queryable,
+  {hostId, region, sport, genderCondition}: AlertedEvent,
+  afterUserId: string | undefined,
+  limit: number,
+): Promise<string[]> =>
+  db.column(sql`
+    select distinct user_id from favourites
+    where region = ${region} and sport = ${sport} and notify
+      and gender in ('any', ${genderCondition})
+      and user_id is distinct from ${hostId}
+      ${afterUserId ? sql`and user_id > ${afterUserId}` : empty}
+    order by user_id limit ${limit}`);
