@@ -1,5 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {CalendarScreen} from '../screens/calendar/CalendarScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
+import {MapScreen} from '../screens/map/MapScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
 import {TabDock} from './TabDock';
 
@@ -8,6 +10,8 @@ export const tabs = createBottomTabNavigator({
   screenOptions: {headerShown: false},
   screens: {
     Home: {screen: HomeScreen, linking: ''},
+    Calendar: {screen: CalendarScreen, linking: 'calendar'},
+    Map: {screen: MapScreen, linking: 'map'},
     Profile: {screen: ProfileScreen, linking: 'profile'},
   },
 });

@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {Card} from '../Card';
 import {Bone, Skeleton} from '../states/Skeleton';
 
-export const EventListSkeleton = (): ReactNode => (
+export const EventListSkeleton = ({headed}: {headed?: boolean}): ReactNode => (
   <Skeleton>
-    <Bone className="mt-3 h-5 w-32" />
+    {headed && <Bone className="mt-3 h-5 w-32" />}
     {[1, 2, 3].map(card => (
       <Card key={card} className="gap-3">
         <View className="flex-row items-center gap-3.5">

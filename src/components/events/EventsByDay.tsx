@@ -1,5 +1,5 @@
 import type {EventSummary} from '@hitoase/contract/events';
-import {japanDay} from '@hitoase/contract/japanTime';
+import {atJapanTime, japanDay} from '@hitoase/contract/japanTime';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useDates} from '../../hooks/useDates';
@@ -11,36 +11,71 @@ import {EventListSkeleton} from './EventListSkeleton';
 
 interface Props {
   query: PagedQuery<EventSummary>;
+  /** Set if the list is of this day alone. */
+  day?: string;
   header?: ReactElement;
+  /** Buttons beside the first day's name. */
+  actions?: ReactNode;
   empty: ReactElement;
 }
 
-function DayHeader({moment}: {moment: string}): ReactNode {
+/** An event that is under way stands under today, whenever it began. */
+function dayOf({startsAt, endsAt}: EventSummary): string {
+  const now = Date.now();
+  const underWay = Date.parse(startsAt) < now && now < Date.parse(endsAt);
+  return japanDay(underWay ? now : startsAt);
+}
+
+function DayHeader({
+  day,
+  actions,
+}: {
+  day: string;
+  actions?: ReactNode;
+}): ReactNode {
   const {format, nearDay} = useDates();
+  const moment = atJapanTime(day);
   const near = nearDay(moment);
   return (
     <SectionHeader
       title={near ?? format(moment, 'weekday')}
-      note={format(moment, near ? 'day' : 'monthDay')}
-    />
+      note={format(moment, near ? 'day' : 'monthDay')}>
+      {actions}
+    </SectionHeader>
   );
 }
 
-export const EventsByDay = ({query, ...list}: Props): ReactNode => (
-  <PagedList
-    {...list}
-    query={query}
-    skeleton={<EventListSkeleton />}
-    renderItem={({item, index}) => {
-      const before = query.data?.[index - 1];
-      const sameDay =
-        before && japanDay(before.startsAt) === japanDay(item.startsAt);
-      return (
-        <View className={sameDay ? 'pt-3' : 'pt-1'}>
-          {!sameDay && <DayHeader moment={item.startsAt} />}
-          <EventCard event={item} />
+export function EventsByDay({
+  query,
+  day,
+  header,
+  actions,
+  empty,
+}: Props): ReactNode {
+  const events = query.data ?? [];
+  const firstDay = day ?? (events[0] && dayOf(events[0]));
+  return (
+    <PagedList
+      query={query}
+      empty={empty}
+      skeleton={<EventListSkeleton headed={!day} />}
+      header={
+        <View className="gap-1 pb-1">
+          {header}
+          {firstDay ? <DayHeader day={firstDay} actions={actions} /> : null}
         </View>
-      );
-    }}
-  />
-);
+      }
+      renderItem={({item, index}) => {
+        const before = events[index - 1];
+        return (
+          <View className="pb-3">
+            {!day && before && dayOf(before) !== dayOf(item) && (
+              <DayHeader day={dayOf(item)} />
+            )}
+            <EventCard event={item} />
+          </View>
+        );
+      }}
+    />
+  );
+}

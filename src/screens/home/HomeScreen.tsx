@@ -1,27 +1,30 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {sportGlyphs} from '../../components/art/sportGlyphs';
+import {View} from 'react-native';
+import {DayJump} from '../../components/discovery/DayJump';
+import {FilterChips} from '../../components/discovery/FilterChips';
+import {NoEvents} from '../../components/discovery/NoEvents';
 import {EventsByDay} from '../../components/events/EventsByDay';
 import {Screen} from '../../components/Screen';
-import {EmptyState} from '../../components/states/EmptyState';
 import {useEventList} from '../../hooks/discovery/useEventList';
+import {useFilters} from '../../store/filters';
 import {HomeHeader} from './components/HomeHeader';
 
 export function HomeScreen(): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'home'});
-  const events = useEventList({});
+  const filters = useFilters();
+  const events = useEventList(filters);
   return (
     <Screen>
       <HomeHeader />
+      <View className="pb-1 pt-3">
+        <FilterChips />
+      </View>
       <EventsByDay
+        // Other filters start again from the top.
+        key={JSON.stringify(filters)}
         query={events}
-        empty={
-          <EmptyState
-            icon={sportGlyphs.other}
-            title={t('empty')}
-            message={t('emptyMessage')}
-          />
-        }
+        day={filters.date}
+        actions={<DayJump variant="text" />}
+        empty={<NoEvents />}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
+import {nextMonth} from '@hitoase/contract/months';
 import {max} from 'date-fns/max';
 
 /** A stretch of time that is still to come. */
@@ -23,4 +24,4 @@ export const restOfDay = (day: string | undefined, now: Date): Period =>
   day ? rest(day, shiftDay(day, 1), now) : period(now, 'infinity');
 
 export const restOfMonth = (month: string, now: Date): Period =>
-  rest(`${month}-01`, `${shiftDay(`${month}-01`, 31).slice(0, 7)}-01`, now);
+  rest(`${month}-01`, `${nextMonth(month)}-01`, now);

@@ -1,0 +1,116 @@
+import {atJapanTime, japanDay} from '@hitoase/contract/japanTime';
+import {monthOf, weeksOf} from '@hitoase/contract/months';
+import {clsx} from 'clsx';
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useEventDays} from '../../hooks/discovery/useEventDays';
+import {useDates} from '../../hooks/useDates';
+import {Touchable} from '../Touchable';
+import {Typography, type Tone} from '../Typography';
+
+interface Props {
+  month: string;
+  selected?: string;
+  onPick: (day: string) => void;
+}
+
+interface DayProps extends Omit<Props, 'month'> {
+  day: string;
+  today: string;
+  weekday: number;
+  hasEvents?: boolean;
+}
+
+// Japanese calendars print Sunday in red and Saturday in blue.
+const weekendTones: Record<number, Tone> = {0: 'error', 6: 'info'};
+
+function Day({
+  day,
+  today,
+  weekday,
+  hasEvents,
+  selected,
+  onPick,
+}: DayProps): ReactNode {
+  const {t} = useTranslation();
+  const {format} = useDates();
+  const name = format(atJapanTime(day), 'day');
+  const chosen = day === selected;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={hasEvents ? t('calendar.hasEvents', {day: name}) : name}
+      disabled={day < today}
+      onPress={() => onPick(day)}
+      className={clsx(
+        'h-11 flex-1 items-center justify-center',
+        day < today && 'opacity-40',
+      )}>
+      <View
+        className={clsx(
+          'aspect-square w-full max-w-11 items-center justify-center rounded-full',
+          chosen ? 'bg-ink' : day === today ? 'bg-accent-soft' : 'bg-card',
+        )}>
+        <Typography
+          variant={day === today ? 'label' : 'body'}
+          tone={chosen ? 'on-ink' : weekendTones[weekday]}
+          maxFontSizeMultiplier={1.2}>
+          {Number(day.slice(-2))}
+        </Typography>
+        {hasEvents && (
+          <View
+            className={clsx(
+              'absolute bottom-[5px] h-[5px] w-[5px] rounded-full',
+              chosen ? 'bg-on-ink' : 'bg-accent-text',
+            )}
+          />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+/** A month with a dot on each day on which the filters leave an event. */
+export function MonthGrid({month, ...picking}: Props): ReactNode {
+  const {format} = useDates();
+  const {data: busyDays} = useEventDays(month);
+  const weeks = useMemo(() => weeksOf(month), [month]);
+  const today = japanDay(Date.now());
+  return (
+    <View
+      role="radiogroup"
+      aria-label={format(atJapanTime(`${month}-01`), 'month')}>
+      <View aria-hidden className="flex-row py-1.5">
+        {weeks[0]?.map(day => (
+          <Typography
+            key={day}
+            variant="caption"
+            tone="soft"
+            className="flex-1 text-center">
+            {format(atJapanTime(day), 'weekdayInitial')}
+          </Typography>
+        ))}
+      </View>
+      {weeks.map(days => (
+        <View key={days[0]} className="flex-row">
+          {days.map((day, weekday) =>
+            monthOf(day) === month ? (
+              <Day
+                key={day}
+                day={day}
+                today={today}
+                weekday={weekday}
+                hasEvents={busyDays?.includes(day)}
+                {...picking}
+              />
+            ) : (
+              <View key={day} className="flex-1" />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import {useNavigation} from '@react-navigation/native';
+import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
+import FilterSearch from 'iconsax-react-nativejs/dist/esm/FilterSearch';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {clearFilters, isFiltered, useFilters} from '../../store/filters';
+import {sportGlyphs} from '../art/sportGlyphs';
+import {EmptyState} from '../states/EmptyState';
+
+/** Under a calendar the day is the subject, and no filter to be cleared. */
+export function NoEvents({ofDay}: {ofDay?: boolean}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {date, ...others} = useFilters();
+  return isFiltered(ofDay ? others : {date, ...others}) ? (
+    <EmptyState
+      compact={ofDay}
+      icon={FilterSearch}
+      title={t('filters.none')}
+      message={t('filters.noneMessage')}
+      action={{
+        label: t('filters.clear'),
+        onPress: () => clearFilters(ofDay ? {date} : {}),
+      }}
+    />
+  ) : (
+    <EmptyState
+      compact={ofDay}
+      icon={ofDay ? Calendar : sportGlyphs.other}
+      title={t(ofDay ? 'calendar.empty' : 'home.empty')}
+      message={t(ofDay ? 'calendar.emptyMessage' : 'home.emptyMessage')}
+      action={{
+        label: t('actions.create'),
+        onPress: () => navigation.navigate('CreateEvent'),
+      }}
+    />
+  );
+}

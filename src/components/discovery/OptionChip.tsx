@@ -1,0 +1,42 @@
+import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
+import type {ReactNode} from 'react';
+import {useSheet} from '../../hooks/useSheet';
+import {Chip} from '../Chip';
+import {OptionSheet, type Option} from '../sheets/OptionSheet';
+
+interface Props<Value> {
+  title: string;
+  /** On the chip while nothing is picked. */
+  idleLabel: string;
+  /** The option that picks nothing. */
+  anyLabel: string;
+  options: Array<Option<Value>>;
+  value: Value | undefined;
+  onPick: (value: Value | undefined) => void;
+}
+
+export function OptionChip<Value>({
+  idleLabel,
+  anyLabel,
+  options,
+  ...picker
+}: Props<Value>): ReactNode {
+  const [sheet, openSheet] = useSheet();
+  const picked = options.find(({value}) => value === picker.value)?.label;
+  return (
+    <>
+      <Chip
+        label={picked ?? idleLabel}
+        aria-label={`${picker.title}: ${picked ?? anyLabel}`}
+        selected={Boolean(picked)}
+        trailingIcon={ArrowDown2}
+        onPress={openSheet}
+      />
+      <OptionSheet
+        {...sheet}
+        {...picker}
+        options={[{value: undefined, label: anyLabel}, ...options]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import {japanDay} from '@hitoase/contract/japanTime';
+import {monthOf} from '@hitoase/contract/months';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {DayJump} from '../../components/discovery/DayJump';
+import {FilterChips} from '../../components/discovery/FilterChips';
+import {MonthGrid} from '../../components/discovery/MonthGrid';
+import {MonthPager} from '../../components/discovery/MonthPager';
+import {NoEvents} from '../../components/discovery/NoEvents';
+import {EventsByDay} from '../../components/events/EventsByDay';
+import {Screen} from '../../components/Screen';
+import {StaleBanner} from '../../components/states/StaleBanner';
+import {TopBar} from '../../components/TopBar';
+import {useEventDays} from '../../hooks/discovery/useEventDays';
+import {useEventList} from '../../hooks/discovery/useEventList';
+import {useShownMonth} from '../../hooks/discovery/useShownMonth';
+import {setFilters, useFilters} from '../../store/filters';
+
+export function CalendarScreen(): ReactNode {
+  const {date = japanDay(Date.now()), ...filters} = useFilters();
+  const [month, turnTo] = useShownMonth(date);
+  const events = useEventList({...filters, date});
+  const days = useEventDays(month);
+  const refetch: typeof events.refetch = () => {
+    void days.refetch();
+    return events.refetch();
+  };
+  return (
+    <Screen>
+      <TopBar>
+        <MonthPager month={month} size="heading" onTurn={turnTo} />
+      </TopBar>
+      <View className="-mt-1 pb-3">
+        <FilterChips withoutDate />
+      </View>
+      {/* A grid whose dots failed to load would pass for an empty month. */}
+      {!events.error && <StaleBanner query={{...days, data: []}} />}
+      <EventsByDay
+        query={{...events, refetch}}
+        day={date}
+        header={
+          <View className="mb-2 rounded-3xl border border-rim bg-card p-2">
+            <MonthGrid
+              month={month}
+              selected={date}
+              onPick={day => setFilters({date: day})}
+            />
+          </View>
+        }
+        actions={
+          <DayJump variant="tonal" onJump={day => turnTo(monthOf(day))} />
+        }
+        empty={<NoEvents ofDay />}
+      />
+    </Screen>
+  );
+}

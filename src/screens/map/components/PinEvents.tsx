@@ -1,0 +1,56 @@
+import type {MapSpot} from '@hitoase/contract/discovery';
+import {useIsFocused} from '@react-navigation/native';
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {EventsByDay} from '../../../components/events/EventsByDay';
+import {IconButton} from '../../../components/IconButton';
+import {Typography} from '../../../components/Typography';
+import {useEventList} from '../../../hooks/discovery/useEventList';
+import {useAndroidBack} from '../../../hooks/useAndroidBack';
+import {useBottomClearance} from '../../../hooks/useBottomClearance';
+import {useColours} from '../../../hooks/useTheme';
+import {useFilters} from '../../../store/filters';
+
+interface Props {
+  pin: MapSpot;
+  onClose: () => void;
+}
+
+const ONE_CARD_HEIGHT = 240;
+/** The second card shows in part, which says that the list scrolls. */
+const LIST_HEIGHT = 380;
+
+/** A pin's events, over the foot of the map, which stays usable. */
+export function PinEvents({pin: {area, count}, onClose}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {shadow} = useColours();
+  const clearance = useBottomClearance();
+  const events = useEventList({...useFilters(), area});
+  useAndroidBack(useIsFocused(), onClose);
+  return (
+    <View
+      className="absolute inset-x-0 bottom-0 max-h-[64%] rounded-t-3xl bg-page"
+      style={{
+        height: clearance + (count > 1 ? LIST_HEIGHT : ONE_CARD_HEIGHT),
+        boxShadow: `0 -4px 24px ${shadow}`,
+      }}>
+      <View className="flex-row items-center pl-5 pr-2.5 pt-2">
+        <Typography role="heading" variant="heading" className="flex-1">
+          {t('map.here', {count})}
+        </Typography>
+        <IconButton
+          icon={CloseCircle}
+          variant="plain"
+          label={t('actions.close')}
+          onPress={onClose}
+        />
+      </View>
+      <EventsByDay
+        query={events}
+        empty={<Typography tone="soft">{t('map.gone')}</Typography>}
+      />
+    </View>
+  );
+}

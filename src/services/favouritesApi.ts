@@ -1,0 +1,4 @@
+import {favouriteRoutes} from '@hitoase/contract/favourites';
+import {createApi} from './http';
+
+export const favouritesApi = createApi(favouriteRoutes);
