@@ -1,6 +1,26 @@
 import {discoveryRoutes} from '@hitoase/contract/discovery';
 import {daysAhead, hostEvent} from '../harness/events';
-import {expect, test} from '../harness/serverTest';
+import {expect, refusalOf, test} from '../harness/serverTest';
+
+const JAPAN = '122,24,146,46';
+
+const titles = async (user, search = {}) =>
+  (await user.call(discoveryRoutes.list, search)).items.map(({title}) => title);
+const dots = async (user, search = {}) =>
+  (await user.call(discoveryRoutes.calendar, {month: '2040-06', ...search}))
+    .items;
+const spots = async (user, search = {}) =>
+  (await user.call(discoveryRoutes.map, {area: JAPAN, ...search})).items;
+const total = items => items.reduce((sum, {count}) => sum + count, 0);
+
+/** Times are in 2040 and in Japan. 1 June is a Friday. */
+const hold = (host, title, start, end, changes = {}) =>
+  hostEvent(host, {
+    title,
+    startsAt: `2040-${start}:00+09:00`,
+    endsAt: `2040-${end}:00+09:00`,
+    ...changes,
+  });
 
 test('the list pages by start time, with each event once', async ({world}) => {
   const host = await world.signUp();
@@ -20,4 +40,138 @@ test('the list pages by start time, with each event once', async ({world}) => {
   expect(new Set(events.map(({id}) => id)).size).toBe(25);
   expect(starts).toEqual(starts.toSorted());
   expect(last.nextCursor).toBeNull();
+});
+
+test('an event is on each day that it touches, and midnight touches none', async ({
+  world,
+}) => {
+  const host = await world.signUp();
+  await hold(host, 'To midnight', '06-01T22:00', '06-02T00:00');
+  expect(await dots(host)).toEqual(['2040-06-01']);
+
+  await hold(host, 'To one', '06-01T22:00', '06-02T01:00');
+  await hold(host, 'Camp', '06-29T09:00', '07-03T00:00');
+
+  expect(await dots(host)).toEqual([
+    '2040-06-01',
+    '2040-06-02',
+    '2040-06-29',
+    '2040-06-30',
+  ]);
+  expect(await dots(host, {month: '2040-07'})).toEqual([
+    '2040-07-01',
+    '2040-07-02',
+  ]);
+  expect(await titles(host, {date: '2040-06-02'})).toEqual(['To one']);
+  expect(await titles(host, {date: '2040-07-03'})).toEqual([]);
+});
+
+test('an event is found until it ends', async ({world}) => {
+  const host = await world.signUp();
+  await hold(host, 'Camp', '05-30T09:00', '06-02T12:00');
+  await hold(host, 'Morning', '06-02T07:00', '06-02T09:00');
+  await hold(host, 'Brunch', '06-02T09:00', '06-02T11:00');
+
+  world.clock.set('2040-06-02T10:00:00+09:00');
+  expect(await titles(host)).toEqual(['Camp', 'Brunch']);
+  expect(await dots(host)).toEqual(['2040-06-02']);
+  expect(await dots(host, {month: '2040-05'})).toEqual([]);
+  expect(total(await spots(host))).toBe(2);
+
+  world.clock.advance({hours: 2});
+  expect([await titles(host), await dots(host), await spots(host)]).toEqual([
+    [],
+    [],
+    [],
+  ]);
+});
+
+test('list, calendar and map agree under every filter', async ({world}) => {
+  const [host, blocked] = [await world.signUp(), await world.signUp()];
+  const on = (day, changes, by = host) =>
+    hold(
+      by,
+      `2040-06-0${day}`,
+      `06-0${day}T10:00`,
+      `06-0${day}T12:00`,
+      changes,
+    );
+  await on(1, {});
+  await on(2, {sport: 'golf'});
+  await on(3, {sport: 'golf', region: 'osaka'});
+  await world.pool.query(
+    `with cup as (insert into tournaments (format) values ('league') returning id)
+    update events set tournament_id = (table cup) where id = $1`,
+    [(await on(4, {})).id],
+  );
+  await world.pool.query(
+    `update events set state = 'cancelled' where id = $1`,
+    [(await on(5, {})).id],
+  );
+  await on(6, {}, blocked);
+  await world.pool.query('insert into blocks values ($1, $2, now())', [
+    host.id,
+    blocked.id,
+  ]);
+
+  for (const [filters, days] of [
+    [{}, [1, 2, 3, 4]],
+    [{tournamentsOnly: false}, [1, 2, 3, 4]],
+    [{region: 'tokyo'}, [1, 2, 4]],
+    [{sport: 'golf'}, [2, 3]],
+    [{region: 'tokyo', sport: 'golf'}, [2]],
+    [{tournamentsOnly: true}, [4]],
+    [{tournamentsOnly: true, sport: 'golf'}, []],
+  ]) {
+    const expected = days.map(day => `2040-06-0${day}`);
+    expect(await titles(host, filters)).toEqual(expected);
+    expect(await dots(host, filters)).toEqual(expected);
+    expect(total(await spots(host, filters))).toBe(days.length);
+  }
+  expect(await spots(host, {date: '2040-06-02'})).toMatchObject([
+    {count: 1, sport: 'golf'},
+  ]);
+});
+
+test('at 100,000 events the map answers briefly and counts them all', async ({
+  world,
+}) => {
+  test.slow();
+  const host = await world.signUp();
+  await world.pool.query(
+    `insert into events (host_id, title, sport, starts_at, ends_at, venue_name,
+      lat, lng, region, fee_yen, capacity, gender_condition, description, created_at)
+    select $1, 'Game', 'futsal', '2040-06-01T01:00Z', '2040-06-01T02:00Z', 'Court',
+      31 + n % 317 * 0.04, 130 + n / 317 * 0.04, 'tokyo', 0, 10, 'any', '', now()
+    from generate_series(1, 100000) n`,
+    [host.id],
+  );
+
+  const country = await spots(host);
+  const [spot] = await spots(host, {area: '134,34,138,38'});
+
+  expect(total(country)).toBe(100_000);
+  expect(country.length).toBeLessThan(300);
+  expect(spot.count).toBe(16);
+  expect(await titles(host, {area: spot.area.join()})).toHaveLength(16);
+});
+
+test('a malformed month or area is refused by name', async ({world}) => {
+  const user = await world.signUp();
+  for (const area of [
+    '',
+    '1,2,3',
+    '1,,3,4',
+    '3,2,1,4',
+    '0,0,181,1',
+    'a,b,c,d',
+  ]) {
+    expect((await refusalOf(spots(user, {area}))).fields).toHaveProperty(
+      'area',
+    );
+  }
+  expect(
+    (await refusalOf(dots(user, {month: '2040-13'}))).fields,
+  ).toHaveProperty('month');
+  expect(await spots(user, {area: '139,35,139,35'})).toEqual([]);
 });
