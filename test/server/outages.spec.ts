@@ -1,0 +1,75 @@
+import {accountRoutes} from '@hitoase/contract/accounts';
+import {eventRoutes} from '@hitoase/contract/events';
+import {notificationRoutes} from '@hitoase/contract/notifications';
+import {pino} from 'pino';
+import {callerAt} from '../../dev/apiClient';
+import {startDevServer} from '../../dev/server/startDevServer';
+import {startDatabaseLine} from '../harness/databaseLine';
+import {hostEvent} from '../harness/events';
+import {expect, refusalOf, test} from '../harness/serverTest';
+
+const log = pino({level: 'silent'});
+
+test('without its database the server says 503, and then recovers', async ({
+  world,
+}) => {
+  const host = await world.signUp();
+  const {id} = await hostEvent(host);
+  const line = await startDatabaseLine(world.databaseUrl);
+  const server = await startDevServer({databaseUrl: line.url, log});
+  const call = callerAt(server.url, host.tokens.accessToken);
+  const health = async () => (await fetch(`${server.url}/health`)).status;
+  const socket = await world.connect(host, server.url);
+  await socket.emitWithAck('room:join', {type: 'event', id});
+
+  line.cut();
+  expect(await health()).toBe(503);
+  expect((await refusalOf(call(eventRoutes.join, {id}))).status).toBe(503);
+
+  line.mend();
+  await expect.poll(() => socket.heard('resync')).toHaveLength(1);
+  expect(await health()).toBe(200);
+  await call(eventRoutes.join, {id});
+  await expect
+    .poll(() => socket.heard('event:counts'))
+    .toMatchObject([{joinedCount: 1}]);
+  await server.close();
+});
+
+test.describe('with mail and push down at first', () => {
+  function failingOnce() {
+    const sent = [];
+    let tries = 0;
+    async function send(item) {
+      if (tries++ === 0) {
+        throw new Error('Down.');
+      }
+      sent.push(item);
+    }
+    return {sent, send};
+  }
+  const mailer = failingOnce();
+  const pushSender = failingOnce();
+  test.use({serverParts: {log, mailer, pushSender}});
+
+  test('the actions succeed and delivery is retried', async ({world}) => {
+    const players = await Promise.all([1, 2, 3].map(() => world.signUp()));
+    const [host, , waiter] = players;
+    await waiter.call(notificationRoutes.registerDevice, {
+      token: 'device-1',
+      platform: 'ios',
+    });
+    const {id} = await hostEvent(host);
+    for (const player of players) {
+      await player.call(eventRoutes.join, {id});
+    }
+
+    await host.call(eventRoutes.cancelEntry, {id});
+    await world.call(accountRoutes.requestReset, {email: host.email});
+
+    await expect
+      .poll(() => pushSender.sent)
+      .toMatchObject([{token: 'device-1'}]);
+    await expect.poll(() => mailer.sent).toMatchObject([{to: host.email}]);
+  });
+});
