@@ -20,11 +20,15 @@ export function Chip({
   return (
     <Touchable
       className={clsx(
-        'min-h-11 flex-row items-center gap-1.5 rounded-full px-4',
+        'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full px-4',
         selected ? 'bg-ink' : 'bg-raised',
       )}
       {...props}>
-      <Typography variant="label" tone={tone}>
+      <Typography
+        variant="label"
+        tone={tone}
+        numberOfLines={1}
+        className="shrink">
         {label}
       </Typography>
       {trailingIcon && <Icon glyph={trailingIcon} tone={tone} size={14} />}

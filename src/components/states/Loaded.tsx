@@ -17,6 +17,8 @@ export interface QueryState<Data> {
 interface Props<Data> {
   query: QueryState<Data>;
   skeleton: ReactNode;
+  /** Wraps every state but the data, for content that brings its own header. */
+  frame?: (state: ReactNode) => ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -24,29 +26,30 @@ interface Props<Data> {
 export function Loaded<Data>({
   query,
   skeleton,
+  frame = state => state,
   children,
 }: Props<Data>): ReactNode {
   const {t} = useTranslation();
   // Before the data: a cached copy must not outlive the right to see it.
   if (hasCode(query.error, 'not-found', 'invalid-input')) {
-    return (
+    return frame(
       <EmptyState
         icon={SearchStatus}
         title={t('states.gone')}
         message={t('errors.not-found')}
-      />
+      />,
     );
   }
   if (query.data !== undefined) {
     return children(query.data);
   }
   if (query.fetchStatus === 'paused') {
-    return (
+    return frame(
       <EmptyState
         icon={CloudCross}
         title={t('states.notSaved')}
         message={t('states.notSavedMessage')}
-      />
+      />,
     );
   }
   if (query.error && query.fetchStatus === 'idle') {
@@ -54,14 +57,14 @@ export function Loaded<Data>({
       label: t('actions.retry'),
       onPress: () => void query.refetch(),
     };
-    return (
+    return frame(
       <EmptyState
         icon={Danger}
         title={t('states.failed')}
         message={query.error.message}
         action={retry}
-      />
+      />,
     );
   }
-  return skeleton;
+  return frame(skeleton);
 }
