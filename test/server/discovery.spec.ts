@@ -67,6 +67,7 @@ test('an event is on each day that it touches, and midnight touches none', async
 });
 
 test('an event is found until it ends', async ({world}) => {
+  world.clock.set('2040-05-29T10:00:00+09:00');
   const host = await world.signUp();
   await hold(host, 'Camp', '05-30T09:00', '06-02T12:00');
   await hold(host, 'Morning', '06-02T07:00', '06-02T09:00');
