@@ -1,3 +1,4 @@
+import 'expo';
 import {AppRegistry} from 'react-native';
 import './global.css';
 import {App} from './App';

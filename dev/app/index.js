@@ -1,4 +1,5 @@
 // The entry of debug builds on phones: the real device, plus the local push.
+import 'expo';
 import {AppRegistry, Platform} from 'react-native';
 import '../../global.css';
 import {App} from '../../App';
@@ -6,7 +7,7 @@ import {name} from '../../app.json';
 import {createNativeDevice} from '../../src/device/native/createNativeDevice';
 import {createLocalPush} from './localPush';
 
-const serverUrl = process.env.PUBLIC_URL ?? 'http://127.0.0.1:4000';
+const serverUrl = process.env.DEV_SERVER_URL ?? 'http://127.0.0.1:4000';
 const device = {
   ...createNativeDevice(serverUrl),
   push: createLocalPush(serverUrl, Platform.OS),
