@@ -1,0 +1,6 @@
+<font-family xmlns:app="http://schemas.android.com/apk/res-auto">
+    <font app:font="@font/poppins_regular" app:fontStyle="normal" app:fontWeight="400" />
+    <font app:font="@font/poppins_medium" app:fontStyle="normal" app:fontWeight="500" />
+    <font app:font="@font/poppins_semibold" app:fontStyle="normal" app:fontWeight="600" />
+    <font app:font="@font/poppins_bold" app:fontStyle="normal" app:fontWeight="700" />
+</font-family>
