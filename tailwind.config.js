@@ -12,7 +12,10 @@ module.exports = {
         Object.keys(palettes.light).map(role => [role, `var(--${role})`]),
       ),
     },
-    fontFamily: {sans: ['Poppins', 'system-ui', 'sans-serif']},
-    extend: {maxWidth: {page: '450px'}},
+    extend: {
+      // Outside `extend`, it would lose to NativeWind's system font on phones.
+      fontFamily: {sans: ['Poppins', 'system-ui', 'sans-serif']},
+      maxWidth: {page: '450px'},
+    },
   },
 };
