@@ -1,5 +1,6 @@
 import {getApps} from '@react-native-firebase/app';
 import {
+  deleteUnsentReports,
   getCrashlytics,
   recordError,
   setCrashlyticsCollectionEnabled,
@@ -11,9 +12,15 @@ const isConfigured = (): boolean => getApps().length > 0;
 
 export const crashReporter: CrashReporter = {
   async setEnabled(enabled) {
-    if (isConfigured()) {
-      await setCrashlyticsCollectionEnabled(getCrashlytics(), enabled);
+    if (!isConfigured()) {
+      return;
     }
+    const crashlytics = getCrashlytics();
+    // While off, Crashlytics keeps crashes on the phone to send once it is on.
+    if (!crashlytics.isCrashlyticsCollectionEnabled) {
+      await deleteUnsentReports(crashlytics);
+    }
+    await setCrashlyticsCollectionEnabled(crashlytics, enabled);
   },
   record(error) {
     if (isConfigured()) {

@@ -1,16 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import type {Device} from '../device';
 
-export function createNetworkWatcher(
+// Left alone, netinfo would probe an address of Google's. Probing our server
+// would call the user offline when it is the server that is down.
+NetInfo.configure({reachabilityShouldRun: () => false});
+
+export const watchNetwork: Device['watchNetwork'] = listener =>
+  NetInfo.addEventListener(({isConnected}) => listener(isConnected !== false));
+
+export const createNetworkWatcher: (
   serverUrl: string,
-): Device['watchNetwork'] {
-  // Left alone, netinfo would probe an address of Google's.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityTest: () => Promise.resolve(true),
-  });
-  return listener =>
-    NetInfo.addEventListener(({isConnected, isInternetReachable}) =>
-      listener(isConnected !== false && isInternetReachable !== false),
-    );
-}
+) => Device['watchNetwork'] = () => watchNetwork;

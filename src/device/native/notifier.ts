@@ -1,42 +1,74 @@
+import {palettes} from '@hitoase/contract/colours';
 import type {Notice} from '@hitoase/contract/notifications';
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   EventType,
   type Event,
+  type Notification,
 } from '@notifee/react-native';
+import {Platform} from 'react-native';
 import {translator} from '../../../translations/translator';
 import type {Notifier} from '../notices';
 
 let tapHandler: ((notice: Notice) => void) | undefined;
 // A tap that starts the app comes before anything listens for it.
 let earlyTap: Notice | undefined;
+// That tap may come both as an event and as the initial notification.
+const tappedIds = new Set<string | undefined>();
 
-function hear({type, detail}: Event): void {
-  const json = detail.notification?.data?.notice;
-  if (type === EventType.PRESS && typeof json === 'string') {
-    const notice = JSON.parse(json) as Notice;
+function tap({id, data}: Notification = {}): void {
+  if (typeof data?.notice === 'string' && !tappedIds.has(id)) {
+    tappedIds.add(id);
+    const notice = JSON.parse(data.notice) as Notice;
     earlyTap = tapHandler ? undefined : notice;
     tapHandler?.(notice);
+  }
+}
+
+function hear({type, detail}: Event): void {
+  if (type === EventType.PRESS) {
+    tap(detail.notification);
   }
 }
 
 notifee.onForegroundEvent(hear);
 notifee.onBackgroundEvent(event => Promise.resolve(hear(event)));
 
+/** On Android, notifee reads every text as HTML. */
+const literally = (text: string): string =>
+  Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
+    : text;
+
+/** Chats have their own channel, so that Android's settings can quieten them alone. */
+const channelOf = ({kind}: Notice): Promise<string> =>
+  notifee.createChannel({
+    ...(kind === 'message'
+      ? {id: 'messages', name: translator.t('tabs.Inbox')}
+      : {id: 'notices', name: translator.t('notifications.title')}),
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+
 export const notifier: Notifier = {
   requestPermission: () => notifee.requestPermission(),
   async show(notice) {
-    const channelId = await notifee.createChannel({
-      id: 'notices',
-      name: translator.t('notifications.title'),
-      importance: AndroidImportance.HIGH,
-    });
+    const body = literally(notice.body);
     await notifee.displayNotification({
       id: notice.id,
-      title: notice.title,
-      body: notice.body,
+      title: literally(notice.title),
+      body,
       data: {notice: JSON.stringify(notice)},
-      android: {channelId, pressAction: {id: 'default'}},
+      ios: {sound: 'default', threadId: notice.conversationId ?? 'notices'},
+      android: {
+        channelId: await channelOf(notice),
+        smallIcon: 'ic_notification',
+        color: palettes.light['accent-text'],
+        pressAction: {id: 'default'},
+        showTimestamp: true,
+        style: {type: AndroidStyle.BIGTEXT, text: body},
+      },
     });
   },
   onTap(handler) {
@@ -45,6 +77,10 @@ export const notifier: Notifier = {
       handler(earlyTap);
       earlyTap = undefined;
     }
+    // Android drops the event if the screen is up before JavaScript is.
+    void notifee
+      .getInitialNotification()
+      .then(initial => tap(initial?.notification));
     return () => (tapHandler = undefined);
   },
 };

@@ -1,0 +1,49 @@
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
+
+const notice = {
+  id: 'n1',
+  kind: 'message',
+  title: '<b>FC</b> R&D',
+  body: '1 < 2\nOK',
+};
+
+function startOn(os) {
+  jest.resetModules();
+  require('react-native').Platform.OS = os;
+  const {default: notifee, EventType} = require('@notifee/react-native');
+  const {notifier} = require('../../src/device/native/notifier');
+  const notification = {id: notice.id, data: {notice: JSON.stringify(notice)}};
+  const [hear] = notifee.onBackgroundEvent.mock.lastCall;
+  const press = () => hear({type: EventType.PRESS, detail: {notification}});
+  return {notifee, notifier, notification, press};
+}
+
+test.each([
+  ['android', '&lt;b>FC&lt;/b> R&amp;D', '1 &lt; 2<br>OK'],
+  ['ios', notice.title, notice.body],
+])("people's text stays text on %s", async (os, title, body) => {
+  const {notifee, notifier} = startOn(os);
+  await notifier.show(notice);
+  expect(notifee.displayNotification).toHaveBeenCalledWith(
+    expect.objectContaining({title, body}),
+  );
+});
+
+test.each([
+  {asEvent: true, asInitial: false},
+  {asEvent: false, asInitial: true},
+  {asEvent: true, asInitial: true},
+])('the tap that starts the app opens once: %j', async heard => {
+  const {notifee, notifier, notification, press} = startOn('android');
+  const initial = Promise.resolve(heard.asInitial ? {notification} : null);
+  notifee.getInitialNotification.mockReturnValue(initial);
+  if (heard.asEvent) {
+    await press();
+  }
+  const open = jest.fn();
+  notifier.onTap(open);
+  await initial;
+  expect(open.mock.calls).toEqual([[notice]]);
+});
