@@ -1,4 +1,6 @@
 import {createHash} from 'node:crypto';
+import {readdir} from 'node:fs/promises';
+import path from 'node:path';
 import {imageRoutes} from '@hitoase/contract/images';
 import {expect} from '@playwright/test';
 import sharp from 'sharp';
@@ -63,4 +65,25 @@ export async function pickPictures(opener, ...names) {
     buffer: await drawPicture().toBuffer(),
   }));
   await (await chooser).setFiles(await Promise.all(files));
+}
+
+export const expectFlag = ({pool}, {id}, flag) =>
+  expect
+    .poll(
+      async () => {
+        // Brings the queue's retries forward.
+        await pool.query(`select graphile_worker.reschedule_jobs(
+          array(select id from graphile_worker.jobs), run_at => now())`);
+        await pool.query(`notify "jobs:insert", '{"count": 1}'`);
+        const sql = 'select status, flag from images where id = $1';
+        return (await pool.query(sql, [id])).rows[0];
+      },
+      {intervals: [50]},
+    )
+    .toEqual({status: 'pending', flag});
+
+/** The path of each file in MEDIA_DIR. */
+export async function storedFiles({context: {site}}) {
+  const names = await readdir(site.mediaDir, {recursive: true});
+  return names.filter(path.extname).map(name => path.join(site.mediaDir, name));
 }

@@ -1,9 +1,9 @@
-import {readdir, readFile} from 'node:fs/promises';
+import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {crc32} from 'node:zlib';
 import sharp from 'sharp';
 import {uploadImage} from '../../dev/uploadImage';
-import {drawPicture, expectStatus} from '../harness/images';
+import {drawPicture, expectStatus, storedFiles} from '../harness/images';
 import {expect, refusalOf, test} from '../harness/serverTest';
 
 /** Uploads, and gives what the scanner was shown and what is then served. */
@@ -126,13 +126,10 @@ test('only two encrypted copies reach the disk', async ({world}) => {
 
   expect(await sharp(copies.full).metadata()).toMatchObject({height: 1600});
   expect(await sharp(copies.thumbnail).metadata()).toMatchObject({height: 480});
-  const {mediaDir} = world.context.site;
-  const files = (await readdir(mediaDir, {recursive: true})).filter(
-    path.extname,
-  );
+  const files = await storedFiles(world);
   expect(files.map(path.extname).sort()).toEqual(['.full', '.thumbnail']);
   for (const file of files) {
-    const stored = await readFile(path.join(mediaDir, file));
+    const stored = await readFile(file);
     const served = copies[path.extname(file).slice(1)];
     expect(stored.includes(served.subarray(0, 16))).toBe(false);
   }
