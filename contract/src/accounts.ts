@@ -99,4 +99,6 @@ export const accountRefusals = {
   'wrong-credentials': 401,
   'reset-code-wrong': 400,
   'account-suspended': 403,
+  'not-moderator': 403,
+  'form-expired': 403,
 } as const;

@@ -1,3 +1,98 @@
+import {errorStatuses} from '@hitoase/contract/errors';
+import {timeCursor} from '@hitoase/contract/fields';
+import {
+  Router,
+  urlencoded,
+  type ErrorRequestHandler,
+  type Response,
+} from 'express';
+import helmet from 'helmet';
+import {pageByTime} from '../../platform/database/pages';
+import {languageOf} from '../../platform/http/api';
+import {sendPage} from '../../platform/http/pages';
 import type {Platform} from '../../platform/platform';
+import {explain, Refusal} from '../../platform/refusal';
+import {selectAuditEntries} from './audit.queries';
+import {createDesk} from './desk';
+import {imageReview} from './imageReview';
+import {deleteExpiredSessions} from './queries';
+import {assertOwnForm, csrfTokenFor, signIn, signOut} from './sessions';
 
-export const mountConsole: (platform: Platform) => void = () => {};
+const noScripts = helmet.contentSecurityPolicy({
+  useDefaults: false,
+  directives: {
+    defaultSrc: "'none'",
+    styleSrc: "'self'",
+    fontSrc: "'self'",
+    imgSrc: "'self'",
+    formAction: "'self'",
+    baseUri: "'none'",
+    frameAncestors: "'none'",
+  },
+});
+
+function sendRefusal(
+  response: Response,
+  cause: unknown,
+  view: string,
+  data?: object,
+): void {
+  const {error} = explain(cause, languageOf(response.req), response.log);
+  response.status(errorStatuses[error.code]);
+  sendPage(response, view, {...data, problem: error.message});
+}
+
+const showProblem: ErrorRequestHandler = (error, _, response, next) =>
+  // Express's own faults carry a status, and the app's handler names them.
+  response.headersSent || 'status' in error
+    ? next(error)
+    : sendRefusal(response, error, 'console/problem');
+
+export function mountConsole({context, api, jobs}: Platform): void {
+  const {db, clock} = context;
+  const desk = createDesk(context);
+
+  const auditLog = desk.page('audit', async ({query}) =>
+    pageByTime(
+      await selectAuditEntries(db, timeCursor.parse(query.cursor)),
+      ({createdAt}) => createdAt,
+    ),
+  );
+  const leave = desk.form(async request => {
+    await signOut(context, request);
+    return '/console/sign-in';
+  });
+
+  const pages = Router()
+    .use(noScripts)
+    .post('/{*form}', urlencoded(), (request, _, next) => {
+      assertOwnForm(context, request);
+      next();
+    })
+    .get('/', (_, response) => response.redirect('/console/flagged'))
+    .get('/sign-in', (_, response) =>
+      sendPage(response, 'console/sign-in', {
+        csrfToken: csrfTokenFor(context, response),
+      }),
+    )
+    .post('/sign-in', (request, response) =>
+      signIn(context, request, response).then(
+        () => response.redirect(303, '/console'),
+        (error: unknown) =>
+          sendRefusal(response, error, 'console/sign-in', {
+            csrfToken: csrfTokenFor(context, response),
+            typed: request.body as unknown,
+          }),
+      ),
+    )
+    .post('/sign-out', leave)
+    .get('/audit', auditLog)
+    .use(imageReview(context, desk))
+    .use(() => {
+      throw new Refusal('not-found');
+    })
+    .use(showProblem);
+
+  api.router.use('/console', pages);
+  jobs.everyMinute(() => deleteExpiredSessions(db, clock.now()));
+}

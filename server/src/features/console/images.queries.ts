@@ -1,0 +1,62 @@
+import type {TimeCursor} from '@hitoase/contract/fields';
+import type {ImageStatus} from '@hitoase/contract/images';
+import sql, {empty} from 'sql-template-tag';
+import type {Queryable} from '../../platform/database/database';
+import {PAGE_LIMIT} from '../../platform/database/pages';
+import type {Scan} from '../../platform/imageScanner';
+import type {Flag} from '../images/queries';
+import {usesOf, type ImageUse} from '../images/uses.queries';
+
+interface ImageUnderReview {
+  id: string;
+  status: ImageStatus;
+  flag: Flag | null;
+  scan: Scan | null;
+  uploader: string;
+  uses: ImageUse[];
+  createdAt: string;
+}
+
+const FLAGGED = sql`image.status = 'pending' and image.flag is not null`;
+
+const IMAGES = sql`
+  select image.id, image.status, image.flag, image.scan, image.created_at,
+    uploader.nickname as uploader,
+    (select coalesce(json_agg(used), '[]')
+      from (${usesOf(sql`image.id`)}) used) as uses
+  from images image join users uploader on uploader.id = image.uploader_id`;
+
+export const selectFlagged = (
+  db: Queryable,
+  cursor: TimeCursor,
+): Promise<ImageUnderReview[]> =>
+  db.all(sql`
+    ${IMAGES} where ${FLAGGED}
+      ${cursor ? sql`and (image.created_at, image.id) > (${cursor[0]}, ${cursor[1]})` : empty}
+    order by image.created_at, image.id
+    ${PAGE_LIMIT}`);
+
+export const selectApproved = (
+  db: Queryable,
+  nickname: string,
+  cursor: TimeCursor,
+): Promise<ImageUnderReview[]> =>
+  db.all(sql`
+    ${IMAGES} where image.status = 'approved'
+      and strpos(lower(normalize(uploader.nickname, nfkc)),
+        lower(normalize(${nickname}, nfkc))) > 0
+      ${cursor ? sql`and (image.created_at, image.id) < (${cursor[0]}, ${cursor[1]})` : empty}
+    order by image.created_at desc, image.id desc
+    ${PAGE_LIMIT}`);
+
+export const countFlagged = (db: Queryable): Promise<{count: number}> =>
+  db.one(sql`select count(*) from images image where ${FLAGGED}`);
+
+export const selectUnrejected = (db: Queryable, id: string): Promise<unknown> =>
+  db.one(sql`select from images where id = ${id} and status <> 'rejected'`);
+
+export const selectUploader = (
+  db: Queryable,
+  id: string,
+): Promise<{userId: string}> =>
+  db.one(sql`select uploader_id as user_id from images where id = ${id}`);

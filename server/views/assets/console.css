@@ -1,0 +1,204 @@
+@import 'console-images.css';
+
+.frame {
+  max-width: 70rem;
+  margin: auto;
+  padding: 1.25rem 1.25rem 4rem;
+}
+
+main,
+.door .card {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 1rem;
+}
+
+header {
+  display: grid;
+  grid-template-columns: 1fr auto 1fr;
+  align-items: center;
+  gap: 1rem;
+  margin-bottom: 2rem;
+}
+header form {
+  display: flex;
+  align-items: center;
+  justify-content: end;
+  gap: 0.75rem;
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  min-height: 2.75rem;
+  color: var(--ink);
+  font-size: 1.25rem;
+  font-weight: 600;
+  text-decoration: none;
+}
+.brand,
+.button,
+nav {
+  white-space: nowrap;
+}
+
+nav {
+  display: flex;
+  padding: 0.375rem;
+  overflow-x: auto;
+  border: 1px solid var(--rim);
+  border-radius: 2rem;
+  background: var(--card);
+}
+nav a {
+  display: flex;
+  flex: auto;
+  align-items: center;
+  justify-content: center;
+  gap: 0.375rem;
+  min-height: 2.75rem;
+  padding: 0 1.25rem;
+  border-radius: 2rem;
+  color: var(--soft);
+  font-weight: 600;
+  text-decoration: none;
+}
+nav a[aria-current='page'] {
+  background: var(--ink);
+  color: var(--on-ink);
+}
+.count {
+  min-width: 1.25rem;
+  padding: 0 0.375rem;
+  border-radius: 1rem;
+  background: var(--accent);
+  color: var(--on-tile);
+  font-size: 0.75rem;
+  line-height: 1.25rem;
+  text-align: center;
+}
+
+.door {
+  align-content: center;
+  max-width: 26rem;
+  min-height: 90dvh;
+  margin: auto;
+  padding: 1.25rem;
+}
+.door .brand {
+  justify-content: center;
+}
+
+.field {
+  display: grid;
+  gap: 0.375rem;
+  font-weight: 600;
+}
+.field input {
+  width: 100%;
+  height: 3rem;
+  padding: 0 0.875rem;
+  border: 1px solid var(--outline);
+  border-radius: 1rem;
+  background: none;
+  color: inherit;
+  font: inherit;
+  font-weight: 500;
+}
+[role='search'] {
+  display: grid;
+  grid-template-columns: minmax(0, 18rem) max-content;
+  align-items: end;
+  gap: 0.5rem;
+}
+:is([role='search'], .door) .button {
+  min-height: 3rem;
+}
+
+.banner {
+  padding: 0.75rem 1rem;
+  border-radius: 1rem;
+  background: var(--accent-soft);
+  color: var(--accent-text);
+}
+.banner:is(.late, .problem),
+.tag:is(.reject, .take-down, .revoke) {
+  background: var(--raised);
+  color: var(--error);
+}
+.tag.warning {
+  color: var(--warning);
+}
+.tag.approve {
+  background: var(--accent-soft);
+  color: var(--accent-text);
+}
+
+dialog:popover-open {
+  display: grid;
+  gap: 0.75rem;
+  width: min(24rem, 100% - 2.5rem);
+  margin: auto;
+  color: inherit;
+}
+dialog::backdrop {
+  background: var(--scrim);
+}
+
+.empty {
+  display: grid;
+  justify-items: center;
+  gap: 0.75rem;
+  padding: 3rem 1rem;
+  text-align: center;
+}
+.empty img {
+  width: 7.5rem;
+  padding: 2rem;
+  border-radius: 50%;
+  background: var(--accent-soft);
+  overflow: visible;
+}
+.next {
+  justify-self: center;
+}
+
+.audit {
+  padding-block: 0.5rem;
+}
+.audit li {
+  display: grid;
+  grid-template-columns: 12rem 1fr 14rem;
+  place-items: center start;
+  gap: 0.5rem 1rem;
+  padding: 0.75rem 0;
+}
+.audit li + li {
+  border-top: 1px solid var(--line);
+}
+.audit small {
+  display: block;
+  font-size: 0.75rem;
+  font-weight: 400;
+}
+
+@media (max-width: 56rem) {
+  header {
+    grid-template-columns: 1fr auto;
+    margin-bottom: 1.25rem;
+  }
+  header :is(.tag, .soft) {
+    display: none;
+  }
+  nav {
+    grid-area: 2 / span 2;
+  }
+  nav a {
+    padding: 0 0.5rem;
+    font-size: 0.75rem;
+  }
+  .audit li {
+    grid-template-columns: 1fr;
+  }
+}

@@ -1,0 +1,131 @@
+import {execFile} from 'node:child_process';
+import {randomBytes} from 'node:crypto';
+import {promisify} from 'node:util';
+import {accountRoutes} from '@hitoase/contract/accounts';
+import {appointModerator, openConsole} from '../harness/console';
+import {expectFlag, expectStatus, pendingPicture} from '../harness/images';
+import {expect, test} from '../harness/serverTest';
+
+const DECISION = '/console/images/decision';
+const SIGN_IN = '/console/sign-in';
+
+test('a moderator reviews flagged images, oldest first, on the record', async ({
+  world,
+}) => {
+  const aki = await world.signUp('<b>Aki</b>');
+  const older = await pendingPicture(world, aki);
+  const newer = await pendingPicture(world, aki);
+  await aki.call(accountRoutes.update, {avatarId: older.id});
+  await expectFlag(world, older, 'unsure');
+  await expectFlag(world, newer, 'unsure');
+
+  const desk = await openConsole(world, await appointModerator(world, 'Mio'));
+
+  const {text} = desk.landing;
+  expect(text).toMatch(
+    new RegExp(`${older.id}.+unsure.+Profile photo.+62%.+${newer.id}`, 's'),
+  );
+  expect(text).toContain('&lt;b&gt;Aki');
+  const bytes = await desk.get(`/console/images/${older.id}/full`);
+  expect(Object.fromEntries(bytes.headers)).toMatchObject({
+    'content-type': 'image/jpeg',
+    'cache-control': 'no-store',
+  });
+
+  await desk.post(DECISION, {id: older.id, decision: 'approve'});
+  await desk.post(DECISION, {id: newer.id, decision: 'reject'});
+  const late = await desk.post(DECISION, {id: newer.id, decision: 'approve'});
+
+  expect(late.text).toMatch(/already been decided.+All clear/s);
+  await expectStatus(aki, older, 'approved');
+  await expectStatus(aki, newer, 'rejected');
+  expect((await desk.get(`/console/images/${newer.id}/full`)).status).toBe(404);
+  const search = name => desk.get(`/console/approved?nickname=${name}`);
+  expect((await search('ＡＫＩ')).text).toContain(older.id);
+  expect((await search('Ren')).text).toContain('No images found');
+
+  await desk.post(DECISION, {id: older.id, decision: 'take-down'});
+
+  await expectStatus(aki, older, 'rejected');
+  const log = (await desk.get('/console/audit')).text;
+  expect(log.match(/Image [a-z ]+|By [\w ]*\w/g)).toEqual([
+    ...['Image taken down', 'By Mio', 'Image rejected', 'By Mio'],
+    ...['Image approved', 'By Mio', 'By the operator'],
+  ]);
+});
+
+test('nothing happens without the role and the CSRF token', async ({world}) => {
+  const aki = await world.signUp();
+  const image = await pendingPicture(world, aki);
+  const approval = {id: image.id, decision: 'approve'};
+
+  const user = await openConsole(world, aki);
+  expect(user.landing.text).toContain('a moderator');
+  expect(user.landing.status).toBe(403);
+  for (const page of ['flagged', 'approved', 'audit']) {
+    expect((await user.get(`/console/${page}`)).path).toBe(SIGN_IN);
+  }
+  expect((await user.get(`/console/images/${image.id}/full`)).status).toBe(404);
+  expect((await user.post(DECISION, approval)).path).toBe(SIGN_IN);
+
+  const desk = await openConsole(world, await appointModerator(world));
+  for (const csrfToken of ['', user.landing.csrfToken]) {
+    const refused = await desk.post(DECISION, {...approval, csrfToken});
+    expect(refused.status).toBe(403);
+  }
+  await expectStatus(aki, image, 'pending');
+  expect(desk.landing.setCookie).toMatch(/HttpOnly; SameSite=Lax/);
+  expect(desk.landing.headers.get('content-security-policy')).toContain(
+    "default-src 'none'",
+  );
+});
+
+test('a session ends on sign-out, expiry, a new password or suspension', async ({
+  world,
+}) => {
+  const change = set => world.pool.query(`update users set ${set}`);
+  const endings = [
+    desk => desk.post('/console/sign-out'),
+    () => world.clock.advance({hours: 12}),
+    () => change(`password_hash = 'new'`),
+    () => change(`status = 'suspended'`),
+  ];
+
+  for (const end of endings) {
+    const desk = await openConsole(world, await appointModerator(world));
+    expect(desk.landing.path).toBe('/console/flagged');
+    await end(desk);
+    expect((await desk.get('/console')).path).toBe(SIGN_IN);
+  }
+});
+
+test.describe(() => {
+  const key = randomBytes(32);
+  test.use({
+    serverParts: {keys: {encryption: new Map([[1, key]]), index: key}},
+  });
+
+  test('a command grants and revokes the role', async ({world}) => {
+    const mio = await world.signUp();
+    const env = {
+      DATABASE_URL: world.databaseUrl,
+      ENCRYPTION_KEYS: `1:${key.toString('base64')}`,
+      INDEX_KEY: key.toString('base64'),
+    };
+    const script = [
+      '--env-file=.env.example',
+      '--import=tsx',
+      'server/src/moderator.ts',
+    ];
+    const run = (...words) =>
+      promisify(execFile)(process.execPath, [...script, ...words], {env});
+
+    await run('grant', mio.email.toUpperCase());
+    const desk = await openConsole(world, mio);
+    expect(desk.landing.path).toBe('/console/flagged');
+
+    await run('revoke', mio.email);
+    expect((await desk.get('/console')).path).toBe(SIGN_IN);
+    await expect(run('grant', 'who@example.com')).rejects.toThrow('no account');
+  });
+});
