@@ -1,0 +1,52 @@
+// How a viewer keeps a copy of a tournament in step with the server's events.
+import type {
+  TournamentChange,
+  TournamentServerEvents,
+  TournamentState,
+} from './tournaments';
+
+export type FeedEvent = keyof TournamentServerEvents;
+export type FeedPart = TournamentChange & {parts: number};
+
+/** The events heard so far of the latest change. */
+export type Heard = Partial<Record<FeedEvent, TournamentChange>>;
+
+/** Gathers a change's events, so that none of it shows until all of it can. */
+export function gather(
+  before: Heard,
+  event: FeedEvent,
+  {parts, ...part}: FeedPart,
+): {heard: Heard; whole?: TournamentChange} {
+  const sameChange = Object.values(before).every(
+    ({fromRevision, revision}) =>
+      fromRevision === part.fromRevision && revision === part.revision,
+  );
+  const heard: Heard = {...(sameChange && before), [event]: part};
+  const pieces = Object.values(heard);
+  return pieces.length === parts
+    ? {heard, whole: pieces.reduce((all, piece) => ({...all, ...piece}))}
+    : {heard};
+}
+
+/** Leaves the copy as it is if the change is old, or lies beyond a gap. */
+export function applyChange<Copy extends TournamentState>(
+  copy: Copy,
+  {tournamentId, fromRevision, matches = [], ...changed}: TournamentChange,
+): Copy {
+  if (
+    tournamentId !== copy.id ||
+    fromRevision > copy.revision ||
+    changed.revision <= copy.revision
+  ) {
+    return copy;
+  }
+  const next = {...copy, ...changed};
+  const fresh = new Map(matches.map(match => [match.id, match]));
+  return {
+    ...next,
+    matches:
+      next.drawRevision === copy.drawRevision
+        ? copy.matches.map(match => fresh.get(match.id) ?? match)
+        : matches,
+  };
+}

@@ -1,0 +1,39 @@
+import type {Platform} from '../../platform/platform';
+import {roomName} from '../../platform/realtime/rooms';
+import {defineTopic} from '../../platform/realtime/topics';
+import {isTournamentVisible} from './queries';
+import {eventsOf} from './rules/changes';
+import {selectChange, selectRevision} from './state.queries';
+
+export const tournamentRevised = defineTopic<{id: string; revision: number}>(
+  'tournament-revised',
+);
+
+/** Pushes each tournament's changes to its room, with one query for all in it. */
+export function serveFeed({context, sockets, rooms, topics}: Platform): void {
+  const {db} = context;
+  const emitted = new Map<string, number>();
+  sockets.io.sockets.adapter.on('delete-room', (name: string) =>
+    emitted.delete(name),
+  );
+
+  rooms.offer('tournament', {
+    admits: (userId, id) => isTournamentVisible(db, userId, id),
+    greet: id => selectRevision(db, id),
+  });
+
+  topics.on(tournamentRevised, async ({id, revision}) => {
+    const room = {type: 'tournament', id} as const;
+    const from = emitted.get(roomName(room)) ?? revision - 1;
+    if (from >= revision || !rooms.isWatched(room)) {
+      return;
+    }
+    const change = await selectChange(db, id, from);
+    if (rooms.isWatched(room)) {
+      emitted.set(roomName(room), change.revision);
+    }
+    for (const [name, part] of eventsOf(change)) {
+      rooms.emit(room, name, part as never);
+    }
+  });
+}

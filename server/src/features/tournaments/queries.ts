@@ -1,0 +1,132 @@
+import type {TournamentFormat} from '@hitoase/contract/events';
+import type {MatchChange} from '@hitoase/contract/matches';
+import type {Input} from '@hitoase/contract/route';
+import type {
+  TeamTournament,
+  tournamentRoutes,
+  TournamentSummary,
+} from '@hitoase/contract/tournaments';
+import sql, {empty, type Sql} from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import {PAGE_LIMIT} from '../../platform/database/pages';
+import {seesEvent} from '../visibility/queries';
+import type {EnteringTeam} from './rules/entries';
+import {summaryColumns, withEvent} from './state.queries';
+
+export interface Locked {
+  id: string;
+  organiserId: string | null;
+}
+
+export type Lock = (
+  tx: Transaction,
+  userId: string,
+  id: string,
+) => Promise<Locked>;
+
+const visible = (userId: string, id: Sql | string): Sql => sql`
+  select t.id, e.host_id as organiser_id from ${withEvent}
+  where t.id = ${id} and ${seesEvent(userId)}`;
+
+const ofMatch = (matchId: string): Sql =>
+  sql`(select tournament_id from matches where id = ${matchId})`;
+
+export const isTournamentVisible = async (
+  db: Queryable,
+  userId: string,
+  id: string,
+): Promise<boolean> => Boolean(await db.run(visible(userId, id)));
+
+export const lockTournament: Lock = (tx, userId, id) =>
+  tx.one(sql`${visible(userId, id)} for no key update of t`);
+
+export const lockTournamentOfMatch: Lock = (tx, userId, matchId) =>
+  tx.one(sql`${visible(userId, ofMatch(matchId))} for no key update of t`);
+
+export const lockTournamentsOfTeam = (
+  tx: Transaction,
+  teamId: string,
+): Promise<string[]> =>
+  tx.column(sql`
+    select t.id from tournaments t join team_entries n on n.tournament_id = t.id
+    where n.team_id = ${teamId} and t.status in ('entry', 'running')
+    order by t.id for no key update of t`);
+
+/** Taken before a tournament's lock, as renaming and deleting a team do. */
+export const lockOwnTeam = (
+  tx: Transaction,
+  ownerId: string,
+  teamId: string,
+): Promise<EnteringTeam | undefined> =>
+  tx.first(sql`
+    select id, name, sport from teams
+    where id = ${teamId} and owner_id = ${ownerId} for share`);
+
+export const ownsTeam = async (
+  db: Queryable,
+  userId: string,
+  teamId: string,
+): Promise<boolean> =>
+  Boolean(
+    await db.run(sql`
+      select from teams where id = ${teamId} and owner_id = ${userId}`),
+  );
+
+/** Those of the teams' members who can see the tournament. */
+export const selectMembers = (
+  db: Queryable,
+  id: string,
+  teamIds: string[],
+): Promise<Array<{teamId: string; userId: string}>> =>
+  db.all(sql`
+    select m.team_id, m.user_id from memberships m, events e
+    where m.team_id = any(${teamIds}) and e.tournament_id = ${id}
+      and ${seesEvent(sql`m.user_id`)}`);
+
+export const insertTournament = (
+  tx: Transaction,
+  format: TournamentFormat,
+): Promise<{id: string}> =>
+  tx.one(sql`insert into tournaments (format) values (${format}) returning id`);
+
+/** The user's own come first, from any region; then the most recently active. */
+export const selectLive = (
+  db: Queryable,
+  userId: string,
+  {region, sport}: Input<typeof tournamentRoutes.live>,
+): Promise<TournamentSummary[]> =>
+  db.all(sql`
+    select ${summaryColumns} from ${withEvent},
+      lateral (select e.host_id = ${userId} or t.id in (
+        select tournament_id from team_entries join memberships using (team_id)
+        where user_id = ${userId} and seed is not null) as mine) part
+    where t.status = 'running' and ${seesEvent(userId)}
+      ${region ? sql`and (e.region = ${region} or mine)` : empty}
+      ${sport ? sql`and e.sport = ${sport}` : empty}
+    order by mine desc, t.changed_at desc
+    limit 10`);
+
+export const selectOfTeam = (
+  db: Queryable,
+  userId: string,
+  {id, cursor}: Input<typeof tournamentRoutes.ofTeam>,
+): Promise<TeamTournament[]> =>
+  db.all(sql`
+    select ${summaryColumns}, n.status as entry_status,
+      t.champion_team_id is not distinct from n.team_id as is_champion
+    from ${withEvent} join team_entries n on n.tournament_id = t.id
+    where n.team_id = ${id} and n.status <> 'rejected' and ${seesEvent(userId)}
+      ${cursor ? sql`and (e.starts_at, t.id) < (${cursor[0]}, ${cursor[1]})` : empty}
+    order by e.starts_at desc, t.id desc
+    ${PAGE_LIMIT}`);
+
+export async function selectHistory(
+  db: Queryable,
+  userId: string,
+  matchId: string,
+): Promise<MatchChange[]> {
+  await db.one(visible(userId, ofMatch(matchId)));
+  return db.all(sql`
+    select revision, kind, match, created_at from match_changes
+    where match_id = ${matchId} order by revision desc limit 100`);
+}

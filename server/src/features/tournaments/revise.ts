@@ -1,0 +1,71 @@
+import type {
+  TournamentChange,
+  TournamentState,
+} from '@hitoase/contract/tournaments';
+import type {Transaction} from '../../platform/database/database';
+import {countsChanged} from '../events/entries';
+import {notifyAll} from '../notifications/service';
+import {tournamentRevised} from './feed';
+import {selectMembers} from './queries';
+import * as queries from './revise.queries';
+import {changeBetween, historyBetween} from './rules/changes';
+import {newsBetween} from './rules/news';
+import {settle} from './rules/settle';
+
+async function tellTeams(
+  tx: Transaction,
+  before: TournamentState,
+  after: TournamentState,
+): Promise<void> {
+  const news = newsBetween(before, after);
+  const members = await selectMembers(
+    tx,
+    after.id,
+    news.flatMap(({teamIds}) => teamIds),
+  );
+  await notifyAll(
+    tx,
+    news.map(({kind, teamIds, words}) => ({
+      kind,
+      subject: {tournamentId: after.id},
+      words: {...words, name: after.name},
+      userIds: members
+        .filter(({teamId}) => teamIds.includes(teamId))
+        .map(({userId}) => userId),
+    })),
+  );
+}
+
+/**
+ * The one way a tournament changes. Given a locked tournament and what a rule
+ * made of it, stores the next revision, pushes it and tells the teams.
+ */
+export async function revise(
+  tx: Transaction,
+  before: TournamentState,
+  wanted: TournamentState,
+): Promise<TournamentChange> {
+  if (wanted === before) {
+    return changeBetween(before, before);
+  }
+  const after = settle({...wanted, revision: before.revision + 1});
+  const change = changeBetween(before, after);
+  const {id, revision} = after;
+
+  await queries.updateTournament(tx, after, change);
+  if (change.entries) {
+    await queries.replaceEntries(tx, after);
+    await queries.updateLinkedEvent(tx, after);
+    await countsChanged.announce(tx, {id: after.eventId});
+  }
+  if (before.drawRevision && !after.drawRevision) {
+    await queries.deleteMatches(tx, id);
+  }
+  if (change.matches?.length) {
+    const history = historyBetween(before, after);
+    await queries.upsertMatches(tx, revision, change.matches, history);
+  }
+  await tournamentRevised.announce(tx, {id, revision});
+  await tellTeams(tx, before, after);
+  return change;
+}

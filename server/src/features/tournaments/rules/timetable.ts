@@ -1,0 +1,110 @@
+import {
+  teamsOf,
+  type Match,
+  type MoveFields,
+  type Slot,
+  type TimetableFields,
+} from '@hitoase/contract/matches';
+import type {TournamentState} from '@hitoase/contract/tournaments';
+import {addMinutes} from 'date-fns/addMinutes';
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {teamName} from '../../../../../translations/tournamentWords';
+import {Refusal} from '../../../platform/refusal';
+import {assertRunning} from './entries';
+import {leadsTo, matchOf, withMatch} from './results';
+
+export const sameSlot = (a: Slot, b: Slot): boolean =>
+  a.startsAt === b.startsAt && a.court === b.court;
+
+const sharedTeam = (a: Match, b: Match): string | undefined =>
+  teamsOf(a).find(id => id === b.homeTeamId || id === b.awayTeamId);
+
+/** The first of the waiting matches that can be played side by side. */
+function nextWave(
+  state: TournamentState,
+  waiting: Match[],
+  courts: number,
+): Match[] {
+  const wave: Match[] = [];
+  for (const match of waiting) {
+    if (
+      wave.length < courts &&
+      !wave.some(other => sharedTeam(match, other)) &&
+      !waiting.some(other => leadsTo(state, other, match))
+    ) {
+      wave.push(match);
+    }
+  }
+  return wave;
+}
+
+/** Gives a time and a court to every match that is still to be played. */
+export function fillTimetable(
+  state: TournamentState,
+  {startsAt, matchMinutes, courts}: TimetableFields,
+): TournamentState {
+  assertRunning(state);
+  const slots = new Map<Match, Slot>();
+  let waiting = state.matches.filter(({status}) => status === 'scheduled');
+  for (let wave = 0; waiting.length > 0; wave++) {
+    const time = addMinutes(startsAt, wave * matchMinutes).toISOString();
+    nextWave(state, waiting, courts).forEach((match, index) =>
+      slots.set(match, {startsAt: time, court: index + 1}),
+    );
+    waiting = waiting.filter(match => !slots.has(match));
+  }
+  return {
+    ...state,
+    matchMinutes,
+    matches: state.matches.map(match => {
+      const slot = slots.get(match) ?? match;
+      return sameSlot(match, slot) ? match : {...match, ...slot};
+    }),
+  };
+}
+
+function assertNoClash(
+  state: TournamentState,
+  moved: Match & {startsAt: string},
+  other: Match,
+): void {
+  if (other.id === moved.id || other.status === 'done' || !other.startsAt) {
+    return;
+  }
+  const length = state.matchMinutes ?? 1;
+  const lead = differenceInMinutes(other.startsAt, moved.startsAt);
+  const overlaps = Math.abs(lead) < length;
+  const teamId = sharedTeam(moved, other);
+  const number = Number(other.number);
+  if (
+    (leadsTo(state, moved, other) && lead < length) ||
+    (leadsTo(state, other, moved) && -lead < length)
+  ) {
+    const numbers = [number, Number(moved.number)];
+    throw new Refusal('order-clash', {
+      words: {first: Math.min(...numbers), second: Math.max(...numbers)},
+    });
+  }
+  if (overlaps && teamId) {
+    const team = teamName(state, teamId);
+    throw new Refusal('team-clash', {words: {number, team}});
+  }
+  if (overlaps && moved.court && moved.court === other.court) {
+    throw new Refusal('court-clash', {words: {number, court: moved.court}});
+  }
+}
+
+export function moveMatch(
+  state: TournamentState,
+  {id, startsAt, court, despiteClash}: MoveFields,
+): TournamentState {
+  const match = matchOf(state, id);
+  const moved = {...match, startsAt, court};
+  if (sameSlot(match, moved)) {
+    return state;
+  }
+  if (!despiteClash) {
+    state.matches.forEach(other => assertNoClash(state, moved, other));
+  }
+  return withMatch(state, moved);
+}

@@ -1,0 +1,86 @@
+import type {
+  Tournament,
+  TournamentChange,
+  TournamentFields,
+  TournamentState,
+} from '@hitoase/contract/tournaments';
+import type {Context, Site} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
+import {Refusal} from '../../platform/refusal';
+import type {Viewer} from '../../platform/viewer';
+import {publishEvent} from '../events/service';
+import {insertTournament, lockTournament, type Lock} from './queries';
+import {revise} from './revise';
+import {cancel, endOf} from './rules/details';
+import {selectState, selectTournament} from './state.queries';
+
+export const SPECTATOR_PATH = '/watch/';
+
+export const spectatorBaseUrl = ({publicUrl}: Site): string =>
+  publicUrl + SPECTATOR_PATH;
+
+export const readTournament = (
+  {db, site}: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<Tournament> =>
+  selectTournament(db, viewer, id, spectatorBaseUrl(site));
+
+export async function createTournament(
+  context: Context,
+  viewer: Viewer,
+  {name, format, maxTeams, venue, ...shared}: TournamentFields,
+): Promise<Tournament> {
+  const id = await context.db.transaction(async tx => {
+    const {id: tournamentId} = await insertTournament(tx, format);
+    await publishEvent(tx, viewer.id, {
+      ...shared,
+      tournamentId,
+      title: name,
+      endsAt: endOf(shared),
+      venueName: venue,
+      capacity: maxTeams,
+      feeYen: 0,
+      genderCondition: 'any',
+      description: '',
+    });
+    return tournamentId;
+  });
+  return readTournament(context, viewer, id);
+}
+
+/** Locks a tournament for its organiser, and gives its id. */
+export async function lockAsOrganiser(
+  tx: Transaction,
+  userId: string,
+  subjectId: string,
+  lock: Lock = lockTournament,
+): Promise<string> {
+  const {id, organiserId} = await lock(tx, userId, subjectId);
+  if (organiserId !== userId) {
+    throw new Refusal('organiser-only');
+  }
+  return id;
+}
+
+export type Rule<Input> = (
+  state: TournamentState,
+  input: Input,
+  now: Date,
+) => TournamentState;
+
+/** Applies one of the rules on the organiser's word. */
+export const organise = <Input extends {id: string}>(
+  {db}: Context,
+  {viewer, input}: {viewer: Viewer; input: Input},
+  rule: Rule<Input>,
+  lock?: Lock,
+): Promise<TournamentChange> =>
+  db.transaction(async tx => {
+    const id = await lockAsOrganiser(tx, viewer.id, input.id, lock);
+    const state = await selectState(tx, id);
+    if (state.status === 'cancelled' && rule !== cancel) {
+      throw new Refusal('tournament-cancelled');
+    }
+    return revise(tx, state, rule(state, input, tx.now));
+  });

@@ -1,0 +1,105 @@
+// Each read here is one statement, so all its parts are of the same revision.
+import type {
+  Tournament,
+  TournamentChange,
+  TournamentState,
+} from '@hitoase/contract/tournaments';
+import sql, {type Sql} from 'sql-template-tag';
+import type {Queryable} from '../../platform/database/database';
+import type {Viewer} from '../../platform/viewer';
+import {imageFor, personFor, seesEvent} from '../visibility/queries';
+
+export const withEvent = sql`tournaments t join events e on e.tournament_id = t.id`;
+
+export const summaryColumns = sql`
+  t.id, e.title as name, e.sport, t.format, t.status, e.starts_at,
+  e.venue_name as venue`;
+
+const detailColumns = sql`
+  ${summaryColumns}, e.id as event_id, e.capacity as max_teams, e.ends_at,
+  e.lat, e.lng, e.region, t.match_minutes, t.draw_revision, t.champion_team_id,
+  (select coalesce(json_agg(entry), '[]') from (
+    select n.id, n.tournament_id as "tournamentId", n.team_id as "teamId",
+      team.name as "teamName", n.status, n.seed, n.withdrawn
+    from team_entries n join teams team on team.id = n.team_id
+    where n.tournament_id = t.id order by n.turn
+  ) entry) as entries`;
+
+const iso = (time: Sql): Sql =>
+  sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+const matchesSince = (revision: number): Sql => sql`
+  (select coalesce(json_agg(match), '[]') from (
+    select id, tournament_id as "tournamentId", round, position, number,
+      home_team_id as "homeTeamId", away_team_id as "awayTeamId",
+      case when outcome is null then 'scheduled' else 'done' end as status,
+      outcome, home_score as "homeScore", away_score as "awayScore", shootout,
+      winner_team_id as "winnerTeamId", ${iso(sql`entered_at`)} as "enteredAt",
+      ${iso(sql`starts_at`)} as "startsAt", court, version
+    from matches where tournament_id = t.id and revision > ${revision}
+    order by round, position
+  ) match) as matches`;
+
+const stateColumns = sql`
+  ${detailColumns}, t.revision, t.standings, ${matchesSince(0)}`;
+
+export const selectState = (
+  db: Queryable,
+  id: string,
+): Promise<TournamentState> =>
+  db.one(sql`select ${stateColumns} from ${withEvent} where t.id = ${id}`);
+
+export const selectTournament = (
+  db: Queryable,
+  viewer: Viewer,
+  id: string,
+  spectatorBaseUrl: string,
+): Promise<Tournament> =>
+  db.one(sql`
+    select ${stateColumns}, e.host_id as organiser_id,
+      ${personFor(viewer, sql`e.host_id`)} as organiser,
+      (select coalesce(
+          json_object_agg(team.id, ${imageFor(viewer, sql`team.photo_id`)}), '{}')
+        from team_entries n join teams team on team.id = n.team_id
+        where n.tournament_id = t.id and team.photo_id is not null
+      ) as team_photos,
+      case when e.host_id = ${viewer.id}
+        then ${spectatorBaseUrl} || t.spectator_token end as spectator_url
+    from ${withEvent} where t.id = ${id} and ${seesEvent(viewer.id)}`);
+
+interface ChangeRow extends TournamentState {
+  detailsRevision: number;
+  standingsRevision: number;
+}
+
+export async function selectChange(
+  db: Queryable,
+  tournamentId: string,
+  fromRevision: number,
+): Promise<TournamentChange> {
+  const {
+    revision,
+    detailsRevision,
+    standingsRevision,
+    matches,
+    standings,
+    ...details
+  } = await db.one<ChangeRow>(sql`
+    select ${detailColumns}, t.revision, t.details_revision,
+      t.standings_revision, t.standings, ${matchesSince(fromRevision)}
+    from ${withEvent} where t.id = ${tournamentId}`);
+  return {
+    tournamentId,
+    fromRevision,
+    revision,
+    matches,
+    ...(detailsRevision > fromRevision && details),
+    ...(standingsRevision > fromRevision && {standings}),
+  };
+}
+
+export const selectRevision = (
+  db: Queryable,
+  id: string,
+): Promise<{revision: number}> =>
+  db.one(sql`select revision from tournaments where id = ${id}`);

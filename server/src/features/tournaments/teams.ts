@@ -1,0 +1,107 @@
+// What teams and their owners do to tournaments.
+import type {
+  TeamEntry,
+  TournamentChange,
+  TournamentState,
+} from '@hitoase/contract/tournaments';
+import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
+import {Refusal} from '../../platform/refusal';
+import type {Viewer} from '../../platform/viewer';
+import {notify} from '../notifications/service';
+import * as queries from './queries';
+import {revise} from './revise';
+import {enter, entryOf, withoutTeam} from './rules/entries';
+import {selectState} from './state.queries';
+
+async function tellOrganiser(
+  tx: Transaction,
+  fromUserId: string,
+  {id, organiserId}: queries.Locked,
+  kind: 'team-entered' | 'team-withdrew',
+  {name}: TournamentState,
+  {teamId, teamName}: TeamEntry,
+): Promise<void> {
+  if (organiserId && organiserId !== fromUserId) {
+    await notify(tx, [organiserId], {
+      kind,
+      fromUserId,
+      subject: {tournamentId: id},
+      words: {name, team: teamName},
+      onceKey: `${id}:${teamId}`,
+    });
+  }
+}
+
+export const enterTeam = (
+  {db}: Context,
+  viewer: Viewer,
+  {id, teamId}: {id: string; teamId: string},
+): Promise<TeamEntry> =>
+  db.transaction(async tx => {
+    const team = await queries.lockOwnTeam(tx, viewer.id, teamId);
+    const locked = await queries.lockTournament(tx, viewer.id, id);
+    if (!team) {
+      throw new Refusal('entry-owner-only');
+    }
+    const state = await selectState(tx, id);
+    const entered = enter(state, team);
+    const entry = entered.entries.at(-1) as TeamEntry;
+    await revise(tx, state, entered);
+    await tellOrganiser(tx, viewer.id, locked, 'team-entered', state, entry);
+    return entry;
+  });
+
+/** Takes a team out, on the word of its owner or of the organiser. */
+export const takeTeamOut = (
+  {db}: Context,
+  {viewer, input}: {viewer: Viewer; input: {id: string; entryId: string}},
+  rule: (state: TournamentState, entry: TeamEntry) => TournamentState,
+): Promise<TournamentChange> =>
+  db.transaction(async tx => {
+    const locked = await queries.lockTournament(tx, viewer.id, input.id);
+    const state = await selectState(tx, input.id);
+    const entry = entryOf(state, input.entryId);
+    if (
+      locked.organiserId !== viewer.id &&
+      !(await queries.ownsTeam(tx, viewer.id, entry.teamId))
+    ) {
+      throw new Refusal('entry-owner-only');
+    }
+    await tellOrganiser(tx, viewer.id, locked, 'team-withdrew', state, entry);
+    return revise(tx, state, rule(state, entry));
+  });
+
+async function reviseTournamentsOf(
+  tx: Transaction,
+  teamId: string,
+  rule: (state: TournamentState) => TournamentState,
+): Promise<void> {
+  for (const id of await queries.lockTournamentsOfTeam(tx, teamId)) {
+    const state = await selectState(tx, id);
+    await revise(tx, state, rule(state));
+  }
+}
+
+/** Takes a team out of those not yet drawn, and refuses while it plays in one. */
+export const withdrawDeletedTeam = (
+  tx: Transaction,
+  teamId: string,
+): Promise<void> =>
+  reviseTournamentsOf(tx, teamId, state => {
+    const entry = state.entries.find(other => other.teamId === teamId);
+    if (state.status === 'running' && entry?.seed && !entry.withdrawn) {
+      throw new Refusal('team-in-tournament', {words: {name: state.name}});
+    }
+    return state.status === 'entry' ? withoutTeam(state, teamId) : state;
+  });
+
+/** Sends the entries again, which by now read the team's new name. */
+export const announceTeamName = (
+  tx: Transaction,
+  teamId: string,
+): Promise<void> =>
+  reviseTournamentsOf(tx, teamId, state => ({
+    ...state,
+    entries: [...state.entries],
+  }));
