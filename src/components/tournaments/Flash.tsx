@@ -1,0 +1,37 @@
+import type {Match} from '@hitoase/contract/matches';
+import {useEffect, useRef, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import Animated, {
+  useSharedValue,
+  withDelay,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import {MOTION_MS} from '../../constants/layout';
+import {useColours} from '../../hooks/useTheme';
+
+/** Lights its parent up for a moment when the match's result or teams change. */
+export function Flash({match: {id, version}}: {match: Match}): ReactNode {
+  const {accent} = useColours();
+  const opacity = useSharedValue(0);
+  const shown = useRef({id, version});
+
+  useEffect(() => {
+    // A list hands its rows other matches as it scrolls.
+    if (shown.current.id === id && shown.current.version !== version) {
+      opacity.set(
+        withSequence(
+          withTiming(0.7, {duration: MOTION_MS}),
+          withDelay(MOTION_MS * 2, withTiming(0, {duration: MOTION_MS})),
+        ),
+      );
+    }
+    shown.current = {id, version};
+  }, [id, version, opacity]);
+
+  return (
+    <Animated.View
+      style={[StyleSheet.absoluteFill, {opacity, backgroundColor: accent}]}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import {latestResults, upcomingMatches} from '@hitoase/contract/matches';
+import type {
+  Tournament,
+  TournamentSummary,
+} from '@hitoase/contract/tournaments';
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {GUTTER} from '../../constants/layout';
+import {
+  useLiveTournaments,
+  type LiveFilters,
+} from '../../hooks/tournaments/useLiveTournaments';
+import {useTournament} from '../../hooks/tournaments/useTournament';
+import {SportTile} from '../art/SportTile';
+import {Card} from '../Card';
+import {SectionHeader} from '../SectionHeader';
+import {Bone} from '../states/Skeleton';
+import {Typography} from '../Typography';
+import {RoundProgress} from './RoundProgress';
+import {Scoreline} from './Scoreline';
+
+const CARD_WIDTH = 280;
+
+function Happening({tournament}: {tournament: Tournament}): ReactNode {
+  const {matches} = tournament;
+  const match = latestResults(matches)[0] ?? upcomingMatches(matches)[0];
+  return (
+    <>
+      <View className="min-h-10 justify-center">
+        {match && <Scoreline tournament={tournament} match={match} />}
+      </View>
+      <RoundProgress of={tournament} />
+    </>
+  );
+}
+
+function LiveCard({id, name, sport, venue}: TournamentSummary): ReactNode {
+  const navigation = useNavigation();
+  const {data: tournament} = useTournament(id).query;
+  return (
+    <Card
+      className="mr-3 grow gap-2"
+      style={{width: CARD_WIDTH}}
+      onPress={() => navigation.navigate('TournamentDetail', {id})}>
+      <View className="flex-row items-center gap-3">
+        <SportTile sport={sport} size={40} />
+        <View className="flex-1">
+          <Typography variant="label" numberOfLines={1}>
+            {name}
+          </Typography>
+          <Typography variant="caption" tone="soft" numberOfLines={1}>
+            {venue}
+          </Typography>
+        </View>
+      </View>
+      {tournament ? (
+        <Happening tournament={tournament} />
+      ) : (
+        <Bone className="mt-2 h-[74px]" />
+      )}
+    </Card>
+  );
+}
+
+/** The running tournaments, if any. It reaches past its list's gutter. */
+export function LiveNowStrip(filters: LiveFilters): ReactNode {
+  const {t} = useTranslation();
+  const {data: running = []} = useLiveTournaments(filters);
+  return (
+    running.length > 0 && (
+      <View className="pt-1">
+        <SectionHeader title={t('tournament.liveNow')} />
+        <View className="-mx-5">
+          <FlashList
+            horizontal
+            data={running}
+            keyExtractor={({id}) => id}
+            renderItem={({item}) => <LiveCard {...item} />}
+            showsHorizontalScrollIndicator={false}
+            maintainVisibleContentPosition={{disabled: true}}
+            contentContainerStyle={{paddingHorizontal: GUTTER}}
+          />
+        </View>
+      </View>
+    )
+  );
+}

@@ -1,0 +1,25 @@
+import type {TournamentState} from '@hitoase/contract/tournaments';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useTournamentWords} from '../../hooks/tournaments/useTournamentWords';
+import {Typography} from '../Typography';
+
+export function RoundProgress({of}: {of: TournamentState}): ReactNode {
+  const {stage, played, share} = useTournamentWords(of).progress();
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Typography variant="label">{stage}</Typography>
+        <Typography variant="caption" tone="soft">
+          {played}
+        </Typography>
+      </View>
+      <View className="h-1.5 overflow-hidden rounded-full bg-raised">
+        <View
+          className="h-full rounded-full bg-accent"
+          style={{width: `${share * 100}%`}}
+        />
+      </View>
+    </View>
+  );
+}

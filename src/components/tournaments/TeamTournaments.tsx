@@ -1,0 +1,82 @@
+import type {TeamTournament} from '@hitoase/contract/tournaments';
+import {useNavigation} from '@react-navigation/native';
+import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {dotted} from '../../../translations/tournamentWords';
+import {useTeamTournaments} from '../../hooks/tournaments/useTeamTournaments';
+import {useDates} from '../../hooks/useDates';
+import {Card} from '../Card';
+import {IconDisc} from '../IconDisc';
+import {ListRow} from '../ListRow';
+import {SectionHeader} from '../SectionHeader';
+import {Loaded} from '../states/Loaded';
+import {RowsSkeleton} from '../states/Skeleton';
+import {Tag} from '../Tag';
+
+const tones = {
+  pending: 'warning',
+  accepted: 'accent-text',
+  rejected: 'error',
+  running: 'success',
+  finished: 'soft',
+  cancelled: 'error',
+  champion: 'accent-text',
+} as const;
+
+function TournamentRow(tournament: TeamTournament): ReactNode {
+  const {t} = useTranslation();
+  const {format} = useDates();
+  const navigation = useNavigation();
+  const {id, status, entryStatus, isChampion} = tournament;
+  const stage = status === 'entry' ? entryStatus : status;
+  const standing = isChampion ? 'champion' : stage;
+  return (
+    <ListRow
+      leading={<IconDisc icon={Cup} accent={isChampion} />}
+      title={tournament.name}
+      caption={dotted(
+        format(tournament.startsAt, 'day'),
+        t(`tournamentFormats.${tournament.format}`),
+      )}
+      note={
+        <Tag tone={tones[standing]} label={t(`tournament.tags.${standing}`)} />
+      }
+      onPress={() => navigation.navigate('TournamentDetail', {id})}
+    />
+  );
+}
+
+export function TeamTournaments({teamId}: {teamId: string}): ReactNode {
+  const {t} = useTranslation();
+  const query = useTeamTournaments(teamId);
+  return (
+    <View>
+      <SectionHeader title={t('tournament.ofTeam.title')} />
+      <Loaded query={query} skeleton={<RowsSkeleton rows={1} />}>
+        {tournaments => (
+          <Card rows>
+            {tournaments.map(tournament => (
+              <TournamentRow key={tournament.id} {...tournament} />
+            ))}
+            {tournaments.length === 0 && (
+              <ListRow
+                leading={<IconDisc icon={Cup} />}
+                title={t('tournament.ofTeam.none')}
+                caption={t('tournament.ofTeam.noneMessage')}
+              />
+            )}
+            {query.hasNextPage && (
+              <ListRow
+                tone="accent-text"
+                title={t('actions.showMore')}
+                onPress={() => void query.fetchNextPage()}
+              />
+            )}
+          </Card>
+        )}
+      </Loaded>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import {applyChange} from '@hitoase/contract/tournamentFeed';
+import type {Tournament, TournamentChange} from '@hitoase/contract/tournaments';
+import type {QueryKey} from '@tanstack/react-query';
+import {queryClient} from '../../services/queryClient';
+import {refetchEvents} from '../events/eventCache';
+
+export const tournamentKeys = {
+  lists: ['tournaments', 'list'],
+  detail: (id: string): QueryKey => ['tournaments', 'detail', id],
+};
+
+export const cachedTournament = (id: string): Tournament | undefined =>
+  queryClient.getQueryData(tournamentKeys.detail(id));
+
+export const refetchTournament = (id: string): Promise<void> =>
+  queryClient.invalidateQueries({queryKey: tournamentKeys.detail(id)});
+
+export function refetchTournamentLists(): void {
+  void queryClient.invalidateQueries({queryKey: tournamentKeys.lists});
+  refetchEvents();
+}
+
+/** Applies a change to the cached copy, and says whether the copy now has it. */
+export function keepChange(change: TournamentChange): boolean {
+  const kept = queryClient.setQueryData<Tournament>(
+    tournamentKeys.detail(change.tournamentId),
+    copy => copy && applyChange(copy, change),
+  );
+  return kept !== undefined && kept.revision >= change.revision;
+}

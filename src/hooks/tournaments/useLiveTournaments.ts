@@ -1,0 +1,18 @@
+import type {TournamentSummary} from '@hitoase/contract/tournaments';
+import {useIsFocused} from '@react-navigation/native';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {tournamentsApi} from '../../services/tournamentsApi';
+import {tournamentKeys} from './tournamentCache';
+
+export type LiveFilters = Parameters<typeof tournamentsApi.live>[0];
+
+export const useLiveTournaments = (
+  filters: LiveFilters,
+): UseQueryResult<TournamentSummary[]> =>
+  useQuery({
+    queryKey: [...tournamentKeys.lists, 'live', filters],
+    queryFn: async () => (await tournamentsApi.live(filters)).items,
+    // No room tells of a tournament that has only just been drawn.
+    subscribed: useIsFocused(),
+    refetchInterval: 60_000,
+  });

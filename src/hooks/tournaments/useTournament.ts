@@ -1,0 +1,70 @@
+import {
+  gather,
+  type FeedEvent,
+  type FeedPart,
+  type Heard,
+} from '@hitoase/contract/tournamentFeed';
+import type {Tournament} from '@hitoase/contract/tournaments';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useRef, useState} from 'react';
+import {tournamentsApi} from '../../services/tournamentsApi';
+import {useRoom} from '../live/useRoom';
+import {useServerEvent} from '../live/useServerEvent';
+import {
+  cachedTournament,
+  keepChange,
+  refetchTournament,
+  tournamentKeys,
+} from './tournamentCache';
+
+/** Long enough for the rest of a change's events to arrive. */
+const CATCH_UP_MS = 750;
+
+async function fetchTournament(id: string): Promise<Tournament> {
+  const before = cachedTournament(id);
+  const fetched = await tournamentsApi.read({id});
+  const pushed = cachedTournament(id);
+  // An event may overtake a slow answer.
+  return pushed && pushed !== before && pushed.revision > fetched.revision
+    ? pushed
+    : fetched;
+}
+
+/** One tournament, kept in step with the server, and whether it is. */
+export function useTournament(id: string): {
+  query: UseQueryResult<Tournament>;
+  live: boolean;
+} {
+  const heard = useRef<Heard>({});
+  const [newest, setNewest] = useState<Record<string, number>>({});
+  const isBehind = (copy?: Tournament): boolean =>
+    copy !== undefined && copy.revision < (newest[id] ?? 0);
+  const learn = ({revision = 0}): void =>
+    setNewest(known => ({[id]: Math.max(known[id] ?? 0, revision)}));
+
+  const hear = (event: FeedEvent) => (part: FeedPart) => {
+    if (part.tournamentId === id) {
+      const gathered = gather(heard.current, event, part);
+      heard.current = gathered.heard;
+      if (!(gathered.whole && keepChange(gathered.whole))) {
+        learn(part);
+      }
+    }
+  };
+  useServerEvent('tournament:updated', hear('tournament:updated'));
+  useServerEvent('match:updated', hear('match:updated'));
+  useServerEvent('standings:updated', hear('standings:updated'));
+  const inRoom = useRoom(
+    {type: 'tournament', id},
+    {onJoined: learn, onClosed: () => refetchTournament(id)},
+  );
+
+  const query = useQuery({
+    queryKey: tournamentKeys.detail(id),
+    queryFn: () => fetchTournament(id),
+    refetchInterval: ({state}) => inRoom && isBehind(state.data) && CATCH_UP_MS,
+  });
+  const catchingUp =
+    isBehind(query.data) && (query.isFetching || query.isError);
+  return {query, live: inRoom && !catchingUp};
+}

@@ -1,0 +1,33 @@
+import type {RawInput} from '@hitoase/contract/route';
+import type {
+  TournamentChange,
+  tournamentWrites,
+} from '@hitoase/contract/tournaments';
+import {tournamentsApi} from '../../services/tournamentsApi';
+import {useAction, type Action} from '../useAction';
+import {
+  keepChange,
+  refetchTournament,
+  refetchTournamentLists,
+} from './tournamentCache';
+
+type Writes = typeof tournamentWrites;
+
+const writes: {
+  [Name in keyof Writes]: (
+    input: RawInput<Writes[Name]>,
+  ) => Promise<TournamentChange>;
+} = tournamentsApi;
+
+/** One of the writes to a tournament. Its change shows without the socket. */
+export const useTournamentWrite = <Name extends keyof Writes>(
+  name: Name,
+): Action<RawInput<Writes[Name]>, TournamentChange> =>
+  useAction(writes[name], async change => {
+    if (change.status) {
+      refetchTournamentLists();
+    }
+    if (!keepChange(change)) {
+      await refetchTournament(change.tournamentId);
+    }
+  });

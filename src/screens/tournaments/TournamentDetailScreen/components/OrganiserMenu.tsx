@@ -1,0 +1,96 @@
+import {latestResults} from '@hitoase/contract/matches';
+import {useNavigation} from '@react-navigation/native';
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import Monitor from 'iconsax-react-nativejs/dist/esm/Monitor';
+import More from 'iconsax-react-nativejs/dist/esm/More';
+import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
+import Share from 'iconsax-react-nativejs/dist/esm/Share';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Glyph} from '../../../../components/Icon';
+import {IconButton} from '../../../../components/IconButton';
+import {
+  MenuSheet,
+  type MenuItem,
+} from '../../../../components/sheets/MenuSheet';
+import {shareLink} from '../../../../device/shareLink';
+import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
+import {useSheet} from '../../../../hooks/useSheet';
+import {useBoard} from '../useBoard';
+import {BoardSheet} from './BoardSheet';
+import {SpectatorSheet} from './SpectatorSheet';
+import {TimetableForm} from './TimetableForm';
+
+export function OrganiserMenu(): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'tournament'});
+  const navigation = useNavigation();
+  const {id, name, status, matches} = useBoard().tournament;
+  const [menu, openMenu] = useSheet();
+  const [spectators, openSpectators] = useSheet();
+  const [timetable, openTimetable] = useSheet();
+  const undoDraw = useTournamentWrite('undoDraw');
+  const cancel = useTournamentWrite('cancel');
+
+  const confirmed = (
+    key: 'undoDraw' | 'cancel',
+    icon: Glyph,
+    write: typeof cancel,
+  ): MenuItem => ({
+    icon,
+    label: t(`${key}.action`),
+    destructive: true,
+    onPress: () =>
+      write.confirmThenRun(
+        {...t(key, {returnObjects: true}), destructive: true},
+        {id},
+      ),
+  });
+
+  const items: Array<MenuItem | false> = [
+    status === 'running' && {
+      icon: Clock,
+      label: t('timetable.title'),
+      onPress: openTimetable,
+    },
+    {
+      icon: Monitor,
+      label: t('spectators.title'),
+      caption: t('spectators.caption'),
+      onPress: openSpectators,
+    },
+    {
+      icon: Share,
+      label: t('share'),
+      onPress: () => shareLink(`tournaments/${id}`, name),
+    },
+    {
+      icon: Edit2,
+      label: t('edit'),
+      onPress: () => navigation.navigate('EditTournament', {id}),
+    },
+    status !== 'entry' &&
+      latestResults(matches).length === 0 &&
+      confirmed('undoDraw', RotateLeft, undoDraw),
+    status !== 'finished' && confirmed('cancel', CloseCircle, cancel),
+  ];
+
+  return (
+    <>
+      <IconButton icon={More} label={t('manage')} onPress={openMenu} />
+      <MenuSheet
+        {...menu}
+        title={t('manage')}
+        items={items.filter(item => item !== false)}
+      />
+      <SpectatorSheet {...spectators} />
+      <BoardSheet
+        {...timetable}
+        title={t('timetable.title')}
+        message={t('timetable.message')}>
+        <TimetableForm onSaved={timetable.onClose} />
+      </BoardSheet>
+    </>
+  );
+}

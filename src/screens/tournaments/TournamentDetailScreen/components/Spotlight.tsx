@@ -1,0 +1,80 @@
+import {teamsOf, upcomingMatches, type Match} from '@hitoase/contract/matches';
+import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {dotted, teamName} from '../../../../../translations/tournamentWords';
+import {Icon} from '../../../../components/Icon';
+import {Touchable} from '../../../../components/Touchable';
+import {Typography} from '../../../../components/Typography';
+import {useDates} from '../../../../hooks/useDates';
+import {useBoard} from '../useBoard';
+
+const LIME_CARD =
+  'flex-row items-center gap-3 rounded-3xl bg-accent px-4 py-2.5';
+
+function NextMatchCard({match}: {match: Match}): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'fixtures'});
+  const {format, nearDay} = useDates();
+  const {words, isMine, openMatch} = useBoard();
+  const {startsAt, homeTeamId, round} = match;
+  const opponent = words.side(match, isMine(homeTeamId) ? 'away' : 'home');
+  return (
+    <Touchable className={LIME_CARD} onPress={() => openMatch(match)}>
+      <View className="flex-1">
+        <Typography variant="caption" tone="on-tile">
+          {dotted(t('yourNext'), words.round(round))}
+        </Typography>
+        <Typography variant="subheading" tone="on-tile" numberOfLines={2}>
+          {t('against', {opponent})}
+        </Typography>
+      </View>
+      {startsAt && (
+        <View className="items-end">
+          <Typography variant="heading" tone="on-tile">
+            {format(startsAt, 'time')}
+          </Typography>
+          <Typography variant="caption" tone="on-tile">
+            {dotted(
+              nearDay(startsAt) ?? format(startsAt, 'monthDay'),
+              words.court(match),
+            )}
+          </Typography>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+function ChampionCard({teamId}: {teamId: string}): ReactNode {
+  const {t} = useTranslation();
+  const {tournament} = useBoard();
+  return (
+    <View aria-live="polite" className={LIME_CARD}>
+      <Icon glyph={Cup} tone="on-tile" size={40} bold />
+      <View className="flex-1">
+        <Typography variant="tag" tone="on-tile">
+          {t('tournament.tags.champion')}
+        </Typography>
+        <Typography variant="heading" tone="on-tile">
+          {teamName(tournament, teamId)}
+        </Typography>
+      </View>
+    </View>
+  );
+}
+
+/** The champion once there is one, and until then the user's next match. */
+export function Spotlight({className}: {className?: string}): ReactNode {
+  const {tournament, isMine} = useBoard();
+  const {championTeamId, matches, status} = tournament;
+  const [next] = upcomingMatches(
+    matches.filter(match => teamsOf(match).some(isMine)),
+  );
+  const card = championTeamId ? (
+    <ChampionCard teamId={championTeamId} />
+  ) : (
+    status === 'running' && next && <NextMatchCard match={next} />
+  );
+  return card && <View className={className}>{card}</View>;
+}

@@ -1,0 +1,61 @@
+import type {TeamEntry} from '@hitoase/contract/tournaments';
+import More from 'iconsax-react-nativejs/dist/esm/More';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {dotted} from '../../../../../translations/tournamentWords';
+import {IconButton} from '../../../../components/IconButton';
+import {ListRow} from '../../../../components/ListRow';
+import {MenuSheet} from '../../../../components/sheets/MenuSheet';
+import {useSheet} from '../../../../hooks/useSheet';
+import {useOnline} from '../../../../store/connection';
+import {TeamAvatar} from '../components/TeamAvatar';
+import {useBoard} from '../useBoard';
+import {useEntryActions} from './useEntryActions';
+
+export function EntryRow({entry}: {entry: TeamEntry}): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'entries'});
+  const {inCharge, isMine} = useBoard();
+  const {items, pending} = useEntryActions(entry);
+  const [menu, openMenu] = useSheet();
+  const disabled = !useOnline() || pending;
+  const {teamId, teamName: team, seed, status, withdrawn} = entry;
+
+  const controls =
+    inCharge && status === 'pending'
+      ? items.map(({label, icon, destructive, onPress}) => (
+          <IconButton
+            key={label}
+            icon={icon}
+            variant={destructive ? 'page' : 'accent'}
+            label={t('actionOn', {action: label, team})}
+            disabled={disabled}
+            onPress={onPress}
+          />
+        ))
+      : items.length > 0 && (
+          <IconButton
+            icon={More}
+            variant="plain"
+            label={t('optionsFor', {team})}
+            disabled={disabled}
+            onPress={openMenu}
+          />
+        );
+
+  return (
+    <>
+      <ListRow
+        leading={<TeamAvatar teamId={teamId} />}
+        title={team}
+        tone={isMine(teamId) ? 'accent-text' : 'ink'}
+        caption={dotted(
+          seed !== null && t('seed', {seed}),
+          isMine(teamId) && t('yours'),
+          withdrawn && t('withdrawn'),
+        )}
+        control={controls}
+      />
+      <MenuSheet {...menu} title={team} items={items} />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type {TeamEntry} from '@hitoase/contract/tournaments';
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
+import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import {useTranslation} from 'react-i18next';
+import type {MenuItem} from '../../../../components/sheets/MenuSheet';
+import {useMyTeams} from '../../../../hooks/teams/useMyTeams';
+import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
+import {useMyId} from '../../../../store/session';
+import {useBoard} from '../useBoard';
+
+interface EntryActions {
+  /** What the user may do with the entry just now. */
+  items: MenuItem[];
+  pending: boolean;
+}
+
+export function useEntryActions(entry: TeamEntry): EntryActions {
+  const {t} = useTranslation('translation', {keyPrefix: 'entries'});
+  const myId = useMyId();
+  const {data: myTeams = []} = useMyTeams();
+  const {tournament, inCharge} = useBoard();
+  const decide = useTournamentWrite('decideEntry');
+  const reinstate = useTournamentWrite('reinstate');
+  const beforeDraw = tournament.status === 'entry';
+  const leaving = beforeDraw ? 'pullOut' : 'withdraw';
+  const leave = useTournamentWrite(leaving);
+
+  const {status, withdrawn, teamId, teamName: team} = entry;
+  const ids = {id: tournament.id, entryId: entry.id};
+  const owns = myTeams.some(
+    ({id, ownerId}) => id === teamId && ownerId === myId,
+  );
+  const decides = inCharge && beforeDraw;
+  const mayLeave = beforeDraw
+    ? owns && !(decides && status === 'pending')
+    : (owns || inCharge) && tournament.status === 'running' && !withdrawn;
+
+  const items: Array<MenuItem | false> = [
+    decides &&
+      status !== 'rejected' && {
+        icon: CloseCircle,
+        label: t('reject'),
+        destructive: true,
+        onPress: () => decide.run({...ids, status: 'rejected'}),
+      },
+    decides &&
+      status !== 'accepted' && {
+        icon: TickCircle,
+        label: t('accept'),
+        onPress: () => decide.run({...ids, status: 'accepted'}),
+      },
+    mayLeave &&
+      status !== 'rejected' && {
+        icon: Flag,
+        label: t(`${leaving}.action`),
+        destructive: true,
+        onPress: () =>
+          leave.confirmThenRun(
+            {...t(leaving, {returnObjects: true, team}), destructive: true},
+            ids,
+          ),
+      },
+    inCharge &&
+      withdrawn && {
+        icon: RotateLeft,
+        label: t('reinstate'),
+        onPress: () => reinstate.run(ids),
+      },
+  ];
+  return {
+    items: items.filter(item => item !== false),
+    pending: decide.pending || leave.pending || reinstate.pending,
+  };
+}

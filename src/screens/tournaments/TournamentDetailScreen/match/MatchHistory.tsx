@@ -1,0 +1,73 @@
+import type {Match, MatchChange} from '@hitoase/contract/matches';
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
+import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  dotted,
+  scoreline,
+  teamName,
+} from '../../../../../translations/tournamentWords';
+import {IconDisc} from '../../../../components/IconDisc';
+import {ListRow} from '../../../../components/ListRow';
+import {Loaded} from '../../../../components/states/Loaded';
+import {RowsSkeleton} from '../../../../components/states/Skeleton';
+import {Typography} from '../../../../components/Typography';
+import {useMatchHistory} from '../../../../hooks/tournaments/useMatchHistory';
+import {useDates} from '../../../../hooks/useDates';
+import {useBoard} from '../useBoard';
+
+const icons = {
+  result: TickCircle,
+  corrected: Edit2,
+  cleared: RotateLeft,
+  moved: Clock,
+};
+
+function ChangeRow({kind, match, createdAt}: MatchChange): ReactNode {
+  const {t} = useTranslation();
+  const {format} = useDates();
+  const {tournament, words} = useBoard();
+
+  function describe(): string {
+    if (kind === 'moved') {
+      return dotted(words.time(match), words.court(match));
+    }
+    return match.outcome && match.outcome !== 'played'
+      ? dotted(
+          t(`fixtures.outcomes.${match.outcome}`),
+          match.winnerTeamId && teamName(tournament, match.winnerTeamId),
+        )
+      : scoreline(tournament, match);
+  }
+
+  return (
+    <ListRow
+      leading={<IconDisc icon={icons[kind]} />}
+      title={describe()}
+      caption={dotted(t(`match.history.${kind}`), format(createdAt, 'dayTime'))}
+    />
+  );
+}
+
+export function MatchHistory({match}: {match: Match}): ReactNode {
+  const {t} = useTranslation();
+  const query = useMatchHistory(match);
+  return (
+    <Loaded query={query} skeleton={<RowsSkeleton rows={1} />}>
+      {changes => (
+        <View>
+          {changes.map(change => (
+            <ChangeRow key={change.revision} {...change} />
+          ))}
+          {changes.length === 0 && (
+            <Typography tone="soft">{t('match.history.none')}</Typography>
+          )}
+        </View>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,19 @@
+import type {Match} from '@hitoase/contract/matches';
+import type {Tournament} from '@hitoase/contract/tournaments';
+import {createContext, useContext} from 'react';
+import type {TournamentWords} from '../../../../translations/tournamentWords';
+
+/** The tournament on screen, as every part of the screen needs it. */
+export interface Board {
+  tournament: Tournament;
+  words: TournamentWords;
+  /** The user organises it, and it is not cancelled. */
+  inCharge: boolean;
+  isMine: (teamId: string | null) => boolean;
+  openMatch: (match: Match) => void;
+  refetch: () => Promise<unknown>;
+}
+
+export const BoardContext = createContext<Board | null>(null);
+
+export const useBoard = (): Board => useContext(BoardContext) as Board;

@@ -1,0 +1,77 @@
+import {TITLE_MAX, tournamentFormats} from '@hitoase/contract/events';
+import type {RawInput} from '@hitoase/contract/route';
+import {
+  tournamentRoutes,
+  type TournamentFields,
+} from '@hitoase/contract/tournaments';
+import type {ReactNode} from 'react';
+import {useWatch, type DefaultValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {ChoiceField} from '../../../components/form/ChoiceField';
+import {DateTimeField} from '../../../components/form/DateTimeField';
+import {FormScreen} from '../../../components/form/FormScreen';
+import {useSportOptions} from '../../../components/form/options';
+import {SelectField} from '../../../components/form/SelectField';
+import {TextField} from '../../../components/form/TextField';
+import {useSchemaForm} from '../../../hooks/useSchemaForm';
+
+interface Props {
+  title: string;
+  defaults: DefaultValues<RawInput<typeof tournamentRoutes.create>>;
+  save: (fields: TournamentFields) => Promise<unknown>;
+}
+
+export function TournamentForm({title, defaults, save}: Props): ReactNode {
+  const {t} = useTranslation();
+  const sports = useSportOptions();
+  const form = useSchemaForm(tournamentRoutes.create.input, defaults, save);
+  const {control} = form;
+  const format = useWatch({control, name: 'format'});
+
+  return (
+    <FormScreen form={form} title={title} action={t('actions.save')}>
+      <TextField
+        control={control}
+        name="name"
+        label={t('tournament.form.name')}
+        max={TITLE_MAX}
+      />
+      <SelectField
+        control={control}
+        name="sport"
+        label={t('form.sport')}
+        options={sports}
+      />
+      <ChoiceField
+        control={control}
+        name="format"
+        label={t('tournament.form.format')}
+        hint={t(`tournament.explained.${format}`)}
+        options={tournamentFormats.map(value => ({
+          value,
+          label: t(`tournamentFormats.${value}`),
+        }))}
+      />
+      <TextField
+        control={control}
+        name="maxTeams"
+        label={t('tournament.form.maxTeams')}
+        hint={t('tournament.form.maxTeamsHint')}
+        inputMode="numeric"
+      />
+      <DateTimeField
+        control={control}
+        name="startsAt"
+        label={t('tournament.form.starts')}
+      />
+      <DateTimeField
+        optional
+        control={control}
+        name="endsAt"
+        label={t('tournament.form.ends')}
+        hint={t('tournament.form.endsHint')}
+      />
+      <TextField control={control} name="venue" label="" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,4 @@
+import {tournamentRoutes} from '@hitoase/contract/tournaments';
+import {createApi} from './http';
+
+export const tournamentsApi = createApi(tournamentRoutes);
