@@ -1,0 +1,134 @@
+import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
+import {teamsOf, upcomingMatches} from '@hitoase/contract/matches';
+import {
+  tournamentRoutes as routes,
+  type TournamentFields,
+} from '@hitoase/contract/tournaments';
+import {addHours, roundToNearestMinutes} from 'date-fns';
+import type {Actor} from '../apiClient';
+import type {People} from './people';
+import type {SeededTeam} from './teams';
+
+interface Plan extends Omit<TournamentFields, 'region'> {
+  organiser: Actor;
+  /** The first of the entrants are accepted, and the rest wait. */
+  entrants: SeededTeam[];
+  accepted: number;
+}
+
+const komazawa = {venue: 'Komazawa Gymnasium', lat: 35.6247, lng: 139.6606};
+const yoyogi = {venue: 'Yoyogi Park courts', lat: 35.6675, lng: 139.6963};
+const sumida = {venue: '墨田区総合体育館', lat: 35.6996, lng: 139.8172};
+
+async function host({
+  organiser,
+  entrants,
+  accepted,
+  ...fields
+}: Plan): Promise<string> {
+  const {id} = await organiser.call(routes.create, {
+    ...fields,
+    region: 'tokyo',
+  });
+  for (const [index, team] of entrants.entries()) {
+    const entry = await team.owner.call(routes.enter, {id, teamId: team.id});
+    if (index < accepted) {
+      await organiser.call(routes.decideEntry, {
+        id,
+        entryId: entry.id,
+        status: 'accepted',
+      });
+    }
+  }
+  return id;
+}
+
+const hoursFromNow = (hours: number): string =>
+  addHours(
+    roundToNearestMinutes(Date.now(), {nearestTo: 30}),
+    hours,
+  ).toISOString();
+
+const morningIn = (days: number): string =>
+  atJapanTime(shiftDay(japanDay(Date.now()), days), '10:00').toISOString();
+
+/** Draws, plays the first matches and times the rest. */
+async function getUnderWay(
+  organiser: Actor,
+  id: string,
+  scores: string,
+): Promise<void> {
+  await organiser.call(routes.draw, {id});
+  for (const score of scores.split(' ')) {
+    const [homeScore = '', awayScore = ''] = score.split('-');
+    const {matches} = await organiser.call(routes.read, {id});
+    const match = upcomingMatches(matches).find(next => teamsOf(next)[1]);
+    if (match) {
+      await organiser.call(routes.saveScore, {...match, homeScore, awayScore});
+    }
+  }
+  await organiser.call(routes.fillTimetable, {
+    id,
+    startsAt: hoursFromNow(0.5),
+    matchMinutes: 20,
+    courts: 2,
+  });
+}
+
+export async function seedTournaments(
+  {aki, kai, yui}: People,
+  teams: SeededTeam[],
+): Promise<void> {
+  const futsal = teams.filter(({sport}) => sport === 'futsal');
+  const basketball = teams.filter(({sport}) => sport === 'basketball');
+  const today = {startsAt: hoursFromNow(-2), endsAt: hoursFromNow(4)};
+
+  const cup = await host({
+    ...yoyogi,
+    ...today,
+    name: 'Yoyogi 3x3 Cup',
+    sport: 'basketball',
+    format: 'knockout',
+    maxTeams: 8,
+    organiser: kai,
+    entrants: basketball,
+    accepted: basketball.length,
+  });
+  await getUnderWay(kai, cup, '21-17');
+
+  const league = await host({
+    ...komazawa,
+    ...today,
+    name: 'Komazawa Futsal League',
+    sport: 'futsal',
+    format: 'league',
+    maxTeams: futsal.length,
+    organiser: aki,
+    entrants: futsal,
+    accepted: futsal.length,
+  });
+  await getUnderWay(aki, league, '3-1 2-2 0-1 4-2 1-1 2-3 2-0 1-2');
+
+  await host({
+    ...sumida,
+    name: 'すみだフットサルカップ',
+    sport: 'futsal',
+    format: 'knockout',
+    maxTeams: 8,
+    startsAt: morningIn(9),
+    organiser: aki,
+    entrants: futsal.slice(1),
+    accepted: 3,
+  });
+  await host({
+    ...yoyogi,
+    name: 'Park Hoops League',
+    sport: 'basketball',
+    format: 'league',
+    maxTeams: 6,
+    startsAt: morningIn(17),
+    organiser: yui,
+    entrants: basketball.slice(0, 2),
+    accepted: 2,
+  });
+}
