@@ -1,5 +1,6 @@
 import type {DevServer} from '../server/startDevServer';
 import {seedEvents} from './events';
+import {seedFavourites} from './favourites';
 import {seedPeople} from './people';
 import {seedTeams} from './teams';
 
@@ -18,5 +19,6 @@ export async function seedIfEmpty({
   const people = await seedPeople(url);
   await seedEvents(people);
   await seedTeams(people);
+  await seedFavourites(people);
   clock.set(Date.now());
 }

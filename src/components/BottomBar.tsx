@@ -9,7 +9,7 @@ export function BottomBar({children}: PropsWithChildren): ReactNode {
   return (
     <View
       className="gap-2.5 border-t border-line bg-card px-5 pt-3.5"
-      style={{paddingBottom: Math.max(bottom, 20)}}>
+      style={{paddingBottom: Math.max(bottom + 8, 20)}}>
       <OfflineBanner />
       {children}
     </View>

@@ -1,6 +1,9 @@
+import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export type ToastTone = 'success' | 'error' | 'info';
 
-export const showToast = (text: string, tone: ToastTone = 'success'): void =>
+export function showToast(text: string, tone: ToastTone = 'success'): void {
   Toast.show({type: tone, text1: text});
+  AccessibilityInfo.announceForAccessibility(text);
+}

@@ -41,6 +41,8 @@ export function TextField<Values extends FieldValues, Parsed>({
           onChangeText={field.onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
+          // iOS won't lift an input that scrolls itself above the keyboard.
+          scrollEnabled={!input.multiline}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={clsx(
             'flex-1 py-2.5 text-[14px] font-medium',
