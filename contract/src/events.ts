@@ -1,32 +1,42 @@
 import {z} from 'zod';
 import {
   byId,
+  id,
   instant,
-  latitude,
-  longitude,
   optionalText,
   text,
+  timeCursor,
   wholeNumber,
 } from './fields';
 import type {Image} from './images';
 import type {Person} from './people';
-import {region, type Coordinates, type Region} from './regions';
-import {returns, type Route} from './route';
+import type {Coordinates, Region} from './regions';
+import {returns, type Page, type Route} from './route';
 import {sport, type Sport} from './sports';
+import {place} from './venues';
 
 export const TITLE_MAX = 60;
-export const VENUE_NAME_MAX = 80;
 export const CONDITION_NOTE_MAX = 30;
 export const DESCRIPTION_MAX = 2000;
+export const PHOTOS_MAX = 5;
+export const CANCEL_REASON_MAX = 200;
 
 export const genderConditions = ['any', 'mixed', 'male', 'female'] as const;
 export type GenderCondition = (typeof genderConditions)[number];
+
+/** `any` and `mixed` admit everyone. */
+export const isRestricted = (condition: GenderCondition): boolean =>
+  condition === 'male' || condition === 'female';
 
 export const tournamentFormats = ['knockout', 'league'] as const;
 export type TournamentFormat = (typeof tournamentFormats)[number];
 
 export type EventStatus = 'open' | 'full' | 'cancelled' | 'finished' | 'hidden';
 export type EntryStatus = 'joined' | 'waitlisted' | 'cancelled' | 'removed';
+
+/** Any other event is read-only. */
+export const isGoingAhead = ({status}: {status: EventStatus}): boolean =>
+  status === 'open' || status === 'full';
 
 export interface Entry {
   id: string;
@@ -66,8 +76,10 @@ export interface EventSummary
   myEntry: Entry | null;
 }
 
+export const entrantStatuses = ['joined', 'waitlisted'] as const;
+
 export interface Entrant extends Person {
-  status: 'joined' | 'waitlisted';
+  status: (typeof entrantStatuses)[number];
 }
 
 export interface EventDetail extends EventSummary {
@@ -76,7 +88,11 @@ export interface EventDetail extends EventSummary {
   ageNote: string | null;
   createdAt: string;
   host: Person | null;
-  /** In order of entry. Only the host also gets those who are waiting. */
+  /** Set for as long as the host owns that team. */
+  hostTeamId: string | null;
+  hostTeamName: string | null;
+  cancelReason: string | null;
+  /** The first few to have joined; the `entrants` route lists them all. */
   entrants: Entrant[];
 }
 
@@ -85,18 +101,25 @@ const eventFields = z.object({
   sport,
   startsAt: instant,
   endsAt: instant,
-  venueName: text({max: VENUE_NAME_MAX}),
-  lat: latitude,
-  lng: longitude,
-  region,
+  venueName: place.shape.name,
+  ...place.omit({name: true}).shape,
   feeYen: wholeNumber(0, 100_000),
   capacity: wholeNumber(2, 500),
   genderCondition: z.enum(genderConditions),
   levelNote: optionalText({max: CONDITION_NOTE_MAX}),
   ageNote: optionalText({max: CONDITION_NOTE_MAX}),
   description: text({min: 0, max: DESCRIPTION_MAX, multiline: true}),
+  hostTeamId: id.nullish(),
+  photoIds: z
+    .array(id)
+    .overwrite(ids => [...new Set(ids)])
+    .max(PHOTOS_MAX, `tooManyPhotos:${PHOTOS_MAX}`)
+    .optional(),
 });
 export type EventFields = z.output<typeof eventFields>;
+
+export const schedulePeriods = ['upcoming', 'past'] as const;
+export type SchedulePeriod = (typeof schedulePeriods)[number];
 
 export const eventRoutes = {
   create: {
@@ -115,6 +138,18 @@ export const eventRoutes = {
     input: byId,
     output: returns<EventDetail>(),
   },
+  edit: {
+    method: 'patch',
+    path: '/events/:id',
+    input: eventFields.partial().extend({id}),
+    output: returns<EventDetail>(),
+  },
+  cancel: {
+    method: 'post',
+    path: '/events/:id/cancel',
+    input: byId.extend({reason: optionalText({max: CANCEL_REASON_MAX})}),
+    output: returns<EventDetail>(),
+  },
   join: {
     method: 'put',
     path: '/events/:id/entry',
@@ -127,6 +162,30 @@ export const eventRoutes = {
     input: byId,
     output: returns<Entry>(),
   },
+  entrants: {
+    method: 'get',
+    path: '/events/:id/entrants',
+    input: byId.extend({
+      status: z.enum(entrantStatuses).default('joined'),
+      cursor: wholeNumber(0, Number.MAX_SAFE_INTEGER).default(0),
+    }),
+    output: returns<Page<Entrant>>(),
+  },
+  removeEntrant: {
+    method: 'delete',
+    path: '/events/:id/entrants/:userId',
+    input: byId.extend({userId: id}),
+    output: returns<Entry>(),
+  },
+  schedule: {
+    method: 'get',
+    path: '/me/schedule',
+    input: z.object({
+      period: z.enum(schedulePeriods).default('upcoming'),
+      cursor: timeCursor,
+    }),
+    output: returns<Page<EventSummary>>(),
+  },
 } satisfies Record<string, Route>;
 
 export const eventRefusals = {
@@ -136,10 +195,22 @@ export const eventRefusals = {
   'event-is-tournament': 409,
   'gender-required': 403,
   'gender-condition': 403,
+  'gender-narrowed': 409,
+  'capacity-below-joined': 409,
+  'host-team-not-owned': 403,
+  'removed-from-event': 403,
 } as const;
 
-export const eventNoticeKinds = ['waitlist-promoted'] as const;
+export const eventNoticeKinds = [
+  'waitlist-promoted',
+  'event-changed',
+  'event-cancelled',
+  'event-reminder',
+  'entrant-removed',
+] as const;
 
 export interface EventServerEvents {
   'event:counts': (counts: EventCounts) => void;
+  /** Its details or photos changed: fetch it again. */
+  'event:changed': (change: {eventId: string}) => void;
 }

@@ -1,6 +1,7 @@
 create table events (
   id uuid primary key default gen_random_uuid(),
   host_id uuid references users on delete set null,
+  host_team_id uuid references teams on delete set null,
   tournament_id uuid unique references tournaments,
   title text not null,
   sport text not null,
@@ -18,12 +19,17 @@ create table events (
   description text not null,
   -- The status that users see adds the clock, the counts and `hidden` to this.
   state text not null default 'open' check (state in ('open', 'cancelled', 'finished')),
+  cancel_reason text,
   hidden boolean not null default false,
+  reminded boolean not null default false,
   joined_count integer not null default 0 check (joined_count <= capacity),
   waitlist_count integer not null default 0,
   created_at timestamptz(3) not null
 );
 create index events_host on events (host_id, starts_at);
+create index events_host_team on events (host_team_id) where host_team_id is not null;
+create index events_to_finish on events (ends_at) where state = 'open' and tournament_id is null;
+create index events_to_remind on events (starts_at) where state = 'open' and not reminded;
 
 create table event_photos (
   event_id uuid not null references events on delete cascade,

@@ -1,7 +1,15 @@
 // The writes here need the event's row locked first.
-import type {Entry, EntryStatus} from '@hitoase/contract/events';
-import sql from 'sql-template-tag';
-import type {Transaction} from '../../platform/database/database';
+import type {
+  Entrant,
+  Entry,
+  EntryStatus,
+  eventRoutes,
+} from '@hitoase/contract/events';
+import type {Input} from '@hitoase/contract/route';
+import sql, {type Sql} from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import type {Viewer} from '../../platform/viewer';
+import {personColumns, seesUser} from '../visibility/queries';
 
 /** The columns of an `Entry`, for `entries entry`, named for use in JSON too. */
 export const entryColumns = sql`
@@ -13,14 +21,53 @@ export const entryColumns = sql`
       and ahead.turn <= entry.turn
   ) end as "waitlistPosition"`;
 
+/** `entries entry` with `users person`, less those hidden from the viewer. */
+export const entrantsOf = (
+  viewer: Viewer,
+  eventId: string,
+  status: Entrant['status'],
+): Sql => sql`
+  entries entry join users person on person.id = entry.user_id
+    and entry.event_id = ${eventId} and entry.status = ${status}
+    and ${seesUser(viewer.id, sql`person.id`)}`;
+
+export const selectEntrants = (
+  db: Queryable,
+  viewer: Viewer,
+  {id, status, cursor}: Input<typeof eventRoutes.entrants>,
+  limit: number,
+): Promise<Array<{turn: number; entrant: Entrant}>> =>
+  db.all(sql`
+    select entry.turn, (select to_json(card) from (
+      select ${personColumns(viewer)}, entry.status) card) as entrant
+    from ${entrantsOf(viewer, id, status)}
+    where entry.turn >= ${cursor}
+    order by entry.turn limit ${limit}`);
+
+export const selectEntrantIds = (
+  tx: Transaction,
+  eventId: string,
+  statuses: readonly EntryStatus[],
+): Promise<string[]> =>
+  tx.column(sql`
+    select user_id from entries
+    where event_id = ${eventId} and status = any(${statuses})`);
+
+const entryOf = (eventId: string, userId: string): Sql => sql`
+  select ${entryColumns} from entries entry
+  where event_id = ${eventId} and user_id = ${userId}`;
+
 export const findEntry = (
   tx: Transaction,
   eventId: string,
   userId: string,
-): Promise<Entry | undefined> =>
-  tx.first(sql`
-    select ${entryColumns} from entries entry
-    where event_id = ${eventId} and user_id = ${userId}`);
+): Promise<Entry | undefined> => tx.first(entryOf(eventId, userId));
+
+export const selectEntry = (
+  tx: Transaction,
+  eventId: string,
+  userId: string,
+): Promise<Entry> => tx.one(entryOf(eventId, userId));
 
 /** Takes a free place, or else the back of the waitlist. */
 export const upsertEntry = (
@@ -37,12 +84,16 @@ export const upsertEntry = (
     set status = excluded.status, created_at = excluded.created_at,
       turn = default`);
 
-export const updateEntryStatus = (
+export const endEntry = (
   tx: Transaction,
-  id: string,
+  eventId: string,
+  userId: string,
   status: EntryStatus,
 ): Promise<number> =>
-  tx.run(sql`update entries set status = ${status} where id = ${id}`);
+  tx.run(sql`
+    update entries set status = ${status}
+    where event_id = ${eventId} and user_id = ${userId}
+      and status in ('joined', 'waitlisted')`);
 
 /** Gives free places to those who have waited longest, and returns them. */
 export const promoteWaiting = (

@@ -1,5 +1,10 @@
-import type {Entry} from '@hitoase/contract/events';
-import AsyncLock from 'async-lock';
+import {
+  isGoingAhead,
+  type Entrant,
+  type Entry,
+  type eventRoutes,
+} from '@hitoase/contract/events';
+import type {Input, Page} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {defineTopic} from '../../platform/realtime/topics';
@@ -8,55 +13,44 @@ import type {Viewer} from '../../platform/viewer';
 import {readUser} from '../accounts/profile';
 import {notify} from '../notifications/service';
 import * as queries from './entries.queries';
-import {isEventVisible, lockEvent, type LockedEvent} from './queries';
-import {assertEntriesOpen, assertGenderAdmitted, isActive} from './rules';
+import {changeEvent} from './lock';
+import {selectEvent, type LockedEvent} from './queries';
+import * as rules from './rules';
+
+const ENTRANTS_PER_PAGE = 100;
 
 export const countsChanged = defineTopic('event-counts');
 
-// A rush for one event waits here; waiting on its row would drain the pool.
-const turns = new AsyncLock({maxPending: Infinity});
-
-/** Fills free places from the waitlist and tells everyone the new counts. */
-async function settlePlaces(
+/** Fills free places from the waitlist, until the start, and tells the counts. */
+export async function settlePlaces(
   tx: Transaction,
-  {id, title}: LockedEvent,
+  event: LockedEvent,
 ): Promise<void> {
-  await notify(tx, await queries.promoteWaiting(tx, id), {
-    kind: 'waitlist-promoted',
-    subject: {eventId: id},
-    words: {title},
-  });
+  const {id, title, startsAt} = event;
+  if (isGoingAhead(event) && !rules.hasStarted(startsAt, tx.now)) {
+    await notify(tx, await queries.promoteWaiting(tx, id), {
+      kind: 'waitlist-promoted',
+      subject: {eventId: id},
+      words: {title},
+    });
+  }
   await queries.recountEntries(tx, id);
   await countsChanged.announce(tx, {id});
 }
 
-type EntryChange = (
+/** Ends a user's entry, if it is active, and gives its place to the next. */
+export async function releaseEntry(
   tx: Transaction,
   event: LockedEvent,
-  entry: Entry | undefined,
-) => Promise<void>;
-
-/** Runs a change under the event's lock, and gives the entry after it. */
-const changeEntry = (
-  {db}: Context,
   userId: string,
-  eventId: string,
-  change: EntryChange,
-): Promise<Entry> =>
-  turns.acquire(eventId, () =>
-    db.transaction(async tx => {
-      const event = await lockEvent(tx, eventId);
-      if (!(await isEventVisible(tx, userId, eventId))) {
-        throw new Refusal('not-found');
-      }
-      await change(tx, event, await queries.findEntry(tx, eventId, userId));
-      const entry = await queries.findEntry(tx, eventId, userId);
-      if (!entry) {
-        throw new Refusal('not-found');
-      }
-      return entry;
-    }),
-  );
+  status: 'cancelled' | 'removed',
+): Promise<boolean> {
+  const released = (await queries.endEntry(tx, event.id, userId, status)) > 0;
+  if (released) {
+    await settlePlaces(tx, event);
+  }
+  return released;
+}
 
 export async function joinEvent(
   context: Context,
@@ -64,14 +58,19 @@ export async function joinEvent(
   eventId: string,
 ): Promise<Entry> {
   const {gender} = await readUser(context, viewer);
-  return changeEntry(context, viewer.id, eventId, async (tx, event, entry) => {
-    if (entry && isActive(entry)) {
-      return;
+  return changeEvent(context, viewer, eventId, async (tx, event) => {
+    const entry = await queries.findEntry(tx, eventId, viewer.id);
+    if (entry && rules.isActive(entry)) {
+      return entry;
     }
-    assertEntriesOpen(event, tx.now);
-    assertGenderAdmitted(event.genderCondition, gender);
+    if (entry?.status === 'removed') {
+      throw new Refusal('removed-from-event');
+    }
+    rules.assertEntriesOpen(event, tx.now);
+    rules.assertGenderAdmitted(event.genderCondition, gender);
     await queries.upsertEntry(tx, eventId, viewer.id);
     await settlePlaces(tx, event);
+    return queries.selectEntry(tx, eventId, viewer.id);
   });
 }
 
@@ -80,10 +79,53 @@ export const cancelEntry = (
   viewer: Viewer,
   eventId: string,
 ): Promise<Entry> =>
-  changeEntry(context, viewer.id, eventId, async (tx, event, entry) => {
-    assertEntriesOpen(event, tx.now);
-    if (entry && isActive(entry)) {
-      await queries.updateEntryStatus(tx, entry.id, 'cancelled');
-      await settlePlaces(tx, event);
-    }
+  changeEvent(context, viewer, eventId, async (tx, event) => {
+    rules.assertEntriesOpen(event, tx.now);
+    await releaseEntry(tx, event, viewer.id, 'cancelled');
+    return queries.selectEntry(tx, eventId, viewer.id);
   });
+
+export const removeEntrant = (
+  context: Context,
+  viewer: Viewer,
+  {id, userId}: Input<typeof eventRoutes.removeEntrant>,
+): Promise<Entry> =>
+  changeEvent(context, viewer, id, async (tx, event) => {
+    rules.assertHost(event, viewer.id);
+    rules.assertChangeable(event);
+    // Hosts cancel their own entry, or they could never join again.
+    if (userId === viewer.id) {
+      throw new Refusal('forbidden');
+    }
+    if (await releaseEntry(tx, event, userId, 'removed')) {
+      await notify(tx, [userId], {
+        kind: 'entrant-removed',
+        subject: {eventId: id},
+        words: {title: event.title},
+      });
+    }
+    return queries.selectEntry(tx, id, userId);
+  });
+
+/** In order of entry. Only the host sees who is waiting. */
+export async function listEntrants(
+  {db, clock}: Context,
+  viewer: Viewer,
+  input: Input<typeof eventRoutes.entrants>,
+): Promise<Page<Entrant>> {
+  const event = await selectEvent(db, viewer, input.id, clock.now());
+  if (input.status === 'waitlisted') {
+    rules.assertHost(event, viewer.id);
+  }
+  const rows = await queries.selectEntrants(
+    db,
+    viewer,
+    input,
+    ENTRANTS_PER_PAGE + 1,
+  );
+  const [next] = rows.splice(ENTRANTS_PER_PAGE);
+  return {
+    items: rows.map(({entrant}) => entrant),
+    nextCursor: next ? String(next.turn) : null,
+  };
+}

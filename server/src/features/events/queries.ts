@@ -12,20 +12,21 @@ import {
   personColumns,
   personFor,
   seesEvent,
-  seesUser,
 } from '../visibility/queries';
-import {entryColumns} from './entries.queries';
+import {entrantsOf, entryColumns} from './entries.queries';
 
-export type LockedEvent = Pick<
-  EventSummary,
-  | 'id'
-  | 'hostId'
-  | 'title'
-  | 'startsAt'
-  | 'genderCondition'
-  | 'tournamentId'
-  | 'status'
->;
+export type LockedEvent = EventFields &
+  Pick<
+    EventSummary,
+    | 'id'
+    | 'hostId'
+    | 'tournamentId'
+    | 'status'
+    | 'joinedCount'
+    | 'waitlistCount'
+  >;
+
+const FIRST_ENTRANTS = 5;
 
 // A tournament's event ends with its last result, never by the clock.
 const statusAt = (now: Date): Sql => sql`
@@ -54,21 +55,63 @@ export const summaryColumns = (viewer: Viewer, now: Date): Sql => sql`
       and entry.status <> 'cancelled'
   ) mine) as my_entry`;
 
+const fieldColumns = sql`
+  title, sport, starts_at, ends_at, venue_name, lat, lng, region, fee_yen,
+  capacity, gender_condition, level_note, age_note, description, host_team_id`;
+
+const fieldValues = (event: EventFields): Sql => sql`
+  ${event.title}, ${event.sport}, ${event.startsAt}, ${event.endsAt},
+  ${event.venueName}, ${event.lat}, ${event.lng}, ${event.region},
+  ${event.feeYen}, ${event.capacity}, ${event.genderCondition},
+  ${event.levelNote}, ${event.ageNote}, ${event.description},
+  ${event.hostTeamId}`;
+
 export const insertEvent = (
   tx: Transaction,
   hostId: string,
   event: EventFields & {tournamentId?: string},
 ): Promise<{id: string}> =>
   tx.one(sql`
-    insert into events (host_id, tournament_id, title, sport, starts_at,
-      ends_at, venue_name, lat, lng, region, fee_yen, capacity,
-      gender_condition, level_note, age_note, description, created_at)
-    values (${hostId}, ${event.tournamentId}, ${event.title}, ${event.sport},
-      ${event.startsAt}, ${event.endsAt}, ${event.venueName}, ${event.lat},
-      ${event.lng}, ${event.region}, ${event.feeYen}, ${event.capacity},
-      ${event.genderCondition}, ${event.levelNote}, ${event.ageNote},
-      ${event.description}, ${tx.now})
+    insert into events (host_id, tournament_id, created_at, ${fieldColumns})
+    values (${hostId}, ${event.tournamentId}, ${tx.now}, ${fieldValues(event)})
     returning id`);
+
+/** A new start is owed its own reminder. */
+export const updateEvent = (
+  tx: Transaction,
+  event: LockedEvent,
+): Promise<number> =>
+  tx.run(sql`
+    update events set (${fieldColumns}) = (${fieldValues(event)}),
+      reminded = reminded and starts_at = ${event.startsAt}
+    where id = ${event.id}`);
+
+export const updateCancelled = (
+  tx: Transaction,
+  id: string,
+  reason: string | null,
+): Promise<number> =>
+  tx.run(sql`
+    update events set state = 'cancelled', cancel_reason = ${reason}
+    where id = ${id}`);
+
+export async function replacePhotos(
+  tx: Transaction,
+  eventId: string,
+  imageIds: string[],
+): Promise<void> {
+  await tx.run(sql`delete from event_photos where event_id = ${eventId}`);
+  await tx.run(sql`
+    insert into event_photos (event_id, image_id, position)
+    select ${eventId}, * from unnest(${imageIds}::uuid[]) with ordinality`);
+}
+
+export const countOwnedTeam = (
+  tx: Transaction,
+  ownerId: string,
+  teamId: string,
+): Promise<number> =>
+  tx.run(sql`select from teams where id = ${teamId} and owner_id = ${ownerId}`);
 
 export const selectEvent = (
   db: Queryable,
@@ -78,17 +121,17 @@ export const selectEvent = (
 ): Promise<EventDetail> =>
   db.one(sql`
     select ${summaryColumns(viewer, now)},
-      e.description, e.level_note, e.age_note, e.created_at,
+      e.description, e.level_note, e.age_note, e.cancel_reason, e.created_at,
       ${personFor(viewer, sql`e.host_id`)} as host,
+      team.id as host_team_id, team.name as host_team_name,
       (select coalesce(json_agg(entrant), '[]') from (
         select ${personColumns(viewer)}, entry.status
-        from entries entry join users person on person.id = entry.user_id
-        where entry.event_id = e.id and ${seesUser(viewer.id, sql`person.id`)}
-          and (entry.status = 'joined'
-            or entry.status = 'waitlisted' and e.host_id = ${viewer.id})
-        order by entry.turn
+        from ${entrantsOf(viewer, id, 'joined')}
+        order by entry.turn limit ${FIRST_ENTRANTS}
       ) entrant) as entrants
-    from events e where e.id = ${id} and ${seesEvent(viewer.id)}`);
+    from events e left join teams team
+      on team.id = e.host_team_id and team.owner_id = e.host_id
+    where e.id = ${id} and ${seesEvent(viewer.id)}`);
 
 export const isEventVisible = async (
   db: Queryable,
@@ -102,8 +145,8 @@ export const isEventVisible = async (
 
 export const lockEvent = (tx: Transaction, id: string): Promise<LockedEvent> =>
   tx.one(sql`
-    select e.id, e.host_id, e.title, e.starts_at, e.gender_condition,
-      e.tournament_id, ${statusAt(tx.now)}
+    select e.id, e.host_id, e.tournament_id, e.joined_count, e.waitlist_count,
+      ${fieldColumns}, ${statusAt(tx.now)}
     from events e where e.id = ${id} for no key update`);
 
 export const selectCounts = (

@@ -1,10 +1,31 @@
 import {eventRoutes} from '@hitoase/contract/events';
+import {pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
-import {cancelEntry, countsChanged, joinEvent} from './entries';
+import {
+  cancelEntry,
+  countsChanged,
+  joinEvent,
+  listEntrants,
+  removeEntrant,
+} from './entries';
 import {isEventVisible, selectCounts} from './queries';
-import {createEvent, readEvent} from './service';
+import {selectSchedule} from './schedule.queries';
+import {
+  cancelEvent,
+  createEvent,
+  detailsChanged,
+  editEvent,
+  readEvent,
+} from './service';
+import {finishEndedEvents, sendReminders} from './sweeps';
 
-export function mountEvents({context, api, rooms, topics}: Platform): void {
+export function mountEvents({
+  context,
+  api,
+  rooms,
+  topics,
+  jobs,
+}: Platform): void {
   const {db, clock} = context;
 
   api.serve(eventRoutes.create, ({viewer, input}) =>
@@ -13,11 +34,29 @@ export function mountEvents({context, api, rooms, topics}: Platform): void {
   api.serve(eventRoutes.read, ({viewer, input}) =>
     readEvent(context, viewer, input.id),
   );
+  api.serve(eventRoutes.edit, ({viewer, input}) =>
+    editEvent(context, viewer, input),
+  );
+  api.serve(eventRoutes.cancel, ({viewer, input}) =>
+    cancelEvent(context, viewer, input),
+  );
   api.serve(eventRoutes.join, ({viewer, input}) =>
     joinEvent(context, viewer, input.id),
   );
   api.serve(eventRoutes.cancelEntry, ({viewer, input}) =>
     cancelEntry(context, viewer, input.id),
+  );
+  api.serve(eventRoutes.entrants, ({viewer, input}) =>
+    listEntrants(context, viewer, input),
+  );
+  api.serve(eventRoutes.removeEntrant, ({viewer, input}) =>
+    removeEntrant(context, viewer, input),
+  );
+  api.serve(eventRoutes.schedule, async ({viewer, input}) =>
+    pageByTime(
+      await selectSchedule(db, viewer, input, clock.now()),
+      ({startsAt}) => startsAt,
+    ),
   );
 
   rooms.offer('event', {
@@ -30,4 +69,10 @@ export function mountEvents({context, api, rooms, topics}: Platform): void {
       rooms.emit(room, 'event:counts', await selectCounts(db, id, clock.now()));
     }
   });
+  topics.on(detailsChanged, ({id}) =>
+    rooms.emit({type: 'event', id}, 'event:changed', {eventId: id}),
+  );
+
+  jobs.everyMinute(() => finishEndedEvents(db));
+  jobs.everyMinute(() => sendReminders(db));
 }

@@ -1,15 +1,55 @@
-import type {EventDetail, EventFields} from '@hitoase/contract/events';
+import {
+  entrantStatuses,
+  type EventDetail,
+  type EventFields,
+  type eventRoutes,
+} from '@hitoase/contract/events';
+import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
+import {defineTopic} from '../../platform/realtime/topics';
+import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
-import {insertEvent, selectEvent} from './queries';
-import {assertFutureStart} from './rules';
+import {notify} from '../notifications/service';
+import {countsChanged, settlePlaces} from './entries';
+import {selectEntrantIds} from './entries.queries';
+import {changeEvent} from './lock';
+import * as queries from './queries';
+import * as rules from './rules';
+
+export const detailsChanged = defineTopic('event-details');
 
 export const readEvent = (
   {db, clock}: Context,
   viewer: Viewer,
   id: string,
-): Promise<EventDetail> => selectEvent(db, viewer, id, clock.now());
+): Promise<EventDetail> => queries.selectEvent(db, viewer, id, clock.now());
+
+/** An event may name only a team and photos that are its host's own. */
+async function assertHostsOwn(
+  tx: Transaction,
+  hostId: string,
+  {hostTeamId}: Partial<EventFields>,
+): Promise<void> {
+  if (hostTeamId && !(await queries.countOwnedTeam(tx, hostId, hostTeamId))) {
+    throw new Refusal('host-team-not-owned', {field: 'hostTeamId'});
+  }
+}
+
+/** Tells everyone joined or waiting, except the host, whose doing it is. */
+async function tellEntrants(
+  tx: Transaction,
+  {id, hostId, title}: queries.LockedEvent,
+  kind: 'event-changed' | 'event-cancelled',
+  words: object,
+): Promise<void> {
+  const entrants = await selectEntrantIds(tx, id, entrantStatuses);
+  await notify(
+    tx,
+    entrants.filter(userId => userId !== hostId),
+    {kind, subject: {eventId: id}, words: {title, ...words}},
+  );
+}
 
 /** Puts an event on the lists, on its own or for a tournament. */
 export async function publishEvent(
@@ -17,18 +57,74 @@ export async function publishEvent(
   hostId: string,
   event: EventFields & {tournamentId?: string},
 ): Promise<string> {
-  assertFutureStart(event.startsAt, tx.now);
-  const {id} = await insertEvent(tx, hostId, event);
+  rules.assertFutureStart(event.startsAt, tx.now);
+  await assertHostsOwn(tx, hostId, event);
+  const {id} = await queries.insertEvent(tx, hostId, event);
   return id;
 }
 
-export async function createEvent(
-  context: Context,
+export const createEvent = (
+  {db}: Context,
   viewer: Viewer,
   event: EventFields,
-): Promise<EventDetail> {
-  const id = await context.db.transaction(tx =>
-    publishEvent(tx, viewer.id, event),
-  );
-  return readEvent(context, viewer, id);
+): Promise<EventDetail> =>
+  db.transaction(async tx => {
+    const id = await publishEvent(tx, viewer.id, event);
+    return queries.selectEvent(tx, viewer, id, tx.now);
+  });
+
+export const editEvent = (
+  context: Context,
+  viewer: Viewer,
+  {id, ...changes}: Input<typeof eventRoutes.edit>,
+): Promise<EventDetail> =>
+  changeEvent(context, viewer, id, async (tx, before) => {
+    const after = {...before, ...changes};
+    rules.assertHost(before, viewer.id);
+    rules.assertChangeable(before);
+    rules.assertEditAllowed(before, after, tx.now);
+    await assertHostsOwn(tx, viewer.id, changes);
+    await queries.updateEvent(tx, after);
+
+    const changed = rules.noteworthyChanges(before, after);
+    if (changed.length > 0) {
+      const {startsAt, endsAt, venueName, feeYen} = after;
+      await tellEntrants(tx, after, 'event-changed', {
+        context: changed.join('-'),
+        span: {startsAt, endsAt},
+        venueName,
+        feeYen,
+      });
+    }
+    await settlePlaces(tx, after);
+    await detailsChanged.announce(tx, {id});
+    return queries.selectEvent(tx, viewer, id, tx.now);
+  });
+
+/** Cancels an event and tells its entrants, whose entries stay as they were. */
+export async function callOffEvent(
+  tx: Transaction,
+  event: queries.LockedEvent,
+  reason: string | null = null,
+): Promise<void> {
+  const {id, startsAt} = event;
+  await queries.updateCancelled(tx, id, reason);
+  await tellEntrants(tx, event, 'event-cancelled', {
+    startsAt,
+    ...(reason && {context: 'reason', reason}),
+  });
+  await countsChanged.announce(tx, {id});
+  await detailsChanged.announce(tx, {id});
 }
+
+export const cancelEvent = (
+  context: Context,
+  viewer: Viewer,
+  {id, reason}: Input<typeof eventRoutes.cancel>,
+): Promise<EventDetail> =>
+  changeEvent(context, viewer, id, async (tx, event) => {
+    rules.assertHost(event, viewer.id);
+    rules.assertChangeable(event);
+    await callOffEvent(tx, event, reason);
+    return queries.selectEvent(tx, viewer, id, tx.now);
+  });

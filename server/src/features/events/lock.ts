@@ -1,0 +1,26 @@
+import AsyncLock from 'async-lock';
+import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
+import {Refusal} from '../../platform/refusal';
+import type {Viewer} from '../../platform/viewer';
+import {isEventVisible, lockEvent, type LockedEvent} from './queries';
+
+// A rush for one event waits here; waiting on its row would drain the pool.
+const turns = new AsyncLock({maxPending: Infinity});
+
+/** Runs a change under the lock of an event that the viewer can see. */
+export const changeEvent = <Result>(
+  {db}: Context,
+  viewer: Viewer,
+  eventId: string,
+  change: (tx: Transaction, event: LockedEvent) => Promise<Result>,
+): Promise<Result> =>
+  turns.acquire(eventId, () =>
+    db.transaction(async tx => {
+      const event = await lockEvent(tx, eventId);
+      if (!(await isEventVisible(tx, viewer.id, eventId))) {
+        throw new Refusal('not-found');
+      }
+      return change(tx, event);
+    }),
+  );

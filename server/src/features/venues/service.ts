@@ -1,0 +1,51 @@
+import type {Language} from '@hitoase/contract/languages';
+import {
+  regionCentres,
+  regions,
+  type Coordinates,
+  type Region,
+} from '@hitoase/contract/regions';
+import type {Venue} from '@hitoase/contract/venues';
+import {listedVenues} from './list';
+import {searchForm} from './searchForm';
+
+const landmarks = [
+  ...listedVenues,
+  ...regions.map(region => ({region, ...regionCentres[region]})),
+];
+
+/** On a flat map, which is close enough to rank places within Japan. */
+const distance = (a: Coordinates, b: Coordinates): number =>
+  Math.hypot(
+    a.lat - b.lat,
+    (a.lng - b.lng) * Math.cos((a.lat * Math.PI) / 180),
+  );
+
+/** Venues that match every word: the home prefecture's, then the nearest. */
+export function searchVenues(
+  query: string,
+  home: Region,
+  language: Language,
+): Venue[] {
+  const sought = query.split(/\s+/).map(searchForm);
+  const remoteness = (region: Region): number =>
+    distance(regionCentres[home], regionCentres[region]);
+  return listedVenues
+    .filter(({spellings}) =>
+      sought.every(word => spellings.some(spelling => spelling.includes(word))),
+    )
+    .sort((a, b) => remoteness(a.region) - remoteness(b.region))
+    .map(({id, words, region, lat, lng}) => ({
+      id,
+      ...words[language],
+      region,
+      lat,
+      lng,
+    }));
+}
+
+/** The prefecture of the nearest known place, so a guess near a border. */
+export const suggestRegion = (pin: Coordinates): Region =>
+  landmarks.reduce((nearest, next) =>
+    distance(pin, next) < distance(pin, nearest) ? next : nearest,
+  ).region;
