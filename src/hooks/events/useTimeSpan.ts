@@ -1,13 +1,8 @@
 import type {EventSummary} from '@hitoase/contract/events';
-import {japanDay} from '@hitoase/contract/japanTime';
-import {useDates} from '../useDates';
+import type {Language} from '@hitoase/contract/languages';
+import {useTranslation} from 'react-i18next';
+import {formatHours} from '../../../translations/formats';
 
-/** "19:00 – 21:00", with the end's day if the event runs past midnight. */
-export function useTimeSpan({
-  startsAt,
-  endsAt,
-}: Pick<EventSummary, 'startsAt' | 'endsAt'>): string {
-  const {format} = useDates();
-  const sameDay = japanDay(startsAt) === japanDay(Date.parse(endsAt) - 1);
-  return `${format(startsAt, 'time')} – ${format(endsAt, sameDay ? 'time' : 'dayTime')}`;
-}
+export const useTimeSpan = (
+  span: Pick<EventSummary, 'startsAt' | 'endsAt'>,
+): string => formatHours(span, useTranslation().i18n.language as Language);

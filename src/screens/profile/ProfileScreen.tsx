@@ -10,6 +10,7 @@ import {RowsSkeleton} from '../../components/states/Skeleton';
 import {useMe} from '../../hooks/account/useMe';
 import {MyTeams} from './components/MyTeams';
 import {ProfileHeader} from './components/ProfileHeader';
+import {ProfileRows} from './components/ProfileRows';
 import {SignOutButton} from './components/SignOutButton';
 
 export function ProfileScreen(): ReactNode {
@@ -27,6 +28,7 @@ export function ProfileScreen(): ReactNode {
         </View>
         <OfflineBanner />
         <MyTeams />
+        <ProfileRows />
         <SignOutButton />
       </ScrollBody>
     </Screen>

@@ -2,16 +2,18 @@ import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {FieldCover} from '../../../components/art/FieldCover';
+import {BackButton} from '../../../components/BackButton';
 import {Screen} from '../../../components/Screen';
-import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {Loaded} from '../../../components/states/Loaded';
 import {Bone, Skeleton} from '../../../components/states/Skeleton';
+import {TopBar} from '../../../components/TopBar';
 import {Typography} from '../../../components/Typography';
 import {useEvent} from '../../../hooks/events/useEvent';
 import {EntryBar} from './components/EntryBar';
 import {EventFacts} from './components/EventFacts';
 import {EventTags} from './components/EventTags';
+import {HeaderActions} from './components/HeaderActions';
 import {HostCard} from './components/HostCard';
 import {PlacesCard} from './components/PlacesCard';
 
@@ -34,12 +36,15 @@ export function EventDetailScreen({
   const query = useEvent(route.params.id);
   return (
     <Screen>
-      <View className="absolute inset-x-0 top-0 z-10">
-        <ScreenHeader />
+      <View className="absolute left-0 top-0 z-10">
+        <TopBar>
+          <BackButton />
+        </TopBar>
       </View>
       <Loaded query={query} skeleton={skeleton}>
         {event => (
           <>
+            <HeaderActions event={event} />
             <ScrollBody bare onRefresh={query.refetch}>
               <View className="h-60">
                 <FieldCover sport={event.sport} />
@@ -51,7 +56,7 @@ export function EventDetailScreen({
                 </Typography>
                 <EventFacts event={event} />
                 <PlacesCard event={event} />
-                {event.host && <HostCard host={event.host} />}
+                <HostCard event={event} />
                 <Typography selectable tone="soft">
                   {event.description}
                 </Typography>

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../../components/Card';
 import {IconDisc} from '../../../../components/IconDisc';
 import {ListRow} from '../../../../components/ListRow';
+import {PinnedMap} from '../../../../components/map/PinnedMap';
 import {useTimeSpan} from '../../../../hooks/events/useTimeSpan';
 import {useDates} from '../../../../hooks/useDates';
 
@@ -33,6 +34,11 @@ export function EventFacts({event}: {event: EventDetail}): ReactNode {
         leading={<IconDisc icon={Location} />}
         title={event.venueName}
         caption={t(`regions.${event.region}`)}
+      />
+      <PinnedMap
+        at={event}
+        label={t('venue.map')}
+        className="mb-2 mt-1.5 h-28 rounded-2xl"
       />
     </Card>
   );

@@ -1,19 +1,38 @@
-import type {Person} from '@hitoase/contract/people';
+import {isGoingAhead, type EventDetail} from '@hitoase/contract/events';
+import {useNavigation} from '@react-navigation/native';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../../../../components/ActionButton';
 import {Avatar} from '../../../../components/Avatar';
 import {Card} from '../../../../components/Card';
 import {ListRow} from '../../../../components/ListRow';
+import {useMyId} from '../../../../store/session';
 
-export function HostCard({host}: {host: Person}): ReactNode {
+export function HostCard({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const hosting = useMyId() === event.hostId;
+  const {id, host, hostTeamName} = event;
+  const editButton = isGoingAhead(event) && (
+    <ActionButton
+      variant="tonal"
+      compact
+      icon={Edit2}
+      label={t('actions.edit')}
+      onPress={() => navigation.navigate('EditEvent', {id})}
+    />
+  );
   return (
-    <Card rows>
-      <ListRow
-        leading={<Avatar of={host} />}
-        title={host.nickname}
-        caption={t('event.host')}
-      />
-    </Card>
+    host && (
+      <Card rows>
+        <ListRow
+          leading={<Avatar of={host} />}
+          title={host.nickname}
+          caption={[t('event.host'), hostTeamName].filter(Boolean).join(' · ')}
+          control={hosting && editButton}
+        />
+      </Card>
+    )
   );
 }

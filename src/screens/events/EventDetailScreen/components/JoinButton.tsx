@@ -1,4 +1,4 @@
-import type {EventDetail} from '@hitoase/contract/events';
+import {isRestricted, type EventDetail} from '@hitoase/contract/events';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../../../../components/ActionButton';
@@ -20,7 +20,7 @@ export function JoinButton({
   const join = useJoinEvent();
   const updateMe = useUpdateMe();
   const [genderSheet, askGender] = useSheet();
-  const restricted = genderCondition === 'male' || genderCondition === 'female';
+  const mustAsk = isRestricted(genderCondition) && me?.gender === null;
 
   return (
     <>
@@ -28,9 +28,7 @@ export function JoinButton({
         needsNetwork
         label={t(status === 'full' ? 'joinWaitlist' : 'join')}
         pending={join.pending || updateMe.pending}
-        onPress={
-          restricted && me?.gender === null ? askGender : () => join.run({id})
-        }
+        onPress={mustAsk ? askGender : () => join.run({id})}
       />
       <OptionSheet
         {...genderSheet}

@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Chip} from './Chip';
+
+interface Props<Tab> {
+  tabs: readonly Tab[];
+  active: Tab;
+  labelOf: (tab: Tab) => string;
+  onPick: (tab: Tab) => void;
+}
+
+/** Switches between the few lists of one screen. */
+export const ChipTabs = <Tab extends string>({
+  tabs,
+  active,
+  labelOf,
+  onPick,
+}: Props<Tab>): ReactNode => (
+  <View role="tablist" className="flex-row flex-wrap gap-2 px-5 pb-2">
+    {tabs.map(tab => (
+      <Chip
+        key={tab}
+        role="tab"
+        label={labelOf(tab)}
+        selected={tab === active}
+        aria-selected={tab === active}
+        onPress={() => onPick(tab)}
+      />
+    ))}
+  </View>
+);

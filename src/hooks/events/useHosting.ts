@@ -1,0 +1,22 @@
+import type {EventDetail} from '@hitoase/contract/events';
+import {eventsApi} from '../../services/eventsApi';
+import {queryClient} from '../../services/queryClient';
+import {useAction, type ActionOf} from '../useAction';
+import {eventKeys, refetchEvents} from './eventCache';
+
+function keepEvent(event: EventDetail): void {
+  queryClient.setQueryData(eventKeys.detail(event.id), event);
+  refetchEvents();
+}
+
+export const useCreateEvent = (): ActionOf<typeof eventsApi.create> =>
+  useAction(eventsApi.create, keepEvent);
+
+export const useEditEvent = (): ActionOf<typeof eventsApi.edit> =>
+  useAction(eventsApi.edit, keepEvent);
+
+export const useCancelEvent = (): ActionOf<typeof eventsApi.cancel> =>
+  useAction(eventsApi.cancel, keepEvent);
+
+export const useRemoveEntrant = (): ActionOf<typeof eventsApi.removeEntrant> =>
+  useAction(eventsApi.removeEntrant, () => refetchEvents());

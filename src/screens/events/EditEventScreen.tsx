@@ -1,0 +1,41 @@
+import type {EventFields} from '@hitoase/contract/events';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useEditEvent} from '../../hooks/events/useHosting';
+import {showToast} from '../../utils/toast';
+import {EventForm} from './components/EventForm';
+import {WithEvent} from './components/WithEvent';
+
+export function EditEventScreen({
+  route,
+}: StaticScreenProps<{id: string}>): ReactNode {
+  const {id} = route.params;
+  const {t} = useTranslation('translation', {keyPrefix: 'eventForm'});
+  const navigation = useNavigation();
+  const edit = useEditEvent();
+  const title = t('edit');
+
+  async function save(event: EventFields): Promise<void> {
+    await edit.attempt({...event, id});
+    showToast(t('saved'));
+    navigation.dispatch(StackActions.popTo('EventDetail', {id}));
+  }
+
+  return (
+    <WithEvent id={id} title={title}>
+      {event => (
+        <EventForm
+          title={title}
+          draft={event}
+          save={save}
+          warning={event.joinedCount > 0 ? t('entrantsAreTold') : undefined}
+        />
+      )}
+    </WithEvent>
+  );
+}

@@ -1,0 +1,32 @@
+import type {StaticScreenProps} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Screen} from '../../../components/Screen';
+import {ScreenHeader} from '../../../components/ScreenHeader';
+import {Typography} from '../../../components/Typography';
+import {WithEvent} from '../components/WithEvent';
+import {EntrantLists} from './components/EntrantLists';
+
+export function EntrantsScreen({
+  route,
+}: StaticScreenProps<{id: string}>): ReactNode {
+  const {t} = useTranslation();
+  const title = t('entrants.title');
+  return (
+    <WithEvent id={route.params.id} title={title}>
+      {event => (
+        <Screen>
+          <ScreenHeader
+            title={title}
+            subtitle={
+              <Typography variant="caption" tone="soft" numberOfLines={1}>
+                {event.title}
+              </Typography>
+            }
+          />
+          <EntrantLists event={event} />
+        </Screen>
+      )}
+    </WithEvent>
+  );
+}

@@ -1,0 +1,53 @@
+import {isGoingAhead, type EventDetail} from '@hitoase/contract/events';
+import {useNavigation} from '@react-navigation/native';
+import CalendarRemove from 'iconsax-react-nativejs/dist/esm/CalendarRemove';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import More from 'iconsax-react-nativejs/dist/esm/More';
+import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../../../components/IconButton';
+import {MenuSheet} from '../../../../components/sheets/MenuSheet';
+import {useSheet} from '../../../../hooks/useSheet';
+import {useMyId} from '../../../../store/session';
+import {CancelEventSheet} from './CancelEventSheet';
+
+/** The More button, if it has anything to offer this viewer. */
+export function EventMenu({event}: {event: EventDetail}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [menu, openMenu] = useSheet();
+  const [cancelSheet, askToCancel] = useSheet();
+  const {id} = event;
+  const hosting = useMyId() === event.hostId;
+  const editable = hosting && isGoingAhead(event);
+  const items = [
+    editable && {
+      label: t('eventForm.edit'),
+      icon: Edit2,
+      onPress: () => navigation.navigate('EditEvent', {id}),
+    },
+    hosting && {
+      label: t('event.hostAgain'),
+      caption: t('event.hostAgainCaption'),
+      icon: Repeat,
+      onPress: () => navigation.navigate('CreateEvent', {repeatId: id}),
+    },
+    editable && {
+      label: t('event.cancel.action'),
+      icon: CalendarRemove,
+      destructive: true,
+      onPress: askToCancel,
+    },
+  ].filter(item => item !== false);
+
+  return (
+    items.length > 0 && (
+      <>
+        <IconButton icon={More} label={t('actions.more')} onPress={openMenu} />
+        <MenuSheet {...menu} title={event.title} items={items} />
+        <CancelEventSheet {...cancelSheet} id={id} />
+      </>
+    )
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  DESCRIPTION_MAX,
+  eventRoutes,
+  TITLE_MAX,
+  type EventFields,
+} from '@hitoase/contract/events';
+import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TimeSpanFields} from '../../../components/events/TimeSpanFields';
+import {FieldPair} from '../../../components/form/FieldPair';
+import {FormScreen} from '../../../components/form/FormScreen';
+import {useSportOptions} from '../../../components/form/options';
+import {SelectField} from '../../../components/form/SelectField';
+import {TextField} from '../../../components/form/TextField';
+import {Banner} from '../../../components/states/Banner';
+import {VenueField} from '../../../components/venues/VenueField';
+import {useSchemaForm} from '../../../hooks/useSchemaForm';
+import {ConditionFields} from './ConditionFields';
+import type {EventDraft} from './eventDraft';
+import {HostTeamField} from './HostTeamField';
+
+interface Props {
+  title: string;
+  draft: EventDraft;
+  warning?: string;
+  save: (event: EventFields) => Promise<void>;
+}
+
+export function EventForm({title, draft, warning, save}: Props): ReactNode {
+  const {t} = useTranslation();
+  const sports = useSportOptions();
+  const form = useSchemaForm(
+    eventRoutes.create.input,
+    {...draft, photoIds: draft.photos.map(({id}) => id)},
+    save,
+  );
+  const {control} = form;
+
+  return (
+    <FormScreen form={form} title={title} action={t('actions.save')}>
+      {warning ? <Banner icon={InfoCircle} tone="info" text={warning} /> : null}
+      <TextField
+        control={control}
+        name="title"
+        label={t('eventForm.title')}
+        placeholder={t('eventForm.titleExample')}
+        max={TITLE_MAX}
+      />
+      <SelectField
+        control={control}
+        name="sport"
+        label={t('form.sport')}
+        options={sports}
+      />
+      <TimeSpanFields form={form} />
+      <VenueField form={form} name="venueName" />
+      <FieldPair>
+        <TextField
+          control={control}
+          name="feeYen"
+          label={t('eventForm.fee')}
+          hint={t('eventForm.feeHint')}
+          inputMode="numeric"
+        />
+        <TextField
+          control={control}
+          name="capacity"
+          label={t('eventForm.capacity')}
+          hint={t('eventForm.capacityHint')}
+          inputMode="numeric"
+        />
+      </FieldPair>
+      <ConditionFields form={form} />
+      <TextField
+        control={control}
+        name="description"
+        label={t('eventForm.description')}
+        placeholder={t('eventForm.descriptionExample')}
+        max={DESCRIPTION_MAX}
+        multiline
+        optional
+      />
+      <HostTeamField form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import type {ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {SelectField} from '../../../components/form/SelectField';
+import {useMyTeams} from '../../../hooks/teams/useMyTeams';
+import {useMyId} from '../../../store/session';
+import type {EventFormState} from './eventDraft';
+
+/** Offered to those who own a team. */
+export function HostTeamField({
+  form: {control},
+}: {
+  form: EventFormState;
+}): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'eventForm'});
+  const myId = useMyId();
+  const chosen = useWatch({control, name: 'hostTeamId'});
+  const owned = (useMyTeams().data ?? [])
+    .filter(({ownerId}) => ownerId === myId)
+    .map(({id, name}) => ({value: id, label: name}));
+  return (
+    (owned.length > 0 || Boolean(chosen)) && (
+      <SelectField
+        control={control}
+        name="hostTeamId"
+        label={t('hostAs')}
+        options={[{value: null, label: t('myself')}, ...owned]}
+      />
+    )
+  );
+}

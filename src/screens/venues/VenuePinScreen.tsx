@@ -1,0 +1,80 @@
+import type {Coordinates} from '@hitoase/contract/regions';
+import {place, VENUE_NAME_MAX, type Place} from '@hitoase/contract/venues';
+import type {StaticScreenProps} from '@react-navigation/native';
+import {useEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../../components/ActionButton';
+import {BottomBar} from '../../components/BottomBar';
+import {useRegionOptions} from '../../components/form/options';
+import {SelectField} from '../../components/form/SelectField';
+import {TextField} from '../../components/form/TextField';
+import {PinnedMap} from '../../components/map/PinnedMap';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {Typography} from '../../components/Typography';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useSuggestedRegion} from '../../hooks/venues/useSuggestedRegion';
+import {useVenueRequest} from '../../store/venueRequest';
+
+const naming = place.pick({name: true, region: true});
+
+export function VenuePinScreen({
+  route: {params: start},
+}: StaticScreenProps<Place & {zoom?: number}>): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'venue'});
+  const {answer} = useVenueRequest();
+  const regions = useRegionOptions();
+  const [{lat, lng}, setPin] = useState<Coordinates>(start);
+  const suggested = useSuggestedRegion(start, {lat, lng});
+  const {control, setValue, submit} = useSchemaForm(
+    naming,
+    start,
+    async named => answer?.({...named, lat, lng}),
+  );
+
+  useEffect(() => {
+    if (suggested.region) {
+      setValue('region', suggested.region);
+    }
+  }, [suggested.region, setValue]);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('checkPin')}
+        subtitle={
+          <Typography variant="caption" tone="soft" className="text-center">
+            {t('dragHint')}
+          </Typography>
+        }
+      />
+      <PinnedMap
+        at={{lat, lng}}
+        zoom={start.zoom}
+        label={t('map')}
+        onMove={setPin}
+        className="flex-1 rounded-t-3xl"
+      />
+      <BottomBar>
+        <TextField
+          control={control}
+          name="name"
+          label={t('name')}
+          placeholder={t('nameExample')}
+          max={VENUE_NAME_MAX}
+        />
+        <SelectField
+          control={control}
+          name="region"
+          label={t('region')}
+          options={regions}
+        />
+        <ActionButton
+          label={t('use')}
+          pending={suggested.pending}
+          onPress={submit}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}

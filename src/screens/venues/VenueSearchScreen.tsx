@@ -1,0 +1,89 @@
+import {regionCentres} from '@hitoase/contract/regions';
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
+import Location from 'iconsax-react-nativejs/dist/esm/Location';
+import SearchStatus from 'iconsax-react-nativejs/dist/esm/SearchStatus';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {SearchBox} from '../../components/form/SearchBox';
+import {IconDisc} from '../../components/IconDisc';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {EmptyState} from '../../components/states/EmptyState';
+import {Loaded} from '../../components/states/Loaded';
+import {OfflineBanner} from '../../components/states/OfflineBanner';
+import {RowsSkeleton} from '../../components/states/Skeleton';
+import {GUTTER} from '../../constants/layout';
+import {useMe} from '../../hooks/account/useMe';
+import {useBottomClearance} from '../../hooks/useBottomClearance';
+import {useVenueSearch} from '../../hooks/venues/useVenueSearch';
+import {useVenueRequest} from '../../store/venueRequest';
+
+const CITY_ZOOM = 10;
+
+export function VenueSearchScreen(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const paddingBottom = useBottomClearance();
+  const {current} = useVenueRequest();
+  const region = useMe().data?.region ?? 'tokyo';
+  const [sought, setSought] = useState('');
+  const venues = useVenueSearch(sought);
+
+  const dropPin = (): void =>
+    navigation.navigate('VenuePin', {
+      ...(current ?? {region, ...regionCentres[region]}),
+      name: sought,
+      zoom: CITY_ZOOM,
+    });
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('venue.label')} />
+      <View className="gap-2 border-b border-line px-5 pb-2">
+        <SearchBox label={t('venue.search')} onSearch={setSought} />
+        <OfflineBanner />
+        <ListRow
+          leading={<IconDisc accent icon={Gps} />}
+          title={t('venue.dropPin')}
+          caption={t('venue.dropPinCaption')}
+          onPress={dropPin}
+        />
+      </View>
+      <FlashList
+        data={venues.data}
+        keyExtractor={({id}) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={{paddingHorizontal: GUTTER, paddingBottom}}
+        renderItem={({item: venue}) => (
+          <ListRow
+            leading={<IconDisc icon={Location} />}
+            title={venue.name}
+            caption={t('venue.address', {
+              city: venue.city,
+              region: t(`regions.${venue.region}`),
+            })}
+            onPress={() => navigation.navigate('VenuePin', venue)}
+          />
+        )}
+        ListEmptyComponent={
+          <View className="pt-3">
+            <Loaded query={venues} skeleton={<RowsSkeleton />}>
+              {() => (
+                <EmptyState
+                  icon={SearchStatus}
+                  title={t('venue.none')}
+                  message={t('venue.noneMessage')}
+                />
+              )}
+            </Loaded>
+          </View>
+        }
+      />
+    </Screen>
+  );
+}

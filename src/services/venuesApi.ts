@@ -1,0 +1,4 @@
+import {venueRoutes} from '@hitoase/contract/venues';
+import {createApi} from './http';
+
+export const venuesApi = createApi(venueRoutes);
