@@ -1,10 +1,13 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {eventRoutes} from '@hitoase/contract/events';
-import {hostEvent} from '../harness/events';
+import {
+  eventWithEntrants,
+  fillWithCrowd,
+  hostEvent,
+  noticesOf,
+  signUpMany,
+} from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
-
-const signUpMany = (world, length) =>
-  Promise.all(Array.from({length}, () => world.signUp()));
 
 test('fifty joins over two processes take one place', async ({world}) => {
   const [host, ...players] = await signUpMany(world, 51);
@@ -29,12 +32,8 @@ test('fifty joins over two processes take one place', async ({world}) => {
 });
 
 test('a freed place goes to whoever waited longest', async ({world}) => {
-  const [host, ...players] = await signUpMany(world, 5);
+  const {id, host, players} = await eventWithEntrants(world, 4);
   const [first, , third] = players;
-  const {id} = await hostEvent(host);
-  for (const player of players) {
-    await player.call(eventRoutes.join, {id});
-  }
   const watcher = await world.connect(host);
   await watcher.emitWithAck('room:join', {type: 'event', id});
 
@@ -81,10 +80,72 @@ test('a gender condition is checked, and gender stays private', async ({
   expect((await host.call(eventRoutes.read, {id})).entrants).toEqual([
     {
       id: player.id,
-      nickname: 'Player',
+      nickname: player.nickname,
       region: 'tokyo',
       avatar: null,
       status: 'joined',
     },
   ]);
+});
+
+test('a removed entrant is told once, is replaced and stays out', async ({
+  world,
+}) => {
+  const {id, host, players} = await eventWithEntrants(world, 3);
+  const [removed, other, waiting] = players;
+  const removal = {id, userId: removed.id};
+
+  expect(
+    (await refusalOf(other.call(eventRoutes.removeEntrant, removal))).status,
+  ).toBe(403);
+  await host.call(eventRoutes.removeEntrant, removal);
+  await host.call(eventRoutes.removeEntrant, removal);
+  await removed.call(eventRoutes.cancelEntry, {id});
+
+  expect(await noticesOf(removed)).toMatchObject([
+    {kind: 'entrant-removed', eventId: id},
+  ]);
+  expect(await noticesOf(waiting)).toMatchObject([{kind: 'waitlist-promoted'}]);
+  expect((await refusalOf(removed.call(eventRoutes.join, {id}))).code).toBe(
+    'removed-from-event',
+  );
+});
+
+test('nobody is promoted after the start', async ({world}) => {
+  const {id, host, players, startsAt} = await eventWithEntrants(world, 3);
+  world.clock.set(startsAt);
+
+  await host.call(eventRoutes.removeEntrant, {id, userId: players[0].id});
+
+  expect(await host.call(eventRoutes.edit, {id, capacity: 5})).toMatchObject({
+    joinedCount: 1,
+    waitlistCount: 1,
+  });
+});
+
+test('entrants come in pages, in order, and the waitlist to the host alone', async ({
+  world,
+}) => {
+  const [host, waiting] = await signUpMany(world, 2);
+  const {id} = await hostEvent(host, {capacity: 200});
+  await fillWithCrowd(world, id, 200);
+  await waiting.call(eventRoutes.join, {id});
+  const waitlist = {id, status: 'waitlisted'};
+
+  const first = await waiting.call(eventRoutes.entrants, {id});
+  const last = await waiting.call(eventRoutes.entrants, {
+    id,
+    cursor: first.nextCursor,
+  });
+
+  expect([...first.items, ...last.items].map(({nickname}) => nickname)).toEqual(
+    Array.from({length: 200}, (_, n) => `Runner ${n + 1}`),
+  );
+  expect(last.nextCursor).toBeNull();
+  expect((await host.call(eventRoutes.entrants, waitlist)).items).toMatchObject(
+    [{id: waiting.id}],
+  );
+  expect(
+    (await refusalOf(waiting.call(eventRoutes.entrants, waitlist))).status,
+  ).toBe(403);
 });

@@ -10,6 +10,7 @@ import type {Transaction} from '../../platform/database/database';
 import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
+import {attachImages} from '../images/service';
 import {notify} from '../notifications/service';
 import {countsChanged, settlePlaces} from './entries';
 import {selectEntrantIds} from './entries.queries';
@@ -25,14 +26,25 @@ export const readEvent = (
   id: string,
 ): Promise<EventDetail> => queries.selectEvent(db, viewer, id, clock.now());
 
-/** An event may name only a team and photos that are its host's own. */
-async function assertHostsOwn(
+async function assertOwnsTeam(
   tx: Transaction,
   hostId: string,
   {hostTeamId}: Partial<EventFields>,
 ): Promise<void> {
   if (hostTeamId && !(await queries.countOwnedTeam(tx, hostId, hostTeamId))) {
     throw new Refusal('host-team-not-owned', {field: 'hostTeamId'});
+  }
+}
+
+async function setPhotos(
+  tx: Transaction,
+  hostId: string,
+  eventId: string,
+  {photoIds}: Partial<EventFields>,
+): Promise<void> {
+  if (photoIds) {
+    await attachImages(tx, hostId, photoIds);
+    await queries.replacePhotos(tx, eventId, photoIds);
   }
 }
 
@@ -58,8 +70,9 @@ export async function publishEvent(
   event: EventFields & {tournamentId?: string},
 ): Promise<string> {
   rules.assertFutureStart(event.startsAt, tx.now);
-  await assertHostsOwn(tx, hostId, event);
+  await assertOwnsTeam(tx, hostId, event);
   const {id} = await queries.insertEvent(tx, hostId, event);
+  await setPhotos(tx, hostId, id, event);
   return id;
 }
 
@@ -83,8 +96,9 @@ export const editEvent = (
     rules.assertHost(before, viewer.id);
     rules.assertChangeable(before);
     rules.assertEditAllowed(before, after, tx.now);
-    await assertHostsOwn(tx, viewer.id, changes);
+    await assertOwnsTeam(tx, viewer.id, changes);
     await queries.updateEvent(tx, after);
+    await setPhotos(tx, viewer.id, id, changes);
 
     const changed = rules.noteworthyChanges(before, after);
     if (changed.length > 0) {

@@ -9,6 +9,9 @@ import type {Venue} from '@hitoase/contract/venues';
 import {listedVenues} from './list';
 import {searchForm} from './searchForm';
 
+// Japanese has no spaces, yet 駒沢公園 should find 駒沢オリンピック公園.
+const WORD_BREAK = /\s+|(?=公園|こうえん|体育館|たいいくかん|競技場)/;
+
 const landmarks = [
   ...listedVenues,
   ...regions.map(region => ({region, ...regionCentres[region]})),
@@ -27,7 +30,7 @@ export function searchVenues(
   home: Region,
   language: Language,
 ): Venue[] {
-  const sought = query.split(/\s+/).map(searchForm);
+  const sought = query.split(WORD_BREAK).map(searchForm);
   const remoteness = (region: Region): number =>
     distance(regionCentres[home], regionCentres[region]);
   return listedVenues

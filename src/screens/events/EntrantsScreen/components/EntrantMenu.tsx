@@ -3,6 +3,7 @@ import {
   type Entrant,
   type EventDetail,
 } from '@hitoase/contract/events';
+import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import UserRemove from 'iconsax-react-nativejs/dist/esm/UserRemove';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +11,7 @@ import {
   MenuSheet,
   type MenuItem,
 } from '../../../../components/sheets/MenuSheet';
+import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
 import {useRemoveEntrant} from '../../../../hooks/events/useHosting';
 import type {SheetState} from '../../../../hooks/useSheet';
 
@@ -24,6 +26,7 @@ export function EntrantMenu({
   ...sheet
 }: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'entrants'});
+  const chat = useOpenDirectChat();
   const remove = useRemoveEntrant();
   const question = {
     title: t('remove.title', {name: nickname}),
@@ -31,7 +34,13 @@ export function EntrantMenu({
     action: t('remove.action'),
     destructive: true,
   };
-  const items: MenuItem[] = [];
+  const items: MenuItem[] = [
+    {
+      label: t('message'),
+      icon: Message,
+      onPress: () => chat.run({eventId: event.id, userId}),
+    },
+  ];
   if (isGoingAhead(event)) {
     items.push({
       label: t('remove.item'),

@@ -1,17 +1,20 @@
 import {isGoingAhead, type EventDetail} from '@hitoase/contract/events';
 import {useNavigation} from '@react-navigation/native';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../../../../components/ActionButton';
 import {Avatar} from '../../../../components/Avatar';
 import {Card} from '../../../../components/Card';
 import {ListRow} from '../../../../components/ListRow';
+import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
 import {useMyId} from '../../../../store/session';
 
 export function HostCard({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const chat = useOpenDirectChat();
   const hosting = useMyId() === event.hostId;
   const {id, host, hostTeamName} = event;
   const editButton = isGoingAhead(event) && (
@@ -23,6 +26,18 @@ export function HostCard({event}: {event: EventDetail}): ReactNode {
       onPress={() => navigation.navigate('EditEvent', {id})}
     />
   );
+  const messageButton = (
+    <ActionButton
+      variant="tonal"
+      compact
+      needsNetwork
+      icon={Message}
+      label={t('event.message')}
+      aria-label={t('event.messageHost')}
+      pending={chat.pending}
+      onPress={() => chat.run({eventId: id})}
+    />
+  );
   return (
     host && (
       <Card rows>
@@ -30,7 +45,7 @@ export function HostCard({event}: {event: EventDetail}): ReactNode {
           leading={<Avatar of={host} />}
           title={host.nickname}
           caption={[t('event.host'), hostTeamName].filter(Boolean).join(' · ')}
-          control={hosting && editButton}
+          control={hosting ? editButton : messageButton}
         />
       </Card>
     )
