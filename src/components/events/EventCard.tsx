@@ -10,6 +10,7 @@ import {useTimeSpan} from '../../hooks/events/useTimeSpan';
 import {SportTile} from '../art/SportTile';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
+import {Photo} from '../images/Photo';
 import {Tag} from '../Tag';
 import {Typography} from '../Typography';
 import {CapacityRing} from './CapacityRing';
@@ -21,6 +22,7 @@ export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
   const navigation = useNavigation();
   const hours = useTimeSpan(event);
   const {id, joinedCount, capacity, genderCondition, tournamentFormat} = event;
+  const [cover] = event.photos;
   useLiveCounts(id);
 
   return (
@@ -28,7 +30,18 @@ export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
       className="gap-3"
       onPress={() => navigation.navigate('EventDetail', {id})}>
       <View className="flex-row items-center gap-3.5">
-        <SportTile sport={event.sport} />
+        <View>
+          <SportTile sport={event.sport} />
+          {cover && (
+            <Photo
+              key={cover.id}
+              image={cover}
+              size="thumbnail"
+              badge="icon"
+              className="absolute inset-0 rounded-[17px]"
+            />
+          )}
+        </View>
         <View className="flex-1">
           <Typography variant="tag" tone="soft">
             {hours}

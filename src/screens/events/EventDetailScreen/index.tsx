@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {FieldCover} from '../../../components/art/FieldCover';
 import {BackButton} from '../../../components/BackButton';
+import {Gallery} from '../../../components/images/Gallery';
 import {Screen} from '../../../components/Screen';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {Loaded} from '../../../components/states/Loaded';
@@ -48,6 +49,7 @@ export function EventDetailScreen({
             <ScrollBody bare onRefresh={query.refetch}>
               <View className="h-60">
                 <FieldCover sport={event.sport} />
+                <Gallery images={event.photos} />
               </View>
               <View className="-mt-6 gap-3 rounded-t-3xl bg-page px-5 pt-5">
                 <EventTags event={event} />

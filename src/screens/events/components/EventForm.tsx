@@ -1,6 +1,7 @@
 import {
   DESCRIPTION_MAX,
   eventRoutes,
+  PHOTOS_MAX,
   TITLE_MAX,
   type EventFields,
 } from '@hitoase/contract/events';
@@ -11,6 +12,7 @@ import {TimeSpanFields} from '../../../components/events/TimeSpanFields';
 import {FieldPair} from '../../../components/form/FieldPair';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {useSportOptions} from '../../../components/form/options';
+import {PhotoField} from '../../../components/form/PhotoField';
 import {SelectField} from '../../../components/form/SelectField';
 import {TextField} from '../../../components/form/TextField';
 import {Banner} from '../../../components/states/Banner';
@@ -40,6 +42,14 @@ export function EventForm({title, draft, warning, save}: Props): ReactNode {
   return (
     <FormScreen form={form} title={title} action={t('actions.save')}>
       {warning ? <Banner icon={InfoCircle} tone="info" text={warning} /> : null}
+      <PhotoField
+        form={form}
+        name="photoIds"
+        max={PHOTOS_MAX}
+        label={t('eventForm.photos')}
+        initial={draft.photos}
+        optional
+      />
       <TextField
         control={control}
         name="title"
