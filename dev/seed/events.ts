@@ -1,17 +1,28 @@
-import {eventRoutes, type EventFields} from '@hitoase/contract/events';
+import {
+  eventRoutes,
+  type EventDetail,
+  type EventFields,
+} from '@hitoase/contract/events';
 import {
   atJapanTime,
   inJapan,
   japanDay,
   shiftDay,
 } from '@hitoase/contract/japanTime';
+import {teamRoutes} from '@hitoase/contract/teams';
 import meetups from './meetups.json';
 import type {People} from './people';
 
+/** The seed's clock stands a week back, so these days are still ahead of it. */
+const DAYS_PAST = 6;
 const DAYS_AHEAD = 45;
 
 interface Meetup {
   host: keyof People;
+  /** They come every time; the rest fill it up. */
+  regulars?: Array<keyof People>;
+  /** Why its next date is cancelled. */
+  calledOff?: string;
   weekday: number;
   everyWeeks: number;
   hours: string[];
@@ -20,37 +31,51 @@ interface Meetup {
 
 async function hold(
   people: People,
-  {host, hours, event}: Meetup,
+  {host, regulars = [], hours, event}: Meetup,
   day: string,
   popularity: number,
-): Promise<void> {
-  const {id} = await people[host].call(eventRoutes.create, {
+): Promise<EventDetail> {
+  const {id: hostId, call} = people[host];
+  const {items: teams} = await call(teamRoutes.mine, undefined);
+  const held = await call(eventRoutes.create, {
     ...event,
     startsAt: atJapanTime(day, hours[0]).toISOString(),
     endsAt: atJapanTime(day, hours[1]).toISOString(),
+    hostTeamId: teams.find(
+      ({ownerId, sport}) => ownerId === hostId && sport === event.sport,
+    )?.id,
   });
-  const players = Object.values(people)
+  const keenestFirst = new Set([
+    ...[host, ...regulars].map(name => people[name]),
+    ...Object.values(people).reverse(),
+  ]);
+  const players = [...keenestFirst]
     .filter(({gender}) =>
       ['any', 'mixed', gender].includes(event.genderCondition),
     )
-    .reverse()
-    .sort((a, b) => Number(b === people[host]) - Number(a === people[host]))
     .slice(0, Math.round(event.capacity * popularity));
   for (const player of players) {
-    await player.call(eventRoutes.join, {id});
+    await player.call(eventRoutes.join, {id: held.id});
   }
+  return held;
 }
 
 /** Regular meetups; the sooner one is, the fuller. */
 export async function seedEvents(people: People): Promise<void> {
-  for (let ahead = 0; ahead < DAYS_AHEAD; ahead++) {
+  for (let ahead = -DAYS_PAST; ahead < DAYS_AHEAD; ahead++) {
     const day = shiftDay(japanDay(Date.now()), ahead);
     const weekday = inJapan(atJapanTime(day)).getDay();
-    const week = Math.floor(ahead / 7);
+    const week = Math.max(0, Math.floor(ahead / 7));
     for (const [index, meetup] of (meetups as Meetup[]).entries()) {
       if (meetup.weekday === weekday && week % meetup.everyWeeks === 0) {
         const appeal = [0.75, 1.25, 0.3, 0.55][index % 4] ?? 1;
-        await hold(people, meetup, day, appeal / (1 + week / 2));
+        const {id} = await hold(people, meetup, day, appeal / (1 + week / 2));
+        if (meetup.calledOff && week === 0 && ahead >= 0) {
+          await people[meetup.host].call(eventRoutes.cancel, {
+            id,
+            reason: meetup.calledOff,
+          });
+        }
       }
     }
   }

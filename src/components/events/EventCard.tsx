@@ -34,7 +34,6 @@ export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
           <SportTile sport={event.sport} />
           {cover && (
             <Photo
-              key={cover.id}
               image={cover}
               size="thumbnail"
               badge="icon"

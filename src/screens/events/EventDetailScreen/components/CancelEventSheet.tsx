@@ -33,7 +33,7 @@ export function CancelEventSheet({
         max={CANCEL_REASON_MAX}
         optional
       />
-      <SubmitButton form={form} label={t('action')} />
+      <SubmitButton destructive form={form} label={t('action')} />
       <ActionButton
         variant="outline"
         label={t('keep')}
