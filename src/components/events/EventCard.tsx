@@ -6,7 +6,6 @@ import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLiveCounts} from '../../hooks/events/useLiveCounts';
-import {useTimeSpan} from '../../hooks/events/useTimeSpan';
 import {SportTile} from '../art/SportTile';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
@@ -14,13 +13,13 @@ import {Photo} from '../images/Photo';
 import {Tag} from '../Tag';
 import {Typography} from '../Typography';
 import {CapacityRing} from './CapacityRing';
+import {EventHours} from './EventHours';
 import {EventStatusTag} from './EventStatusTag';
 import {Fee} from './Fee';
 
 export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const hours = useTimeSpan(event);
   const {id, joinedCount, capacity, genderCondition, tournamentFormat} = event;
   const [cover] = event.photos;
   useLiveCounts(id);
@@ -42,9 +41,7 @@ export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
           )}
         </View>
         <View className="flex-1">
-          <Typography variant="tag" tone="soft">
-            {hours}
-          </Typography>
+          <EventHours event={event} />
           <Typography variant="subheading" numberOfLines={2}>
             {event.title}
           </Typography>

@@ -10,6 +10,7 @@ import type {Transaction} from '../../platform/database/database';
 import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
+import {alertFavourites} from '../favourites/alerts';
 import {attachImages} from '../images/service';
 import {notify} from '../notifications/service';
 import {countsChanged, settlePlaces} from './entries';
@@ -73,6 +74,7 @@ export async function publishEvent(
   await assertOwnsTeam(tx, hostId, event);
   const {id} = await queries.insertEvent(tx, hostId, event);
   await setPhotos(tx, hostId, id, event);
+  await alertFavourites(tx, id);
   return id;
 }
 

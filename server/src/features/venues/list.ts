@@ -39,7 +39,9 @@ function toVenue(line: string, index: number): ListedVenue {
     spellings: [
       ...[nameJa, reading, toRomaji(reading), nameEn],
       ...[cityJa, cityEn, toHiragana(cityEn)],
-      ...languages.map(lng => translator.t(`regions.${prefecture}`, {lng})),
+      ...languages.map(language =>
+        translator.getFixedT(language)(`regions.${prefecture}`),
+      ),
     ].map(searchForm),
   };
 }

@@ -1,6 +1,8 @@
 import {isGoingAhead} from '@hitoase/contract/events';
+import {FAVOURITES_MAX} from '@hitoase/contract/favourites';
 import {useNavigation} from '@react-navigation/native';
 import CalendarTick from 'iconsax-react-nativejs/dist/esm/CalendarTick';
+import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
@@ -8,6 +10,7 @@ import {Icon, type Glyph} from '../../../components/Icon';
 import {ListRow} from '../../../components/ListRow';
 import {Typography} from '../../../components/Typography';
 import {useSchedule} from '../../../hooks/events/useSchedule';
+import {useFavourites} from '../../../hooks/favourites/useFavourites';
 
 interface RowProps {
   icon: Glyph;
@@ -34,6 +37,7 @@ export function ProfileRows(): ReactNode {
   const schedule = useSchedule('upcoming');
   const coming = schedule.data?.filter(isGoingAhead).length;
   const events = `${coming}${schedule.hasNextPage ? '+' : ''}`;
+  const used = useFavourites().data?.length;
   return (
     <Card rows>
       <Row
@@ -41,6 +45,14 @@ export function ProfileRows(): ReactNode {
         title={t('mySchedule.title')}
         note={coming ? t('mySchedule.coming', {events}) : undefined}
         onPress={() => navigation.navigate('Schedule')}
+      />
+      <Row
+        icon={Heart}
+        title={t('favourites.title')}
+        note={
+          used ? t('favourites.used', {used, limit: FAVOURITES_MAX}) : undefined
+        }
+        onPress={() => navigation.navigate('Favourites')}
       />
     </Card>
   );

@@ -1,0 +1,23 @@
+import type {EventSummary} from '@hitoase/contract/events';
+import {japanDay} from '@hitoase/contract/japanTime';
+import type {ReactNode} from 'react';
+import {useDates} from '../../hooks/useDates';
+import {Typography} from '../Typography';
+
+/** An event past midnight is listed under several days, so it names its own. */
+export function EventHours({
+  event: {startsAt, endsAt},
+}: {
+  event: EventSummary;
+}): ReactNode {
+  const {format} = useDates();
+  const overnight = japanDay(startsAt) < japanDay(Date.parse(endsAt) - 1);
+  const word = (moment: string): string =>
+    (overnight ? `${format(moment, 'monthDay')} ` : '') +
+    format(moment, 'time');
+  return (
+    <Typography variant="tag" tone="soft">
+      {word(startsAt)} – {word(endsAt)}
+    </Typography>
+  );
+}
