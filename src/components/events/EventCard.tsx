@@ -27,7 +27,11 @@ export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
   return (
     <Card
       className="gap-3"
-      onPress={() => navigation.navigate('EventDetail', {id})}>
+      onPress={() =>
+        event.tournamentId
+          ? navigation.navigate('TournamentDetail', {id: event.tournamentId})
+          : navigation.navigate('EventDetail', {id})
+      }>
       <View className="flex-row items-center gap-3.5">
         <View>
           <SportTile sport={event.sport} />

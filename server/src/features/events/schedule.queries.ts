@@ -27,7 +27,11 @@ export function selectSchedule(
         select id from events where host_id = ${viewer.id}
         union all
         select event_id from entries
-        where user_id = ${viewer.id} and status in ('joined', 'waitlisted')))
+        where user_id = ${viewer.id} and status in ('joined', 'waitlisted')
+        union all
+        select events.id from memberships
+          join team_entries using (team_id) join events using (tournament_id)
+        where user_id = ${viewer.id} and status <> 'rejected' and not withdrawn))
       and ${inPeriod} and ${seesEvent(viewer.id)}
       ${cursor ? sql`and (e.starts_at, e.id) ${beyond} (${cursor[0]}, ${cursor[1]})` : empty}
     order by e.starts_at ${direction}, e.id ${direction}

@@ -1,5 +1,9 @@
-import type {StaticScreenProps} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import {useEffect, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {FieldCover} from '../../../components/art/FieldCover';
 import {BackButton} from '../../../components/BackButton';
@@ -35,6 +39,17 @@ export function EventDetailScreen({
   route,
 }: StaticScreenProps<{id: string}>): ReactNode {
   const query = useEvent(route.params.id);
+  const navigation = useNavigation();
+  const tournamentId = query.data?.tournamentId;
+
+  useEffect(() => {
+    if (tournamentId) {
+      navigation.dispatch(
+        StackActions.replace('TournamentDetail', {id: tournamentId}),
+      );
+    }
+  }, [navigation, tournamentId]);
+
   return (
     <Screen>
       <View className="absolute left-0 top-0 z-10">
@@ -43,30 +58,34 @@ export function EventDetailScreen({
         </TopBar>
       </View>
       <Loaded query={query} skeleton={skeleton}>
-        {event => (
-          <>
-            <HeaderActions event={event} />
-            <ScrollBody bare onRefresh={query.refetch}>
-              <View className="h-60">
-                <FieldCover sport={event.sport} />
-                <Gallery images={event.photos} />
-              </View>
-              <View className="-mt-6 gap-3 rounded-t-3xl bg-page px-5 pt-5">
-                <EventTags event={event} />
-                <Typography role="heading" variant="title">
-                  {event.title}
-                </Typography>
-                <EventFacts event={event} />
-                <PlacesCard event={event} />
-                <HostCard event={event} />
-                <Typography selectable tone="soft">
-                  {event.description}
-                </Typography>
-              </View>
-            </ScrollBody>
-            <EntryBar event={event} />
-          </>
-        )}
+        {event =>
+          tournamentId ? (
+            skeleton
+          ) : (
+            <>
+              <HeaderActions event={event} />
+              <ScrollBody bare onRefresh={query.refetch}>
+                <View className="h-60">
+                  <FieldCover sport={event.sport} />
+                  <Gallery images={event.photos} />
+                </View>
+                <View className="-mt-6 gap-3 rounded-t-3xl bg-page px-5 pt-5">
+                  <EventTags event={event} />
+                  <Typography role="heading" variant="title">
+                    {event.title}
+                  </Typography>
+                  <EventFacts event={event} />
+                  <PlacesCard event={event} />
+                  <HostCard event={event} />
+                  <Typography selectable tone="soft">
+                    {event.description}
+                  </Typography>
+                </View>
+              </ScrollBody>
+              <EntryBar event={event} />
+            </>
+          )
+        }
       </Loaded>
     </Screen>
   );
