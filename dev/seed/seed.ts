@@ -3,6 +3,7 @@ import {seedEvents} from './events';
 import {seedFavourites} from './favourites';
 import {seedPeople} from './people';
 import {seedTeams} from './teams';
+import {seedTournaments} from './tournaments';
 
 /** Fills an empty database through the API, as its users would. */
 export async function seedIfEmpty({
@@ -17,8 +18,9 @@ export async function seedIfEmpty({
   // From a week ago, so that some things are already under way today.
   clock.advance({weeks: -1});
   const people = await seedPeople(url);
+  const teams = await seedTeams(people);
   await seedEvents(people);
-  await seedTeams(people);
+  await seedTournaments(people, teams);
   await seedFavourites(people);
   clock.set(Date.now());
 }
