@@ -1,0 +1,36 @@
+import sql from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import {withEvent} from '../tournaments/state.queries';
+import {seesEvent} from '../visibility/queries';
+
+export interface Link {
+  id: string;
+  token: string;
+}
+
+const openLinks = sql`
+  select t.id, t.spectator_token as token from ${withEvent}
+  where t.spectator_token is not null and ${seesEvent(null)}`;
+
+export const findLinkByToken = (
+  db: Queryable,
+  token: string,
+): Promise<Link | undefined> =>
+  db.first(sql`${openLinks} and t.spectator_token = ${token}`);
+
+export const findLinkOf = (
+  db: Queryable,
+  id: string,
+): Promise<Link | undefined> => db.first(sql`${openLinks} and t.id = ${id}`);
+
+/** A link that is already on keeps its token. */
+export const ensureToken = (
+  tx: Transaction,
+  {id, token}: Link,
+): Promise<Link> =>
+  tx.one(sql`
+    update tournaments set spectator_token = coalesce(spectator_token, ${token})
+    where id = ${id} returning id, spectator_token as token`);
+
+export const clearToken = (tx: Transaction, id: string): Promise<number> =>
+  tx.run(sql`update tournaments set spectator_token = null where id = ${id}`);
