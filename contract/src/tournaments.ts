@@ -1,20 +1,6 @@
 import {z} from 'zod';
-import {
-  TITLE_MAX,
-  tournamentFormats,
-  VENUE_NAME_MAX,
-  type TournamentFormat,
-} from './events';
-import {
-  byId,
-  id,
-  instant,
-  latitude,
-  longitude,
-  text,
-  timeCursor,
-  wholeNumber,
-} from './fields';
+import {TITLE_MAX, tournamentFormats, type TournamentFormat} from './events';
+import {byId, id, instant, text, timeCursor, wholeNumber} from './fields';
 import type {Image} from './images';
 import {atJapanTime, japanDay, shiftDay} from './japanTime';
 import {
@@ -30,6 +16,7 @@ import type {Person} from './people';
 import {region, type Coordinates, type Region} from './regions';
 import {returns, type Page, type Returns, type Route} from './route';
 import {sport, type Sport} from './sports';
+import {place} from './venues';
 
 export interface TeamEntry {
   id: string;
@@ -115,17 +102,14 @@ export type TournamentChange = Revisions & Partial<TournamentState>;
 export const endOfStartDay = (startsAt: string): string =>
   atJapanTime(shiftDay(japanDay(startsAt), 1)).toISOString();
 
-const tournamentFields = z.object({
+const tournamentFields = place.extend({
   name: text({max: TITLE_MAX}),
   sport,
   format: z.enum(tournamentFormats),
   maxTeams: wholeNumber(2, 32),
   startsAt: instant,
   endsAt: instant.nullish(),
-  venue: text({max: VENUE_NAME_MAX}),
-  lat: latitude,
-  lng: longitude,
-  region,
+  venue: place.shape.name,
 });
 export type TournamentFields = z.output<typeof tournamentFields>;
 

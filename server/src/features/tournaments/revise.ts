@@ -4,13 +4,14 @@ import type {
 } from '@hitoase/contract/tournaments';
 import type {Transaction} from '../../platform/database/database';
 import {countsChanged} from '../events/entries';
+import {detailsChanged} from '../events/service';
 import {notifyAll} from '../notifications/service';
 import {tournamentRevised} from './feed';
 import {selectMembers} from './queries';
 import * as queries from './revise.queries';
 import {changeBetween, historyBetween} from './rules/changes';
 import {newsBetween} from './rules/news';
-import {settle} from './rules/settle';
+import {nextRevision} from './rules/settle';
 
 async function tellTeams(
   tx: Transaction,
@@ -45,11 +46,11 @@ export async function revise(
   before: TournamentState,
   wanted: TournamentState,
 ): Promise<TournamentChange> {
-  if (wanted === before) {
-    return changeBetween(before, before);
-  }
-  const after = settle({...wanted, revision: before.revision + 1});
+  const after = nextRevision(before, wanted);
   const change = changeBetween(before, after);
+  if (after === before) {
+    return change;
+  }
   const {id, revision} = after;
 
   await queries.updateTournament(tx, after, change);
@@ -57,6 +58,10 @@ export async function revise(
     await queries.replaceEntries(tx, after);
     await queries.updateLinkedEvent(tx, after);
     await countsChanged.announce(tx, {id: after.eventId});
+    // Of a change to the entries, the event's card shows only the count.
+    if (after.entries === before.entries) {
+      await detailsChanged.announce(tx, {id: after.eventId});
+    }
   }
   if (before.drawRevision && !after.drawRevision) {
     await queries.deleteMatches(tx, id);

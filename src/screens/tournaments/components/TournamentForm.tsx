@@ -9,10 +9,12 @@ import {useWatch, type DefaultValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ChoiceField} from '../../../components/form/ChoiceField';
 import {DateTimeField} from '../../../components/form/DateTimeField';
+import {FieldPair} from '../../../components/form/FieldPair';
 import {FormScreen} from '../../../components/form/FormScreen';
 import {useSportOptions} from '../../../components/form/options';
 import {SelectField} from '../../../components/form/SelectField';
 import {TextField} from '../../../components/form/TextField';
+import {VenueField} from '../../../components/venues/VenueField';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 
 interface Props {
@@ -59,19 +61,21 @@ export function TournamentForm({title, defaults, save}: Props): ReactNode {
         hint={t('tournament.form.maxTeamsHint')}
         inputMode="numeric"
       />
-      <DateTimeField
-        control={control}
-        name="startsAt"
-        label={t('tournament.form.starts')}
-      />
-      <DateTimeField
-        optional
-        control={control}
-        name="endsAt"
-        label={t('tournament.form.ends')}
-        hint={t('tournament.form.endsHint')}
-      />
-      <TextField control={control} name="venue" label="" />
+      <FieldPair>
+        <DateTimeField
+          control={control}
+          name="startsAt"
+          label={t('tournament.form.starts')}
+        />
+        <DateTimeField
+          optional
+          control={control}
+          name="endsAt"
+          label={t('tournament.form.ends')}
+          hint={t('tournament.form.endsHint')}
+        />
+      </FieldPair>
+      <VenueField form={form} name="venue" />
     </FormScreen>
   );
 }

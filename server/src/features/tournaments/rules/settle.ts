@@ -100,3 +100,12 @@ export function settle(state: TournamentState): TournamentState {
     championTeamId: (finished && best) || null,
   };
 }
+
+/** A rule that changes nothing gives its state back, and makes no revision. */
+export const nextRevision = (
+  before: TournamentState,
+  wanted: TournamentState,
+): TournamentState =>
+  wanted === before
+    ? before
+    : settle({...wanted, revision: before.revision + 1});
