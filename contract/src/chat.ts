@@ -50,6 +50,7 @@ export interface ConversationDetail extends Conversation {
   members: Person[];
 }
 
+export const messageText = optionalText({max: MESSAGE_MAX, multiline: true});
 const seq = wholeNumber(0, 2 ** 31 - 1);
 
 export const chatRoutes = {
@@ -102,7 +103,7 @@ export const chatCommands = {
       .object({
         conversationId: id,
         clientId: id,
-        text: optionalText({max: MESSAGE_MAX, multiline: true}),
+        text: messageText,
         imageId: id.nullish(),
       })
       .refine(({text, imageId}) => text ?? imageId, {
@@ -120,5 +121,5 @@ export interface ChatServerEvents {
   /** Messages have gone from it: catch up. */
   'conversation:changed': (change: {conversationId: string}) => void;
   /** The user opened, read or muted it, perhaps on another device. */
-  'inbox:changed': (change: {conversationId: string}) => void;
+  'inbox:changed': (change: {conversationId: string; muted?: boolean}) => void;
 }

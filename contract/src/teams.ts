@@ -77,7 +77,8 @@ export const teamRoutes = {
   update: {
     method: 'patch',
     path: '/teams/:id',
-    input: teamFields.partial().extend({id}),
+    // Tournament entries rely on the sport staying the same.
+    input: teamFields.omit({sport: true}).partial().extend({id}),
     output: returns<TeamDetail>(),
   },
   delete: {method: 'delete', path: '/teams/:id', input: byId},

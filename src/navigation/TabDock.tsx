@@ -14,6 +14,7 @@ import {Icon} from '../components/Icon';
 import {Touchable} from '../components/Touchable';
 import {Typography} from '../components/Typography';
 import {MOTION_MS} from '../constants/layout';
+import {useUnreadMessages} from '../hooks/chat/useInbox';
 import {useColours} from '../hooks/useTheme';
 
 const icons = {Home: Home2, Calendar, Map: Map1, Inbox: Message, Profile};
@@ -74,6 +75,7 @@ export function TabDock({
   insets,
 }: BottomTabBarProps): ReactNode {
   const {shadow} = useColours();
+  const unread = useUnreadMessages();
   return (
     <View
       role="tablist"
@@ -87,6 +89,7 @@ export function TabDock({
           key={key}
           name={name as TabProps['name']}
           active={index === state.index}
+          count={name === 'Inbox' ? unread : undefined}
           onPress={() => navigation.navigate(name)}
         />
       ))}

@@ -1,1 +1,5 @@
-export const chatScreens = {};
+import {ChatScreen} from '../screens/chat/ChatScreen';
+
+export const chatScreens = {
+  Chat: {screen: ChatScreen, linking: 'chats/:id'},
+};

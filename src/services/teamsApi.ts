@@ -1,4 +1,5 @@
-import {teamRoutes} from '@hitoase/contract/teams';
+import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
 import {createApi} from './http';
 
 export const teamsApi = createApi(teamRoutes);
+export const invitesApi = createApi(inviteRoutes);

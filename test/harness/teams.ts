@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {chatRoutes} from '@hitoase/contract/chat';
 import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
 
 /** A team of these users, owned by the first, with the link that they joined by. */
@@ -22,3 +23,17 @@ export const say = (socket, conversationId, text, more = {}) =>
     text,
     ...more,
   });
+
+/** Aki's team chat with Ren in it, and a socket for each. */
+export async function startChat(world) {
+  const [aki, ren] = [await world.signUp('Aki'), await world.signUp('Ren')];
+  const {id: teamId, conversationId: id, token} = await formTeam(aki, ren);
+  const [akis, rens] = [await world.connect(aki), await world.connect(ren)];
+  return {id, teamId, token, aki, ren, akis, rens};
+}
+
+export const textsOf = async (user, id) =>
+  (await user.call(chatRoutes.messages, {id})).items.map(({text}) => text);
+
+export const unreadOf = async user =>
+  (await user.call(chatRoutes.countUnread)).count;

@@ -1,8 +1,7 @@
 import type {Team} from '@hitoase/contract/teams';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {teamsApi} from '../../services/teamsApi';
-
-export const teamKeys = {all: ['teams'], mine: ['teams', 'mine']};
+import {teamKeys} from './teamCache';
 
 export const useMyTeams = (): UseQueryResult<Team[]> =>
   useQuery({

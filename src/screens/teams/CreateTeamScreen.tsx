@@ -4,9 +4,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormScreen} from '../../components/form/FormScreen';
 import {useSportOptions} from '../../components/form/options';
+import {PhotoField} from '../../components/form/PhotoField';
 import {SelectField} from '../../components/form/SelectField';
 import {TextField} from '../../components/form/TextField';
-import {useCreateTeam} from '../../hooks/teams/useCreateTeam';
+import {useCreateTeam} from '../../hooks/teams/useTeamActions';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 
 export function CreateTeamScreen(): ReactNode {
@@ -38,7 +39,14 @@ export function CreateTeamScreen(): ReactNode {
         control={form.control}
         name="sport"
         label={t('form.sport')}
+        hint={t('teams.sportIsFixed')}
         options={sports}
+      />
+      <PhotoField
+        form={form}
+        name="photoId"
+        label={t('teams.photo')}
+        optional
       />
     </FormScreen>
   );

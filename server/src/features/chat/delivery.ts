@@ -23,6 +23,8 @@ interface MessagePush {
 export const messagePosted = defineTopic<{id: string; messageId: string}>(
   'message-posted',
 );
+/** Makes a conversation's members catch up, and so drop what has gone. */
+export const messagesRemoved = defineTopic('messages-removed');
 export const pushMessageJob = defineJob<MessagePush>('push-message');
 
 export async function deliver(

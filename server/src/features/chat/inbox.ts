@@ -17,9 +17,11 @@ import * as members from './members.queries';
 import {openMessage} from './sealedText';
 
 /** Keeps one user's devices alike. */
-export const inboxChanged = defineTopic<{id: string; userId: string}>(
-  'inbox-changed',
-);
+export const inboxChanged = defineTopic<{
+  id: string;
+  userId: string;
+  muted?: boolean;
+}>('inbox-changed');
 
 const toConversation = (
   vault: Vault,
@@ -76,7 +78,7 @@ export async function setMuted(
 ): Promise<ConversationDetail> {
   await context.db.transaction(async tx => {
     if (await members.updateMuted(tx, viewer.id, id, muted)) {
-      await inboxChanged.announce(tx, {id, userId: viewer.id});
+      await inboxChanged.announce(tx, {id, userId: viewer.id, muted});
     }
   });
   return readConversation(context, viewer, id);

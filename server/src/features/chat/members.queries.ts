@@ -69,7 +69,11 @@ export const selectPartner = (
       and (partner.id = e.host_id or e.host_id = ${userId} and exists (
         select from entries
         where event_id = e.id and user_id = partner.id
-          and status in ('joined', 'waitlisted')))`);
+          and status in ('joined', 'waitlisted')
+        union all
+        select from team_entries join memberships using (team_id)
+        where tournament_id = e.tournament_id and user_id = partner.id
+          and status in ('pending', 'accepted')))`);
 
 export const upsertDirectChat = (
   tx: Transaction,

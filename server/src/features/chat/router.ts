@@ -1,16 +1,18 @@
 import {chatCommands, chatRoutes} from '@hitoase/contract/chat';
 import type {Platform} from '../../platform/platform';
+import {imageSettledJob} from '../images/verdicts';
 import {
   emitMessage,
   messagePosted,
+  messagesRemoved,
   pushMessage,
   pushMessageJob,
 } from './delivery';
 import {listMessages} from './history';
 import * as inbox from './inbox';
 import {countUnread} from './inbox.queries';
-import {isChatVisible} from './members.queries';
-import {sendMessage} from './sending';
+import {isChatVisible, selectMemberIds} from './members.queries';
+import {sendMessage, settleImageMessages} from './sending';
 
 export function mountChat(platform: Platform): void {
   const {context, api, sockets, rooms, topics, jobs} = platform;
@@ -46,8 +48,13 @@ export function mountChat(platform: Platform): void {
   topics.on(messagePosted, ({messageId}) =>
     emitMessage(context, sockets, messageId),
   );
-  topics.on(inbox.inboxChanged, ({id, userId}) =>
-    sockets.emitToUsers([userId], 'inbox:changed', {conversationId: id}),
+  topics.on(inbox.inboxChanged, ({id, userId, muted}) =>
+    sockets.emitToUsers([userId], 'inbox:changed', {conversationId: id, muted}),
   );
+  topics.on(messagesRemoved, async ({id}) => {
+    const userIds = await selectMemberIds(context.db, id);
+    sockets.emitToUsers(userIds, 'conversation:changed', {conversationId: id});
+  });
+  jobs.work(imageSettledJob, ({id}) => settleImageMessages(context, id));
   jobs.work(pushMessageJob, push => pushMessage(context, push));
 }

@@ -11,6 +11,13 @@ interface NewMessage extends Pick<
   imageId: string | null;
 }
 
+interface CheckedMessage extends Pick<
+  MessageRow,
+  'id' | 'conversationId' | 'seq'
+> {
+  rejected: boolean;
+}
+
 /**
  * Takes the next seq under the conversation's lock, so messages commit in
  * order. Gives nothing back to an outsider, or for a client id used before.
@@ -51,3 +58,28 @@ export const selectSent = (
     from ${conversationsOf(viewer.id)} join messages m on m.conversation_id = c.id
     where c.id = ${conversationId} and m.sender_id = ${viewer.id}
       and m.client_id = ${clientId} and ${seesMessage(viewer.id)}`);
+
+/** Gives the messages that hold an image whose check has ended. */
+export const lockChatsWithImage = (
+  tx: Transaction,
+  imageId: string,
+): Promise<CheckedMessage[]> =>
+  tx.all(sql`
+    select m.id, m.conversation_id, m.seq, image.status = 'rejected' as rejected
+    from messages m
+      join images image on image.id = m.image_id
+      join conversations c on c.id = m.conversation_id
+    where image.id = ${imageId} and image.status <> 'pending'
+    order by c.id, m.created_at for no key update of c`);
+
+export const assignSeq = (tx: Transaction, id: string): Promise<number> =>
+  tx.run(sql`
+    with chat as (
+      update conversations c set last_seq = last_seq + 1 from messages m
+      where m.id = ${id} and m.seq is null and c.id = m.conversation_id
+      returning last_seq)
+    update messages set seq = chat.last_seq, created_at = ${tx.now}
+    from chat where id = ${id}`);
+
+export const deleteMessage = (tx: Transaction, id: string): Promise<number> =>
+  tx.run(sql`delete from messages where id = ${id}`);

@@ -2,8 +2,10 @@ import {randomUUID} from 'node:crypto';
 import type {chatCommands, Message} from '@hitoase/contract/chat';
 import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
+import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
-import {deliver} from './delivery';
+import {attachImages} from '../images/service';
+import {deliver, messagesRemoved} from './delivery';
 import {openMessage, sealText} from './sealedText';
 import * as queries from './sending.queries';
 
@@ -16,6 +18,10 @@ export async function sendMessage(
   const sealedText = text ? sealText(vault, id, text) : null;
   const message = {...ids, id, sealedText, imageId};
   const stored = await db.transaction(async tx => {
+    const [image] = await attachImages(tx, viewer.id, imageId ? [imageId] : []);
+    if (image?.status === 'rejected') {
+      throw new Refusal('photo-not-allowed');
+    }
     const row = await queries.insertMessage(tx, viewer, message);
     if (row?.seq) {
       await deliver(tx, row);
@@ -27,3 +33,20 @@ export async function sendMessage(
     stored ?? (await queries.selectSent(db, viewer, message)),
   );
 }
+
+/** An approved image's messages take their place; a rejected one's go. */
+export const settleImageMessages = (
+  {db}: Context,
+  imageId: string,
+): Promise<void> =>
+  db.transaction(async tx => {
+    for (const message of await queries.lockChatsWithImage(tx, imageId)) {
+      if (message.rejected && message.seq) {
+        await messagesRemoved.announce(tx, {id: message.conversationId});
+      } else if (message.rejected) {
+        await queries.deleteMessage(tx, message.id);
+      } else if (await queries.assignSeq(tx, message.id)) {
+        await deliver(tx, message);
+      }
+    }
+  });

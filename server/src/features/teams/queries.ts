@@ -37,11 +37,11 @@ export const insertTeam = (
 export const updateTeam = (
   tx: Transaction,
   id: string,
-  {name, sport, photoId}: Partial<TeamFields>,
+  {name, photoId}: Partial<TeamFields>,
 ): Promise<number> =>
   tx.run(sql`
     update teams
-    set name = coalesce(${name}, name), sport = coalesce(${sport}, sport),
+    set name = coalesce(${name}, name),
       photo_id = ${photoId === undefined ? sql`photo_id` : photoId}
     where id = ${id}`);
 

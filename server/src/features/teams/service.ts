@@ -3,6 +3,7 @@ import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {deleteTeamChat, insertTeamChat} from '../chat/members.queries';
+import {attachImages} from '../images/service';
 import {notify} from '../notifications/service';
 import {deleteInvites, deleteLinks} from './invites.queries';
 import {addMember, dropMembers, teamChanged} from './members';
@@ -15,6 +16,7 @@ export const createTeam = (
   team: TeamFields,
 ): Promise<TeamDetail> =>
   db.transaction(async tx => {
+    await attachImages(tx, viewer.id, team.photoId ? [team.photoId] : []);
     const {id} = await queries.insertTeam(tx, viewer.id, team);
     await insertTeamChat(tx, id);
     await addMember(tx, id, viewer.id);
@@ -23,9 +25,12 @@ export const createTeam = (
 
 export async function editTeam(
   tx: Transaction,
-  {id}: queries.LockedTeam,
+  {id, ownerId, photoId}: queries.LockedTeam,
   changes: Partial<TeamFields>,
 ): Promise<void> {
+  if (changes.photoId && changes.photoId !== photoId) {
+    await attachImages(tx, ownerId, [changes.photoId]);
+  }
   await queries.updateTeam(tx, id, changes);
   await teamChanged.announce(tx, {id});
 }

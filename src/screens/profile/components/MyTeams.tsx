@@ -4,21 +4,18 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ActionButton} from '../../../components/ActionButton';
-import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
 import {IconDisc} from '../../../components/IconDisc';
 import {ListRow} from '../../../components/ListRow';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {Loaded} from '../../../components/states/Loaded';
 import {RowsSkeleton} from '../../../components/states/Skeleton';
-import {Tag} from '../../../components/Tag';
 import {useMyTeams} from '../../../hooks/teams/useMyTeams';
-import {useMyId} from '../../../store/session';
+import {TeamRow} from '../../teams/components/TeamRow';
 
 export function MyTeams(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const myId = useMyId();
   const query = useMyTeams();
   return (
     <View>
@@ -34,17 +31,7 @@ export function MyTeams(): ReactNode {
         {teams => (
           <Card rows>
             {teams.map(team => (
-              <ListRow
-                key={team.id}
-                leading={<Avatar of={team} />}
-                title={team.name}
-                caption={`${t(`sports.${team.sport}`)} · ${t('teams.members', {count: team.memberCount})}`}
-                note={
-                  team.ownerId === myId && (
-                    <Tag tone="price" label={t('teams.owner')} />
-                  )
-                }
-              />
+              <TeamRow key={team.id} team={team} />
             ))}
             {teams.length === 0 && (
               <ListRow

@@ -1,0 +1,66 @@
+import {randomUUID} from 'node:crypto';
+import {chatCommands, chatRoutes} from '@hitoase/contract/chat';
+import {discoveryRoutes} from '@hitoase/contract/discovery';
+import {inviteRoutes} from '@hitoase/contract/teams';
+import {subMinutes} from 'date-fns';
+import type {Actor} from '../apiClient';
+import {connectSocket} from '../connectSocket';
+import type {DevServer} from '../server/startDevServer';
+import scripts from './chats.json';
+import type {People} from './people';
+import type {SeededTeam} from './teams';
+
+type Line = [minutesAgo: number, speaker: keyof People, text: string];
+
+/** A team's chat, or one that its first speaker opens with a host. */
+type Script = {lines: [Line, ...Line[]]} & (
+  {team: string} | {host: keyof People}
+);
+
+async function reply(
+  url: string,
+  speaker: Actor,
+  id: string,
+  text: string,
+): Promise<void> {
+  const {lastSeq: seq} = await speaker.call(chatRoutes.messages, {id});
+  await speaker.call(chatRoutes.markRead, {id, seq});
+  const socket = await connectSocket(url, speaker);
+  await socket.emitWithAck(chatCommands.send.name, {
+    conversationId: id,
+    clientId: randomUUID(),
+    text,
+  });
+  socket.close();
+}
+
+/** Leaves Aki with unread messages and an invite. It moves the clock. */
+export async function seedChats(
+  {url, clock}: Pick<DevServer, 'url' | 'clock'>,
+  people: People,
+  teams: SeededTeam[],
+): Promise<void> {
+  const teamNamed = (name: string): SeededTeam =>
+    teams.find(team => team.name === name) as SeededTeam;
+
+  async function open(script: Script): Promise<string> {
+    if ('team' in script) {
+      return teamNamed(script.team).conversationId;
+    }
+    const asker = people[script.lines[0][1]];
+    const {items} = await asker.call(discoveryRoutes.list, {region: 'tokyo'});
+    const event = items.find(({hostId}) => hostId === people[script.host].id);
+    const eventId = String(event?.id);
+    return (await asker.call(chatRoutes.openDirect, {eventId})).id;
+  }
+
+  for (const script of scripts as Script[]) {
+    const id = await open(script);
+    for (const [minutesAgo, speaker, text] of script.lines) {
+      clock.set(subMinutes(Date.now(), minutesAgo));
+      await reply(url, people[speaker], id, text);
+    }
+  }
+  const {id, owner} = teamNamed('Nakano Owls');
+  await owner.call(inviteRoutes.invite, {id, userId: people.aki.id});
+}

@@ -1,0 +1,70 @@
+import type {ConversationDetail, Message} from '@hitoase/contract/chat';
+import type {QueryKey} from '@tanstack/react-query';
+import {queryClient} from '../../services/queryClient';
+import {dropUnsent, keepDraft} from '../../store/outbox';
+import {withLiveMessage, type Thread} from '../../utils/thread';
+
+export const chatKeys = {
+  inbox: ['inbox'],
+  list: ['inbox', 'list'],
+  unread: ['inbox', 'unread'],
+  details: ['chats'],
+  detail: (id: string): QueryKey => ['chats', id],
+  thread: (id: string): QueryKey => ['threads', id],
+};
+
+const INBOX_PAUSE_MS = 1000;
+let inboxRefetchAt = 0;
+
+/** At once, but in a burst of messages no more than once a second. */
+export function refetchInbox(): void {
+  const now = performance.now();
+  if (inboxRefetchAt < now) {
+    inboxRefetchAt = Math.max(now, inboxRefetchAt + INBOX_PAUSE_MS);
+    setTimeout(
+      () => void queryClient.invalidateQueries({queryKey: chatKeys.inbox}),
+      inboxRefetchAt - now,
+    );
+  }
+}
+
+export const patchMuted = (id: string, muted: boolean): unknown =>
+  queryClient.setQueryData<ConversationDetail>(
+    chatKeys.detail(id),
+    chat => chat && {...chat, muted},
+  );
+
+export const heldThread = (id: string): Thread | undefined =>
+  queryClient.getQueryData(chatKeys.thread(id));
+
+export const patchThread = (
+  id: string,
+  change: (thread: Thread) => Thread,
+): Thread | undefined =>
+  queryClient.setQueryData<Thread>(
+    chatKeys.thread(id),
+    thread => thread && change(thread),
+  );
+
+/** Catches up now if the chat is open; opening it does so anyway. */
+export const refetchThread = (id: string): Promise<void> =>
+  queryClient.invalidateQueries({queryKey: chatKeys.thread(id)});
+
+export async function receiveMessage(message: Message): Promise<void> {
+  const {conversationId: id, seq} = message;
+  if (!heldThread(id)) {
+    // A first page that is on its way may be from before this message.
+    await refetchThread(id);
+  }
+  const thread = patchThread(id, held => withLiveMessage(held, message));
+  if (thread && seq && seq > thread.syncedSeq) {
+    await refetchThread(id);
+  }
+}
+
+export function forgetChat(id: string): void {
+  queryClient.removeQueries({queryKey: chatKeys.thread(id)});
+  queryClient.removeQueries({queryKey: chatKeys.detail(id)});
+  keepDraft(id, '');
+  dropUnsent(({conversationId}) => conversationId === id);
+}

@@ -1,0 +1,6 @@
+import {chatApi} from '../../services/chatApi';
+import {useAction, type ActionOf} from '../useAction';
+import {patchMuted} from './chatCache';
+
+export const useMuteChat = (): ActionOf<typeof chatApi.update> =>
+  useAction(chatApi.update, ({id, muted}) => patchMuted(id, muted));

@@ -1,0 +1,39 @@
+import {CATCH_UP_REACH} from '@hitoase/contract/chat';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {chatApi} from '../../services/chatApi';
+import {withCatchUp, withLiveMessage, type Thread} from '../../utils/thread';
+import {chatKeys, heldThread, patchThread} from './chatCache';
+
+/** Image URLs last at least 45 minutes. */
+const FRESH_MS = 30 * 60 * 1000;
+
+async function loadNewest(id: string): Promise<Thread> {
+  const {items, nextCursor, lastSeq} = await chatApi.messages({id});
+  const arrivedMeanwhile = (heldThread(id)?.messages ?? []).filter(
+    ({seq}) => seq && seq > lastSeq,
+  );
+  return arrivedMeanwhile.reduce(withLiveMessage, {
+    messages: items,
+    olderCursor: nextCursor,
+    syncedSeq: lastSeq,
+    loadedAt: Date.now(),
+  });
+}
+
+const canCatchUp = ({messages, syncedSeq, loadedAt}: Thread): boolean =>
+  Date.now() - loadedAt < FRESH_MS &&
+  syncedSeq - (messages[0]?.seq ?? syncedSeq) <= CATCH_UP_REACH;
+
+/** Fetches just what was missed, unless what is held is too old to mend. */
+async function synchronise(id: string): Promise<Thread> {
+  const asked = heldThread(id);
+  if (!asked || !canCatchUp(asked)) {
+    return loadNewest(id);
+  }
+  const page = await chatApi.messages({id, after: asked.syncedSeq});
+  const thread = patchThread(id, held => withCatchUp(held, asked, page));
+  return thread && !page.nextCursor ? thread : synchronise(id);
+}
+
+export const useThread = (id: string): UseQueryResult<Thread> =>
+  useQuery({queryKey: chatKeys.thread(id), queryFn: () => synchronise(id)});

@@ -1,0 +1,26 @@
+import type {TeamDetail} from '@hitoase/contract/teams';
+import type {QueryKey} from '@tanstack/react-query';
+import {queryClient} from '../../services/queryClient';
+import {chatKeys, refetchInbox} from '../chat/chatCache';
+
+export const teamKeys = {
+  all: ['teams'],
+  mine: ['teams', 'mine'],
+  received: ['teams', 'received'],
+  detail: (id: string): QueryKey => ['teams', id],
+  sent: (id: string): QueryKey => ['teams', id, 'sent'],
+  search: (id: string, q: string): QueryKey => ['teams', id, 'search', q],
+  link: (token: string): QueryKey => ['teams', 'link', token],
+};
+
+/** Chats show their team's name, photo and members, so they follow. */
+export function refetchTeams(): Promise<void> {
+  refetchInbox();
+  void queryClient.invalidateQueries({queryKey: chatKeys.details});
+  return queryClient.invalidateQueries({queryKey: teamKeys.all});
+}
+
+export function keepTeam(team: TeamDetail): void {
+  queryClient.setQueryData(teamKeys.detail(team.id), team);
+  void refetchTeams();
+}

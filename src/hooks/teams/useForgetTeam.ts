@@ -1,0 +1,38 @@
+import type {Team} from '@hitoase/contract/teams';
+import {CommonActions, useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {queryClient} from '../../services/queryClient';
+import {showToast} from '../../utils/toast';
+import {forgetChat} from '../chat/chatCache';
+import {refetchTeams, teamKeys} from './teamCache';
+
+const INBOX = {name: 'Tabs', params: {screen: 'Inbox'}};
+
+/** For a team that the user is out of: closes its screens and drops its data. */
+export function useForgetTeam(): (
+  team: Pick<Team, 'id' | 'conversationId'>,
+) => void {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  function closeScreensOf(ids: unknown[]): void {
+    const open = navigation.getState()?.routes ?? [];
+    const kept = open.filter(
+      ({params}) => !ids.includes((params as {id?: string} | undefined)?.id),
+    );
+    if (kept.length < open.length) {
+      const routes = kept.length > 0 ? kept : [INBOX];
+      navigation.dispatch(
+        CommonActions.reset({index: routes.length - 1, routes} as never),
+      );
+      showToast(t('teams.noLongerMember'), 'info');
+    }
+  }
+
+  return ({id, conversationId}) => {
+    closeScreensOf([id, conversationId]);
+    forgetChat(conversationId);
+    queryClient.removeQueries({queryKey: teamKeys.detail(id)});
+    void refetchTeams();
+  };
+}

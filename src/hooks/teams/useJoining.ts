@@ -1,0 +1,33 @@
+import type {TeamPreview} from '@hitoase/contract/teams';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {hasCode} from '../../services/apiError';
+import {invitesApi} from '../../services/teamsApi';
+import {useAction, type ActionOf} from '../useAction';
+import {keepTeam, teamKeys} from './teamCache';
+
+export const useReceivedInvites = (): UseQueryResult<TeamPreview[]> =>
+  useQuery({
+    queryKey: teamKeys.received,
+    queryFn: async () => (await invitesApi.received()).items,
+  });
+
+/** The team behind a link, or null if the link no longer works. */
+export const useLinkedTeam = (
+  token: string,
+): UseQueryResult<TeamPreview | null> =>
+  useQuery({
+    queryKey: teamKeys.link(token),
+    queryFn: () =>
+      invitesApi
+        .previewLink({token})
+        .catch((error: Error) =>
+          hasCode(error, 'invite-link-dead') ? null : Promise.reject(error),
+        ),
+    meta: {fleeting: true},
+  });
+
+export const useAcceptInvite = (): ActionOf<typeof invitesApi.accept> =>
+  useAction(invitesApi.accept, keepTeam);
+
+export const useJoinByLink = (): ActionOf<typeof invitesApi.joinByLink> =>
+  useAction(invitesApi.joinByLink, keepTeam);

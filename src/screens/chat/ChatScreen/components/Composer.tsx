@@ -1,0 +1,107 @@
+import {MESSAGE_MAX, messageText} from '@hitoase/contract/chat';
+import {countCharacters} from '@hitoase/contract/fields';
+import {clsx} from 'clsx';
+import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
+import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
+import {useRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, type TextInput} from 'react-native';
+import {describeIssue} from '../../../../../translations/translator';
+import {BottomBar} from '../../../../components/BottomBar';
+import {PlainInput} from '../../../../components/form/PlainInput';
+import {IconButton} from '../../../../components/IconButton';
+import {Typography} from '../../../../components/Typography';
+import {useOnline} from '../../../../store/connection';
+import {keepDraft, useOutbox} from '../../../../store/outbox';
+
+interface Props {
+  id: string;
+  onSend: (text: string) => void;
+  onPickPhotos: () => void;
+}
+
+interface KeyPress {
+  key: string;
+  keyCode?: number;
+  shiftKey?: boolean;
+  isComposing?: boolean;
+}
+
+const IME_KEY_CODE = 229;
+const COUNTER_FROM = MESSAGE_MAX * 0.9;
+
+/**
+ * Enter also confirms a Japanese conversion, so it sends only where the
+ * keyboard says that none is under way. A phone's Return starts a new line.
+ */
+const sends = ({key, keyCode, shiftKey, isComposing}: KeyPress): boolean =>
+  key === 'Enter' &&
+  !shiftKey &&
+  isComposing === false &&
+  keyCode !== IME_KEY_CODE;
+
+export function Composer({id, onSend, onPickPhotos}: Props): ReactNode {
+  const {t} = useTranslation();
+  const online = useOnline();
+  const input = useRef<TextInput>(null);
+  const draft = useOutbox(({drafts}) => drafts[id] ?? '');
+  const length = countCharacters(draft);
+  const {data: text, error} = messageText.safeParse(draft);
+  const issue = error?.issues[0];
+
+  function send(): void {
+    if (online && text) {
+      onSend(text);
+      keepDraft(id, '');
+      input.current?.clear();
+    }
+  }
+
+  return (
+    <BottomBar>
+      {(issue || length >= COUNTER_FROM) && (
+        <Typography
+          variant="caption"
+          tone={issue ? 'error' : 'soft'}
+          className="text-center">
+          {issue && `${describeIssue(t, issue.message)} `}
+          {length}/{MESSAGE_MAX}
+        </Typography>
+      )}
+      <View className="flex-row items-end gap-2">
+        <IconButton
+          variant="page"
+          icon={Gallery}
+          label={t('chat.sendPhoto')}
+          disabled={!online}
+          onPress={onPickPhotos}
+        />
+        <PlainInput
+          ref={input}
+          multiline
+          aria-label={t('chat.message')}
+          placeholder={t('chat.message')}
+          defaultValue={draft}
+          onChangeText={typed => keepDraft(id, typed)}
+          onKeyPress={event => {
+            if (sends(event.nativeEvent)) {
+              event.preventDefault();
+              send();
+            }
+          }}
+          className={clsx(
+            'max-h-32 min-h-11 flex-1 rounded-[22px] border px-4 py-2.5 text-[14px] font-medium web:[field-sizing:content]',
+            issue ? 'border-error' : 'border-outline focus:border-ink',
+          )}
+        />
+        <IconButton
+          variant="fill"
+          icon={Send2}
+          label={t('chat.send')}
+          disabled={!online || !text}
+          onPress={send}
+        />
+      </View>
+    </BottomBar>
+  );
+}

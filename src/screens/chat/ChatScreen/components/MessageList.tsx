@@ -1,0 +1,126 @@
+import type {Person} from '@hitoase/contract/people';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
+import {
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ActionButton} from '../../../../components/ActionButton';
+import {IconButton} from '../../../../components/IconButton';
+import {Tag} from '../../../../components/Tag';
+import {Typography} from '../../../../components/Typography';
+import {GUTTER} from '../../../../constants/layout';
+import {useOlderMessages} from '../../../../hooks/chat/useOlderMessages';
+import {useOnline} from '../../../../store/connection';
+import {usePastDay} from '../../usePastDay';
+import type {Row} from '../rows';
+import {MessageRow} from './MessageRow';
+
+interface Props {
+  ref: RefObject<FlashListRef<Row> | null>;
+  id: string;
+  rows: Row[];
+  members?: Person[];
+  hasOlder: boolean;
+  /** Shown under the last message. */
+  children: ReactNode;
+}
+
+/** Within this share of a screen from the end, the list follows new messages. */
+const FOLLOW_WITHIN = 0.4;
+const ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: FOLLOW_WITHIN,
+  animateAutoScrollToBottom: false,
+};
+
+export function MessageList({
+  ref,
+  id,
+  rows,
+  members,
+  hasOlder,
+  children,
+}: Props): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'chat'});
+  const pastDay = usePastDay('day');
+  const online = useOnline();
+  const older = useOlderMessages(id);
+  const [scrolledBack, setScrolledBack] = useState(false);
+
+  function renderRow({item: row}: {item: Row}): ReactElement {
+    switch (row.type) {
+      case 'day':
+        return (
+          <View className="items-center pb-3 pt-1">
+            <Tag label={pastDay(row.at)} />
+          </View>
+        );
+      case 'name':
+        return (
+          <Typography
+            variant="caption"
+            tone="soft"
+            numberOfLines={1}
+            className="pb-0.5 pl-11">
+            {row.nickname}
+          </Typography>
+        );
+      default:
+        return <MessageRow row={row} members={members} />;
+    }
+  }
+
+  return (
+    <View role="log" aria-label={t('messages')} className="flex-1">
+      <FlashList
+        ref={ref}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({key}) => key}
+        getItemType={({type}) => type}
+        maintainVisibleContentPosition={ANCHORING}
+        contentContainerStyle={{paddingHorizontal: GUTTER}}
+        keyboardShouldPersistTaps="handled"
+        onStartReached={hasOlder && online ? older.load : undefined}
+        onStartReachedThreshold={1}
+        onScroll={({nativeEvent}) => {
+          const {contentSize, contentOffset, layoutMeasurement} = nativeEvent;
+          const below = contentSize.height - contentOffset.y;
+          setScrolledBack(
+            below > layoutMeasurement.height * (1 + FOLLOW_WITHIN),
+          );
+        }}
+        ListHeaderComponent={
+          // Of one height with or without its button, so that nothing jumps.
+          <View className="h-11">
+            {hasOlder && (
+              <ActionButton
+                variant="text"
+                compact
+                needsNetwork
+                label={t('showOlder')}
+                pending={older.loading}
+                onPress={older.load}
+              />
+            )}
+          </View>
+        }
+        ListFooterComponent={<View>{children}</View>}
+      />
+      {scrolledBack && (
+        <IconButton
+          variant="fill"
+          icon={ArrowDown2}
+          label={t('showNewest')}
+          onPress={() => ref.current?.scrollToEnd({animated: false})}
+          className="absolute bottom-3 right-5"
+        />
+      )}
+    </View>
+  );
+}

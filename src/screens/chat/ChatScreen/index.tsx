@@ -1,0 +1,46 @@
+import type {StaticScreenProps} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {Screen} from '../../../components/Screen';
+import {Loaded} from '../../../components/states/Loaded';
+import {Bone, Skeleton} from '../../../components/states/Skeleton';
+import {StaleBanner} from '../../../components/states/StaleBanner';
+import {useConversation} from '../../../hooks/chat/useConversation';
+import {useReading} from '../../../hooks/chat/useReading';
+import {useThread} from '../../../hooks/chat/useThread';
+import {ChatBody} from './components/ChatBody';
+import {ChatHeader} from './components/ChatHeader';
+
+const skeleton = (
+  <View className="flex-1 justify-end px-5 pb-28">
+    <Skeleton>
+      <Bone className="h-16 w-2/3" />
+      <Bone className="h-10 w-1/2" />
+      <Bone className="h-16 w-2/3 self-end" />
+      <Bone className="h-10 w-1/3" />
+    </Skeleton>
+  </View>
+);
+
+export function ChatScreen({
+  route,
+}: StaticScreenProps<{id: string}>): ReactNode {
+  const {id} = route.params;
+  const {chat, live} = useConversation(id);
+  const query = useThread(id);
+  useReading(id, query.data?.syncedSeq);
+
+  return (
+    <Screen>
+      <ChatHeader chat={chat} live={live} />
+      <Loaded query={query} skeleton={skeleton}>
+        {thread => (
+          <>
+            <StaleBanner query={query} />
+            <ChatBody key={id} id={id} chat={chat} thread={thread} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

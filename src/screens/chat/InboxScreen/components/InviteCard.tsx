@@ -1,0 +1,20 @@
+import type {TeamPreview} from '@hitoase/contract/teams';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Typography} from '../../../../components/Typography';
+import {InviteAnswer} from '../../../teams/components/InviteAnswer';
+import {TeamRow} from '../../../teams/components/TeamRow';
+
+export function InviteCard({team}: {team: TeamPreview}): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <View className="mb-3 gap-1.5 rounded-3xl bg-accent-soft p-4">
+      <Typography variant="tag" tone="accent-text">
+        {t('invites.from', {name: team.owner.nickname})}
+      </Typography>
+      <TeamRow team={team} />
+      <InviteAnswer team={team} compact />
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import {TEAM_NAME_MAX, teamRoutes, type Team} from '@hitoase/contract/teams';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FormScreen} from '../../components/form/FormScreen';
+import {PhotoField} from '../../components/form/PhotoField';
+import {TextField} from '../../components/form/TextField';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {Loaded} from '../../components/states/Loaded';
+import {useTeam} from '../../hooks/teams/useTeam';
+import {useUpdateTeam} from '../../hooks/teams/useTeamActions';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {TeamPageSkeleton} from './components/TeamPage';
+
+function EditForm({team: {id, name, photo}}: {team: Team}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const update = useUpdateTeam();
+  const form = useSchemaForm(
+    teamRoutes.update.input,
+    {id, name, photoId: photo?.id},
+    async changes => {
+      await update.attempt(changes);
+      navigation.dispatch(StackActions.popTo('Team', {id}));
+    },
+  );
+
+  return (
+    <FormScreen form={form} title={t('teams.edit')} action={t('actions.save')}>
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('teams.name')}
+        max={TEAM_NAME_MAX}
+      />
+      <PhotoField
+        form={form}
+        name="photoId"
+        label={t('teams.photo')}
+        optional
+        initial={photo}
+      />
+    </FormScreen>
+  );
+}
+
+export function EditTeamScreen({
+  route,
+}: StaticScreenProps<{id: string}>): ReactNode {
+  const query = useTeam(route.params.id);
+  return query.data ? (
+    <EditForm team={query.data} />
+  ) : (
+    <Screen>
+      <ScreenHeader />
+      <Loaded query={query} skeleton={<TeamPageSkeleton />}>
+        {() => null}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import type {Member, TeamDetail} from '@hitoase/contract/teams';
+import {useNavigation} from '@react-navigation/native';
+import UserMinus from 'iconsax-react-nativejs/dist/esm/UserMinus';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ActionButton} from '../../../../components/ActionButton';
+import {Avatar} from '../../../../components/Avatar';
+import {Card} from '../../../../components/Card';
+import {IconButton} from '../../../../components/IconButton';
+import {ListRow} from '../../../../components/ListRow';
+import {SectionHeader} from '../../../../components/SectionHeader';
+import {Tag} from '../../../../components/Tag';
+import {useRemoveMember} from '../../../../hooks/teams/useTeamActions';
+import {useOnline} from '../../../../store/connection';
+import {useMyId} from '../../../../store/session';
+
+const SHOWN_AT_FIRST = 12;
+
+export function Members({team}: {team: TeamDetail}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const myId = useMyId();
+  const remove = useRemoveMember();
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const {id, members} = team;
+  const mine = team.ownerId === myId;
+
+  const askToRemove = ({id: userId, nickname: name}: Member): void =>
+    remove.confirmThenRun(
+      {
+        title: t('teams.remove.title', {name}),
+        message: t('teams.remove.message'),
+        action: t('teams.remove.action'),
+        destructive: true,
+      },
+      {id, userId},
+    );
+
+  return (
+    <View>
+      <SectionHeader title={t('teams.memberList')}>
+        {mine && (
+          <ActionButton
+            variant="text"
+            compact
+            label={t('invites.invite')}
+            onPress={() => navigation.navigate('InviteToTeam', {id})}
+          />
+        )}
+      </SectionHeader>
+      <Card rows>
+        {members.slice(0, shown).map(member => (
+          <ListRow
+            key={member.id}
+            leading={<Avatar of={member} />}
+            title={member.nickname}
+            caption={t(`regions.${member.region}`)}
+            note={
+              member.role === 'owner' ? (
+                <Tag tone="price" label={t('teams.owner')} />
+              ) : (
+                member.id === myId && (
+                  <Tag tone="accent-text" label={t('teams.you')} />
+                )
+              )
+            }
+            control={
+              mine &&
+              member.id !== myId && (
+                <IconButton
+                  variant="page"
+                  icon={UserMinus}
+                  label={t('teams.remove.label', {name: member.nickname})}
+                  disabled={!online || remove.pending}
+                  onPress={() => askToRemove(member)}
+                />
+              )
+            }
+          />
+        ))}
+        {members.length > shown && (
+          <ActionButton
+            variant="text"
+            compact
+            label={t('actions.showMore')}
+            onPress={() => setShown(Infinity)}
+          />
+        )}
+      </Card>
+    </View>
+  );
+}

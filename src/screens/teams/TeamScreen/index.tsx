@@ -1,0 +1,72 @@
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import Message from 'iconsax-react-nativejs/dist/esm/Message';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../../../components/ActionButton';
+import {BottomBar} from '../../../components/BottomBar';
+import {Screen} from '../../../components/Screen';
+import {ScreenHeader} from '../../../components/ScreenHeader';
+import {Loaded} from '../../../components/states/Loaded';
+import {useReceivedInvites} from '../../../hooks/teams/useJoining';
+import {useTeam} from '../../../hooks/teams/useTeam';
+import {Invitation} from '../components/Invitation';
+import {InviteAnswer} from '../components/InviteAnswer';
+import {TeamPage, TeamPageSkeleton} from '../components/TeamPage';
+import {Members} from './components/Members';
+import {TeamActions} from './components/TeamActions';
+
+export function TeamScreen({
+  route,
+}: StaticScreenProps<{id: string}>): ReactNode {
+  const {id} = route.params;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const query = useTeam(id);
+  const invite = useReceivedInvites().data?.find(team => team.id === id);
+
+  if (invite) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('invites.received')} />
+        <Invitation team={invite}>
+          <InviteAnswer
+            team={invite}
+            onDeclined={() => navigation.dispatch(StackActions.popTo('Tabs'))}
+          />
+        </Invitation>
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={t('teams.team')} />
+      <Loaded query={query} skeleton={<TeamPageSkeleton />}>
+        {team => (
+          <>
+            <TeamPage team={team} onRefresh={query.refetch}>
+              <Members team={team} />
+              <TeamActions team={team} />
+            </TeamPage>
+            <BottomBar>
+              <ActionButton
+                icon={Message}
+                label={t('teams.openChat')}
+                onPress={() =>
+                  navigation.navigate(
+                    'Chat',
+                    {id: team.conversationId},
+                    {pop: true},
+                  )
+                }
+              />
+            </BottomBar>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

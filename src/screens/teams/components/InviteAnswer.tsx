@@ -1,0 +1,55 @@
+import type {Team} from '@hitoase/contract/teams';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {ActionButton} from '../../../components/ActionButton';
+import {useWithdrawInvite} from '../../../hooks/teams/useInviting';
+import {useAcceptInvite} from '../../../hooks/teams/useJoining';
+import {useMyId} from '../../../store/session';
+import {showToast} from '../../../utils/toast';
+
+interface Props {
+  team: Team;
+  compact?: boolean;
+  onDeclined?: () => void;
+}
+
+export function InviteAnswer({
+  team: {id, name},
+  compact,
+  onDeclined,
+}: Props): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'invites'});
+  const userId = useMyId() ?? '';
+  const accept = useAcceptInvite();
+  const decline = useWithdrawInvite();
+  const question = {
+    title: t('declineTitle', {name}),
+    message: t('declineMessage'),
+    action: t('decline'),
+    destructive: true,
+  };
+  return (
+    <View className="flex-row gap-2">
+      <ActionButton
+        variant="outline"
+        compact={compact}
+        needsNetwork
+        label={t('decline')}
+        pending={decline.pending}
+        onPress={() =>
+          decline.confirmThenRun(question, {id, userId}, onDeclined)
+        }
+        className="flex-1"
+      />
+      <ActionButton
+        compact={compact}
+        needsNetwork
+        label={t('accept')}
+        pending={accept.pending}
+        onPress={() => accept.run({id}, () => showToast(t('joined', {name})))}
+        className="flex-1"
+      />
+    </View>
+  );
+}

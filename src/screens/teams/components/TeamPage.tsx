@@ -1,0 +1,54 @@
+import type {Team} from '@hitoase/contract/teams';
+import People from 'iconsax-react-nativejs/dist/esm/People';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {FieldCover} from '../../../components/art/FieldCover';
+import {sportGlyphs} from '../../../components/art/sportGlyphs';
+import {Avatar} from '../../../components/Avatar';
+import {ScrollBody} from '../../../components/ScrollBody';
+import {Bone, Skeleton} from '../../../components/states/Skeleton';
+import {Tag} from '../../../components/Tag';
+import {Typography} from '../../../components/Typography';
+
+interface Props {
+  team: Team;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+export const TeamPageSkeleton = (): ReactNode => (
+  <Skeleton>
+    <Bone className="mx-5 h-64" />
+    <Bone className="mx-5 h-6 w-32" />
+    <Bone className="mx-5 h-44" />
+  </Skeleton>
+);
+
+/** A team's crest and name on its sport's ground, above whatever else is shown. */
+export function TeamPage({team, onRefresh, children}: Props): ReactNode {
+  const {t} = useTranslation();
+  const {sport, memberCount: count} = team;
+  return (
+    <ScrollBody onRefresh={onRefresh}>
+      <View className="overflow-hidden rounded-3xl bg-card">
+        <View className="h-32">
+          <FieldCover sport={sport} />
+        </View>
+        <View className="-mt-12 items-center gap-2 px-4 pb-5">
+          <View className="rounded-full bg-card p-1">
+            <Avatar of={team} size={88} />
+          </View>
+          <Typography role="heading" variant="title" className="text-center">
+            {team.name}
+          </Typography>
+          <View className="flex-row flex-wrap justify-center gap-2">
+            <Tag icon={sportGlyphs[sport]} label={t(`sports.${sport}`)} />
+            <Tag icon={People} label={t('teams.members', {count})} />
+          </View>
+        </View>
+      </View>
+      {children}
+    </ScrollBody>
+  );
+}

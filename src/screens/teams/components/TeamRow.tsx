@@ -1,0 +1,23 @@
+import type {Team} from '@hitoase/contract/teams';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '../../../components/Avatar';
+import {ListRow} from '../../../components/ListRow';
+import {Tag} from '../../../components/Tag';
+import {useMyId} from '../../../store/session';
+
+export function TeamRow({team}: {team: Team}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const mine = team.ownerId === useMyId();
+  return (
+    <ListRow
+      leading={<Avatar of={team} />}
+      title={team.name}
+      caption={`${t(`sports.${team.sport}`)} · ${t('teams.members', {count: team.memberCount})}`}
+      note={mine && <Tag tone="price" label={t('teams.owner')} />}
+      onPress={() => navigation.navigate('Team', {id: team.id})}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type {Message, MessagePage} from '@hitoase/contract/chat';
+
+/** The part of a conversation that the app holds. */
+export interface Thread {
+  /** In order, with own images that are still being checked at the end. */
+  messages: Message[];
+  olderCursor: string | null;
+  /** Nothing up to this seq was missed, so a catch-up starts here. */
+  syncedSeq: number;
+  loadedAt: number;
+}
+
+const placeOf = ({seq}: Message): number => seq ?? Number.MAX_SAFE_INTEGER;
+
+/** A late acknowledgement never takes a message's seq away again. */
+export function mergeMessages(held: Message[], more: Message[]): Message[] {
+  const byId = new Map<string, Message>();
+  for (const message of [...held, ...more]) {
+    if (!byId.get(message.id)?.seq) {
+      byId.set(message.id, message);
+    }
+  }
+  return [...byId.values()].sort((a, b) => placeOf(a) - placeOf(b));
+}
+
+export const withLiveMessage = (thread: Thread, message: Message): Thread => ({
+  ...thread,
+  messages: mergeMessages(thread.messages, [message]),
+  syncedSeq:
+    message.seq === thread.syncedSeq + 1 ? message.seq : thread.syncedSeq,
+});
+
+export const withoutMessages = (
+  thread: Thread,
+  matches: (message: Message) => boolean,
+): Thread => ({
+  ...thread,
+  messages: thread.messages.filter(message => !matches(message)),
+});
+
+/** `asked` is the thread as it stood when the page was requested. */
+export function withCatchUp(
+  thread: Thread,
+  asked: Thread,
+  {items, removedIds, nextCursor, lastSeq}: MessagePage,
+): Thread {
+  // The page brings back those that still wait for their check.
+  const waiting = asked.messages.filter(({seq}) => !seq).map(({id}) => id);
+  const {messages} = withoutMessages(thread, ({id, seq}) =>
+    (seq ? removedIds : waiting).includes(id),
+  );
+  return {
+    ...thread,
+    messages: mergeMessages(messages, items),
+    syncedSeq: Number(nextCursor ?? lastSeq),
+  };
+}
