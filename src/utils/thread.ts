@@ -44,14 +44,12 @@ export function withCatchUp(
   asked: Thread,
   {items, removedIds, nextCursor, lastSeq}: MessagePage,
 ): Thread {
-  // The page brings back those that still wait for their check.
-  const waiting = asked.messages.filter(({seq}) => !seq).map(({id}) => id);
+  const syncedSeq = Number(nextCursor ?? lastSeq);
+  // The page brings back those of its stretch, and those waiting, that remain.
   const {messages} = withoutMessages(thread, ({id, seq}) =>
-    (seq ? removedIds : waiting).includes(id),
+    seq
+      ? removedIds.includes(id) || (seq > asked.syncedSeq && seq <= syncedSeq)
+      : asked.messages.some(message => message.id === id),
   );
-  return {
-    ...thread,
-    messages: mergeMessages(messages, items),
-    syncedSeq: Number(nextCursor ?? lastSeq),
-  };
+  return {...thread, syncedSeq, messages: mergeMessages(messages, items)};
 }

@@ -13,19 +13,24 @@ export const chatKeys = {
   thread: (id: string): QueryKey => ['threads', id],
 };
 
-const INBOX_PAUSE_MS = 1000;
-let inboxRefetchAt = 0;
+const INBOX_PAUSE_MS = 500;
+let inbox: 'ready' | 'pausing' | 'due' = 'ready';
 
-/** At once, but in a burst of messages no more than once a second. */
+/** At once, but in a burst of messages no more than twice a second. */
 export function refetchInbox(): void {
-  const now = performance.now();
-  if (inboxRefetchAt < now) {
-    inboxRefetchAt = Math.max(now, inboxRefetchAt + INBOX_PAUSE_MS);
-    setTimeout(
-      () => void queryClient.invalidateQueries({queryKey: chatKeys.inbox}),
-      inboxRefetchAt - now,
-    );
+  if (inbox !== 'ready') {
+    inbox = 'due';
+    return;
   }
+  inbox = 'pausing';
+  void queryClient.invalidateQueries({queryKey: chatKeys.inbox});
+  setTimeout(() => {
+    const due = inbox === 'due';
+    inbox = 'ready';
+    if (due) {
+      refetchInbox();
+    }
+  }, INBOX_PAUSE_MS);
 }
 
 export const patchMuted = (id: string, muted: boolean): unknown =>
