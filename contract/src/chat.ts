@@ -114,7 +114,10 @@ export const chatCommands = {
   },
 } satisfies Record<string, Command>;
 
-export const chatRefusals = {'chat-with-self': 400} as const;
+export const chatRefusals = {
+  'chat-with-self': 400,
+  'photo-not-allowed': 409,
+} as const;
 
 export interface ChatServerEvents {
   'message:new': (message: Message) => void;

@@ -1,17 +1,30 @@
 import {teamRoutes} from '@hitoase/contract/teams';
 import {asOwner} from '../features/teams/members';
-import {selectTeam} from '../features/teams/queries';
+import {selectTeam, type LockedTeam} from '../features/teams/queries';
 import {closeTeam, editTeam} from '../features/teams/service';
+import {
+  announceTeamName,
+  withdrawDeletedTeam,
+} from '../features/tournaments/teams';
+import type {Transaction} from '../platform/database/database';
 import type {Platform} from '../platform/platform';
+
+async function deleteTeam(tx: Transaction, team: LockedTeam): Promise<void> {
+  await withdrawDeletedTeam(tx, team.id);
+  await closeTeam(tx, team);
+}
 
 export function mountTeamWorkflows({context, api}: Platform): void {
   api.serve(teamRoutes.update, ({viewer, input: {id, ...changes}}) =>
     asOwner(context, viewer.id, id, async (tx, team) => {
       await editTeam(tx, team, changes);
+      if (changes.name && changes.name !== team.name) {
+        await announceTeamName(tx, id);
+      }
       return selectTeam(tx, viewer, id);
     }),
   );
   api.serve(teamRoutes.delete, ({viewer, input}) =>
-    asOwner(context, viewer.id, input.id, closeTeam),
+    asOwner(context, viewer.id, input.id, deleteTeam),
   );
 }

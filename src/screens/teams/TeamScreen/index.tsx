@@ -11,6 +11,7 @@ import {BottomBar} from '../../../components/BottomBar';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {Loaded} from '../../../components/states/Loaded';
+import {TeamTournaments} from '../../../components/tournaments/TeamTournaments';
 import {useReceivedInvites} from '../../../hooks/teams/useJoining';
 import {useTeam} from '../../../hooks/teams/useTeam';
 import {Invitation} from '../components/Invitation';
@@ -49,6 +50,7 @@ export function TeamScreen({
           <>
             <TeamPage team={team} onRefresh={query.refetch}>
               <Members team={team} />
+              <TeamTournaments teamId={id} />
               <TeamActions team={team} />
             </TeamPage>
             <BottomBar>
