@@ -1,4 +1,5 @@
 import type {DevServer} from '../server/startDevServer';
+import {seedChats} from './chats';
 import {seedEvents} from './events';
 import {seedFavourites} from './favourites';
 import {seedPeople} from './people';
@@ -22,5 +23,6 @@ export async function seedIfEmpty({
   await seedEvents(people);
   await seedTournaments(people, teams);
   await seedFavourites(people);
+  await seedChats({url, clock}, people, teams);
   clock.set(Date.now());
 }
