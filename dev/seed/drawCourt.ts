@@ -38,9 +38,13 @@ export const drawnSports = Object.keys(looks) as DrawnSport[];
 type Look = (typeof looks)[DrawnSport];
 
 const [WIDTH, HEIGHT] = [1200, 800];
+export const AROUND_BALL = {left: 456, top: 208, width: 480, height: 480};
+
 // From here on, lengths are in picture heights, and x counts from the middle.
 const HORIZON = 0.3;
 const BALL = {x: 0.12, y: 0.56, radius: 0.17};
+/** Of the court and the ball's seams, in radians. */
+const TURN = 0.5;
 
 function mix(from: number, to: number, amount: number): number {
   const share = Math.min(1, Math.max(0, amount));
@@ -53,8 +57,8 @@ function mix(from: number, to: number, amount: number): number {
   return colour;
 }
 
-function skyAt(look: Look, x: number, y: number, turn: number): number {
-  const along = x * 14 + turn * 9;
+function skyAt(look: Look, x: number, y: number): number {
+  const along = x * 14;
   const treetops =
     0.04 +
     0.025 * Math.abs(Math.sin(along)) +
@@ -67,10 +71,10 @@ function skyAt(look: Look, x: number, y: number, turn: number): number {
   );
 }
 
-function floorAt(look: Look, x: number, y: number, turn: number): number {
+function floorAt(look: Look, x: number, y: number): number {
   const depth = 1 / (y - HORIZON + 0.06);
-  const u = x * depth * Math.cos(turn) - (depth - 3) * Math.sin(turn);
-  const v = x * depth * Math.sin(turn) + (depth - 3) * Math.cos(turn);
+  const u = x * depth * Math.cos(TURN) - (depth - 3) * Math.sin(TURN);
+  const v = x * depth * Math.sin(TURN) + (depth - 3) * Math.cos(TURN);
   const toLine = Math.min(
     Math.abs(v),
     Math.abs(Math.sqrt(u * u + v * v) - 1.3),
@@ -82,30 +86,30 @@ function floorAt(look: Look, x: number, y: number, turn: number): number {
   return mix(mix(lined, 0, 0.55 - shadow * 11), look.haze, depth / 45);
 }
 
-function ballAt(look: Look, [x, y, z]: Triple, turn: number): number {
-  const across = x * Math.cos(turn) + y * Math.sin(turn);
+function ballAt(look: Look, [x, y, z]: Triple): number {
+  const across = x * Math.cos(TURN) + y * Math.sin(TURN);
   const toSeam = Math.abs(Math.abs(across + 0.25 * z) - 0.75 + 0.4 * z);
   const skin = mix(look.ball, look.seam, (0.035 - toSeam) * 90);
   return mix(skin, 0, 0.42 + 0.22 * x + 0.28 * y - 0.35 * z);
 }
 
-function colourAt(look: Look, x: number, y: number, turn: number): number {
-  const behind = (y < HORIZON ? skyAt : floorAt)(look, x, y, turn);
+function colourAt(look: Look, x: number, y: number): number {
+  const behind = (y < HORIZON ? skyAt : floorAt)(look, x, y);
   const dx = (x - BALL.x) / BALL.radius;
   const dy = (y - BALL.y) / BALL.radius;
   const inside = 1 - dx * dx - dy * dy;
   return inside > 0
-    ? mix(behind, ballAt(look, [dx, dy, Math.sqrt(inside)], turn), inside * 60)
+    ? mix(behind, ballAt(look, [dx, dy, Math.sqrt(inside)]), inside * 60)
     : behind;
 }
 
-/** A ball on a court, seen from the side that `turn` gives in radians. */
-export function drawCourt(sport: DrawnSport, turn = 0.5): Sharp {
+/** A ball on a court, under a row of trees. */
+export function drawCourt(sport: DrawnSport): Sharp {
   const pixels = Buffer.alloc(WIDTH * HEIGHT * 3);
   for (let at = 0; at < WIDTH * HEIGHT; at++) {
     const x = ((at % WIDTH) - WIDTH / 2) / HEIGHT;
     const y = Math.floor(at / WIDTH) / HEIGHT;
-    pixels.writeUIntBE(colourAt(looks[sport], x, y, turn), at * 3, 3);
+    pixels.writeUIntBE(colourAt(looks[sport], x, y), at * 3, 3);
   }
   return sharp(pixels, {raw: {width: WIDTH, height: HEIGHT, channels: 3}}).jpeg(
     {quality: 90},

@@ -2,6 +2,7 @@ import {accountRoutes} from '@hitoase/contract/accounts';
 import {discoveryRoutes} from '@hitoase/contract/discovery';
 import {eventRoutes} from '@hitoase/contract/events';
 import {teamRoutes} from '@hitoase/contract/teams';
+import {isFuture} from 'date-fns';
 import type {Sharp} from 'sharp';
 import {decideImage} from '../../server/src/features/console/imageReview';
 import {changeRole} from '../../server/src/features/console/roles';
@@ -26,7 +27,9 @@ export async function seedImages(
     const court = drawCourt(sport);
     const ball = court.clone().extract(AROUND_BALL);
     const events = await people.aki.call(discoveryRoutes.list, {sport});
-    const event = events.items.find(({isTournament}) => !isTournament);
+    const event = events.items.find(
+      ({isTournament, startsAt}) => !isTournament && isFuture(startsAt),
+    );
     const host = Object.values(people).find(({id}) => id === event?.hostId);
     if (event && host) {
       const photoIds = [await upload(host, court), await upload(host, ball)];

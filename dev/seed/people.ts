@@ -28,6 +28,7 @@ export type People = Record<keyof typeof cast, Actor>;
 const emailOf = (name: string): string => `${name}@example.com`;
 
 export const testLogins = ['aki', 'ren', 'yui'].map(emailOf);
+export const moderatorLogin = emailOf('misaki');
 
 export async function seedPeople(url: string): Promise<People> {
   const people: Record<string, Actor> = {};

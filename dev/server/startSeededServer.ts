@@ -1,6 +1,6 @@
 import type {ImageScanner} from '../../server/src/platform/imageScanner';
 import {loadModule} from '../../server/src/platform/loadModule';
-import {PASSWORD, testLogins} from '../seed/people';
+import {moderatorLogin, PASSWORD, testLogins} from '../seed/people';
 import {seedIfEmpty} from '../seed/seed';
 import {databaseUrl} from './database';
 import {localScanner} from './localScanner';
@@ -20,7 +20,9 @@ export async function startSeededServer(): Promise<string> {
   console.log(`
   Server       ${url}
   Mailbox      ${url}/dev/mailbox
+  Console      ${url}/console
   Test logins  ${testLogins.join(', ')}
+  Moderator    ${moderatorLogin}
   Password     ${PASSWORD}
 `);
   return url;

@@ -87,3 +87,13 @@ export async function storedFiles({context: {site}}) {
   const names = await readdir(site.mediaDir, {recursive: true});
   return names.filter(path.extname).map(name => path.join(site.mediaDir, name));
 }
+
+/** Each scan waits until the test calls its entry in the list with a verdict. */
+export function holdScans(world) {
+  const held = [];
+  world.context.scanner = {
+    scan: () =>
+      new Promise(resolve => held.push(verdict => resolve({verdict}))),
+  };
+  return held;
+}

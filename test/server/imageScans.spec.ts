@@ -10,6 +10,7 @@ import {
   drawPicture,
   expectFlag,
   expectStatus,
+  holdScans,
   storedFiles,
   uploadPicture,
 } from '../harness/images';
@@ -23,16 +24,6 @@ const scanJobs = async ({pool}) =>
       `select attempts, last_error from graphile_worker.jobs where task_identifier = 'scan-image'`,
     )
   ).rows;
-
-/** Each scan waits until the test calls its entry in the list with a verdict. */
-function holdScans(world) {
-  const held = [];
-  world.context.scanner = {
-    scan: () =>
-      new Promise(resolve => held.push(verdict => resolve({verdict}))),
-  };
-  return held;
-}
 
 test('a rejected image is deleted and its uploader told', async ({world}) => {
   const aki = await world.signUp();
