@@ -47,6 +47,8 @@ export function drawStreets(
   const parks = new Path2D();
   const layers = grids
     .filter(({block}) => block * scale >= SMALLEST_BLOCK)
+    // Eight steps no longer follow the bend of a much larger block.
+    .slice(0, 2)
     .map(grid => {
       const {block} = grid;
       const streets = new Path2D();
@@ -82,8 +84,7 @@ export function drawStreets(
   pen.fillStyle = colours.park;
   pen.fill(parks);
   pen.strokeStyle = colours.street;
-  // Eight steps no longer follow the bend of a much larger block.
-  for (const {streets, block, widest} of layers.slice(0, 2)) {
+  for (const {streets, block, widest} of layers) {
     pen.lineWidth = Math.min(widest, Math.sqrt(block * scale) / 2 - 1);
     pen.stroke(streets);
   }

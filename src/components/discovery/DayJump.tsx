@@ -1,21 +1,20 @@
 import {japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {setFilters, useFilters} from '../../store/filters';
+import {setFilters} from '../../store/filters';
 import {ActionButton} from '../ActionButton';
 
 interface Props {
   variant: 'text' | 'tonal';
-  /** A calendar can be turned away from today with no date set. */
+  awayFromToday: boolean;
   onJump?: (day: string) => void;
 }
 
 const JUMP_DAYS = 30;
 
 /** "+30 days", and the way back, which lifts the date filter. */
-export function DayJump({variant, onJump}: Props): ReactNode {
+export function DayJump({variant, awayFromToday, onJump}: Props): ReactNode {
   const {t} = useTranslation();
-  const {date} = useFilters();
 
   function jump(days: number): void {
     const day = shiftDay(japanDay(Date.now()), days);
@@ -25,7 +24,7 @@ export function DayJump({variant, onJump}: Props): ReactNode {
 
   return (
     <>
-      {date || onJump ? (
+      {awayFromToday && (
         <ActionButton
           compact
           variant={variant}
@@ -33,7 +32,7 @@ export function DayJump({variant, onJump}: Props): ReactNode {
           onPress={() => jump(0)}
           className={variant === 'text' ? 'mr-2' : undefined}
         />
-      ) : null}
+      )}
       <ActionButton
         compact
         variant={variant}

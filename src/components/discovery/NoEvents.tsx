@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import FilterSearch from 'iconsax-react-nativejs/dist/esm/FilterSearch';
 import type {ReactNode} from 'react';
@@ -9,6 +10,7 @@ import {EmptyState} from '../states/EmptyState';
 /** Under a calendar the day is the subject, and no filter to be cleared. */
 export function NoEvents({ofDay}: {ofDay?: boolean}): ReactNode {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {date, ...others} = useFilters();
   return isFiltered(ofDay ? others : {date, ...others}) ? (
     <EmptyState
@@ -27,6 +29,10 @@ export function NoEvents({ofDay}: {ofDay?: boolean}): ReactNode {
       icon={ofDay ? Calendar : sportGlyphs.other}
       title={t(ofDay ? 'calendar.empty' : 'home.empty')}
       message={t(ofDay ? 'calendar.emptyMessage' : 'home.emptyMessage')}
+      action={{
+        label: t('actions.create'),
+        onPress: () => navigation.navigate('CreateEvent'),
+      }}
     />
   );
 }

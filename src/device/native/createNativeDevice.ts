@@ -6,7 +6,7 @@ import {crashReporter} from './crashReporter';
 import {dateTimePicker} from './dateTimePicker';
 import {GoogleMap} from './GoogleMap';
 import {locate} from './locate';
-import {createNetworkWatcher} from './network';
+import {watchNetwork} from './network';
 import {notifier} from './notifier';
 import {photos} from './photos';
 import {tokenStorage} from './tokenStorage';
@@ -21,7 +21,7 @@ export const createNativeDevice = (serverUrl: string): Device => ({
   locate,
   MapView: GoogleMap,
   openSocket: io,
-  watchNetwork: createNetworkWatcher(serverUrl),
+  watchNetwork,
   share: content => Share.open({...content, failOnCancel: false}),
   createUuid: uuid.v4,
 });

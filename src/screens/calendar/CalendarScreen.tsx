@@ -17,7 +17,8 @@ import {useShownMonth} from '../../hooks/discovery/useShownMonth';
 import {setFilters, useFilters} from '../../store/filters';
 
 export function CalendarScreen(): ReactNode {
-  const {date = japanDay(Date.now()), ...filters} = useFilters();
+  const today = japanDay(Date.now());
+  const {date = today, ...filters} = useFilters();
   const [month, turnTo] = useShownMonth(date);
   const events = useEventList({...filters, date});
   const days = useEventDays(month);
@@ -43,12 +44,18 @@ export function CalendarScreen(): ReactNode {
             <MonthGrid
               month={month}
               selected={date}
-              onPick={day => setFilters({date: day})}
+              onPick={day =>
+                setFilters({date: day === today ? undefined : day})
+              }
             />
           </View>
         }
         actions={
-          <DayJump variant="tonal" onJump={day => turnTo(monthOf(day))} />
+          <DayJump
+            variant="tonal"
+            awayFromToday={date !== today || month !== monthOf(today)}
+            onJump={day => turnTo(monthOf(day))}
+          />
         }
         empty={<NoEvents ofDay />}
       />

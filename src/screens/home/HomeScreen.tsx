@@ -5,6 +5,7 @@ import {FilterChips} from '../../components/discovery/FilterChips';
 import {NoEvents} from '../../components/discovery/NoEvents';
 import {EventsByDay} from '../../components/events/EventsByDay';
 import {Screen} from '../../components/Screen';
+import {LiveNowStrip} from '../../components/tournaments/LiveNowStrip';
 import {useEventList} from '../../hooks/discovery/useEventList';
 import {useFilters} from '../../store/filters';
 import {HomeHeader} from './components/HomeHeader';
@@ -23,7 +24,14 @@ export function HomeScreen(): ReactNode {
         key={JSON.stringify(filters)}
         query={events}
         day={filters.date}
-        actions={<DayJump variant="text" />}
+        header={
+          filters.date ? undefined : (
+            <LiveNowStrip region={filters.region} sport={filters.sport} />
+          )
+        }
+        actions={
+          <DayJump variant="text" awayFromToday={Boolean(filters.date)} />
+        }
         empty={<NoEvents />}
       />
     </Screen>

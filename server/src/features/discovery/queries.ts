@@ -6,6 +6,7 @@ import {
 } from '@hitoase/contract/discovery';
 import type {EventSummary} from '@hitoase/contract/events';
 import type {TimeCursor} from '@hitoase/contract/fields';
+import {subHours} from 'date-fns/subHours';
 import sql, {empty, join, raw, type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
 import {PAGE_LIMIT} from '../../platform/database/pages';
@@ -31,6 +32,32 @@ const touches = ({from, until}: Period): Sql =>
 const kinds = ({tournamentsOnly}: EventSearch): Sql[] =>
   (tournamentsOnly ? ['true'] : ['not e.for_teams', 'e.for_teams']).map(raw);
 
+/** Each part is read in index order, and only as far as the page needs. */
+function fromStartIndex(
+  wanted: Sql,
+  search: EventSearch,
+  {midnight}: Period,
+): Sql {
+  const lengths = [
+    sql`e.nights = 0 and e.starts_at >= ${midnight}`,
+    sql`e.nights = 1 and e.starts_at >= ${subHours(midnight, 24)}`,
+    sql`e.nights = 2`,
+  ];
+  const parts = kinds(search).flatMap(kind =>
+    lengths.map(
+      length => sql`(
+        select * from events e where ${length} and ${kind} and ${wanted}
+        order by e.starts_at, e.id)`,
+    ),
+  );
+  return join(parts, ' union all ');
+}
+
+const fromPlaceIndex = (wanted: Sql, viewerId: string): Sql => sql`
+  select * from events where id in (
+    select e.id from events e where ${wanted} and ${seesEvent(viewerId)}
+    order by e.starts_at, e.id ${PAGE_LIMIT})`;
+
 export function selectUpcoming(
   db: Queryable,
   viewer: Viewer,
@@ -38,21 +65,13 @@ export function selectUpcoming(
   now: Date,
 ): Promise<EventSummary[]> {
   const period = restOfDay(search.date, now);
-  // Each part is read in index order, and only as far as the page needs.
-  const parts = kinds(search).flatMap(kind =>
-    [
-      sql`not e.overnight and e.starts_at >= ${period.midnight}`,
-      sql`e.overnight`,
-    ].map(
-      length => sql`(
-        select * from events e
-        where ${length} and ${kind} and ${matches(search)} and ${touches(period)}
-          ${cursor ? sql`and (e.starts_at, e.id) > (${cursor[0]}, ${cursor[1]})` : empty}
-        order by e.starts_at, e.id)`,
-    ),
-  );
+  const wanted = sql`${matches(search)} and ${touches(period)}
+    ${cursor ? sql`and (e.starts_at, e.id) > (${cursor[0]}, ${cursor[1]})` : empty}`;
+  const found = search.area
+    ? fromPlaceIndex(wanted, viewer.id)
+    : fromStartIndex(wanted, search, period);
   return db.all(sql`
-    select ${summaryColumns(viewer, now)} from (${join(parts, ' union all ')}) e
+    select ${summaryColumns(viewer, now)} from (${found}) e
     where ${seesEvent(viewer.id)}
     order by e.starts_at, e.id
     ${PAGE_LIMIT}`);
@@ -70,7 +89,7 @@ export function selectDaysWithEvents(
   const startsThatDay = kinds(search).map(
     kind => sql`(
       select true from events e
-      where not e.overnight and ${kind} and ${shown}
+      where e.nights = 0 and ${kind} and ${shown}
         and e.starts_at >= midnight and ${beforeNextDay}
         and e.ends_at > ${period.from}
       order by e.starts_at desc limit 1)`,
@@ -78,7 +97,7 @@ export function selectDaysWithEvents(
   const overnight = kinds(search).map(
     kind => sql`
       select e.starts_at, e.ends_at from events e
-      where e.overnight and ${kind} and ${shown} and ${touches(period)}`,
+      where e.nights in (1, 2) and ${kind} and ${shown} and ${touches(period)}`,
   );
   // The overnight events are read only if a day has no other.
   return db.column(sql`

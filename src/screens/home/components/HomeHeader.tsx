@@ -7,6 +7,7 @@ import {IconButton} from '../../../components/IconButton';
 import {TopBar} from '../../../components/TopBar';
 import {Typography} from '../../../components/Typography';
 import {useUnreadNotifications} from '../../../hooks/notifications/useUnreadNotifications';
+import {HostButton} from './HostButton';
 
 export function HomeHeader(): ReactNode {
   const {t} = useTranslation();
@@ -27,6 +28,7 @@ export function HomeHeader(): ReactNode {
         }
         onPress={() => navigation.navigate('Notifications')}
       />
+      <HostButton />
     </TopBar>
   );
 }

@@ -12,6 +12,7 @@ import type {MapMarker} from '../../../device/map';
 import {useMapCamera} from '../../../hooks/discovery/useMapCamera';
 import {useMapSpots} from '../../../hooks/discovery/useMapSpots';
 import {useBottomClearance} from '../../../hooks/useBottomClearance';
+import {useColours} from '../../../hooks/useTheme';
 import {coordinatesAt} from '../../../utils/mercator';
 import {
   areaInView,
@@ -32,11 +33,12 @@ interface Props {
 
 /** Of the screen's height, above its middle: clear of the pin's events. */
 const OPEN_PIN_LIFT = 0.22;
-const UNDER_CHIPS = 84;
+const UNDER_CHIPS = 88;
 
 export function EventMap({home, size}: Props): ReactNode {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
+  const {shadow} = useColours();
   const bottom = useBottomClearance();
   const {map, camera, setCamera, located, goToUser} = useMapCamera(home);
   const [tapped, setTapped] = useState<MapSpot>();
@@ -83,8 +85,8 @@ export function EventMap({home, size}: Props): ReactNode {
         onPress={close}
       />
       <View
-        className="overflow-hidden rounded-b-[32px] bg-card pb-4"
-        style={{paddingTop: top + 16}}>
+        className="rounded-b-[32px] bg-card pb-4"
+        style={{paddingTop: top + 16, boxShadow: `0 2px 16px ${shadow}`}}>
         <FilterChips />
       </View>
       <View
