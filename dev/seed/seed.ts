@@ -2,16 +2,14 @@ import type {DevServer} from '../server/startDevServer';
 import {seedChats} from './chats';
 import {seedEvents} from './events';
 import {seedFavourites} from './favourites';
+import {seedImages} from './images';
 import {seedPeople} from './people';
 import {seedTeams} from './teams';
 import {seedTournaments} from './tournaments';
 
 /** Fills an empty database through the API, as its users would. */
-export async function seedIfEmpty({
-  pool,
-  clock,
-  url,
-}: DevServer): Promise<void> {
+export async function seedIfEmpty(server: DevServer): Promise<void> {
+  const {pool, clock, url} = server;
   const {rowCount} = await pool.query('select from users limit 1');
   if (rowCount) {
     return;
@@ -23,6 +21,7 @@ export async function seedIfEmpty({
   await seedEvents(people);
   await seedTournaments(people, teams);
   await seedFavourites(people);
-  await seedChats({url, clock}, people, teams);
+  await seedChats(server, people, teams);
   clock.set(Date.now());
+  await seedImages(server, people);
 }

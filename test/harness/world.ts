@@ -4,8 +4,8 @@ import {rm} from 'node:fs/promises';
 import {createInterface} from 'node:readline';
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {pino} from 'pino';
-import {io} from 'socket.io-client';
 import {actorAt, callerAt} from '../../dev/apiClient';
+import {connectSocket} from '../../dev/connectSocket';
 import {PASSWORD} from '../../dev/seed/people';
 import {dropDatabase, siblingUrl} from '../../dev/server/database';
 import {startDevServer} from '../../dev/server/startDevServer';
@@ -41,16 +41,9 @@ export async function startWorld(options = {}) {
     /** A socket whose `heard(name)` lists the payloads of that event so far. */
     async connect(actor, url = server.url) {
       const events = [];
-      const socket = io(url, {
-        auth: {token: actor.tokens.accessToken},
-        transports: ['websocket'],
-        forceNew: true,
-        reconnection: false,
-      }).onAny((...event) => events.push(event));
+      const socket = await connectSocket(url, actor);
+      socket.onAny((...event) => events.push(event));
       cleanups.push(() => socket.close());
-      await new Promise((resolve, reject) =>
-        socket.on('connect', resolve).on('connect_error', reject),
-      );
       return Object.assign(socket, {
         heard: name =>
           events.filter(([n]) => n === name).map(([, sent]) => sent),

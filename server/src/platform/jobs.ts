@@ -2,7 +2,7 @@ import {Logger, run, type Runner, type TaskList} from 'graphile-worker';
 import type pg from 'pg';
 import type {Context} from './context';
 import type {Queryable} from './database/database';
-import {insertJob, unlockAbandonedJobs} from './queries';
+import {addJob, perform, unlockAbandonedJobs, type Effect} from './queries';
 
 /**
  * Work that follows a commit and is retried until it succeeds. It may run
@@ -11,12 +11,19 @@ import {insertJob, unlockAbandonedJobs} from './queries';
 export interface Job<Payload> {
   name: string;
   enqueue(tx: Queryable, payload: Payload): Promise<unknown>;
+  /** For a write that is a single statement. */
+  enqueuing(payload: Payload): Effect;
 }
 
-export const defineJob = <Payload>(name: string): Job<Payload> => ({
-  name,
-  enqueue: (tx, payload) => insertJob(tx, name, JSON.stringify(payload)),
-});
+export function defineJob<Payload>(name: string): Job<Payload> {
+  const enqueuing = (payload: Payload): Effect =>
+    addJob(name, JSON.stringify(payload));
+  return {
+    name,
+    enqueuing,
+    enqueue: (tx, payload) => perform(tx, enqueuing(payload)),
+  };
+}
 
 /** Jobs in one lane never wait for those in another. */
 export interface Lane {

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from './database/database';
 
 export const CHANNEL = 'hitoase';
@@ -6,15 +6,17 @@ export const LISTEN = `listen ${CHANNEL}`;
 
 export const ping = (db: Queryable): Promise<number> => db.run(sql`select 1`);
 
-export const notifyChannel = (db: Queryable, json: string): Promise<number> =>
-  db.run(sql`select pg_notify(${CHANNEL}, ${json})`);
+/** A function call that a statement makes in its `from` list. */
+export type Effect = Sql;
 
-export const insertJob = (
-  db: Queryable,
-  name: string,
-  json: string,
-): Promise<number> =>
-  db.run(sql`select from graphile_worker.add_job(${name}, ${json}::json)`);
+export const notifyChannel = (json: string): Effect =>
+  sql`pg_notify(${CHANNEL}, ${json})`;
+
+export const addJob = (name: string, json: string): Effect =>
+  sql`graphile_worker.add_job(${name}, ${json}::json)`;
+
+export const perform = (db: Queryable, effect: Effect): Promise<number> =>
+  db.run(sql`select from ${effect}`);
 
 /** Left alone, a crashed process would keep its jobs locked for four hours. */
 export const unlockAbandonedJobs = (db: Queryable): Promise<number> =>

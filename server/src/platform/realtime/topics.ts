@@ -2,7 +2,7 @@ import AsyncLock from 'async-lock';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import type {Queryable} from '../database/database';
-import {LISTEN, notifyChannel} from '../queries';
+import {LISTEN, notifyChannel, perform, type Effect} from '../queries';
 
 /** Ids only, under 8 kB: each process loads what changed for itself. */
 interface Announcement {
@@ -13,14 +13,21 @@ interface Announcement {
 export interface Topic<Payload extends Announcement> {
   name: string;
   announce(tx: Queryable, payload: Payload): Promise<unknown>;
+  /** For a write that is a single statement. */
+  announcing(payload: Payload): Effect;
 }
 
-export const defineTopic = <Payload extends Announcement = Announcement>(
+export function defineTopic<Payload extends Announcement = Announcement>(
   name: string,
-): Topic<Payload> => ({
-  name,
-  announce: (tx, payload) => notifyChannel(tx, JSON.stringify([name, payload])),
-});
+): Topic<Payload> {
+  const announcing = (payload: Payload): Effect =>
+    notifyChannel(JSON.stringify([name, payload]));
+  return {
+    name,
+    announcing,
+    announce: (tx, payload) => perform(tx, announcing(payload)),
+  };
+}
 
 type Handler<Payload> = (payload: Payload) => Promise<unknown> | void;
 
