@@ -1,10 +1,10 @@
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, View, type ScrollViewProps} from 'react-native';
 import {useBottomClearance} from '../hooks/useBottomClearance';
 import {usePullToRefresh} from './states/usePullToRefresh';
 
-interface Props {
+interface Props extends Pick<ScrollViewProps, 'onScroll'> {
   onRefresh?: () => Promise<unknown>;
   /** Without the gutter and the gaps. */
   bare?: boolean;
@@ -12,13 +12,20 @@ interface Props {
 }
 
 /** The scrolling part of a screen that is not a long list. */
-export function ScrollBody({onRefresh, bare, children}: Props): ReactNode {
+export function ScrollBody({
+  onRefresh,
+  onScroll,
+  bare,
+  children,
+}: Props): ReactNode {
   const paddingBottom = useBottomClearance();
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <ScrollView
       className="flex-1"
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
+      scrollEventThrottle={32}
       refreshControl={refreshControl}>
       <View className={clsx(!bare && 'gap-3 px-5')} style={{paddingBottom}}>
         {children}
