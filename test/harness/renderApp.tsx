@@ -66,6 +66,7 @@ export function createFakeDevice() {
 export async function renderApp({
   tracking = 'declined',
   answer = () => {},
+  tappedNotice,
 } = {}) {
   // Timers that collect the cache would keep Jest from exiting.
   queryClient.setQueryDefaults([], {gcTime: Infinity});
@@ -78,6 +79,14 @@ export async function renderApp({
   );
   answerRequests(answer);
   const device = createFakeDevice();
+  if (tappedNotice) {
+    device.notifier.onTap = jest
+      .fn(() => () => {})
+      .mockImplementationOnce(handler => {
+        handler(tappedNotice);
+        return () => {};
+      });
+  }
   await renderAsync(<App device={device} />);
   return device;
 }

@@ -2,22 +2,29 @@ import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {nextMonth} from '@hitoase/contract/months';
 import {max} from 'date-fns/max';
 
-/** A stretch of time that is still to come. */
+/** A stretch of time that is still to come, in ISO 8601. */
 export interface Period {
-  from: Date;
-  /** When the day of `from` began in Japan. */
-  midnight: Date;
-  until: Date | 'infinity';
+  from: string;
+  until: string;
+  /** When the day of `from` began in Japan, and the day before it. */
+  midnight: string;
+  midnightBefore: string;
 }
 
-const period = (from: Date, until: Period['until']): Period => ({
-  from,
-  midnight: atJapanTime(japanDay(from)),
-  until,
-});
+const startOf = (day: string): string => atJapanTime(day).toISOString();
+
+function period(from: Date, until: string): Period {
+  const day = japanDay(from);
+  return {
+    from: from.toISOString(),
+    until,
+    midnight: startOf(day),
+    midnightBefore: startOf(shiftDay(day, -1)),
+  };
+}
 
 const rest = (firstDay: string, dayAfter: string, now: Date): Period =>
-  period(max([atJapanTime(firstDay), now]), atJapanTime(dayAfter));
+  period(max([atJapanTime(firstDay), now]), startOf(dayAfter));
 
 /** Without a day, all the time from now on. */
 export const restOfDay = (day: string | undefined, now: Date): Period =>

@@ -6,7 +6,6 @@ import {
 } from '@hitoase/contract/discovery';
 import type {EventSummary} from '@hitoase/contract/events';
 import type {TimeCursor} from '@hitoase/contract/fields';
-import {subHours} from 'date-fns/subHours';
 import sql, {empty, join, raw, type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
 import {PAGE_LIMIT} from '../../platform/database/pages';
@@ -36,11 +35,11 @@ const kinds = ({tournamentsOnly}: EventSearch): Sql[] =>
 function fromStartIndex(
   wanted: Sql,
   search: EventSearch,
-  {midnight}: Period,
+  {midnight, midnightBefore}: Period,
 ): Sql {
   const lengths = [
     sql`e.nights = 0 and e.starts_at >= ${midnight}`,
-    sql`e.nights = 1 and e.starts_at >= ${subHours(midnight, 24)}`,
+    sql`e.nights = 1 and e.starts_at >= ${midnightBefore}`,
     sql`e.nights = 2`,
   ];
   const parts = kinds(search).flatMap(kind =>
