@@ -6,6 +6,7 @@ import {
 } from '@hitoase/contract/tournaments';
 import {addHours, roundToNearestMinutes} from 'date-fns';
 import type {Actor} from '../apiClient';
+import type {MovableClock} from '../server/movableClock';
 import type {People} from './people';
 import type {SeededTeam} from './teams';
 
@@ -78,6 +79,7 @@ async function getUnderWay(
 export async function seedTournaments(
   {aki, kai, yui}: People,
   teams: SeededTeam[],
+  clock?: MovableClock,
 ): Promise<void> {
   const futsal = teams.filter(({sport}) => sport === 'futsal');
   const basketball = teams.filter(({sport}) => sport === 'basketball');
@@ -94,8 +96,6 @@ export async function seedTournaments(
     entrants: basketball,
     accepted: basketball.length,
   });
-  await getUnderWay(kai, cup, '21-17');
-
   const league = await host({
     ...komazawa,
     ...today,
@@ -107,8 +107,6 @@ export async function seedTournaments(
     entrants: futsal,
     accepted: futsal.length,
   });
-  await getUnderWay(aki, league, '3-1 2-2 0-1 4-2 1-1 2-3 2-0 1-2');
-
   await host({
     ...sumida,
     name: 'すみだフットサルカップ',
@@ -131,4 +129,8 @@ export async function seedTournaments(
     entrants: basketball.slice(0, 2),
     accepted: 2,
   });
+
+  clock?.set(hoursFromNow(-0.5));
+  await getUnderWay(kai, cup, '21-17');
+  await getUnderWay(aki, league, '3-1 2-2 0-1 4-2 1-1 2-3 2-0 1-2');
 }

@@ -2,6 +2,7 @@ import type {Match} from '@hitoase/contract/matches';
 import {useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
+  useAnimatedStyle,
   useSharedValue,
   withDelay,
   withSequence,
@@ -14,6 +15,7 @@ import {useColours} from '../../hooks/useTheme';
 export function Flash({match: {id, version}}: {match: Match}): ReactNode {
   const {accent} = useColours();
   const opacity = useSharedValue(0);
+  const glow = useAnimatedStyle(() => ({opacity: opacity.get()}), [opacity]);
   const shown = useRef({id, version});
 
   useEffect(() => {
@@ -21,7 +23,7 @@ export function Flash({match: {id, version}}: {match: Match}): ReactNode {
     if (shown.current.id === id && shown.current.version !== version) {
       opacity.set(
         withSequence(
-          withTiming(0.7, {duration: MOTION_MS}),
+          withTiming(0.55, {duration: MOTION_MS}),
           withDelay(MOTION_MS * 2, withTiming(0, {duration: MOTION_MS})),
         ),
       );
@@ -31,7 +33,7 @@ export function Flash({match: {id, version}}: {match: Match}): ReactNode {
 
   return (
     <Animated.View
-      style={[StyleSheet.absoluteFill, {opacity, backgroundColor: accent}]}
+      style={[StyleSheet.absoluteFill, {backgroundColor: accent}, glow]}
     />
   );
 }
