@@ -7,7 +7,3 @@ NetInfo.configure({reachabilityShouldRun: () => false});
 
 export const watchNetwork: Device['watchNetwork'] = listener =>
   NetInfo.addEventListener(({isConnected}) => listener(isConnected !== false));
-
-export const createNetworkWatcher: (
-  serverUrl: string,
-) => Device['watchNetwork'] = () => watchNetwork;
