@@ -24,15 +24,16 @@ export const insertSession = (
       (user_id, family_hash, access_hash, refresh_hash, refreshed_at)
     values (${userId}, ${familyHash}, ${accessHash}, ${refreshHash}, ${tx.now})`);
 
-export const findSessionByAccess = (
+export const selectSessionsByAccess = (
   db: Queryable,
-  accessHash: Buffer,
+  accessHashes: readonly Buffer[],
   refreshedAfter: Date,
-): Promise<Session | undefined> =>
-  db.first(sql`
-    select s.id, s.user_id, u.status
+): Promise<Array<Session & {accessHash: Buffer}>> =>
+  db.all(sql`
+    select s.id, s.user_id, s.access_hash, u.status
     from sessions s join users u on u.id = s.user_id
-    where s.access_hash = ${accessHash} and s.refreshed_at > ${refreshedAfter}`);
+    where s.access_hash = any(${accessHashes})
+      and s.refreshed_at > ${refreshedAfter}`);
 
 export const lockSessionByFamily = (
   tx: Transaction,

@@ -1,4 +1,5 @@
 import type {Tokens, User} from '@hitoase/contract/accounts';
+import DataLoader from 'dataloader';
 import {subDays} from 'date-fns/subDays';
 import {subMinutes} from 'date-fns/subMinutes';
 import type {Context} from '../../platform/context';
@@ -21,13 +22,21 @@ export function assertActive({status}: Pick<User, 'status'>): void {
 
 export function createAuthenticator(context: Context): Authenticator {
   const {db, vault, clock} = context;
+  // Requests that arrive in one turn of the event loop share one query.
+  const sessions = new DataLoader(
+    async (hashes: readonly Buffer[]) => {
+      const since = subMinutes(clock.now(), ACCESS_MINUTES);
+      const found = await queries.selectSessionsByAccess(db, hashes, since);
+      return hashes.map(hash =>
+        found.find(({accessHash}) => accessHash.equals(hash)),
+      );
+    },
+    {cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100},
+  );
+
   return {
     async identify(accessToken) {
-      const session = await queries.findSessionByAccess(
-        db,
-        hashToken(vault, accessToken),
-        subMinutes(clock.now(), ACCESS_MINUTES),
-      );
+      const session = await sessions.load(hashToken(vault, accessToken));
       if (!session) {
         throw new Refusal('unauthenticated');
       }

@@ -29,8 +29,12 @@ export interface Database extends Queryable {
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
+// Events' times are like this, and a list of them is quicker without Date.
+const WHOLE_SECOND_IN_UTC = /:\d\d\+00$/;
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, value =>
-  new Date(value).toISOString(),
+  WHOLE_SECOND_IN_UTC.test(value)
+    ? `${value.slice(0, 10)}T${value.slice(11, 19)}.000Z`
+    : new Date(value).toISOString(),
 );
 
 // A named statement is parsed and planned once per connection.
@@ -57,12 +61,22 @@ function prepared({
 
 type Rows = pg.QueryArrayResult<unknown[]>;
 
+const camelCases = new Map<string, string>();
+
+function camelCase(name: string): string {
+  const key =
+    camelCases.get(name) ??
+    name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+  camelCases.set(name, key);
+  return key;
+}
+
 function toRecords<Row>({fields, rows}: Rows): Row[] {
-  const keys = fields.map(({name}) =>
-    name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()),
-  );
+  const keys = fields.map(({name}) => camelCase(name));
+  // Grown key by key, a wide record would become a slow hash table.
+  const blank = Object.fromEntries(keys.map(key => [key, null]));
   return rows.map(row => {
-    const record: Record<string, unknown> = {};
+    const record: Record<string, unknown> = {...blank};
     keys.forEach((key, index) => (record[key] = row[index]));
     return record as Row;
   });
