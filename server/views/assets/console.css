@@ -11,6 +11,7 @@ main,
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 1rem;
+  word-break: auto-phrase;
 }
 
 header {

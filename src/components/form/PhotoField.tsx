@@ -26,7 +26,7 @@ interface Props<Values extends FieldValues, Parsed> extends Omit<
   initial?: Image[] | Image | null;
 }
 
-const TILE = 'h-24 w-[108px]';
+const TILE = 'h-24 w-[48%] min-[360px]:w-[31%]';
 
 /** Stands for an unfinished upload. It is no id, so the form can't save without it. */
 const UNFINISHED = 'unfinished';
@@ -48,6 +48,7 @@ export function PhotoField<Values extends FieldValues, Parsed>({
   const ids = [...images.map(({id}) => id), ...uploads.map(() => UNFINISHED)];
   const room = (max ?? 1) - ids.length;
   const uploading = uploads.some(({error}) => !error);
+  const reason = uploads.find(({error}) => error)?.error;
 
   useEffect(() => {
     if (String(ids) !== String(field.value ?? '')) {
@@ -68,18 +69,18 @@ export function PhotoField<Values extends FieldValues, Parsed>({
       hint={t('private')}
       note={max ? t('count', {taken: ids.length, max}) : undefined}
       error={
-        uploads.some(({error}) => error)
-          ? {type: 'upload', message: 'photoNotUploaded'}
+        reason
+          ? {type: 'server', message: t('notUploaded', {reason})}
           : fieldState.error
       }
       {...frame}>
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap gap-2.5">
         {images.map(image => (
-          <View key={image.id}>
+          <View key={image.id} className={TILE}>
             <Photo
               image={image}
               showsApproval
-              className={clsx(TILE, 'rounded-2xl bg-raised')}
+              className="flex-1 rounded-2xl bg-raised"
             />
             <RemovePhotoButton
               onPress={() => setImages(images.filter(kept => kept !== image))}

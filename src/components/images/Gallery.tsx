@@ -9,7 +9,8 @@ import {PhotoViewer} from './PhotoViewer';
 /** Fills a cover with photos to swipe through. A tap shows them full screen. */
 export function Gallery({images}: {images: Image[]}): ReactNode {
   const {t} = useTranslation();
-  const [opened, setOpened] = useState<number>();
+  const [openedId, setOpenedId] = useState<string>();
+  const opened = images.findIndex(({id}) => id === openedId);
   return (
     images.length > 0 && (
       <>
@@ -18,7 +19,7 @@ export function Gallery({images}: {images: Image[]}): ReactNode {
             <Touchable
               aria-label={t('photos.open', {number: index + 1})}
               className="flex-1"
-              onPress={() => setOpened(index)}>
+              onPress={() => setOpenedId(image.id)}>
               <Photo
                 image={image}
                 size="full"
@@ -31,8 +32,8 @@ export function Gallery({images}: {images: Image[]}): ReactNode {
         <PhotoViewer
           images={images}
           startAt={opened}
-          open={opened !== undefined}
-          onClose={() => setOpened(undefined)}
+          open={opened >= 0}
+          onClose={() => setOpenedId(undefined)}
         />
       </>
     )

@@ -29,7 +29,7 @@ export function UploadTile({
   const {t} = useTranslation();
   const percent = Math.round(upload.progress * 100);
   return (
-    <View className={clsx('overflow-hidden rounded-2xl', className)}>
+    <View className={clsx('overflow-hidden rounded-2xl bg-outline', className)}>
       <Picture source={{uri: upload.uri}} className="absolute inset-0" />
       {upload.error ? (
         <Touchable className={VEIL} onPress={() => onRetry(upload)}>

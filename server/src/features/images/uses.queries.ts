@@ -16,8 +16,9 @@ const USES = sql`(
   select photo_id, 'team', id, name from teams where owner_id is not null
   union all
   select image_id, 'conversation', conversation_id, null from messages
+  where image_id is not null
   union all
-  select avatar_id, 'avatar', id, nickname from users)`;
+  select avatar_id, 'avatar', id, nickname from users where avatar_id is not null)`;
 
 /** A query for the first few `ImageUse`s of an image. */
 export const usesOf = (imageId: Sql | string): Sql => sql`
