@@ -1,6 +1,7 @@
+import type {Notice} from '@hitoase/contract/notifications';
 import {useLinkTo} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {getDevice} from '../../device/device';
 import type {Push} from '../../device/notices';
 import {showNotice} from '../../services/notices';
@@ -20,17 +21,21 @@ async function register(push: Push): Promise<void> {
 export function useNoticeDelivery(): void {
   const {notifier, push} = getDevice();
   const linkTo = useLinkTo();
+  const [tapped, setTapped] = useState<Notice>();
   const registration = useMutation({mutationFn: register});
 
   useEffect(() => {
     void notifier.requestPermission();
     return push?.gateway.onReceive(showNotice);
   }, [notifier, push]);
-  useEffect(
-    () =>
-      notifier.onTap(notice => linkTo(noticePath(notice) ?? '/notifications')),
-    [notifier, linkTo],
-  );
+  // Through state: a tap that starts the app comes before the navigator is ready.
+  useEffect(() => notifier.onTap(setTapped), [notifier]);
+  useEffect(() => {
+    if (tapped) {
+      setTapped(undefined);
+      linkTo(noticePath(tapped) ?? '/notifications');
+    }
+  }, [tapped, linkTo]);
 
   useServerEvent('connect', () => push && registration.mutate(push));
   useServerEvent('notification:new', notification => {
