@@ -19,7 +19,7 @@ export async function seedIfEmpty(server: DevServer): Promise<void> {
   const people = await seedPeople(url);
   const teams = await seedTeams(people);
   await seedEvents(people);
-  await seedTournaments(people, teams);
+  await seedTournaments(people, teams, clock);
   await seedFavourites(people);
   await seedChats(server, people, teams);
   clock.set(Date.now());

@@ -79,7 +79,7 @@ async function getUnderWay(
 export async function seedTournaments(
   {aki, kai, yui}: People,
   teams: SeededTeam[],
-  clock?: MovableClock,
+  clock: MovableClock,
 ): Promise<void> {
   const futsal = teams.filter(({sport}) => sport === 'futsal');
   const basketball = teams.filter(({sport}) => sport === 'basketball');
@@ -130,7 +130,7 @@ export async function seedTournaments(
     accepted: 2,
   });
 
-  clock?.set(hoursFromNow(-0.5));
+  clock.set(hoursFromNow(-0.5));
   await getUnderWay(kai, cup, '21-17');
   await getUnderWay(aki, league, '3-1 2-2 0-1 4-2 1-1 2-3 2-0 1-2');
 }

@@ -259,7 +259,38 @@ article small {
     align-items: start;
     gap: 1.5rem;
   }
-  tbody:has(tr:nth-child(12)) th {
-    padding-block: 0.2rem;
+
+  /* Nobody scrolls a TV, so a large field closes up to fit. */
+  html:has(.knockout article:nth-of-type(8)) {
+    font-size: 1vw;
+  }
+  #standings:has(tr:nth-child(12)) .team {
+    max-width: 0;
+    padding-block: 0.25rem;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+  .knockout .rounds :has(> article:nth-of-type(8)) article {
+    flex-basis: 4.3rem;
+  }
+  .knockout .rounds :has(> article:nth-of-type(8)) p {
+    padding-block: 0.05rem;
+  }
+  .knockout.crowded .rounds {
+    grid-template-columns: minmax(0, 3fr) repeat(4, minmax(0, 1fr));
+  }
+  .knockout.crowded #round-1 article {
+    flex-basis: 2.15rem;
+    grid-template: auto / 10rem minmax(0, 1fr);
+    align-items: center;
+  }
+  .knockout.crowded #round-1 .match {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+  .knockout.crowded #round-1 p + p {
+    border-top: 0;
+    border-left: 1px solid var(--line);
   }
 }

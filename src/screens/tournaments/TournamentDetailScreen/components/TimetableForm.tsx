@@ -1,8 +1,8 @@
 import {timetableFields, upcomingMatches} from '@hitoase/contract/matches';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {DateTimeField} from '../../../../components/form/DateTimeField';
+import {FieldPair} from '../../../../components/form/FieldPair';
 import {SubmitButton} from '../../../../components/form/SubmitButton';
 import {TextField} from '../../../../components/form/TextField';
 import {OfflineBanner} from '../../../../components/states/OfflineBanner';
@@ -35,18 +35,20 @@ export function TimetableForm({onSaved}: {onSaved: () => void}): ReactNode {
         name="startsAt"
         label={t('startsAt')}
       />
-      <View className="flex-row gap-3">
-        {(['matchMinutes', 'courts'] as const).map(name => (
-          <View key={name} className="flex-1">
-            <TextField
-              control={form.control}
-              name={name}
-              label={t(name)}
-              inputMode="numeric"
-            />
-          </View>
-        ))}
-      </View>
+      <FieldPair>
+        <TextField
+          control={form.control}
+          name="matchMinutes"
+          label={t('matchMinutes')}
+          inputMode="numeric"
+        />
+        <TextField
+          control={form.control}
+          name="courts"
+          label={t('courts')}
+          inputMode="numeric"
+        />
+      </FieldPair>
       <OfflineBanner />
       <SubmitButton form={form} label={t('action')} />
     </>

@@ -1,7 +1,8 @@
+import type {Standing} from '@hitoase/contract/tournaments';
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   goalDifference,
   teamName,
@@ -12,65 +13,91 @@ import {useBoard} from '../useBoard';
 import {SlidingRows} from './SlidingRows';
 import {TeamCell} from './TeamCell';
 
-const columns = [
-  ['played', 'w-5'],
-  ['won', 'w-5'],
-  ['drawn', 'w-5'],
-  ['lost', 'w-5'],
-  ['difference', 'min-w-8'],
-  ['points', 'min-w-7'],
-] as const;
+const widths = {
+  played: 'w-5',
+  won: 'w-5',
+  drawn: 'w-5',
+  lost: 'w-5',
+  goalsFor: 'hidden',
+  goalsAgainst: 'hidden',
+  difference: 'min-w-8',
+  points: 'min-w-7',
+};
+type Column = keyof typeof widths;
 
-type Column = (typeof columns)[number][0];
+/** On a screen narrower than this, the figures go under the name. */
+const ONE_LINE_WIDTH = 375;
 
-interface CellsProps {
+interface FiguresProps {
+  stacked: boolean;
   valueOf: (column: Column) => string | number;
   strong?: Column;
 }
 
-const Cells = ({valueOf, strong}: CellsProps): ReactNode =>
-  columns.map(([column, width]) => (
-    <Typography
-      key={column}
-      variant={column === strong ? 'label' : 'caption'}
-      tone={column === strong ? 'ink' : 'soft'}
-      maxFontSizeMultiplier={1.2}
-      className={clsx('text-center', width)}>
-      {valueOf(column)}
-    </Typography>
-  ));
+const Figures = ({stacked, valueOf, strong}: FiguresProps): ReactNode => (
+  <View className="flex-row items-center">
+    {(Object.keys(widths) as Column[]).map(column => (
+      <Typography
+        key={column}
+        variant={column === strong ? 'label' : 'caption'}
+        tone={column === strong ? 'ink' : 'soft'}
+        className={clsx('text-center', stacked ? 'flex-1' : widths[column])}>
+        {valueOf(column)}
+      </Typography>
+    ))}
+  </View>
+);
 
 export function LeagueTable(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'standings'});
   const {tournament} = useBoard();
+  const {width, fontScale} = useWindowDimensions();
+  const stacked = width / fontScale < ONE_LINE_WIDTH;
+
+  function renderRow(row: Standing): ReactNode {
+    const figures = (
+      <Figures
+        stacked={stacked}
+        strong="points"
+        valueOf={column =>
+          column === 'difference' ? goalDifference(row) : row[column]
+        }
+      />
+    );
+    return stacked ? (
+      <TeamCell standing={row} withAvatar={false}>
+        {figures}
+      </TeamCell>
+    ) : (
+      <>
+        <TeamCell standing={row} withAvatar>
+          <Typography variant="caption" tone="soft" numberOfLines={1}>
+            {t('goals', {...row})}
+          </Typography>
+        </TeamCell>
+        {figures}
+      </>
+    );
+  }
+
   return (
     <>
       <Card rows>
-        <View aria-hidden className="flex-row items-center py-2">
-          <Typography variant="caption" tone="soft" className="flex-1 pl-8">
-            {t('team')}
-          </Typography>
-          <Cells valueOf={column => t(`short.${column}`)} />
+        <View
+          aria-hidden
+          className={clsx('py-2 pl-[30px]', !stacked && 'flex-row')}>
+          {!stacked && (
+            <Typography variant="caption" tone="soft" className="flex-1">
+              {t('team')}
+            </Typography>
+          )}
+          <Figures stacked={stacked} valueOf={column => t(`short.${column}`)} />
         </View>
         <SlidingRows
           describe={row =>
             t('spoken', {...row, team: teamName(tournament, row.teamId)})
           }>
-          {(row, withdrawn) => (
-            <>
-              <TeamCell
-                standing={row}
-                withdrawn={withdrawn}
-                caption={t('goals', {...row})}
-              />
-              <Cells
-                strong="points"
-                valueOf={column =>
-                  column === 'difference' ? goalDifference(row) : row[column]
-                }
-              />
-            </>
-          )}
+          {renderRow}
         </SlidingRows>
       </Card>
       {tournament.standings.some(({byName}) => byName) && (

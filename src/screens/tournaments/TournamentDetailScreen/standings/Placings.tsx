@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {dotted, teamName} from '../../../../../translations/tournamentWords';
 import {Card} from '../../../../components/Card';
 import {Tag} from '../../../../components/Tag';
+import {Typography} from '../../../../components/Typography';
 import {useBoard} from '../useBoard';
 import {SlidingRows} from './SlidingRows';
 import {TeamCell} from './TeamCell';
@@ -17,13 +18,13 @@ export function Placings(): ReactNode {
         describe={row =>
           dotted(teamName(tournament, row.teamId), words.placing(row))
         }>
-        {(row, withdrawn) => (
+        {row => (
           <>
-            <TeamCell
-              standing={row}
-              withdrawn={withdrawn}
-              caption={t('record', {...row})}
-            />
+            <TeamCell standing={row} withAvatar>
+              <Typography variant="caption" tone="soft">
+                {t('record', {...row})}
+              </Typography>
+            </TeamCell>
             <Tag
               icon={row.rank === 1 ? Cup : undefined}
               tone={(row.rank ?? 1) === 1 ? 'success' : 'soft'}

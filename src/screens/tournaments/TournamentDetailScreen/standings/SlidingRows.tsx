@@ -31,15 +31,14 @@ function SlidingRow({
 interface Props {
   /** What a screen reader says for the whole row. */
   describe: (standing: Standing) => string;
-  children: (standing: Standing, withdrawn: boolean) => ReactNode;
+  children: (standing: Standing) => ReactNode;
 }
 
 /** The standings, a row each, which slide to their new places. */
 export function SlidingRows({describe, children}: Props): ReactNode {
   const {tournament, isMine} = useBoard();
-  const {standings, entries} = tournament;
+  const {standings} = tournament;
   const height = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
-  const gone = entries.flatMap(entry => (entry.withdrawn ? entry.teamId : []));
   return (
     <View
       role="list"
@@ -55,7 +54,7 @@ export function SlidingRows({describe, children}: Props): ReactNode {
               'my-px flex-1 flex-row items-center rounded-2xl px-2',
               isMine(standing.teamId) ? 'bg-accent-soft' : 'bg-card',
             )}>
-            {children(standing, gone.includes(standing.teamId))}
+            {children(standing)}
           </View>
         </SlidingRow>
       ))}

@@ -1,42 +1,41 @@
 import type {Standing} from '@hitoase/contract/tournaments';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
-import {dotted, teamName} from '../../../../../translations/tournamentWords';
+import {View} from 'react-native';
 import {Typography} from '../../../../components/Typography';
 import {TeamAvatar} from '../components/TeamAvatar';
 import {useBoard} from '../useBoard';
 
 interface Props {
   standing: Standing;
-  withdrawn: boolean;
-  caption: string;
+  withAvatar: boolean;
+  /** The line under the name. */
+  children: ReactNode;
 }
 
-const WIDE_ENOUGH_FOR_AVATARS = 375;
-
-/** A row's rank, team and caption. */
-export function TeamCell({standing, withdrawn, caption}: Props): ReactNode {
+/** A row's rank and team. */
+export function TeamCell({standing, withAvatar, children}: Props): ReactNode {
   const {t} = useTranslation();
   const {tournament} = useBoard();
-  const {width} = useWindowDimensions();
   const {teamId, rank, byName} = standing;
+  const entry = tournament.entries.find(other => other.teamId === teamId);
   return (
     <View className="flex-1 flex-row items-center gap-1.5">
       <Typography variant="label" className="min-w-6 text-center">
         {rank ?? '–'}
         {byName && '*'}
       </Typography>
-      {width >= WIDE_ENOUGH_FOR_AVATARS && (
-        <TeamAvatar teamId={teamId} size={26} />
-      )}
+      {withAvatar && <TeamAvatar teamId={teamId} size={26} />}
       <View className="flex-1">
-        <Typography tone={withdrawn ? 'soft' : 'ink'} numberOfLines={1}>
-          {teamName(tournament, teamId)}
+        <Typography tone={entry?.withdrawn ? 'soft' : 'ink'} numberOfLines={1}>
+          {entry?.withdrawn && (
+            <Typography variant="tag" tone="error">
+              {t('standings.withdrawn')}{' '}
+            </Typography>
+          )}
+          {entry?.teamName}
         </Typography>
-        <Typography variant="caption" tone="soft" numberOfLines={1}>
-          {dotted(withdrawn && t('entries.withdrawn'), caption)}
-        </Typography>
+        {children}
       </View>
     </View>
   );
