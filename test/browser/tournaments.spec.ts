@@ -1,0 +1,185 @@
+import {japanDay, shiftDay} from '@hitoase/contract/japanTime';
+import {teamRoutes} from '@hitoase/contract/teams';
+import {
+  button,
+  choose,
+  confirm,
+  expect,
+  input,
+  pickTime,
+  shown,
+  test,
+} from '../harness/browserTest';
+import {hostTournament} from '../harness/tournaments';
+
+const tab = (page, name) => page.getByRole('tab', {name});
+const tableRows = page => page.getByRole('listitem');
+const leagueOfThree = {format: 'league', accepted: 'ABC', drawn: true};
+
+test('acceptance 5: five teams make an 8-slot bracket with 3 byes', async ({
+  world,
+  openApp,
+}) => {
+  const [aki, ren] = [await world.signUp('Aki'), await world.signUp('Ren')];
+  const names = ['Ants', 'Bees', 'Cats', 'Dogs', 'Eels'];
+  for (const name of names) {
+    await ren.call(teamRoutes.create, {name, sport: 'futsal'});
+  }
+  const organiser = await openApp(aki, {path: '/new-tournament'});
+  await input(organiser, 'Name').fill('Winter Cup');
+  await choose(organiser, 'Sport', 'Futsal');
+  await pickTime(
+    organiser,
+    'Starts',
+    `${shiftDay(japanDay(Date.now()), 3)}T10:00`,
+  );
+  await button(organiser, /^Venue:/).click();
+  await input(organiser, 'Search by name or city').fill('こまざわ');
+  await button(organiser, /Komazawa/)
+    .first()
+    .click();
+  await button(organiser, 'Use this place').click();
+  await button(organiser, 'Save').click();
+  await expect(button(organiser, 'Generate fixtures')).toBeDisabled();
+
+  const owner = await openApp(ren);
+  await button(owner, /Winter Cup/).click();
+  for (const name of names) {
+    await button(owner, /^Enter (a|another) team/).click();
+    await confirm(owner, name);
+    await button(organiser, `Accept ${name}`).click();
+  }
+  await expect(shown(organiser, 'Seed 5')).toBeVisible();
+  await button(organiser, 'Generate fixtures').click();
+
+  await expect(button(organiser, /· Bye$/)).toHaveCount(3);
+  await expect(button(organiser, /Ants – Winner of match 1/)).toBeVisible();
+  await tab(owner, 'Bracket').click();
+  await button(organiser, /Dogs – Eels/).click();
+  await button(organiser, 'Raise Dogs score').click();
+  await input(organiser, 'Eels score').fill('１');
+  await button(organiser, 'Save result').click();
+  await expect(
+    shown(organiser, 'A knockout match needs a winner'),
+  ).toBeVisible();
+  await input(organiser, 'Dogs shoot-out').fill('3');
+  await input(organiser, 'Eels shoot-out').fill('4');
+  await button(organiser, 'Save result').click();
+  await expect(button(owner, /^Dogs 1–1 \(3–4\) Eels/)).toBeVisible();
+  await expect(button(owner, /Ants – Eels/)).toBeVisible();
+});
+
+test('acceptance 6: a result reaches every table without a refresh', async ({
+  world,
+  openApp,
+}) => {
+  const aki = await world.signUp('Aki');
+  const {id} = await hostTournament(aki, leagueOfThree);
+  const organiser = await openApp(aki, {path: `/tournaments/${id}`});
+  const viewer = await openApp(await world.signUp('Ren'));
+  await button(viewer, /Winter Cup.*0 of 3 played/).click();
+  await tab(viewer, 'Standings').click();
+  await expect(shown(viewer, /^Live$/)).toBeVisible();
+  await viewer.route(`${world.url}/tournaments/*`, route => route.abort());
+
+  await button(organiser, /^C vs B/).click();
+  await input(organiser, 'C score').fill('2');
+  await button(organiser, 'Raise B score').click();
+  await button(organiser, 'Save result').click();
+
+  await tab(organiser, 'Standings').click();
+  for (const page of [organiser, viewer]) {
+    await expect(tableRows(page).first()).toHaveAccessibleName(/C: points 3/);
+  }
+  await button(viewer, 'Back').click();
+  await expect(button(viewer, /C 2–1 B.*1 of 3 played/)).toBeVisible();
+});
+
+test('a score typed offline is kept, and refused if the match moved on', async ({
+  world,
+  openApp,
+}) => {
+  const aki = await world.signUp('Aki');
+  const {id, play} = await hostTournament(aki, leagueOfThree);
+  const page = await openApp(aki, {path: `/tournaments/${id}`});
+  await button(page, /^C vs B/).click();
+
+  await page.context().setOffline(true);
+  await input(page, 'C score').fill('7');
+  await expect(button(page, 'Save result')).toBeDisabled();
+  await confirm(page, 'Close');
+  await expect(shown(page, 'Reconnecting')).toBeVisible();
+  await play('C 1-1 B');
+  await page.context().setOffline(false);
+
+  await button(page, /^C 1–1 B.*Not saved yet/).click();
+  await expect(input(page, 'C score')).toHaveValue('7');
+  await button(page, 'Save result').click();
+  await expect(shown(page, 'It now reads C 1–1 B.')).toBeVisible();
+  await button(page, 'Save result').click();
+  await expect(button(page, /^C 7–0 B.*Final score/)).toBeVisible();
+  await expect(shown(page, /^Live$/)).toBeVisible();
+});
+
+test('times are filled in, and a move names its clash', async ({
+  world,
+  openApp,
+}) => {
+  const [aki, ren] = [await world.signUp('Aki'), await world.signUp('Ren')];
+  const {id} = await hostTournament(aki, {
+    accepted: 'ABCD',
+    owners: {A: ren, C: ren, D: ren},
+    drawn: true,
+  });
+  const page = await openApp(aki, {path: `/tournaments/${id}`});
+  const nextMatch = button(page, /Your next match · Semi-finals vs C/);
+
+  await button(page, 'Manage tournament').click();
+  await button(page, 'Times and courts').click();
+  await input(page, 'Courts').fill('2');
+  await button(page, 'Fill in all matches').click();
+  await expect(nextMatch).toContainText(/10:00.*Court 2/);
+
+  await nextMatch.click();
+  await button(page, 'Time and court').click();
+  await input(page, 'Court').fill('1');
+  await button(page, 'Move match').click();
+  await expect(
+    shown(page, 'Match 1 is on court 1 at that time.'),
+  ).toBeVisible();
+  await confirm(page, 'Move anyway');
+  await expect(nextMatch).toContainText('Court 1');
+});
+
+test('a spectator follows without signing in, until the link is off', async ({
+  world,
+  openApp,
+}) => {
+  const aki = await world.signUp('Organiser Aki');
+  const {id, play} = await hostTournament(aki, {
+    ...leagueOfThree,
+    accepted: ['A', 'B', '<i>C</i>'],
+  });
+  const organiser = await openApp(aki, {path: `/tournaments/${id}`});
+  await button(organiser, 'Manage tournament').click();
+  await button(organiser, /^Spectator link/).click();
+  await button(organiser, 'Switch the link on').click();
+  await expect(organiser.getByRole('img', {name: /QR code/})).toBeVisible();
+  const path = await shown(organiser, /\/watch\//).textContent();
+  const spectator = await openApp(undefined, {path});
+  await expect(shown(spectator, /^Live$/)).toBeVisible();
+
+  await play('<i>C</i> 2-1 B');
+  await expect(spectator.getByRole('row').nth(1)).toHaveAccessibleName(
+    '1 <i>C</i> 1 1 0 0 2 1 +1 3',
+  );
+  await expect(spectator.getByRole('region')).toContainText(
+    'Match 1 · Final score',
+  );
+  expect(await spectator.content()).not.toMatch(/Organiser Aki|Komazawa/);
+
+  await button(organiser, 'Switch the link off').click();
+  await expect(shown(organiser, 'Switch the link off?')).toBeVisible();
+  await confirm(organiser, 'Switch the link off');
+  await expect(shown(spectator, 'This link is switched off')).toBeVisible();
+});
