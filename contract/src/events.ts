@@ -212,6 +212,6 @@ export const eventNoticeKinds = [
 
 export interface EventServerEvents {
   'event:counts': (counts: EventCounts) => void;
-  /** Its details or photos changed: fetch it again. */
+  /** It was edited or cancelled: fetch it again. */
   'event:changed': (change: {eventId: string}) => void;
 }
