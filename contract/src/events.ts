@@ -15,7 +15,6 @@ import {returns, type Page, type Route} from './route';
 import {sport, type Sport} from './sports';
 import {place} from './venues';
 
-export {VENUE_NAME_MAX} from './venues';
 export const TITLE_MAX = 60;
 export const CONDITION_NOTE_MAX = 30;
 export const DESCRIPTION_MAX = 2000;

@@ -45,9 +45,14 @@ async function hold(
       ({ownerId, sport}) => ownerId === hostId && sport === event.sport,
     )?.id,
   });
+  // Aki comes only as a regular, which leaves her plenty to join.
+  const others = Object.values(people)
+    .filter(person => person !== people.aki)
+    .reverse();
   const keenestFirst = new Set([
     ...[host, ...regulars].map(name => people[name]),
-    ...Object.values(people).reverse(),
+    ...others.filter(({region}) => region === event.region),
+    ...others,
   ]);
   const players = [...keenestFirst]
     .filter(({gender}) =>

@@ -84,8 +84,10 @@ test('a host removes, edits and cancels while an entrant watches', async ({
   await button(page, 'Back').click();
   await button(page, 'Edit').click();
   await input(page, 'Description').fill('Meet at gate 2.');
+  await host.call(eventRoutes.edit, {id, levelNote: 'Set on a tablet'});
   await button(page, 'Save').click();
   await expect(shown(waiting, 'Meet at gate 2.')).toBeVisible();
+  await expect(shown(waiting, 'Set on a tablet')).toBeVisible();
 
   await button(page, 'More').click();
   await button(page, 'Cancel event').click();

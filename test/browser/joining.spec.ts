@@ -100,3 +100,18 @@ test('opened offline, the app shows what it saved and disables Join', async ({
   await expect(button(page, 'Join')).toBeDisabled();
   await expect(shown(page, "You're offline")).toBeVisible();
 });
+
+test('the first restricted join asks for a gender', async ({
+  world,
+  openApp,
+}) => {
+  const {id} = await hostEvent(await world.signUp(), {
+    genderCondition: 'female',
+  });
+  const page = await openApp(await world.signUp(), {path: `/events/${id}`});
+
+  await button(page, 'Join').click();
+  await page.getByRole('radio', {name: /^(Female|Woman)/}).click();
+
+  await expect(shown(page, 'You have a place.')).toBeVisible();
+});

@@ -24,6 +24,6 @@ export function useSuggestedRegion(
   const {data: atPin, isFetching} = useGuess(pin);
   return {
     region: atPin === atStart ? start.region : atPin,
-    pending: isFetching,
+    pending: isFetching && pin.lat !== start.lat,
   };
 }

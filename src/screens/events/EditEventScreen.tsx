@@ -20,8 +20,11 @@ export function EditEventScreen({
   const edit = useEditEvent();
   const title = t('edit');
 
-  async function save(event: EventFields): Promise<void> {
-    await edit.attempt({...event, id});
+  async function save(
+    _: EventFields,
+    changes: Partial<EventFields>,
+  ): Promise<void> {
+    await edit.attempt({...changes, id});
     showToast(t('saved'));
     navigation.dispatch(StackActions.popTo('EventDetail', {id}));
   }

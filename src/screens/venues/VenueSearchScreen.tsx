@@ -54,6 +54,8 @@ export function VenueSearchScreen(): ReactNode {
         />
       </View>
       <FlashList
+        // Each search starts at its first result.
+        key={sought}
         data={venues.data}
         keyExtractor={({id}) => id}
         keyboardShouldPersistTaps="handled"

@@ -12,6 +12,7 @@ import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
 import {alertFavourites} from '../favourites/alerts';
 import {attachImages} from '../images/service';
+import type {NewNotification} from '../notifications/queries';
 import {notify} from '../notifications/service';
 import {countsChanged, settlePlaces} from './entries';
 import {selectEntrantIds} from './entries.queries';
@@ -53,14 +54,13 @@ async function setPhotos(
 async function tellEntrants(
   tx: Transaction,
   {id, hostId, title}: queries.LockedEvent,
-  kind: 'event-changed' | 'event-cancelled',
-  words: object,
+  {words, ...notification}: NewNotification,
 ): Promise<void> {
   const entrants = await selectEntrantIds(tx, id, entrantStatuses);
   await notify(
     tx,
     entrants.filter(userId => userId !== hostId),
-    {kind, subject: {eventId: id}, words: {title, ...words}},
+    {...notification, subject: {eventId: id}, words: {title, ...words}},
   );
 }
 
@@ -105,11 +105,15 @@ export const editEvent = (
     const changed = rules.noteworthyChanges(before, after);
     if (changed.length > 0) {
       const {startsAt, endsAt, venueName, feeYen} = after;
-      await tellEntrants(tx, after, 'event-changed', {
-        context: changed.join('-'),
-        span: {startsAt, endsAt},
-        venueName,
-        feeYen,
+      await tellEntrants(tx, after, {
+        kind: 'event-changed',
+        fromUserId: viewer.id,
+        words: {
+          context: changed.join('-'),
+          span: {startsAt, endsAt},
+          venueName,
+          feeYen,
+        },
       });
     }
     await settlePlaces(tx, after);
@@ -125,9 +129,9 @@ export async function callOffEvent(
 ): Promise<void> {
   const {id, startsAt} = event;
   await queries.updateCancelled(tx, id, reason);
-  await tellEntrants(tx, event, 'event-cancelled', {
-    startsAt,
-    ...(reason && {context: 'reason', reason}),
+  await tellEntrants(tx, event, {
+    kind: 'event-cancelled',
+    words: {startsAt, ...(reason && {context: 'reason', reason})},
   });
   await countsChanged.announce(tx, {id});
   await detailsChanged.announce(tx, {id});

@@ -5,7 +5,7 @@ import type {Transaction} from '../../platform/database/database';
 
 export type SweptEvent = Pick<
   EventSummary,
-  'id' | 'title' | 'startsAt' | 'venueName'
+  'id' | 'hostId' | 'title' | 'startsAt' | 'venueName'
 >;
 
 const claim = (tx: Transaction, change: Sql, due: Sql): Promise<SweptEvent[]> =>
@@ -14,7 +14,7 @@ const claim = (tx: Transaction, change: Sql, due: Sql): Promise<SweptEvent[]> =>
     where id = any(array(
       select id from events where state = 'open' and ${due}
       limit 100 for no key update skip locked))
-    returning id, title, starts_at, venue_name`);
+    returning id, host_id, title, starts_at, venue_name`);
 
 export const claimEnded = (tx: Transaction): Promise<SweptEvent[]> =>
   claim(
@@ -27,7 +27,7 @@ export const claimDueReminders = (tx: Transaction): Promise<SweptEvent[]> =>
   claim(
     tx,
     sql`reminded = true`,
-    sql`not reminded and starts_at > ${tx.now}
+    sql`not reminded and not hidden and starts_at > ${tx.now}
       and starts_at <= ${tx.now}::timestamptz + interval '24 hours'
       order by starts_at`,
   );

@@ -27,11 +27,12 @@ export const finishEndedEvents = (db: Database): Promise<void> =>
   sweep(db, claimEnded, (tx, {id}) => countsChanged.announce(tx, {id}));
 
 export const sendReminders = (db: Database): Promise<void> =>
-  sweep(db, claimDueReminders, async (tx, {id, ...words}) =>
+  sweep(db, claimDueReminders, async (tx, {id, hostId, ...words}) =>
     notify(tx, await selectEntrantIds(tx, id, ['joined']), {
       kind: 'event-reminder',
       subject: {eventId: id},
       words,
+      fromUserId: hostId,
       // A start that moves within its day reminds nobody twice.
       onceKey: `${id}:${japanDay(words.startsAt)}`,
     }),

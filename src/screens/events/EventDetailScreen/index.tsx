@@ -5,22 +5,17 @@ import {
 } from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {FieldCover} from '../../../components/art/FieldCover';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BackButton} from '../../../components/BackButton';
-import {Gallery} from '../../../components/images/Gallery';
 import {Screen} from '../../../components/Screen';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {Loaded} from '../../../components/states/Loaded';
 import {Bone, Skeleton} from '../../../components/states/Skeleton';
 import {TopBar} from '../../../components/TopBar';
-import {Typography} from '../../../components/Typography';
 import {useEvent} from '../../../hooks/events/useEvent';
 import {EntryBar} from './components/EntryBar';
-import {EventFacts} from './components/EventFacts';
-import {EventTags} from './components/EventTags';
+import {EventBody} from './components/EventBody';
 import {HeaderActions} from './components/HeaderActions';
-import {HostCard} from './components/HostCard';
-import {PlacesCard} from './components/PlacesCard';
 
 const skeleton = (
   <Skeleton>
@@ -39,6 +34,7 @@ export function EventDetailScreen({
   route,
 }: StaticScreenProps<{id: string}>): ReactNode {
   const query = useEvent(route.params.id);
+  const {top} = useSafeAreaInsets();
   const navigation = useNavigation();
   const tournamentId = query.data?.tournamentId;
 
@@ -52,6 +48,11 @@ export function EventDetailScreen({
 
   return (
     <Screen>
+      {/* Keeps the status bar readable over any photo. */}
+      <View
+        className="absolute inset-x-0 top-0 z-10 bg-page opacity-70"
+        style={{height: top}}
+      />
       <View className="absolute left-0 top-0 z-10">
         <TopBar>
           <BackButton />
@@ -65,22 +66,7 @@ export function EventDetailScreen({
             <>
               <HeaderActions event={event} />
               <ScrollBody bare onRefresh={query.refetch}>
-                <View className="h-60">
-                  <FieldCover sport={event.sport} />
-                  <Gallery images={event.photos} />
-                </View>
-                <View className="-mt-6 gap-3 rounded-t-3xl bg-page px-5 pt-5">
-                  <EventTags event={event} />
-                  <Typography role="heading" variant="title">
-                    {event.title}
-                  </Typography>
-                  <EventFacts event={event} />
-                  <PlacesCard event={event} />
-                  <HostCard event={event} />
-                  <Typography selectable tone="soft">
-                    {event.description}
-                  </Typography>
-                </View>
+                <EventBody event={event} />
               </ScrollBody>
               <EntryBar event={event} />
             </>

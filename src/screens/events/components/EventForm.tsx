@@ -6,7 +6,7 @@ import {
   type EventFields,
 } from '@hitoase/contract/events';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TimeSpanFields} from '../../../components/events/TimeSpanFields';
 import {FieldPair} from '../../../components/form/FieldPair';
@@ -19,23 +19,25 @@ import {Banner} from '../../../components/states/Banner';
 import {VenueField} from '../../../components/venues/VenueField';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {ConditionFields} from './ConditionFields';
-import type {EventDraft} from './eventDraft';
+import {changesFrom, type EventDraft} from './eventDraft';
 import {HostTeamField} from './HostTeamField';
 
 interface Props {
   title: string;
   draft: EventDraft;
   warning?: string;
-  save: (event: EventFields) => Promise<void>;
+  save: (event: EventFields, changes: Partial<EventFields>) => Promise<void>;
 }
 
 export function EventForm({title, draft, warning, save}: Props): ReactNode {
   const {t} = useTranslation();
   const sports = useSportOptions();
-  const form = useSchemaForm(
-    eventRoutes.create.input,
-    {...draft, photoIds: draft.photos.map(({id}) => id)},
-    save,
+  const [initial] = useState({
+    ...draft,
+    photoIds: draft.photos.map(({id}) => id),
+  });
+  const form = useSchemaForm(eventRoutes.create.input, initial, event =>
+    save(event, changesFrom(initial, event)),
   );
   const {control} = form;
 

@@ -40,3 +40,15 @@ export function repeatOf(event: EventDetail, now: number): EventDraft {
     endsAt: later(event.endsAt),
   };
 }
+
+/** Saving these alone undoes nothing that another of the host's phones saved. */
+export const changesFrom = (
+  draft: EventDraft,
+  event: EventFields,
+): Partial<EventFields> =>
+  Object.fromEntries(
+    Object.entries(event).filter(
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(draft[name as keyof Typed]),
+    ),
+  );

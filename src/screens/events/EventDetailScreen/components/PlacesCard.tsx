@@ -43,6 +43,15 @@ export function PlacesCard({event}: {event: EventDetail}): ReactNode {
             <Avatar of={entrant} size={28} />
           </View>
         ))}
+        {joinedCount > FACES && (
+          <View
+            aria-hidden
+            className="-ml-2 h-8 min-w-8 items-center justify-center rounded-full border-2 border-card bg-raised px-1">
+            <Typography variant="tag" allowFontScaling={false}>
+              +{joinedCount - FACES}
+            </Typography>
+          </View>
+        )}
         <Icon glyph={ArrowRight2} tone="soft" size={16} />
       </View>
     </Card>
