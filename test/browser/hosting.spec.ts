@@ -35,10 +35,8 @@ async function signUp(page, nickname) {
 test('two people sign up; one hosts and watches the other take a place', async ({
   openApp,
 }) => {
-  const aki = await signUp(
-    await openApp(undefined, {path: '/new-event'}),
-    'Aki',
-  );
+  const aki = await signUp(await openApp(), 'Aki');
+  await button(aki, 'Create').click();
   await input(aki, 'Title').fill('Evening kickabout');
   await choose(aki, 'Sport', 'Futsal');
   await pickTime(aki, 'Starts', '2020-01-01T19:00');
@@ -93,7 +91,7 @@ test('a host removes, edits and cancels while an entrant watches', async ({
   await button(page, 'Cancel event').click();
   await input(page, 'Reason').fill('Typhoon');
   await confirm(page, 'Cancel event');
-  await expect(shown(waiting, 'was cancelled. Typhoon')).toBeVisible();
+  await expect(shown(waiting, 'Why it was cancelled: Typhoon')).toBeVisible();
   await expect(button(waiting, 'Cancel entry')).toBeHidden();
   await expect(button(page, 'Edit')).toBeHidden();
 });

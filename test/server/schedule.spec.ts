@@ -1,4 +1,5 @@
 import {eventRoutes} from '@hitoase/contract/events';
+import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {
   daysAhead,
   eventWithEntrants,
@@ -7,6 +8,7 @@ import {
   signUpMany,
 } from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
+import {formTeam} from '../harness/teams';
 
 const evening = days => ({
   title: `Day ${days}`,

@@ -6,10 +6,10 @@ import {
 } from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {WithEvent} from '../../components/events/WithEvent';
 import {useEditEvent} from '../../hooks/events/useHosting';
 import {showToast} from '../../utils/toast';
 import {EventForm} from './components/EventForm';
-import {WithEvent} from './components/WithEvent';
 
 export function EditEventScreen({
   route,

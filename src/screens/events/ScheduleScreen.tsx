@@ -1,5 +1,4 @@
 import {schedulePeriods, type SchedulePeriod} from '@hitoase/contract/events';
-import {useNavigation} from '@react-navigation/native';
 import CalendarTick from 'iconsax-react-nativejs/dist/esm/CalendarTick';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,16 +8,13 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {EmptyState} from '../../components/states/EmptyState';
 import {useSchedule} from '../../hooks/events/useSchedule';
+import {useFindGame} from '../../hooks/useFindGame';
 
 export function ScheduleScreen(): ReactNode {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const [period, setPeriod] = useState<SchedulePeriod>('upcoming');
   const events = useSchedule(period);
-  const findGame = {
-    label: t('notifications.findGame'),
-    onPress: () => navigation.navigate('Tabs', {screen: 'Home'}, {pop: true}),
-  };
+  const findGame = useFindGame();
 
   return (
     <Screen>

@@ -8,6 +8,7 @@ import {ActionButton} from '../../../../components/ActionButton';
 import {BottomBar} from '../../../../components/BottomBar';
 import {Fee} from '../../../../components/events/Fee';
 import {Typography} from '../../../../components/Typography';
+import {useFindGame} from '../../../../hooks/useFindGame';
 import {useMyId} from '../../../../store/session';
 import {CancelEntryButton} from './CancelEntryButton';
 import {JoinButton} from './JoinButton';
@@ -17,21 +18,28 @@ function MainAction({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'event'});
   const navigation = useNavigation();
   const hosting = useMyId() === event.hostId;
+  const findGame = useFindGame();
   const {id, myEntry} = event;
-  if (isGoingAhead(event) && !isPast(event.startsAt)) {
+  const available = isGoingAhead(event) && myEntry?.status !== 'removed';
+  if (available && !isPast(event.startsAt)) {
     return myEntry ? (
-      myEntry.status !== 'removed' && <CancelEntryButton eventId={id} />
+      <CancelEntryButton eventId={id} />
     ) : (
       <JoinButton event={event} />
     );
   }
-  return hosting ? (
-    <ActionButton
-      label={t('hostAgain')}
-      onPress={() => navigation.navigate('CreateEvent', {repeatId: id})}
-    />
+  if (hosting) {
+    return (
+      <ActionButton
+        label={t('hostAgain')}
+        onPress={() => navigation.navigate('CreateEvent', {repeatId: id})}
+      />
+    );
+  }
+  return available ? (
+    <ActionButton disabled label={t('started')} />
   ) : (
-    isGoingAhead(event) && <ActionButton disabled label={t('started')} />
+    <ActionButton variant="outline" {...findGame} />
   );
 }
 

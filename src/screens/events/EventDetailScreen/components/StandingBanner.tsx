@@ -24,18 +24,13 @@ const icons = {
 export function StandingBanner({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'event.banner'});
   const standing = standingOf(event);
-  if (!standing) {
-    return null;
-  }
-  const lines = [
-    t(standing, {position: event.myEntry?.waitlistPosition}),
-    event.cancelReason,
-  ];
   return (
-    <Banner
-      icon={icons[standing]}
-      tone={standingTones[standing]}
-      text={lines.filter(Boolean).join('\n')}
-    />
+    standing && (
+      <Banner
+        icon={icons[standing]}
+        tone={standingTones[standing]}
+        text={t(standing, {position: event.myEntry?.waitlistPosition})}
+      />
+    )
   );
 }
