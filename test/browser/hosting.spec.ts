@@ -17,6 +17,7 @@ import {
   eventWithEntrants,
   fillWithCrowd,
   hostEvent,
+  hostTournamentEvent,
 } from '../harness/events';
 
 const tab = (page, name) => page.getByRole('tab', {name});
@@ -159,4 +160,16 @@ test('a list of 500 entrants draws only the rows in view', async ({
     .toBe(1);
 
   expect(await page.getByText(/^Runner/).count()).toBeLessThan(80);
+});
+
+test("a link to a tournament's event opens the tournament", async ({
+  world,
+  openApp,
+}) => {
+  const host = await world.signUp();
+  const {id, tournamentId} = await hostTournamentEvent(host);
+
+  const page = await openApp(host, {path: `/events/${id}`});
+
+  await expect(page).toHaveURL(new RegExp(`/tournaments/${tournamentId}`));
 });

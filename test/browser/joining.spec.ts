@@ -111,7 +111,7 @@ test('the first restricted join asks for a gender', async ({
   const page = await openApp(await world.signUp(), {path: `/events/${id}`});
 
   await button(page, 'Join').click();
-  await page.getByRole('radio', {name: /^(Female|Woman)/}).click();
+  await page.getByRole('radio', {name: 'Female'}).click();
 
   await expect(shown(page, 'You have a place.')).toBeVisible();
 });

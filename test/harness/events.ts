@@ -1,6 +1,7 @@
 import {eventRoutes} from '@hitoase/contract/events';
 import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {notificationRoutes} from '@hitoase/contract/notifications';
+import {tournamentRoutes} from '@hitoase/contract/tournaments';
 
 /** A time of day in Japan, some days from today. */
 export const daysAhead = (days, time) =>
@@ -56,3 +57,17 @@ export const fillWithCrowd = (world, eventId, size) =>
     ) update events set joined_count = $2 where id = $1`,
     [eventId, size],
   );
+
+/** The event that stands for a new tournament. */
+export async function hostTournamentEvent(host) {
+  const {eventId} = await host.call(
+    tournamentRoutes.create,
+    eventForm({
+      name: 'Winter Cup',
+      venue: 'Komazawa',
+      format: 'league',
+      maxTeams: 4,
+    }),
+  );
+  return host.call(eventRoutes.read, {id: eventId});
+}

@@ -4,6 +4,7 @@ import {
   daysAhead,
   eventWithEntrants,
   hostEvent,
+  hostTournamentEvent,
   noticesOf,
   signUpMany,
 } from '../harness/events';
@@ -96,4 +97,23 @@ test('an event that ended while the server was down is finished, with no late re
     .poll(() => watcher.heard('event:counts').at(-1))
     .toMatchObject({status: 'finished'});
   expect(await noticesOf(players[0])).toEqual([]);
+});
+
+test("a team's tournament is in its members' schedules, and no clock ends it", async ({
+  world,
+}) => {
+  const [organiser, owner, member] = await signUpMany(world, 3);
+  const team = await formTeam(owner, member);
+  const {id, tournamentId} = await hostTournamentEvent(organiser);
+  expect(await titlesOf(member, 'upcoming')).toEqual([]);
+
+  await owner.call(tournamentRoutes.enter, {id: tournamentId, teamId: team.id});
+  world.clock.advance({days: 10});
+  await world.sweep();
+
+  expect(await titlesOf(member, 'upcoming')).toEqual(['Winter Cup']);
+  for (const name of ['join', 'edit', 'cancel']) {
+    const {code} = await refusalOf(organiser.call(eventRoutes[name], {id}));
+    expect(code).toBe('event-is-tournament');
+  }
 });
