@@ -61,8 +61,8 @@ export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
           </View>
         </View>
       </View>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="shrink grow flex-row flex-wrap gap-1.5">
           <EventStatusTag event={event} />
           {tournamentFormat && (
             <Tag
@@ -75,8 +75,10 @@ export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
             <Tag label={t(`genderConditions.${genderCondition}`)} />
           )}
         </View>
-        <Fee yen={event.feeYen} />
         <View className="flex-row items-center gap-1.5">
+          <View className="pr-1.5">
+            <Fee yen={event.feeYen} />
+          </View>
           <CapacityRing taken={joinedCount} capacity={capacity} />
           <Typography variant="label">
             {joinedCount}

@@ -4,6 +4,7 @@ import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {ActionButton} from '../../../../components/ActionButton';
 import {Avatar} from '../../../../components/Avatar';
 import {Card} from '../../../../components/Card';
@@ -21,6 +22,7 @@ export function HostCard({event}: {event: EventDetail}): ReactNode {
     <ActionButton
       variant="tonal"
       compact
+      className="my-1 grow"
       icon={Edit2}
       label={t('actions.edit')}
       onPress={() => navigation.navigate('EditEvent', {id})}
@@ -30,6 +32,7 @@ export function HostCard({event}: {event: EventDetail}): ReactNode {
     <ActionButton
       variant="tonal"
       compact
+      className="my-1 grow"
       needsNetwork
       icon={Message}
       label={t('event.message')}
@@ -40,13 +43,17 @@ export function HostCard({event}: {event: EventDetail}): ReactNode {
   );
   return (
     host && (
-      <Card rows>
-        <ListRow
-          leading={<Avatar of={host} />}
-          title={host.nickname}
-          caption={[t('event.host'), hostTeamName].filter(Boolean).join(' · ')}
-          control={hosting ? editButton : messageButton}
-        />
+      <Card rows className="flex-row flex-wrap items-center gap-x-2">
+        <View className="grow-[99] basis-40">
+          <ListRow
+            leading={<Avatar of={host} />}
+            title={host.nickname}
+            caption={[t('event.host'), hostTeamName]
+              .filter(Boolean)
+              .join(' · ')}
+          />
+        </View>
+        {hosting ? editButton : messageButton}
       </Card>
     )
   );
