@@ -3,19 +3,20 @@ import {useNavigation} from '@react-navigation/native';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Avatar} from '../../../../components/Avatar';
 import {Card} from '../../../../components/Card';
 import {CapacityRing} from '../../../../components/events/CapacityRing';
 import {Icon} from '../../../../components/Icon';
 import {Typography} from '../../../../components/Typography';
 
-const FACES = 3;
+const NARROW_PHONE = 360;
 
 export function PlacesCard({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'event'});
   const navigation = useNavigation();
   const {id, joinedCount, waitlistCount, capacity, entrants} = event;
+  const faces = useWindowDimensions().width < NARROW_PHONE ? 1 : 3;
   const left = capacity - joinedCount;
   const full =
     waitlistCount > 0 ? t('fullAndWaiting', {count: waitlistCount}) : t('full');
@@ -36,19 +37,19 @@ export function PlacesCard({event}: {event: EventDetail}): ReactNode {
         )}
       </View>
       <View className="flex-row items-center pl-2">
-        {entrants.slice(0, FACES).map(entrant => (
+        {entrants.slice(0, faces).map(entrant => (
           <View
             key={entrant.id}
             className="-ml-2 rounded-full border-2 border-card">
             <Avatar of={entrant} size={28} />
           </View>
         ))}
-        {joinedCount > FACES && (
+        {joinedCount > faces && (
           <View
             aria-hidden
             className="-ml-2 h-8 min-w-8 items-center justify-center rounded-full border-2 border-card bg-raised px-1">
             <Typography variant="tag" allowFontScaling={false}>
-              +{joinedCount - FACES}
+              +{joinedCount - faces}
             </Typography>
           </View>
         )}
