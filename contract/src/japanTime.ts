@@ -1,22 +1,21 @@
-import {TZDate} from '@date-fns/tz';
+// Japan has no daylight saving, so a fixed offset is exact. Time zones proper
+// go through Intl, which is slow and needs polyfills on Hermes.
+import {UTCDateMini} from '@date-fns/utc';
 import {addHours} from 'date-fns/addHours';
-
-// An offset, because a zone name needs Intl polyfills on Hermes.
-const JAPAN_OFFSET = '+09:00';
 
 export type Moment = Date | string | number;
 
-/** A date that date-fns reads in Japan time, whatever the machine's zone. */
-export const inJapan = (moment: Moment): TZDate =>
-  new TZDate(new Date(moment).getTime(), JAPAN_OFFSET);
+/** What a clock in Japan shows, for date-fns to read. It is not that moment. */
+export const inJapan = (moment: Moment): Date =>
+  new UTCDateMini(addHours(moment, 9));
 
-/** The calendar day in Japan, as 2027-01-31. A `TZDate` is far slower at it. */
+/** The calendar day in Japan, as 2027-01-31. */
 export const japanDay = (moment: Moment): string =>
-  addHours(new Date(moment), 9).toISOString().slice(0, 10);
+  inJapan(moment).toISOString().slice(0, 10);
 
 /** The moment that a clock in Japan shows this day and time. */
 export const atJapanTime = (day: string, time = '00:00'): Date =>
-  new Date(`${day}T${time}:00${JAPAN_OFFSET}`);
+  new Date(`${day}T${time}:00+09:00`);
 
 export const shiftDay = (day: string, days: number): string =>
   japanDay(addHours(atJapanTime(day), 24 * days));
