@@ -1,3 +1,4 @@
+import {once} from 'node:events';
 import {pino} from 'pino';
 import {createServer} from './createServer';
 import {systemClock} from './platform/clock';
@@ -41,10 +42,19 @@ async function main(): Promise<void> {
     },
   });
   server.app.set('trust proxy', settings.PROXY_HOPS);
-  server.io.attach(server.app.listen(settings.PORT));
-  log.info(`Listening on port ${settings.PORT}.`);
+  const http = server.app.listen(settings.PORT, settings.HOST);
+  server.io.attach(http);
+  await once(http, 'listening');
+  log.info(http.address(), 'listening');
 
-  process.once('SIGTERM', () => void server.close().then(() => pool.end()));
+  await once(process, 'SIGTERM');
+  // A proxy would otherwise go on using the connections that it has open.
+  http.prependListener('request', (_, response) =>
+    response.setHeader('Connection', 'close'),
+  );
+  await server.close();
+  // A scanner or a push sender may hold threads open.
+  process.exit();
 }
 
 main().catch((error: Error) => {

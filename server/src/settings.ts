@@ -13,6 +13,7 @@ const settings = z.object({
   PUBLIC_URL: required
     .pipe(z.url('must be an address like https://hitoase.example'))
     .transform(url => new URL(url).origin),
+  HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').default(4000),
   PROXY_HOPS: z.coerce.number('must be a number').default(0),
   ENCRYPTION_KEYS: required

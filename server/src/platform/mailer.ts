@@ -10,6 +10,11 @@ export interface Mailer {
   send(mail: Mail): Promise<unknown>;
 }
 
+interface SmtpError {
+  code: string;
+  responseCode?: number;
+}
+
 const SMTP_TIMEOUT_MS = 15_000;
 
 export function createSmtpMailer(url: string, from: string): Mailer {
@@ -19,5 +24,13 @@ export function createSmtpMailer(url: string, from: string): Mailer {
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
-  return {send: mail => transport.sendMail({...mail, from})};
+  return {
+    send: mail =>
+      transport.sendMail({...mail, from}).catch((error: SmtpError) => {
+        // The mail server's own words name the address, and would be logged.
+        throw new Error(
+          `Mail failed: ${error.code} ${error.responseCode ?? ''}`,
+        );
+      }),
+  };
 }

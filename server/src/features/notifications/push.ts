@@ -34,13 +34,13 @@ export async function pushToUsers(
   const devices = await selectDevices(db, [...noticesOf.keys()]);
   await Promise.all(
     devices.map(async ({userId, sessionId, sealedToken, platform}) => {
+      const token = vault.open(sealedToken, tokenOwner(sessionId)).toString();
       try {
-        const token = vault.open(sealedToken, tokenOwner(sessionId)).toString();
         for (const notice of noticesOf.get(userId) ?? []) {
           await pushSender.send({userId, platform, token, notice});
         }
-      } catch (err) {
-        log.warn({err}, 'push failed');
+      } catch (error) {
+        log.warn(`push failed: ${String(error).replaceAll(token, '…')}`);
         missed.add(userId);
       }
     }),
