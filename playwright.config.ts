@@ -11,6 +11,13 @@ export default defineConfig({
   use: {actionTimeout: 20_000},
   projects: [
     {name: 'server', testMatch: 'server/**/*.spec.ts'},
+    {name: 'build', testMatch: 'harness/build.setup.ts'},
+    {
+      name: 'production',
+      testMatch: 'production/*.spec.ts',
+      dependencies: ['build'],
+      timeout: 180_000,
+    },
     {name: 'preview', testMatch: 'harness/preview.setup.ts', timeout: 600_000},
     {
       name: 'browser',

@@ -2,13 +2,12 @@ import {spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {rm} from 'node:fs/promises';
 import {createInterface} from 'node:readline';
-import {accountRoutes} from '@hitoase/contract/accounts';
 import {pino} from 'pino';
 import {actorAt, callerAt} from '../../dev/apiClient';
 import {connectSocket} from '../../dev/connectSocket';
-import {PASSWORD} from '../../dev/seed/people';
 import {dropDatabase, siblingUrl} from '../../dev/server/database';
 import {startDevServer} from '../../dev/server/startDevServer';
+import {signUpAt} from '../../dev/signUpAt';
 
 /** A server on a database of its own, and the means to act as its users. */
 export async function startWorld(options = {}) {
@@ -26,17 +25,7 @@ export async function startWorld(options = {}) {
     /** Calls a route signed out. */
     call: callerAt(server.url),
 
-    async signUp(nickname = 'Player', {language, ...form} = {}) {
-      const call = callerAt(server.url, undefined, language);
-      const signedIn = await call(accountRoutes.signUp, {
-        nickname,
-        email: `${randomUUID()}@example.com`,
-        password: PASSWORD,
-        region: 'tokyo',
-        ...form,
-      });
-      return actorAt(server.url, signedIn);
-    },
+    signUp: (nickname?, form?) => signUpAt(server.url, nickname, form),
 
     /** A socket whose `heard(name)` lists the payloads of that event so far. */
     async connect(actor, url = server.url) {

@@ -1,0 +1,1 @@
+export default () => ({scan: async () => ({verdict: 'approve'})});
