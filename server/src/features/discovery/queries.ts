@@ -46,15 +46,15 @@ function fromStartIndex(
     lengths.map(
       length => sql`(
         select * from events e where ${length} and ${kind} and ${wanted}
-        order by e.starts_at, e.id)`,
+        order by e.starts_at, e.id ${PAGE_LIMIT})`,
     ),
   );
   return join(parts, ' union all ');
 }
 
-const fromPlaceIndex = (wanted: Sql, viewerId: string): Sql => sql`
+const fromPlaceIndex = (wanted: Sql): Sql => sql`
   select * from events where id in (
-    select e.id from events e where ${wanted} and ${seesEvent(viewerId)}
+    select e.id from events e where ${wanted}
     order by e.starts_at, e.id ${PAGE_LIMIT})`;
 
 export function selectUpcoming(
@@ -65,13 +65,13 @@ export function selectUpcoming(
 ): Promise<EventSummary[]> {
   const period = restOfDay(search.date, now);
   const wanted = sql`${matches(search)} and ${touches(period)}
+    and ${seesEvent(viewer.id)}
     ${cursor ? sql`and (e.starts_at, e.id) > (${cursor[0]}, ${cursor[1]})` : empty}`;
   const found = search.area
-    ? fromPlaceIndex(wanted, viewer.id)
+    ? fromPlaceIndex(wanted)
     : fromStartIndex(wanted, search, period);
   return db.all(sql`
     select ${summaryColumns(viewer, now)} from (${found}) e
-    where ${seesEvent(viewer.id)}
     order by e.starts_at, e.id
     ${PAGE_LIMIT}`);
 }
