@@ -95,3 +95,14 @@ export function cameraToOpen(
     zoom: Math.min(MAX_ZOOM, Math.max(zoom + 1, fitting)),
   };
 }
+
+export function successorOf(
+  pin: MapSpot,
+  pins: MapSpot[],
+): MapSpot | undefined {
+  const distance = ({lat, lng}: MapSpot): number =>
+    Math.hypot(lat - pin.lat, lng - pin.lng);
+  return pins
+    .filter(({area}) => overlaps(area, pin.area))
+    .sort((a, b) => distance(a) - distance(b))[0];
+}

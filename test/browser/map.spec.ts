@@ -52,7 +52,9 @@ test('opened offline, the map shows saved pins and a banner', async ({
   openApp,
 }) => {
   await hostEvent(await world.signUp());
-  const page = await openApp(await world.signUp(), {path: '/map'});
+  const page = await openApp(await world.signUp());
+  await expect(button(page, /Friday night futsal/)).toBeVisible();
+  await page.getByRole('tab', {name: 'Map'}).click();
   await expect
     .poll(async () =>
       JSON.stringify(await page.context().storageState({indexedDB: true})),
@@ -67,5 +69,6 @@ test('opened offline, the map shows saved pins and a banner', async ({
   await map(page).dblclick();
 
   await expect(shown(page, "You're offline")).toBeVisible();
-  await expect(button(page, 'Futsal, 1 event')).toBeVisible();
+  await button(page, 'Futsal, 1 event').click();
+  await expect(button(page, /Friday night futsal/)).toBeVisible();
 });

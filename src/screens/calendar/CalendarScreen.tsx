@@ -1,7 +1,7 @@
 import {japanDay} from '@hitoase/contract/japanTime';
 import {monthOf} from '@hitoase/contract/months';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {DayJump} from '../../components/discovery/DayJump';
 import {FilterChips} from '../../components/discovery/FilterChips';
 import {MonthGrid} from '../../components/discovery/MonthGrid';
@@ -16,7 +16,11 @@ import {useEventList} from '../../hooks/discovery/useEventList';
 import {useShownMonth} from '../../hooks/discovery/useShownMonth';
 import {setFilters, useFilters} from '../../store/filters';
 
+/** The width at which two pills still fit beside "Wednesday". */
+const ROOM_FOR_PILLS = 350;
+
 export function CalendarScreen(): ReactNode {
+  const {width, fontScale} = useWindowDimensions();
   const today = japanDay(Date.now());
   const {date = today, ...filters} = useFilters();
   const [month, turnTo] = useShownMonth(date);
@@ -52,7 +56,7 @@ export function CalendarScreen(): ReactNode {
         }
         actions={
           <DayJump
-            variant="tonal"
+            variant={width / fontScale < ROOM_FOR_PILLS ? 'text' : 'tonal'}
             awayFromToday={date !== today || month !== monthOf(today)}
             onJump={day => turnTo(monthOf(day))}
           />

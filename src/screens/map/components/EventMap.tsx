@@ -19,7 +19,7 @@ import {
   cameraToOpen,
   clusterSpots,
   contains,
-  overlaps,
+  successorOf,
   type Size,
 } from '../../../utils/pins';
 import {MapStatus} from './MapStatus';
@@ -47,7 +47,8 @@ export function EventMap({home, size}: Props): ReactNode {
   const {spots, request} = useMapSpots(view);
   const allPins = useMemo(() => clusterSpots(spots ?? [], zoom), [spots, zoom]);
   const pins = allPins.filter(pin => contains(view, pin));
-  const open = tapped && pins.find(({area}) => overlaps(area, tapped.area));
+  // Zooming and refetching remake the pins; the nearest takes its place.
+  const open = tapped && successorOf(tapped, pins);
   const close = (): void => setTapped(undefined);
 
   function press(pin: MapSpot): void {

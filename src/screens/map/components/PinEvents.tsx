@@ -7,11 +7,10 @@ import {View} from 'react-native';
 import {EventsByDay} from '../../../components/events/EventsByDay';
 import {IconButton} from '../../../components/IconButton';
 import {Typography} from '../../../components/Typography';
-import {useEventList} from '../../../hooks/discovery/useEventList';
+import {usePinEvents} from '../../../hooks/discovery/usePinEvents';
 import {useAndroidBack} from '../../../hooks/useAndroidBack';
 import {useBottomClearance} from '../../../hooks/useBottomClearance';
 import {useColours} from '../../../hooks/useTheme';
-import {useFilters} from '../../../store/filters';
 
 interface Props {
   pin: MapSpot;
@@ -27,7 +26,7 @@ export function PinEvents({pin: {area, count}, onClose}: Props): ReactNode {
   const {t} = useTranslation();
   const {shadow} = useColours();
   const clearance = useBottomClearance();
-  const events = useEventList({...useFilters(), area});
+  const events = usePinEvents(area);
   useAndroidBack(useIsFocused(), onClose);
   return (
     <View
