@@ -1,12 +1,16 @@
 import type {Area, MapSpot} from '@hitoase/contract/discovery';
+import {useFocusEffect} from '@react-navigation/native';
 import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {discoveryApi} from '../../services/discoveryApi';
 import {queryClient} from '../../services/queryClient';
 import {useFilters} from '../../store/filters';
 import {overlaps, snapArea} from '../../utils/pins';
-import {eventKeys} from '../events/eventCache';
+import {eventKeys, refetchEvents} from '../events/eventCache';
 
 const SPOTS_KEPT = 600;
+
+const requestsKey = [...eventKeys.all, 'spots'];
+const refetch = (): void => refetchEvents(requestsKey);
 
 /**
  * Each answer replaces its own area in one saved list, so pins stay up while
@@ -21,7 +25,7 @@ export function useMapSpots(view: Area): {
   const savedKey = ['saved-spots', filters];
   const saved = useQuery<MapSpot[]>({queryKey: savedKey, queryFn: skipToken});
   const request = useQuery({
-    queryKey: [...eventKeys.all, 'spots', filters, area],
+    queryKey: [...requestsKey, filters, area],
     async queryFn({signal}) {
       const {items} = await discoveryApi.map({...filters, area: area.join()});
       if (!signal.aborted) {
@@ -37,5 +41,7 @@ export function useMapSpots(view: Area): {
     gcTime: 0,
     meta: {fleeting: true},
   });
+  // A map has no pull to refresh.
+  useFocusEffect(refetch);
   return {spots: saved.data, request};
 }

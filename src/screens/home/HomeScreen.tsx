@@ -1,3 +1,4 @@
+import {useQueryClient} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {DayJump} from '../../components/discovery/DayJump';
@@ -7,12 +8,18 @@ import {EventsByDay} from '../../components/events/EventsByDay';
 import {Screen} from '../../components/Screen';
 import {LiveNowStrip} from '../../components/tournaments/LiveNowStrip';
 import {useEventList} from '../../hooks/discovery/useEventList';
+import {tournamentKeys} from '../../hooks/tournaments/tournamentCache';
 import {useFilters} from '../../store/filters';
 import {HomeHeader} from './components/HomeHeader';
 
 export function HomeScreen(): ReactNode {
   const filters = useFilters();
   const events = useEventList(filters);
+  const queryClient = useQueryClient();
+  const refetch: typeof events.refetch = () => {
+    void queryClient.invalidateQueries({queryKey: tournamentKeys.lists});
+    return events.refetch();
+  };
   return (
     <Screen>
       <HomeHeader />
@@ -22,7 +29,7 @@ export function HomeScreen(): ReactNode {
       <EventsByDay
         // Other filters start again from the top.
         key={JSON.stringify(filters)}
-        query={events}
+        query={{...events, refetch}}
         day={filters.date}
         header={
           filters.date ? undefined : (
