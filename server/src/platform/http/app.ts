@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {constants} from 'node:zlib';
 import {errorStatuses} from '@hitoase/contract/errors';
 import compression from 'compression';
 import express, {
@@ -19,6 +20,12 @@ import {pageAssets} from './pages';
 
 // Loose, because a whole venue shares one address.
 const ADDRESS_LIMIT: Limit = {name: 'address', uses: 30_000, minutes: 1};
+
+// Half the default's time on a large league, for a few more bytes.
+const quickCompression = compression({
+  level: 1,
+  brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}},
+});
 
 const securityHeaders = helmet({
   crossOriginResourcePolicy: {policy: 'same-site'},
@@ -91,7 +98,7 @@ export function createApp(
       }),
     )
     .use(securityHeaders)
-    .use(compression())
+    .use(quickCompression)
     .use(async (request, response, next) => {
       response.setHeader('Cache-Control', 'no-store');
       await limiter.spend(ADDRESS_LIMIT, String(request.ip));
