@@ -1,8 +1,10 @@
 import {accountRefusals} from './accounts';
+import {blockRefusals} from './blocks';
 import {chatRefusals} from './chat';
 import {eventRefusals} from './events';
 import {favouriteRefusals} from './favourites';
 import {imageRefusals} from './images';
+import {reportRefusals} from './reports';
 import {teamRefusals} from './teams';
 import {tournamentRefusals} from './tournaments';
 
@@ -19,10 +21,12 @@ export const errorStatuses = {
   'server-error': 500,
   unavailable: 503,
   ...accountRefusals,
+  ...blockRefusals,
   ...chatRefusals,
   ...eventRefusals,
   ...favouriteRefusals,
   ...imageRefusals,
+  ...reportRefusals,
   ...teamRefusals,
   ...tournamentRefusals,
 } as const;

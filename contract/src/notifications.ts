@@ -3,6 +3,7 @@ import {eventNoticeKinds} from './events';
 import {favouriteNoticeKinds} from './favourites';
 import {instant, text, timeCursor} from './fields';
 import {imageNoticeKinds} from './images';
+import {reportNoticeKinds} from './reports';
 import {returns, type Page, type Route} from './route';
 import {teamNoticeKinds} from './teams';
 import {tournamentNoticeKinds} from './tournaments';
@@ -12,6 +13,7 @@ export const notificationKinds = [
   ...eventNoticeKinds,
   ...favouriteNoticeKinds,
   ...imageNoticeKinds,
+  ...reportNoticeKinds,
   ...teamNoticeKinds,
   ...tournamentNoticeKinds,
 ] as const;

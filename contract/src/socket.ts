@@ -1,4 +1,6 @@
 import {z} from 'zod';
+import type {BadgeServerEvents} from './badges';
+import type {VisibilityServerEvents} from './blocks';
 import type {ChatServerEvents} from './chat';
 import type {EventCounts, EventServerEvents} from './events';
 import {id} from './fields';
@@ -31,12 +33,14 @@ export const roomCommands = {
 
 export interface ServerEvents
   extends
+    BadgeServerEvents,
     ChatServerEvents,
     EventServerEvents,
     ImageServerEvents,
     NotificationServerEvents,
     TeamServerEvents,
-    TournamentServerEvents {
+    TournamentServerEvents,
+    VisibilityServerEvents {
   /** The server may have missed changes: refetch what is on screen. */
   resync: () => void;
   /** The viewer may no longer see this room's subject. */

@@ -26,6 +26,11 @@ import {createRooms} from './platform/realtime/rooms';
 import {createSockets, type SocketServer} from './platform/realtime/sockets';
 import {createTopics} from './platform/realtime/topics';
 import {createVault, type Keys} from './platform/vault';
+import {mountAbout} from './features/about/router';
+import {mountBadges} from './features/badges/router';
+import {mountReports} from './features/reports/router';
+import {mountBlocking} from './workflows/blocking';
+import {mountLeaving} from './workflows/leaving';
 import {mountTeamWorkflows} from './workflows/teams';
 
 const features = [
@@ -44,6 +49,11 @@ const features = [
   mountTeams,
   mountTournaments,
   mountVenues,
+  mountAbout,
+  mountBadges,
+  mountReports,
+  mountBlocking,
+  mountLeaving,
   mountTeamWorkflows,
 ];
 

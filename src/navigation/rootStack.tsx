@@ -11,6 +11,8 @@ import {useMyId} from '../store/session';
 import {chatScreens} from './chatScreens';
 import {discoveryScreens} from './discoveryScreens';
 import {eventScreens} from './eventScreens';
+import {profileScreens} from './profileScreens';
+import {safetyScreens} from './safetyScreens';
 import {SignedInShell} from './SignedInShell';
 import {tabs} from './tabs';
 import {teamScreens} from './teamScreens';
@@ -39,6 +41,8 @@ export const rootStack = createNativeStackNavigator({
         ...chatScreens,
         ...discoveryScreens,
         ...eventScreens,
+        ...profileScreens,
+        ...safetyScreens,
         ...teamScreens,
         ...tournamentScreens,
       },

@@ -1,4 +1,6 @@
+import about from './about.json';
 import accounts from './accounts.json';
+import badges from './badges.json';
 import chat from './chat.json';
 import common from './common.json';
 import console from './console.json';
@@ -7,11 +9,16 @@ import events from './events.json';
 import images from './images.json';
 import names from './names.json';
 import notifications from './notifications.json';
+import profile from './profile.json';
+import reports from './reports.json';
+import safety from './safety.json';
 import teams from './teams.json';
 import tournaments from './tournaments.json';
 
 export const ja = [
+  about,
   accounts,
+  badges,
   chat,
   common,
   console,
@@ -20,6 +27,9 @@ export const ja = [
   images,
   names,
   notifications,
+  profile,
+  reports,
+  safety,
   teams,
   tournaments,
 ] as const;

@@ -1,0 +1,3 @@
+export interface BadgeServerEvents {
+  'badge:earned': (badge: {code: string}) => void;
+}

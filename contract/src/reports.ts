@@ -1,0 +1,3 @@
+export const reportRefusals = {} as const;
+
+export const reportNoticeKinds = [] as const;

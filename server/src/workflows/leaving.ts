@@ -1,0 +1,3 @@
+import type {Platform} from '../platform/platform';
+
+export const mountLeaving: (platform: Platform) => void = () => {};
