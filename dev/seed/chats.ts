@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {chatCommands, chatRoutes} from '@hitoase/contract/chat';
 import {discoveryRoutes} from '@hitoase/contract/discovery';
+import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {inviteRoutes} from '@hitoase/contract/teams';
-import {subMinutes} from 'date-fns';
+import {min} from 'date-fns';
 import type {Actor} from '../apiClient';
 import {connectSocket} from '../connectSocket';
 import type {DevServer} from '../server/startDevServer';
@@ -10,7 +11,12 @@ import scripts from './chats.json';
 import type {People} from './people';
 import type {SeededTeam} from './teams';
 
-type Line = [minutesAgo: number, speaker: keyof People, text: string];
+type Line = [
+  daysAgo: number,
+  time: string,
+  speaker: keyof People,
+  text: string,
+];
 
 /** A team's chat, or one that its first speaker opens with a host. */
 type Script = {lines: [Line, ...Line[]]} & (
@@ -56,8 +62,9 @@ export async function seedChats(
 
   for (const script of scripts as Script[]) {
     const id = await open(script);
-    for (const [minutesAgo, speaker, text] of script.lines) {
-      clock.set(subMinutes(Date.now(), minutesAgo));
+    for (const [daysAgo, time, speaker, text] of script.lines) {
+      const day = shiftDay(japanDay(Date.now()), -daysAgo);
+      clock.set(min([atJapanTime(day, time), Date.now()]));
       await reply(url, people[speaker], id, text);
     }
   }

@@ -45,15 +45,12 @@ function DockTab({name, active, count, onPress}: TabProps): ReactNode {
           'h-12 flex-row items-center justify-center gap-1.5 rounded-full',
           active && 'bg-ink',
         )}>
-        <View>
-          <Icon
-            glyph={icons[name]}
-            tone={active ? 'on-ink' : 'outline'}
-            size={22}
-            bold
-          />
-          <CountBadge count={count} className="absolute -right-2.5 -top-2.5" />
-        </View>
+        <Icon
+          glyph={icons[name]}
+          tone={active ? 'on-ink' : 'outline'}
+          size={22}
+          bold
+        />
         {active && (
           <Typography
             variant="tag"
@@ -64,6 +61,13 @@ function DockTab({name, active, count, onPress}: TabProps): ReactNode {
             {t(name)}
           </Typography>
         )}
+        <CountBadge
+          count={count}
+          className={clsx(
+            'absolute',
+            active ? '-top-1 right-0' : 'left-1/2 top-0.5',
+          )}
+        />
       </Touchable>
     </Animated.View>
   );
@@ -81,7 +85,7 @@ export function TabDock({
       role="tablist"
       className="absolute inset-x-3 flex-row rounded-full border border-rim bg-card p-[7px]"
       style={{
-        bottom: Math.max(insets.bottom, 16),
+        bottom: Math.max(insets.bottom + 8, 16),
         boxShadow: `0 6px 24px ${shadow}`,
       }}>
       {state.routes.map(({key, name}, index) => (

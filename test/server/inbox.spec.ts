@@ -5,6 +5,7 @@ import {inviteRoutes} from '@hitoase/contract/teams';
 import {hostEvent} from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
 import {formTeam, say, startChat, textsOf, unreadOf} from '../harness/teams';
+import {hostTournament} from '../harness/tournaments';
 
 const inboxOf = async user => (await user.call(chatRoutes.list, {})).items;
 
@@ -166,4 +167,13 @@ test('a host and a player share one chat, until either blocks the other', async 
   expect(await inboxOf(asker)).toEqual([]);
   expect(await codeOf(open(asker))).toBe('not-found');
   expect((await say(socket, id, 'Hello?')).error.code).toBe('not-found');
+});
+
+test("an organiser can write to an entered team's owner", async ({world}) => {
+  const [aki, ren] = [await world.signUp('Aki'), await world.signUp('Ren')];
+  const {eventId} = await hostTournament(aki, {pending: 'A', owners: {A: ren}});
+
+  const {id} = await aki.call(chatRoutes.openDirect, {eventId, userId: ren.id});
+
+  expect(await ren.call(chatRoutes.openDirect, {eventId})).toMatchObject({id});
 });

@@ -1,8 +1,10 @@
 import {chatRoutes} from '@hitoase/contract/chat';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
+import {approvedPicture} from '../harness/images';
 import {expect, refusalOf, test} from '../harness/serverTest';
-import {formTeam} from '../harness/teams';
+import {formTeam, say, startChat} from '../harness/teams';
+import {hostTournament} from '../harness/tournaments';
 
 const codeOf = async call => (await refusalOf(call)).code;
 const itemsOf = async (user, route, input?) =>
@@ -18,6 +20,8 @@ test('only the owner manages a team, and leaves only after handing it on', async
   const input = {id, userId: aki.id, name: 'Mine', q: 'a'};
 
   for (const route of [
+    teamRoutes.update,
+    teamRoutes.delete,
     teamRoutes.removeMember,
     teamRoutes.transfer,
     inviteRoutes.search,
@@ -130,4 +134,68 @@ test('someone who left can use a link, someone removed needs an invite', async (
   );
   await aki.call(inviteRoutes.invite, member);
   expect((await ren.call(inviteRoutes.accept, {id})).memberCount).toBe(2);
+});
+
+test("a team's photo is its owner's upload, and outlasts a new owner's edit", async ({
+  world,
+}) => {
+  const {teamId: id, aki, ren} = await startChat(world);
+  const {id: photoId} = await approvedPicture(world, aki);
+  const borrowed = {name: 'Copycats', sport: 'futsal', photoId};
+
+  expect(await codeOf(ren.call(teamRoutes.create, borrowed))).toBe(
+    'image-unknown',
+  );
+  await aki.call(teamRoutes.update, {id, photoId});
+  await aki.call(teamRoutes.transfer, {id, userId: ren.id});
+
+  const edit = changes => ren.call(teamRoutes.update, {id, ...changes});
+  expect(await edit({name: 'Owls', photoId})).toMatchObject({
+    name: 'Owls',
+    photo: {id: photoId},
+  });
+  expect(await edit({photoId: null})).toMatchObject({
+    name: 'Owls',
+    photo: null,
+  });
+});
+
+test('deleting a team erases its chat, invites and links', async ({world}) => {
+  const {id, teamId, token, aki, ren, rens} = await startChat(world);
+  const yui = await world.signUp('Yui');
+  await aki.call(inviteRoutes.invite, {id: teamId, userId: yui.id});
+  await say(rens, id, 'Goodbye');
+
+  await aki.call(teamRoutes.delete, {id: teamId});
+
+  await expect
+    .poll(() => rens.heard('membership:removed'))
+    .toEqual([{teamId, conversationId: id}]);
+  expect(await itemsOf(ren, notificationRoutes.list)).toMatchObject([
+    {kind: 'team-deleted'},
+  ]);
+  expect(await itemsOf(yui, inviteRoutes.received)).toEqual([]);
+  expect(await codeOf(yui.call(inviteRoutes.joinByLink, {token}))).toBe(
+    'invite-link-dead',
+  );
+  expect((await world.pool.query('table messages')).rows).toEqual([]);
+});
+
+test('a deleted team leaves an undrawn tournament, and its name in a finished one', async ({
+  world,
+}) => {
+  const aki = await world.signUp('Aki');
+  const {teams, call, play} = await hostTournament(aki, {accepted: 'ABC'});
+  const remove = name => aki.call(teamRoutes.delete, {id: teams[name].teamId});
+
+  await remove('C');
+  await call('draw');
+  expect(await codeOf(remove('A'))).toBe('team-in-tournament');
+  await play('A 2-1 B');
+  await remove('A');
+
+  expect((await call('read')).entries).toMatchObject([
+    {teamName: 'A'},
+    {teamName: 'B'},
+  ]);
 });

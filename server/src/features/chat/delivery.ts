@@ -1,10 +1,8 @@
-import type {Message} from '@hitoase/contract/chat';
 import type {Language} from '@hitoase/contract/languages';
 import type {Notice} from '@hitoase/contract/notifications';
 import {messageNotice} from '../../../../translations/messageNotice';
 import {translator} from '../../../../translations/translator';
 import type {Context} from '../../platform/context';
-import type {Transaction} from '../../platform/database/database';
 import {defineJob} from '../../platform/jobs';
 import type {Sockets} from '../../platform/realtime/sockets';
 import {defineTopic} from '../../platform/realtime/topics';
@@ -26,14 +24,6 @@ export const messagePosted = defineTopic<{id: string; messageId: string}>(
 /** Makes a conversation's members catch up, and so drop what has gone. */
 export const messagesRemoved = defineTopic('messages-removed');
 export const pushMessageJob = defineJob<MessagePush>('push-message');
-
-export async function deliver(
-  tx: Transaction,
-  {id, conversationId}: Pick<Message, 'id' | 'conversationId'>,
-): Promise<void> {
-  await messagePosted.announce(tx, {id: conversationId, messageId: id});
-  await pushMessageJob.enqueue(tx, {messageId: id});
-}
 
 /** Readers are looked up for each message, so no removal can be overtaken. */
 export async function emitMessage(

@@ -1,33 +1,40 @@
-import sql from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {conversationsOf, seesMessage} from '../visibility/chat.queries';
+import {messagePosted, pushMessageJob} from './delivery';
 import {messageColumns, type MessageRow} from './history.queries';
 
-interface NewMessage extends Pick<
-  MessageRow,
-  'id' | 'conversationId' | 'clientId' | 'sealedText'
-> {
+type MessageIds = Pick<MessageRow, 'id' | 'conversationId'>;
+
+interface NewMessage extends MessageIds {
+  clientId: string;
+  sealedText: Buffer | null;
   imageId: string | null;
+  sentAt: Date;
 }
 
-interface CheckedMessage extends Pick<
-  MessageRow,
-  'id' | 'conversationId' | 'seq'
-> {
+interface CheckedMessage extends MessageIds {
+  seq: number | null;
   rejected: boolean;
 }
 
+/** Has the message emitted and pushed once the statement commits. */
+const delivery = ({id, conversationId}: MessageIds): Sql => sql`
+  ${messagePosted.announcing({id: conversationId, messageId: id})},
+  ${pushMessageJob.enqueuing({messageId: id})}`;
+
 /**
  * Takes the next seq under the conversation's lock, so messages commit in
- * order. Gives nothing back to an outsider, or for a client id used before.
+ * order. As one statement, it holds that lock for no round trip. It gives
+ * nothing back to an outsider, or for a client id used before.
  */
 export const insertMessage = (
-  tx: Transaction,
+  db: Queryable,
   viewer: Viewer,
-  {id, conversationId, clientId, sealedText, imageId}: NewMessage,
+  {id, conversationId, clientId, sealedText, imageId, sentAt}: NewMessage,
 ): Promise<MessageRow | undefined> =>
-  tx.first(sql`
+  db.first(sql`
     with chat as (
       select c.id, c.last_seq from ${conversationsOf(viewer.id)}
       where c.id = ${conversationId} for no key update of c
@@ -35,7 +42,7 @@ export const insertMessage = (
       insert into messages (id, conversation_id, sender_id, client_id,
         sealed_text, image_id, created_at, seq)
       select ${id}, chat.id, ${viewer.id}, ${clientId},
-        ${sealedText}, ${imageId}, ${tx.now},
+        ${sealedText}, ${imageId}, ${sentAt},
         case when not exists (
           select from images where id = ${imageId} and status <> 'approved'
         ) then chat.last_seq + 1 end
@@ -45,8 +52,10 @@ export const insertMessage = (
     ), counted as (
       update conversations c set last_seq = m.seq
       from m where c.id = m.conversation_id and m.seq is not null
+    ), delivered as (
+      select ${delivery({id, conversationId})} from m where m.seq is not null
     )
-    select ${messageColumns(viewer)} from m`);
+    select ${messageColumns(viewer)} from m left join delivered on true`);
 
 export const selectSent = (
   db: Queryable,
@@ -72,14 +81,18 @@ export const lockChatsWithImage = (
     where image.id = ${imageId} and image.status <> 'pending'
     order by c.id, m.created_at for no key update of c`);
 
-export const assignSeq = (tx: Transaction, id: string): Promise<number> =>
+export const placeIfWaiting = (
+  tx: Transaction,
+  message: MessageIds,
+): Promise<number> =>
   tx.run(sql`
     with chat as (
       update conversations c set last_seq = last_seq + 1 from messages m
-      where m.id = ${id} and m.seq is null and c.id = m.conversation_id
+      where m.id = ${message.id} and m.seq is null and c.id = m.conversation_id
       returning last_seq)
     update messages set seq = chat.last_seq, created_at = ${tx.now}
-    from chat where id = ${id}`);
+    from chat where id = ${message.id}
+    returning ${delivery(message)}`);
 
 export const deleteMessage = (tx: Transaction, id: string): Promise<number> =>
   tx.run(sql`delete from messages where id = ${id}`);

@@ -2,32 +2,39 @@ import {randomUUID} from 'node:crypto';
 import type {chatCommands, Message} from '@hitoase/contract/chat';
 import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
 import {attachImages} from '../images/service';
-import {deliver, messagesRemoved} from './delivery';
+import {messagesRemoved} from './delivery';
 import {openMessage, sealText} from './sealedText';
 import * as queries from './sending.queries';
 
+async function attachUnlessRejected(
+  tx: Transaction,
+  userId: string,
+  imageId: string,
+): Promise<void> {
+  const [image] = await attachImages(tx, userId, [imageId]);
+  if (image?.status === 'rejected') {
+    throw new Refusal('photo-not-allowed');
+  }
+}
+
 export async function sendMessage(
-  {db, vault}: Context,
+  {db, vault, clock}: Context,
   viewer: Viewer,
   {text, imageId = null, ...ids}: Input<typeof chatCommands.send>,
 ): Promise<Message> {
   const id = randomUUID();
   const sealedText = text ? sealText(vault, id, text) : null;
-  const message = {...ids, id, sealedText, imageId};
-  const stored = await db.transaction(async tx => {
-    const [image] = await attachImages(tx, viewer.id, imageId ? [imageId] : []);
-    if (image?.status === 'rejected') {
-      throw new Refusal('photo-not-allowed');
-    }
-    const row = await queries.insertMessage(tx, viewer, message);
-    if (row?.seq) {
-      await deliver(tx, row);
-    }
-    return row;
-  });
+  const message = {...ids, id, sealedText, imageId, sentAt: clock.now()};
+  const stored = imageId
+    ? await db.transaction(async tx => {
+        await attachUnlessRejected(tx, viewer.id, imageId);
+        return queries.insertMessage(tx, viewer, message);
+      })
+    : await queries.insertMessage(db, viewer, message);
   return openMessage(
     vault,
     stored ?? (await queries.selectSent(db, viewer, message)),
@@ -45,8 +52,8 @@ export const settleImageMessages = (
         await messagesRemoved.announce(tx, {id: message.conversationId});
       } else if (message.rejected) {
         await queries.deleteMessage(tx, message.id);
-      } else if (await queries.assignSeq(tx, message.id)) {
-        await deliver(tx, message);
+      } else {
+        await queries.placeIfWaiting(tx, message);
       }
     }
   });
