@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {NICKNAME_MAX} from './accounts';
 import {byId, id, text} from './fields';
 import type {Image} from './images';
 import type {Person} from './people';
@@ -95,7 +94,7 @@ export const inviteRoutes = {
   search: {
     method: 'get',
     path: '/teams/:id/candidates',
-    input: byId.extend({q: text({max: NICKNAME_MAX})}),
+    input: byId.extend({q: text({max: 200})}),
     output: returns<Page<Candidate>>(),
   },
   sent: {

@@ -53,7 +53,8 @@ export async function seedChats(
     if ('team' in script) {
       return teamNamed(script.team).conversationId;
     }
-    const asker = people[script.lines[0][1]];
+    const [[, , firstSpeaker]] = script.lines;
+    const asker = people[firstSpeaker];
     const {items} = await asker.call(discoveryRoutes.list, {region: 'tokyo'});
     const event = items.find(({hostId}) => hostId === people[script.host].id);
     const eventId = String(event?.id);

@@ -31,8 +31,8 @@ export const useOutbox = create(
   }),
 );
 
-useSession.subscribe(({session}, before) => {
-  if (before.session && !session) {
+useSession.subscribe(({session}) => {
+  if (!session) {
     useOutbox.setState({drafts: {}, unsent: []});
   }
 });

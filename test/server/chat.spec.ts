@@ -80,7 +80,10 @@ test('text arrives as it was typed, and a dump holds none of it', async ({
 test('someone removed is told, and refused everywhere', async ({world}) => {
   const {id, teamId, aki, ren, rens} = await startChat(world);
   const room = {type: 'conversation', id};
-  expect(await rens.emitWithAck('room:join', room)).toEqual(room);
+  expect(await rens.emitWithAck('room:join', room)).toEqual({
+    ...room,
+    revision: 0,
+  });
   const {clientId} = await say(rens, id, 'Still here');
 
   await aki.call(teamRoutes.removeMember, {id: teamId, userId: ren.id});

@@ -55,16 +55,25 @@ export const patchThread = (
 export const refetchThread = (id: string): Promise<void> =>
   queryClient.invalidateQueries({queryKey: chatKeys.thread(id)});
 
+/** Waits for a first page that is on its way, since it may already be behind. */
+async function awaitFirstPage(id: string): Promise<void> {
+  if (!heldThread(id)) {
+    await refetchThread(id);
+  }
+}
+
+export async function catchUpTo(id: string, seq: number): Promise<void> {
+  await awaitFirstPage(id);
+  if ((heldThread(id)?.syncedSeq ?? seq) < seq) {
+    await refetchThread(id);
+  }
+}
+
 export async function receiveMessage(message: Message): Promise<void> {
   const {conversationId: id, seq} = message;
-  if (!heldThread(id)) {
-    // A first page that is on its way may be from before this message.
-    await refetchThread(id);
-  }
-  const thread = patchThread(id, held => withLiveMessage(held, message));
-  if (thread && seq && seq > thread.syncedSeq) {
-    await refetchThread(id);
-  }
+  await awaitFirstPage(id);
+  patchThread(id, thread => withLiveMessage(thread, message));
+  await catchUpTo(id, seq ?? 0);
 }
 
 export function forgetChat(id: string): void {

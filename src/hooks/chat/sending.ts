@@ -1,8 +1,9 @@
 import {chatCommands, type Message} from '@hitoase/contract/chat';
+import {notifyManager} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {getDevice} from '../../device/device';
-import {isTransient} from '../../services/apiError';
+import {hasCode, isTransient} from '../../services/apiError';
 import {sendCommand} from '../../services/socket';
 import {
   dropUnsent,
@@ -12,6 +13,8 @@ import {
 } from '../../store/outbox';
 import {showToast} from '../../utils/toast';
 import {receiveMessage} from './chatCache';
+
+export type MessageContent = Partial<Pick<Message, 'text' | 'image'>>;
 
 /** Safe to repeat: the server knows the message by its client id. */
 export function transmit(message: Omit<Unsent, 'failed'>): void {
@@ -24,13 +27,16 @@ export function transmit(message: Omit<Unsent, 'failed'>): void {
     text,
     imageId: image?.id,
   }).then(
-    sent => {
-      void receiveMessage(sent);
-      dropUnsent(unsent => unsent.clientId === clientId);
+    async sent => {
+      await receiveMessage(sent);
+      // After the screen has the stored message, or the bubble would blink.
+      notifyManager.schedule(() => dropUnsent(unsent => unsent === attempt));
     },
     (error: Error) => {
-      // Unless it arrived after all, or the user has signed out since.
-      if (useOutbox.getState().unsent.includes(attempt)) {
+      if (hasCode(error, 'photo-not-allowed')) {
+        dropUnsent(unsent => unsent === attempt);
+      } else if (useOutbox.getState().unsent.includes(attempt)) {
+        // It is gone if it arrived after all, or the user has signed out since.
         keepUnsent({...message, failed: true});
       }
       if (!isTransient(error)) {
@@ -42,7 +48,7 @@ export function transmit(message: Omit<Unsent, 'failed'>): void {
 
 export const sendMessage = (
   conversationId: string,
-  {text = null, image = null}: Partial<Pick<Message, 'text' | 'image'>>,
+  {text = null, image = null}: MessageContent,
 ): void =>
   transmit({
     conversationId,

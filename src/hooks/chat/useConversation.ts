@@ -3,7 +3,7 @@ import {useQuery, type FetchQueryOptions} from '@tanstack/react-query';
 import {hasCode} from '../../services/apiError';
 import {chatApi} from '../../services/chatApi';
 import {useRoom} from '../live/useRoom';
-import {chatKeys, refetchThread} from './chatCache';
+import {catchUpTo, chatKeys, refetchThread} from './chatCache';
 
 export const conversationQuery = (
   id: string,
@@ -20,7 +20,10 @@ export function useConversation(id: string): {
   const {data, error, refetch} = useQuery(conversationQuery(id));
   const live = useRoom(
     {type: 'conversation', id},
-    {onClosed: () => Promise.all([refetch(), refetchThread(id)])},
+    {
+      onJoined: ({revision = 0}) => catchUpTo(id, revision),
+      onClosed: () => Promise.all([refetch(), refetchThread(id)]),
+    },
   );
   return {chat: hasCode(error, 'not-found') ? undefined : data, live};
 }

@@ -25,15 +25,22 @@ const canCatchUp = ({messages, syncedSeq, loadedAt}: Thread): boolean =>
   syncedSeq - (messages[0]?.seq ?? syncedSeq) <= CATCH_UP_REACH;
 
 /** Fetches just what was missed, unless what is held is too old to mend. */
-async function synchronise(id: string): Promise<Thread> {
+async function synchronise(id: string, signal: AbortSignal): Promise<Thread> {
   const asked = heldThread(id);
   if (!asked || !canCatchUp(asked)) {
     return loadNewest(id);
   }
   const page = await chatApi.messages({id, after: asked.syncedSeq});
+  if (signal.aborted) {
+    // A later catch-up has taken over, and this page may undo its work.
+    return asked;
+  }
   const thread = patchThread(id, held => withCatchUp(held, asked, page));
-  return thread && !page.nextCursor ? thread : synchronise(id);
+  return thread && !page.nextCursor ? thread : synchronise(id, signal);
 }
 
 export const useThread = (id: string): UseQueryResult<Thread> =>
-  useQuery({queryKey: chatKeys.thread(id), queryFn: () => synchronise(id)});
+  useQuery({
+    queryKey: chatKeys.thread(id),
+    queryFn: ({signal}) => synchronise(id, signal),
+  });

@@ -1,4 +1,5 @@
 import {CATCH_UP_REACH, type Message} from '@hitoase/contract/chat';
+import type {RoomGreeting} from '@hitoase/contract/socket';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
@@ -33,6 +34,12 @@ export const selectLastSeq = (
 ): Promise<{lastSeq: number}> =>
   db.one(sql`
     select c.last_seq from ${conversationsOf(userId)} where c.id = ${id}`);
+
+export const selectGreeting = (
+  db: Queryable,
+  id: string,
+): Promise<RoomGreeting> =>
+  db.one(sql`select last_seq as revision from conversations where id = ${id}`);
 
 export const selectUpTo = (
   db: Queryable,

@@ -9,6 +9,7 @@ import {
   pushMessageJob,
 } from './delivery';
 import {listMessages} from './history';
+import {selectGreeting} from './history.queries';
 import * as inbox from './inbox';
 import {countUnread} from './inbox.queries';
 import {isChatVisible, selectMemberIds} from './members.queries';
@@ -44,6 +45,7 @@ export function mountChat(platform: Platform): void {
 
   rooms.offer('conversation', {
     admits: (userId, id) => isChatVisible(context.db, userId, id),
+    greet: id => selectGreeting(context.db, id),
   });
   topics.on(messagePosted, ({messageId}) =>
     emitMessage(context, sockets, messageId),

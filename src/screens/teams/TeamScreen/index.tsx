@@ -27,7 +27,10 @@ export function TeamScreen({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const query = useTeam(id);
-  const invite = useReceivedInvites().data?.find(team => team.id === id);
+  const invites = useReceivedInvites();
+  const invite = invites.data?.find(team => team.id === id);
+  // Someone invited is refused the page, and their invite may still be loading.
+  const error = invites.isFetching && !query.data ? null : query.error;
 
   if (invite) {
     return (
@@ -45,7 +48,7 @@ export function TeamScreen({
   return (
     <Screen>
       <ScreenHeader title={t('teams.team')} />
-      <Loaded query={query} skeleton={<TeamPageSkeleton />}>
+      <Loaded query={{...query, error}} skeleton={<TeamPageSkeleton />}>
         {team => (
           <>
             <TeamPage team={team} onRefresh={query.refetch}>

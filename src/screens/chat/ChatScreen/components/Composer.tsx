@@ -5,19 +5,21 @@ import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type TextInput} from 'react-native';
+import {ScrollView, View, type TextInput} from 'react-native';
 import {describeIssue} from '../../../../../translations/translator';
 import {BottomBar} from '../../../../components/BottomBar';
 import {PlainInput} from '../../../../components/form/PlainInput';
 import {IconButton} from '../../../../components/IconButton';
+import {UploadTile} from '../../../../components/images/UploadTile';
 import {Typography} from '../../../../components/Typography';
+import type {MessageContent} from '../../../../hooks/chat/sending';
+import {useUploads} from '../../../../hooks/images/useUploads';
 import {useOnline} from '../../../../store/connection';
 import {keepDraft, useOutbox} from '../../../../store/outbox';
 
 interface Props {
   id: string;
-  onSend: (text: string) => void;
-  onPickPhotos: () => void;
+  onSend: (content: MessageContent) => void;
 }
 
 interface KeyPress {
@@ -27,6 +29,7 @@ interface KeyPress {
   isComposing?: boolean;
 }
 
+const PHOTOS_AT_ONCE = 5;
 const IME_KEY_CODE = 229;
 const COUNTER_FROM = MESSAGE_MAX * 0.9;
 
@@ -40,10 +43,11 @@ const sends = ({key, keyCode, shiftKey, isComposing}: KeyPress): boolean =>
   isComposing === false &&
   keyCode !== IME_KEY_CODE;
 
-export function Composer({id, onSend, onPickPhotos}: Props): ReactNode {
+export function Composer({id, onSend}: Props): ReactNode {
   const {t} = useTranslation();
   const online = useOnline();
   const input = useRef<TextInput>(null);
+  const photos = useUploads(image => onSend({image}));
   const draft = useOutbox(({drafts}) => drafts[id] ?? '');
   const length = countCharacters(draft);
   const {data: text, error} = messageText.safeParse(draft);
@@ -51,7 +55,7 @@ export function Composer({id, onSend, onPickPhotos}: Props): ReactNode {
 
   function send(): void {
     if (online && text) {
-      onSend(text);
+      onSend({text});
       keepDraft(id, '');
       input.current?.clear();
     }
@@ -59,6 +63,19 @@ export function Composer({id, onSend, onPickPhotos}: Props): ReactNode {
 
   return (
     <BottomBar>
+      {photos.uploads.length > 0 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled">
+          {photos.uploads.map(upload => (
+            <UploadTile
+              key={upload.key}
+              upload={upload}
+              onRetry={photos.retry}
+              onRemove={photos.remove}
+              className="mr-2 h-24 w-[108px]"
+            />
+          ))}
+        </ScrollView>
+      )}
       {(issue || length >= COUNTER_FROM) && (
         <Typography
           variant="caption"
@@ -74,7 +91,7 @@ export function Composer({id, onSend, onPickPhotos}: Props): ReactNode {
           icon={Gallery}
           label={t('chat.sendPhoto')}
           disabled={!online}
-          onPress={onPickPhotos}
+          onPress={() => photos.pick(PHOTOS_AT_ONCE)}
         />
         <PlainInput
           ref={input}

@@ -26,8 +26,6 @@ interface Props {
   rows: Row[];
   members?: Person[];
   hasOlder: boolean;
-  /** Shown under the last message. */
-  children: ReactNode;
 }
 
 /** Within this share of a screen from the end, the list follows new messages. */
@@ -44,7 +42,6 @@ export function MessageList({
   rows,
   members,
   hasOlder,
-  children,
 }: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'chat'});
   const pastDay = usePastDay('day');
@@ -110,7 +107,6 @@ export function MessageList({
             )}
           </View>
         }
-        ListFooterComponent={<View>{children}</View>}
       />
       {scrolledBack && (
         <IconButton
