@@ -8,5 +8,5 @@ export function usePastDay(style: DateStyle): (at: string) => string {
   const {format, nearDay} = useDates();
   return at =>
     nearDay(at) ??
-    format(at, isSameYear(inJapan(at), Date.now()) ? style : 'date');
+    format(at, isSameYear(inJapan(at), inJapan(Date.now())) ? style : 'date');
 }
