@@ -6,13 +6,15 @@ let chatBeingRead: string | null = null;
 
 /** Shows a notice once, though both the socket and a push may bring it. */
 export function showNotice(notice: Notice): void {
-  if (!seenIds.has(notice.id) && notice.conversationId !== chatBeingRead) {
+  const onScreen =
+    notice.kind === 'message' && notice.conversationId === chatBeingRead;
+  if (!seenIds.has(notice.id) && !onScreen) {
     void getDevice().notifier.show(notice);
   }
   seenIds.add(notice.id);
 }
 
-/** Shows no notice about this chat until the returned function is called. */
+/** Shows none of this chat's messages until the returned function is called. */
 export function silenceChat(conversationId: string): () => void {
   chatBeingRead = conversationId;
   return () => void (chatBeingRead = null);
