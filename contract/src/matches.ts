@@ -87,6 +87,11 @@ export type TimetableFields = z.output<typeof timetableFields>;
 export const teamsOf = ({homeTeamId, awayTeamId}: Pairing): string[] =>
   [homeTeamId, awayTeamId].filter(teamId => teamId !== null);
 
+/** Its teams are known, and neither a bye nor a withdrawal has settled it. */
+export const takesResult = (match: Match): boolean =>
+  teamsOf(match).length === 2 &&
+  (match.status === 'scheduled' || match.enteredAt !== null);
+
 export const hasWon = (match: Match, side: Side): boolean =>
   match.winnerTeamId !== null && match.winnerTeamId === match[`${side}TeamId`];
 

@@ -1,4 +1,5 @@
 // How a viewer keeps a copy of a tournament in step with the server's events.
+import type {Match} from './matches';
 import type {
   TournamentChange,
   TournamentServerEvents,
@@ -28,6 +29,17 @@ export function gather(
     : {heard};
 }
 
+/** All the matches, given a later state that holds only those that changed. */
+export function mergeMatches(
+  copy: TournamentState,
+  later: TournamentState,
+): Match[] {
+  const changed = new Map(later.matches.map(match => [match.id, match]));
+  return later.drawRevision === copy.drawRevision
+    ? copy.matches.map(match => changed.get(match.id) ?? match)
+    : later.matches;
+}
+
 /** Leaves the copy as it is if the change is old, or lies beyond a gap. */
 export function applyChange<Copy extends TournamentState>(
   copy: Copy,
@@ -41,12 +53,5 @@ export function applyChange<Copy extends TournamentState>(
     return copy;
   }
   const next = {...copy, ...changed};
-  const fresh = new Map(matches.map(match => [match.id, match]));
-  return {
-    ...next,
-    matches:
-      next.drawRevision === copy.drawRevision
-        ? copy.matches.map(match => fresh.get(match.id) ?? match)
-        : matches,
-  };
+  return {...next, matches: mergeMatches(copy, {...next, matches})};
 }

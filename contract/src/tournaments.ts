@@ -85,6 +85,8 @@ export interface Tournament extends TournamentState {
   organiserId: string | null;
   organiser: Person | null;
   teamPhotos: Record<string, Image | null>;
+  /** For the organiser, who can write to them. */
+  teamOwnerIds: Record<string, string | null> | null;
   /** For the organiser, while the link is on. */
   spectatorUrl: string | null;
 }

@@ -65,6 +65,6 @@ export function useTournament(id: string): {
     refetchInterval: ({state}) => inRoom && isBehind(state.data) && CATCH_UP_MS,
   });
   const catchingUp =
-    isBehind(query.data) && (query.isFetching || query.isError);
+    query.isError || (query.isFetching && isBehind(query.data));
   return {query, live: inRoom && !catchingUp};
 }

@@ -7,7 +7,8 @@ import {renderView} from '../../platform/http/pages';
 import type {Platform} from '../../platform/platform';
 import {accessChanged} from '../../platform/realtime/rooms';
 import {tournamentRevised} from '../tournaments/feed';
-import {selectChange, selectState} from '../tournaments/state.queries';
+import {readState} from '../tournaments/matchCache';
+import {selectChange} from '../tournaments/state.queries';
 import {boardOf} from './board';
 import {findLinkOf, type Link} from './queries';
 import {followLink, linkRevoked} from './service';
@@ -34,7 +35,7 @@ export function serveFeed({context, sockets, topics}: Platform): void {
     await socket.join([link.id, link.token, audienceOf(link, language)]);
     await turns.acquire(link.id, async () => {
       const board = boardOf(
-        await selectState(db, link.id),
+        await readState(db, link.id),
         language,
         clock.now(),
       );
@@ -53,7 +54,7 @@ export function serveFeed({context, sockets, topics}: Platform): void {
   }
 
   async function show(link: Link, change: TournamentChange): Promise<void> {
-    const state = await selectState(db, link.id);
+    const state = await readState(db, link.id);
     const partial = change.entries ? undefined : change;
     const view = partial ? 'spectators/changes' : 'spectators/board';
     for (const language of languages) {

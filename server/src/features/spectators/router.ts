@@ -2,8 +2,8 @@ import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {languageOf} from '../../platform/http/api';
 import {sendPage} from '../../platform/http/pages';
 import type {Platform} from '../../platform/platform';
+import {readState} from '../tournaments/matchCache';
 import {SPECTATOR_PATH} from '../tournaments/service';
-import {selectState} from '../tournaments/state.queries';
 import {boardOf} from './board';
 import {serveFeed} from './feed';
 import {followLink, openLink, revokeLink} from './service';
@@ -24,7 +24,7 @@ export function mountSpectators(platform: Platform): void {
     if (!link) {
       return sendPage(response.status(404), 'spectators/closed', {});
     }
-    const state = await selectState(db, link.id);
+    const state = await readState(db, link.id);
     sendPage(response, 'spectators/page', {
       ...boardOf(state, languageOf(request), clock.now()),
       token: link.token,

@@ -28,7 +28,10 @@ export function serveFeed({context, sockets, rooms, topics}: Platform): void {
     if (from >= revision || !rooms.isWatched(room)) {
       return;
     }
-    const change = await selectChange(db, id, from);
+    const change = await selectChange(db, id, from).catch((error: unknown) => {
+      rooms.emit(room, 'resync');
+      throw error;
+    });
     if (rooms.isWatched(room)) {
       emitted.set(roomName(room), change.revision);
     }

@@ -9,10 +9,11 @@ import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
 import {publishEvent} from '../events/service';
+import {readState, withKnownMatches} from './matchCache';
 import {insertTournament, lockTournament, type Lock} from './queries';
 import {revise} from './revise';
 import {cancel, endOf} from './rules/details';
-import {selectState, selectTournament} from './state.queries';
+import {selectTournament} from './state.queries';
 
 export const SPECTATOR_PATH = '/watch/';
 
@@ -24,7 +25,9 @@ export const readTournament = (
   viewer: Viewer,
   id: string,
 ): Promise<Tournament> =>
-  selectTournament(db, viewer, id, spectatorBaseUrl(site));
+  withKnownMatches(id, since =>
+    selectTournament(db, viewer, id, spectatorBaseUrl(site), since),
+  );
 
 export async function createTournament(
   context: Context,
@@ -78,7 +81,7 @@ export const organise = <Input extends {id: string}>(
 ): Promise<TournamentChange> =>
   db.transaction(async tx => {
     const id = await lockAsOrganiser(tx, viewer.id, input.id, lock);
-    const state = await selectState(tx, id);
+    const state = await readState(tx, id);
     if (state.status === 'cancelled' && rule !== cancel) {
       throw new Refusal('tournament-cancelled');
     }

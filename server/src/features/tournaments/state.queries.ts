@@ -40,29 +40,37 @@ const matchesSince = (revision: number): Sql => sql`
     order by round, position
   ) match) as matches`;
 
-const stateColumns = sql`
-  ${detailColumns}, t.revision, t.standings, ${matchesSince(0)}`;
+const stateColumns = (since: number): Sql => sql`
+  ${detailColumns}, t.revision, t.standings, ${matchesSince(since)}`;
 
 export const selectState = (
   db: Queryable,
   id: string,
+  since = 0,
 ): Promise<TournamentState> =>
-  db.one(sql`select ${stateColumns} from ${withEvent} where t.id = ${id}`);
+  db.one(
+    sql`select ${stateColumns(since)} from ${withEvent} where t.id = ${id}`,
+  );
 
 export const selectTournament = (
   db: Queryable,
   viewer: Viewer,
   id: string,
   spectatorBaseUrl: string,
+  since: number,
 ): Promise<Tournament> =>
   db.one(sql`
-    select ${stateColumns}, e.host_id as organiser_id,
+    select ${stateColumns(since)}, e.host_id as organiser_id,
       ${personFor(viewer, sql`e.host_id`)} as organiser,
       (select coalesce(
           json_object_agg(team.id, ${imageFor(viewer, sql`team.photo_id`)}), '{}')
         from team_entries n join teams team on team.id = n.team_id
         where n.tournament_id = t.id and team.photo_id is not null
       ) as team_photos,
+      (select json_object_agg(team.id, team.owner_id)
+        from team_entries n join teams team on team.id = n.team_id
+        where n.tournament_id = t.id and e.host_id = ${viewer.id}
+      ) as team_owner_ids,
       case when e.host_id = ${viewer.id}
         then ${spectatorBaseUrl} || t.spectator_token end as spectator_url
     from ${withEvent} where t.id = ${id} and ${seesEvent(viewer.id)}`);
@@ -85,8 +93,7 @@ export async function selectChange(
     standings,
     ...details
   } = await db.one<ChangeRow>(sql`
-    select ${detailColumns}, t.revision, t.details_revision,
-      t.standings_revision, t.standings, ${matchesSince(fromRevision)}
+    select ${stateColumns(fromRevision)}, t.details_revision, t.standings_revision
     from ${withEvent} where t.id = ${tournamentId}`);
   return {
     tournamentId,

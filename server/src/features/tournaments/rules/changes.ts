@@ -11,6 +11,11 @@ import {sameSlot} from './timetable';
 
 export type HistoryLine = Pick<MatchChange, 'kind' | 'match'>;
 
+export const changedMatches = (
+  before: TournamentState,
+  {matches}: {matches: Match[]},
+): Match[] => matches.filter((match, index) => match !== before.matches[index]);
+
 export function changeBetween(
   before: TournamentState,
   {revision, matches, standings, ...details}: TournamentState,
@@ -22,7 +27,7 @@ export function changeBetween(
     tournamentId: before.id,
     fromRevision: before.revision,
     revision,
-    matches: matches.filter((match, index) => match !== before.matches[index]),
+    matches: changedMatches(before, {matches}),
     ...(detailsDiffer && details),
     ...(!isDeepStrictEqual(standings, before.standings) && {standings}),
   };

@@ -4,7 +4,7 @@ import type {
   TournamentState,
 } from '@hitoase/contract/tournaments';
 import {scoreline, teamName} from '../../../../../translations/tournamentWords';
-import {historyBetween} from './changes';
+import {changedMatches, historyBetween} from './changes';
 import {sameTeams} from './outcomes';
 import {sameSlot} from './timetable';
 
@@ -59,9 +59,7 @@ const results: Reporter = (before, after) =>
     .filter(({kind, match}) => kind !== 'moved' && match.outcome !== 'void')
     .map(({kind, match}) => ({
       kind: 'match-result',
-      teamIds: teamsOf(match).filter(
-        id => entrantsOf(before).includes(id) && entrantsOf(after).includes(id),
-      ),
+      teamIds: teamsOf(match).filter(id => entrantsOf(after).includes(id)),
       words: {
         context:
           match.outcome && match.outcome !== 'played' ? 'walkover' : kind,
@@ -73,7 +71,8 @@ const results: Reporter = (before, after) =>
 
 const nextMatches: Reporter = (before, after) => {
   const told = new Map<Match, string[]>();
-  for (const teamId of entrantsOf(after)) {
+  const touched = new Set(changedMatches(before, after).flatMap(teamsOf));
+  for (const teamId of entrantsOf(after).filter(id => touched.has(id))) {
     const was = nextMatchOf(before.matches, teamId);
     const next = nextMatchOf(after.matches, teamId);
     if (

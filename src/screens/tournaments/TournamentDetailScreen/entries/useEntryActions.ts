@@ -1,10 +1,12 @@
 import type {TeamEntry} from '@hitoase/contract/tournaments';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
+import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import {useTranslation} from 'react-i18next';
 import type {MenuItem} from '../../../../components/sheets/MenuSheet';
+import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
 import {useMyTeams} from '../../../../hooks/teams/useMyTeams';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
 import {useMyId} from '../../../../store/session';
@@ -21,6 +23,7 @@ export function useEntryActions(entry: TeamEntry): EntryActions {
   const myId = useMyId();
   const {data: myTeams = []} = useMyTeams();
   const {tournament, inCharge} = useBoard();
+  const chat = useOpenDirectChat();
   const decide = useTournamentWrite('decideEntry');
   const reinstate = useTournamentWrite('reinstate');
   const beforeDraw = tournament.status === 'entry';
@@ -32,12 +35,20 @@ export function useEntryActions(entry: TeamEntry): EntryActions {
   const owns = myTeams.some(
     ({id, ownerId}) => id === teamId && ownerId === myId,
   );
+  const userId = tournament.teamOwnerIds?.[teamId] ?? undefined;
   const decides = inCharge && beforeDraw;
   const mayLeave = beforeDraw
     ? owns && !(decides && status === 'pending')
     : (owns || inCharge) && tournament.status === 'running' && !withdrawn;
 
   const items: Array<MenuItem | false> = [
+    status === 'accepted' &&
+      userId !== undefined &&
+      !owns && {
+        icon: Message,
+        label: t('messageOwner'),
+        onPress: () => chat.run({eventId: tournament.eventId, userId}),
+      },
     decides &&
       status !== 'rejected' && {
         icon: CloseCircle,

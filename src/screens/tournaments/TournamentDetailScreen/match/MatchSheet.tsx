@@ -1,4 +1,4 @@
-import {hasWon, teamsOf, type Match} from '@hitoase/contract/matches';
+import {hasWon, takesResult, type Match} from '@hitoase/contract/matches';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dotted, sideScore} from '../../../../../translations/tournamentWords';
@@ -21,8 +21,7 @@ export function MatchSheet({match, ...sheet}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'match'});
   const {words, inCharge} = useBoard();
   const toPlay = match.status === 'scheduled';
-  const scoring =
-    inCharge && teamsOf(match).length === 2 && (toPlay || match.enteredAt);
+  const scoring = inCharge && takesResult(match);
   const round = words.round(match.round);
 
   return (
