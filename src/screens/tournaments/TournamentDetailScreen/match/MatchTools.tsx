@@ -1,10 +1,11 @@
 import {teamsOf, type Match} from '@hitoase/contract/matches';
+import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {teamName} from '../../../../../translations/tournamentWords';
 import {ActionButton} from '../../../../components/ActionButton';
-import {OptionSheet} from '../../../../components/sheets/OptionSheet';
+import {MenuSheet} from '../../../../components/sheets/MenuSheet';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
 import {useSheet} from '../../../../hooks/useSheet';
 import {BoardSheet} from '../components/BoardSheet';
@@ -61,15 +62,15 @@ export function MatchTools({match, discard, onSaved}: Props): ReactNode {
           onPress={() => clear.confirmThenRun(clearing, seen, finish)}
         />
       )}
-      <OptionSheet
+      <MenuSheet
         {...winners}
         title={t('walkover.title')}
         message={t(`walkover.${tournament.format}`)}
-        options={teamsOf(match).map(value => ({
-          value,
-          label: teamName(tournament, value),
+        items={teamsOf(match).map(winnerTeamId => ({
+          icon: Cup,
+          label: teamName(tournament, winnerTeamId),
+          onPress: () => walkover.run({...seen, winnerTeamId}, finish),
         }))}
-        onPick={winnerTeamId => walkover.run({...seen, winnerTeamId}, finish)}
       />
       <BoardSheet {...history} title={t('history.title')}>
         <MatchHistory match={match} />
