@@ -1,3 +1,6 @@
+import {relayVisibilityChanges} from '../features/visibility/changes';
 import type {Platform} from '../platform/platform';
 
-export const mountBlocking: (platform: Platform) => void = () => {};
+export function mountBlocking(platform: Platform): void {
+  relayVisibilityChanges(platform);
+}

@@ -2,9 +2,11 @@ import {useEffect} from 'react';
 import {queryClient} from '../../services/queryClient';
 import {getSocket} from '../../services/socket';
 import {useOnline} from '../../store/connection';
+import {refreshVisible} from '../safety/refreshVisible';
 import {useServerEvent} from './useServerEvent';
 
 const RESYNC_SPREAD_MS = 2000;
+const VISIBILITY_SPREAD_MS = 500;
 
 const catchUp = (): void => void queryClient.invalidateQueries();
 
@@ -16,6 +18,12 @@ export function useSocketConnection(): void {
   // Everyone hears a resync at once, so they don't all refetch at once.
   useServerEvent('resync', () =>
     setTimeout(catchUp, Math.random() * RESYNC_SPREAD_MS),
+  );
+  useServerEvent('visibility:changed', change =>
+    setTimeout(
+      () => void refreshVisible(change),
+      Math.random() * VISIBILITY_SPREAD_MS,
+    ),
   );
 
   useEffect(() => {

@@ -1,0 +1,18 @@
+import type {Transaction} from '../../platform/database/database';
+import {releaseEntry} from './entries';
+import {lockFuturePlaces} from './future.queries';
+import {lockEvent} from './queries';
+
+/**
+ * Cancels a user's entries to events that have not started, those of one host
+ * or all, and gives each place to the waitlist. The user is told nothing.
+ */
+export async function freeFuturePlaces(
+  tx: Transaction,
+  userId: string,
+  hostId?: string,
+): Promise<void> {
+  for (const id of await lockFuturePlaces(tx, userId, hostId)) {
+    await releaseEntry(tx, await lockEvent(tx, id), userId, 'cancelled');
+  }
+}
