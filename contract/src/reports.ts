@@ -1,3 +1,59 @@
-export const reportRefusals = {} as const;
+import {z} from 'zod';
+import {id, optionalText} from './fields';
+import {returns, type Route} from './route';
 
-export const reportNoticeKinds = [] as const;
+export const REPORT_NOTE_MAX = 500;
+
+export const reportReasons = [
+  'spam',
+  'harassment',
+  'sexual',
+  'violence',
+  'fraud',
+  'privacy',
+  'other',
+] as const;
+export type ReportReason = (typeof reportReasons)[number];
+
+const reportTarget = z.object({
+  /** A tournament is reported as an `event`, by its own id or its event's. */
+  targetType: z.enum(['event', 'message', 'user', 'image']),
+  targetId: id,
+});
+export type ReportTarget = z.output<typeof reportTarget>;
+
+export interface Report extends ReportTarget {
+  id: string;
+  reporterId: string;
+  reason: ReportReason;
+  note: string | null;
+  status: 'open' | 'actioned' | 'dismissed';
+  createdAt: string;
+  resolvedAt: string | null;
+}
+
+export const reportRoutes = {
+  create: {
+    method: 'post',
+    path: '/reports',
+    status: 201,
+    input: reportTarget.extend({
+      reason: z.enum(reportReasons),
+      note: optionalText({max: REPORT_NOTE_MAX, multiline: true}),
+    }),
+    output: returns<Report>(),
+  },
+} satisfies Record<string, Route>;
+
+export const reportRefusals = {
+  'report-own': 400,
+  'already-reported': 409,
+} as const;
+
+export const reportNoticeKinds = [
+  'report-resolved',
+  'content-hidden',
+  'content-restored',
+  'event-hidden',
+  'event-restored',
+] as const;

@@ -1,0 +1,30 @@
+import type {Vault} from '../../platform/vault';
+
+/** What was reported, as it was then. */
+export interface Evidence {
+  /** A message is `direct` or `team`, after its chat. */
+  kind: 'event' | 'tournament' | 'direct' | 'team' | 'user' | 'image';
+  title?: string;
+  text?: string | null;
+  imageIds: string[];
+}
+
+export interface Sealed {
+  id: string;
+  sealedNote: Buffer | null;
+  sealedEvidence: Buffer | null;
+}
+
+const ownerOf = (id: string, column: string): string =>
+  `reports.${column}:${id}`;
+
+export const sealReport = (
+  vault: Vault,
+  id: string,
+  note: string | null,
+  evidence: Evidence,
+): Sealed => ({
+  id,
+  sealedNote: note ? vault.seal(note, ownerOf(id, 'note')) : null,
+  sealedEvidence: vault.seal(JSON.stringify(evidence), ownerOf(id, 'evidence')),
+});

@@ -1,0 +1,50 @@
+import type {ReportTarget} from '@hitoase/contract/reports';
+import sql, {type Sql} from 'sql-template-tag';
+import type {Queryable} from '../../platform/database/database';
+import {conversationsOf, seesMessage} from '../visibility/chat.queries';
+import {opensImage} from '../visibility/images.queries';
+import {seesEvent, seesImage, seesUser} from '../visibility/queries';
+import type {Evidence} from './evidence';
+
+interface TargetRow extends Evidence {
+  id: string;
+  authorId: string | null;
+  sealedText?: Buffer | null;
+}
+
+const seenImages = (viewerId: string, ids: Sql): Sql => sql`
+  array(select image.id from images image
+    where image.id in (${ids}) and ${seesImage(viewerId)}) as image_ids`;
+
+const targets = {
+  event: (viewerId, id) => sql`
+    select e.id, e.host_id as author_id, e.title,
+      case when e.for_teams then 'tournament' else 'event' end as kind,
+      concat_ws(chr(10), e.venue_name,
+        (select name from teams where id = e.host_team_id), e.level_note,
+        e.age_note, nullif(e.description, ''), e.cancel_reason) as text,
+      ${seenImages(viewerId, sql`select image_id from event_photos where event_id = e.id`)}
+    from events e
+    where ${id} in (e.id, e.tournament_id) and ${seesEvent(viewerId)}`,
+  message: (viewerId, id) => sql`
+    select m.id, m.sender_id as author_id, m.sealed_text,
+      case when c.team_id is null then 'direct' else 'team' end as kind,
+      ${seenImages(viewerId, sql`m.image_id`)}
+    from ${conversationsOf(viewerId)} join messages m on m.conversation_id = c.id
+    where m.id = ${id} and ${seesMessage(viewerId)}`,
+  user: (viewerId, id) => sql`
+    select u.id, u.id as author_id, u.nickname as title, 'user' as kind,
+      ${seenImages(viewerId, sql`u.avatar_id`)}
+    from users u where u.id = ${id} and ${seesUser(viewerId, sql`u.id`)}`,
+  image: (viewerId, id) => sql`
+    select image.id, image.uploader_id as author_id, 'image' as kind,
+      array[image.id] as image_ids
+    from images image where image.id = ${id} and ${opensImage(viewerId)}`,
+} satisfies Record<string, (viewerId: string, id: string) => Sql>;
+
+/** The target as the viewer sees it now; a 404 if they don't. */
+export const selectTarget = (
+  db: Queryable,
+  viewerId: string,
+  {targetType, targetId}: ReportTarget,
+): Promise<TargetRow> => db.one(targets[targetType](viewerId, targetId));
