@@ -7,8 +7,6 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {Refusal} from '../../platform/refusal';
 
-export type Copies = Record<ImageSize, Buffer>;
-
 // No other decoder, such as SVG's, ever reads an upload.
 sharp.block({operation: ['VipsForeignLoad']});
 sharp.unblock({
@@ -51,10 +49,10 @@ function nameFault(cause: Error): never {
   );
 }
 
-/** Upright JPEGs on white, with no metadata. */
-export const encodeCopies = (original: Buffer): Promise<Copies> =>
-  twoAtATime(async () => {
-    const full = await toJpeg(original, 'full').catch(nameFault);
-    // From the copy that is scanned, so that it can show nothing else.
-    return {full, thumbnail: await toJpeg(full, 'thumbnail')};
-  });
+/** An upright JPEG on white, with no metadata. */
+export const encodeFull = (original: Buffer): Promise<Buffer> =>
+  twoAtATime(() => toJpeg(original, 'full').catch(nameFault));
+
+/** From the copy that is scanned, so that it can show nothing else. */
+export const encodeThumbnail = (full: Buffer): Promise<Buffer> =>
+  toJpeg(full, 'thumbnail');

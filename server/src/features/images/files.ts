@@ -5,7 +5,6 @@ import {imageSides, type ImageSize} from '@hitoase/contract/images';
 import {z} from 'zod';
 import type {Context} from '../../platform/context';
 import {defineJob} from '../../platform/jobs';
-import type {Copies} from './encoding';
 
 const sizes = Object.keys(imageSides) as ImageSize[];
 
@@ -22,21 +21,15 @@ const fileOf = (context: Context, id: string, size: ImageSize): string =>
 
 const ownerOf = (id: string, size: ImageSize): string => `images.${size}:${id}`;
 
-export async function writeCopies(
+export async function writeCopy(
   context: Context,
   id: string,
-  copies: Copies,
+  size: ImageSize,
+  bytes: Buffer,
 ): Promise<void> {
+  const sealed = context.vault.seal(bytes, ownerOf(id, size));
   await mkdir(folderOf(context, id), {recursive: true});
-  await Promise.all(
-    sizes.map(size =>
-      writeFile(
-        fileOf(context, id, size),
-        context.vault.seal(copies[size], ownerOf(id, size)),
-        {flush: true},
-      ),
-    ),
-  );
+  await writeFile(fileOf(context, id, size), sealed, {flush: true});
 }
 
 export const readCopy = async (

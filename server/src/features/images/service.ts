@@ -6,22 +6,19 @@ import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
-import {encodeCopies} from './encoding';
-import {deleteFilesJob, writeCopies} from './files';
+import {encodeFull, encodeThumbnail} from './encoding';
+import {deleteFilesJob, writeCopy} from './files';
 import type {Upload} from './multipart';
 import {insertImage, selectImage, updateKeptUntil} from './queries';
 import {fileNameOwner, scanJob} from './scanning';
 import {deleteUnused} from './uses.queries';
 
-export async function storeUpload(
-  context: Context,
+async function recordUpload(
+  {db, vault, clock}: Context,
   viewer: Viewer,
-  {bytes, fileName}: Upload,
+  fileName: string,
 ): Promise<ImageCheck> {
-  const {db, vault, clock} = context;
   const id = randomUUID();
-  const copies = await encodeCopies(bytes);
-  // The row comes first, so that the sweep finds the files of a crashed upload.
   await insertImage(db, {
     id,
     uploaderId: viewer.id,
@@ -29,11 +26,25 @@ export async function storeUpload(
     keptUntil: addDays(clock.now(), 1),
     createdAt: clock.now(),
   });
-  const [image] = await Promise.all([
-    selectImage(db, viewer, id),
-    writeCopies(context, id, copies),
+  return selectImage(db, viewer, id);
+}
+
+export async function storeUpload(
+  context: Context,
+  viewer: Viewer,
+  {bytes, fileName}: Upload,
+): Promise<ImageCheck> {
+  const full = await encodeFull(bytes);
+  const [thumbnail, image] = await Promise.all([
+    encodeThumbnail(full),
+    // The row comes first, so that the sweep finds the files of a crashed upload.
+    recordUpload(context, viewer, fileName).then(async recorded => {
+      await writeCopy(context, recorded.id, 'full', full);
+      return recorded;
+    }),
   ]);
-  await scanJob.enqueue(db, {id});
+  await writeCopy(context, image.id, 'thumbnail', thumbnail);
+  await scanJob.enqueue(context.db, {id: image.id});
   return image;
 }
 
