@@ -4,6 +4,7 @@ import {discoveryRoutes} from '@hitoase/contract/discovery';
 import {eventRoutes} from '@hitoase/contract/events';
 import {imageRoutes} from '@hitoase/contract/images';
 import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
+import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {hostEvent} from '../harness/events';
 import {
   approvedPicture,
@@ -16,6 +17,7 @@ import {
 } from '../harness/images';
 import {expect, refusalOf, test} from '../harness/serverTest';
 import {formTeam, say} from '../harness/teams';
+import {hostTournament} from '../harness/tournaments';
 
 const get = (url, actor?, headers = {}) =>
   fetch(url, {
@@ -33,10 +35,15 @@ async function showEverywhere(world, aki, {id: imageId}) {
   const {id: eventId} = await hostEvent(aki, {photoIds: [imageId]});
   const {id: teamId, conversationId, token} = await formTeam(aki, ren);
   const rival = await formTeam(ren);
+  const cup = await hostTournament(ren);
+  await aki.call(tournamentRoutes.enter, {id: cup.id, teamId});
   await aki.call(eventRoutes.join, {id: eventId});
   await ren.call(eventRoutes.join, {id: eventId});
+  const events = [];
   const socket = await world.connect(ren);
+  socket.onAny((...event) => events.push(event));
   await socket.emitWithAck('room:join', {type: 'event', id: eventId});
+  await socket.emitWithAck('room:join', {type: 'tournament', id: cup.id});
   await aki.call(teamRoutes.update, {id: teamId, photoId: imageId});
   await aki.call(accountRoutes.update, {avatarId: imageId});
   await say(await world.connect(aki), conversationId, null, {imageId});
@@ -44,6 +51,9 @@ async function showEverywhere(world, aki, {id: imageId}) {
   const calls = [
     [discoveryRoutes.list, {}],
     [eventRoutes.read, {id: eventId}],
+    [eventRoutes.entrants, {id: eventId}],
+    [eventRoutes.schedule, {}],
+    [tournamentRoutes.read, {id: cup.id}],
     [teamRoutes.mine],
     [teamRoutes.read, {id: teamId}],
     [inviteRoutes.previewLink, {token}],
@@ -59,7 +69,7 @@ async function showEverywhere(world, aki, {id: imageId}) {
     ];
     return answers.map(answer => JSON.stringify(answer));
   }
-  return {ren, socket, look};
+  return {ren, socket, events, look};
 }
 
 const urlsIn = answers => String(answers).match(/http[^"]+\/media\/[^"]+/g);
@@ -70,9 +80,7 @@ test('pending, flagged or rejected, an image reaches nobody else', async ({
   const aki = await world.signUp('Aki');
   const held = holdScans(world);
   const image = await uploadPicture(world, aki);
-  const {ren, socket, look} = await showEverywhere(world, aki, image);
-  const events = [];
-  socket.onAny((...event) => events.push(event));
+  const {ren, socket, events, look} = await showEverywhere(world, aki, image);
 
   async function expectHidden() {
     expect(String(await look())).not.toContain(image.id);
