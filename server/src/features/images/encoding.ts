@@ -32,7 +32,8 @@ const toJpeg = (bytes: Buffer, size: ImageSize): Promise<Buffer> =>
       withoutEnlargement: true,
     })
     .flatten({background: 'white'})
-    .jpeg()
+    // A second pass saves a tenth of the bytes, but nearly doubles the wait.
+    .jpeg({optimiseCoding: size === 'thumbnail'})
     .toBuffer();
 
 // sharp's errors differ only in their words.
