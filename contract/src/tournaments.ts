@@ -60,7 +60,7 @@ export interface TeamTournament extends TournamentSummary {
   isChampion: boolean;
 }
 
-export interface TournamentDetails extends TournamentSummary, Coordinates {
+interface TournamentDetails extends TournamentSummary, Coordinates {
   eventId: string;
   maxTeams: number;
   endsAt: string;

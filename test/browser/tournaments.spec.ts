@@ -95,6 +95,25 @@ test('acceptance 6: a result reaches every table without a refresh', async ({
   await expect(button(viewer, /C 2–1 B.*1 of 3 played/)).toBeVisible();
 });
 
+test('a viewer who misses an event catches up', async ({world, openApp}) => {
+  const {id, play} = await hostTournament(await world.signUp(), leagueOfThree);
+  const page = await openApp(await world.signUp());
+  await page.routeWebSocket(/socket\.io/, socket =>
+    socket.connectToServer().onMessage(message => {
+      if (!message.includes('standings:updated')) {
+        socket.send(message);
+      }
+    }),
+  );
+  await page.goto(`/tournaments/${id}`);
+  await tab(page, 'Standings').click();
+  await expect(shown(page, /^Live$/)).toBeVisible();
+
+  await play('C 2-1 B');
+
+  await expect(tableRows(page).first()).toHaveAccessibleName(/C: points 3/);
+});
+
 test('a score typed offline is kept, and refused if the match moved on', async ({
   world,
   openApp,

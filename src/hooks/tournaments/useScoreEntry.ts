@@ -10,7 +10,7 @@ import {
 import {cachedTournament, refetchTournament} from './tournamentCache';
 import {useTournamentWrite} from './useTournamentWrite';
 
-export interface ScoreEntry extends ScoreDraft {
+interface ScoreEntry extends ScoreDraft {
   type: (changes: Partial<ScoreDraft>) => void;
   /** Set while something typed is unsaved. */
   discard?: () => void;

@@ -66,7 +66,7 @@ export async function lockAsOrganiser(
   return id;
 }
 
-export type Rule<Input> = (
+type Rule<Input> = (
   state: TournamentState,
   input: Input,
   now: Date,
