@@ -1,0 +1,28 @@
+import {aboutPages, type AboutPage} from '@hitoase/contract/about';
+import Book1 from 'iconsax-react-nativejs/dist/esm/Book1';
+import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
+import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {openAboutPage} from '../../device/openAboutPage';
+import {Icon, type Glyph} from '../Icon';
+import {ListRow} from '../ListRow';
+
+const icons: Record<AboutPage, Glyph> = {
+  rules: Book1,
+  privacy: ShieldTick,
+  contact: Sms,
+};
+
+/** A row for each of the public pages. */
+export function AboutRows(): ReactNode {
+  const {t} = useTranslation();
+  return aboutPages.map(page => (
+    <ListRow
+      key={page}
+      leading={<Icon glyph={icons[page]} />}
+      title={t(`about.${page}.title`)}
+      onPress={() => openAboutPage(page)}
+    />
+  ));
+}

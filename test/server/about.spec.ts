@@ -1,0 +1,42 @@
+import {aboutPages, aboutPath} from '@hitoase/contract/about';
+import {expect, test} from '../harness/serverTest';
+
+const read = async (world, path, language = 'en') =>
+  (
+    await fetch(world.url + path, {headers: {'Accept-Language': language}})
+  ).text();
+
+test('anyone can read the public pages, in either language', async ({
+  world,
+}) => {
+  const headings = async language =>
+    Promise.all(
+      aboutPages.map(
+        async page =>
+          (await read(world, aboutPath(page, language))).match(/<h1>(.*)</)[1],
+      ),
+    );
+
+  expect(await headings('en')).toEqual([
+    'Community rules',
+    'What we store',
+    'Contact us',
+  ]);
+  expect(await headings('ja')).toEqual([
+    'コミュニティルール',
+    '保存する情報',
+    'お問い合わせ',
+  ]);
+  expect(await read(world, '/about/rules', 'ja')).toContain('24時間以内');
+});
+
+test("the contact page gives the operator's address, and markup stays text", async ({
+  world,
+}) => {
+  world.context.site.contactEmail = '"<b>"@example.com';
+
+  const page = await read(world, '/about/contact?language="><b>');
+
+  expect(page).toContain('mailto:&quot;&lt;b&gt;&quot;@example.com');
+  expect(page).not.toContain('<b>');
+});
