@@ -1,6 +1,62 @@
-import {relayVisibilityChanges} from '../features/visibility/changes';
+import {blockRoutes} from '@hitoase/contract/blocks';
+import * as queries from '../features/blocks/queries';
+import {freeFuturePlaces} from '../features/events/future';
+import {dropUndrawnEntries} from '../features/tournaments/departures';
+import {
+  refreshViewers,
+  relayVisibilityChanges,
+} from '../features/visibility/changes';
+import type {Transaction} from '../platform/database/database';
+import {pageByTime} from '../platform/database/pages';
+import type {Limit} from '../platform/limiter';
 import type {Platform} from '../platform/platform';
+import {Refusal} from '../platform/refusal';
+
+// By pair: each change makes the other person's app load everything again.
+const UNBLOCK_LIMIT: Limit = {name: 'unblocks', uses: 20, minutes: 60};
+
+async function block(
+  tx: Transaction,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  if (blockerId === blockedId) {
+    throw new Refusal('block-self');
+  }
+  const {added} = await queries.insertBlock(tx, blockerId, blockedId);
+  if (added) {
+    for (const [entrantId, hostId] of [
+      [blockerId, blockedId],
+      [blockedId, blockerId],
+    ] as const) {
+      await dropUndrawnEntries(tx, entrantId, hostId);
+      await freeFuturePlaces(tx, entrantId, hostId);
+    }
+    await refreshViewers(tx, [blockerId, blockedId]);
+  }
+}
 
 export function mountBlocking(platform: Platform): void {
+  const {api} = platform;
+  const {db, limiter} = platform.context;
+
+  api.serve(blockRoutes.list, async ({viewer, input}) =>
+    pageByTime(
+      await queries.selectBlocked(db, viewer.id, input.cursor),
+      ({blockedAt}) => blockedAt,
+    ),
+  );
+  api.serve(blockRoutes.block, ({viewer, input}) =>
+    db.transaction(tx => block(tx, viewer.id, input.userId)),
+  );
+  api.serve(blockRoutes.unblock, async ({viewer, input: {userId}}) => {
+    await limiter.spend(UNBLOCK_LIMIT, `${viewer.id}:${userId}`);
+    await db.transaction(async tx => {
+      if (await queries.deleteBlock(tx, viewer.id, userId)) {
+        await refreshViewers(tx, [viewer.id, userId]);
+      }
+    });
+  });
+
   relayVisibilityChanges(platform);
 }

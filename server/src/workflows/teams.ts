@@ -9,7 +9,10 @@ import {
 import type {Transaction} from '../platform/database/database';
 import type {Platform} from '../platform/platform';
 
-async function deleteTeam(tx: Transaction, team: LockedTeam): Promise<void> {
+export async function deleteTeam(
+  tx: Transaction,
+  team: LockedTeam,
+): Promise<void> {
   await withdrawDeletedTeam(tx, team.id);
   await closeTeam(tx, team);
 }

@@ -2,7 +2,7 @@ import sql, {empty, type Sql} from 'sql-template-tag';
 import type {Transaction} from '../../platform/database/database';
 
 /** For `events e`. */
-const isAhead = (now: Date): Sql =>
+export const isAhead = (now: Date): Sql =>
   sql`e.state = 'open' and e.starts_at > ${now}`;
 
 /** Where the user holds or awaits a place, with one host or with any. */
@@ -24,3 +24,13 @@ export async function lockFuturePlaces(
       and event_id = any(${locked}) and status in ('joined', 'waitlisted')`),
   );
 }
+
+/** A tournament's event follows its tournament, and is left out. */
+export const lockFutureHosted = (
+  tx: Transaction,
+  hostId: string,
+): Promise<string[]> =>
+  tx.column(sql`
+    select e.id from events e
+    where e.host_id = ${hostId} and e.tournament_id is null and ${isAhead(tx.now)}
+    order by e.id for no key update`);

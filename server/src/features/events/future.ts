@@ -1,7 +1,8 @@
 import type {Transaction} from '../../platform/database/database';
 import {releaseEntry} from './entries';
-import {lockFuturePlaces} from './future.queries';
+import {lockFutureHosted, lockFuturePlaces} from './future.queries';
 import {lockEvent} from './queries';
+import {callOffEvent} from './service';
 
 /**
  * Cancels a user's entries to events that have not started, those of one host
@@ -14,5 +15,15 @@ export async function freeFuturePlaces(
 ): Promise<void> {
   for (const id of await lockFuturePlaces(tx, userId, hostId)) {
     await releaseEntry(tx, await lockEvent(tx, id), userId, 'cancelled');
+  }
+}
+
+/** The entrants are told, and given no reason. */
+export async function callOffFutureEvents(
+  tx: Transaction,
+  hostId: string,
+): Promise<void> {
+  for (const id of await lockFutureHosted(tx, hostId)) {
+    await callOffEvent(tx, await lockEvent(tx, id));
   }
 }

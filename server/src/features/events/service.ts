@@ -131,6 +131,8 @@ export async function callOffEvent(
   await queries.updateCancelled(tx, id, reason);
   await tellEntrants(tx, event, {
     kind: 'event-cancelled',
+    // Without the host's own words, the notice outlives their account.
+    fromUserId: reason ? event.hostId : null,
     words: {startsAt, ...(reason && {context: 'reason', reason})},
   });
   await countsChanged.announce(tx, {id});

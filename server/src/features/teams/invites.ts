@@ -43,6 +43,7 @@ export const invitePerson = (
     await teamChanged.announce(tx, {id, inviteeIds: [userId]});
     await notify(tx, [userId], {
       kind: 'team-invited',
+      fromUserId: ownerId,
       subject: {teamId: id},
       words: {team: team.name},
       // Inviting over and over can't be used to pester someone.
@@ -85,6 +86,7 @@ export const joinTeam = (
       await addMember(tx, id, viewer.id);
       await notify(tx, [team.ownerId], {
         kind: 'team-joined',
+        fromUserId: viewer.id,
         subject: {teamId: id},
         words: {team: team.name, name: standing.nickname},
         onceKey: `${id}:${viewer.id}:${japanDay(tx.now)}`,

@@ -11,6 +11,7 @@ import type {Viewer} from '../../platform/viewer';
 import {notify} from '../notifications/service';
 import * as queries from './queries';
 import {revise} from './revise';
+import {reviseEach} from './reviseEach';
 import {enter, entryOf, withoutTeam} from './rules/entries';
 import {selectState} from './state.queries';
 
@@ -72,16 +73,12 @@ export const takeTeamOut = (
     return revise(tx, state, rule(state, entry));
   });
 
-async function reviseTournamentsOf(
+export const reviseTournamentsOf = async (
   tx: Transaction,
   teamId: string,
   rule: (state: TournamentState) => TournamentState,
-): Promise<void> {
-  for (const id of await queries.lockTournamentsOfTeam(tx, teamId)) {
-    const state = await selectState(tx, id);
-    await revise(tx, state, rule(state));
-  }
-}
+): Promise<void> =>
+  reviseEach(tx, await queries.lockTournamentsOfTeam(tx, teamId), rule);
 
 /** Takes a team out of those not yet drawn, and refuses while it plays in one. */
 export const withdrawDeletedTeam = (

@@ -1,0 +1,41 @@
+import type {BlockedUser} from '@hitoase/contract/blocks';
+import type {TimeCursor} from '@hitoase/contract/fields';
+import sql, {empty} from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import {PAGE_LIMIT} from '../../platform/database/pages';
+
+/** Ends in a 404 if there is no such user. A block from their side is no bar. */
+export const insertBlock = (
+  tx: Transaction,
+  blockerId: string,
+  blockedId: string,
+): Promise<{added: boolean}> =>
+  tx.one(sql`
+    with target as (select id from users where id = ${blockedId} for key share),
+    added as (
+      insert into blocks (blocker_id, blocked_id, created_at)
+      select ${blockerId}, id, ${tx.now} from target
+      on conflict do nothing returning blocked_id)
+    select exists (table added) as added from target`);
+
+export const deleteBlock = (
+  tx: Transaction,
+  blockerId: string,
+  blockedId: string,
+): Promise<number> =>
+  tx.run(sql`
+    delete from blocks
+    where blocker_id = ${blockerId} and blocked_id = ${blockedId}`);
+
+export const selectBlocked = (
+  db: Queryable,
+  blockerId: string,
+  cursor: TimeCursor,
+): Promise<BlockedUser[]> =>
+  db.all(sql`
+    select u.id, u.nickname, b.created_at as blocked_at
+    from blocks b join users u on u.id = b.blocked_id
+    where b.blocker_id = ${blockerId}
+      ${cursor ? sql`and (b.created_at, u.id) < (${cursor[0]}, ${cursor[1]})` : empty}
+    order by b.created_at desc, u.id desc
+    ${PAGE_LIMIT}`);

@@ -1,0 +1,74 @@
+import {consequenceKinds, type Consequence} from '@hitoase/contract/leaving';
+import sql from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import {isAhead} from '../events/future.queries';
+import {seesEvent, seesUser} from '../visibility/queries';
+
+/** For `teams t`: its longest-standing member, the suspended coming last. */
+const HEIR = sql`(
+  select u.id, u.nickname from memberships m join users u on u.id = m.user_id
+  where m.team_id = t.id and u.id <> t.owner_id
+  order by u.status <> 'active', m.joined_at, u.id limit 1)`;
+
+export const selectConsequences = (
+  db: Queryable,
+  userId: string,
+  now: Date,
+): Promise<Consequence[]> =>
+  db.all(sql`
+    select kind, count(*), to_json((array_agg(
+      to_jsonb(item) - 'kind' order by "startsAt", name))[1:20]) as affected
+    from (
+      select case when e.for_teams then 'tournament' else 'event' end as kind,
+        e.id, e.title as name, e.starts_at as "startsAt", null as "heirNickname"
+      from events e where e.host_id = ${userId}
+        and (${isAhead(now)} or e.state = 'open' and e.for_teams)
+      union all
+      select 'place', e.id, e.title, e.starts_at, null
+      from entries entry join events e on e.id = entry.event_id
+      where entry.user_id = ${userId} and e.host_id <> ${userId}
+        and entry.status in ('joined', 'waitlisted') and ${isAhead(now)}
+        and ${seesEvent(userId)}
+      union all
+      select case when heir.id is null then 'closure' else 'handover' end,
+        t.id, t.name, null,
+        case when ${seesUser(userId, sql`heir.id`)} then heir.nickname end
+      from teams t left join lateral ${HEIR} heir on true
+      where t.owner_id = ${userId}
+    ) item
+    group by kind order by array_position(${consequenceKinds}::text[], kind)`);
+
+export const findHeir = (
+  tx: Transaction,
+  teamId: string,
+): Promise<{id: string} | undefined> =>
+  tx.first(sql`
+    select heir.id from teams t, lateral ${HEIR} heir where t.id = ${teamId}`);
+
+/** Until the commit, nothing new can refer to the user. */
+export const lockLeaver = (tx: Transaction, userId: string): Promise<unknown> =>
+  tx.one(sql`select from users where id = ${userId} for update`);
+
+export const lockTeamsOf = (
+  tx: Transaction,
+  userId: string,
+): Promise<string[]> =>
+  tx.column(sql`
+    select t.id from teams t join memberships m on m.team_id = t.id
+    where m.user_id = ${userId} order by t.id for no key update`);
+
+/** Foreign keys delete or detach everything else that is the user's. */
+export async function eraseUser(
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  await tx.run(sql`
+    update messages set sealed_text = null, image_id = null
+    where sender_id = ${userId}`);
+  // Hosts put their names and numbers in these.
+  await tx.run(sql`
+    update events
+    set description = '', level_note = null, age_note = null, cancel_reason = null
+    where host_id = ${userId}`);
+  await tx.run(sql`delete from users where id = ${userId}`);
+}

@@ -1,0 +1,42 @@
+// What a block or a deleted account does to tournaments.
+import type {Transaction} from '../../platform/database/database';
+import {lockUnfinishedOf, selectOwnedTeamIds} from './departures.queries';
+import {reviseEach} from './reviseEach';
+import {cancel} from './rules/details';
+import {acceptedOf, withdraw, withoutTeam} from './rules/entries';
+import {reviseTournamentsOf} from './teams';
+
+export const cancelUnfinished = async (
+  tx: Transaction,
+  organiserId: string,
+): Promise<void> =>
+  reviseEach(tx, await lockUnfinishedOf(tx, organiserId), cancel);
+
+/** A declined entry stays, or blocking would be a way to enter again. */
+export async function dropUndrawnEntries(
+  tx: Transaction,
+  ownerId: string,
+  organiserId: string,
+): Promise<void> {
+  const ids = await lockUnfinishedOf(tx, organiserId);
+  const owned = await selectOwnedTeamIds(tx, ownerId);
+  await reviseEach(tx, owned.length > 0 ? ids : [], state =>
+    state.status === 'entry'
+      ? state.entries
+          .filter(({status}) => status !== 'rejected')
+          .map(({teamId}) => teamId)
+          .filter(teamId => owned.includes(teamId))
+          .reduce(withoutTeam, state)
+      : state,
+  );
+}
+
+/** Its results stay, and its remaining matches go to its opponents. */
+export const forfeitRunning = (
+  tx: Transaction,
+  teamId: string,
+): Promise<void> =>
+  reviseTournamentsOf(tx, teamId, state => {
+    const entry = acceptedOf(state).find(other => other.teamId === teamId);
+    return entry && state.status === 'running' ? withdraw(state, entry) : state;
+  });
