@@ -1,4 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
+import {SafetySheets} from '../components/safety/SafetySheets';
 import {useLanguageSync} from '../hooks/account/useLanguageSync';
 import {useEventUpdates} from '../hooks/events/useEventUpdates';
 import {useSocketConnection} from '../hooks/live/useSocketConnection';
@@ -33,6 +34,7 @@ export function SignedInShell({children}: PropsWithChildren): ReactNode {
     <>
       {myId ? <LiveUpdates /> : null}
       {children}
+      {myId ? <SafetySheets /> : null}
     </>
   );
 }

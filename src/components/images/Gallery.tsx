@@ -7,7 +7,13 @@ import {PhotoPager} from './PhotoPager';
 import {PhotoViewer} from './PhotoViewer';
 
 /** Fills a cover with photos to swipe through. A tap shows them full screen. */
-export function Gallery({images}: {images: Image[]}): ReactNode {
+export function Gallery({
+  images,
+  reportable,
+}: {
+  images: Image[];
+  reportable: boolean;
+}): ReactNode {
   const {t} = useTranslation();
   const [openedId, setOpenedId] = useState<string>();
   const opened = images.findIndex(({id}) => id === openedId);
@@ -32,6 +38,7 @@ export function Gallery({images}: {images: Image[]}): ReactNode {
         <PhotoViewer
           images={images}
           startAt={opened}
+          reportable={reportable}
           open={opened >= 0}
           onClose={() => setOpenedId(undefined)}
         />

@@ -6,11 +6,18 @@ import {Typography} from '../Typography';
 interface Props {
   images: Image[];
   startAt?: number;
+  /** Stays in place over the image in view. */
+  overlay?: (image?: Image) => ReactNode;
   children: (image: Image, index: number) => ReactNode;
 }
 
 /** Fills its parent with one image at a time, and swipes between them. */
-export function PhotoPager({images, startAt = 0, children}: Props): ReactNode {
+export function PhotoPager({
+  images,
+  startAt = 0,
+  overlay,
+  children,
+}: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const [{width, height}, setBox] = useState({width: 0, height: 0});
   const [swipedTo, setSwipedTo] = useState(startAt);
@@ -40,6 +47,7 @@ export function PhotoPager({images, startAt = 0, children}: Props): ReactNode {
           ))}
         </ScrollView>
       )}
+      {overlay?.(images[page])}
       {images.length > 1 && (
         <View className="absolute bottom-9 right-5 rounded-xl bg-scrim px-2.5 py-[3px]">
           <Typography variant="tag" tone="on-cover">

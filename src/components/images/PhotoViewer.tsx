@@ -1,5 +1,6 @@
 import type {Image} from '@hitoase/contract/images';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, StatusBar, View} from 'react-native';
@@ -8,6 +9,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {SheetState} from '../../hooks/useSheet';
 import {SchemeContext} from '../../hooks/useTheme';
+import {askToReport} from '../../store/safety';
 import {IconButton} from '../IconButton';
 import {ThemeScope} from '../ThemeScope';
 import {TopBar} from '../TopBar';
@@ -18,18 +20,44 @@ import {PinchToZoom} from './PinchToZoom';
 interface Props extends SheetState {
   images: Image[];
   startAt?: number;
+  /** The photos are someone else's. */
+  reportable?: boolean;
 }
 
 /** Whole photos on a dark, full screen. */
 export function PhotoViewer({
   images,
   startAt,
+  reportable,
   open,
   onClose,
 }: Props): ReactNode {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const still = useReducedMotion();
+
+  const buttons = (image?: Image): ReactNode => (
+    <TopBar>
+      <IconButton
+        icon={CloseCircle}
+        label={t('actions.close')}
+        onPress={onClose}
+      />
+      {reportable && image && (
+        <IconButton
+          icon={Flag}
+          label={t('reporting.image')}
+          className="ml-auto"
+          onPress={() => {
+            // Sheets open beneath a Modal.
+            onClose();
+            askToReport({kind: 'image', id: image.id});
+          }}
+        />
+      )}
+    </TopBar>
+  );
+
   return (
     <Modal
       visible={open}
@@ -43,7 +71,7 @@ export function PhotoViewer({
         <SchemeContext value="dark">
           <ThemeScope className="flex-1 bg-page">
             <View className="flex-1" style={{marginBottom: bottom}}>
-              <PhotoPager images={images} startAt={startAt}>
+              <PhotoPager images={images} startAt={startAt} overlay={buttons}>
                 {image => (
                   <PinchToZoom>
                     <Photo
@@ -56,13 +84,6 @@ export function PhotoViewer({
                   </PinchToZoom>
                 )}
               </PhotoPager>
-              <TopBar>
-                <IconButton
-                  icon={CloseCircle}
-                  label={t('actions.close')}
-                  onPress={onClose}
-                />
-              </TopBar>
             </View>
           </ThemeScope>
         </SchemeContext>

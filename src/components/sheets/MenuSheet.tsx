@@ -15,9 +15,11 @@ export interface MenuItem {
 
 export const MenuSheet = ({
   items,
+  children,
   ...sheet
-}: SheetProps & {items: MenuItem[]}): ReactNode => (
+}: SheetProps & {items: MenuItem[]; children?: ReactNode}): ReactNode => (
   <Sheet {...sheet}>
+    {children}
     <View className="gap-1">
       {items.map(({label, caption, icon, destructive, onPress}) => (
         <ListRow

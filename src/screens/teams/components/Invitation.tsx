@@ -2,11 +2,11 @@ import type {TeamPreview} from '@hitoase/contract/teams';
 import Messages2 from 'iconsax-react-nativejs/dist/esm/Messages2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../components/Avatar';
 import {BottomBar} from '../../../components/BottomBar';
 import {Card} from '../../../components/Card';
 import {IconDisc} from '../../../components/IconDisc';
 import {ListRow} from '../../../components/ListRow';
+import {PersonRow} from '../../../components/PersonRow';
 import {Tag} from '../../../components/Tag';
 import {TeamPage} from './TeamPage';
 
@@ -23,10 +23,8 @@ export function Invitation({team, children}: Props): ReactNode {
     <>
       <TeamPage team={team}>
         <Card rows>
-          <ListRow
-            leading={<Avatar of={team.owner} />}
-            title={team.owner.nickname}
-            caption={t(`regions.${team.owner.region}`)}
+          <PersonRow
+            person={team.owner}
             note={<Tag tone="price" label={t('teams.owner')} />}
           />
           <ListRow

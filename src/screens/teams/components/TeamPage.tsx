@@ -6,10 +6,14 @@ import {View} from 'react-native';
 import {FieldCover} from '../../../components/art/FieldCover';
 import {sportGlyphs} from '../../../components/art/sportGlyphs';
 import {Avatar} from '../../../components/Avatar';
+import {PhotoViewer} from '../../../components/images/PhotoViewer';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {Bone, Skeleton} from '../../../components/states/Skeleton';
 import {Tag} from '../../../components/Tag';
+import {Touchable} from '../../../components/Touchable';
 import {Typography} from '../../../components/Typography';
+import {useSheet} from '../../../hooks/useSheet';
+import {useMyId} from '../../../store/session';
 
 interface Props {
   team: Team;
@@ -25,6 +29,25 @@ export const TeamPageSkeleton = (): ReactNode => (
   </Skeleton>
 );
 
+function Crest({team}: {team: Team}): ReactNode {
+  const {t} = useTranslation();
+  const [viewer, openViewer] = useSheet();
+  const reportable = useMyId() !== team.ownerId;
+  const crest = <Avatar of={team} size={88} />;
+  return team.photo ? (
+    <>
+      <Touchable
+        aria-label={t('photos.open', {number: 1})}
+        onPress={openViewer}>
+        {crest}
+      </Touchable>
+      <PhotoViewer {...viewer} images={[team.photo]} reportable={reportable} />
+    </>
+  ) : (
+    crest
+  );
+}
+
 /** A team's crest and name on its sport's ground, above whatever else is shown. */
 export function TeamPage({team, onRefresh, children}: Props): ReactNode {
   const {t} = useTranslation();
@@ -37,7 +60,7 @@ export function TeamPage({team, onRefresh, children}: Props): ReactNode {
         </View>
         <View className="-mt-12 items-center gap-2 px-4 pb-5">
           <View className="rounded-full bg-card p-1">
-            <Avatar of={team} size={88} />
+            <Crest team={team} />
           </View>
           <Typography role="heading" variant="title" className="text-center">
             {team.name}

@@ -6,6 +6,7 @@ import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LiveStatus} from '../../../components/LiveStatus';
+import {VisitorMenu} from '../../../components/safety/VisitorMenu';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ScrollBody} from '../../../components/ScrollBody';
@@ -45,8 +46,8 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
   const words = useTournamentWords(tournament);
   const {data: myTeams = []} = useMyTeams();
   const {id, name, status, format, matches} = tournament;
-  const inCharge =
-    useMyId() === tournament.organiserId && status !== 'cancelled';
+  const organising = useMyId() === tournament.organiserId;
+  const inCharge = organising && status !== 'cancelled';
   const [tab, setTab] = useState<Tab>(firstTabs[status]);
   const [matchId, setMatchId] = useState<string>();
   const [matchSheet, openMatchSheet] = useSheet();
@@ -73,6 +74,14 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
             <OrganiserMenu />
           ) : (
             <ShareButton path={`tournaments/${id}`} message={name} />
+          )}
+          {!organising && (
+            <VisitorMenu
+              kind="tournament"
+              id={id}
+              title={name}
+              host={tournament.organiser}
+            />
           )}
         </ScreenHeader>
         <TabStrip format={format} value={tab} onChange={setTab} />

@@ -10,6 +10,7 @@ import {LiveStatus} from '../../../../components/LiveStatus';
 import {TopBar} from '../../../../components/TopBar';
 import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
+import {showPerson} from '../../../../store/safety';
 import {useMyId} from '../../../../store/session';
 import {MuteButton} from './MuteButton';
 
@@ -23,6 +24,11 @@ function Details({chat, live}: Required<Props>): ReactNode {
   const navigation = useNavigation();
   const mine = chat.ownerId === useMyId();
   const {teamId: id, memberCount: count} = chat;
+  const partner = chat.members.find(member => member.id === chat.subject.id);
+  const openSubject = (): void =>
+    id
+      ? navigation.navigate('Team', {id}, {pop: true})
+      : partner && showPerson(partner);
   const title = (
     <>
       <Typography role="heading" variant="subheading" numberOfLines={1}>
@@ -44,15 +50,11 @@ function Details({chat, live}: Required<Props>): ReactNode {
   );
   return (
     <>
-      {id ? (
-        <Touchable
-          className="min-h-11 flex-1 justify-center"
-          onPress={() => navigation.navigate('Team', {id}, {pop: true})}>
-          {title}
-        </Touchable>
-      ) : (
-        <View className="flex-1">{title}</View>
-      )}
+      <Touchable
+        className="min-h-11 flex-1 justify-center"
+        onPress={openSubject}>
+        {title}
+      </Touchable>
       <MuteButton id={chat.id} muted={chat.muted} />
       {id && mine ? (
         <IconButton

@@ -1,3 +1,4 @@
+import type {Message} from '@hitoase/contract/chat';
 import type {Person} from '@hitoase/contract/people';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
@@ -15,9 +16,11 @@ import {Tag} from '../../../../components/Tag';
 import {Typography} from '../../../../components/Typography';
 import {GUTTER} from '../../../../constants/layout';
 import {useOlderMessages} from '../../../../hooks/chat/useOlderMessages';
+import {useSheet} from '../../../../hooks/useSheet';
 import {useOnline} from '../../../../store/connection';
 import {usePastDay} from '../../usePastDay';
 import type {Row} from '../rows';
+import {MessageMenu} from './MessageMenu';
 import {MessageRow} from './MessageRow';
 
 interface Props {
@@ -48,6 +51,13 @@ export function MessageList({
   const online = useOnline();
   const older = useOlderMessages(id);
   const [scrolledBack, setScrolledBack] = useState(false);
+  const [held, setHeld] = useState<Message>();
+  const [menu, openMenu] = useSheet();
+
+  function hold(message: Message): void {
+    setHeld(message);
+    openMenu();
+  }
 
   function renderRow({item: row}: {item: Row}): ReactElement {
     switch (row.type) {
@@ -68,7 +78,7 @@ export function MessageList({
           </Typography>
         );
       default:
-        return <MessageRow row={row} members={members} />;
+        return <MessageRow row={row} members={members} onHold={hold} />;
     }
   }
 
@@ -108,6 +118,7 @@ export function MessageList({
           </View>
         }
       />
+      {held && <MessageMenu {...menu} held={held} />}
       {scrolledBack && (
         <IconButton
           variant="fill"

@@ -1,11 +1,14 @@
+import type {Message} from '@hitoase/contract/chat';
 import type {Person} from '@hitoase/contract/people';
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar} from '../../../../components/Avatar';
+import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 import {useDates} from '../../../../hooks/useDates';
+import {showPerson, type Someone} from '../../../../store/safety';
 import type {BubbleRow} from '../rows';
 import {FailedActions} from './FailedActions';
 import {MessagePhoto} from './MessagePhoto';
@@ -13,23 +16,44 @@ import {MessagePhoto} from './MessagePhoto';
 interface Props {
   row: BubbleRow;
   members?: Person[];
+  onHold: (message: Message) => void;
+}
+
+function Sender({person}: {person: Someone}): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('person.open', {name: person.nickname})}
+      hitSlop={7}
+      onPress={() => showPerson(person)}>
+      <Avatar size={30} of={{avatar: null, ...person}} />
+    </Touchable>
+  );
 }
 
 export function MessageRow({
   row: {type, message, endsRun, newest},
   members,
+  onHold,
 }: Props): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'chat'});
+  const {t} = useTranslation();
   const {format} = useDates();
   const mine = type === 'mine';
   const stored = 'id' in message;
+  const theirs = stored && !mine;
+  const Bubble = theirs ? Touchable : View;
+  const holdable = theirs && {
+    onLongPress: () => onHold(message),
+    accessibilityActions: [{name: 'longpress', label: t('messageMenu.open')}],
+    onAccessibilityAction: () => onHold(message),
+  };
 
   function status(): string {
     if (!stored) {
-      return message.failed ? '' : t('sending');
+      return message.failed ? '' : t('chat.sending');
     }
     const time = format(message.createdAt, 'time');
-    return mine && newest && message.seq ? `${t('sent')}\n${time}` : time;
+    return mine && newest && message.seq ? `${t('chat.sent')}\n${time}` : time;
   }
 
   return (
@@ -39,15 +63,14 @@ export function MessageRow({
           'items-end gap-1.5',
           mine ? 'flex-row-reverse' : 'flex-row',
         )}>
-        {stored && !mine && (
+        {theirs && (
           <View className="w-8">
             {endsRun && (
-              <Avatar
-                size={30}
-                of={
+              <Sender
+                person={
                   members?.find(({id}) => id === message.senderId) ?? {
                     id: message.senderId,
-                    name: message.senderNickname,
+                    nickname: message.senderNickname,
                   }
                 }
               />
@@ -56,18 +79,24 @@ export function MessageRow({
         )}
         <View className={clsx('shrink gap-1', message.image && 'w-56')}>
           {message.image && (
-            <MessagePhoto key={message.image.id} image={message.image} />
+            <MessagePhoto
+              key={message.image.id}
+              image={message.image}
+              reportable={theirs}
+              {...holdable}
+            />
           )}
           {message.text ? (
-            <View
+            <Bubble
+              {...holdable}
               className={clsx(
                 'rounded-[20px] px-3.5 py-2.5',
                 mine ? 'rounded-br-md bg-accent' : 'rounded-bl-md bg-card',
               )}>
-              <Typography selectable tone={mine ? 'on-tile' : 'ink'}>
+              <Typography selectable={mine} tone={mine ? 'on-tile' : 'ink'}>
                 {message.text}
               </Typography>
-            </View>
+            </Bubble>
           ) : null}
         </View>
         <Typography

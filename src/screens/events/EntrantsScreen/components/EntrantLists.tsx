@@ -8,10 +8,9 @@ import More from 'iconsax-react-nativejs/dist/esm/More';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../../components/Avatar';
 import {ChipTabs} from '../../../../components/ChipTabs';
 import {IconButton} from '../../../../components/IconButton';
-import {ListRow} from '../../../../components/ListRow';
+import {PersonRow} from '../../../../components/PersonRow';
 import {PagedList} from '../../../../components/PagedList';
 import {EmptyState} from '../../../../components/states/EmptyState';
 import {RowsSkeleton} from '../../../../components/states/Skeleton';
@@ -61,10 +60,8 @@ export function EntrantLists({event}: {event: EventDetail}): ReactNode {
           />
         }
         renderItem={({item: entrant}) => (
-          <ListRow
-            leading={<Avatar of={entrant} />}
-            title={entrant.nickname}
-            caption={t(`regions.${entrant.region}`)}
+          <PersonRow
+            person={entrant}
             control={
               entrant.id === event.hostId ? (
                 <Tag tone="price" label={t('event.host')} />

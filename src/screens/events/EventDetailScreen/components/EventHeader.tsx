@@ -3,10 +3,12 @@ import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {VisitorMenu} from '../../../../components/safety/VisitorMenu';
 import {ScreenHeader} from '../../../../components/ScreenHeader';
 import {ShareButton} from '../../../../components/ShareButton';
 import {MOTION_MS} from '../../../../constants/layout';
 import {useEventLink} from '../../../../hooks/events/useEventLink';
+import {useMyId} from '../../../../store/session';
 import {EventMenu} from './EventMenu';
 
 interface Props {
@@ -17,6 +19,7 @@ interface Props {
 /** Floats over the cover, and becomes a titled bar once that has scrolled away. */
 export function EventHeader({event, overCover}: Props): ReactNode {
   const focused = useIsFocused();
+  const hosting = useMyId() === event.hostId;
   const link = useEventLink(event);
   const fade = useAnimatedStyle(
     () => ({opacity: withTiming(overCover ? 0 : 1, {duration: MOTION_MS})}),
@@ -30,7 +33,16 @@ export function EventHeader({event, overCover}: Props): ReactNode {
       </Animated.View>
       <ScreenHeader title={overCover ? undefined : event.title}>
         <ShareButton {...link} />
-        <EventMenu event={event} />
+        {hosting ? (
+          <EventMenu event={event} />
+        ) : (
+          <VisitorMenu
+            kind="event"
+            id={event.id}
+            title={event.title}
+            host={event.host}
+          />
+        )}
       </ScreenHeader>
     </View>
   );

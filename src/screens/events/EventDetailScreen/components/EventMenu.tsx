@@ -9,25 +9,23 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../../components/IconButton';
 import {MenuSheet} from '../../../../components/sheets/MenuSheet';
 import {useSheet} from '../../../../hooks/useSheet';
-import {useMyId} from '../../../../store/session';
 import {CancelEventSheet} from './CancelEventSheet';
 
-/** The More button, if it has anything to offer this viewer. */
+/** The host's More button. */
 export function EventMenu({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [menu, openMenu] = useSheet();
   const [cancelSheet, askToCancel] = useSheet();
   const {id} = event;
-  const hosting = useMyId() === event.hostId;
-  const editable = hosting && isGoingAhead(event);
+  const editable = isGoingAhead(event);
   const items = [
     editable && {
       label: t('eventForm.edit'),
       icon: Edit2,
       onPress: () => navigation.navigate('EditEvent', {id}),
     },
-    hosting && {
+    {
       label: t('event.hostAgain'),
       caption: t('event.hostAgainCaption'),
       icon: Repeat,
@@ -42,12 +40,10 @@ export function EventMenu({event}: {event: EventDetail}): ReactNode {
   ].filter(item => item !== false);
 
   return (
-    items.length > 0 && (
-      <>
-        <IconButton icon={More} label={t('actions.more')} onPress={openMenu} />
-        <MenuSheet {...menu} title={event.title} items={items} />
-        <CancelEventSheet {...cancelSheet} id={id} />
-      </>
-    )
+    <>
+      <IconButton icon={More} label={t('actions.more')} onPress={openMenu} />
+      <MenuSheet {...menu} title={event.title} items={items} />
+      <CancelEventSheet {...cancelSheet} id={id} />
+    </>
   );
 }

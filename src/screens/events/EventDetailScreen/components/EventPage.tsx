@@ -12,6 +12,7 @@ import {Banner} from '../../../../components/states/Banner';
 import type {QueryState} from '../../../../components/states/Loaded';
 import {StaleBanner} from '../../../../components/states/StaleBanner';
 import {Typography} from '../../../../components/Typography';
+import {useMyId} from '../../../../store/session';
 import {EntryBar} from './EntryBar';
 import {EventFacts} from './EventFacts';
 import {EventHeader} from './EventHeader';
@@ -29,6 +30,7 @@ const COVER_HEIGHT = 224;
 const COVER_IN_VIEW = 124;
 
 export function EventPage({event, query}: Props): ReactNode {
+  const myId = useMyId();
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const [overCover, setOverCover] = useState(true);
@@ -43,7 +45,7 @@ export function EventPage({event, query}: Props): ReactNode {
         }>
         <View style={{height: top + COVER_HEIGHT}}>
           <FieldCover sport={event.sport} />
-          <Gallery images={event.photos} />
+          <Gallery images={event.photos} reportable={event.hostId !== myId} />
         </View>
         <View className="-mt-6 rounded-t-3xl bg-page pt-5">
           <StaleBanner query={query} />

@@ -6,9 +6,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ActionButton} from '../../../../components/ActionButton';
-import {Avatar} from '../../../../components/Avatar';
 import {Card} from '../../../../components/Card';
-import {ListRow} from '../../../../components/ListRow';
+import {PersonRow} from '../../../../components/PersonRow';
 import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
 import {useMyId} from '../../../../store/session';
 
@@ -45,9 +44,8 @@ export function HostCard({event}: {event: EventDetail}): ReactNode {
     host && (
       <Card rows className="flex-row flex-wrap items-center gap-x-2">
         <View className="grow-[99] basis-40">
-          <ListRow
-            leading={<Avatar of={host} />}
-            title={host.nickname}
+          <PersonRow
+            person={host}
             caption={[t('event.host'), hostTeamName]
               .filter(Boolean)
               .join(' · ')}

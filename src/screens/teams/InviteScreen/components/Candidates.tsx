@@ -2,9 +2,8 @@ import type {Candidate} from '@hitoase/contract/teams';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../../../../components/ActionButton';
-import {Avatar} from '../../../../components/Avatar';
 import {Card} from '../../../../components/Card';
-import {ListRow} from '../../../../components/ListRow';
+import {PersonRow} from '../../../../components/PersonRow';
 import {Tag} from '../../../../components/Tag';
 import {
   useInvite,
@@ -23,10 +22,8 @@ function CandidateRow({
   const actions = {invite: useInvite(), withdraw: useWithdrawInvite()};
   const next = person.standing === 'invited' ? 'withdraw' : 'invite';
   return (
-    <ListRow
-      leading={<Avatar of={person} />}
-      title={person.nickname}
-      caption={t(`regions.${person.region}`)}
+    <PersonRow
+      person={person}
       control={
         person.standing === 'member' ? (
           <Tag tone="accent-text" label={t('invites.member')} />

@@ -5,10 +5,9 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ActionButton} from '../../../../components/ActionButton';
-import {Avatar} from '../../../../components/Avatar';
 import {Card} from '../../../../components/Card';
 import {IconButton} from '../../../../components/IconButton';
-import {ListRow} from '../../../../components/ListRow';
+import {PersonRow} from '../../../../components/PersonRow';
 import {SectionHeader} from '../../../../components/SectionHeader';
 import {Tag} from '../../../../components/Tag';
 import {useRemoveMember} from '../../../../hooks/teams/useTeamActions';
@@ -52,11 +51,9 @@ export function Members({team}: {team: TeamDetail}): ReactNode {
       </SectionHeader>
       <Card rows>
         {members.slice(0, shown).map(member => (
-          <ListRow
+          <PersonRow
             key={member.id}
-            leading={<Avatar of={member} />}
-            title={member.nickname}
-            caption={t(`regions.${member.region}`)}
+            person={member}
             note={
               member.role === 'owner' ? (
                 <Tag tone="price" label={t('teams.owner')} />

@@ -6,11 +6,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dotted} from '../../../../../translations/tournamentWords';
 import {sportGlyphs} from '../../../../components/art/sportGlyphs';
-import {Avatar} from '../../../../components/Avatar';
 import {Card} from '../../../../components/Card';
 import {IconButton} from '../../../../components/IconButton';
 import {IconDisc} from '../../../../components/IconDisc';
 import {ListRow} from '../../../../components/ListRow';
+import {PersonRow} from '../../../../components/PersonRow';
 import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
 import {useTimeSpan} from '../../../../hooks/events/useTimeSpan';
 import {useDates} from '../../../../hooks/useDates';
@@ -51,9 +51,8 @@ export function TournamentFacts(): ReactNode {
         caption={t(`regions.${tournament.region}`)}
       />
       {organiser && organiser.id !== myId && (
-        <ListRow
-          leading={<Avatar of={organiser} />}
-          title={organiser.nickname}
+        <PersonRow
+          person={organiser}
           caption={t('tournament.organiser')}
           control={
             <IconButton

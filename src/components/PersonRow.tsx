@@ -1,0 +1,27 @@
+import type {Person} from '@hitoase/contract/people';
+import type {ComponentProps, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {showPerson} from '../store/safety';
+import {Avatar} from './Avatar';
+import {ListRow} from './ListRow';
+
+interface Props extends Pick<
+  ComponentProps<typeof ListRow>,
+  'caption' | 'note' | 'control'
+> {
+  person: Person;
+}
+
+/** A person in a list. A tap opens their profile card. */
+export function PersonRow({person, ...row}: Props): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <ListRow
+      leading={<Avatar of={person} />}
+      title={person.nickname}
+      caption={t(`regions.${person.region}`)}
+      onPress={() => showPerson(person)}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  REPORT_NOTE_MAX,
+  reportReasons,
+  reportRoutes,
+} from '@hitoase/contract/reports';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useReport} from '../../hooks/safety/useReport';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import type {SheetState} from '../../hooks/useSheet';
+import type {Reportable} from '../../store/safety';
+import {showToast} from '../../utils/toast';
+import {ChoiceField} from '../form/ChoiceField';
+import {SubmitButton} from '../form/SubmitButton';
+import {TextField} from '../form/TextField';
+import {Sheet} from '../sheets/Sheet';
+import {OfflineBanner} from '../states/OfflineBanner';
+
+export function ReportSheet({
+  kind,
+  id,
+  ...sheet
+}: SheetState & Reportable): ReactNode {
+  const {t} = useTranslation();
+  const report = useReport();
+  const form = useSchemaForm(
+    reportRoutes.create.input,
+    {
+      targetType: kind === 'tournament' ? 'event' : kind,
+      targetId: id,
+      note: '',
+    },
+    async values => {
+      await report.attempt(values);
+      sheet.onClose();
+      showToast(t('reporting.sent'));
+    },
+  );
+  return (
+    <Sheet
+      {...sheet}
+      title={t(`reporting.${kind}`)}
+      message={t('reporting.promise')}>
+      <ChoiceField
+        control={form.control}
+        name="reason"
+        label={t('reporting.reason')}
+        options={reportReasons.map(value => ({
+          value,
+          label: t(`reportReasons.${value}`),
+        }))}
+      />
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('reporting.note')}
+        placeholder={t('reporting.noteExample')}
+        max={REPORT_NOTE_MAX}
+        multiline
+        optional
+      />
+      <OfflineBanner />
+      <SubmitButton form={form} label={t('reporting.send')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,30 @@
+import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
+import Forbidden2 from 'iconsax-react-nativejs/dist/esm/Forbidden2';
+import {useTranslation} from 'react-i18next';
+import {useAskToBlock} from '../../hooks/safety/useBlocking';
+import {askToReport, type Reportable, type Someone} from '../../store/safety';
+import type {MenuItem} from '../sheets/MenuSheet';
+
+interface SafetyItems {
+  report: (reported: Reportable) => MenuItem;
+  block: (person: Someone, onBlocked?: () => void) => MenuItem;
+}
+
+/** Report and Block, as every menu offers them. */
+export function useSafetyItems(): SafetyItems {
+  const {t} = useTranslation();
+  const askToBlock = useAskToBlock();
+  return {
+    report: reported => ({
+      label: t(`reporting.${reported.kind}`),
+      icon: Flag,
+      onPress: () => askToReport(reported),
+    }),
+    block: (person, onBlocked) => ({
+      label: t('blocking.item', {name: person.nickname}),
+      icon: Forbidden2,
+      destructive: true,
+      onPress: () => askToBlock(person, onBlocked),
+    }),
+  };
+}

@@ -1,0 +1,44 @@
+import {leavingRoutes} from '@hitoase/contract/leaving';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../../../components/ActionButton';
+import {PasswordField} from '../../../components/form/PasswordField';
+import {SubmitButton} from '../../../components/form/SubmitButton';
+import {Sheet} from '../../../components/sheets/Sheet';
+import {useDeleteAccount} from '../../../hooks/safety/useLeaving';
+import {useSchemaForm} from '../../../hooks/useSchemaForm';
+import type {SheetState} from '../../../hooks/useSheet';
+import {showToast} from '../../../utils/toast';
+
+/** The last step of deleting the account. */
+export function PasswordSheet(sheet: SheetState): ReactNode {
+  const {t} = useTranslation();
+  const deletion = useDeleteAccount();
+  const form = useSchemaForm(
+    leavingRoutes.deleteAccount.input,
+    {password: ''},
+    async values => {
+      await deletion.attempt(values);
+      showToast(t('leaving.done'));
+    },
+  );
+  return (
+    <Sheet
+      {...sheet}
+      title={t('leaving.question')}
+      message={t('leaving.password')}>
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('account.password')}
+        autoComplete="current-password"
+      />
+      <SubmitButton destructive form={form} label={t('leaving.action')} />
+      <ActionButton
+        variant="outline"
+        label={t('leaving.stay')}
+        onPress={sheet.onClose}
+      />
+    </Sheet>
+  );
+}
