@@ -57,6 +57,9 @@ export function createSockets(context: Context, auth: Authenticator): Sockets {
   // Websocket only, so several processes need no sticky routing.
   const io: SocketServer = new Server({
     transports: ['websocket'],
+    // So that "Live" outlasts a silent loss of signal by 15 seconds at most.
+    pingInterval: 7500,
+    pingTimeout: 7500,
     maxHttpBufferSize: 256 * 1024,
   });
 
