@@ -84,6 +84,8 @@ export interface TournamentState extends TournamentDetails {
 export interface Tournament extends TournamentState {
   organiserId: string | null;
   organiser: Person | null;
+  /** A moderator hid it, so only its organiser sees it. */
+  hidden: boolean;
   teamPhotos: Record<string, Image | null>;
   /** For the organiser, who can write to them. */
   teamOwnerIds: Record<string, string | null> | null;

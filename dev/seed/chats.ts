@@ -23,7 +23,7 @@ type Script = {lines: [Line, ...Line[]]} & (
   {team: string} | {host: keyof People}
 );
 
-async function reply(
+export async function reply(
   url: string,
   speaker: Actor,
   id: string,

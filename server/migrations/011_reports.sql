@@ -33,3 +33,5 @@ create index reports_open on reports (target_id, created_at, id) where status = 
 create index reports_author on reports (author_id);
 create index reports_decision on reports (decision_id);
 create index reports_to_erase on reports (resolved_at) where sealed_evidence is not null;
+
+create index notifications_alerts on notifications (once_key) where kind = 'favourite-match';

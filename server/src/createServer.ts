@@ -3,7 +3,6 @@ import type pg from 'pg';
 import {mountAccounts} from './features/accounts/router';
 import {mountAppAssociation} from './features/appAssociation/router';
 import {mountChat} from './features/chat/router';
-import {mountConsole} from './features/console/router';
 import {mountDiscovery} from './features/discovery/router';
 import {mountEvents} from './features/events/router';
 import {mountFavourites} from './features/favourites/router';
@@ -31,13 +30,13 @@ import {mountBadges} from './features/badges/router';
 import {mountReports} from './features/reports/router';
 import {mountBlocking} from './workflows/blocking';
 import {mountLeaving} from './workflows/leaving';
+import {mountModeration} from './workflows/moderation';
 import {mountTeamWorkflows} from './workflows/teams';
 
 const features = [
   mountAccounts,
   mountAppAssociation,
   mountChat,
-  mountConsole,
   mountDiscovery,
   mountEvents,
   mountFavourites,
@@ -54,6 +53,7 @@ const features = [
   mountReports,
   mountBlocking,
   mountLeaving,
+  mountModeration,
   mountTeamWorkflows,
 ];
 

@@ -22,9 +22,11 @@ const watcherCounts = new Map<string, number>();
 export function watchRoom(room: Room, watcher: RoomWatcher): () => void {
   const socket = getSocket();
   let watching = true;
+  let closed = false;
 
   function join(): void {
     if (watching && socket.connected) {
+      closed = false;
       sendCommand(roomCommands.join, room).then(
         greeting => watching && watcher.onJoined?.(greeting),
         (error: unknown) =>
@@ -36,15 +38,19 @@ export function watchRoom(room: Room, watcher: RoomWatcher): () => void {
   }
   function close({id}: Room): void {
     if (watching && id === room.id) {
+      closed = true;
       watcher.onClosed?.();
     }
   }
+  // An unblock or a moderator may have opened it again.
+  const knock = (): unknown => closed && join();
   const interrupt = (): unknown => watcher.onInterrupted?.();
 
   watcherCounts.set(room.id, (watcherCounts.get(room.id) ?? 0) + 1);
   socket
     .on('connect', join)
     .on('disconnect', interrupt)
+    .on('visibility:changed', knock)
     .on('room:closed', close);
   join();
 
@@ -53,6 +59,7 @@ export function watchRoom(room: Room, watcher: RoomWatcher): () => void {
     socket
       .off('connect', join)
       .off('disconnect', interrupt)
+      .off('visibility:changed', knock)
       .off('room:closed', close);
     const others = (watcherCounts.get(room.id) ?? 1) - 1;
     if (others > 0) {

@@ -55,6 +55,7 @@ test('a photo waits for its check, then appears and goes live', async ({
   await input(desk, 'E-mail').fill((await appointModerator(world)).email);
   await input(desk, 'Password').fill(PASSWORD);
   await button(desk, 'Sign in').click();
+  await desk.getByRole('link', {name: 'Flagged'}).click();
   const flagged = desk.getByRole('article');
   await expect(flagged).toContainText('Event: Friday night futsal');
   await expect(flagged.locator('img')).toHaveCSS('filter', /blur/);

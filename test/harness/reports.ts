@@ -1,4 +1,5 @@
 import {reportRoutes} from '@hitoase/contract/reports';
+import {appointModerator, openConsole} from './console';
 
 export const report = (reporter, targetType, {id}, more = {}) =>
   reporter.call(reportRoutes.create, {
@@ -7,3 +8,31 @@ export const report = (reporter, targetType, {id}, more = {}) =>
     reason: 'spam',
     ...more,
   });
+
+/** A page's words, without its markup. */
+export const wordsOf = ({text}) =>
+  text.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
+
+/** A new moderator at the console. */
+export async function openDesk(world, nickname?) {
+  const moderator = await appointModerator(world, nickname);
+  const desk = await openConsole(world, moderator);
+  return {
+    ...desk,
+    moderator,
+    read: async page => wordsOf(await desk.get(`/console/${page}`)),
+    rule: ({id}, ruling, form = {}) =>
+      desk.post('/console/reports/decision', {
+        id,
+        ruling,
+        until: world.clock.now().toISOString(),
+        ...form,
+      }),
+    /** Undoes the latest hiding or suspension that is in force. */
+    async undo(form = {}) {
+      const {text} = await desk.get('/console/audit?inForce=true');
+      const id = text.match(/name="id" value="([\w-]+)"/)?.[1];
+      return {id, ...(await desk.post('/console/audit/undo', {id, ...form}))};
+    },
+  };
+}

@@ -21,7 +21,7 @@ test('a moderator reviews flagged images, oldest first, on the record', async ({
 
   const desk = await openConsole(world, await appointModerator(world, 'Mio'));
 
-  const {text} = desk.landing;
+  const {text} = await desk.get('/console/flagged');
   expect(text).toMatch(
     new RegExp(`${older.id}.+unsure.+Profile photo.+62%.+${newer.id}`, 's'),
   );
@@ -62,7 +62,7 @@ test('nothing happens without the role and the CSRF token', async ({world}) => {
   const user = await openConsole(world, aki);
   expect(user.landing.text).toContain('a moderator');
   expect(user.landing.status).toBe(403);
-  for (const page of ['flagged', 'approved', 'audit']) {
+  for (const page of ['reports', 'flagged', 'approved', 'audit']) {
     expect((await user.get(`/console/${page}`)).path).toBe(SIGN_IN);
   }
   expect((await user.get(`/console/images/${image.id}/full`)).status).toBe(404);
@@ -93,7 +93,7 @@ test('a session ends on sign-out, expiry, a new password or suspension', async (
 
   for (const end of endings) {
     const desk = await openConsole(world, await appointModerator(world));
-    expect(desk.landing.path).toBe('/console/flagged');
+    expect(desk.landing.path).toBe('/console/reports');
     await end(desk);
     expect((await desk.get('/console')).path).toBe(SIGN_IN);
   }
@@ -122,7 +122,7 @@ test.describe(() => {
 
     await run('grant', mio.email.toUpperCase());
     const desk = await openConsole(world, mio);
-    expect(desk.landing.path).toBe('/console/flagged');
+    expect(desk.landing.path).toBe('/console/reports');
 
     await run('revoke', mio.email);
     expect((await desk.get('/console')).path).toBe(SIGN_IN);

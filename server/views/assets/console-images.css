@@ -10,12 +10,6 @@
   gap: 0.5rem;
   padding: 1rem;
 }
-.review .headline {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 0.5rem;
-}
 .review .headline a {
   flex: none;
   font-weight: 600;
@@ -48,24 +42,6 @@
   display: grid;
   grid-template-columns: 1fr 2.75rem;
   place-items: center end;
-}
-.score progress {
-  width: 100%;
-  height: 0.375rem;
-  overflow: hidden;
-  border: 0;
-  border-radius: 1rem;
-  background: var(--raised);
-  appearance: none;
-}
-.score ::-webkit-progress-bar {
-  background: none;
-}
-.score ::-webkit-progress-value {
-  background: var(--price);
-}
-.score ::-moz-progress-bar {
-  background: var(--price);
 }
 
 /* A checkbox lifts the blur, so the console needs no script. */

@@ -1,4 +1,5 @@
 @import 'console-images.css';
+@import 'console-reports.css';
 
 .frame {
   max-width: 70rem;
@@ -96,10 +97,11 @@ nav a[aria-current='page'] {
   gap: 0.375rem;
   font-weight: 600;
 }
-.field input {
+.field :is(input, textarea) {
   width: 100%;
-  height: 3rem;
-  padding: 0 0.875rem;
+  min-height: 3rem;
+  padding: 0.75rem 0.875rem;
+  resize: vertical;
   border: 1px solid var(--outline);
   border-radius: 1rem;
   background: none;
@@ -107,11 +109,38 @@ nav a[aria-current='page'] {
   font: inherit;
   font-weight: 500;
 }
+::placeholder {
+  color: var(--soft);
+  font-weight: 400;
+}
+.check {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  min-height: 3rem;
+  padding: 0 0.5rem;
+}
+.check input {
+  width: 1.25rem;
+  height: 1.25rem;
+  accent-color: var(--accent);
+}
 [role='search'] {
-  display: grid;
-  grid-template-columns: minmax(0, 18rem) max-content;
+  display: flex;
+  flex-wrap: wrap;
   align-items: end;
   gap: 0.5rem;
+}
+[role='search'] .field {
+  flex: 1 1 10rem;
+  max-width: 20rem;
+}
+.button.grave {
+  color: var(--error);
+}
+.button.plain {
+  background: none;
+  color: var(--accent-text);
 }
 :is([role='search'], .door) .button {
   min-height: 3rem;
@@ -123,15 +152,15 @@ nav a[aria-current='page'] {
   background: var(--accent-soft);
   color: var(--accent-text);
 }
-.banner:is(.late, .problem),
-.tag:is(.reject, .take-down, .revoke) {
+.banner:is(.late, .decided, .not-in-force, .problem),
+.tag:is(.reject, .take-down, .revoke, .hide, .suspend, .suspended) {
   background: var(--raised);
   color: var(--error);
 }
 .tag.warning {
   color: var(--warning);
 }
-.tag.approve {
+.tag:is(.approve, .restore, .lift, .active) {
   background: var(--accent-soft);
   color: var(--accent-text);
 }
@@ -142,6 +171,9 @@ dialog:popover-open {
   width: min(24rem, 100% - 2.5rem);
   margin: auto;
   color: inherit;
+}
+dialog form {
+  display: contents;
 }
 dialog::backdrop {
   background: var(--scrim);
@@ -165,23 +197,40 @@ dialog::backdrop {
   justify-self: center;
 }
 
-.audit {
-  padding-block: 0.5rem;
+.headline {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.5rem;
 }
-.audit li {
-  display: grid;
-  grid-template-columns: 12rem 1fr 14rem;
-  place-items: center start;
-  gap: 0.5rem 1rem;
-  padding: 0.75rem 0;
+.headline > .tag {
+  flex: none;
 }
-.audit li + li {
-  border-top: 1px solid var(--line);
-}
-.audit small {
+
+small {
   display: block;
   font-size: 0.75rem;
   font-weight: 400;
+}
+
+progress {
+  width: 100%;
+  height: 0.375rem;
+  overflow: hidden;
+  border: 0;
+  border-radius: 1rem;
+  background: var(--raised);
+  color: var(--price);
+  appearance: none;
+}
+::-webkit-progress-bar {
+  background: none;
+}
+::-webkit-progress-value {
+  background: currentColor;
+}
+::-moz-progress-bar {
+  background: currentColor;
 }
 
 @media (max-width: 56rem) {
@@ -198,8 +247,5 @@ dialog::backdrop {
   nav a {
     padding: 0 0.5rem;
     font-size: 0.75rem;
-  }
-  .audit li {
-    grid-template-columns: 1fr;
   }
 }

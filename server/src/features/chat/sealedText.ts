@@ -7,10 +7,13 @@ const ownerOf = (id: string): string => `messages.text:${id}`;
 export const sealText = (vault: Vault, id: string, text: string): Buffer =>
   vault.seal(text, ownerOf(id));
 
+export const openText = (vault: Vault, id: string, sealed: Buffer): string =>
+  vault.open(sealed, ownerOf(id)).toString();
+
 export const openMessage = (
   vault: Vault,
   {sealedText, ...message}: MessageRow,
 ): Message => ({
   ...message,
-  text: sealedText && vault.open(sealedText, ownerOf(message.id)).toString(),
+  text: sealedText && openText(vault, message.id, sealedText),
 });

@@ -1,45 +1,100 @@
 import type {TimeCursor} from '@hitoase/contract/fields';
+import type {ReportTarget} from '@hitoase/contract/reports';
 import sql, {empty} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {PAGE_LIMIT} from '../../platform/database/pages';
 import type {Decision} from '../images/verdicts';
 
-/** Its words are `console.actions.<action>`. */
-type Action = `image.${Decision}` | 'role.grant' | 'role.revoke';
+/** Something hidden, or a user suspended. */
+export interface Measure {
+  type: ReportTarget['targetType'];
+  id: string;
+}
 
-interface NewEntry {
+/** Its words are `console.actions.<action>`. */
+type Action =
+  | `image.${Decision}`
+  | `${'event' | 'message' | 'image'}.${'hide' | 'restore'}`
+  | `user.${'suspend' | 'lift'}`
+  | `role.${'grant' | 'revoke'}`
+  | 'report.dismiss';
+
+export interface NewEntry {
+  id?: string;
   /** Null for the operator's commands. */
   moderatorId: string | null;
   action: Action;
   targetId: string;
   /** Whose content or account it was. */
-  userId: string;
+  userId: string | null;
+  sealedNote?: Buffer;
+  /** It records a measure that can still be undone. */
+  inForce?: boolean;
 }
 
-interface Entry extends Pick<NewEntry, 'action' | 'targetId'> {
+export interface Entry extends Pick<
+  NewEntry,
+  'action' | 'targetId' | 'inForce'
+> {
   id: string;
   moderator: string | null;
   user: string | null;
+  sealedNote: Buffer | null;
+  /** One of the reports that it resolved. */
+  reportId: string | null;
   createdAt: string;
+}
+
+interface Search {
+  id?: string;
+  userId?: string;
+  nickname?: string;
+  inForce?: boolean;
+  cursor?: TimeCursor;
 }
 
 export const insertAuditEntry = (
   tx: Transaction,
-  {moderatorId, action, targetId, userId}: NewEntry,
+  {
+    id,
+    moderatorId,
+    action,
+    targetId,
+    userId,
+    sealedNote,
+    inForce = false,
+  }: NewEntry,
 ): Promise<number> =>
   tx.run(sql`
-    insert into audit_log (moderator_id, action, target_id, user_id, created_at)
-    values (${moderatorId}, ${action}, ${targetId}, ${userId}, ${tx.now})`);
+    insert into audit_log (id, moderator_id, action, target_id, user_id,
+      sealed_note, in_force, created_at)
+    values (coalesce(${id}, gen_random_uuid()), ${moderatorId}, ${action},
+      ${targetId}, ${userId}, ${sealedNote}, ${inForce}, ${tx.now})`);
+
+/** Gives the entry's measure to the first who asks. */
+export const endMeasure = (
+  tx: Transaction,
+  id: string,
+): Promise<(Measure & Pick<NewEntry, 'userId'>) | undefined> =>
+  tx.first(sql`
+    update audit_log set in_force = false where id = ${id} and in_force
+    returning split_part(action, '.', 1) as type, target_id as id, user_id`);
 
 export const selectAuditEntries = (
   db: Queryable,
-  cursor: TimeCursor,
+  {id, userId, nickname, inForce, cursor}: Search,
 ): Promise<Entry[]> =>
   db.all(sql`
-    select id, action, target_id, created_at,
+    select a.id, action, target_id, sealed_note, a.created_at, u.nickname as user,
+      in_force and u.id is not null as in_force,
       (select nickname from users where id = moderator_id) as moderator,
-      (select nickname from users where id = user_id) as user
-    from audit_log
-    ${cursor ? sql`where (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    order by created_at desc, id desc
+      (select id from reports where decision_id = a.id limit 1) as report_id
+    from audit_log a left join users u on u.id = a.user_id
+    where true
+      ${id ? sql`and a.id = ${id}` : empty}
+      ${userId ? sql`and u.id = ${userId}` : empty}
+      ${nickname ? sql`and strpos(u.folded_nickname, fold_nickname(${nickname})) > 0` : empty}
+      ${inForce ? sql`and in_force and u.id is not null` : empty}
+      ${cursor ? sql`and (a.created_at, a.id) < (${cursor[0]}, ${cursor[1]})` : empty}
+    order by a.created_at desc, a.id desc
     ${PAGE_LIMIT}`);

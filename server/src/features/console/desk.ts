@@ -1,8 +1,11 @@
 import type {Request, RequestHandler, Response} from 'express';
 import type {Context} from '../../platform/context';
 import {sendPage} from '../../platform/http/pages';
+import {deadlineOf} from './deadlines';
+import {NOTE_MAX} from './forms';
 import {countFlagged} from './images.queries';
 import type {Moderator} from './queries';
+import {countReports} from './reports.queries';
 import {csrfTokenFor, moderatorOf} from './sessions';
 
 type Work<Result> = (request: Request, moderator: Moderator) => Promise<Result>;
@@ -27,6 +30,17 @@ export function createDesk(context: Context): Desk {
         : response.redirect(303, '/console/sign-in');
     };
 
+  async function loadWaiting(): Promise<object> {
+    const now = context.clock.now();
+    const tallies = await countReports(context.db, now);
+    const {count: flagged} = await countFlagged(context.db);
+    return {
+      tallies,
+      waiting: {reports: tallies.open, flagged},
+      deadline: (createdAt: string) => deadlineOf(createdAt, now),
+    };
+  }
+
   return {
     page: (view, load) =>
       guarded(async (response, moderator) =>
@@ -34,7 +48,8 @@ export function createDesk(context: Context): Desk {
           view,
           moderator,
           csrfToken: csrfTokenFor(context, response),
-          waiting: {flagged: (await countFlagged(context.db)).count},
+          noteMax: NOTE_MAX,
+          ...(await loadWaiting()),
           ...(await load(response.req, moderator)),
         }),
       ),

@@ -1,5 +1,4 @@
-import {NICKNAME_MAX} from '@hitoase/contract/accounts';
-import {byId, text, timeCursor} from '@hitoase/contract/fields';
+import {byId} from '@hitoase/contract/fields';
 import {Router} from 'express';
 import {z} from 'zod';
 import type {Context} from '../../platform/context';
@@ -9,15 +8,9 @@ import {copyAddress, readCopy} from '../images/files';
 import {decisions, settleAsModerator, type Decision} from '../images/verdicts';
 import {insertAuditEntry} from './audit.queries';
 import type {Desk} from './desk';
+import {listQuery} from './forms';
 import * as queries from './images.queries';
 import {moderatorOf} from './sessions';
-
-const listQuery = z.object({
-  cursor: timeCursor,
-  nickname: text({min: 0, max: NICKNAME_MAX}).default(''),
-  /** What came of the decision that led back to the list. */
-  outcome: z.enum([...decisions, 'late']).optional(),
-});
 
 const decisionForm = byId.extend({decision: z.enum(decisions)});
 

@@ -11,16 +11,17 @@ interface ImageUnderReview {
   id: string;
   status: ImageStatus;
   flag: Flag | null;
+  hidden: boolean;
   scan: Scan | null;
   uploader: string;
   uses: ImageUse[];
   createdAt: string;
 }
 
-const FLAGGED = sql`image.status = 'pending' and image.flag is not null`;
+export const FLAGGED = sql`image.status = 'pending' and image.flag is not null`;
 
 const IMAGES = sql`
-  select image.id, image.status, image.flag, image.scan, image.created_at,
+  select image.id, image.status, image.flag, image.scan, image.hidden, image.created_at,
     uploader.nickname as uploader,
     (select coalesce(json_agg(used), '[]')
       from (${usesOf(sql`image.id`)}) used) as uses
@@ -43,8 +44,7 @@ export const selectApproved = (
 ): Promise<ImageUnderReview[]> =>
   db.all(sql`
     ${IMAGES} where image.status = 'approved'
-      and strpos(lower(normalize(uploader.nickname, nfkc)),
-        lower(normalize(${nickname}, nfkc))) > 0
+      and strpos(uploader.folded_nickname, fold_nickname(${nickname})) > 0
       ${cursor ? sql`and (image.created_at, image.id) < (${cursor[0]}, ${cursor[1]})` : empty}
     order by image.created_at desc, image.id desc
     ${PAGE_LIMIT}`);

@@ -1,5 +1,4 @@
 import {errorStatuses} from '@hitoase/contract/errors';
-import {timeCursor} from '@hitoase/contract/fields';
 import {
   Router,
   urlencoded,
@@ -7,15 +6,17 @@ import {
   type Response,
 } from 'express';
 import helmet from 'helmet';
-import {pageByTime} from '../../platform/database/pages';
 import {languageOf} from '../../platform/http/api';
 import {sendPage} from '../../platform/http/pages';
 import type {Platform} from '../../platform/platform';
 import {explain, Refusal} from '../../platform/refusal';
-import {selectAuditEntries} from './audit.queries';
+import {auditLog} from './auditLog';
 import {createDesk} from './desk';
 import {imageReview} from './imageReview';
+import type {Enforcer} from './measures';
 import {deleteExpiredSessions} from './queries';
+import {mailReminder, reminderJob, remindModerators} from './reminders';
+import {reportReview} from './reportReview';
 import {assertOwnForm, csrfTokenFor, signIn, signOut} from './sessions';
 
 const noScripts = helmet.contentSecurityPolicy({
@@ -48,16 +49,13 @@ const showProblem: ErrorRequestHandler = (error, _, response, next) =>
     ? next(error)
     : sendRefusal(response, error, 'console/problem');
 
-export function mountConsole({context, api, jobs}: Platform): void {
+export function mountConsole(
+  {context, api, jobs}: Platform,
+  enforcer: Enforcer,
+): void {
   const {db, clock} = context;
   const desk = createDesk(context);
 
-  const auditLog = desk.page('audit', async ({query}) =>
-    pageByTime(
-      await selectAuditEntries(db, timeCursor.parse(query.cursor)),
-      ({createdAt}) => createdAt,
-    ),
-  );
   const leave = desk.form(async request => {
     await signOut(context, request);
     return '/console/sign-in';
@@ -69,7 +67,7 @@ export function mountConsole({context, api, jobs}: Platform): void {
       assertOwnForm(context, request);
       next();
     })
-    .get('/', (_, response) => response.redirect('/console/flagged'))
+    .get('/', (_, response) => response.redirect('/console/reports'))
     .get('/sign-in', (_, response) =>
       sendPage(response, 'console/sign-in', {
         csrfToken: csrfTokenFor(context, response),
@@ -86,7 +84,8 @@ export function mountConsole({context, api, jobs}: Platform): void {
       ),
     )
     .post('/sign-out', leave)
-    .get('/audit', auditLog)
+    .use(reportReview(context, desk, enforcer))
+    .use(auditLog(context, desk, enforcer))
     .use(imageReview(context, desk))
     .use(() => {
       throw new Refusal('not-found');
@@ -94,5 +93,7 @@ export function mountConsole({context, api, jobs}: Platform): void {
     .use(showProblem);
 
   api.router.use('/console', pages);
+  jobs.work(reminderJob, reminder => mailReminder(context, reminder));
+  jobs.everyMinute(() => remindModerators(context));
   jobs.everyMinute(() => deleteExpiredSessions(db, clock.now()));
 }

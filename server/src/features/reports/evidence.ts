@@ -28,3 +28,22 @@ export const sealReport = (
   sealedNote: note ? vault.seal(note, ownerOf(id, 'note')) : null,
   sealedEvidence: vault.seal(JSON.stringify(evidence), ownerOf(id, 'evidence')),
 });
+
+/** Both are null once they have been erased. */
+export const openReport = <Row extends Sealed>(
+  vault: Vault,
+  {sealedNote, sealedEvidence, ...row}: Row,
+): Omit<Row, 'sealedNote' | 'sealedEvidence'> & {
+  note: string | null;
+  evidence: Evidence | null;
+} => {
+  const open = (sealed: Buffer, column: string): string =>
+    vault.open(sealed, ownerOf(row.id, column)).toString();
+  return {
+    ...row,
+    note: sealedNote && open(sealedNote, 'note'),
+    evidence:
+      sealedEvidence &&
+      (JSON.parse(open(sealedEvidence, 'evidence')) as Evidence),
+  };
+};

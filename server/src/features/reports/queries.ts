@@ -1,6 +1,6 @@
 import type {Report, ReportTarget} from '@hitoase/contract/reports';
 import sql from 'sql-template-tag';
-import type {Transaction} from '../../platform/database/database';
+import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Sealed} from './evidence';
 
 interface NewReport
@@ -23,3 +23,43 @@ export const insertReport = (
     on conflict do nothing
     returning id, reporter_id, target_type, target_id, reason, status,
       created_at, resolved_at`);
+
+export interface OpenReport extends ReportTarget {
+  id: string;
+  reporterId: string | null;
+  authorId: string | null;
+  contentId: string | null;
+  createdAt: string;
+}
+
+/** The open reports on this report's target, as far as they were made by then. */
+export const lockOpenReports = (
+  tx: Transaction,
+  id: string,
+  until: string,
+): Promise<OpenReport[]> =>
+  tx.all(sql`
+    select id, reporter_id, author_id, target_type, target_id, content_id, created_at
+    from reports
+    where target_id = (select target_id from reports where id = ${id})
+      and status = 'open' and created_at <= ${until}
+    order by id for no key update`);
+
+export const updateResolved = (
+  tx: Transaction,
+  ids: string[],
+  status: Report['status'],
+  decisionId: string,
+): Promise<number> =>
+  tx.run(sql`
+    update reports
+    set status = ${status}, decision_id = ${decisionId}, resolved_at = ${tx.now}
+    where id = any(${ids})`);
+
+export const eraseResolvedBefore = (
+  db: Queryable,
+  moment: Date,
+): Promise<number> =>
+  db.run(sql`
+    update reports set sealed_note = null, sealed_evidence = null
+    where sealed_evidence is not null and resolved_at <= ${moment}`);

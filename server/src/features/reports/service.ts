@@ -1,13 +1,17 @@
 import {randomUUID} from 'node:crypto';
 import type {Report, reportRoutes} from '@hitoase/contract/reports';
 import type {Input} from '@hitoase/contract/route';
+import {subDays} from 'date-fns/subDays';
 import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
-import type {MessageRow} from '../chat/history.queries';
-import {openMessage} from '../chat/sealedText';
+import {openText} from '../chat/sealedText';
+import {notifyAll} from '../notifications/service';
 import {sealReport} from './evidence';
-import {insertReport} from './queries';
+import * as queries from './queries';
 import {selectTarget} from './targets.queries';
+
+const EVIDENCE_KEPT_DAYS = 30;
 
 export const fileReport = (
   {db, vault}: Context,
@@ -21,10 +25,9 @@ export const fileReport = (
       throw new Refusal('report-own');
     }
     if (sealedText) {
-      const message = {id: targetId, sealedText} as MessageRow;
-      evidence.text = openMessage(vault, message).text;
+      evidence.text = openText(vault, targetId, sealedText);
     }
-    const report = await insertReport(tx, {
+    const report = await queries.insertReport(tx, {
       ...input,
       ...sealReport(vault, randomUUID(), note, evidence),
       reporterId,
@@ -37,3 +40,25 @@ export const fileReport = (
     }
     return {...report, note};
   });
+
+/** Takes locked reports, and the audit entry that decided them. */
+export async function resolveReports(
+  tx: Transaction,
+  reports: queries.OpenReport[],
+  status: 'actioned' | 'dismissed',
+  decisionId: string,
+): Promise<void> {
+  const ids = reports.map(({id}) => id);
+  await queries.updateResolved(tx, ids, status, decisionId);
+  await notifyAll(
+    tx,
+    reports.map(({reporterId, createdAt}) => ({
+      kind: 'report-resolved',
+      words: {context: status, createdAt},
+      userIds: reporterId ? [reporterId] : [],
+    })),
+  );
+}
+
+export const eraseOldEvidence = ({db, clock}: Context): Promise<number> =>
+  queries.eraseResolvedBefore(db, subDays(clock.now(), EVIDENCE_KEPT_DAYS));

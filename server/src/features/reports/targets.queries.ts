@@ -14,7 +14,8 @@ interface TargetRow extends Evidence {
 
 const seenImages = (viewerId: string, ids: Sql): Sql => sql`
   array(select image.id from images image
-    where image.id in (${ids}) and ${seesImage(viewerId)}) as image_ids`;
+    where image.id in (${ids}) and ${seesImage(viewerId)}
+    order by image.created_at) as image_ids`;
 
 const targets = {
   event: (viewerId, id) => sql`

@@ -60,7 +60,7 @@ export const selectTournament = (
   since: number,
 ): Promise<Tournament> =>
   db.one(sql`
-    select ${stateColumns(since)}, e.host_id as organiser_id,
+    select ${stateColumns(since)}, e.host_id as organiser_id, e.hidden,
       ${personFor(viewer, sql`e.host_id`)} as organiser,
       (select coalesce(
           json_object_agg(team.id, ${imageFor(viewer, sql`team.photo_id`)}), '{}')

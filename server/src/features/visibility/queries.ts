@@ -21,7 +21,7 @@ export const seesEvent = (viewerId: Id): Sql => sql`(
 
 /** For `images image`: until it is approved, only its uploader sees it. */
 export const seesImage = (viewerId: Id): Sql => sql`(
-  image.status = 'approved' and image.uploader_id is not null
+  image.status = 'approved' and not image.hidden and image.uploader_id is not null
     and ${seesUser(viewerId, sql`image.uploader_id`)}
   or image.status = 'pending' and image.uploader_id = ${viewerId})`;
 

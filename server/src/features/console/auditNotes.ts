@@ -1,0 +1,29 @@
+import {randomUUID} from 'node:crypto';
+import type {Transaction} from '../../platform/database/database';
+import type {Vault} from '../../platform/vault';
+import {insertAuditEntry, type Entry, type NewEntry} from './audit.queries';
+
+const ownerOf = (id: string): string => `audit_log.note:${id}`;
+
+/** Adds an entry to the audit log, and gives its id. */
+export async function recordWithNote(
+  tx: Transaction,
+  vault: Vault,
+  {note, ...entry}: NewEntry & {note?: string | null},
+): Promise<string> {
+  const id = randomUUID();
+  const sealedNote = note ? vault.seal(note, ownerOf(id)) : undefined;
+  await insertAuditEntry(tx, {...entry, id, sealedNote});
+  return id;
+}
+
+export const withNotes = (
+  vault: Vault,
+  entries: Entry[],
+): Array<Entry & {note: string | null}> =>
+  entries.map(entry => ({
+    ...entry,
+    note:
+      entry.sealedNote &&
+      vault.open(entry.sealedNote, ownerOf(entry.id)).toString(),
+  }));

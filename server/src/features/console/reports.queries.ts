@@ -1,0 +1,88 @@
+import type {User} from '@hitoase/contract/accounts';
+import type {TimeCursor} from '@hitoase/contract/fields';
+import type {Report, ReportReason} from '@hitoase/contract/reports';
+import sql, {empty} from 'sql-template-tag';
+import type {Queryable} from '../../platform/database/database';
+import {PAGE_LIMIT} from '../../platform/database/pages';
+import type {Sealed} from '../reports/evidence';
+import type {OpenReport} from '../reports/queries';
+import {dueSoonSince, overdueSince} from './deadlines';
+
+/** The oldest open report on a target, standing for all of them. */
+interface Queued extends Sealed {
+  createdAt: string;
+  count: number;
+  reasons: ReportReason[];
+  author: string | null;
+}
+
+interface Filed extends Sealed, OpenReport, Pick<Report, 'reason' | 'status'> {
+  reporter: string | null;
+  decisionId: string | null;
+  /** Of all the reports in its case, also those beyond the limit. */
+  total: number;
+  lastAt: string;
+}
+
+type Author = Pick<User, 'id' | 'nickname' | 'status' | 'createdAt'> &
+  Record<Report['status'], number>;
+
+export const countReports = (
+  db: Queryable,
+  now: Date,
+): Promise<Record<'open' | 'due-soon' | 'overdue', number>> =>
+  db.one(sql`
+    select count(*) as open,
+      count(*) filter (where created_at <= ${dueSoonSince(now)}
+        and created_at > ${overdueSince(now)}) as "due-soon",
+      count(*) filter (where created_at <= ${overdueSince(now)}) as overdue
+    from reports where status = 'open'`);
+
+export const selectQueue = (
+  db: Queryable,
+  cursor: TimeCursor,
+): Promise<Queued[]> =>
+  db.all(sql`
+    select queued.*, r.sealed_note, r.sealed_evidence,
+      (select nickname from users where id = r.author_id) as author
+    from (
+      select * from (
+        select (array_agg(id order by created_at, id))[1] as id, count(*),
+          min(created_at) as created_at, array_agg(distinct reason) as reasons
+        from reports where status = 'open' group by target_id
+      ) target
+      ${cursor ? sql`where (created_at, id) > (${cursor[0]}, ${cursor[1]})` : empty}
+      order by created_at, id ${PAGE_LIMIT}
+    ) queued join reports r using (id)
+    order by queued.created_at, id`);
+
+/** A report's case: all that are open on its target, or were resolved with it. */
+export const selectCase = (db: Queryable, id: string): Promise<Filed[]> =>
+  db.all(sql`
+    select r.*, count(*) over () as total, max(created_at) over () as last_at,
+      (select nickname from users where id = r.reporter_id) as reporter
+    from reports r
+    where decision_id = (select decision_id from reports where id = ${id})
+      or status = 'open' and target_id = (
+        select target_id from reports where id = ${id} and status = 'open')
+    order by created_at, id limit 100`);
+
+export const findAuthor = (
+  db: Queryable,
+  id: string | null,
+): Promise<Author | undefined> =>
+  db.first(sql`
+    select u.id, u.nickname, u.status, u.created_at,
+      count(*) filter (where r.status = 'open') as open,
+      count(*) filter (where r.status = 'actioned') as actioned,
+      count(*) filter (where r.status = 'dismissed') as dismissed
+    from users u join reports r on r.author_id = u.id
+    where u.id = ${id} group by u.id`);
+
+export const selectStoredImages = (
+  db: Queryable,
+  ids: string[],
+): Promise<string[]> =>
+  db.column(sql`
+    select id from images
+    where id = any(${ids}) and status = 'approved' and uploader_id is not null`);

@@ -1,0 +1,86 @@
+import sql, {type Sql} from 'sql-template-tag';
+import type {Measure} from '../features/console/audit.queries';
+import {seesEvent} from '../features/visibility/queries';
+import type {Transaction} from '../platform/database/database';
+
+export interface PublicEvent {
+  id: string;
+  tournamentId: string | null;
+  title: string;
+  startsAt: string;
+  goingAhead: boolean;
+  entrantIds: string[];
+}
+
+export interface Changed {
+  authorId: string | null;
+  title?: string;
+  tournamentId?: string | null;
+}
+
+const updates = {
+  event: (id, hidden) => sql`
+    update events set hidden = ${hidden} where id = ${id} and hidden <> ${hidden}
+    returning host_id as author_id, title, tournament_id`,
+  message: (id, hidden) => sql`
+    update messages set hidden = ${hidden} where id = ${id} and hidden <> ${hidden}
+    returning sender_id as author_id`,
+  image: (id, hidden) => sql`
+    update images set hidden = ${hidden} where id = ${id} and hidden <> ${hidden}
+      and status = 'approved'
+    returning uploader_id as author_id`,
+  user: (id, hidden) => sql`
+    update users set status = ${hidden ? 'suspended' : 'active'}
+    where id = ${id} and (status = 'suspended') <> ${hidden}
+    returning id as author_id`,
+} satisfies Record<string, (id: string, hidden: boolean) => Sql>;
+
+/** Gives nothing back if it was so already, or is gone. */
+export const updateHidden = (
+  tx: Transaction,
+  {type, id}: Measure,
+  hidden: boolean,
+): Promise<Changed | undefined> => tx.first(updates[type](id, hidden));
+
+/** This event, or this host's, as far as the public can see them now. */
+export const lockPublicEvents = (
+  tx: Transaction,
+  eventOrHostId: string,
+): Promise<string[]> =>
+  tx.column(sql`
+    select e.id from events e
+    where ${eventOrHostId} in (e.id, e.host_id) and ${seesEvent(null)}
+    order by e.id for no key update`);
+
+export const selectWithEntrants = (
+  tx: Transaction,
+  eventIds: string[],
+): Promise<PublicEvent[]> =>
+  tx.all(sql`
+    select e.id, e.tournament_id, e.title, e.starts_at,
+      e.state = 'open' as going_ahead,
+      array(
+        select user_id from entries
+        where event_id = e.id and status in ('joined', 'waitlisted')
+        union
+        select user_id from team_entries join memberships using (team_id)
+        where tournament_id = e.tournament_id and status <> 'rejected'
+          and not withdrawn
+        except select e.host_id) as entrant_ids
+    from events e where e.id = any(${eventIds})`);
+
+/** These name an event to people who have nothing else to do with it. */
+export const deleteFavouriteAlerts = (
+  tx: Transaction,
+  eventIds: string[],
+): Promise<number> =>
+  tx.run(sql`
+    delete from notifications
+    where kind = 'favourite-match' and once_key = any(${eventIds})`);
+
+/** The members of the chats that hold this message, image or sender. */
+export const selectReaders = (tx: Transaction, id: string): Promise<string[]> =>
+  tx.column(sql`
+    select distinct user_id from conversation_members where conversation_id in (
+      select m.conversation_id from messages m
+      where ${id} in (m.id, m.image_id, m.sender_id))`);
