@@ -3,7 +3,7 @@ import {chatCommands, chatRoutes} from '@hitoase/contract/chat';
 import {discoveryRoutes} from '@hitoase/contract/discovery';
 import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {inviteRoutes} from '@hitoase/contract/teams';
-import {min} from 'date-fns';
+import {subHours} from 'date-fns';
 import type {Actor} from '../apiClient';
 import {connectSocket} from '../connectSocket';
 import type {DevServer} from '../server/startDevServer';
@@ -61,11 +61,12 @@ export async function seedChats(
     return (await asker.call(chatRoutes.openDirect, {eventId})).id;
   }
 
+  // The newest lines are from before 09:00, so until then they are yesterday's.
+  const lastMorning = japanDay(subHours(Date.now(), 9));
   for (const script of scripts as Script[]) {
     const id = await open(script);
     for (const [daysAgo, time, speaker, text] of script.lines) {
-      const day = shiftDay(japanDay(Date.now()), -daysAgo);
-      clock.set(min([atJapanTime(day, time), Date.now()]));
+      clock.set(atJapanTime(shiftDay(lastMorning, -daysAgo), time));
       await reply(url, people[speaker], id, text);
     }
   }
