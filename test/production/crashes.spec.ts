@@ -1,4 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import {createServer} from 'node:net';
+import {accountRoutes} from '@hitoase/contract/accounts';
 import {eventRoutes} from '@hitoase/contract/events';
 import {applyChange, gather} from '@hitoase/contract/tournamentFeed';
 import {tournamentRoutes} from '@hitoase/contract/tournaments';
@@ -8,7 +11,7 @@ import {connectSocket} from '../../dev/connectSocket';
 import {signUpAt} from '../../dev/signUpAt';
 import {startDatabaseLine} from '../harness/databaseLine';
 import {hostEvent} from '../harness/events';
-import {uploadPicture} from '../harness/images';
+import {approvedPicture, uploadPicture} from '../harness/images';
 import {expect, test} from '../harness/productionTest';
 import {formTeam, say} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
@@ -143,4 +146,33 @@ test('killing one of two busy processes loses and repeats nothing', async ({
     .poll(() => column(`select id from images where status = 'approved'`))
     .toEqual(expect.arrayContaining(imageIds));
   await db.end();
+});
+
+test('losing the database in the middle of a job stops neither server nor jobs', async ({
+  site,
+}) => {
+  const line = await startDatabaseLine(site.settings.DATABASE_URL);
+  const smtp = createServer().listen(0, '127.0.0.1').unref();
+  await once(smtp, 'listening');
+  const server = await site.start({
+    DATABASE_URL: line.url,
+    SMTP_URL: `smtp://127.0.0.1:${smtp.address().port}`,
+  });
+  const taro = await signUpAt(server.url);
+  async function startMailing() {
+    const connecting = once(smtp, 'connection');
+    await taro.call(accountRoutes.requestReset, taro);
+    return (await connecting)[0];
+  }
+  const mailing = await startMailing();
+
+  line.cut();
+  mailing.destroy();
+  await expect
+    .poll(() => server.logs.join())
+    .toContain('Restarting a job lane');
+  line.mend();
+
+  (await startMailing()).destroy();
+  await approvedPicture(server, taro);
 });

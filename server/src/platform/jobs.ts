@@ -1,8 +1,9 @@
-import {Logger, run, type Runner, type TaskList} from 'graphile-worker';
+import {Logger, runMigrations, type TaskList} from 'graphile-worker';
 import type pg from 'pg';
 import type {Context} from './context';
 import type {Queryable} from './database/database';
 import {addJob, perform, unlockAbandonedJobs, type Effect} from './queries';
+import {runLane} from './runLane';
 
 /**
  * Work that follows a commit and is retried until it succeeds. It may run
@@ -48,11 +49,12 @@ const MAIN_LANE: Lane = {concurrency: 4};
 export function createJobs(pgPool: pg.Pool, {db, log}: Context): Jobs {
   const lanes = new Map<Lane, TaskList>();
   const sweeps: Array<() => Promise<unknown>> = [() => unlockAbandonedJobs(db)];
-  const runners: Runner[] = [];
+  const stopping = new AbortController();
   const logger = new Logger(
     () => (level: string, message) =>
       level === 'error' ? log.error(message) : log.debug(message),
   );
+  let running: Array<Promise<void>> = [];
   let timer: NodeJS.Timeout | undefined;
   let sweeping = Promise.resolve();
 
@@ -77,24 +79,17 @@ export function createJobs(pgPool: pg.Pool, {db, log}: Context): Jobs {
     everyMinute: runSweep => sweeps.push(runSweep),
     sweep,
     async start() {
-      for (const [{concurrency}, taskList] of lanes) {
-        runners.push(
-          await run({
-            pgPool,
-            logger,
-            concurrency,
-            taskList,
-            parsedCronItems: [],
-            noHandleSignals: true,
-          }),
-        );
-      }
+      await runMigrations({pgPool, logger});
+      running = [...lanes].map(([{concurrency}, taskList]) =>
+        runLane({pgPool, logger, concurrency, taskList}, stopping.signal),
+      );
       timer = setInterval(() => void sweep(), 60_000);
       void sweep();
     },
     async stop() {
       clearInterval(timer);
-      await Promise.all([sweeping, ...runners.map(runner => runner.stop())]);
+      stopping.abort();
+      await Promise.all([sweeping, ...running]);
     },
   };
 }
