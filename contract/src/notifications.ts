@@ -19,6 +19,10 @@ export const notificationKinds = [
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
+/** Chat messages are pushed and shown too, but stay out of that list. */
+export const noticeKinds = ['message', ...notificationKinds] as const;
+export type NoticeKind = (typeof noticeKinds)[number];
+
 /** What a tap on a notice opens. */
 export interface NoticeSubject {
   eventId?: string;
@@ -30,7 +34,7 @@ export interface NoticeSubject {
 /** What a push or a banner shows, in its reader's language. */
 export interface Notice extends NoticeSubject {
   id: string;
-  kind: NotificationKind | 'message';
+  kind: NoticeKind;
   title: string;
   body: string;
 }
@@ -39,6 +43,12 @@ export interface Notification extends Notice {
   kind: NotificationKind;
   read: boolean;
   createdAt: string;
+}
+
+/** What gives this user no push and no banner. */
+export interface NoticeSettings {
+  mutedKinds: NoticeKind[];
+  mutedTeamIds: string[];
 }
 
 const pushDevice = z.object({
@@ -63,6 +73,16 @@ export const notificationRoutes = {
     method: 'post',
     path: '/me/notifications/read',
     input: z.object({until: instant}),
+  },
+  settings: {
+    method: 'get',
+    path: '/me/notification-settings',
+    output: returns<NoticeSettings>(),
+  },
+  muteKind: {
+    method: 'put',
+    path: '/me/notification-settings/:kind',
+    input: z.object({kind: z.enum(noticeKinds), muted: z.boolean()}),
   },
   registerDevice: {method: 'post', path: '/me/devices', input: pushDevice},
 } satisfies Record<string, Route>;

@@ -12,6 +12,7 @@ import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
 import {readUser} from '../accounts/profile';
 import {notify} from '../notifications/service';
+import {grantPlaceBadges} from './badges';
 import * as queries from './entries.queries';
 import {changeEvent} from './lock';
 import {selectEvent, type LockedEvent} from './queries';
@@ -25,10 +26,13 @@ export const countsChanged = defineTopic('event-counts');
 export async function settlePlaces(
   tx: Transaction,
   event: LockedEvent,
+  joinerIds: string[] = [],
 ): Promise<void> {
   const {id, title, startsAt} = event;
   if (isGoingAhead(event) && !rules.hasStarted(startsAt, tx.now)) {
-    await notify(tx, await queries.promoteWaiting(tx, id), {
+    const promotedIds = await queries.promoteWaiting(tx, id);
+    await grantPlaceBadges(tx, event, [...joinerIds, ...promotedIds]);
+    await notify(tx, promotedIds, {
       kind: 'waitlist-promoted',
       subject: {eventId: id},
       words: {title},
@@ -69,7 +73,7 @@ export async function joinEvent(
     rules.assertEntriesOpen(event, tx.now);
     rules.assertGenderAdmitted(event.genderCondition, gender);
     await queries.upsertEntry(tx, eventId, viewer.id);
-    await settlePlaces(tx, event);
+    await settlePlaces(tx, event, event.status === 'full' ? [] : [viewer.id]);
     return queries.selectEntry(tx, eventId, viewer.id);
   });
 }

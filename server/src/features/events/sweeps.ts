@@ -1,5 +1,6 @@
 import {japanDay} from '@hitoase/contract/japanTime';
 import type {Database, Transaction} from '../../platform/database/database';
+import {grantBadges} from '../badges/service';
 import {notify} from '../notifications/service';
 import {countsChanged} from './entries';
 import {selectEntrantIds} from './entries.queries';
@@ -24,7 +25,10 @@ async function sweep(
 }
 
 export const finishEndedEvents = (db: Database): Promise<void> =>
-  sweep(db, claimEnded, (tx, {id}) => countsChanged.announce(tx, {id}));
+  sweep(db, claimEnded, async (tx, {id, hostId}) => {
+    await grantBadges(tx, [hostId], 'events-hosted');
+    await countsChanged.announce(tx, {id});
+  });
 
 export const sendReminders = (db: Database): Promise<void> =>
   sweep(db, claimDueReminders, async (tx, {id, hostId, ...words}) =>

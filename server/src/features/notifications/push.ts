@@ -18,7 +18,7 @@ export const registerDevice = (
     }),
   );
 
-/** Pushes each notice to its user's devices, and gives back who was missed. */
+/** Pushes each unmuted notice to its user's devices, and gives back who was missed. */
 export async function pushToUsers(
   {db, vault, pushSender, log}: Context,
   notices: Iterable<readonly [userId: string, notice: Notice]>,
@@ -33,11 +33,11 @@ export async function pushToUsers(
   }
   const devices = await selectDevices(db, [...noticesOf.keys()]);
   await Promise.all(
-    devices.map(async ({userId, sessionId, sealedToken, platform}) => {
+    devices.map(async ({userId, sessionId, sealedToken, platform, mutedKinds}) => {
       const token = vault.open(sealedToken, tokenOwner(sessionId)).toString();
       try {
         for (const notice of noticesOf.get(userId) ?? []) {
-          await pushSender.send({userId, platform, token, notice});
+          if (!mutedKinds.includes(notice.kind)) {await pushSender.send({userId, platform, token, notice});}
         }
       } catch (error) {
         log.warn(`push failed: ${String(error).replaceAll(token, '…')}`);

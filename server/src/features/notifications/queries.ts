@@ -1,6 +1,7 @@
 import type {TimeCursor} from '@hitoase/contract/fields';
 import type {Language} from '@hitoase/contract/languages';
 import type {
+  NoticeKind,
   NoticeSubject,
   NotificationKind,
 } from '@hitoase/contract/notifications';
@@ -125,9 +126,9 @@ export async function replaceDevice(
 export const selectDevices = (
   db: Queryable,
   userIds: string[],
-): Promise<Array<DeviceRow & {userId: string}>> =>
+): Promise<Array<DeviceRow & {userId: string; mutedKinds: NoticeKind[]}>> =>
   db.all(sql`
-    select d.session_id, d.sealed_token, d.platform, s.user_id
+    select d.session_id, d.sealed_token, d.platform, s.user_id, u.muted_kinds
     from devices d
       join sessions s on s.id = d.session_id
       join users u on u.id = s.user_id

@@ -10,6 +10,7 @@ import {
   pushBatch,
   pushBatchJob,
 } from './service';
+import {selectSettings, updateMutedKind} from './settings.queries';
 
 export function mountNotifications(platform: Platform): void {
   const {context, api, sockets, topics, jobs} = platform;
@@ -22,6 +23,12 @@ export function mountNotifications(platform: Platform): void {
   );
   api.serve(notificationRoutes.markRead, async ({viewer, input}) => {
     await updateRead(context.db, viewer.id, input.until);
+  });
+  api.serve(notificationRoutes.settings, ({viewer}) =>
+    selectSettings(context.db, viewer.id),
+  );
+  api.serve(notificationRoutes.muteKind, async ({viewer, input}) => {
+    await updateMutedKind(context.db, viewer.id, input);
   });
   api.serve(notificationRoutes.registerDevice, ({viewer, input}) =>
     registerDevice(context, viewer, input),

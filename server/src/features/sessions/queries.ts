@@ -70,8 +70,11 @@ export const deleteSession = (tx: Transaction, id: string): Promise<number> =>
 export const deleteUserSessions = (
   tx: Transaction,
   userId: string,
+  exceptId?: string,
 ): Promise<number> =>
-  tx.run(sql`delete from sessions where user_id = ${userId}`);
+  tx.run(sql`
+    delete from sessions
+    where user_id = ${userId} and id is distinct from ${exceptId}`);
 
 export const deleteIdleSessions = (
   db: Queryable,

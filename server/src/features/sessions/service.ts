@@ -69,8 +69,9 @@ async function endSession(
 export async function endAllSessions(
   tx: Transaction,
   userId: string,
+  exceptId?: string,
 ): Promise<void> {
-  await queries.deleteUserSessions(tx, userId);
+  await queries.deleteUserSessions(tx, userId, exceptId);
   await accessChanged.announce(tx, {type: 'user', id: userId});
 }
 

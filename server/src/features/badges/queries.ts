@@ -1,0 +1,60 @@
+import {badgeCodes, type Badge, type BadgeCode} from '@hitoase/contract/badges';
+import sql, {join} from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import {progressIn, type Measure} from './measures.queries';
+
+export interface Grant {
+  userId: string;
+  code: BadgeCode;
+}
+
+/** Stores the badges of these measures that are due, and returns the new ones. */
+export async function insertDueBadges(
+  tx: Transaction,
+  userIds: string[],
+  measures: Measure[],
+): Promise<Grant[]> {
+  // PostgreSQL keeps the plan for one id, but plans afresh for each list.
+  const earners =
+    userIds.length === 1
+      ? sql`u.id = ${userIds[0]}`
+      : sql`u.id = any(${userIds})`;
+  // Or a ninth and a tenth join, made together, would both count nine.
+  await tx.run(sql`
+    select from users u where ${earners} order by u.id for no key update`);
+  return tx.all(sql`
+    insert into user_badges (user_id, badge_code, earned_at)
+    select u.id, type.code, ${tx.now} from users u, badge_types type
+    where ${earners} and type.measure in (${join(measures)}) and case
+      when type.code = any(array(
+        select badge_code from user_badges where user_id = u.id)) then false
+      else ${progressIn(measures)} >= type.goal
+    end
+    returning user_id, badge_code as code`);
+}
+
+export const takePioneerPlace = (tx: Transaction): Promise<number> =>
+  tx.run(sql`
+    update pioneer_places set remaining = remaining - 1 where remaining > 0`);
+
+export const selectBadges = (
+  db: Queryable,
+  userId: string,
+): Promise<Array<Omit<Badge, 'name' | 'condition'>>> =>
+  db.all(sql`
+    select type.code, type.goal, mine.earned_at, mine.seen is false as is_new,
+      case when mine.earned_at is null then least(${progressIn()}, type.goal)
+        else type.goal end as progress
+    from users u cross join badge_types type
+      left join user_badges mine
+        on mine.user_id = u.id and mine.badge_code = type.code
+    where u.id = ${userId}
+    order by array_position(${badgeCodes}::text[], type.code)`);
+
+export const updateSeen = (
+  db: Queryable,
+  {userId, code}: Grant,
+): Promise<number> =>
+  db.run(sql`
+    update user_badges set seen = true
+    where user_id = ${userId} and badge_code = ${code}`);
