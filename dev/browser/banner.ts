@@ -18,3 +18,6 @@ export function showBanner(
   document.querySelector('#phone')?.append(banner);
   setTimeout(() => banner.remove(), SHOWN_MS);
 }
+
+export const clearBanners = (): void =>
+  document.querySelectorAll('.system-banner').forEach(shown => shown.remove());

@@ -22,4 +22,5 @@ export async function forgetSession(endedBecause?: string): Promise<void> {
   await getDevice().tokenStorage.clear();
   queryClient.clear();
   await cacheOptions.persister.removeClient();
+  await getDevice().notifier.clear();
 }

@@ -88,6 +88,7 @@ test('an expired token is renewed, and signing out leaves nothing', async ({
   await expect(shown(page, 'Taro')).toBeVisible();
   await expect.poll(devices).toBe(1);
 
+  await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
   await confirm(page, 'Sign out');
 

@@ -3,11 +3,12 @@ import type {Notice} from '@hitoase/contract/notifications';
 import notifee, {
   AndroidImportance,
   AndroidStyle,
+  AuthorizationStatus,
   EventType,
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {translator} from '../../../translations/translator';
 import type {Notifier} from '../notices';
 
@@ -53,6 +54,15 @@ const channelOf = ({kind}: Notice): Promise<string> =>
 
 export const notifier: Notifier = {
   requestPermission: () => notifee.requestPermission(),
+  async isAllowed() {
+    const {authorizationStatus} = await notifee.getNotificationSettings();
+    return authorizationStatus !== AuthorizationStatus.DENIED;
+  },
+  openSettings: () =>
+    Platform.OS === 'android'
+      ? notifee.openNotificationSettings()
+      : Linking.openSettings(),
+  clear: () => notifee.cancelDisplayedNotifications(),
   async show(notice) {
     const body = literally(notice.body);
     await notifee.displayNotification({

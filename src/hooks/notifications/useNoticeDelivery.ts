@@ -9,6 +9,7 @@ import {notificationsApi} from '../../services/notificationsApi';
 import {queryClient} from '../../services/queryClient';
 import {noticePath} from '../../utils/noticePath';
 import {useServerEvent} from '../live/useServerEvent';
+import {useNoticeSettings} from './useNoticeSettings';
 import {notificationKeys} from './useNotifications';
 
 async function register(push: Push): Promise<void> {
@@ -23,6 +24,8 @@ export function useNoticeDelivery(): void {
   const linkTo = useLinkTo();
   const [tapped, setTapped] = useState<Notice>();
   const registration = useMutation({mutationFn: register});
+  // Keeps the muted kinds in the cache, where `showNotice` reads them.
+  useNoticeSettings();
 
   useEffect(() => {
     void notifier.requestPermission();

@@ -1,33 +1,24 @@
-import {
-  accountRoutes,
-  NICKNAME_MAX,
-  PASSWORD_MIN,
-} from '@hitoase/contract/accounts';
+import {accountRoutes, PASSWORD_MIN} from '@hitoase/contract/accounts';
 import type {StaticScreenProps} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChoiceField} from '../../components/form/ChoiceField';
 import {FormScreen} from '../../components/form/FormScreen';
-import {
-  useGenderOptions,
-  useRegionOptions,
-} from '../../components/form/options';
 import {PasswordField} from '../../components/form/PasswordField';
-import {SelectField} from '../../components/form/SelectField';
 import {TextField} from '../../components/form/TextField';
 import {useSignUp} from '../../hooks/account/useSignIn';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {
+  GenderField,
+  NicknameField,
+  RegionField,
+} from '../profile/components/profileFields';
 import {EmailField} from './components/EmailField';
 
 type Props = StaticScreenProps<{inviteCode?: string} | undefined>;
 
 export function SignUpScreen({route}: Props): ReactNode {
   const {t} = useTranslation();
-  const regions = useRegionOptions();
-  const genders = [
-    {value: null, label: t('genders.unset')},
-    ...useGenderOptions(),
-  ];
+  const linkedCode = route.params?.inviteCode ?? '';
   const form = useSchemaForm(
     accountRoutes.signUp.input,
     {
@@ -35,24 +26,22 @@ export function SignUpScreen({route}: Props): ReactNode {
       email: '',
       password: '',
       gender: null,
-      inviteCode: route.params?.inviteCode ?? '',
+      inviteCode: linkedCode,
     },
     useSignUp().attempt,
   );
-  const {control} = form;
+  const {control, setValue} = form;
+  // The link may be tapped with the form half filled in.
+  useEffect(() => setValue('inviteCode', linkedCode), [linkedCode, setValue]);
 
   return (
     <FormScreen
       form={form}
       title={t('signUp.title')}
       action={t('signUp.action')}>
-      <TextField
+      <NicknameField
         control={control}
         name="nickname"
-        label={t('account.nickname')}
-        hint={t('account.nicknameHint')}
-        max={NICKNAME_MAX}
-        autoComplete="nickname"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('email')}
       />
@@ -69,21 +58,11 @@ export function SignUpScreen({route}: Props): ReactNode {
         hint={t('account.passwordHint', {min: PASSWORD_MIN})}
         autoComplete="new-password"
       />
-      <SelectField
-        control={control}
-        name="region"
-        label={t('account.region')}
-        options={regions}
-      />
-      <ChoiceField
-        control={control}
-        name="gender"
-        label={t('account.gender')}
-        hint={t('account.genderHint')}
-        options={genders}
-        optional
-      />
+      <RegionField control={control} name="region" />
+      <GenderField control={control} name="gender" />
       <TextField
+        key={linkedCode}
+        defaultValue={linkedCode}
         control={control}
         name="inviteCode"
         label={t('account.inviteCode')}

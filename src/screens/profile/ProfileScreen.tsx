@@ -8,10 +8,11 @@ import {Loaded} from '../../components/states/Loaded';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {RowsSkeleton} from '../../components/states/Skeleton';
 import {useMe} from '../../hooks/account/useMe';
+import {BadgesTile} from './components/BadgesTile';
+import {InviteTile} from './components/InviteTile';
 import {MyTeams} from './components/MyTeams';
 import {ProfileHeader} from './components/ProfileHeader';
 import {ProfileRows} from './components/ProfileRows';
-import {SignOutButton} from './components/SignOutButton';
 
 export function ProfileScreen(): ReactNode {
   const {top} = useSafeAreaInsets();
@@ -27,9 +28,12 @@ export function ProfileScreen(): ReactNode {
           </Loaded>
         </View>
         <OfflineBanner />
+        <View className="flex-row gap-3">
+          <BadgesTile />
+          {me.data && <InviteTile code={me.data.inviteCode} />}
+        </View>
         <MyTeams />
         <ProfileRows />
-        <SignOutButton />
       </ScrollBody>
     </Screen>
   );

@@ -8,7 +8,13 @@ export async function grantPlaceBadges(
   {hostId, status, joinedCount, capacity}: LockedEvent,
   placedIds: string[],
 ): Promise<void> {
-  await grantBadges(tx, placedIds, 'events-joined', 'sports-joined', 'regions-joined');
+  await grantBadges(
+    tx,
+    placedIds,
+    'events-joined',
+    'sports-joined',
+    'regions-joined',
+  );
   if (status === 'open' && joinedCount + placedIds.length >= capacity) {
     await grantBadges(tx, [hostId], 'event-filled');
   }

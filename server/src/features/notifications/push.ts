@@ -33,17 +33,21 @@ export async function pushToUsers(
   }
   const devices = await selectDevices(db, [...noticesOf.keys()]);
   await Promise.all(
-    devices.map(async ({userId, sessionId, sealedToken, platform, mutedKinds}) => {
-      const token = vault.open(sealedToken, tokenOwner(sessionId)).toString();
-      try {
-        for (const notice of noticesOf.get(userId) ?? []) {
-          if (!mutedKinds.includes(notice.kind)) {await pushSender.send({userId, platform, token, notice});}
+    devices.map(
+      async ({userId, sessionId, sealedToken, platform, mutedKinds}) => {
+        const token = vault.open(sealedToken, tokenOwner(sessionId)).toString();
+        try {
+          for (const notice of noticesOf.get(userId) ?? []) {
+            if (!mutedKinds.includes(notice.kind)) {
+              await pushSender.send({userId, platform, token, notice});
+            }
+          }
+        } catch (error) {
+          log.warn(`push failed: ${String(error).replaceAll(token, '…')}`);
+          missed.add(userId);
         }
-      } catch (error) {
-        log.warn(`push failed: ${String(error).replaceAll(token, '…')}`);
-        missed.add(userId);
-      }
-    }),
+      },
+    ),
   );
   return missed;
 }

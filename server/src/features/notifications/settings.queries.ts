@@ -1,4 +1,7 @@
-import type {NoticeSettings, notificationRoutes} from '@hitoase/contract/notifications';
+import type {
+  NoticeSettings,
+  notificationRoutes,
+} from '@hitoase/contract/notifications';
 import type {Input} from '@hitoase/contract/route';
 import sql from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';

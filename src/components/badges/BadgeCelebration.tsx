@@ -1,0 +1,44 @@
+import {useEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, View} from 'react-native';
+import Animated, {FadeInUp, FadeOutUp} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useCelebratedBadge} from '../../hooks/badges/useCelebratedBadge';
+import {Typography} from '../Typography';
+import {BadgeArt} from './BadgeArt';
+import {Confetti} from './Confetti';
+
+/** It takes no focus, and taps go through it to the screen below. */
+export function BadgeCelebration(): ReactNode {
+  const {t} = useTranslation();
+  const {top} = useSafeAreaInsets();
+  const badge = useCelebratedBadge();
+  const headline = badge && t('badges.celebration', {name: badge.name});
+
+  useEffect(() => {
+    if (headline) {
+      AccessibilityInfo.announceForAccessibility(headline);
+    }
+  }, [headline]);
+
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute inset-x-16 mt-2 items-center"
+      style={{top}}>
+      {badge && (
+        <Animated.View key={badge.code} entering={FadeInUp} exiting={FadeOutUp}>
+          <View className="flex-row items-center gap-2.5 rounded-3xl bg-ink py-1.5 pl-2 pr-4">
+            <View>
+              <Confetti />
+              <BadgeArt badge={badge} size={44} />
+            </View>
+            <Typography variant="label" tone="on-ink" className="shrink">
+              {headline}
+            </Typography>
+          </View>
+        </Animated.View>
+      )}
+    </View>
+  );
+}

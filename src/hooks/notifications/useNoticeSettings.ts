@@ -1,0 +1,32 @@
+import type {NoticeSettings} from '@hitoase/contract/notifications';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {getDevice} from '../../device/device';
+import {chatApi} from '../../services/chatApi';
+import {noticeSettingsKey} from '../../services/notices';
+import {notificationsApi} from '../../services/notificationsApi';
+import {queryClient} from '../../services/queryClient';
+import {useAction, type ActionOf} from '../useAction';
+
+const refetch = (): Promise<void> =>
+  queryClient.invalidateQueries({queryKey: noticeSettingsKey});
+
+export const useNoticeSettings = (): UseQueryResult<NoticeSettings> =>
+  useQuery({
+    queryKey: noticeSettingsKey,
+    queryFn: () => notificationsApi.settings(),
+  });
+
+export const useMuteKind = (): ActionOf<typeof notificationsApi.muteKind> =>
+  useAction(notificationsApi.muteKind, refetch);
+
+export const useMuteTeam = (): ActionOf<typeof chatApi.update> =>
+  useAction(chatApi.update, refetch);
+
+/** Asked again on each return to the app, as from the phone's settings. */
+export const useNoticesAllowed = (): boolean =>
+  useQuery({
+    queryKey: ['notices-allowed'],
+    queryFn: () => getDevice().notifier.isAllowed(),
+    networkMode: 'always',
+    meta: {fleeting: true},
+  }).data ?? true;

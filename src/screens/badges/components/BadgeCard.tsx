@@ -1,0 +1,46 @@
+import type {Badge} from '@hitoase/contract/badges';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {BadgeArt} from '../../../components/badges/BadgeArt';
+import {Sheet} from '../../../components/sheets/Sheet';
+import {Touchable} from '../../../components/Touchable';
+import {Typography} from '../../../components/Typography';
+import {useDates} from '../../../hooks/useDates';
+import {useSheet} from '../../../hooks/useSheet';
+import {BadgeProgress} from './BadgeProgress';
+
+export function BadgeCard({badge}: {badge: Badge}): ReactNode {
+  const {name, condition, earnedAt} = badge;
+  const {t} = useTranslation();
+  const {format} = useDates();
+  const [sheet, openSheet] = useSheet();
+  return (
+    <>
+      <Touchable
+        onPress={openSheet}
+        className="grow items-center rounded-3xl border border-rim bg-card px-1 py-3.5">
+        <BadgeArt badge={badge} size={72} />
+        <Typography variant="label" className="mt-2 text-center">
+          {name}
+        </Typography>
+        <Typography variant="caption" tone="soft" className="text-center">
+          {earnedAt ? format(earnedAt, 'date') : condition}
+        </Typography>
+        {!earnedAt && <BadgeProgress badge={badge} />}
+      </Touchable>
+      <Sheet {...sheet} title={name} message={condition}>
+        <View className="items-center gap-3 py-2">
+          <BadgeArt badge={badge} size={144} />
+          {earnedAt ? (
+            <Typography tone="accent-text">
+              {t('badges.earnedOn', {earnedAt})}
+            </Typography>
+          ) : (
+            <BadgeProgress badge={badge} />
+          )}
+        </View>
+      </Sheet>
+    </>
+  );
+}

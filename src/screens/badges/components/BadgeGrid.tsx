@@ -1,0 +1,20 @@
+import {clsx} from 'clsx';
+import type {ReactElement, ReactNode} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+
+/** Narrower than this, a third of the screen can't hold the longest name. */
+const THREE_COLUMNS_FROM = 360;
+
+export function BadgeGrid({children}: {children: ReactElement[]}): ReactNode {
+  const {width, fontScale} = useWindowDimensions();
+  const column = width / fontScale < THREE_COLUMNS_FROM ? 'w-1/2' : 'w-1/3';
+  return (
+    <View className="-mx-1 flex-row flex-wrap">
+      {children.map(card => (
+        <View key={card.key} className={clsx('p-1', column)}>
+          {card}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import {accountRoutes, type User} from '@hitoase/contract/accounts';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {FormScreen} from '../../components/form/FormScreen';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {ScrollBody} from '../../components/ScrollBody';
+import {Loaded} from '../../components/states/Loaded';
+import {RowsSkeleton} from '../../components/states/Skeleton';
+import {Typography} from '../../components/Typography';
+import {useMe} from '../../hooks/account/useMe';
+import {useUpdateMe} from '../../hooks/account/useUpdateMe';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {AvatarPicker} from './components/AvatarPicker';
+import {
+  GenderField,
+  NicknameField,
+  RegionField,
+} from './components/profileFields';
+
+function ProfileForm({me}: {me: User}): ReactNode {
+  const {nickname, region, gender} = me;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const update = useUpdateMe();
+  const form = useSchemaForm(
+    accountRoutes.update.input,
+    {nickname, region, gender},
+    async changes => {
+      await update.attempt(changes);
+      navigation.navigate('Tabs', {screen: 'Profile'}, {pop: true});
+    },
+  );
+  return (
+    <FormScreen
+      form={form}
+      title={t('profile.edit')}
+      action={t('actions.save')}>
+      <View className="flex-row items-center gap-3.5 py-2">
+        <AvatarPicker me={me} />
+        <Typography variant="caption" tone="soft" className="flex-1">
+          {t('profile.photoHint')}
+        </Typography>
+      </View>
+      <NicknameField control={form.control} name="nickname" />
+      <RegionField control={form.control} name="region" />
+      <GenderField control={form.control} name="gender" />
+    </FormScreen>
+  );
+}
+
+export function EditProfileScreen(): ReactNode {
+  const {t} = useTranslation();
+  const frame = (state: ReactNode): ReactNode => (
+    <Screen>
+      <ScreenHeader title={t('profile.edit')} />
+      <ScrollBody>{state}</ScrollBody>
+    </Screen>
+  );
+  return (
+    <Loaded query={useMe()} skeleton={<RowsSkeleton />} frame={frame}>
+      {me => <ProfileForm me={me} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,96 @@
+import {eventNoticeKinds} from '@hitoase/contract/events';
+import {favouriteNoticeKinds} from '@hitoase/contract/favourites';
+import {imageNoticeKinds} from '@hitoase/contract/images';
+import type {NoticeSettings} from '@hitoase/contract/notifications';
+import {reportNoticeKinds} from '@hitoase/contract/reports';
+import {teamNoticeKinds} from '@hitoase/contract/teams';
+import {tournamentNoticeKinds} from '@hitoase/contract/tournaments';
+import {useQueryClient} from '@tanstack/react-query';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {ScrollBody} from '../../components/ScrollBody';
+import {Loaded} from '../../components/states/Loaded';
+import {OfflineBanner} from '../../components/states/OfflineBanner';
+import {RowsSkeleton} from '../../components/states/Skeleton';
+import {Typography} from '../../components/Typography';
+import {useFavourites} from '../../hooks/favourites/useFavourites';
+import {useNoticeSettings} from '../../hooks/notifications/useNoticeSettings';
+import {useMyTeams} from '../../hooks/teams/useMyTeams';
+import {
+  FavouriteSwitch,
+  KindSwitch,
+  TeamSwitch,
+} from './components/noticeSwitches';
+import {PermissionCard} from './components/PermissionCard';
+import {RowGroup} from './components/RowGroup';
+
+const groups = [
+  ['events', [...eventNoticeKinds, ...favouriteNoticeKinds]],
+  ['teams', ['message', ...teamNoticeKinds]],
+  ['tournaments', tournamentNoticeKinds],
+  ['safety', [...imageNoticeKinds, ...reportNoticeKinds]],
+] as const;
+
+function Switches({mutedKinds, mutedTeamIds}: NoticeSettings): ReactNode {
+  const {t} = useTranslation();
+  const teams = useMyTeams();
+  const favourites = useFavourites();
+  return (
+    <>
+      <Loaded query={teams} skeleton={<RowsSkeleton rows={2} />}>
+        {items => (
+          <RowGroup title={t('noticeSettings.teamChats')}>
+            {items.map(team => (
+              <TeamSwitch
+                key={team.id}
+                team={team}
+                muted={mutedTeamIds.includes(team.id)}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </Loaded>
+      <Loaded query={favourites} skeleton={<RowsSkeleton rows={2} />}>
+        {items => (
+          <RowGroup title={t('favourites.title')}>
+            {items.map(favourite => (
+              <FavouriteSwitch key={favourite.id} favourite={favourite} />
+            ))}
+          </RowGroup>
+        )}
+      </Loaded>
+      {groups.map(([group, kinds]) => (
+        <RowGroup key={group} title={t(`noticeSettings.groups.${group}`)}>
+          {kinds.map(kind => (
+            <KindSwitch
+              key={kind}
+              kind={kind}
+              muted={mutedKinds.includes(kind)}
+            />
+          ))}
+        </RowGroup>
+      ))}
+    </>
+  );
+}
+
+export function NoticeSettingsScreen(): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'noticeSettings'});
+  const queryClient = useQueryClient();
+  const query = useNoticeSettings();
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} />
+      <ScrollBody onRefresh={() => queryClient.invalidateQueries()}>
+        <OfflineBanner />
+        <PermissionCard />
+        <Typography tone="soft">{t('intro')}</Typography>
+        <Loaded query={query} skeleton={<RowsSkeleton rows={8} />}>
+          {settings => <Switches {...settings} />}
+        </Loaded>
+      </ScrollBody>
+    </Screen>
+  );
+}

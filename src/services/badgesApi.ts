@@ -1,0 +1,4 @@
+import {badgeRoutes} from '@hitoase/contract/badges';
+import {createApi} from './http';
+
+export const badgesApi = createApi(badgeRoutes);
