@@ -1,4 +1,5 @@
 import type {DevServer} from '../server/startDevServer';
+import {seedBadges} from './badges';
 import {seedChats} from './chats';
 import {seedEvents} from './events';
 import {seedFavourites} from './favourites';
@@ -24,4 +25,5 @@ export async function seedIfEmpty(server: DevServer): Promise<void> {
   await seedChats(server, people, teams);
   clock.set(Date.now());
   await seedImages(server, people);
+  await seedBadges(server, people);
 }

@@ -46,7 +46,10 @@ export function createFakeDevice() {
     crashReporter: {setEnabled: jest.fn(), record: jest.fn()},
     notifier: {
       requestPermission: jest.fn(),
+      isAllowed: jest.fn(async () => true),
+      openSettings: jest.fn(),
       show: jest.fn(),
+      clear: jest.fn(),
       onTap: () => () => {},
     },
     push: {

@@ -2,6 +2,7 @@ import type {TournamentState} from '@hitoase/contract/tournaments';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTournamentWords} from '../../hooks/tournaments/useTournamentWords';
+import {ProgressBar} from '../ProgressBar';
 import {Typography} from '../Typography';
 
 export function RoundProgress({of}: {of: TournamentState}): ReactNode {
@@ -14,12 +15,7 @@ export function RoundProgress({of}: {of: TournamentState}): ReactNode {
           {played}
         </Typography>
       </View>
-      <View className="h-1.5 overflow-hidden rounded-full bg-raised">
-        <View
-          className="h-full rounded-full bg-accent"
-          style={{width: `${share * 100}%`}}
-        />
-      </View>
+      <ProgressBar share={share} />
     </View>
   );
 }

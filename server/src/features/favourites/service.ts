@@ -5,6 +5,7 @@ import {
 } from '@hitoase/contract/favourites';
 import type {Context} from '../../platform/context';
 import {Refusal} from '../../platform/refusal';
+import {grantBadges} from '../badges/service';
 import {insertFavourite, lockFavourites, updateFavourite} from './queries';
 
 function assertUnlike(others: Favourite[], wanted: FavouriteFields): void {
@@ -28,6 +29,7 @@ export const createFavourite = (
       throw new Refusal('favourite-limit', {words: {limit: FAVOURITES_MAX}});
     }
     assertUnlike(saved, fields);
+    await grantBadges(tx, [userId], 'favourite-saved');
     return insertFavourite(tx, userId, fields);
   });
 

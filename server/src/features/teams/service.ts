@@ -2,6 +2,7 @@ import type {TeamDetail, TeamFields} from '@hitoase/contract/teams';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
+import {grantBadges} from '../badges/service';
 import {deleteTeamChat, insertTeamChat} from '../chat/members.queries';
 import {attachImages} from '../images/service';
 import {notify} from '../notifications/service';
@@ -20,6 +21,7 @@ export const createTeam = (
     const {id} = await queries.insertTeam(tx, viewer.id, team);
     await insertTeamChat(tx, id);
     await addMember(tx, id, viewer.id);
+    await grantBadges(tx, [viewer.id], 'team-created');
     return queries.selectTeam(tx, viewer, id);
   });
 

@@ -6,6 +6,7 @@ import type {Transaction} from '../../platform/database/database';
 import {countsChanged} from '../events/entries';
 import {detailsChanged} from '../events/service';
 import {notifyAll} from '../notifications/service';
+import {grantTournamentBadges} from './badges';
 import {tournamentRevised} from './feed';
 import {selectMembers} from './queries';
 import * as queries from './revise.queries';
@@ -72,5 +73,6 @@ export async function revise(
   }
   await tournamentRevised.announce(tx, {id, revision});
   await tellTeams(tx, before, after);
+  await grantTournamentBadges(tx, before, after);
   return change;
 }
