@@ -17,6 +17,9 @@ export interface User extends Person {
   language: Language;
   inviteCode: string;
   invitedBy: string | null;
+  /** Days in a row, in Japan, up to `lastLoginDate`. */
+  loginStreak: number;
+  lastLoginDate: string;
   status: 'active' | 'suspended';
   createdAt: string;
 }
@@ -90,6 +93,15 @@ export const accountRoutes = {
       .partial(),
     output: returns<User>(),
   },
+  visit: {method: 'post', path: '/me/visits'},
+  changePassword: {
+    method: 'post',
+    path: '/me/password',
+    input: z.object({
+      currentPassword: password(1),
+      password: password(PASSWORD_MIN),
+    }),
+  },
 } satisfies Record<string, Route>;
 
 export const accountRefusals = {
@@ -97,6 +109,7 @@ export const accountRefusals = {
   'password-too-common': 400,
   'invite-code-unknown': 400,
   'wrong-credentials': 401,
+  'wrong-password': 403,
   'reset-code-wrong': 400,
   'account-suspended': 403,
   'not-moderator': 403,

@@ -25,6 +25,8 @@ const cast = {
 
 export type People = Record<keyof typeof cast, Actor>;
 
+const invitedByAki = ['yui', 'sakura'];
+
 const emailOf = (name: string): string => `${name}@example.com`;
 
 export const testLogins = ['aki', 'ren', 'yui'].map(emailOf);
@@ -39,6 +41,7 @@ export async function seedPeople(url: string): Promise<People> {
       nickname,
       region,
       gender,
+      inviteCode: invitedByAki.includes(name) ? people.aki?.inviteCode : null,
     });
     people[name] = actorAt(url, signedIn);
   }

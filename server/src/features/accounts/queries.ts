@@ -9,7 +9,10 @@ interface UserRow extends Omit<User, 'email' | 'gender'> {
   sealedGender: Buffer | null;
 }
 
-interface NewUser extends Omit<UserRow, 'avatar' | 'status' | 'createdAt'> {
+interface NewUser extends Omit<
+  UserRow,
+  'avatar' | 'loginStreak' | 'lastLoginDate' | 'status' | 'createdAt'
+> {
   emailIndex: Buffer;
   passwordHash: string;
 }
@@ -20,6 +23,8 @@ export interface Account extends Pick<
 > {
   passwordHash: string;
 }
+
+export type Secret = Pick<Account, 'id' | 'passwordHash'>;
 
 /** Inserts nothing if the address is taken. */
 export const insertUser = (tx: Transaction, user: NewUser): Promise<number> =>
@@ -35,7 +40,7 @@ export const insertUser = (tx: Transaction, user: NewUser): Promise<number> =>
 export const selectUser = (db: Queryable, viewer: Viewer): Promise<UserRow> =>
   db.one(sql`
     select ${personColumns(viewer)}, sealed_email, sealed_gender, language,
-      invite_code, invited_by, status, created_at
+      invite_code, invited_by, login_streak, last_login_date, status, created_at
     from users person where id = ${viewer.id}`);
 
 export const findAccount = (
@@ -46,10 +51,13 @@ export const findAccount = (
     select id, sealed_email, language, status, password_hash
     from users where email_index = ${emailIndex}`);
 
+export const selectSecret = (db: Queryable, id: string): Promise<Secret> =>
+  db.one(sql`select id, password_hash from users where id = ${id}`);
+
 /** Holds off a reset until the transaction ends; 0 if one came first. */
 export const lockPassword = (
   tx: Transaction,
-  {id, passwordHash}: Account,
+  {id, passwordHash}: Secret,
 ): Promise<number> =>
   tx.run(sql`
     select from users where id = ${id} and password_hash = ${passwordHash}
@@ -88,6 +96,17 @@ export const updateAvatar = (
   avatarId: string | null,
 ): Promise<number> =>
   tx.run(sql`update users set avatar_id = ${avatarId} where id = ${id}`);
+
+/** Touches no row if the day has been counted already. */
+export const updateStreak = (
+  tx: Transaction,
+  id: string,
+  day: string,
+): Promise<number> =>
+  tx.run(sql`
+    update users set last_login_date = ${day}, login_streak =
+      case last_login_date + 1 when ${day} then login_streak + 1 else 1 end
+    where id = ${id} and (last_login_date is null or last_login_date < ${day})`);
 
 export const updatePassword = (
   tx: Transaction,

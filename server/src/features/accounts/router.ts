@@ -1,5 +1,6 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
 import type {Platform} from '../../platform/platform';
+import {changePassword} from './ownPassword';
 import {
   confirmReset,
   mailResetCode,
@@ -10,6 +11,7 @@ import {readUser, updateUser} from './profile';
 import {deleteExpiredResets} from './queries';
 import {signIn} from './signIn';
 import {signUp} from './signUp';
+import {countLogin} from './streak';
 
 export function mountAccounts({context, api, jobs}: Platform): void {
   api.serve(accountRoutes.signUp, call => signUp(context, call.input, call));
@@ -23,6 +25,12 @@ export function mountAccounts({context, api, jobs}: Platform): void {
   api.serve(accountRoutes.me, ({viewer}) => readUser(context, viewer));
   api.serve(accountRoutes.update, ({viewer, input}) =>
     updateUser(context, viewer, input),
+  );
+  api.serve(accountRoutes.visit, ({viewer}) =>
+    context.db.transaction(tx => countLogin(tx, viewer.id)),
+  );
+  api.serve(accountRoutes.changePassword, ({viewer, input}) =>
+    changePassword(context, viewer, input),
   );
 
   jobs.work(resetMailJob, ({emailIndex}) => mailResetCode(context, emailIndex));

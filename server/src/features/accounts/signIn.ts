@@ -9,6 +9,7 @@ import {matchesPassword} from './passwords';
 import {readUser} from './profile';
 import {findAccount, lockPassword, type Account} from './queries';
 import {indexEmail} from './sealedFields';
+import {countLogin} from './streak';
 
 type Credentials = Input<typeof accountRoutes.signIn>;
 
@@ -47,6 +48,7 @@ export async function signIn(
     if (!(await lockPassword(tx, account))) {
       throw new Refusal('wrong-credentials');
     }
+    await countLogin(tx, account.id);
     return startSession(tx, context.vault, account.id);
   });
   const user = await readUser(context, viewerOf(context, account.id));

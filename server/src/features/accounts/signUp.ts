@@ -6,12 +6,14 @@ import type {Origin} from '../../platform/http/api';
 import type {Limit} from '../../platform/limiter';
 import {Refusal} from '../../platform/refusal';
 import {viewerOf} from '../../platform/viewer';
+import {grantBadges, grantPioneer} from '../badges/service';
 import {startSession} from '../sessions/service';
 import {inviterOf, issueInviteCode} from './inviteCodes';
 import {hashNewPassword} from './passwords';
 import {readUser} from './profile';
 import {insertUser} from './queries';
 import {indexEmail, sealEmail, sealGender} from './sealedFields';
+import {countLogin} from './streak';
 
 const ADDRESS_LIMIT: Limit = {name: 'sign-up', uses: 1000, minutes: 60};
 
@@ -25,6 +27,9 @@ export async function signUp(
   const id = randomUUID();
   const passwordHash = await hashNewPassword(form.password);
   const tokens = await db.transaction(async tx => {
+    const invitedBy = form.inviteCode
+      ? await inviterOf(tx, form.inviteCode)
+      : null;
     const inserted = await insertUser(tx, {
       id,
       passwordHash,
@@ -35,11 +40,14 @@ export async function signUp(
       sealedEmail: sealEmail(vault, id, form.email),
       sealedGender: sealGender(vault, id, form.gender ?? null),
       inviteCode: await issueInviteCode(tx),
-      invitedBy: form.inviteCode ? await inviterOf(tx, form.inviteCode) : null,
+      invitedBy,
     });
     if (!inserted) {
       throw new Refusal('email-taken', {field: 'email'});
     }
+    await countLogin(tx, id);
+    await grantBadges(tx, [invitedBy], 'invites');
+    await grantPioneer(tx, id);
     return startSession(tx, vault, id);
   });
   return {...tokens, user: await readUser(context, viewerOf(context, id))};

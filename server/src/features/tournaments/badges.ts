@@ -1,7 +1,7 @@
 import type {TournamentState} from '@hitoase/contract/tournaments';
 import type {Transaction} from '../../platform/database/database';
 import {grantBadges} from '../badges/service';
-import {selectMembers} from './queries';
+import {selectMembers, selectOrganiser} from './queries';
 import {acceptedOf} from './rules/entries';
 
 /** Only the draw and the finish cost a query; other results cost none. */
@@ -10,7 +10,7 @@ export async function grantTournamentBadges(
   before: TournamentState,
   after: TournamentState,
 ): Promise<void> {
-  const {id, status, drawRevision, championTeamId, organiserId} = after;
+  const {id, status, drawRevision, championTeamId} = after;
   const playersOf = async (teamIds: string[]): Promise<string[]> =>
     (await selectMembers(tx, id, teamIds)).map(({userId}) => userId);
 
@@ -22,6 +22,7 @@ export async function grantTournamentBadges(
     await grantBadges(tx, await playersOf([championTeamId]), 'tournament-won');
   }
   if (status === 'finished' && before.status !== status) {
+    const {organiserId} = await selectOrganiser(tx, id);
     await grantBadges(tx, [organiserId], 'tournament-finished');
   }
 }

@@ -83,6 +83,13 @@ export const selectMembers = (
     where m.team_id = any(${teamIds}) and e.tournament_id = ${id}
       and ${seesEvent(sql`m.user_id`)}`);
 
+export const selectOrganiser = (
+  db: Queryable,
+  id: string,
+): Promise<{organiserId: string | null}> =>
+  db.one(sql`
+    select host_id as organiser_id from events where tournament_id = ${id}`);
+
 export const insertTournament = (
   tx: Transaction,
   format: TournamentFormat,

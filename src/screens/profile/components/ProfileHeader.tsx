@@ -1,12 +1,16 @@
 import type {User} from '@hitoase/contract/accounts';
+import {useNavigation} from '@react-navigation/native';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {IconButton} from '../../../components/IconButton';
 import {Typography} from '../../../components/Typography';
 import {AvatarPicker} from './AvatarPicker';
 
 export function ProfileHeader({me}: {me: User}): ReactNode {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-3.5">
       <AvatarPicker me={me} />
@@ -15,7 +19,8 @@ export function ProfileHeader({me}: {me: User}): ReactNode {
           {me.nickname}
         </Typography>
         <Typography variant="caption" tone="soft">
-          {t(`regions.${me.region}`)}
+          {t(`regions.${me.region}`)} ·{' '}
+          {t('profile.streak', {days: me.loginStreak})}
         </Typography>
         {me.avatar?.status === 'pending' && (
           <Typography variant="tag" tone="warning">
@@ -23,6 +28,11 @@ export function ProfileHeader({me}: {me: User}): ReactNode {
           </Typography>
         )}
       </View>
+      <IconButton
+        icon={Edit2}
+        label={t('profile.edit')}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
     </View>
   );
 }
