@@ -4,6 +4,7 @@ import type {Queryable, Transaction} from '../../platform/database/database';
 import {accessChanged} from '../../platform/realtime/rooms';
 import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
+import {grantBadges} from '../badges/service';
 import {deleteChatMembers, insertTeamChatMember} from '../chat/members.queries';
 import {notify} from '../notifications/service';
 import * as queries from './members.queries';
@@ -51,6 +52,7 @@ export async function addMember(
   tx: Transaction,
   teamId: string,
   userId: string,
+  deed: 'team-created' | 'team-joined' = 'team-joined',
 ): Promise<void> {
   const before = await queries.insertMembership(tx, teamId, userId);
   if (before.memberCount >= MEMBERS_MAX) {
@@ -60,6 +62,7 @@ export async function addMember(
     throw new Refusal('too-many-teams', {words: {limit: TEAMS_MAX}});
   }
   await insertTeamChatMember(tx, teamId, userId);
+  await grantBadges(tx, [userId], deed);
   await teamChanged.announce(tx, {id: teamId});
 }
 

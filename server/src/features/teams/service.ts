@@ -2,7 +2,6 @@ import type {TeamDetail, TeamFields} from '@hitoase/contract/teams';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
-import {grantBadges} from '../badges/service';
 import {deleteTeamChat, insertTeamChat} from '../chat/members.queries';
 import {attachImages} from '../images/service';
 import {notify} from '../notifications/service';
@@ -20,8 +19,7 @@ export const createTeam = (
     await attachImages(tx, viewer.id, team.photoId ? [team.photoId] : []);
     const {id} = await queries.insertTeam(tx, viewer.id, team);
     await insertTeamChat(tx, id);
-    await addMember(tx, id, viewer.id);
-    await grantBadges(tx, [viewer.id], 'team-created');
+    await addMember(tx, id, viewer.id, 'team-created');
     return queries.selectTeam(tx, viewer, id);
   });
 
