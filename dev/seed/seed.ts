@@ -5,6 +5,7 @@ import {seedEvents} from './events';
 import {seedFavourites} from './favourites';
 import {seedImages} from './images';
 import {seedPeople} from './people';
+import {seedReports} from './reports';
 import {seedTeams} from './teams';
 import {seedTournaments} from './tournaments';
 
@@ -23,6 +24,7 @@ export async function seedIfEmpty(server: DevServer): Promise<void> {
   await seedTournaments(people, teams, clock);
   await seedFavourites(people);
   await seedChats(server, people, teams);
+  await seedReports(server, people);
   clock.set(Date.now());
   await seedImages(server, people);
   await seedBadges(server, people);

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {FormScreen} from '../../components/form/FormScreen';
 import {PasswordField} from '../../components/form/PasswordField';
 import {TextField} from '../../components/form/TextField';
+import {SignUpTerms} from '../../components/safety/SignUpTerms';
 import {useSignUp} from '../../hooks/account/useSignIn';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {
@@ -70,6 +71,7 @@ export function SignUpScreen({route}: Props): ReactNode {
         autoCorrect={false}
         optional
       />
+      <SignUpTerms />
     </FormScreen>
   );
 }

@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import Key from 'iconsax-react-nativejs/dist/esm/Key';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
+import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {version} from '../../../package.json';
 import {Icon} from '../../components/Icon';
 import {LinkRow} from '../../components/LinkRow';
 import {ListRow} from '../../components/ListRow';
+import {AboutRows} from '../../components/safety/AboutRows';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollBody} from '../../components/ScrollBody';
@@ -38,6 +40,15 @@ export function SettingsScreen(): ReactNode {
             title={t('changePassword.title')}
             onPress={() => navigation.navigate('ChangePassword')}
           />
+          <LinkRow
+            icon={Trash}
+            tone="error"
+            title={t('leaving.action')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
+        <RowGroup title={t('settings.about')}>
+          <AboutRows />
         </RowGroup>
         <SignOutButton />
         <Typography variant="caption" tone="soft" className="text-center">

@@ -36,6 +36,7 @@ export async function settlePlaces(
       kind: 'waitlist-promoted',
       subject: {eventId: id},
       words: {title},
+      fromUserId: event.hostId,
     });
   }
   await queries.recountEntries(tx, id);
@@ -106,6 +107,7 @@ export const removeEntrant = (
         kind: 'entrant-removed',
         subject: {eventId: id},
         words: {title: event.title},
+        fromUserId: event.hostId,
       });
     }
     return queries.selectEntry(tx, id, userId);

@@ -48,6 +48,8 @@ export interface DeviceRow {
 
 const columns = sql`n.id, n.kind, n.subject, n.words, n.read, n.created_at`;
 
+const seesItsCause = seesUser(sql`n.user_id`, sql`n.from_user_id`);
+
 export const insertBatch = (
   tx: Transaction,
   batchId: string,
@@ -55,9 +57,10 @@ export const insertBatch = (
 ): Promise<number> =>
   tx.run(sql`
     insert into notifications
-      (batch_id, user_id, kind, subject, words, once_key, created_at)
+      (batch_id, user_id, kind, subject, words, once_key, from_user_id,
+        created_at)
     select ${batchId}, u.id, n.kind, coalesce(n.subject, '{}'),
-      coalesce(n.words, '{}'), n."onceKey", ${tx.now}
+      coalesce(n.words, '{}'), n."onceKey", n."fromUserId", ${tx.now}
     from jsonb_to_recordset(${JSON.stringify(notifications)}) n (
         kind text, subject jsonb, words jsonb,
         "onceKey" text, "fromUserId" uuid, "userIds" uuid[])
@@ -72,7 +75,7 @@ export const selectBatch = (
   db.all(sql`
     select ${columns}, n.user_id, n.pushed, u.language
     from notifications n join users u on u.id = n.user_id
-    where n.batch_id = ${batchId}`);
+    where n.batch_id = ${batchId} and ${seesItsCause}`);
 
 export const updatePushed = (db: Queryable, ids: string[]): Promise<number> =>
   db.run(sql`update notifications set pushed = true where id = any(${ids})`);
@@ -84,7 +87,7 @@ export const selectPage = (
 ): Promise<NotificationRow[]> =>
   db.all(sql`
     select ${columns} from notifications n
-    where n.user_id = ${userId}
+    where n.user_id = ${userId} and ${seesItsCause}
       ${cursor ? sql`and (n.created_at, n.id) < (${cursor[0]}, ${cursor[1]})` : empty}
     order by n.created_at desc, n.id desc
     ${PAGE_LIMIT}`);
@@ -94,7 +97,8 @@ export const countUnread = (
   userId: string,
 ): Promise<{count: number}> =>
   db.one(sql`
-    select count(*) from notifications where user_id = ${userId} and not read`);
+    select count(*) from notifications n
+    where n.user_id = ${userId} and not n.read and ${seesItsCause}`);
 
 export const updateRead = (
   db: Queryable,

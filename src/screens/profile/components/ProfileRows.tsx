@@ -2,6 +2,7 @@ import {isGoingAhead} from '@hitoase/contract/events';
 import {FAVOURITES_MAX} from '@hitoase/contract/favourites';
 import {useNavigation} from '@react-navigation/native';
 import CalendarTick from 'iconsax-react-nativejs/dist/esm/CalendarTick';
+import Forbidden from 'iconsax-react-nativejs/dist/esm/Forbidden';
 import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
@@ -39,6 +40,11 @@ export function ProfileRows(): ReactNode {
         icon={Notification}
         title={t('noticeSettings.title')}
         onPress={() => navigation.navigate('NoticeSettings')}
+      />
+      <LinkRow
+        icon={Forbidden}
+        title={t('blocked.title')}
+        onPress={() => navigation.navigate('BlockedUsers')}
       />
       <LinkRow
         icon={Setting2}
