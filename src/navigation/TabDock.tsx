@@ -45,11 +45,18 @@ function DockTab({name, active, count, onPress}: TabProps): ReactNode {
           'h-12 flex-row items-center justify-center gap-1.5 rounded-full',
           active && 'bg-ink',
         )}>
-        <Icon
-          glyph={icons[name]}
-          tone={active ? 'on-ink' : 'outline'}
-          size={22}
-          bold
+        {/* A narrow pill has no room for an icon, a label and a count. */}
+        {!(active && count) && (
+          <Icon
+            glyph={icons[name]}
+            tone={active ? 'on-ink' : 'outline'}
+            size={22}
+            bold
+          />
+        )}
+        <CountBadge
+          count={count}
+          className={clsx(!active && 'absolute left-1/2 top-0.5')}
         />
         {active && (
           <Typography
@@ -61,13 +68,6 @@ function DockTab({name, active, count, onPress}: TabProps): ReactNode {
             {t(name)}
           </Typography>
         )}
-        <CountBadge
-          count={count}
-          className={clsx(
-            'absolute',
-            active ? '-top-1 right-0' : 'left-1/2 top-0.5',
-          )}
-        />
       </Touchable>
     </Animated.View>
   );
