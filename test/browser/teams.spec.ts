@@ -53,6 +53,7 @@ test('a founder invites by nickname, hands the team on and leaves', async ({
   await button(invited, 'Delete team').click();
   await expect(shown(invited, 'Delete Namba FC?')).toBeVisible();
   await confirm(invited, 'Delete team');
+  await expect(shown(invited, 'You deleted Namba FC.')).toBeVisible();
   await expect(shown(invited, 'No chats yet')).toBeVisible();
 });
 

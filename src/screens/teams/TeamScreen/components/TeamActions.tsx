@@ -17,6 +17,7 @@ import {
 import {useSheet} from '../../../../hooks/useSheet';
 import {askToConfirm, type Question} from '../../../../store/confirmation';
 import {useMyId} from '../../../../store/session';
+import {showToast} from '../../../../utils/toast';
 import {TransferSheet} from './TransferSheet';
 
 export function TeamActions({team}: {team: TeamDetail}): ReactNode {
@@ -36,9 +37,10 @@ export function TeamActions({team}: {team: TeamDetail}): ReactNode {
     destructive: topic !== 'handOverFirst',
   });
   const part = (way: keyof typeof actions): void =>
-    actions[way].confirmThenRun(question(way), {id, userId}, () =>
-      forgetTeam(team),
-    );
+    actions[way].confirmThenRun(question(way), {id, userId}, () => {
+      forgetTeam(team);
+      showToast(t(`${way}.done`, {name}));
+    });
   const handOverFirst = (): void =>
     void askToConfirm(question('handOverFirst')).then(
       yes => yes && openTransfer(),

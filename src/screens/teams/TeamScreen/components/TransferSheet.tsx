@@ -1,7 +1,9 @@
 import type {Member, TeamDetail} from '@hitoase/contract/teams';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {ActionButton} from '../../../../components/ActionButton';
 import {Avatar} from '../../../../components/Avatar';
 import {ListRow} from '../../../../components/ListRow';
 import {Sheet} from '../../../../components/sheets/Sheet';
@@ -14,6 +16,7 @@ export function TransferSheet({
   ...sheet
 }: SheetState & {team: TeamDetail}): ReactNode {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const transfer = useTransferTeam();
   const heirs = team.members.filter(({role}) => role === 'member');
 
@@ -28,6 +31,11 @@ export function TransferSheet({
       {id: team.id, userId},
       () => showToast(t('teams.transfer.done', {name})),
     );
+  }
+
+  function invite(): void {
+    sheet.onClose();
+    navigation.navigate('InviteToTeam', {id: team.id});
   }
 
   return (
@@ -47,6 +55,9 @@ export function TransferSheet({
             onPress={() => choose(member)}
           />
         ))}
+        {heirs.length === 0 && (
+          <ActionButton label={t('invites.title')} onPress={invite} />
+        )}
       </View>
     </Sheet>
   );
