@@ -42,9 +42,8 @@ export const withoutMessages = (
 export function withCatchUp(
   thread: Thread,
   asked: Thread,
-  {items, removedIds, nextCursor, lastSeq}: MessagePage,
+  {items, removedIds, lastSeq: syncedSeq}: MessagePage,
 ): Thread {
-  const syncedSeq = Number(nextCursor ?? lastSeq);
   // The page brings back those of its stretch, and those waiting, that remain.
   const {messages} = withoutMessages(thread, ({id, seq}) =>
     seq

@@ -1,4 +1,4 @@
-import {CATCH_UP_REACH} from '@hitoase/contract/chat';
+import {CATCH_UP_REACH, type MessagePage} from '@hitoase/contract/chat';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {chatApi} from '../../services/chatApi';
 import {withCatchUp, withLiveMessage, type Thread} from '../../utils/thread';
@@ -24,19 +24,28 @@ const canCatchUp = ({messages, syncedSeq, loadedAt}: Thread): boolean =>
   Date.now() - loadedAt < FRESH_MS &&
   syncedSeq - (messages[0]?.seq ?? syncedSeq) <= CATCH_UP_REACH;
 
+/** As one page: a list that grows twice in a row stops following its end. */
+async function fetchMissed(id: string, after: number): Promise<MessagePage> {
+  let missed = await chatApi.messages({id, after});
+  while (missed.nextCursor) {
+    const next = await chatApi.messages({id, after, cursor: missed.nextCursor});
+    missed = {...next, items: [...missed.items, ...next.items]};
+  }
+  return missed;
+}
+
 /** Fetches just what was missed, unless what is held is too old to mend. */
 async function synchronise(id: string, signal: AbortSignal): Promise<Thread> {
   const asked = heldThread(id);
   if (!asked || !canCatchUp(asked)) {
     return loadNewest(id);
   }
-  const page = await chatApi.messages({id, after: asked.syncedSeq});
+  const missed = await fetchMissed(id, asked.syncedSeq);
   if (signal.aborted) {
-    // A later catch-up has taken over, and this page may undo its work.
+    // A later catch-up has taken over, and this one may undo its work.
     return asked;
   }
-  const thread = patchThread(id, held => withCatchUp(held, asked, page));
-  return thread && !page.nextCursor ? thread : synchronise(id, signal);
+  return patchThread(id, held => withCatchUp(held, asked, missed)) ?? asked;
 }
 
 export const useThread = (id: string): UseQueryResult<Thread> =>
