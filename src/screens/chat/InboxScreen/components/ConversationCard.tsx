@@ -1,6 +1,7 @@
 import type {Conversation} from '@hitoase/contract/chat';
 import {japanDay} from '@hitoase/contract/japanTime';
 import {useNavigation} from '@react-navigation/native';
+import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import VolumeSlash from 'iconsax-react-nativejs/dist/esm/VolumeSlash';
 import type {ReactNode} from 'react';
@@ -10,8 +11,10 @@ import {Avatar} from '../../../../components/Avatar';
 import {Card} from '../../../../components/Card';
 import {CountBadge} from '../../../../components/CountBadge';
 import {Icon} from '../../../../components/Icon';
+import {Tag} from '../../../../components/Tag';
 import {Typography} from '../../../../components/Typography';
 import {useDates} from '../../../../hooks/useDates';
+import {useOutbox} from '../../../../store/outbox';
 import {useMyId} from '../../../../store/session';
 import {usePastDay} from '../../usePastDay';
 
@@ -27,7 +30,7 @@ function usePreview({type, lastMessage}: Conversation): string {
 }
 
 export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'inbox'});
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const {format} = useDates();
   const pastDay = usePastDay('monthDay');
@@ -37,7 +40,14 @@ export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
     japanDay(activeAt) === japanDay(Date.now())
       ? format(activeAt, 'time')
       : pastDay(activeAt);
-  const marks = [count > 0 && t('unread', {count}), muted && t('muted')];
+  const failed = useOutbox(({unsent}) =>
+    unsent.some(message => message.conversationId === id && message.failed),
+  );
+  const marks = [
+    failed && t('chat.failed'),
+    count > 0 && t('inbox.unread', {count}),
+    muted && t('inbox.muted'),
+  ];
 
   return (
     <Card
@@ -71,6 +81,9 @@ export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
             className="flex-1">
             {preview}
           </Typography>
+          {failed && (
+            <Tag tone="error" icon={Danger} label={t('chat.failed')} />
+          )}
           <CountBadge count={count} />
         </View>
       </View>
