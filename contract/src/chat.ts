@@ -36,6 +36,7 @@ export interface Conversation {
   teamId: string | null;
   /** The team, or the other person. */
   subject: {id: string; name: string; photo: Image | null};
+  memberCount: number;
   muted: boolean;
   /** Stops counting at 999. */
   unreadCount: number;
@@ -45,7 +46,6 @@ export interface Conversation {
 
 export interface ConversationDetail extends Conversation {
   ownerId: string | null;
-  memberCount: number;
   memberIds: string[];
   members: Person[];
 }

@@ -113,6 +113,30 @@ test('offline keeps the draft, and a reconnect brings what was missed', async ({
   await expect(input(page, 'Message')).toHaveValue('On my way');
 });
 
+test('a chat is named offline, and ends at the newest of many missed messages', async ({
+  world,
+  openApp,
+}) => {
+  const {id, ren, akis} = await startChat(world);
+  await say(akis, id, 'Note 0');
+  const page = await openApp(ren, {path: '/inbox'});
+  await expect(button(page, /^Ueno Pandas/)).toBeVisible();
+  await page.context().setOffline(true);
+  await button(page, /^Ueno Pandas/).click();
+  await expect(button(page, /^Ueno Pandas\s*Reconnecting/)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(log(page)).toContainText('Note 0');
+
+  await page.context().setOffline(true);
+  await expect(shown(page, 'Reconnecting')).toBeVisible();
+  for (let count = 1; count <= 70; count++) {
+    await say(akis, id, `Note ${count}`);
+  }
+  await page.context().setOffline(false);
+
+  await expect(shown(log(page), 'Note 70')).toBeInViewport();
+});
+
 test('the Enter that confirms a conversion sends nothing', async ({
   world,
   openApp,
@@ -155,7 +179,8 @@ test('a message that failed outlasts a restart, and is sent once', async ({
 
   await write(page, 'Running late');
   await expect(shown(page, 'Not sent')).toBeVisible();
-  await page.reload();
+  await page.goto('/inbox');
+  await button(page, /^Ueno Pandas, Not sent/).click();
   await world.pool.query('alter table messages drop constraint down');
   await button(page, 'Try again').click();
 

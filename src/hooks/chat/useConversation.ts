@@ -1,7 +1,13 @@
-import type {ConversationDetail} from '@hitoase/contract/chat';
-import {useQuery, type FetchQueryOptions} from '@tanstack/react-query';
+import type {Conversation, ConversationDetail} from '@hitoase/contract/chat';
+import type {Page} from '@hitoase/contract/route';
+import {
+  useQuery,
+  type FetchQueryOptions,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import {hasCode} from '../../services/apiError';
 import {chatApi} from '../../services/chatApi';
+import {queryClient} from '../../services/queryClient';
 import {useRoom} from '../live/useRoom';
 import {catchUpTo, chatKeys, refetchThread} from './chatCache';
 
@@ -12,18 +18,27 @@ export const conversationQuery = (
   queryFn: () => chatApi.read({id}),
 });
 
-/** A chat's details while the user may see it, and whether it is live. */
-export function useConversation(id: string): {
-  chat?: ConversationDetail;
-  live: boolean;
-} {
-  const {data, error, refetch} = useQuery(conversationQuery(id));
-  const live = useRoom(
+/** What the Inbox knows names a chat at once, and offline. */
+function listedChat(id: string): ConversationDetail | undefined {
+  const chat = queryClient
+    .getQueryData<InfiniteData<Page<Conversation>>>(chatKeys.list)
+    ?.pages.flatMap(({items}) => items)
+    .find(listed => listed.id === id);
+  return chat && {...chat, ownerId: null, memberIds: [], members: []};
+}
+
+/** A chat's details while the user may see it. */
+export function useConversation(id: string): ConversationDetail | undefined {
+  const {data, error, refetch} = useQuery({
+    ...conversationQuery(id),
+    placeholderData: () => listedChat(id),
+  });
+  useRoom(
     {type: 'conversation', id},
     {
       onJoined: ({revision = 0}) => catchUpTo(id, revision),
       onClosed: () => Promise.all([refetch(), refetchThread(id)]),
     },
   );
-  return {chat: hasCode(error, 'not-found') ? undefined : data, live};
+  return hasCode(error, 'not-found') ? undefined : data;
 }

@@ -34,6 +34,8 @@ const inboxOf = (viewer: Viewer): Sql => sql`
       'id', c.id,
       'type', case when c.team_id is null then 'direct' else 'team' end,
       'teamId', c.team_id,
+      'memberCount', (
+        select count(*) from conversation_members where conversation_id = c.id),
       'muted', mine.muted,
       'unreadCount', ${unreadCount(viewer.id)},
       'subject', (
@@ -79,8 +81,6 @@ export const selectRoster = (
 ): Promise<Omit<ConversationDetail, keyof Conversation>> =>
   db.one(sql`
     select json_agg(card) as members, array_agg(card.id) as member_ids,
-      (select count(*) from conversation_members
-        where conversation_id = ${id}) as member_count,
       (select t.owner_id from conversations c join teams t on t.id = c.team_id
         where c.id = ${id}) as owner_id
     from (

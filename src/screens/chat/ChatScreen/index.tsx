@@ -8,6 +8,7 @@ import {StaleBanner} from '../../../components/states/StaleBanner';
 import {useConversation} from '../../../hooks/chat/useConversation';
 import {useReading} from '../../../hooks/chat/useReading';
 import {useThread} from '../../../hooks/chat/useThread';
+import {useConnected} from '../../../hooks/live/useConnected';
 import {ChatBody} from './components/ChatBody';
 import {ChatHeader} from './components/ChatHeader';
 
@@ -26,7 +27,9 @@ export function ChatScreen({
   route,
 }: StaticScreenProps<{id: string}>): ReactNode {
   const {id} = route.params;
-  const {chat, live} = useConversation(id);
+  const chat = useConversation(id);
+  // Messages reach any connected socket, even before it has joined the room.
+  const live = useConnected();
   const query = useThread(id);
   useReading(id, query.data?.syncedSeq);
 
