@@ -1,6 +1,7 @@
 import type {Tournament} from '@hitoase/contract/tournaments';
 import type {StaticScreenProps} from '@react-navigation/native';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import Hierarchy from 'iconsax-react-nativejs/dist/esm/Hierarchy';
 import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
 import {useState, type ReactNode} from 'react';
@@ -86,6 +87,14 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
         </ScreenHeader>
         <TabStrip format={format} value={tab} onChange={setTab} />
         <StaleBanner query={query} />
+        {tournament.hidden && (
+          <Banner
+            icon={EyeSlash}
+            tone="error"
+            text={t('event.banner.hidden')}
+            className="mx-5 mt-3"
+          />
+        )}
         {status === 'cancelled' && (
           <Banner
             icon={CloseCircle}
