@@ -1,0 +1,169 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+import {chatRoutes} from '@hitoase/contract/chat';
+import {errorStatuses} from '@hitoase/contract/errors';
+import {eventRoutes} from '@hitoase/contract/events';
+import {toRequest} from '@hitoase/contract/route';
+import {teamRoutes} from '@hitoase/contract/teams';
+import axios from 'axios';
+import {decide} from '../../harness/images';
+import {block} from '../../harness/safety';
+import {expect, test} from '../../harness/serverTest';
+import {say} from '../../harness/teams';
+import {setScene} from './scene';
+import {callsOn, hearers, OK} from './table';
+
+const CONTRACT = path.join(__dirname, '../../../contract/src');
+const MOUNTS = ['/assets', '/console'];
+
+const matchesOf = (text, pattern) =>
+  [...text.matchAll(pattern)].map(([, part]) => part);
+const inContract = pattern =>
+  readdirSync(CONTRACT).flatMap(file =>
+    matchesOf(readFileSync(path.join(CONTRACT, file), 'utf8'), pattern),
+  );
+
+/** Express forgets where a router is mounted, so an unknown place fails the test. */
+const routesOf = ({stack = []}, prefix = '') =>
+  stack.flatMap(layer =>
+    layer.route
+      ? Object.keys(layer.route.methods).map(
+          method => `${method.toUpperCase()} ${prefix}${layer.route.path}`,
+        )
+      : routesOf(
+          layer.handle,
+          layer.slash
+            ? prefix
+            : prefix + MOUNTS.find(mount => layer.match(mount)),
+        ),
+  );
+
+async function emit(world, actor, name, input) {
+  const answer = await world.connect(actor).then(
+    socket => socket.emitWithAck(name, input),
+    ({data}) => data,
+  );
+  return [errorStatuses[answer.error?.code] ?? OK, JSON.stringify(answer)];
+}
+
+/** A console form carries a good CSRF token, so that only the role can refuse it. */
+async function request(world, {tokens}, route, input, {setCookie, csrfToken}) {
+  const {data, ...sent} = toRequest(route, input);
+  const {status, data: text} = await axios.request({
+    ...sent,
+    data:
+      data && route.path.startsWith('/console')
+        ? new URLSearchParams({...data, csrfToken})
+        : data,
+    baseURL: world.url,
+    headers: {
+      Authorization: tokens.accessToken && `Bearer ${tokens.accessToken}`,
+      Cookie: setCookie.split(';')[0],
+    },
+    proxy: false,
+    maxRedirects: 0,
+    responseType: 'text',
+    validateStatus: null,
+  });
+  return [status < 300 ? OK : status, text];
+}
+
+test('every route and client event gives each outsider their due and no more', async ({
+  world,
+}) => {
+  const scene = await setScene(world);
+  const calls = callsOn(scene);
+  const signInPage = await scene.desk.post('/console/sign-out');
+
+  expect
+    .soft(new Set(calls.map(([call]) => call)))
+    .toEqual(
+      new Set([
+        ...routesOf(world.app.router),
+        ...inContract(/name: '(\w+:\w+)'/g).map(name => `EMIT ${name}`),
+      ]),
+    );
+
+  const faults = [];
+  for (const [call, expected, input = {}] of calls) {
+    const [verb, name] = call.split(' ');
+    const route = {
+      method: verb.toLowerCase(),
+      path: name.replace(/\{\*(\w+)}/, ':$1'),
+    };
+    for (const [column, [who, actor]] of Object.entries(
+      scene.outsiders,
+    ).entries()) {
+      const sent = typeof input === 'function' ? input(actor) : input;
+      const [outcome, text] = await (verb === 'EMIT'
+        ? emit(world, actor, name, sent)
+        : request(world, actor, route, sent, signInPage));
+      const leaked = actor.secrets.filter(secret => text.includes(secret));
+      if (outcome !== expected[column] || leaked.length > 0) {
+        faults.push(
+          `${call} as ${who}: ${outcome}, wanted ${expected[column]}, leaked [${leaked}]`,
+        );
+      }
+    }
+  }
+  expect(faults).toEqual([]);
+});
+
+test('every server event reaches only the outsiders who may hear it', async ({
+  world,
+}) => {
+  const {owner, member, outsiders, event, team, cup, photo, chatPhoto} =
+    await setScene(world);
+  const names = Object.keys(hearers);
+  const listeners = Object.entries(outsiders).filter(([, {socket}]) => socket);
+  const heard = new Set();
+  for (const [who, {socket}] of [
+    ...listeners,
+    ['insider', owner],
+    ['insider', member],
+  ]) {
+    socket.onAny(name => heard.add(`${who} ${name}`));
+  }
+  const untilHeard = (...wanted) =>
+    expect
+      .poll(() => wanted.filter(name => !heard.has(`insider ${name}`)))
+      .toEqual([]);
+
+  expect(new Set(names)).toEqual(
+    new Set(
+      inContract(/interface \w*ServerEvents[^{]*\{(.*?)^}/gms).flatMap(body =>
+        matchesOf(body, /^ {2}'?([\w:-]+?)'?: /gm),
+      ),
+    ),
+  );
+
+  await owner.call(eventRoutes.edit, {id: event.id, capacity: 12});
+  await cup.call('edit', {maxTeams: 4});
+  await cup.play('A 2-1 B');
+  await say(owner.socket, team.conversationId, 'Private words');
+  await owner.call(chatRoutes.update, {id: team.conversationId, muted: true});
+  await decide(world, photo, 'take-down');
+  await decide(world, chatPhoto, 'take-down');
+  await world.signUp('Friend', {inviteCode: owner.inviteCode});
+  await untilHeard('message:new', 'conversation:changed', 'photos:changed');
+  await owner.call(teamRoutes.removeMember, {id: team.id, userId: member.id});
+  await block(owner, member);
+  await untilHeard(...names.filter(name => name !== 'resync'));
+  world.context.log.level = 'silent';
+  await world.pool.query(`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and application_name = 'hitoase-listen'`);
+
+  // The resync comes last, so whoever has heard it has heard everything.
+  await expect
+    .poll(() =>
+      Object.fromEntries(
+        names.map(name => [
+          name,
+          listeners
+            .map(([who]) => who)
+            .filter(who => heard.has(`${who} ${name}`)),
+        ]),
+      ),
+    )
+    .toEqual(hearers);
+});

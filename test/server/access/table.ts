@@ -1,0 +1,285 @@
+import {randomUUID} from 'node:crypto';
+import {japanDay} from '@hitoase/contract/japanTime';
+import {monthOf} from '@hitoase/contract/months';
+import {PASSWORD} from '../../../dev/seed/people';
+import {eventForm} from '../../harness/events';
+import {FAVOURITE} from './scene';
+
+// Outcomes are in this order: signed out, unrelated, blocked, removed, suspended.
+export const OK = 'ok';
+const alike = outcome => Array(5).fill(outcome);
+const signedIn = (...three) => [401, ...three, 403];
+const PUBLIC = alike(OK);
+const ANY_USER = signedIn(OK, OK, OK);
+const UNLESS_BLOCKED = signedIn(OK, 404, OK);
+const HOST_ONLY = signedIn(403, 404, 403);
+const TEAM_ONLY = signedIn(404, OK, 404);
+const OWNER_ONLY = signedIn(404, 403, 404);
+const UNSEEN = signedIn(404, 404, 404);
+const TO_SIGN_IN = alike(303);
+
+/** Rows of a call, its outcomes, and its input, which may depend on the caller. */
+export function callsOn(scene) {
+  const {owner, member, rooms, message, photo, chatPhoto, cup, openCup} = scene;
+  const {startsAt} = scene.event;
+  const {token} = scene.team;
+  const event = {id: scene.event.id, userId: member.id};
+  const team = {id: scene.team.id, userId: member.id};
+  const chat = {id: scene.team.conversationId, muted: true, seq: 1};
+  const direct = {...chat, id: scene.direct.id};
+  const [entry, drawnEntry] = [openCup.teams.A, cup.teams.A];
+  const match = {id: scene.match.id, version: scene.match.version};
+  const form = eventForm({
+    name: 'Cup',
+    venue: 'Park',
+    format: 'league',
+    maxTeams: 4,
+  });
+  const reportOf = (targetType, {id}) => ({
+    targetType,
+    targetId: id,
+    reason: 'spam',
+  });
+  const messageTo = ({id}) => ({
+    conversationId: id,
+    clientId: randomUUID(),
+    text: 'Hello',
+  });
+  const stranger = () => ({
+    email: `${randomUUID()}@example.com`,
+    password: PASSWORD,
+    nickname: 'New',
+    region: 'tokyo',
+    code: '00000000',
+  });
+
+  return [
+    ['GET /health', PUBLIC],
+    ['GET /assets/theme.css', PUBLIC],
+    ['GET /about/rules', PUBLIC],
+    ['GET /about/privacy', PUBLIC],
+    ['GET /about/contact', PUBLIC],
+    ['GET /open/{*parts}', PUBLIC, {parts: `events/${event.id}`}],
+    ['GET /watch/:token', alike(404), {token: cup.id}],
+
+    ['POST /auth/signup', PUBLIC, stranger],
+    [
+      'POST /auth/login',
+      ANY_USER,
+      ({email = 'no@example.com'}) => ({email, password: PASSWORD}),
+    ],
+    [
+      'POST /auth/refresh',
+      alike(401),
+      {refreshToken: owner.tokens.accessToken},
+    ],
+    ['POST /auth/reset', PUBLIC, stranger],
+    ['POST /auth/reset/confirm', alike(400), stranger],
+    ['GET /me', ANY_USER],
+    ['PATCH /me', UNSEEN, {avatarId: photo.id}],
+    ['DELETE /me', signedIn(403, 403, 403), {password: 'not-my-password'}],
+    ['GET /me/deletion', ANY_USER],
+    [
+      'POST /me/password',
+      signedIn(403, 403, 403),
+      {currentPassword: 'not-mine', password: PASSWORD},
+    ],
+    ['POST /me/visits', ANY_USER],
+    ['GET /me/badges', ANY_USER],
+    ['POST /me/badges/:code/seen', ANY_USER, {code: 'pioneer'}],
+    ['POST /me/devices', ANY_USER, {token: 'phone', platform: 'ios'}],
+    ['GET /me/notifications', ANY_USER],
+    ['GET /me/notifications/unread', ANY_USER],
+    ['POST /me/notifications/read', ANY_USER, {until: startsAt}],
+    ['GET /me/notification-settings', ANY_USER],
+    [
+      'PUT /me/notification-settings/:kind',
+      ANY_USER,
+      {kind: 'message', muted: false},
+    ],
+    ['GET /me/favourites', ANY_USER],
+    ['POST /me/favourites', ANY_USER, FAVOURITE],
+    ['PATCH /me/favourites/:id', UNSEEN, scene.favourite],
+    ['DELETE /me/favourites/:id', UNSEEN, scene.favourite],
+    ['GET /me/blocks', ANY_USER],
+    ['DELETE /me/blocks/:userId', ANY_USER, {userId: owner.id}],
+    ['PUT /me/blocks/:userId', UNSEEN, {userId: randomUUID()}],
+    ['POST /reports', UNLESS_BLOCKED, reportOf('event', event)],
+    ['POST /reports', UNLESS_BLOCKED, reportOf('user', owner)],
+    ['POST /reports', UNSEEN, reportOf('message', message)],
+    ['POST /reports', UNSEEN, reportOf('image', chatPhoto)],
+
+    ['POST /media', signedIn(400, 400, 400)],
+    ['GET /media/:id', UNLESS_BLOCKED, {id: photo.id}],
+    ['GET /media/:id', UNSEEN, {id: chatPhoto.id}],
+    [
+      'GET /media/:id/:size',
+      alike(404),
+      ({id = member.id}) => ({
+        ...Object.fromEntries(new URL(photo.url).searchParams),
+        id: photo.id,
+        size: 'full',
+        viewer: id,
+      }),
+    ],
+
+    ['GET /venues', ANY_USER],
+    ['GET /venues/region', ANY_USER, {lat: 35, lng: 139}],
+    ['GET /events', ANY_USER],
+    ['GET /calendar', ANY_USER, {month: monthOf(japanDay(startsAt))}],
+    ['GET /map', ANY_USER, {area: '139,35,140,36'}],
+    ['GET /me/schedule', ANY_USER],
+    ['POST /events', ANY_USER, form],
+    ['POST /events', signedIn(403, 403, 403), {...form, hostTeamId: team.id}],
+    ['GET /events/:id', UNLESS_BLOCKED, event],
+    ['PATCH /events/:id', HOST_ONLY, event],
+    ['POST /events/:id/cancel', HOST_ONLY, event],
+    ['PUT /events/:id/entry', signedIn(OK, 404, 403), event],
+    ['DELETE /events/:id/entry', UNLESS_BLOCKED, event],
+    ['GET /events/:id/entrants', UNLESS_BLOCKED, event],
+    ['GET /events/:id/entrants', HOST_ONLY, {...event, status: 'waitlisted'}],
+    ['DELETE /events/:id/entrants/:userId', HOST_ONLY, event],
+
+    ['POST /tournaments', ANY_USER, form],
+    ['GET /live-tournaments', ANY_USER],
+    ['GET /teams/:id/tournaments', ANY_USER, {id: drawnEntry.teamId}],
+    ['GET /tournaments/:id', UNLESS_BLOCKED, drawnEntry],
+    ['PATCH /tournaments/:id', HOST_ONLY, entry],
+    ['POST /tournaments/:id/cancel', HOST_ONLY, entry],
+    [
+      'POST /tournaments/:id/entries',
+      UNLESS_BLOCKED,
+      ({ownTeam}) => ({...entry, teamId: ownTeam.id}),
+    ],
+    ['POST /tournaments/:id/entries', HOST_ONLY, {...entry, teamId: team.id}],
+    [
+      'PATCH /tournaments/:id/entries/:entryId',
+      HOST_ONLY,
+      {...entry, status: 'accepted'},
+    ],
+    ['DELETE /tournaments/:id/entries/:entryId', HOST_ONLY, entry],
+    ['PUT /tournaments/:id/entries/:entryId/withdrawal', HOST_ONLY, drawnEntry],
+    [
+      'DELETE /tournaments/:id/entries/:entryId/withdrawal',
+      HOST_ONLY,
+      drawnEntry,
+    ],
+    ['POST /tournaments/:id/fixtures', HOST_ONLY, entry],
+    ['DELETE /tournaments/:id/fixtures', HOST_ONLY, drawnEntry],
+    [
+      'PUT /tournaments/:id/timetable',
+      HOST_ONLY,
+      {...drawnEntry, startsAt, matchMinutes: 20, courts: 1},
+    ],
+    ['PUT /tournaments/:id/spectator-link', HOST_ONLY, drawnEntry],
+    ['DELETE /tournaments/:id/spectator-link', HOST_ONLY, drawnEntry],
+    ['GET /matches/:id/history', UNLESS_BLOCKED, match],
+    [
+      'PUT /matches/:id/result',
+      HOST_ONLY,
+      {...match, homeScore: 1, awayScore: 0},
+    ],
+    ['DELETE /matches/:id/result', HOST_ONLY, match],
+    [
+      'PUT /matches/:id/walkover',
+      HOST_ONLY,
+      {...match, winnerTeamId: drawnEntry.teamId},
+    ],
+    ['PUT /matches/:id/slot', HOST_ONLY, {...match, startsAt, court: 1}],
+
+    ['POST /teams', ANY_USER, form],
+    ['GET /me/teams', ANY_USER],
+    ['GET /teams/:id', TEAM_ONLY, team],
+    ['PATCH /teams/:id', OWNER_ONLY, team],
+    ['DELETE /teams/:id', OWNER_ONLY, team],
+    ['DELETE /teams/:id/members/:userId', OWNER_ONLY, team],
+    ['PUT /teams/:id/owner', OWNER_ONLY, team],
+    ['GET /teams/:id/candidates', OWNER_ONLY, {...team, q: 'Oli'}],
+    [
+      'GET /teams/:id/candidates',
+      ANY_USER,
+      ({ownTeam}) => ({id: ownTeam.id, q: 'Oli'}),
+    ],
+    ['GET /teams/:id/invites', OWNER_ONLY, team],
+    ['PUT /teams/:id/invites/:userId', OWNER_ONLY, team],
+    [
+      'PUT /teams/:id/invites/:userId',
+      UNLESS_BLOCKED,
+      ({ownTeam}) => ({id: ownTeam.id, userId: owner.id}),
+    ],
+    ['DELETE /teams/:id/invites/:userId', OWNER_ONLY, team],
+    ['POST /teams/:id/invite-link', OWNER_ONLY, team],
+    ['DELETE /teams/:id/invite-link', OWNER_ONLY, team],
+    ['GET /me/team-invites', ANY_USER],
+    ['GET /team-invites', UNLESS_BLOCKED, {token}],
+    ['POST /teams/:id/members', UNSEEN, team],
+
+    ['GET /conversations', ANY_USER],
+    ['GET /me/messages/unread', ANY_USER],
+    ['POST /conversations', UNLESS_BLOCKED, {eventId: event.id}],
+    ['POST /conversations', UNSEEN, {eventId: event.id, userId: member.id}],
+    ...[
+      'GET /conversations/:id',
+      'PATCH /conversations/:id',
+      'POST /conversations/:id/read',
+      'GET /conversations/:id/messages',
+    ].flatMap(call => [
+      [call, TEAM_ONLY, chat],
+      [call, UNSEEN, direct],
+    ]),
+
+    ['EMIT room:join', UNLESS_BLOCKED, rooms.event],
+    ['EMIT room:join', UNLESS_BLOCKED, rooms.tournament],
+    ['EMIT room:join', TEAM_ONLY, rooms.teamChat],
+    ['EMIT room:join', UNSEEN, rooms.directChat],
+    ['EMIT room:leave', ANY_USER, rooms.directChat],
+    ['EMIT message:send', TEAM_ONLY, messageTo(chat)],
+    ['EMIT message:send', UNSEEN, messageTo(direct)],
+
+    ['GET /console/', alike(302)],
+    ['GET /console/sign-in', PUBLIC],
+    ['GET /console/reports', TO_SIGN_IN],
+    ['GET /console/reports/:id', TO_SIGN_IN, event],
+    ['GET /console/flagged', TO_SIGN_IN],
+    ['GET /console/approved', TO_SIGN_IN],
+    ['GET /console/audit', TO_SIGN_IN],
+    ['GET /console/images/:id/:size', alike(404), {id: photo.id, size: 'full'}],
+    [
+      'POST /console/sign-in',
+      signedIn(403, 403, 403),
+      ({email = 'no@example.com'}) => ({email, password: PASSWORD}),
+    ],
+    ['POST /console/sign-out', TO_SIGN_IN],
+    ['POST /console/reports/decision', TO_SIGN_IN],
+    ['POST /console/images/decision', TO_SIGN_IN],
+    ['POST /console/audit/undo', TO_SIGN_IN],
+    ['POST /console/{*form}', alike(404), {form: 'other'}],
+
+    // Last, since they change the caller's standing.
+    ['POST /teams/join', signedIn(OK, 404, 403), {token}],
+    ['POST /auth/logout', ANY_USER],
+  ];
+}
+
+const WATCHERS = ['unrelated', 'removed'];
+
+/** Which outsiders hear each event, when the owner's doings cause it. */
+export const hearers = {
+  'event:counts': WATCHERS,
+  'event:changed': WATCHERS,
+  'photos:changed': WATCHERS,
+  'tournament:updated': WATCHERS,
+  'match:updated': WATCHERS,
+  'standings:updated': WATCHERS,
+  'team:changed': ['blocked'],
+  'conversation:changed': ['blocked'],
+  'message:new': [],
+  'inbox:changed': [],
+  'membership:removed': [],
+  'room:closed': [],
+  'image:checked': [],
+  'notification:new': [],
+  'badge:earned': [],
+  'visibility:changed': [],
+  resync: ['unrelated', 'blocked', 'removed'],
+};
