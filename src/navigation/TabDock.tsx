@@ -7,7 +7,7 @@ import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import Profile from 'iconsax-react-nativejs/dist/esm/Profile';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {CountBadge} from '../components/CountBadge';
 import {Icon} from '../components/Icon';
@@ -26,10 +26,12 @@ interface TabProps {
   onPress: () => void;
 }
 
+const NARROW_PHONE = 360;
 const styles = StyleSheet.create({tab: {flexBasis: 44}});
 
 function DockTab({name, active, count, onPress}: TabProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'tabs'});
+  const narrow = useWindowDimensions().width < NARROW_PHONE;
   const width = useAnimatedStyle(
     () => ({flexGrow: withTiming(active ? 12 : 1, {duration: MOTION_MS})}),
     [active],
@@ -45,8 +47,8 @@ function DockTab({name, active, count, onPress}: TabProps): ReactNode {
           'h-12 flex-row items-center justify-center gap-1.5 rounded-full',
           active && 'bg-ink',
         )}>
-        {/* A narrow pill has no room for an icon, a label and a count. */}
-        {!(active && count) && (
+        {/* Where the pill is short of room, its icon gives way. */}
+        {!(active && (count || narrow)) && (
           <Icon
             glyph={icons[name]}
             tone={active ? 'on-ink' : 'outline'}
