@@ -11,7 +11,6 @@ import {Avatar} from '../../../../components/Avatar';
 import {Card} from '../../../../components/Card';
 import {CountBadge} from '../../../../components/CountBadge';
 import {Icon} from '../../../../components/Icon';
-import {Tag} from '../../../../components/Tag';
 import {Typography} from '../../../../components/Typography';
 import {useDates} from '../../../../hooks/useDates';
 import {useOutbox} from '../../../../store/outbox';
@@ -43,6 +42,7 @@ export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
   const failed = useOutbox(({unsent}) =>
     unsent.some(message => message.conversationId === id && message.failed),
   );
+  const previewTone = count > 0 ? 'ink' : 'soft';
   const marks = [
     failed && t('chat.failed'),
     count > 0 && t('inbox.unread', {count}),
@@ -75,15 +75,13 @@ export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
           </Typography>
         </View>
         <View className="flex-row items-center gap-2">
+          {failed && <Icon glyph={Danger} tone="error" size={16} bold />}
           <Typography
-            tone={count > 0 ? 'ink' : 'soft'}
+            tone={failed ? 'error' : previewTone}
             numberOfLines={1}
             className="flex-1">
-            {preview}
+            {failed ? t('chat.failed') : preview}
           </Typography>
-          {failed && (
-            <Tag tone="error" icon={Danger} label={t('chat.failed')} />
-          )}
           <CountBadge count={count} />
         </View>
       </View>
