@@ -215,8 +215,10 @@ test('older messages page in without the list jumping', async ({
   await expect
     .poll(async () => (await note(31).boundingBox()).y)
     .toBeCloseTo(y, -0.5);
+  await say(akis, id, 'Note 81');
+  await expect(button(page, 'Go to the newest message')).toHaveText('1');
   await button(page, 'Go to the newest message').click();
-  await expect(note(80)).toBeInViewport();
+  await expect(note(81)).toBeInViewport();
 });
 
 test('a photo reaches the others only once it is approved', async ({

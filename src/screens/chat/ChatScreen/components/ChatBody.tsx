@@ -38,7 +38,7 @@ export function ChatBody({id, chat, thread}: Props): ReactNode {
           id={id}
           rows={rows}
           members={chat?.members}
-          hasOlder={hasOlder}
+          thread={thread}
         />
       ) : (
         <ScrollBody>

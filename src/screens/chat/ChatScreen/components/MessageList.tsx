@@ -18,6 +18,7 @@ import {GUTTER} from '../../../../constants/layout';
 import {useOlderMessages} from '../../../../hooks/chat/useOlderMessages';
 import {useSheet} from '../../../../hooks/useSheet';
 import {useOnline} from '../../../../store/connection';
+import type {Thread} from '../../../../utils/thread';
 import {usePastDay} from '../../usePastDay';
 import type {Row} from '../rows';
 import {MessageMenu} from './MessageMenu';
@@ -28,7 +29,7 @@ interface Props {
   id: string;
   rows: Row[];
   members?: Person[];
-  hasOlder: boolean;
+  thread: Thread;
 }
 
 /** Within this share of a screen from the end, the list follows new messages. */
@@ -44,13 +45,15 @@ export function MessageList({
   id,
   rows,
   members,
-  hasOlder,
+  thread: {messages, olderCursor, syncedSeq},
 }: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'chat'});
   const pastDay = usePastDay('day');
   const online = useOnline();
   const older = useOlderMessages(id);
-  const [scrolledBack, setScrolledBack] = useState(false);
+  const hasOlder = olderCursor !== null;
+  // While the reader is scrolled back: the newest seq when they left the end.
+  const [leftAt, setLeftAt] = useState<number | null>(null);
   const [held, setHeld] = useState<Message>();
   const [menu, openMenu] = useSheet();
 
@@ -98,9 +101,8 @@ export function MessageList({
         onScroll={({nativeEvent}) => {
           const {contentSize, contentOffset, layoutMeasurement} = nativeEvent;
           const below = contentSize.height - contentOffset.y;
-          setScrolledBack(
-            below > layoutMeasurement.height * (1 + FOLLOW_WITHIN),
-          );
+          const away = below > layoutMeasurement.height * (1 + FOLLOW_WITHIN);
+          setLeftAt(seq => (away ? (seq ?? syncedSeq) : null));
         }}
         ListHeaderComponent={
           // Of one height with or without its button, so that nothing jumps.
@@ -119,11 +121,12 @@ export function MessageList({
         }
       />
       {held && <MessageMenu {...menu} held={held} />}
-      {scrolledBack && (
+      {leftAt !== null && (
         <IconButton
           variant="fill"
           icon={ArrowDown2}
           label={t('showNewest')}
+          count={messages.filter(({seq}) => seq && seq > leftAt).length}
           onPress={() => ref.current?.scrollToEnd({animated: false})}
           className="absolute bottom-3 right-5"
         />
