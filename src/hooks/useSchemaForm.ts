@@ -36,6 +36,8 @@ export function useSchemaForm<
     Parsed
   >({
     defaultValues,
+    // Focus would skip a refused picker and scroll to a later text field.
+    shouldFocusError: false,
     async resolver(_, ...rest) {
       await Promise.allSettled(unfinished.current);
       return zodResolver(schema)(form.getValues(), ...rest);
@@ -47,11 +49,7 @@ export function useSchemaForm<
       error instanceof ApiError ? error.fields : {},
     ).filter(([name]) => name in form.getValues());
     for (const [name, message] of problems) {
-      form.setError(
-        name as Path<Typed>,
-        {type: 'server', message},
-        {shouldFocus: true},
-      );
+      form.setError(name as Path<Typed>, {type: 'server', message});
     }
     if (problems.length === 0) {
       form.setError('root', {message: error.message});

@@ -36,7 +36,10 @@ async function signUp(page, nickname) {
 test('two people sign up; one hosts and watches the other take a place', async ({
   openApp,
 }) => {
-  const aki = await signUp(await openApp(), 'Aki');
+  const aki = await signUp(
+    await openApp(undefined, {viewport: {width: 320, height: 568}}),
+    'Aki',
+  );
   await button(aki, 'Create').click();
   await input(aki, 'Title').fill('Evening kickabout');
   await choose(aki, 'Sport', 'Futsal');
@@ -48,7 +51,7 @@ test('two people sign up; one hosts and watches the other take a place', async (
   await input(aki, 'Fee (¥)').fill('１，５００');
   await input(aki, 'Capacity').fill('10');
   await button(aki, 'Save').click();
-  await expect(shown(aki, 'The start must be in the future.')).toBeVisible();
+  await expect(shown(aki, 'The start must be in the future.')).toBeInViewport();
   await pickTime(aki, 'Starts', `${japanDay(daysAhead(3))}T19:00`);
   await button(aki, 'Save').click();
   await button(aki, /0 of 10 joined/).click();

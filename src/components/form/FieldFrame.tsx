@@ -1,5 +1,11 @@
 import {clsx} from 'clsx';
-import type {ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactNode,
+} from 'react';
 import type {Control, FieldError, FieldValues, Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -27,6 +33,9 @@ interface Props extends Labelled {
   children: ReactNode;
 }
 
+/** The frames that show an error, for the form around them to scroll to. */
+export const RefusedFields = createContext<Set<View> | null>(null);
+
 /** The classes of an input's box. */
 export const fieldBox = (error?: FieldError, focused?: boolean): string =>
   clsx(
@@ -49,8 +58,19 @@ export function FieldFrame({
   const problem =
     error?.message &&
     (error.type === 'server' ? error.message : describeIssue(t, error.message));
+  const refused = useContext(RefusedFields);
+  const frame = useRef<View>(null);
+
+  useEffect(() => {
+    const view = frame.current;
+    if (problem && view) {
+      refused?.add(view);
+      return () => void refused?.delete(view);
+    }
+  }, [problem, refused]);
+
   return (
-    <View className="gap-1.5 pb-1">
+    <View ref={frame} collapsable={false} className="gap-1.5 pb-1">
       <View className="flex-row items-baseline gap-1.5">
         <Typography variant="label">{label}</Typography>
         {optional && (

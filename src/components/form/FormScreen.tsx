@@ -5,7 +5,7 @@ import type {SchemaForm} from '../../hooks/useSchemaForm';
 import {BottomBar} from '../BottomBar';
 import {Screen} from '../Screen';
 import {ScreenHeader} from '../ScreenHeader';
-import {ScrollBody} from '../ScrollBody';
+import {FormBody} from './FormBody';
 import {SubmitButton} from './SubmitButton';
 
 interface Props<Values extends FieldValues, Parsed> {
@@ -27,7 +27,7 @@ export function FormScreen<Values extends FieldValues, Parsed>({
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <ScrollBody>{children}</ScrollBody>
+      <FormBody form={form}>{children}</FormBody>
       <BottomBar>
         <SubmitButton form={form} label={action} />
       </BottomBar>

@@ -3,8 +3,9 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StatusBar, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {ActionButton} from '../../components/ActionButton';
+import {FormBody} from '../../components/form/FormBody';
 import {PasswordField} from '../../components/form/PasswordField';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {Screen} from '../../components/Screen';
@@ -33,10 +34,7 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen>
       {focused && <StatusBar barStyle="light-content" />}
-      <ScrollView
-        className="flex-1"
-        bounces={false}
-        keyboardShouldPersistTaps="handled">
+      <FormBody bare form={form}>
         <WelcomeHero />
         <View className="-mt-6 gap-3 rounded-t-3xl bg-page px-5 pt-6">
           <Typography role="heading" variant="heading">
@@ -67,7 +65,7 @@ export function SignInScreen(): ReactNode {
             onPress={() => navigation.navigate('ForgotPassword')}
           />
         </View>
-      </ScrollView>
+      </FormBody>
       <View className="gap-2.5 px-5 pt-2" style={{paddingBottom}}>
         <OfflineBanner />
         <SubmitButton form={form} label={t('signIn.title')} />
