@@ -1,11 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {QueryClient} from '@tanstack/react-query';
-import type {PersistQueryClientOptions} from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import {version} from '../../package.json';
 import {hasCode} from './apiError';
 
 const KEPT_MS = 7 * 24 * 60 * 60 * 1000;
+/** Android can't read back a value over 2 MB, and a character takes up to 3 bytes. */
+const KEPT_CHARACTERS = 600_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -14,8 +19,27 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Each start restores all that was saved, so only this keeps it from growing. */
+function serialize({clientState, ...client}: PersistedClient): string {
+  let room = KEPT_CHARACTERS;
+  const queries = clientState.queries
+    .filter(({state}) => client.timestamp - state.dataUpdatedAt < KEPT_MS)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(query => {
+      const {length} = JSON.stringify(query);
+      const fits = length <= room;
+      room -= fits ? length : 0;
+      return fits;
+    });
+  return JSON.stringify({...client, clientState: {...clientState, queries}});
+}
+
 export const cacheOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({storage: AsyncStorage, key: 'lists'}),
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'lists',
+    serialize,
+  }),
   maxAge: KEPT_MS,
   buster: version,
   dehydrateOptions: {

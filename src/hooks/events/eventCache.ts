@@ -26,15 +26,18 @@ export function patchEvent(id: string, changes: Partial<EventSummary>): void {
   queryClient.setQueriesData<InfiniteData<Page<EventSummary>>>(
     {queryKey: eventKeys.lists},
     list =>
-      list && {
-        ...list,
-        pages: list.pages.map(page => ({
-          ...page,
-          items: page.items.map(event =>
-            event.id === id ? {...event, ...changes} : event,
-          ),
-        })),
-      },
+      // Other lists stay untouched, or they would never age out of the cache.
+      list?.pages.some(({items}) => items.some(event => event.id === id))
+        ? {
+            ...list,
+            pages: list.pages.map(page => ({
+              ...page,
+              items: page.items.map(event =>
+                event.id === id ? {...event, ...changes} : event,
+              ),
+            })),
+          }
+        : undefined,
   );
 }
 

@@ -1,0 +1,29 @@
+import {persistQueryClientSave} from '@tanstack/react-query-persist-client';
+import {subDays} from 'date-fns';
+import {eventKeys, patchEvent} from '../../src/hooks/events/eventCache';
+import {cacheOptions, queryClient} from '../../src/services/queryClient';
+
+afterEach(() => queryClient.clear());
+
+const load = (id, daysAgo, characters) =>
+  queryClient.setQueryData(
+    [...eventKeys.lists, id],
+    {pages: [{items: [{id, title: 'あ'.repeat(characters)}]}]},
+    {updatedAt: subDays(Date.now(), daysAgo).getTime()},
+  );
+
+test('the phone keeps the past week of lists, newest first, as far as they fit', async () => {
+  load('forgotten', 8, 10);
+  load('small', 3, 10);
+  load('crowded out', 2, 400_000);
+  load('latest', 1, 400_000);
+  patchEvent('latest', {joinedCount: 1});
+
+  await persistQueryClientSave({queryClient, ...cacheOptions});
+
+  const {clientState} = await cacheOptions.persister.restoreClient();
+  expect(clientState.queries.map(({queryKey}) => queryKey.at(-1))).toEqual([
+    'latest',
+    'small',
+  ]);
+});
