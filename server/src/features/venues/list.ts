@@ -10,8 +10,9 @@ import {searchForm} from './searchForm';
 
 interface ListedVenue extends Omit<Venue, 'name' | 'city'> {
   words: Record<Language, Pick<Venue, 'name' | 'city'>>;
-  /** Every way to write its name, then its city and prefecture, in search form. */
+  /** Every way to write its name and its city, in search form. */
   spellings: string[];
+  regionSpellings: string[];
 }
 
 const word = z.string().min(1);
@@ -39,10 +40,10 @@ function toVenue(line: string, index: number): ListedVenue {
     spellings: [
       ...[nameJa, reading, toRomaji(reading), nameEn],
       ...[cityJa, cityEn, toHiragana(cityEn)],
-      ...languages.map(language =>
-        translator.getFixedT(language)(`regions.${prefecture}`),
-      ),
     ].map(searchForm),
+    regionSpellings: languages.map(language =>
+      searchForm(translator.getFixedT(language)(`regions.${prefecture}`)),
+    ),
   };
 }
 

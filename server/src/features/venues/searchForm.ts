@@ -1,11 +1,15 @@
 import {toKatakana} from 'wanakana';
 
 const ACCENTS_AND_SIGNS = /[\u0300-\u036f\p{P}\p{Z}]/gu;
+/** As in 光ヶ丘 and 光が丘, once decomposed. */
+const LINKING_GA = /ヶ|(?<=\p{Script=Han})カ\u3099/gu;
 
 /** One form for every width, case and kana, and for Ōhori, Oohori and Ohori. */
 export const searchForm = (text: string): string =>
   toKatakana(text.normalize('NFKD').toLowerCase(), {passRomaji: true})
     .replace(ACCENTS_AND_SIGNS, '')
     .replace(/([ou])[ou]+/g, '$1')
-    .replaceAll('ヶ', 'ケ')
+    .replace(LINKING_GA, 'ケ')
+    .replaceAll('ッ', 'ツ')
+    .replaceAll('靭', '靱')
     .replaceAll('centre', 'center');

@@ -9,8 +9,9 @@ import type {Venue} from '@hitoase/contract/venues';
 import {listedVenues} from './list';
 import {searchForm} from './searchForm';
 
-// Japanese has no spaces, yet 駒沢公園 should find 駒沢オリンピック公園.
-const WORD_BREAK = /\s+|(?=公園|こうえん|体育館|たいいくかん|競技場)/;
+// Japanese has no spaces, yet 駒沢公園 and 東京都世田谷区駒沢 should find 駒沢オリンピック公園.
+const WORD_BREAK =
+  /\s+|(?=公園|こうえん|体育館|たいいくかん|競技場)|(?<=東京都|北海道|..[府県市区])/;
 
 const landmarks = [
   ...listedVenues,
@@ -34,8 +35,13 @@ export function searchVenues(
   const remoteness = (region: Region): number =>
     distance(regionCentres[home], regionCentres[region]);
   return listedVenues
-    .filter(({spellings}) =>
-      sought.every(word => spellings.some(spelling => spelling.includes(word))),
+    .filter(({spellings, regionSpellings}) =>
+      sought.every(
+        word =>
+          spellings.some(spelling => spelling.includes(word)) ||
+          // From its start alone, or 京都 would find all of 東京都.
+          regionSpellings.some(spelling => spelling.startsWith(word)),
+      ),
     )
     .sort((a, b) => remoteness(a.region) - remoteness(b.region))
     .map(({id, words, region, lat, lng}) => ({
