@@ -47,6 +47,29 @@ test('with location allowed, the map goes to the user', async ({
   await expect(button(page, 'Futsal, 1 event')).toBeVisible();
 });
 
+test('a late location leaves a map that the user has moved', async ({
+  world,
+  openApp,
+}) => {
+  await hostEvent(await world.signUp());
+  const page = await openApp(await world.signUp());
+  await page.evaluate(() => {
+    navigator.geolocation.getCurrentPosition = found => {
+      window.giveFix = () =>
+        found({coords: {latitude: 34.7, longitude: 135.5}});
+    };
+  });
+  await page.getByRole('tab', {name: 'Map'}).click();
+  await button(page, 'Futsal, 1 event').click();
+  await page.waitForRequest(/\/map\?/);
+  const centre = await map(page).getAttribute('data-centre');
+
+  await page.evaluate(() => window.giveFix());
+
+  await button(page, 'Close').click();
+  await expect(map(page)).toHaveAttribute('data-centre', centre);
+});
+
 test('opened offline, the map shows saved pins and a banner', async ({
   world,
   openApp,

@@ -33,6 +33,10 @@ const over = (region: Region): Camera => ({
   zoom: REGION_ZOOM,
 });
 
+/** Nearly, because a map comes to rest only close to where it was sent. */
+const isSameView = (a: Camera, b: Camera): boolean =>
+  Math.hypot(a.lat - b.lat, a.lng - b.lng, a.zoom - b.zoom) < 0.005;
+
 /** Looks at the filter's region, or else the user, or else their home region. */
 export function useMapCamera(home: Region): MapCamera {
   const {t} = useTranslation();
@@ -48,7 +52,9 @@ export function useMapCamera(home: Region): MapCamera {
   }
 
   const startAt = useEffectEvent((user: Camera | null) => {
-    if (user && !region && contains(JAPAN, user)) {
+    // A fix can take seconds, and by then the user may be looking elsewhere.
+    const untouched = !region && isSameView(camera, over(home));
+    if (user && untouched && contains(JAPAN, user)) {
       map.current?.moveTo(user);
     }
   });
