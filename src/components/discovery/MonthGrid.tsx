@@ -81,6 +81,8 @@ export function MonthGrid({month, ...picking}: Props): ReactNode {
   return (
     <View
       role="radiogroup"
+      // Seven days a thumb wide: on a small phone they take up the gutter.
+      className="w-full min-w-[308px] self-center"
       aria-label={format(atJapanTime(`${month}-01`), 'month')}>
       <View aria-hidden className="flex-row py-1.5">
         {weeks[0]?.map(day => (

@@ -44,7 +44,7 @@ export function CalendarScreen(): ReactNode {
         query={{...events, refetch}}
         day={date}
         header={
-          <View className="mb-2 rounded-3xl border border-rim bg-card p-2">
+          <View className="mb-2 w-full min-w-[312px] self-center rounded-3xl border border-rim bg-card p-2">
             <MonthGrid
               month={month}
               selected={date}
