@@ -1,4 +1,4 @@
-import type {EventFields} from '@hitoase/contract/events';
+import {isGoingAhead, type EventFields} from '@hitoase/contract/events';
 import {
   StackActions,
   useNavigation,
@@ -8,8 +8,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {WithEvent} from '../../components/events/WithEvent';
 import {useEditEvent} from '../../hooks/events/useHosting';
+import {useMyId} from '../../store/session';
 import {showToast} from '../../utils/toast';
 import {EventForm} from './components/EventForm';
+import {EventDetailScreen} from './EventDetailScreen';
 
 export function EditEventScreen({
   route,
@@ -17,6 +19,7 @@ export function EditEventScreen({
   const {id} = route.params;
   const {t} = useTranslation('translation', {keyPrefix: 'eventForm'});
   const navigation = useNavigation();
+  const myId = useMyId();
   const edit = useEditEvent();
   const title = t('edit');
 
@@ -31,14 +34,19 @@ export function EditEventScreen({
 
   return (
     <WithEvent id={id} title={title}>
-      {event => (
-        <EventForm
-          title={title}
-          draft={event}
-          save={save}
-          warning={event.joinedCount > 0 ? t('entrantsAreTold') : undefined}
-        />
-      )}
+      {event =>
+        event.hostId === myId && isGoingAhead(event) && !event.isTournament ? (
+          <EventForm
+            title={title}
+            draft={event}
+            save={save}
+            warning={event.joinedCount > 0 ? t('entrantsAreTold') : undefined}
+          />
+        ) : (
+          // Reached by a link, or cancelled meanwhile on another phone.
+          <EventDetailScreen route={route} />
+        )
+      }
     </WithEvent>
   );
 }
