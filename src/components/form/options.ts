@@ -1,4 +1,5 @@
 import {genders, type Gender} from '@hitoase/contract/accounts';
+import {genderConditions, type GenderCondition} from '@hitoase/contract/events';
 import {regions, type Region} from '@hitoase/contract/regions';
 import {sports, type Sport} from '@hitoase/contract/sports';
 import {useTranslation} from 'react-i18next';
@@ -22,4 +23,9 @@ export function useRegionOptions(): Array<Option<Region>> {
 export function useGenderOptions(): Array<Option<Gender>> {
   const {t} = useTranslation('translation', {keyPrefix: 'genders'});
   return genders.map(value => ({value, label: t(value)}));
+}
+
+export function useGenderConditionOptions(): Array<Option<GenderCondition>> {
+  const {t} = useTranslation('translation', {keyPrefix: 'genderConditions'});
+  return genderConditions.map(value => ({value, label: t(value)}));
 }

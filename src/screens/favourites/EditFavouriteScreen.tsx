@@ -1,11 +1,14 @@
 import {favouriteRoutes} from '@hitoase/contract/favourites';
-import {genderConditions} from '@hitoase/contract/events';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChoiceField} from '../../components/form/ChoiceField';
 import {FormScreen} from '../../components/form/FormScreen';
-import {useRegionOptions, useSportOptions} from '../../components/form/options';
+import {
+  useGenderConditionOptions,
+  useRegionOptions,
+  useSportOptions,
+} from '../../components/form/options';
 import {SelectField} from '../../components/form/SelectField';
 import {useMe} from '../../hooks/account/useMe';
 import {
@@ -26,6 +29,7 @@ export function EditFavouriteScreen({
   const home = useMe().data?.region;
   const regions = useRegionOptions();
   const sports = useSportOptions();
+  const conditions = useGenderConditionOptions();
   const create = useCreateFavourite();
   const update = useUpdateFavourite();
   const form = useSchemaForm(
@@ -59,10 +63,7 @@ export function EditFavouriteScreen({
         name="gender"
         label={t('favourites.gender')}
         hint={t('favourites.genderHint')}
-        options={genderConditions.map(value => ({
-          value,
-          label: t(`genderConditions.${value}`),
-        }))}
+        options={conditions}
       />
     </FormScreen>
   );

@@ -1,5 +1,4 @@
 import NotificationBing from 'iconsax-react-nativejs/dist/esm/NotificationBing';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../components/PagedList';
@@ -9,15 +8,14 @@ import {EmptyState} from '../../components/states/EmptyState';
 import {RowsSkeleton} from '../../components/states/Skeleton';
 import {useMarkRead} from '../../hooks/notifications/useMarkRead';
 import {useNotifications} from '../../hooks/notifications/useNotifications';
+import {useFindGame} from '../../hooks/useFindGame';
 import {NotificationCard} from './components/NotificationCard';
 
 export function NotificationsScreen(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'notifications'});
-  const navigation = useNavigation();
   const notifications = useNotifications();
   useMarkRead(notifications.data?.find(({read}) => !read)?.createdAt);
-  const findGame = (): void =>
-    navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
+  const findGame = useFindGame();
 
   return (
     <Screen>
@@ -30,7 +28,7 @@ export function NotificationsScreen(): ReactNode {
             icon={NotificationBing}
             title={t('empty')}
             message={t('emptyMessage')}
-            action={{label: t('findGame'), onPress: findGame}}
+            action={findGame}
           />
         }
         renderItem={({item}) => <NotificationCard notification={item} />}

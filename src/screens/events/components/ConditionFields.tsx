@@ -1,8 +1,9 @@
-import {CONDITION_NOTE_MAX, genderConditions} from '@hitoase/contract/events';
+import {CONDITION_NOTE_MAX} from '@hitoase/contract/events';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChoiceField} from '../../../components/form/ChoiceField';
 import {FieldPair} from '../../../components/form/FieldPair';
+import {useGenderConditionOptions} from '../../../components/form/options';
 import {TextField} from '../../../components/form/TextField';
 import type {EventFormState} from './eventDraft';
 
@@ -12,16 +13,14 @@ export function ConditionFields({
   form: EventFormState;
 }): ReactNode {
   const {t} = useTranslation();
+  const conditions = useGenderConditionOptions();
   return (
     <>
       <ChoiceField
         control={control}
         name="genderCondition"
         label={t('eventForm.gender')}
-        options={genderConditions.map(value => ({
-          value,
-          label: t(`genderConditions.${value}`),
-        }))}
+        options={conditions}
       />
       <FieldPair>
         <TextField
