@@ -51,6 +51,11 @@
   }
 }
 
+/* One at a time: the latest, then any that are still due. */
+.system-banner:has(+ .system-banner) {
+  opacity: 0;
+}
+
 .system-banner {
   position: absolute;
   inset: 8px 64px auto;
