@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {text, typedCode, wholeNumber} from './fields';
+import {instant, text, typedCode, wholeNumber} from './fields';
 
 const issueOf = (schema, value) =>
   schema.safeParse(value).error?.issues[0].message;
@@ -31,6 +31,7 @@ describe('text', () => {
 
   test.each([
     [' \u200b　', 'required'],
+    ['\u3164\u0007', 'required'],
     ['a'.repeat(21), 'tooLong:20'],
     [`a${'\u0301'.repeat(400)}`, 'tooLong:20'],
     ['a\0', 'forbiddenCharacter'],
@@ -49,6 +50,21 @@ describe('text', () => {
     );
   });
 });
+
+test.each(['10:00:00+09:00', '10:00+09:00', '10:00:00+0900', '01:00Z'])(
+  'a time may be written %s',
+  time =>
+    expect(instant.parse(`2027-03-01T${time}`)).toBe(
+      '2027-03-01T01:00:00.000Z',
+    ),
+);
+
+test.each([
+  ['', 'required'],
+  ['2027-03-01T10:00', 'invalid'],
+])('the time %p is refused as %s', (typed, issue) =>
+  expect(issueOf(instant, typed)).toBe(issue),
+);
 
 test('a code ignores case, width and gaps', () => {
   expect(typedCode.parse(' ｋ７mq-4x tp')).toBe('K7MQ4XTP');

@@ -13,7 +13,9 @@ z.config({
 /** The longest emoji takes 15 UTF-16 units; stacked accents have no end. */
 const UNITS_PER_CHARACTER = 16;
 const NUL_OR_HALF_CHARACTER = /[\0\ud800-\udfff]/u;
-const INVISIBLE_MARKS = /[\u200b\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const INVISIBLE_MARKS =
+  // eslint-disable-next-line no-control-regex -- control characters are what it removes
+  /[\x01-\x08\x0e-\x1f\x7f-\x9f\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\u2800\u3164\ufeff\uffa0]/g;
 const PLAIN_OR_GROUPED_DIGITS = /^-?(\d+|\d{1,3}(,\d{3})+)$/;
 // Looser than RFC 5322: old Japanese carrier addresses hold ".." and ".@".
 const EMAIL_ADDRESS = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/;
@@ -52,8 +54,8 @@ export const text = ({min = 1, max, multiline}: TextRules): z.ZodString =>
   sized(
     storable(max).overwrite(value =>
       value
-        .normalize('NFC')
         .replace(INVISIBLE_MARKS, '')
+        .normalize('NFC')
         .replace(/\r\n?|\n/g, multiline ? '\n' : ' ')
         .trim(),
     ),
@@ -107,9 +109,15 @@ export const id = z.guid('notId').toLowerCase();
 export const byId = z.object({id});
 
 const SUPPORTED_YEARS = /^2\d{3}-/;
-export const instant = z.iso
-  .datetime({offset: true})
-  .regex(SUPPORTED_YEARS)
+export const instant = z
+  .string()
+  // ISO 8601 lets the seconds, and the offset's colon, be left out.
+  .overwrite(value =>
+    value
+      .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+      .replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(z.iso.datetime({offset: true}).regex(SUPPORTED_YEARS))
   .transform(value => new Date(value).toISOString());
 /** A calendar day in Japan, as 2027-01-31. */
 export const day = z.iso.date().regex(SUPPORTED_YEARS);
