@@ -60,13 +60,15 @@ test('a late location leaves a map that the user has moved', async ({
     };
   });
   await page.getByRole('tab', {name: 'Map'}).click();
-  await button(page, 'Futsal, 1 event').click();
-  await page.waitForRequest(/\/map\?/);
+  await expect(shown(page, '1 event in this area')).toBeVisible();
+  await map(page).hover();
+  await page.mouse.wheel(0, -1200);
+  await expect(shown(page, 'No events in this area')).toBeVisible();
   const centre = await map(page).getAttribute('data-centre');
 
   await page.evaluate(() => window.giveFix());
 
-  await button(page, 'Close').click();
+  await page.getByRole('checkbox', {name: 'Tournaments'}).check();
   await expect(map(page)).toHaveAttribute('data-centre', centre);
 });
 
