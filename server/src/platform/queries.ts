@@ -1,7 +1,7 @@
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from './database/database';
 
-export const CHANNEL = 'hitoase';
+const CHANNEL = 'hitoase';
 export const LISTEN = `listen ${CHANNEL}`;
 
 export const ping = (db: Queryable): Promise<number> => db.run(sql`select 1`);

@@ -40,7 +40,7 @@ export interface Sockets {
 
 const COMMAND_LIMIT: Limit = {name: 'commands', uses: 1200, minutes: 1};
 
-export const userRoom = (userId: string): string => `user:${userId}`;
+const userRoom = (userId: string): string => `user:${userId}`;
 
 // Browsers can't set a websocket's headers, so the handshake may name it too.
 const languageOf = ({handshake: {auth, headers}}: UserSocket): Language =>

@@ -1,0 +1,36 @@
+const dependenciesOf = workspace =>
+  Object.keys(require(`./${workspace}/package.json`).dependencies);
+
+module.exports = {
+  ignoreExportsUsedInFile: {interface: true, type: true},
+  expo: false,
+  workspaces: {
+    '.': {
+      entry: [
+        '.ci/*.js',
+        'bench/**/*.ts',
+        'dev/{app,browser}/index.{js,tsx}',
+        'phones/*.js',
+        'test/harness/{secondProcess.ts,approvingScanner.mjs}',
+        'test/**/*.{spec,setup}.ts',
+      ],
+      ignoreDependencies: [
+        // The dev server, tests and benchmarks use the server's own copies.
+        ...['server', 'scanner'].flatMap(dependenciesOf),
+        // Named in strings.
+        /-loader$/,
+        'babel-jest',
+        'postcss',
+      ],
+    },
+    server: {
+      entry: ['src/{main,moderator}.ts'],
+      project: ['src/**'],
+      // For translations/, which the build takes in.
+      ignoreDependencies: ['i18next'],
+    },
+    // TensorFlow requires it without declaring it.
+    scanner: {ignoreDependencies: ['long']},
+    contract: {includeEntryExports: true},
+  },
+};
