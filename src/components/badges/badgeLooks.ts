@@ -2,7 +2,6 @@ import type {BadgeCode} from '@hitoase/contract/badges';
 import {tiles} from '@hitoase/contract/colours';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import ClipboardTick from 'iconsax-react-nativejs/dist/esm/ClipboardTick';
-import Crown1 from 'iconsax-react-nativejs/dist/esm/Crown1';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Diamonds from 'iconsax-react-nativejs/dist/esm/Diamonds';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
@@ -14,6 +13,7 @@ import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
 import Like1 from 'iconsax-react-nativejs/dist/esm/Like1';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
 import Medal from 'iconsax-react-nativejs/dist/esm/Medal';
+import MedalStar from 'iconsax-react-nativejs/dist/esm/MedalStar';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import ProfileAdd from 'iconsax-react-nativejs/dist/esm/ProfileAdd';
 import Shapes from 'iconsax-react-nativejs/dist/esm/Shapes';
@@ -30,7 +30,7 @@ export const badgeLooks: Record<BadgeCode, [drawing: Glyph, tile: string]> = {
   ambassador: [Global, tiles.sky],
   debut: [Flash, tiles.yellow],
   regular: [Medal, tiles.orange],
-  veteran: [Crown1, tiles.lilac],
+  veteran: [MedalStar, tiles.lilac],
   'all-rounder': [Shapes, tiles.pink],
   traveller: [Map1, tiles.mint],
   'streak-3': [Sun1, tiles.orange],

@@ -5,8 +5,8 @@ import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {openAboutPage} from '../../device/openAboutPage';
-import {Icon, type Glyph} from '../Icon';
-import {ListRow} from '../ListRow';
+import type {Glyph} from '../Icon';
+import {LinkRow} from '../LinkRow';
 
 const icons: Record<AboutPage, Glyph> = {
   rules: Book1,
@@ -18,9 +18,9 @@ const icons: Record<AboutPage, Glyph> = {
 export function AboutRows(): ReactNode {
   const {t} = useTranslation();
   return aboutPages.map(page => (
-    <ListRow
+    <LinkRow
       key={page}
-      leading={<Icon glyph={icons[page]} />}
+      icon={icons[page]}
       title={t(`about.${page}.title`)}
       onPress={() => openAboutPage(page)}
     />

@@ -19,12 +19,15 @@ export function BadgeCard({badge}: {badge: Badge}): ReactNode {
     <>
       <Touchable
         onPress={openSheet}
-        className="grow items-center rounded-3xl border border-rim bg-card px-1 py-3.5">
+        className="grow items-center rounded-3xl border border-rim bg-card py-3.5">
         <BadgeArt badge={badge} size={72} />
         <Typography variant="label" className="mt-2 text-center">
           {name}
         </Typography>
-        <Typography variant="caption" tone="soft" className="text-center">
+        <Typography
+          variant="caption"
+          tone="soft"
+          className="px-1.5 text-center">
           {earnedAt ? format(earnedAt, 'date') : condition}
         </Typography>
         {!earnedAt && <BadgeProgress badge={badge} />}
