@@ -1,6 +1,8 @@
 import type {PropsWithChildren, ReactNode} from 'react';
+import {BadgeCelebration} from '../components/badges/BadgeCelebration';
 import {SafetySheets} from '../components/safety/SafetySheets';
 import {useLanguageSync} from '../hooks/account/useLanguageSync';
+import {useVisits} from '../hooks/account/useVisits';
 import {useEventUpdates} from '../hooks/events/useEventUpdates';
 import {useSocketConnection} from '../hooks/live/useSocketConnection';
 import {useNoticeDelivery} from '../hooks/notifications/useNoticeDelivery';
@@ -19,6 +21,7 @@ function LiveUpdates(): null {
   useTeamUpdates();
   useNoticeDelivery();
   useLanguageSync();
+  useVisits();
   useSocketConnection();
   return null;
 }
@@ -35,6 +38,7 @@ export function SignedInShell({children}: PropsWithChildren): ReactNode {
       {myId ? <LiveUpdates /> : null}
       {children}
       {myId ? <SafetySheets /> : null}
+      {myId ? <BadgeCelebration /> : null}
     </>
   );
 }
