@@ -30,7 +30,7 @@ test("acceptance 9: signing up with Aki's code earns her Inviter", async ({
   await choose(friends, 'Prefecture', 'Tokyo');
   await button(friends, 'Sign up').click();
 
-  await expect(shown(akis, 'New badge: Inviter')).toBeVisible();
+  await expect(shown(akis, /New badge\s*Inviter/)).toBeVisible();
   await button(akis, /^Badges/).click();
   await expect(shown(akis, '2 of 21 earned')).toBeVisible();
   await expect(button(akis, /^Inviter \d+ \w+ \d{4}$/)).toBeVisible();

@@ -13,7 +13,7 @@ export function BadgeCelebration(): ReactNode {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const badge = useCelebratedBadge();
-  const headline = badge && t('badges.celebration', {name: badge.name});
+  const headline = badge && `${t('badges.new')}: ${badge.name}`;
 
   useEffect(() => {
     if (headline) {
@@ -28,14 +28,19 @@ export function BadgeCelebration(): ReactNode {
       style={{top}}>
       {badge && (
         <Animated.View key={badge.code} entering={FadeInUp} exiting={FadeOutUp}>
-          <View className="flex-row items-center gap-2.5 rounded-3xl bg-ink py-1.5 pl-2 pr-4">
+          <View className="flex-row items-center gap-2.5 rounded-full bg-ink py-1.5 pl-3 pr-5">
             <View>
               <Confetti />
               <BadgeArt badge={badge} size={44} />
             </View>
-            <Typography variant="label" tone="on-ink" className="shrink">
-              {headline}
-            </Typography>
+            <View className="shrink">
+              <Typography variant="caption" tone="on-ink">
+                {t('badges.new')}
+              </Typography>
+              <Typography variant="subheading" tone="on-ink">
+                {badge.name}
+              </Typography>
+            </View>
           </View>
         </Animated.View>
       )}

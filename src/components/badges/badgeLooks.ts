@@ -11,6 +11,7 @@ import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
 import Hierarchy from 'iconsax-react-nativejs/dist/esm/Hierarchy';
 import Home2 from 'iconsax-react-nativejs/dist/esm/Home2';
 import Like1 from 'iconsax-react-nativejs/dist/esm/Like1';
+import MagicStar from 'iconsax-react-nativejs/dist/esm/MagicStar';
 import Map1 from 'iconsax-react-nativejs/dist/esm/Map1';
 import Medal from 'iconsax-react-nativejs/dist/esm/Medal';
 import MedalStar from 'iconsax-react-nativejs/dist/esm/MedalStar';
@@ -18,7 +19,6 @@ import People from 'iconsax-react-nativejs/dist/esm/People';
 import ProfileAdd from 'iconsax-react-nativejs/dist/esm/ProfileAdd';
 import Shapes from 'iconsax-react-nativejs/dist/esm/Shapes';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
-import Star1 from 'iconsax-react-nativejs/dist/esm/Star1';
 import Sun1 from 'iconsax-react-nativejs/dist/esm/Sun1';
 import TicketStar from 'iconsax-react-nativejs/dist/esm/TicketStar';
 import type {Glyph} from '../Icon';
@@ -39,7 +39,7 @@ export const badgeLooks: Record<BadgeCode, [drawing: Glyph, tile: string]> = {
   founder: [People, tiles.sky],
   teammate: [Like1, tiles.lime],
   'first-host': [TicketStar, tiles.lilac],
-  'star-host': [Star1, tiles.yellow],
+  'star-host': [MagicStar, tiles.yellow],
   'full-house': [Home2, tiles.mint],
   challenger: [Hierarchy, tiles.orange],
   champion: [Cup, tiles.yellow],

@@ -28,7 +28,7 @@ export function ProfileScreen(): ReactNode {
           </Loaded>
         </View>
         <OfflineBanner />
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           <BadgesTile />
           {me.data && <InviteTile code={me.data.inviteCode} />}
         </View>

@@ -19,7 +19,7 @@ export function BadgesTile(): ReactNode {
   );
   return (
     <Card
-      className="flex-1 gap-1"
+      className="min-w-0 grow-[3] basis-24 gap-1"
       onPress={() => navigation.navigate('Badges')}>
       <Typography variant="tag" tone="soft">
         {t('badges.title')}

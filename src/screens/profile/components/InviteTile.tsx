@@ -11,7 +11,7 @@ export function InviteTile({code}: {code: string}): ReactNode {
   const {t} = useTranslation();
   return (
     <Touchable
-      className="min-w-[48%] gap-1 rounded-3xl border border-accent bg-accent p-4"
+      className="grow gap-1 rounded-3xl border border-accent bg-accent p-4"
       onPress={() =>
         shareLink(`sign-up/${code}`, t('profile.invitation', {code}))
       }>
