@@ -6,7 +6,7 @@ import {Typography} from '../Typography';
 interface Props {
   images: Image[];
   startAt?: number;
-  /** Stays in place over the image in view. */
+  /** Stays in place over the top of the image in view. */
   overlay?: (image?: Image) => ReactNode;
   children: (image: Image, index: number) => ReactNode;
 }
@@ -32,6 +32,7 @@ export function PhotoPager({
           ref={scroller}
           horizontal
           pagingEnabled
+          tabIndex={0}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
           onScroll={({nativeEvent}) =>
@@ -47,7 +48,11 @@ export function PhotoPager({
           ))}
         </ScrollView>
       )}
-      {overlay?.(images[page])}
+      {overlay && (
+        <View className="absolute inset-x-0 top-0">
+          {overlay(images[page])}
+        </View>
+      )}
       {images.length > 1 && (
         <View className="absolute bottom-9 right-5 rounded-xl bg-scrim px-2.5 py-[3px]">
           <Typography variant="tag" tone="on-cover">

@@ -6,23 +6,34 @@ import {useTranslation} from 'react-i18next';
 import {useSheet} from '../../hooks/useSheet';
 import type {Reportable} from '../../store/safety';
 import {IconButton} from '../IconButton';
-import {MenuSheet} from '../sheets/MenuSheet';
+import {MenuSheet, type MenuItem} from '../sheets/MenuSheet';
 import {useSafetyItems} from './useSafetyItems';
 
 interface Props extends Reportable {
   title: string;
   host: Person | null;
+  /** Offered before Report and Block. */
+  first?: MenuItem[];
 }
 
 /** The More button of someone else's event or tournament. */
-export function VisitorMenu({title, host, ...reported}: Props): ReactNode {
+export function VisitorMenu({
+  title,
+  host,
+  first = [],
+  ...reported
+}: Props): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [menu, openMenu] = useSheet();
   const {report, block} = useSafetyItems();
   const leave = (): void =>
     void (navigation.canGoBack() && navigation.goBack());
-  const items = [report(reported), ...(host ? [block(host, leave)] : [])];
+  const items = [
+    ...first,
+    report(reported),
+    ...(host ? [block(host, leave)] : []),
+  ];
   return (
     <>
       <IconButton icon={More} label={t('actions.more')} onPress={openMenu} />

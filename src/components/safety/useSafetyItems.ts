@@ -1,5 +1,5 @@
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
-import Forbidden2 from 'iconsax-react-nativejs/dist/esm/Forbidden2';
+import Slash from 'iconsax-react-nativejs/dist/esm/Slash';
 import {useTranslation} from 'react-i18next';
 import {useAskToBlock} from '../../hooks/safety/useBlocking';
 import {askToReport, type Reportable, type Someone} from '../../store/safety';
@@ -22,7 +22,7 @@ export function useSafetyItems(): SafetyItems {
     }),
     block: (person, onBlocked) => ({
       label: t('blocking.item', {name: person.nickname}),
-      icon: Forbidden2,
+      icon: Slash,
       destructive: true,
       onPress: () => askToBlock(person, onBlocked),
     }),

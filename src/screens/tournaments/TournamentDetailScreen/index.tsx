@@ -4,6 +4,7 @@ import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import Hierarchy from 'iconsax-react-nativejs/dist/esm/Hierarchy';
 import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
+import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LiveStatus} from '../../../components/LiveStatus';
@@ -16,6 +17,7 @@ import {Banner} from '../../../components/states/Banner';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {StaleBanner} from '../../../components/states/StaleBanner';
+import {shareLink} from '../../../device/shareLink';
 import {useMyTeams} from '../../../hooks/teams/useMyTeams';
 import {useTournament} from '../../../hooks/tournaments/useTournament';
 import {useTournamentWords} from '../../../hooks/tournaments/useTournamentWords';
@@ -55,6 +57,12 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
   const opened = matches.find(match => match.id === matchId);
   const Fixtures = format === 'league' ? LeagueFixtures : Bracket;
   const Drawn = tab === 'fixtures' ? Fixtures : StandingsTab;
+  const path = `tournaments/${id}`;
+  const share = {
+    icon: Share,
+    label: t('tournament.share'),
+    onPress: () => shareLink(path, name),
+  };
 
   return (
     <BoardContext
@@ -73,15 +81,15 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
         <ScreenHeader title={name} subtitle={<LiveStatus live={live} />}>
           {inCharge ? (
             <OrganiserMenu />
+          ) : organising ? (
+            <ShareButton path={path} message={name} />
           ) : (
-            <ShareButton path={`tournaments/${id}`} message={name} />
-          )}
-          {!organising && (
             <VisitorMenu
               kind="tournament"
               id={id}
               title={name}
               host={tournament.organiser}
+              first={[share]}
             />
           )}
         </ScreenHeader>

@@ -120,7 +120,9 @@ export function MessageList({
           </View>
         }
       />
-      {held && <MessageMenu {...menu} held={held} />}
+      {held && rows.some(({key}) => key === held.id) && (
+        <MessageMenu {...menu} held={held} />
+      )}
       {leftAt !== null && (
         <IconButton
           variant="fill"
