@@ -1,7 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {teamRoutes} from '@hitoase/contract/teams';
-import {PASSWORD} from '../../dev/seed/people';
 import {
   button,
   choose,
@@ -11,7 +10,7 @@ import {
   shown,
   test,
 } from '../harness/browserTest';
-import {appointModerator} from '../harness/console';
+import {signInAsModerator} from '../harness/consolePage';
 import {hostEvent} from '../harness/events';
 import {approvedPicture, pickPictures, scanWithDoubts} from '../harness/images';
 
@@ -51,10 +50,7 @@ test('a photo waits for its check, then appears and goes live', async ({
   await expect(shown(viewer, 'Bring indoor shoes.')).toBeVisible();
   await expect(button(viewer, /Open photo/)).toBeHidden();
 
-  await desk.goto(`${world.url}/console`);
-  await input(desk, 'E-mail').fill((await appointModerator(world)).email);
-  await input(desk, 'Password').fill(PASSWORD);
-  await button(desk, 'Sign in').click();
+  await signInAsModerator(world, desk);
   await desk.getByRole('link', {name: 'Flagged'}).click();
   const flagged = desk.getByRole('article');
   await expect(flagged).toContainText('Event: Friday night futsal');

@@ -1,0 +1,111 @@
+import AxeBuilder from '@axe-core/playwright';
+import {PASSWORD} from '../../dev/seed/people';
+import {
+  button,
+  confirm,
+  expect,
+  input,
+  shown,
+  test,
+} from '../harness/browserTest';
+import {signInAsModerator} from '../harness/consolePage';
+import {hostEvent, signUpMany} from '../harness/events';
+import {openDesk, report} from '../harness/reports';
+import {formTeam, say} from '../harness/teams';
+import {hostTournament} from '../harness/tournaments';
+
+const stored = async page =>
+  JSON.stringify(await page.context().storageState({indexedDB: true}));
+
+const expectAccessible = async page =>
+  expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
+
+test('acceptance 11: a reported message that a moderator hides is gone for all', async ({
+  world,
+  openApp,
+  page: desk,
+}) => {
+  const [aki, ren, yui] = await signUpMany(world, 3);
+  const {conversationId: id} = await formTeam(aki, ren, yui);
+  await say(await world.connect(aki), id, 'Cheap shoes');
+  const author = await openApp(aki, {path: `/chats/${id}`});
+  const reporter = await openApp(ren, {path: `/chats/${id}`});
+  const bystander = await openApp(yui, {path: '/inbox'});
+  const phones = [author, reporter, bystander];
+  const inboxTab = bystander.getByRole('tab', {name: /^Inbox/});
+  await expect(inboxTab).toContainText('1');
+  await expect.poll(() => stored(bystander)).toContain('Cheap shoes');
+
+  await button(reporter, 'Cheap shoes').click({delay: 700});
+  await button(reporter, 'Report message').click();
+  await reporter.getByRole('radio', {name: 'Spam or advertising'}).click();
+  await input(reporter, 'Note').fill('Every day');
+  await button(reporter, 'Send report').click();
+  await expect(shown(reporter, /Report sent/)).toBeVisible();
+
+  await signInAsModerator(world, desk);
+  await expect(desk.getByRole('main')).toContainText(/Open\s*1/);
+  await expectAccessible(desk);
+  await desk.getByRole('link', {name: 'Cheap shoes'}).click();
+  await expect(shown(desk, 'Every day')).toBeVisible();
+  await expectAccessible(desk);
+  await desk.getByLabel('Note').fill('An advert');
+  await button(desk, 'Hide').click();
+
+  await expect(shown(desk, 'No open reports')).toBeVisible();
+  await expect(button(reporter, /reviewed your report/)).toBeVisible();
+  for (const phone of phones) {
+    await expect(shown(phone, /Cheap shoes/)).toBeHidden();
+    await expect.poll(() => stored(phone)).not.toContain('Cheap shoes');
+  }
+  await expect(inboxTab).not.toContainText('1');
+
+  await desk.getByRole('link', {name: 'Audit log'}).click();
+  await expect(shown(desk, 'An advert')).toBeVisible();
+  await expectAccessible(desk);
+  await button(desk, 'Restore').click();
+  await confirm(desk, 'Restore');
+
+  for (const phone of phones) {
+    await expect(shown(phone, /Cheap shoes/)).toBeVisible();
+  }
+});
+
+test('a suspension reaches open apps, and so does lifting it', async ({
+  world,
+  openApp,
+}) => {
+  const [aki, ren] = await signUpMany(world, 2);
+  await hostEvent(aki);
+  const cup = await hostTournament(aki, {
+    accepted: 'ABC',
+    format: 'league',
+    drawn: true,
+  });
+  const suspended = await openApp(aki);
+  const browsing = await openApp(ren);
+  const watching = await openApp(await world.signUp(), {
+    path: `/tournaments/${cup.id}`,
+  });
+  await expect(shown(browsing, 'Friday night futsal')).toBeVisible();
+  await expect(shown(watching, /^Live$/)).toBeVisible();
+  const desk = await openDesk(world);
+
+  await desk.rule(await report(ren, 'user', aki), 'suspend');
+
+  await expect(shown(browsing, 'Friday night futsal')).toBeHidden();
+  await expect(shown(watching, 'Winter Cup')).toBeHidden();
+  await expect(shown(suspended, /account is suspended/)).toBeVisible();
+
+  await desk.undo();
+
+  await expect(shown(browsing, 'Friday night futsal')).toBeVisible();
+  await expect(shown(watching, /^Live$/)).toBeVisible();
+  await watching.getByRole('tab', {name: 'Standings'}).click();
+  await cup.play('A 2-1 B');
+  await expect(shown(watching, '1 of 3 played')).toBeVisible();
+  await input(suspended, 'E-mail').fill(aki.email);
+  await input(suspended, 'Password').fill(PASSWORD);
+  await button(suspended, 'Sign in').click();
+  await expect(shown(suspended, 'Friday night futsal')).toBeVisible();
+});
