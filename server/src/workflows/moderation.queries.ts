@@ -43,40 +43,38 @@ export const updateHidden = (
 ): Promise<Changed | undefined> => tx.first(updates[type](id, hidden));
 
 /** This event, or this host's, as far as the public can see them now. */
-export const lockPublicEvents = (
+export async function lockPublicEvents(
   tx: Transaction,
   eventOrHostId: string,
-): Promise<string[]> =>
-  tx.column(sql`
+): Promise<PublicEvent[]> {
+  // Locked before the entries are read, so that a join under way is counted.
+  const eventIds = await tx.column(sql`
     select e.id from events e
     where ${eventOrHostId} in (e.id, e.host_id) and ${seesEvent(null)}
     order by e.id for no key update`);
-
-export const selectWithEntrants = (
-  tx: Transaction,
-  eventIds: string[],
-): Promise<PublicEvent[]> =>
-  tx.all(sql`
+  return tx.all(sql`
     select e.id, e.tournament_id, e.title, e.starts_at,
       e.state = 'open' as going_ahead,
-      array(
+      array(select user_id from (
         select user_id from entries
         where event_id = e.id and status in ('joined', 'waitlisted')
         union
         select user_id from team_entries join memberships using (team_id)
         where tournament_id = e.tournament_id and status <> 'rejected'
           and not withdrawn
-        except select e.host_id) as entrant_ids
+        except select e.host_id
+      ) entrant where ${seesEvent(sql`entrant.user_id`)}) as entrant_ids
     from events e where e.id = any(${eventIds})`);
+}
 
 /** These name an event to people who have nothing else to do with it. */
 export const deleteFavouriteAlerts = (
   tx: Transaction,
-  eventIds: string[],
+  eventId: string,
 ): Promise<number> =>
   tx.run(sql`
     delete from notifications
-    where kind = 'favourite-match' and once_key = any(${eventIds})`);
+    where kind = 'favourite-match' and once_key = ${eventId}`);
 
 /** The members of the chats that hold this message, image or sender. */
 export const selectReaders = (tx: Transaction, id: string): Promise<string[]> =>

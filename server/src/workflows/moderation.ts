@@ -49,6 +49,7 @@ async function closeRooms(
   events: queries.PublicEvent[],
 ): Promise<void> {
   for (const {id, tournamentId, goingAhead} of events) {
+    // Nothing more is sent to the room of an event that is over.
     if (goingAhead) {
       await accessChanged.announce(tx, {type: 'event', id});
     }
@@ -60,21 +61,21 @@ async function closeRooms(
 
 async function impose(tx: Transaction, measure: Measure): Promise<boolean> {
   const {type, id} = measure;
-  const eventIds = await queries.lockPublicEvents(tx, id);
+  const events = await queries.lockPublicEvents(tx, id);
   const changed = await queries.updateHidden(tx, measure, true);
   if (!changed) {
     return false;
   }
-  const events = await queries.selectWithEntrants(tx, eventIds);
   await closeRooms(tx, events);
-  await queries.deleteFavouriteAlerts(tx, eventIds);
   await tellAuthor(tx, 'content-hidden', measure, changed);
   await tellEntrants(
     tx,
     'event-hidden',
     events.filter(({goingAhead}) => goingAhead || type === 'event'),
   );
-  if (type === 'user') {
+  if (type === 'event') {
+    await queries.deleteFavouriteAlerts(tx, id);
+  } else if (type === 'user') {
     await accessChanged.announce(tx, {type, id});
     await freeFuturePlaces(tx, id);
   }
@@ -90,8 +91,7 @@ async function undo(tx: Transaction, measure: Measure): Promise<boolean> {
   if (!changed) {
     return false;
   }
-  const eventIds = await queries.lockPublicEvents(tx, id);
-  const events = await queries.selectWithEntrants(tx, eventIds);
+  const events = await queries.lockPublicEvents(tx, id);
   const ahead = events.filter(({goingAhead}) => goingAhead);
   await tellAuthor(tx, 'content-restored', measure, changed);
   await tellEntrants(tx, 'event-restored', ahead);
