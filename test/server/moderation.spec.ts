@@ -1,4 +1,5 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
+import {blockRoutes} from '@hitoase/contract/blocks';
 import {chatRoutes} from '@hitoase/contract/chat';
 import {discoveryRoutes} from '@hitoase/contract/discovery';
 import {eventRoutes} from '@hitoase/contract/events';
@@ -101,14 +102,15 @@ for (const ruling of ['hide', 'suspend']) {
   test(`${ruling} closes a tournament and its spectator page until undone`, async ({
     world,
   }) => {
-    const [organiser, owner] = await signUpMany(world, 2);
+    const [organiser, owner, estranged] = await signUpMany(world, 3);
     const cup = await hostTournament(organiser, {
       accepted: 'ABCD',
-      owners: {A: owner},
+      owners: {A: owner, B: estranged},
       format: 'league',
       drawn: true,
     });
     await cup.play('A 2-1 B');
+    await estranged.call(blockRoutes.block, {userId: organiser.id});
     const read = () => owner.call(tournamentRoutes.read, {id: cup.id});
     const before = await read();
     const {url} = await cup.call('openSpectatorLink');
@@ -130,6 +132,7 @@ for (const ruling of ['hide', 'suspend']) {
         .status,
     ).toBe(404);
     expect(await kindsOf(owner)).toContain('event-hidden');
+    expect(await kindsOf(estranged)).not.toContain('event-hidden');
 
     await desk.undo();
 
@@ -155,10 +158,12 @@ for (const targetType of ['image', 'user']) {
     const {url} = await avatar();
     const desk = await openDesk(world);
 
-    await desk.rule(
-      await report(ren, targetType, {image, user: aki}[targetType]),
-      'hide',
+    const filed = await report(ren, targetType, {image, user: aki}[targetType]);
+    expect((await desk.get(`/console/reports/${filed.id}`)).text).toContain(
+      `/console/images/${image.id}/full`,
     );
+
+    await desk.rule(filed, 'hide');
 
     expect(await avatar()).toBeNull();
     expect((await fetch(url)).status).toBe(404);

@@ -165,7 +165,17 @@ nav a[aria-current='page'] {
   color: var(--accent-text);
 }
 
+/* A popover is not modal, so a click beside it would press what lies there. */
+body:has(:popover-open) {
+  pointer-events: none;
+  transition: none;
+}
+/* A tap's click comes after the popover has closed. */
+body {
+  transition: pointer-events 0s 0.2s allow-discrete;
+}
 dialog:popover-open {
+  pointer-events: auto;
   display: grid;
   gap: 0.75rem;
   width: min(24rem, 100% - 2.5rem);
@@ -247,5 +257,18 @@ progress {
   nav a {
     padding: 0 0.5rem;
     font-size: 0.75rem;
+  }
+}
+
+@media (max-width: 25rem) {
+  nav a {
+    position: relative;
+    padding: 0 0.25rem;
+  }
+  nav .count {
+    position: absolute;
+    top: -0.3125rem;
+    right: -0.25rem;
+    scale: 0.85;
   }
 }
