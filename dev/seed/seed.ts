@@ -4,6 +4,7 @@ import {seedChats} from './chats';
 import {seedEvents} from './events';
 import {seedFavourites} from './favourites';
 import {seedImages} from './images';
+import {readOldNotifications} from './notifications';
 import {seedPeople} from './people';
 import {seedReports} from './reports';
 import {seedTeams} from './teams';
@@ -28,4 +29,5 @@ export async function seedIfEmpty(server: DevServer): Promise<void> {
   clock.set(Date.now());
   await seedImages(server, people);
   await seedBadges(server, people);
+  await readOldNotifications(people);
 }

@@ -9,7 +9,7 @@ export const BadgeProgress = ({
 }: {
   badge: Badge;
 }): ReactNode => (
-  <View className="mt-auto flex-row items-center gap-1.5 self-stretch px-1.5 pt-1.5">
+  <View className="mt-auto flex-row items-center gap-1.5 self-stretch px-3 pt-1.5">
     <ProgressBar share={progress / goal} className="flex-1" />
     <Typography variant="tag" tone="soft">
       {progress}/{goal}
