@@ -1,10 +1,15 @@
-import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
+import {
+  atJapanTime,
+  japanDay,
+  shiftDay,
+  type Moment,
+} from '@hitoase/contract/japanTime';
 import {teamsOf, upcomingMatches} from '@hitoase/contract/matches';
 import {
   tournamentRoutes as routes,
   type TournamentFields,
 } from '@hitoase/contract/tournaments';
-import {addHours, roundToNearestMinutes} from 'date-fns';
+import {addHours, differenceInHours, roundToNearestMinutes} from 'date-fns';
 import type {Actor} from '../apiClient';
 import type {MovableClock} from '../server/movableClock';
 import type {People} from './people';
@@ -44,19 +49,28 @@ async function host({
   return id;
 }
 
-const hoursFromNow = (hours: number): string =>
-  addHours(
-    roundToNearestMinutes(Date.now(), {nearestTo: 30}),
-    hours,
-  ).toISOString();
+const hoursAfter = (moment: Moment, hours: number): string =>
+  addHours(moment, hours).toISOString();
 
 const morningIn = (days: number): string =>
   atJapanTime(shiftDay(japanDay(Date.now()), days), '10:00').toISOString();
+
+/** Play began two hours ago, or else last evening, to go on in the morning. */
+function playingHours(): {startsAt: string; resumesAt: string} {
+  const now = roundToNearestMinutes(Date.now(), {nearestTo: 30});
+  const hour = differenceInHours(now, atJapanTime(japanDay(Date.now())));
+  if (hour >= 10 && hour < 20) {
+    return {startsAt: hoursAfter(now, -2), resumesAt: hoursAfter(now, 0.5)};
+  }
+  const resumesAt = morningIn(hour < 10 ? 0 : 1);
+  return {startsAt: hoursAfter(resumesAt, -16), resumesAt};
+}
 
 /** Draws, plays the first matches and times the rest. */
 async function getUnderWay(
   organiser: Actor,
   id: string,
+  resumesAt: string,
   scores: string,
 ): Promise<void> {
   await organiser.call(routes.draw, {id});
@@ -70,7 +84,7 @@ async function getUnderWay(
   }
   await organiser.call(routes.fillTimetable, {
     id,
-    startsAt: hoursFromNow(0.5),
+    startsAt: resumesAt,
     matchMinutes: 20,
     courts: 2,
   });
@@ -83,11 +97,12 @@ export async function seedTournaments(
 ): Promise<void> {
   const futsal = teams.filter(({sport}) => sport === 'futsal');
   const basketball = teams.filter(({sport}) => sport === 'basketball');
-  const today = {startsAt: hoursFromNow(-2), endsAt: hoursFromNow(4)};
+  const {startsAt, resumesAt} = playingHours();
+  const underWay = {startsAt, endsAt: hoursAfter(resumesAt, 2)};
 
   const cup = await host({
     ...yoyogi,
-    ...today,
+    ...underWay,
     name: 'Yoyogi 3x3 Cup',
     sport: 'basketball',
     format: 'knockout',
@@ -98,7 +113,7 @@ export async function seedTournaments(
   });
   const league = await host({
     ...komazawa,
-    ...today,
+    ...underWay,
     name: 'Komazawa Futsal League',
     sport: 'futsal',
     format: 'league',
@@ -130,7 +145,7 @@ export async function seedTournaments(
     accepted: 2,
   });
 
-  clock.set(hoursFromNow(-0.5));
-  await getUnderWay(kai, cup, '21-17');
-  await getUnderWay(aki, league, '3-1 2-2 0-1 4-2 1-1 2-3 2-0 1-2');
+  clock.set(hoursAfter(startsAt, 1.5));
+  await getUnderWay(kai, cup, resumesAt, '21-17');
+  await getUnderWay(aki, league, resumesAt, '3-1 2-2 0-1 4-2 1-1 2-3 2-0 1-2');
 }
