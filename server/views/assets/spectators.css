@@ -234,6 +234,41 @@ article small {
   }
 }
 
+/* On a narrow phone the figures go under the name, as in the app. */
+@media (max-width: 26rem) {
+  .league tr {
+    display: grid;
+    grid-template-columns: 2rem repeat(8, 1fr);
+    align-items: center;
+    padding-block: 0.3rem;
+  }
+  .league :is(th, td) {
+    width: auto;
+    padding: 0;
+  }
+  .league tbody td:first-child {
+    grid-row: span 2;
+  }
+  .league tbody .team {
+    grid-column: span 8;
+    padding-left: 0.5rem;
+  }
+  .league thead .team {
+    position: absolute;
+    clip-path: inset(50%);
+  }
+}
+
+/* A large bracket is several screens tall, so what is on now comes before it. */
+@media (max-width: 59.99rem) {
+  .knockout:has(article:nth-of-type(8)) #summary {
+    grid-row: 3;
+  }
+  .knockout:has(article:nth-of-type(8)) .rounds {
+    grid-row: 4;
+  }
+}
+
 @media (min-width: 60rem) {
   body {
     padding-inline: 2rem;
@@ -253,6 +288,9 @@ article small {
   }
   td {
     font-size: inherit;
+  }
+  #summary .match p {
+    padding-block: 0.2rem;
   }
   .crowded #standings .card {
     display: flex;

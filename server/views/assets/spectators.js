@@ -23,9 +23,11 @@ socket.on('board', html => {
   for (const {classList, dataset} of keyed(body)) {
     classList.toggle('changed', shown.get(dataset.key) !== dataset.version);
   }
+  const left = document.querySelector('.rounds')?.scrollLeft;
   for (const part of [...body.children]) {
     document.getElementById(part.id)?.replaceWith(part);
   }
+  document.querySelector('.rounds')?.scrollTo({left});
   showLive(true);
 });
 

@@ -80,11 +80,19 @@ export function serveFeed({context, sockets, topics}: Platform): void {
     }
   });
   topics.on(tournamentRevised, ({id, revision}) =>
-    turns.acquire(id, async () => {
-      const link = stands.adapter.rooms.has(id) && (await checkLink({id}));
-      if (link) {
-        await show(link, await selectChange(db, id, revision - 1));
-      }
-    }),
+    turns
+      .acquire(id, async () => {
+        const link = stands.adapter.rooms.has(id) && (await checkLink({id}));
+        if (link) {
+          await show(link, await selectChange(db, id, revision - 1));
+        }
+      })
+      .catch((error: unknown) => {
+        // Later changes bring only their own rounds, so this one can't be skipped.
+        stands.sockets.forEach(
+          socket => socket.rooms.has(id) && startOver(socket),
+        );
+        throw error;
+      }),
   );
 }
