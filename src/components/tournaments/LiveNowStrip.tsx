@@ -1,4 +1,10 @@
-import {latestResults, upcomingMatches} from '@hitoase/contract/matches';
+import {
+  hasLost,
+  hasWon,
+  latestResults,
+  sides,
+  upcomingMatches,
+} from '@hitoase/contract/matches';
 import type {
   Tournament,
   TournamentSummary,
@@ -8,30 +14,56 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {sideScore} from '../../../translations/tournamentWords';
 import {GUTTER} from '../../constants/layout';
 import {
   useLiveTournaments,
   type LiveFilters,
 } from '../../hooks/tournaments/useLiveTournaments';
 import {useTournament} from '../../hooks/tournaments/useTournament';
+import {useTournamentWords} from '../../hooks/tournaments/useTournamentWords';
 import {SportTile} from '../art/SportTile';
 import {Card} from '../Card';
 import {SectionHeader} from '../SectionHeader';
 import {Bone} from '../states/Skeleton';
 import {Typography} from '../Typography';
+import {Flash} from './Flash';
 import {RoundProgress} from './RoundProgress';
-import {Scoreline} from './Scoreline';
 
 const CARD_WIDTH = 280;
 
+/** The latest result, or else the first match. Each name has a line to itself. */
 function Happening({tournament}: {tournament: Tournament}): ReactNode {
+  const {t} = useTranslation();
+  const words = useTournamentWords(tournament);
   const {matches} = tournament;
   const match = latestResults(matches)[0] ?? upcomingMatches(matches)[0];
   return (
     <>
-      <View className="min-h-10 justify-center">
-        {match && <Scoreline tournament={tournament} match={match} />}
-      </View>
+      {match && (
+        <View className="gap-0.5 overflow-hidden rounded-2xl bg-page px-3 py-2">
+          <Flash match={match} />
+          {sides.map(side => {
+            const won = hasWon(match, side);
+            const tone = hasLost(match, side) ? 'soft' : 'ink';
+            return (
+              <View key={side} className="flex-row gap-2">
+                <Typography
+                  variant={won ? 'label' : 'body'}
+                  tone={tone}
+                  numberOfLines={1}
+                  className="flex-1">
+                  {words.side(match, side)}
+                </Typography>
+                <Typography variant="label" tone={tone}>
+                  {sideScore(match, side) ||
+                    (won && t('fixtures.walkoverShort'))}
+                </Typography>
+              </View>
+            );
+          })}
+        </View>
+      )}
       <RoundProgress of={tournament} />
     </>
   );
@@ -59,7 +91,7 @@ function LiveCard({id, name, sport, venue}: TournamentSummary): ReactNode {
       {tournament ? (
         <Happening tournament={tournament} />
       ) : (
-        <Bone className="mt-2 h-[74px]" />
+        <Bone className="h-[100px]" />
       )}
     </Card>
   );

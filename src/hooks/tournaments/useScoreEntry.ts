@@ -2,7 +2,10 @@ import {score, type Match} from '@hitoase/contract/matches';
 import {useState} from 'react';
 import {hasCode} from '../../services/apiError';
 import {
+  draftOf,
   setScoreDraft,
+  typedScore,
+  unsavedScore,
   useScoreDrafts,
   type ScoreDraft,
   type TypedScore,
@@ -14,16 +17,13 @@ interface ScoreEntry extends ScoreDraft {
   type: (changes: Partial<ScoreDraft>) => void;
   /** Set while something typed is unsaved. */
   discard?: () => void;
+  /** Set while the score is level. */
+  addShootout?: () => void;
   save: (onSaved: () => void) => void;
   valid: boolean;
   pending: boolean;
   refusal?: string;
 }
-
-const typed = (home?: number | null, away?: number | null): TypedScore => ({
-  home: String(home ?? 0),
-  away: String(away ?? 0),
-});
 
 const numbers = ({home, away}: TypedScore): Array<number | undefined> =>
   [home, away].map(text => score.safeParse(text).data);
@@ -33,12 +33,11 @@ export function useScoreEntry(match: Match): ScoreEntry {
   const {id, tournamentId} = match;
   const {attempt, pending} = useTournamentWrite('saveScore');
   const [refusal, setRefusal] = useState<string>();
-  const unsaved = useScoreDrafts(drafts => drafts[id]);
-  const draft = unsaved ?? {
-    version: match.version,
-    score: typed(match.homeScore, match.awayScore),
-    shootout: match.shootout && typed(match.shootout.home, match.shootout.away),
-  };
+  // The draft goes a moment before the saved match arrives. A second tap then
+  // would send 0–0.
+  const [sentVersion, setSentVersion] = useState<number>();
+  const unsaved = useScoreDrafts(drafts => unsavedScore(drafts, match));
+  const draft = unsaved ?? draftOf(match);
   const [home, away] = numbers(draft.score);
   const shootout = home === away ? draft.shootout : null;
 
@@ -47,10 +46,11 @@ export function useScoreEntry(match: Match): ScoreEntry {
     setRefusal(undefined);
   }
   const type: ScoreEntry['type'] = changes => keep({...draft, ...changes});
+  const addShootout = (): void => type({shootout: shootout ?? typedScore()});
 
   async function showRefusal(error: Error): Promise<void> {
     if (hasCode(error, 'decider-needed')) {
-      type({shootout: shootout ?? typed()});
+      addShootout();
     } else if (hasCode(error, 'match-changed')) {
       // Having been shown the current score, the organiser may save over it.
       await refetchTournament(tournamentId);
@@ -58,17 +58,22 @@ export function useScoreEntry(match: Match): ScoreEntry {
       type({version: (matches.find(now => now.id === id) ?? draft).version});
     }
     setRefusal(error.message);
+    setSentVersion(undefined);
   }
 
   return {
     ...draft,
     shootout,
     type,
-    pending,
+    pending: pending || sentVersion === match.version,
     refusal,
     discard: unsaved && (() => keep()),
-    valid: ![home, away, ...numbers(shootout ?? typed())].includes(undefined),
-    save: onSaved =>
+    addShootout: home === away ? addShootout : undefined,
+    valid: ![home, away, ...numbers(shootout ?? typedScore())].includes(
+      undefined,
+    ),
+    save: onSaved => {
+      setSentVersion(match.version);
       void attempt({
         id,
         version: draft.version,
@@ -78,6 +83,7 @@ export function useScoreEntry(match: Match): ScoreEntry {
       }).then(() => {
         keep();
         onSaved();
-      }, showRefusal),
+      }, showRefusal);
+    },
   };
 }

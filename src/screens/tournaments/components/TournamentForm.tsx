@@ -7,6 +7,7 @@ import {
 import type {ReactNode} from 'react';
 import {useWatch, type DefaultValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../../../components/ActionButton';
 import {ChoiceField} from '../../../components/form/ChoiceField';
 import {DateTimeField} from '../../../components/form/DateTimeField';
 import {FieldPair} from '../../../components/form/FieldPair';
@@ -28,7 +29,7 @@ export function TournamentForm({title, defaults, save}: Props): ReactNode {
   const sports = useSportOptions();
   const form = useSchemaForm(tournamentRoutes.create.input, defaults, save);
   const {control} = form;
-  const format = useWatch({control, name: 'format'});
+  const [format, endsAt] = useWatch({control, name: ['format', 'endsAt']});
 
   return (
     <FormScreen form={form} title={title} action={t('actions.save')}>
@@ -75,6 +76,20 @@ export function TournamentForm({title, defaults, save}: Props): ReactNode {
           hint={t('tournament.form.endsHint')}
         />
       </FieldPair>
+      {endsAt ? (
+        <ActionButton
+          compact
+          variant="text"
+          label={t('tournament.form.clearEnd')}
+          className="-my-3 self-end"
+          onPress={() =>
+            form.setValue('endsAt', null, {
+              shouldDirty: true,
+              shouldValidate: true,
+            })
+          }
+        />
+      ) : null}
       <VenueField form={form} name="venue" />
     </FormScreen>
   );

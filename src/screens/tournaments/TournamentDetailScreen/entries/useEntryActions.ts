@@ -9,6 +9,7 @@ import type {MenuItem} from '../../../../components/sheets/MenuSheet';
 import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
 import {useMyTeams} from '../../../../hooks/teams/useMyTeams';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
+import type {Question} from '../../../../store/confirmation';
 import {useMyId} from '../../../../store/session';
 import {useBoard} from '../useBoard';
 
@@ -22,7 +23,7 @@ export function useEntryActions(entry: TeamEntry): EntryActions {
   const {t} = useTranslation('translation', {keyPrefix: 'entries'});
   const myId = useMyId();
   const {data: myTeams = []} = useMyTeams();
-  const {tournament, inCharge} = useBoard();
+  const {tournament, inCharge, refetch} = useBoard();
   const chat = useOpenDirectChat();
   const decide = useTournamentWrite('decideEntry');
   const reinstate = useTournamentWrite('reinstate');
@@ -40,6 +41,10 @@ export function useEntryActions(entry: TeamEntry): EntryActions {
   const mayLeave = beforeDraw
     ? owns && !(decides && status === 'pending')
     : (owns || inCharge) && tournament.status === 'running' && !withdrawn;
+  const question = (key: 'reject' | typeof leaving): Question => ({
+    ...t(key, {returnObjects: true, team}),
+    destructive: true,
+  });
 
   const items: Array<MenuItem | false> = [
     status === 'accepted' &&
@@ -52,26 +57,31 @@ export function useEntryActions(entry: TeamEntry): EntryActions {
     decides &&
       status !== 'rejected' && {
         icon: CloseCircle,
-        label: t('reject'),
+        label: t('reject.action'),
         destructive: true,
-        onPress: () => decide.run({...ids, status: 'rejected'}),
+        onPress: () =>
+          decide.confirmThenRun(question('reject'), {
+            ...ids,
+            status: 'rejected',
+          }),
       },
     decides &&
       status !== 'accepted' && {
         icon: TickCircle,
         label: t('accept'),
-        onPress: () => decide.run({...ids, status: 'accepted'}),
+        // An entry that arrived live came without its owner and photo.
+        onPress: () =>
+          decide.run(
+            {...ids, status: 'accepted'},
+            () => void (userId ?? refetch()),
+          ),
       },
     mayLeave &&
       status !== 'rejected' && {
         icon: Flag,
         label: t(`${leaving}.action`),
         destructive: true,
-        onPress: () =>
-          leave.confirmThenRun(
-            {...t(leaving, {returnObjects: true, team}), destructive: true},
-            ids,
-          ),
+        onPress: () => leave.confirmThenRun(question(leaving), ids),
       },
     inCharge &&
       withdrawn && {

@@ -1,4 +1,5 @@
 import type {Match} from '@hitoase/contract/matches';
+import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +9,7 @@ import {Banner} from '../../../../components/states/Banner';
 import {OfflineBanner} from '../../../../components/states/OfflineBanner';
 import {Typography} from '../../../../components/Typography';
 import {useScoreEntry} from '../../../../hooks/tournaments/useScoreEntry';
+import {useBoard} from '../useBoard';
 import {MatchTools} from './MatchTools';
 import {ScoreStepper} from './ScoreStepper';
 import {TeamPanels} from './TeamPanels';
@@ -19,6 +21,7 @@ interface Props {
 
 export function ResultForm({match, onSaved}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'match'});
+  const {format} = useBoard().tournament;
   const entry = useScoreEntry(match);
   const {score, shootout} = entry;
 
@@ -50,10 +53,21 @@ export function ResultForm({match, onSaved}: Props): ReactNode {
           </>
         )}
       </TeamPanels>
-      <MatchTools match={match} discard={entry.discard} onSaved={onSaved} />
+      {format === 'knockout' && !shootout && (
+        <ActionButton
+          compact
+          variant="text"
+          icon={Add}
+          label={t('addShootout')}
+          disabled={!entry.addShootout}
+          className="-my-2.5 self-center"
+          onPress={entry.addShootout}
+        />
+      )}
       {entry.refusal && (
         <Banner icon={Danger} tone="error" text={entry.refusal} />
       )}
+      <MatchTools match={match} discard={entry.discard} onSaved={onSaved} />
       <OfflineBanner />
       <View className="flex-row gap-2">
         <ActionButton

@@ -29,7 +29,10 @@ export function TeamPanels({match, children}: Props): ReactNode {
             ) : (
               <IconDisc icon={People} />
             )}
-            <Typography variant="label" className="grow text-center">
+            <Typography
+              variant="label"
+              numberOfLines={3}
+              className="grow text-center">
               {team}
             </Typography>
             {children(side, team)}

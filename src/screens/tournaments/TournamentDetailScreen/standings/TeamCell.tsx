@@ -27,7 +27,10 @@ export function TeamCell({standing, withAvatar, children}: Props): ReactNode {
       </Typography>
       {withAvatar && <TeamAvatar teamId={teamId} size={26} />}
       <View className="flex-1">
-        <Typography tone={entry?.withdrawn ? 'soft' : 'ink'} numberOfLines={1}>
+        <Typography
+          tone={entry?.withdrawn ? 'soft' : 'ink'}
+          numberOfLines={1}
+          className="mr-1.5">
           {entry?.withdrawn && (
             <Typography variant="tag" tone="error">
               {t('standings.withdrawn')}{' '}
