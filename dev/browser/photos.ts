@@ -1,5 +1,5 @@
 import type {Photos} from '../../src/device/photos';
-import {compressToJpeg} from '../../src/device/native/compressToJpeg';
+import {compressPhoto} from '../../src/device/native/compressPhoto';
 
 export const photos: Photos = {
   pick: limit =>
@@ -15,15 +15,16 @@ export const photos: Photos = {
             .slice(0, limit)
             .map(file => ({
               uri: URL.createObjectURL(file),
+              type: file.type,
               fileName: file.name,
             })),
         );
       input.click();
     }),
   async compress(photo) {
-    const uri = await compressToJpeg(photo.uri);
+    const file = await compressPhoto(photo);
     const form = new FormData();
-    form.append('file', await (await fetch(uri)).blob(), photo.fileName);
-    return {uri, form};
+    form.append('file', await (await fetch(file.uri)).blob(), photo.fileName);
+    return {...file, form};
   },
 };

@@ -1,11 +1,15 @@
-export interface PickedPhoto {
+export interface PhotoFile {
   uri: string;
+  /** Its media type, such as image/png. */
+  type: string;
+}
+
+export interface PickedPhoto extends PhotoFile {
   fileName: string;
 }
 
-export interface CompressedPhoto {
-  uri: string;
-  /** Holds the JPEG as `file`, under the name it had when picked. */
+export interface CompressedPhoto extends PhotoFile {
+  /** Holds it as `file`, under the name it had when picked. */
   form: FormData;
 }
 

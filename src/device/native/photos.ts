@@ -1,6 +1,6 @@
 import {launchImageLibrary} from 'react-native-image-picker';
 import type {Photos} from '../photos';
-import {compressToJpeg} from './compressToJpeg';
+import {compressPhoto} from './compressPhoto';
 
 export const photos: Photos = {
   async pick(limit) {
@@ -14,12 +14,14 @@ export const photos: Photos = {
     // Before Android 13, the picker keeps to no limit above one.
     return assets
       .slice(0, limit)
-      .flatMap(({uri, fileName = 'photo.jpg'}) => (uri ? {uri, fileName} : []));
+      .flatMap(({uri, type = '', fileName = 'photo.jpg'}) =>
+        uri ? {uri, type, fileName} : [],
+      );
   },
   async compress(photo) {
-    const uri = await compressToJpeg(photo.uri);
+    const file = await compressPhoto(photo);
     const form = new FormData();
-    form.append('file', {uri, name: photo.fileName, type: 'image/jpeg'});
-    return {uri, form};
+    form.append('file', {...file, name: photo.fileName});
+    return {...file, form};
   },
 };

@@ -48,11 +48,14 @@ export function useUploads(onUploaded: (image: Image) => unknown): Uploads {
   async function send(upload: Upload): Promise<void> {
     const {signal} = upload.cancellation;
     try {
-      const {uri, form} = await photos.compress(upload);
+      const {uri, type, form} = await photos.compress(upload);
       const image = await imagesApi.upload(form, signal, progress =>
         change(upload, {progress}),
       );
-      queryClient.setQueryData(imageKeys.ownCopy(image.id), uri);
+      // Anything else may be transparent, and so unlike the server's copy.
+      if (type === 'image/jpeg') {
+        queryClient.setQueryData(imageKeys.ownCopy(image.id), uri);
+      }
       await onUploaded(image);
       remove(upload);
     } catch (cause) {
