@@ -14,7 +14,13 @@ export async function rememberRejected(
   tx: Transaction,
   id: string,
 ): Promise<void> {
-  const picture = await readCopy(context, id, 'thumbnail');
+  // A lost file must not stop a moderator from removing its image.
+  const picture = await readCopy(context, id, 'thumbnail').catch(
+    (err: unknown) => context.log.warn({err}, 'removed image was unreadable'),
+  );
+  if (!picture) {
+    return;
+  }
   const mirrored = await sharp(picture).flop().toBuffer();
   await insertFingerprints(tx, [await phash(picture), await phash(mirrored)]);
 }
