@@ -1,10 +1,19 @@
 import {execFile} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
+import {rm} from 'node:fs/promises';
 import {promisify} from 'node:util';
 import {accountRoutes} from '@hitoase/contract/accounts';
+import {reportRoutes} from '@hitoase/contract/reports';
 import {appointModerator, openConsole} from '../harness/console';
-import {expectFlag, expectStatus, pendingPicture} from '../harness/images';
+import {
+  approvedPicture,
+  expectFlag,
+  expectStatus,
+  pendingPicture,
+  storedFiles,
+} from '../harness/images';
 import {expect, test} from '../harness/serverTest';
+import {say, startChat} from '../harness/teams';
 
 const DECISION = '/console/images/decision';
 const SIGN_IN = '/console/sign-in';
@@ -52,6 +61,40 @@ test('a moderator reviews flagged images, oldest first, on the record', async ({
     ...['Image taken down', 'By Mio', 'Image rejected', 'By Mio'],
     ...['Image approved', 'By Mio', 'By the operator'],
   ]);
+});
+
+test('a chat image stays out of the console until it is reported', async ({
+  world,
+}) => {
+  const {id, aki, ren, akis} = await startChat(world);
+  const desk = await openConsole(world, await appointModerator(world));
+
+  for (const targetType of ['message', 'image']) {
+    const image = await approvedPicture(world, aki);
+    const message = await say(akis, id, null, {imageId: image.id});
+    const inConsole = async () => [
+      (await desk.get('/console/approved')).text.includes(image.id),
+      (await desk.get(`/console/images/${image.id}/full`)).status,
+    ];
+    expect(await inConsole()).toEqual([false, 404]);
+
+    const targetId = {message, image}[targetType].id;
+    await ren.call(reportRoutes.create, {targetType, targetId, reason: 'spam'});
+
+    expect(await inConsole()).toEqual([true, 200]);
+  }
+});
+
+test('an image whose files are lost can still be rejected', async ({world}) => {
+  const aki = await world.signUp();
+  const image = await pendingPicture(world, aki);
+  await expectFlag(world, image, 'unsure');
+  await Promise.all((await storedFiles(world)).map(file => rm(file)));
+  const desk = await openConsole(world, await appointModerator(world));
+
+  await desk.post(DECISION, {id: image.id, decision: 'reject'});
+
+  await expectStatus(aki, image, 'rejected');
 });
 
 test('nothing happens without the role and the CSRF token', async ({world}) => {

@@ -63,7 +63,7 @@ export function imageReview(context: Context, desk: Desk): Router {
         throw new Refusal('not-found');
       }
       const {id, size} = copyAddress.parse(request.params);
-      await queries.selectUnrejected(db, id);
+      await queries.selectReviewable(db, id);
       const bytes = await readCopy(context, id, size);
       response.type('jpeg').send(bytes);
     });

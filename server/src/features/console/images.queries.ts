@@ -20,6 +20,15 @@ interface ImageUnderReview {
 
 export const FLAGGED = sql`image.status = 'pending' and image.flag is not null`;
 
+/** For `images image`. One in a chat stays private unless flagged or reported. */
+export const APPROVED_FOR_REVIEW = sql`image.status = 'approved' and (
+  image.flag is not null
+  or exists (select from (${usesOf(sql`image.id`)}) used where type <> 'conversation')
+  or image.id in (
+    select coalesce(m.image_id, r.target_id)
+    from reports r left join messages m on m.id = r.target_id
+    where r.author_id = image.uploader_id))`;
+
 const IMAGES = sql`
   select image.id, image.status, image.flag, image.scan, image.hidden, image.created_at,
     uploader.nickname as uploader,
@@ -43,7 +52,7 @@ export const selectApproved = (
   cursor: TimeCursor,
 ): Promise<ImageUnderReview[]> =>
   db.all(sql`
-    ${IMAGES} where image.status = 'approved'
+    ${IMAGES} where ${APPROVED_FOR_REVIEW}
       and strpos(uploader.folded_nickname, fold_nickname(${nickname})) > 0
       ${cursor ? sql`and (image.created_at, image.id) < (${cursor[0]}, ${cursor[1]})` : empty}
     order by image.created_at desc, image.id desc
@@ -52,8 +61,11 @@ export const selectApproved = (
 export const countFlagged = (db: Queryable): Promise<{count: number}> =>
   db.one(sql`select count(*) from images image where ${FLAGGED}`);
 
-export const selectUnrejected = (db: Queryable, id: string): Promise<unknown> =>
-  db.one(sql`select from images where id = ${id} and status <> 'rejected'`);
+export const selectReviewable = (db: Queryable, id: string): Promise<unknown> =>
+  db.one(sql`
+    select from images image
+    where id = ${id} and uploader_id is not null
+      and (status = 'pending' or ${APPROVED_FOR_REVIEW})`);
 
 export const selectUploader = (
   db: Queryable,

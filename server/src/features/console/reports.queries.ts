@@ -7,6 +7,7 @@ import {PAGE_LIMIT} from '../../platform/database/pages';
 import type {Sealed} from '../reports/evidence';
 import type {OpenReport} from '../reports/queries';
 import {dueSoonSince, overdueSince} from './deadlines';
+import {APPROVED_FOR_REVIEW} from './images.queries';
 
 /** The oldest open report on a target, standing for all of them. */
 interface Queued extends Sealed {
@@ -84,5 +85,5 @@ export const selectStoredImages = (
   ids: string[],
 ): Promise<string[]> =>
   db.column(sql`
-    select id from images
-    where id = any(${ids}) and status = 'approved' and uploader_id is not null`);
+    select id from images image
+    where id = any(${ids}) and uploader_id is not null and ${APPROVED_FOR_REVIEW}`);
