@@ -52,6 +52,6 @@ export const imageNoticeKinds = ['image-rejected'] as const;
 export interface ImageServerEvents {
   /** To the uploader. */
   'image:checked': (check: ImageCheck) => void;
-  /** To those looking at an event or team, when its photo appears or goes. */
-  'photos:changed': (change: {imageId: string}) => void;
+  /** The event, team or user with this id has another photo to show. */
+  'photos:changed': (change: {subjectId: string}) => void;
 }

@@ -121,7 +121,7 @@ test('approval shows an image everywhere, until it is taken down', async ({
   await expect.poll(() => socket.heard('message:new')).toHaveLength(1);
   await expect
     .poll(() => socket.heard('photos:changed'))
-    .toContainEqual({imageId: image.id});
+    .toContainEqual({subjectId: aki.id});
   const answers = await look();
   expect(answers.filter(answer => !urlsIn(answer))).toEqual([]);
   const urls = [...new Set(urlsIn(answers))];
@@ -135,10 +135,31 @@ test('approval shows an image everywhere, until it is taken down', async ({
 
   await decide(world, image, 'take-down');
 
+  await expect
+    .poll(() => socket.heard('visibility:changed'))
+    .toEqual([{subjectId: image.id}]);
   expect(String(await look())).not.toContain(image.id);
   for (const url of urls) {
     expect(await statusOf(url, null, cached)).toBe(404);
   }
+});
+
+test("a tournament's viewers hear of a team's new photo, and of its approval", async ({
+  world,
+}) => {
+  const [aki, ren] = [await world.signUp(), await world.signUp()];
+  const {id: teamId} = await formTeam(aki);
+  const {id} = await hostTournament(ren);
+  await aki.call(tournamentRoutes.enter, {id, teamId});
+  const socket = await world.connect(ren);
+  await socket.emitWithAck('room:join', {type: 'tournament', id});
+  const image = await pendingPicture(world, aki);
+
+  await aki.call(teamRoutes.update, {id: teamId, photoId: image.id});
+  await expect.poll(() => socket.heard('photos:changed')).toHaveLength(1);
+
+  await decide(world, image, 'approve');
+  await expect.poll(() => socket.heard('photos:changed')).toHaveLength(2);
 });
 
 test('a URL holds for one viewer, an hour, and while they may see its event', async ({

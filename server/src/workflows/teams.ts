@@ -1,4 +1,5 @@
 import {teamRoutes} from '@hitoase/contract/teams';
+import {teamPhotoChanged} from '../features/images/live';
 import {asOwner} from '../features/teams/members';
 import {selectTeam, type LockedTeam} from '../features/teams/queries';
 import {closeTeam, editTeam} from '../features/teams/service';
@@ -23,6 +24,9 @@ export function mountTeamWorkflows({context, api}: Platform): void {
       await editTeam(tx, team, changes);
       if (changes.name && changes.name !== team.name) {
         await announceTeamName(tx, id);
+      }
+      if (changes.photoId !== undefined && changes.photoId !== team.photoId) {
+        await teamPhotoChanged.announce(tx, {id});
       }
       return selectTeam(tx, viewer, id);
     }),

@@ -5,6 +5,7 @@ import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useRejectedIds} from '../../hooks/images/useImageUpdates';
 import {useUploads} from '../../hooks/images/useUploads';
 import type {SchemaForm} from '../../hooks/useSchemaForm';
 import {useOnline} from '../../store/connection';
@@ -45,7 +46,9 @@ export function PhotoField<Values extends FieldValues, Parsed>({
   const {uploads, pick, retry, remove} = useUploads(image =>
     setImages(others => [...others, image]),
   );
-  const ids = [...images.map(({id}) => id), ...uploads.map(() => UNFINISHED)];
+  const rejectedIds = useRejectedIds();
+  const usable = images.filter(({id}) => !rejectedIds.includes(id));
+  const ids = [...usable.map(({id}) => id), ...uploads.map(() => UNFINISHED)];
   const room = (max ?? 1) - ids.length;
   const uploading = uploads.some(({error}) => !error);
   const reason = uploads.find(({error}) => error)?.error;
@@ -78,7 +81,9 @@ export function PhotoField<Values extends FieldValues, Parsed>({
         {images.map(image => (
           <View key={image.id} className={TILE}>
             <Photo
-              image={image}
+              image={
+                usable.includes(image) ? image : {...image, status: 'rejected'}
+              }
               showsApproval
               className="flex-1 rounded-2xl bg-raised"
             />
@@ -105,7 +110,10 @@ export function PhotoField<Values extends FieldValues, Parsed>({
               'items-center justify-center rounded-2xl border border-dashed border-outline',
               !online && 'opacity-40',
             )}
-            onPress={() => pick(room)}>
+            onPress={() => {
+              setImages(usable);
+              pick(room);
+            }}>
             <Icon glyph={GalleryAdd} size={26} />
           </Touchable>
         )}

@@ -1,9 +1,19 @@
-import {queryClient} from '../../services/queryClient';
+import {useState} from 'react';
 import {useServerEvent} from '../live/useServerEvent';
 import {refetchHolders} from './imageCache';
 
 export function useImageUpdates(): void {
   useServerEvent('image:checked', ({id}) => refetchHolders(id));
-  // Nothing cached names a photo that has only now become visible.
-  useServerEvent('photos:changed', () => queryClient.invalidateQueries());
+  useServerEvent('photos:changed', ({subjectId}) => refetchHolders(subjectId));
+}
+
+/** The ids of the user's images that were rejected while the screen was open. */
+export function useRejectedIds(): string[] {
+  const [ids, setIds] = useState<string[]>([]);
+  useServerEvent('image:checked', ({id, status}) => {
+    if (status === 'rejected') {
+      setIds(others => [...others, id]);
+    }
+  });
+  return ids;
 }

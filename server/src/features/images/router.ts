@@ -2,12 +2,12 @@ import {imageRoutes, UPLOAD_PATH} from '@hitoase/contract/images';
 import type {Limit} from '../../platform/limiter';
 import type {Platform} from '../../platform/platform';
 import {deleteFiles, deleteFilesJob} from './files';
+import {relayImageChanges} from './live';
 import {withUpload} from './multipart';
 import {selectImage} from './queries';
 import {SCAN_LANE, scanImage, scanJob} from './scanning';
 import {pruneImages, storeUpload} from './service';
 import {serveCopy} from './serving';
-import {emitSettled, imageSettled} from './verdicts';
 
 const UPLOAD_LIMIT: Limit = {name: 'uploads', uses: 120, minutes: 60};
 
@@ -29,7 +29,7 @@ export function mountImages(platform: Platform): void {
     serveCopy(platform, request, response),
   );
 
-  topics.on(imageSettled, settled => emitSettled(platform, settled));
+  relayImageChanges(platform);
   jobs.work(
     scanJob,
     ({id}, attempt) => scanImage(context, id, attempt),

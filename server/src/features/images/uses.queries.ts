@@ -28,14 +28,19 @@ export const usesOf = (imageId: Sql | string): Sql => sql`
 export const selectUses = (db: Queryable, id: string): Promise<ImageUse[]> =>
   db.all(usesOf(id));
 
-/** Those who share a team with this team photo or avatar. */
+/** The members of this team, or of this user's teams. */
 export const selectTeammates = (db: Queryable, id: string): Promise<string[]> =>
   db.column(sql`
-    select distinct user_id from memberships where team_id in (
-      select id from teams where photo_id = ${id}
-      union all
-      select m.team_id from memberships m join users u on u.id = m.user_id
-      where u.avatar_id = ${id})`);
+    select distinct user_id from memberships where team_id = ${id}
+      or team_id = any(array(select team_id from memberships where user_id = ${id}))`);
+
+export const selectTournamentsOfTeam = (
+  db: Queryable,
+  teamId: string,
+): Promise<string[]> =>
+  db.column(
+    sql`select tournament_id from team_entries where team_id = ${teamId}`,
+  );
 
 export const deleteUnused = (tx: Transaction): Promise<string[]> =>
   tx.column(sql`

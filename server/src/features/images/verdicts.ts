@@ -2,13 +2,13 @@ import type {NoticeSubject} from '@hitoase/contract/notifications';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {defineJob} from '../../platform/jobs';
-import type {Platform} from '../../platform/platform';
-import {defineTopic} from '../../platform/realtime/topics';
 import {notify} from '../notifications/service';
+import {refreshEveryone} from '../visibility/changes';
 import {deleteFilesJob} from './files';
+import {imageSettled} from './live';
 import {rememberRejected} from './nearCopies';
 import {updateStatus} from './queries';
-import {selectTeammates, selectUses, type ImageUse} from './uses.queries';
+import {selectUses, type ImageUse} from './uses.queries';
 
 const transitions = {
   approve: {from: 'pending', to: 'approved'},
@@ -18,14 +18,6 @@ const transitions = {
 
 export type Decision = keyof typeof transitions;
 export const decisions = Object.keys(transitions) as Decision[];
-
-interface Settled {
-  id: string;
-  uploaderId: string;
-  decision: Decision;
-}
-
-export const imageSettled = defineTopic<Settled>('image-settled');
 
 /** Follows each change of an image's status. Chat works it, for its messages. */
 export const imageSettledJob = defineJob<{id: string}>('image-settled');
@@ -51,7 +43,10 @@ export async function settleImage(
       subject: subjectOf(await selectUses(tx, id)),
     });
   }
-  await imageSettled.announce(tx, {id, decision, ...image});
+  if (from === 'approved') {
+    await refreshEveryone(tx, id);
+  }
+  await imageSettled.announce(tx, {id, status: to, ...image});
   await imageSettledJob.enqueue(tx, {id});
   return true;
 }
@@ -68,23 +63,4 @@ export async function settleAsModerator(
     await rememberRejected(context, tx, id);
   }
   return settled;
-}
-
-export async function emitSettled(
-  {context: {db}, sockets, rooms}: Platform,
-  {id, uploaderId, decision}: Settled,
-): Promise<void> {
-  const status = transitions[decision].to;
-  sockets.emitToUsers([uploaderId], 'image:checked', {id, status});
-  // Nobody else ever knew of an image that was rejected while pending.
-  if (decision === 'reject') {
-    return;
-  }
-  const change = {imageId: id};
-  for (const use of await selectUses(db, id)) {
-    if (use.type === 'event') {
-      rooms.emit({type: 'event', id: use.id}, 'photos:changed', change);
-    }
-  }
-  sockets.emitToUsers(await selectTeammates(db, id), 'photos:changed', change);
 }
