@@ -1,7 +1,9 @@
 import type {ImageCheck} from '@hitoase/contract/images';
 import type {Platform} from '../../platform/platform';
+import {roomName} from '../../platform/realtime/rooms';
 import {defineTopic} from '../../platform/realtime/topics';
 import {
+  selectBlockedWith,
   selectTeammates,
   selectTournamentsOfTeam,
   selectUses,
@@ -28,17 +30,21 @@ export function relayImageChanges({
     }
   }
 
-  async function tellViewers(imageId: string): Promise<void> {
+  // Lists have no room. This is rare: most photos are approved before Save.
+  async function tellLists(eventId: string, hostId: string): Promise<void> {
+    const blocked = await selectBlockedWith(db, hostId);
+    sockets.io.except(blocked.map(id => roomName({type: 'user', id}))).emit('photos:changed', {subjectId: eventId});
+  }
+
+  async function tellViewers(imageId: string, uploaderId: string): Promise<void> {
     for (const {type, id} of await selectUses(db, imageId)) {
-      const change = {subjectId: id};
       if (type === 'event') {
-        // Lists have no room. This is rare: most photos are approved before Save.
-        sockets.io.emit('photos:changed', change);
+await tellLists(id, uploaderId);
       } else if (type !== 'conversation') {
         sockets.emitToUsers(
           await selectTeammates(db, id),
           'photos:changed',
-          change,
+{subjectId: id},
         );
       }
       if (type === 'team') {
@@ -51,7 +57,7 @@ export function relayImageChanges({
   topics.on(imageSettled, async ({id, status, uploaderId}) => {
     sockets.emitToUsers([uploaderId], 'image:checked', {id, status});
     if (status === 'approved') {
-      await tellViewers(id);
+      await tellViewers(id, uploaderId);
     }
   });
 }

@@ -37,14 +37,15 @@ export async function settleImage(
     return false;
   }
   if (to === 'rejected') {
+    const uses = await selectUses(tx, id);
     await deleteFilesJob.enqueue(tx, {ids: [id]});
     await notify(tx, [image.uploaderId], {
       kind: 'image-rejected',
-      subject: subjectOf(await selectUses(tx, id)),
+      subject: subjectOf(uses),
     });
-  }
-  if (from === 'approved') {
-    await refreshEveryone(tx, id);
+    if (from === 'approved' && uses.some(({type}) => type !== 'conversation')) {
+      await refreshEveryone(tx, id);
+    }
   }
   await imageSettled.announce(tx, {id, status: to, ...image});
   await imageSettledJob.enqueue(tx, {id});
