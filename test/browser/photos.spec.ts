@@ -1,10 +1,25 @@
 import {teamRoutes} from '@hitoase/contract/teams';
 import sharp from 'sharp';
-import {button, choose, expect, input, shown, test} from '../harness/browserTest';
+import {
+  button,
+  choose,
+  expect,
+  input,
+  shown,
+  test,
+} from '../harness/browserTest';
 import {hostEvent} from '../harness/events';
-import {decide, drawPicture, pendingPicture, pickPictures} from '../harness/images';
+import {
+  decide,
+  drawPicture,
+  pendingPicture,
+  pickPictures,
+} from '../harness/images';
 
-test('a transparent logo takes the place of a removed photo, on white', async ({world, openApp}) => {
+test('a transparent logo takes the place of a removed photo, on white', async ({
+  world,
+  openApp,
+}) => {
   const aki = await world.signUp();
   const page = await openApp(aki, {path: '/new-team'});
   await input(page, 'Team name').fill('Ueno Pandas');
@@ -13,18 +28,24 @@ test('a transparent logo takes the place of a removed photo, on white', async ({
   await expect(shown(page, /^Removed$/)).toBeVisible();
 
   const buffer = await drawPicture().ensureAlpha(0).png().toBuffer();
-  page.once('filechooser', chooser => chooser.setFiles({name: 'logo.png', mimeType: 'image/png', buffer}));
+  page.once('filechooser', chooser =>
+    chooser.setFiles({name: 'logo.png', mimeType: 'image/png', buffer}),
+  );
   await button(page, 'Add photo').click();
   await expect(shown(page, /^Approved$/)).toBeVisible();
   await button(page, 'Save').click();
-  await expect(button(page, 'Save')).toBeHidden();
 
-  const [{photo}] = (await aki.call(teamRoutes.mine)).items;
+  const myTeams = async () => (await aki.call(teamRoutes.mine)).items;
+  await expect.poll(myTeams).toHaveLength(1);
+  const [{photo}] = await myTeams();
   const served = sharp(await (await fetch(photo.url)).arrayBuffer());
   expect(new Set(await served.raw().toBuffer())).toEqual(new Set([255]));
 });
 
-test('the list of events gains and loses a photo with no refresh', async ({world, openApp}) => {
+test('the list of events gains and loses a photo with no refresh', async ({
+  world,
+  openApp,
+}) => {
   const aki = await world.signUp();
   const image = await pendingPicture(world, aki);
   const {title} = await hostEvent(aki, {photoIds: [image.id]});

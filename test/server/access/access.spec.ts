@@ -143,7 +143,10 @@ test('every server event reaches only the outsiders who may hear it', async ({
   await say(owner.socket, team.conversationId, 'Private words');
   await owner.call(chatRoutes.update, {id: team.conversationId, muted: true});
   const late = await pendingPicture(world, owner);
-  await owner.call(eventRoutes.edit, {id: event.id, photoIds: [photo.id, late.id]});
+  await owner.call(eventRoutes.edit, {
+    id: event.id,
+    photoIds: [photo.id, late.id],
+  });
   await decide(world, late, 'approve');
   await decide(world, chatPhoto, 'take-down');
   await world.signUp('Friend', {inviteCode: owner.inviteCode});

@@ -33,19 +33,22 @@ export function relayImageChanges({
   // Lists have no room. This is rare: most photos are approved before Save.
   async function tellLists(eventId: string, hostId: string): Promise<void> {
     const blocked = await selectBlockedWith(db, hostId);
-    sockets.io.except(blocked.map(id => roomName({type: 'user', id}))).emit('photos:changed', {subjectId: eventId});
+    sockets.io
+      .except(blocked.map(id => roomName({type: 'user', id})))
+      .emit('photos:changed', {subjectId: eventId});
   }
 
-  async function tellViewers(imageId: string, uploaderId: string): Promise<void> {
+  async function tellViewers(
+    imageId: string,
+    uploaderId: string,
+  ): Promise<void> {
     for (const {type, id} of await selectUses(db, imageId)) {
       if (type === 'event') {
-await tellLists(id, uploaderId);
+        await tellLists(id, uploaderId);
       } else if (type !== 'conversation') {
-        sockets.emitToUsers(
-          await selectTeammates(db, id),
-          'photos:changed',
-{subjectId: id},
-        );
+        sockets.emitToUsers(await selectTeammates(db, id), 'photos:changed', {
+          subjectId: id,
+        });
       }
       if (type === 'team') {
         await tellTournaments(id);

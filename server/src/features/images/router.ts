@@ -12,7 +12,7 @@ import {serveCopy} from './serving';
 const UPLOAD_LIMIT: Limit = {name: 'uploads', uses: 120, minutes: 60};
 
 export function mountImages(platform: Platform): void {
-  const {context, api, topics, jobs} = platform;
+  const {context, api, jobs} = platform;
 
   api.router.post(UPLOAD_PATH, async (request, response) => {
     const viewer = await api.identify(request);

@@ -34,7 +34,10 @@ export const selectTeammates = (db: Queryable, id: string): Promise<string[]> =>
     select distinct user_id from memberships where team_id = ${id}
       or team_id = any(array(select team_id from memberships where user_id = ${id}))`);
 
-export const selectBlockedWith = (db: Queryable, userId: string): Promise<string[]> =>
+export const selectBlockedWith = (
+  db: Queryable,
+  userId: string,
+): Promise<string[]> =>
   db.column(sql`
     select blocked_id from blocks where blocker_id = ${userId}
     union select blocker_id from blocks where blocked_id = ${userId}`);
