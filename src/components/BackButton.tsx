@@ -1,19 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useMyId} from '../store/session';
+import {useGoBack} from '../hooks/useGoBack';
 import {IconButton} from './IconButton';
 
 export function BackButton({variant}: {variant?: 'card' | 'page'}): ReactNode {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const first = useMyId() ? 'Tabs' : 'SignIn';
-  // A screen that a link opened has nothing under it.
-  const goBack = (): void =>
-    navigation.canGoBack()
-      ? navigation.goBack()
-      : navigation.reset({routes: [{name: first}]});
+  const goBack = useGoBack();
   return (
     <IconButton
       icon={ArrowLeft2}

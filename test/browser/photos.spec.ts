@@ -34,10 +34,9 @@ test('a transparent logo takes the place of a removed photo, on white', async ({
   await button(page, 'Add photo').click();
   await expect(shown(page, /^Approved$/)).toBeVisible();
   await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
 
-  const myTeams = async () => (await aki.call(teamRoutes.mine)).items;
-  await expect.poll(myTeams).toHaveLength(1);
-  const [{photo}] = await myTeams();
+  const [{photo}] = (await aki.call(teamRoutes.mine)).items;
   const served = sharp(await (await fetch(photo.url)).arrayBuffer());
   expect(new Set(await served.raw().toBuffer())).toEqual(new Set([255]));
 });

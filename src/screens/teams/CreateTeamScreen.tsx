@@ -1,5 +1,4 @@
 import {TEAM_NAME_MAX, teamRoutes} from '@hitoase/contract/teams';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormScreen} from '../../components/form/FormScreen';
@@ -8,11 +7,12 @@ import {PhotoField} from '../../components/form/PhotoField';
 import {SelectField} from '../../components/form/SelectField';
 import {TextField} from '../../components/form/TextField';
 import {useCreateTeam} from '../../hooks/teams/useTeamActions';
+import {useGoBack} from '../../hooks/useGoBack';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 
 export function CreateTeamScreen(): ReactNode {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const sports = useSportOptions();
   const create = useCreateTeam();
   const form = useSchemaForm(
@@ -20,7 +20,7 @@ export function CreateTeamScreen(): ReactNode {
     {name: ''},
     async team => {
       await create.attempt(team);
-      navigation.goBack();
+      goBack();
     },
   );
 
