@@ -126,10 +126,12 @@ export const eventRoutes = {
     method: 'post',
     path: '/events',
     status: 201,
-    input: eventFields.refine(({startsAt, endsAt}) => endsAt > startsAt, {
-      path: ['endsAt'],
-      error: 'endsBeforeStart',
-    }),
+    input: eventFields
+      .extend({clientId: id.optional()})
+      .refine(({startsAt, endsAt}) => endsAt > startsAt, {
+        path: ['endsAt'],
+        error: 'endsBeforeStart',
+      }),
     output: returns<EventDetail>(),
   },
   read: {

@@ -63,7 +63,7 @@ export const teamRoutes = {
     method: 'post',
     path: '/teams',
     status: 201,
-    input: teamFields,
+    input: teamFields.extend({clientId: id.optional()}),
     output: returns<TeamDetail>(),
   },
   mine: {method: 'get', path: '/me/teams', output: returns<Page<Team>>()},

@@ -171,7 +171,7 @@ export const tournamentRoutes = {
     method: 'post',
     path: '/tournaments',
     status: 201,
-    input: tournamentFields,
+    input: tournamentFields.extend({clientId: id.optional()}),
     output: returns<Tournament>(),
   },
   read: {

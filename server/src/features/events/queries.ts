@@ -66,14 +66,17 @@ const fieldValues = (event: EventFields): Sql => sql`
   ${event.levelNote}, ${event.ageNote}, ${event.description},
   ${event.hostTeamId}`;
 
+export type NewEvent = EventFields & {id?: string; tournamentId?: string};
+
 export const insertEvent = (
   tx: Transaction,
   hostId: string,
-  event: EventFields & {tournamentId?: string},
+  event: NewEvent,
 ): Promise<{id: string}> =>
   tx.one(sql`
-    insert into events (host_id, tournament_id, created_at, ${fieldColumns})
-    values (${hostId}, ${event.tournamentId}, ${tx.now}, ${fieldValues(event)})
+    insert into events (id, host_id, tournament_id, created_at, ${fieldColumns})
+    values (coalesce(${event.id}, gen_random_uuid()), ${hostId},
+      ${event.tournamentId}, ${tx.now}, ${fieldValues(event)})
     returning id`);
 
 /** A new start is owed its own reminder. */

@@ -6,6 +6,7 @@ import {
 } from '@hitoase/contract/events';
 import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
+import {createOnce} from '../../platform/createOnce';
 import type {Transaction} from '../../platform/database/database';
 import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
@@ -68,7 +69,7 @@ async function tellEntrants(
 export async function publishEvent(
   tx: Transaction,
   hostId: string,
-  event: EventFields & {tournamentId?: string},
+  event: queries.NewEvent,
 ): Promise<string> {
   rules.assertFutureStart(event.startsAt, tx.now);
   await assertOwnsTeam(tx, hostId, event);
