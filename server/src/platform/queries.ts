@@ -12,6 +12,12 @@ export type Effect = Sql;
 export const notifyChannel = (json: string): Effect =>
   sql`pg_notify(${CHANNEL}, ${json})`;
 
+export const notifyChannelOfAll = (
+  db: Queryable,
+  jsons: string[],
+): Promise<number> =>
+  db.run(sql`select pg_notify(${CHANNEL}, unnest(${jsons}::text[]))`);
+
 export const addJob = (name: string, json: string): Effect =>
   sql`graphile_worker.add_job(${name}, ${json}::json)`;
 

@@ -2,7 +2,13 @@ import AsyncLock from 'async-lock';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import type {Queryable} from '../database/database';
-import {LISTEN, notifyChannel, perform, type Effect} from '../queries';
+import {
+  LISTEN,
+  notifyChannel,
+  notifyChannelOfAll,
+  perform,
+  type Effect,
+} from '../queries';
 
 /** Ids only, under 8 kB: each process loads what changed for itself. */
 interface Announcement {
@@ -13,6 +19,7 @@ interface Announcement {
 export interface Topic<Payload extends Announcement> {
   name: string;
   announce(tx: Queryable, payload: Payload): Promise<unknown>;
+  announceAll(tx: Queryable, payloads: Payload[]): Promise<unknown>;
   /** For a write that is a single statement. */
   announcing(payload: Payload): Effect;
 }
@@ -20,12 +27,14 @@ export interface Topic<Payload extends Announcement> {
 export function defineTopic<Payload extends Announcement = Announcement>(
   name: string,
 ): Topic<Payload> {
+  const encode = (payload: Payload): string => JSON.stringify([name, payload]);
   const announcing = (payload: Payload): Effect =>
-    notifyChannel(JSON.stringify([name, payload]));
+    notifyChannel(encode(payload));
   return {
     name,
     announcing,
     announce: (tx, payload) => perform(tx, announcing(payload)),
+    announceAll: (tx, payloads) => notifyChannelOfAll(tx, payloads.map(encode)),
   };
 }
 
