@@ -2,6 +2,7 @@ import type {EventDetail} from '@hitoase/contract/events';
 import {eventsApi} from '../../services/eventsApi';
 import {queryClient} from '../../services/queryClient';
 import {useAction, type ActionOf} from '../useAction';
+import {useCreation} from '../useCreation';
 import {eventKeys, refetchEvents} from './eventCache';
 
 function keepEvent(event: EventDetail): void {
@@ -10,7 +11,7 @@ function keepEvent(event: EventDetail): void {
 }
 
 export const useCreateEvent = (): ActionOf<typeof eventsApi.create> =>
-  useAction(eventsApi.create, keepEvent);
+  useCreation(eventsApi.create, keepEvent);
 
 export const useEditEvent = (): ActionOf<typeof eventsApi.edit> =>
   useAction(eventsApi.edit, keepEvent);

@@ -1,9 +1,10 @@
 import {teamsApi} from '../../services/teamsApi';
 import {useAction, type ActionOf} from '../useAction';
+import {useCreation} from '../useCreation';
 import {keepTeam, refetchTeams} from './teamCache';
 
 export const useCreateTeam = (): ActionOf<typeof teamsApi.create> =>
-  useAction(teamsApi.create, keepTeam);
+  useCreation(teamsApi.create, keepTeam);
 
 export const useUpdateTeam = (): ActionOf<typeof teamsApi.update> =>
   useAction(teamsApi.update, keepTeam);

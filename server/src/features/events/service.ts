@@ -79,15 +79,16 @@ export async function publishEvent(
   return id;
 }
 
-export const createEvent = (
-  {db}: Context,
+export async function createEvent(
+  context: Context,
   viewer: Viewer,
-  event: EventFields,
-): Promise<EventDetail> =>
-  db.transaction(async tx => {
-    const id = await publishEvent(tx, viewer.id, event);
-    return queries.selectEvent(tx, viewer, id, tx.now);
-  });
+  event: Input<typeof eventRoutes.create>,
+): Promise<EventDetail> {
+  const id = await createOnce(context, viewer.id, event, (tx, newId) =>
+    publishEvent(tx, viewer.id, {...event, id: newId}),
+  );
+  return readEvent(context, viewer, id);
+}
 
 export const editEvent = (
   context: Context,

@@ -26,13 +26,13 @@ export const teamColumns = (viewer: Viewer): Sql => sql`
 
 export const insertTeam = (
   tx: Transaction,
+  id: string,
   ownerId: string,
   {name, sport, photoId}: TeamFields,
-): Promise<{id: string}> =>
-  tx.one(sql`
-    insert into teams (owner_id, name, sport, photo_id, created_at)
-    values (${ownerId}, ${name}, ${sport}, ${photoId}, ${tx.now})
-    returning id`);
+): Promise<number> =>
+  tx.run(sql`
+    insert into teams (id, owner_id, name, sport, photo_id, created_at)
+    values (${id}, ${ownerId}, ${name}, ${sport}, ${photoId}, ${tx.now})`);
 
 export const updateTeam = (
   tx: Transaction,

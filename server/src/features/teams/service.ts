@@ -1,5 +1,7 @@
-import type {TeamDetail, TeamFields} from '@hitoase/contract/teams';
+import type {Input} from '@hitoase/contract/route';
+import type {TeamDetail, TeamFields, teamRoutes} from '@hitoase/contract/teams';
 import type {Context} from '../../platform/context';
+import {createOnce} from '../../platform/createOnce';
 import type {Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {deleteTeamChat, insertTeamChat} from '../chat/members.queries';
@@ -10,18 +12,19 @@ import {addMember, dropMembers, teamChanged} from './members';
 import {selectMemberIds} from './members.queries';
 import * as queries from './queries';
 
-export const createTeam = (
-  {db}: Context,
+export async function createTeam(
+  context: Context,
   viewer: Viewer,
-  team: TeamFields,
-): Promise<TeamDetail> =>
-  db.transaction(async tx => {
+  team: Input<typeof teamRoutes.create>,
+): Promise<TeamDetail> {
+  const id = await createOnce(context, viewer.id, team, async (tx, newId) => {
     await attachImages(tx, viewer.id, team.photoId ? [team.photoId] : []);
-    const {id} = await queries.insertTeam(tx, viewer.id, team);
-    await insertTeamChat(tx, id);
-    await addMember(tx, id, viewer.id, 'team-created');
-    return queries.selectTeam(tx, viewer, id);
+    await queries.insertTeam(tx, newId, viewer.id, team);
+    await insertTeamChat(tx, newId);
+    await addMember(tx, newId, viewer.id, 'team-created');
   });
+  return queries.selectTeam(context.db, viewer, id);
+}
 
 export async function editTeam(
   tx: Transaction,

@@ -92,9 +92,10 @@ export const selectOrganiser = (
 
 export const insertTournament = (
   tx: Transaction,
+  id: string,
   format: TournamentFormat,
-): Promise<{id: string}> =>
-  tx.one(sql`insert into tournaments (format) values (${format}) returning id`);
+): Promise<number> =>
+  tx.run(sql`insert into tournaments (id, format) values (${id}, ${format})`);
 
 /** The user's own come first, from any region; then the most recently active. */
 export const selectLive = (

@@ -1,10 +1,12 @@
+import type {Input} from '@hitoase/contract/route';
 import type {
   Tournament,
   TournamentChange,
-  TournamentFields,
+  tournamentRoutes,
   TournamentState,
 } from '@hitoase/contract/tournaments';
 import type {Context, Site} from '../../platform/context';
+import {createOnce} from '../../platform/createOnce';
 import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
@@ -32,13 +34,14 @@ export const readTournament = (
 export async function createTournament(
   context: Context,
   viewer: Viewer,
-  {name, format, maxTeams, venue, ...shared}: TournamentFields,
+  form: Input<typeof tournamentRoutes.create>,
 ): Promise<Tournament> {
-  const id = await context.db.transaction(async tx => {
-    const {id: tournamentId} = await insertTournament(tx, format);
+  const {name, format, maxTeams, venue, ...shared} = form;
+  const id = await createOnce(context, viewer.id, form, async (tx, newId) => {
+    await insertTournament(tx, newId, format);
     await publishEvent(tx, viewer.id, {
       ...shared,
-      tournamentId,
+      tournamentId: newId,
       title: name,
       endsAt: endOf(shared),
       venueName: venue,
@@ -47,7 +50,6 @@ export async function createTournament(
       genderCondition: 'any',
       description: '',
     });
-    return tournamentId;
   });
   return readTournament(context, viewer, id);
 }
