@@ -14,7 +14,6 @@ import {refreshEveryone} from '../features/visibility/changes';
 import type {Transaction} from '../platform/database/database';
 import {onlyPage} from '../platform/database/pages';
 import type {Platform} from '../platform/platform';
-import {Refusal} from '../platform/refusal';
 import {deleteTeam} from './teams';
 
 async function leaveTeams(tx: Transaction, userId: string): Promise<void> {

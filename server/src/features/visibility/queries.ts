@@ -5,12 +5,22 @@ import type {Viewer} from '../../platform/viewer';
 
 type Id = Sql | string | null;
 
+// One viewer's blocks are hashed once. As a join, which is planned for the few
+// blocks that most people have, they would all be read again for every row.
+const noBlock = (viewerId: Id, userId: Id): Sql =>
+  typeof viewerId === 'string'
+    ? sql`(${userId} in (
+        select blocked_id from blocks where blocker_id = ${viewerId}
+        union all
+        select blocker_id from blocks where blocked_id = ${viewerId})) is not true`
+    : sql`not exists (select from blocks
+        where blocker_id = ${viewerId} and blocked_id = ${userId})
+      and not exists (select from blocks
+        where blocked_id = ${viewerId} and blocker_id = ${userId})`;
+
 /** Neither has blocked the other, and the user is not suspended. */
 export const seesUser = (viewerId: Id, userId: Id): Sql => sql`(
-  not exists (select from blocks
-    where blocker_id = ${viewerId} and blocked_id = ${userId})
-  and not exists (select from blocks
-    where blocked_id = ${viewerId} and blocker_id = ${userId})
+  ${noBlock(viewerId, userId)}
   and not exists (select from users suspended
     where suspended.id = ${userId} and suspended.status = 'suspended'))`;
 
