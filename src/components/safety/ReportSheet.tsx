@@ -3,7 +3,7 @@ import {
   reportReasons,
   reportRoutes,
 } from '@hitoase/contract/reports';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useReport} from '../../hooks/safety/useReport';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
@@ -16,6 +16,8 @@ import {TextField} from '../form/TextField';
 import {Sheet} from '../sheets/Sheet';
 import {OfflineBanner} from '../states/OfflineBanner';
 
+const answers = reportRoutes.create.input.pick({reason: true, note: true});
+
 export function ReportSheet({
   kind,
   id,
@@ -23,19 +25,16 @@ export function ReportSheet({
 }: SheetState & Reportable): ReactNode {
   const {t} = useTranslation();
   const report = useReport();
-  const form = useSchemaForm(
-    reportRoutes.create.input,
-    {
-      targetType: kind === 'tournament' ? 'event' : kind,
-      targetId: id,
-      note: '',
-    },
-    async values => {
-      await report.attempt(values);
-      sheet.onClose();
-      showToast(t('reporting.sent'));
-    },
-  );
+  const form = useSchemaForm(answers, {note: ''}, async values => {
+    const targetType = kind === 'tournament' ? 'event' : kind;
+    await report.attempt({...values, targetType, targetId: id});
+    sheet.onClose();
+    showToast(t('reporting.sent'));
+  });
+  // What was typed outlasts closing the sheet, until something else is reported.
+  const {reset} = form;
+  useEffect(() => reset(), [id, reset]);
+
   return (
     <Sheet
       {...sheet}

@@ -14,9 +14,7 @@ export function SafetySheets(): ReactNode {
   return (
     <>
       {person && <PersonSheet {...stateOf('person')} person={person} />}
-      {reported && (
-        <ReportSheet key={reported.id} {...stateOf('report')} {...reported} />
-      )}
+      {reported && <ReportSheet {...stateOf('report')} {...reported} />}
     </>
   );
 }
