@@ -34,7 +34,9 @@ test("acceptance 9: signing up with Aki's code earns her Inviter", async ({
   await button(akis, /^Badges/).click();
   await expect(shown(akis, '2 of 21 earned')).toBeVisible();
   await expect(button(akis, /^Inviter \d+ \w+ \d{4}$/)).toBeVisible();
-  await expect(button(akis, 'Connector Invite 5 friends 1/5')).toBeVisible();
+  await expect(
+    button(akis, 'Connector 5 friends sign up with your code 1/5'),
+  ).toBeVisible();
   await expect(button(akis, /\d\/\d+$/)).toHaveCount(19);
   await expect
     .poll(async () => (await badgesOf(aki)).filter(({isNew}) => isNew))

@@ -37,7 +37,7 @@ test('a newcomer has 21 badges to earn, named in both languages', async ({
   expect(badges.slice(0, 3)).toMatchObject([
     {name: 'Pioneer', earnedAt: aki.createdAt, isNew: true},
     {name: 'Inviter', earnedAt: null, isNew: false},
-    {condition: 'Invite 5 friends', progress: 0, goal: 5},
+    {condition: '5 friends sign up with your code', progress: 0, goal: 5},
   ]);
 
   await aki.call(badgeRoutes.markSeen, {code: 'pioneer'});

@@ -62,7 +62,10 @@ test('one save sends one notice that says what changed', async ({world}) => {
         kind: 'event-changed',
         body: 'New time: Fri 6 Mar 20:00 – 22:00\nNew fee: ¥1,500',
       },
-      {kind: 'event-changed', body: 'New venue: Komazawa Gymnasium'},
+      {
+        kind: 'event-changed',
+        body: 'Venue updated: Komazawa Gymnasium (see the map)',
+      },
     ]);
   }
 });
