@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
-import {useEffect, useRef, type ReactNode} from 'react';
+import {memo, useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -47,6 +47,13 @@ const Handle = (): ReactNode => (
   </View>
 );
 
+// A modal that renders just as it finishes closing is put back off screen for
+// good, where a screen reader still finds it.
+const FrozenWhileClosed = memo(
+  ({children}: {open: boolean; children: ReactNode}): ReactNode => children,
+  (_, {open}) => !open,
+);
+
 /** As tall as its content, up to nearly the whole screen. */
 export function Sheet({
   open,
@@ -58,6 +65,10 @@ export function Sheet({
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
+  const latest = useRef({open, onClose});
+  useEffect(() => {
+    latest.current = {open, onClose};
+  });
 
   useAndroidBack(open, onClose);
   useEffect(() => {
@@ -70,44 +81,46 @@ export function Sheet({
   }, [open]);
 
   return (
-    <BottomSheetModal
-      ref={modal}
-      onDismiss={() => open && onClose()}
-      stackBehavior="push"
-      topInset={top + TOP_GAP}
-      keyboardBlurBehavior="restore"
-      animationConfigs={MOTION}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel=""
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="gap-3 px-5"
-          style={{paddingBottom: bottom + GUTTER}}>
-          <View>
-            <View className="flex-row items-center">
-              <Typography role="heading" variant="heading" className="flex-1">
-                {title}
-              </Typography>
-              <IconButton
-                icon={CloseCircle}
-                variant="plain"
-                label={t('actions.close')}
-                onPress={onClose}
-                className="-mr-2.5"
-              />
+    <FrozenWhileClosed open={open}>
+      <BottomSheetModal
+        ref={modal}
+        onDismiss={() => latest.current.open && latest.current.onClose()}
+        stackBehavior="push"
+        topInset={top + TOP_GAP}
+        keyboardBlurBehavior="restore"
+        animationConfigs={MOTION}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel=""
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            className="gap-3 px-5"
+            style={{paddingBottom: bottom + GUTTER}}>
+            <View>
+              <View className="flex-row items-center">
+                <Typography role="heading" variant="heading" className="flex-1">
+                  {title}
+                </Typography>
+                <IconButton
+                  icon={CloseCircle}
+                  variant="plain"
+                  label={t('actions.close')}
+                  onPress={onClose}
+                  className="-mr-2.5"
+                />
+              </View>
+              {message ? <Typography tone="soft">{message}</Typography> : null}
             </View>
-            {message ? <Typography tone="soft">{message}</Typography> : null}
+            {children}
           </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+    </FrozenWhileClosed>
   );
 }
