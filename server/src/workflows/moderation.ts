@@ -44,20 +44,19 @@ const tellAuthor = (
   });
 
 /** This closes a tournament's spectator pages too. */
-async function closeRooms(
+const closeRooms = (
   tx: Transaction,
   events: queries.PublicEvent[],
-): Promise<void> {
-  for (const {id, tournamentId, goingAhead} of events) {
-    // Nothing more is sent to the room of an event that is over.
-    if (goingAhead) {
-      await accessChanged.announce(tx, {type: 'event', id});
-    }
-    if (tournamentId) {
-      await accessChanged.announce(tx, {type: 'tournament', id: tournamentId});
-    }
-  }
-}
+): Promise<unknown> =>
+  accessChanged.announceAll(
+    tx,
+    events.flatMap(({id, tournamentId}) => [
+      {type: 'event', id},
+      ...(tournamentId
+        ? [{type: 'tournament', id: tournamentId} as const]
+        : []),
+    ]),
+  );
 
 async function impose(tx: Transaction, measure: Measure): Promise<boolean> {
   const {type, id} = measure;

@@ -11,10 +11,9 @@ export async function refreshViewers(
   tx: Transaction,
   userIds: string[],
 ): Promise<void> {
-  for (const id of userIds) {
-    await accessChanged.announce(tx, {type: 'user', id});
-    await viewerChanged.announce(tx, {id});
-  }
+  const users = userIds.map(id => ({type: 'user', id}) as const);
+  await accessChanged.announceAll(tx, users);
+  await viewerChanged.announceAll(tx, users);
 }
 
 /** Every open app refetches, and drops its copies of a person, event or image. */
