@@ -48,6 +48,7 @@ export const reportRoutes = {
 export const reportRefusals = {
   'report-own': 400,
   'already-reported': 409,
+  'own-case': 403,
 } as const;
 
 export const reportNoticeKinds = [

@@ -51,8 +51,9 @@ export async function seedImages(
   await changeRole(context, moderatorLogin, 'grant');
   const upsideDown = drawCourt('tennis').flip();
   const removedId = await upload(people.lucas, upsideDown);
+  const moderator = {...people.misaki, recusedId: null};
   for (const decision of ['reject', 'take-down'] as const) {
-    await decideImage(context, people.misaki.id, removedId, decision);
+    await decideImage(context, moderator, removedId, decision);
   }
   await people.lucas.call(accountRoutes.update, {
     avatarId: await upload(people.lucas, upsideDown),

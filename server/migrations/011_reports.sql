@@ -18,9 +18,11 @@ create table reports (
   -- What Hide acts on: the target, or the photo that a reported user had.
   content_id uuid,
   reason text not null,
-  -- Both are erased 30 days after the report is resolved.
+  -- These three are erased 30 days after the report is resolved.
   sealed_note bytea,
   sealed_evidence bytea,
+  -- The evidence's images, which are kept even if nothing shows them any more.
+  image_ids uuid[],
   status text not null default 'open' check (status in ('open', 'actioned', 'dismissed')),
   decision_id uuid references audit_log,
   -- The moderators have been mailed that it is due soon.

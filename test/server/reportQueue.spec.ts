@@ -1,8 +1,14 @@
+import {accountRoutes} from '@hitoase/contract/accounts';
 import {eventRoutes} from '@hitoase/contract/events';
 import {teamRoutes} from '@hitoase/contract/teams';
 import {appointModerator} from '../harness/console';
 import {hostEvent, noticesOf, signUpMany} from '../harness/events';
-import {expectFlag, pendingPicture} from '../harness/images';
+import {
+  approvedPicture,
+  expectFlag,
+  pendingPicture,
+  storedFiles,
+} from '../harness/images';
 import {openDesk, report, wordsOf} from '../harness/reports';
 import {expect, test} from '../harness/serverTest';
 import {say, startChat} from '../harness/teams';
@@ -123,6 +129,27 @@ test('a report keeps the text as it was, encrypted, until 30 days after its end'
   expect(erased).not.toMatch(/Cheap|Sells/);
 });
 
+test('a reported photo that its uploader removes stays as evidence, for as long', async ({
+  world,
+}) => {
+  const [aki, ren] = await signUpMany(world, 2);
+  const image = await approvedPicture(world, aki);
+  await aki.call(accountRoutes.update, {avatarId: image.id});
+  const filed = await report(ren, 'user', aki);
+  await aki.call(accountRoutes.update, {avatarId: null});
+  world.clock.advance({days: 2});
+  await world.sweep();
+  const desk = await openDesk(world);
+
+  expect((await desk.get(`/console/images/${image.id}/full`)).status).toBe(200);
+
+  await desk.rule(filed, 'suspend');
+  world.clock.advance({days: 30});
+  await expect
+    .poll(() => world.sweep().then(() => storedFiles(world)))
+    .toEqual([]);
+});
+
 test('of a chat, the page shows the reported message only', async ({world}) => {
   const {id, ren, akis} = await startChat(world);
   await say(akis, id, 'Said before');
@@ -217,16 +244,38 @@ test('no ruling or undoing works without the role and the CSRF token', async ({
   expect(await desk.read('audit?inForce=true')).toContain('Account suspended');
 });
 
-test('a reported moderator learns no names, and a report outlives both accounts', async ({
+test('a moderator leaves what is about them to a colleague', async ({
+  world,
+}) => {
+  const aki = await world.signUp();
+  const [mio, ken] = [await openDesk(world), await openDesk(world)];
+  const filed = await report(aki, 'event', await hostEvent(mio.moderator));
+  const {id} = await pendingPicture(world, mio.moderator);
+  const expectRefused = async answer =>
+    expect((await answer).text).toContain('left to another moderator');
+
+  expect(await mio.read('reports')).toMatch(/Open 0.+No open reports/);
+  await expectRefused(mio.get(`/console/reports/${filed.id}`));
+  await expectRefused(mio.rule(filed, 'dismiss'));
+  await expectRefused(
+    mio.post('/console/images/decision', {id, decision: 'approve'}),
+  );
+  expect((await ken.rule(filed, 'hide')).text).toContain('Hidden,');
+  await expectRefused(mio.undo());
+  expect((await ken.undo()).text).toContain('Undone.');
+});
+
+test('the only moderator, if reported, learns no names, and a report outlives both accounts', async ({
   world,
 }) => {
   const aki = await world.signUp('Aki');
-  const [mio, ken] = [await openDesk(world, 'Mio'), await openDesk(world)];
+  const mio = await openDesk(world, 'Mio');
   const filed = await report(aki, 'user', mio.moderator, {note: 'Rude to me'});
 
   expect(await mio.read(`reports/${filed.id}`)).not.toMatch(/Aki|Rude|Suspend/);
   expect((await mio.rule(filed, 'suspend')).status).toBe(403);
 
+  const ken = await openDesk(world);
   await world.pool.query('delete from users where id <> $1', [
     ken.moderator.id,
   ]);

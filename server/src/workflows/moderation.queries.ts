@@ -1,5 +1,6 @@
 import sql, {type Sql} from 'sql-template-tag';
 import type {Measure} from '../features/console/audit.queries';
+import {usesOf} from '../features/images/uses.queries';
 import {seesEvent} from '../features/visibility/queries';
 import type {Transaction} from '../platform/database/database';
 
@@ -25,9 +26,10 @@ const updates = {
   message: (id, hidden) => sql`
     update messages set hidden = ${hidden} where id = ${id} and hidden <> ${hidden}
     returning sender_id as author_id`,
+  // One that has been replaced has no place to come back to.
   image: (id, hidden) => sql`
     update images set hidden = ${hidden} where id = ${id} and hidden <> ${hidden}
-      and status = 'approved'
+      and status = 'approved' and (${hidden} or exists (${usesOf(id)}))
     returning uploader_id as author_id`,
   user: (id, hidden) => sql`
     update users set status = ${hidden ? 'suspended' : 'active'}

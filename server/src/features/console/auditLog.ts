@@ -20,7 +20,7 @@ export function auditLog(
     return {...asked, ...pageByTime(entries, ({createdAt}) => createdAt)};
   });
   const undo = desk.form(async ({body}, moderator) => {
-    const order = {...notedForm.parse(body), moderatorId: moderator.id};
+    const order = {...notedForm.parse(body), moderator};
     return `/console/audit?outcome=${await undoMeasure(context, enforcer, order)}`;
   });
 

@@ -30,9 +30,9 @@ export function createDesk(context: Context): Desk {
         : response.redirect(303, '/console/sign-in');
     };
 
-  async function loadWaiting(): Promise<object> {
+  async function loadWaiting(moderator: Moderator): Promise<object> {
     const now = context.clock.now();
-    const tallies = await countReports(context.db, now);
+    const tallies = await countReports(context.db, moderator, now);
     const {count: flagged} = await countFlagged(context.db);
     return {
       tallies,
@@ -49,7 +49,7 @@ export function createDesk(context: Context): Desk {
           moderator,
           csrfToken: csrfTokenFor(context, response),
           noteMax: NOTE_MAX,
-          ...(await loadWaiting()),
+          ...(await loadWaiting(moderator)),
           ...(await load(response.req, moderator)),
         }),
       ),

@@ -10,6 +10,8 @@ import {insertAuditEntry} from './audit.queries';
 import type {Desk} from './desk';
 import {listQuery} from './forms';
 import * as queries from './images.queries';
+import {assertImpartial} from './measures';
+import type {Moderator} from './queries';
 import {moderatorOf} from './sessions';
 
 const decisionForm = byId.extend({decision: z.enum(decisions)});
@@ -17,18 +19,20 @@ const decisionForm = byId.extend({decision: z.enum(decisions)});
 /** False if another decision came first. */
 export const decideImage = (
   context: Context,
-  moderatorId: string,
+  moderator: Moderator,
   id: string,
   decision: Decision,
 ): Promise<boolean> =>
   context.db.transaction(async tx => {
     const settled = await settleAsModerator(context, tx, id, decision);
     if (settled) {
+      const {userId} = await queries.selectUploader(tx, id);
+      assertImpartial(moderator, userId);
       await insertAuditEntry(tx, {
-        moderatorId,
+        moderatorId: moderator.id,
         action: `image.${decision}`,
         targetId: id,
-        ...(await queries.selectUploader(tx, id)),
+        userId,
       });
     }
     return settled;
@@ -49,7 +53,7 @@ export function imageReview(context: Context, desk: Desk): Router {
   });
   const decide = desk.form(async (request, moderator) => {
     const {id, decision} = decisionForm.parse(request.body);
-    const settled = await decideImage(context, moderator.id, id, decision);
+    const settled = await decideImage(context, moderator, id, decision);
     const list = decision === 'take-down' ? 'approved' : 'flagged';
     return `/console/${list}?outcome=${settled ? decision : 'late'}`;
   });

@@ -5,7 +5,7 @@ import type {Queryable} from '../../platform/database/database';
 import {PAGE_LIMIT} from '../../platform/database/pages';
 import type {Scan} from '../../platform/imageScanner';
 import type {Flag} from '../images/queries';
-import {usesOf, type ImageUse} from '../images/uses.queries';
+import {REPORTED, usesOf, type ImageUse} from '../images/uses.queries';
 
 interface ImageUnderReview {
   id: string;
@@ -24,10 +24,7 @@ export const FLAGGED = sql`image.status = 'pending' and image.flag is not null`;
 export const APPROVED_FOR_REVIEW = sql`image.status = 'approved' and (
   image.flag is not null
   or exists (select from (${usesOf(sql`image.id`)}) used where type <> 'conversation')
-  or image.id in (
-    select coalesce(m.image_id, r.target_id)
-    from reports r left join messages m on m.id = r.target_id
-    where r.author_id = image.uploader_id))`;
+  or ${REPORTED})`;
 
 const IMAGES = sql`
   select image.id, image.status, image.flag, image.scan, image.hidden, image.created_at,

@@ -5,6 +5,7 @@ import {lockOpenReports, type OpenReport} from '../reports/queries';
 import {resolveReports} from '../reports/service';
 import {endMeasure, type Measure} from './audit.queries';
 import {recordWithNote} from './auditNotes';
+import type {Moderator} from './queries';
 
 /** Each carries out all that follows, and is false if nothing changed. */
 export type Enforcer = Record<
@@ -16,12 +17,21 @@ export const rulings = ['hide', 'suspend', 'dismiss'] as const;
 export type Ruling = (typeof rulings)[number];
 
 interface Order {
-  moderatorId: string;
+  moderator: Moderator;
   id: string;
   note?: string | null;
 }
 
 type Reported = Pick<OpenReport, 'targetType' | 'authorId' | 'contentId'>;
+
+export function assertImpartial(
+  {recusedId}: Moderator,
+  userId: string | null,
+): void {
+  if (userId && userId === recusedId) {
+    throw new Refusal('own-case');
+  }
+}
 
 /** Without any, the ruling is not open to this moderator. */
 export function measuresFor(
@@ -45,7 +55,7 @@ export function measuresFor(
 export const decideReport = (
   {db, vault}: Context,
   enforcer: Enforcer,
-  {id, ruling, until, ...order}: Order & {ruling: Ruling; until: string},
+  {id, ruling, until, moderator, note}: Order & {ruling: Ruling; until: string},
 ): Promise<Ruling | 'decided'> =>
   db.transaction(async tx => {
     const reports = await lockOpenReports(tx, id, until);
@@ -53,7 +63,8 @@ export const decideReport = (
     if (!report) {
       return 'decided';
     }
-    const entry = {...order, userId: report.authorId};
+    assertImpartial(moderator, report.authorId);
+    const entry = {moderatorId: moderator.id, note, userId: report.authorId};
     let entryId: string | undefined;
     if (ruling === 'dismiss') {
       entryId = await recordWithNote(tx, vault, {
@@ -62,7 +73,7 @@ export const decideReport = (
         targetId: report.targetId,
       });
     } else {
-      for (const measure of measuresFor(ruling, reports, order.moderatorId)) {
+      for (const measure of measuresFor(ruling, reports, moderator.id)) {
         entryId = await recordWithNote(tx, vault, {
           ...entry,
           action:
@@ -84,15 +95,17 @@ export const decideReport = (
 export const undoMeasure = (
   {db, vault}: Context,
   enforcer: Enforcer,
-  {id, ...order}: Order,
+  {id, moderator, note}: Order,
 ): Promise<'undone' | 'not-in-force'> =>
   db.transaction(async tx => {
     const measure = await endMeasure(tx, id);
+    assertImpartial(moderator, measure?.userId ?? null);
     if (!measure || !(await enforcer.undo(tx, measure))) {
       return 'not-in-force';
     }
     await recordWithNote(tx, vault, {
-      ...order,
+      moderatorId: moderator.id,
+      note,
       action: measure.type === 'user' ? 'user.lift' : `${measure.type}.restore`,
       targetId: measure.id,
       userId: measure.userId,

@@ -5,7 +5,12 @@ import type {Account} from '../accounts/queries';
 export interface Moderator {
   id: string;
   nickname: string;
+  /** Their own id, while there is another moderator to decide about them. */
+  recusedId: string | null;
 }
+
+export const ACTIVE_MODERATORS = sql`
+  moderators join users u on u.id = user_id and u.status = 'active'`;
 
 export const insertModerator = (tx: Transaction, id: string): Promise<number> =>
   tx.run(sql`insert into moderators values (${id}) on conflict do nothing`);
@@ -31,7 +36,9 @@ export const findModerator = (
   now: Date,
 ): Promise<Moderator | undefined> =>
   db.first(sql`
-    select u.id, u.nickname
+    select u.id, u.nickname,
+      (select s.user_id from ${ACTIVE_MODERATORS}
+        where u.id <> s.user_id limit 1) as recused_id
     from console_sessions s join users u on u.id = s.user_id
     where s.token_hash = ${tokenHash} and s.expires_at > ${now}
       and s.password_digest = sha256(u.password_hash::bytea)

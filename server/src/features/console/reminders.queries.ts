@@ -3,9 +3,7 @@ import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {dueSoonSince} from './deadlines';
 import {FLAGGED} from './images.queries';
-
-const ACTIVE_MODERATORS = sql`
-  moderators join users u on u.id = user_id and u.status = 'active'`;
+import {ACTIVE_MODERATORS} from './queries';
 
 export const claimDueReports = (tx: Transaction): Promise<number> =>
   tx.run(sql`

@@ -10,7 +10,13 @@ import {selectAuditEntries} from './audit.queries';
 import {withNotes} from './auditNotes';
 import type {Desk} from './desk';
 import {listQuery, notedForm} from './forms';
-import {decideReport, measuresFor, rulings, type Enforcer} from './measures';
+import {
+  assertImpartial,
+  decideReport,
+  measuresFor,
+  rulings,
+  type Enforcer,
+} from './measures';
 import type {Moderator} from './queries';
 import * as queries from './reports.queries';
 
@@ -28,6 +34,7 @@ async function loadCase(
     throw new Refusal('not-found');
   }
   const {authorId, decisionId} = first;
+  assertImpartial(moderator, authorId);
   // The target may have been edited between one report and the next.
   const versions = reports.filter(
     ({evidence}, index) =>
@@ -51,7 +58,7 @@ async function loadCase(
       record.filter(entry => entry.id !== decisionId),
     ),
     decisions: withNotes(vault, decisions),
-    // The reported never learn who it was, even if they are a moderator.
+    // The reported never learn who it was, even as the only moderator.
     anonymous: authorId === moderator.id,
     rulings: rulings.filter(
       ruling =>
@@ -66,9 +73,9 @@ export function reportReview(
   desk: Desk,
   enforcer: Enforcer,
 ): Router {
-  const queue = desk.page('reports', async ({query}) => {
+  const queue = desk.page('reports', async ({query}, moderator) => {
     const {cursor, outcome} = listQuery.parse(query);
-    const rows = await queries.selectQueue(context.db, cursor);
+    const rows = await queries.selectQueue(context.db, moderator, cursor);
     const items = rows.map(row => openReport(context.vault, row));
     return {outcome, ...pageByTime(items, ({createdAt}) => createdAt)};
   });
@@ -77,7 +84,7 @@ export function reportReview(
     ...(await loadCase(context, moderator, byId.parse(params).id)),
   }));
   const decide = desk.form(async ({body}, moderator) => {
-    const order = {...rulingForm.parse(body), moderatorId: moderator.id};
+    const order = {...rulingForm.parse(body), moderator};
     const outcome = await decideReport(context, enforcer, order);
     const page = outcome === 'decided' ? `reports/${order.id}` : 'reports';
     return `/console/${page}?outcome=${outcome}`;

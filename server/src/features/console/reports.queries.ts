@@ -1,13 +1,14 @@
 import type {User} from '@hitoase/contract/accounts';
 import type {TimeCursor} from '@hitoase/contract/fields';
 import type {Report, ReportReason} from '@hitoase/contract/reports';
-import sql, {empty} from 'sql-template-tag';
+import sql, {empty, type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
 import {PAGE_LIMIT} from '../../platform/database/pages';
 import type {Sealed} from '../reports/evidence';
 import type {OpenReport} from '../reports/queries';
 import {dueSoonSince, overdueSince} from './deadlines';
 import {APPROVED_FOR_REVIEW} from './images.queries';
+import type {Moderator} from './queries';
 
 /** The oldest open report on a target, standing for all of them. */
 interface Queued extends Sealed {
@@ -28,8 +29,13 @@ interface Filed extends Sealed, OpenReport, Pick<Report, 'reason' | 'status'> {
 type Author = Pick<User, 'id' | 'nickname' | 'status' | 'createdAt'> &
   Record<Report['status'], number>;
 
+// Even a message's text could tell a reported moderator who reported it.
+const openTo = ({recusedId}: Moderator): Sql =>
+  sql`status = 'open' and (author_id = ${recusedId}) is not true`;
+
 export const countReports = (
   db: Queryable,
+  moderator: Moderator,
   now: Date,
 ): Promise<Record<'open' | 'due-soon' | 'overdue', number>> =>
   db.one(sql`
@@ -37,10 +43,11 @@ export const countReports = (
       count(*) filter (where created_at <= ${dueSoonSince(now)}
         and created_at > ${overdueSince(now)}) as "due-soon",
       count(*) filter (where created_at <= ${overdueSince(now)}) as overdue
-    from reports where status = 'open'`);
+    from reports where ${openTo(moderator)}`);
 
 export const selectQueue = (
   db: Queryable,
+  moderator: Moderator,
   cursor: TimeCursor,
 ): Promise<Queued[]> =>
   db.all(sql`
@@ -50,7 +57,7 @@ export const selectQueue = (
       select * from (
         select (array_agg(id order by created_at, id))[1] as id, count(*),
           min(created_at) as created_at, array_agg(distinct reason) as reasons
-        from reports where status = 'open' group by target_id
+        from reports where ${openTo(moderator)} group by target_id
       ) target
       ${cursor ? sql`where (created_at, id) > (${cursor[0]}, ${cursor[1]})` : empty}
       order by created_at, id ${PAGE_LIMIT}

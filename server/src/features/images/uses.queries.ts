@@ -20,6 +20,10 @@ const USES = sql`(
   union all
   select avatar_id, 'avatar', id, nickname from users where avatar_id is not null)`;
 
+/** For `images image`: it is a report's evidence. */
+export const REPORTED = sql`exists (select from reports r
+  where r.author_id = image.uploader_id and image.id = any(r.image_ids))`;
+
 /** A query for the first few `ImageUse`s of an image. */
 export const usesOf = (imageId: Sql | string): Sql => sql`
   select place.type, place.id, place.name from ${USES} place
@@ -59,5 +63,6 @@ export const deleteUnused = (tx: Transaction): Promise<string[]> =>
       select id from images image
       where kept_until <= ${tx.now}
         and not exists (select from ${USES} place where place.image_id = image.id)
+        and not ${REPORTED}
       limit 1000))
     returning id`);

@@ -7,6 +7,7 @@ interface NewReport
   extends Sealed, ReportTarget, Pick<Report, 'reporterId' | 'reason'> {
   authorId: string | null;
   contentId: string | undefined;
+  imageIds: string[];
 }
 
 /** Gives nothing back if this user has reported the target before. */
@@ -16,10 +17,11 @@ export const insertReport = (
 ): Promise<Omit<Report, 'note'> | undefined> =>
   tx.first(sql`
     insert into reports (id, reporter_id, author_id, target_type, target_id,
-      content_id, reason, sealed_note, sealed_evidence, created_at)
+      content_id, reason, sealed_note, sealed_evidence, image_ids, created_at)
     values (${report.id}, ${report.reporterId}, ${report.authorId},
       ${report.targetType}, ${report.targetId}, ${report.contentId},
-      ${report.reason}, ${report.sealedNote}, ${report.sealedEvidence}, ${tx.now})
+      ${report.reason}, ${report.sealedNote}, ${report.sealedEvidence},
+      ${report.imageIds}, ${tx.now})
     on conflict do nothing
     returning id, reporter_id, target_type, target_id, reason, status,
       created_at, resolved_at`);
@@ -61,5 +63,5 @@ export const eraseResolvedBefore = (
   moment: Date,
 ): Promise<number> =>
   db.run(sql`
-    update reports set sealed_note = null, sealed_evidence = null
+    update reports set sealed_note = null, sealed_evidence = null, image_ids = null
     where sealed_evidence is not null and resolved_at <= ${moment}`);

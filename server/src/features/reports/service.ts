@@ -33,6 +33,7 @@ export const fileReport = (
       reporterId,
       authorId,
       targetId,
+      imageIds: evidence.imageIds,
       contentId: evidence.kind === 'user' ? evidence.imageIds[0] : targetId,
     });
     if (!report) {
