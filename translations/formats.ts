@@ -45,3 +45,7 @@ const thousands = new Intl.NumberFormat('ja-JP');
 
 export const formatYen = (amount: number): string =>
   `¥${thousands.format(amount)}`;
+
+export const dotted = (
+  ...parts: Array<string | false | null | undefined>
+): string => parts.filter(Boolean).join(' · ');

@@ -10,11 +10,8 @@ import {
   type Side,
 } from '@hitoase/contract/matches';
 import type {Standing, TournamentState} from '@hitoase/contract/tournaments';
-import {formatDate} from './formats';
+import {dotted, formatDate} from './formats';
 import {translator} from './translator';
-
-export const dotted = (...parts: Array<string | false | null>): string =>
-  parts.filter(Boolean).join(' · ');
 
 export const teamName = (
   {entries}: TournamentState,

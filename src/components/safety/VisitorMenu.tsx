@@ -1,12 +1,9 @@
 import type {Person} from '@hitoase/contract/people';
-import {useNavigation} from '@react-navigation/native';
-import More from 'iconsax-react-nativejs/dist/esm/More';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useSheet} from '../../hooks/useSheet';
+import {useGoBack} from '../../hooks/useGoBack';
 import type {Reportable} from '../../store/safety';
-import {IconButton} from '../IconButton';
-import {MenuSheet, type MenuItem} from '../sheets/MenuSheet';
+import {MenuButton} from '../sheets/MenuButton';
+import type {MenuItem} from '../sheets/MenuSheet';
 import {useSafetyItems} from './useSafetyItems';
 
 interface Props extends Reportable {
@@ -23,21 +20,12 @@ export function VisitorMenu({
   first = [],
   ...reported
 }: Props): ReactNode {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const [menu, openMenu] = useSheet();
+  const goBack = useGoBack();
   const {report, block} = useSafetyItems();
-  const leave = (): void =>
-    void (navigation.canGoBack() && navigation.goBack());
   const items = [
     ...first,
     report(reported),
-    ...(host ? [block(host, leave)] : []),
+    ...(host ? [block(host, goBack)] : []),
   ];
-  return (
-    <>
-      <IconButton icon={More} label={t('actions.more')} onPress={openMenu} />
-      <MenuSheet {...menu} title={title} items={items} />
-    </>
-  );
+  return <MenuButton title={title} items={items} />;
 }

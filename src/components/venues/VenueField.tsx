@@ -4,6 +4,7 @@ import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import type {ReactNode} from 'react';
 import {useController, type FieldValues, type Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {dotted} from '../../../translations/formats';
 import type {SchemaForm} from '../../hooks/useSchemaForm';
 import {useVenueRequest} from '../../store/venueRequest';
 import {FieldFrame} from '../form/FieldFrame';
@@ -57,7 +58,7 @@ export function VenueField<Values extends Omit<Place, 'name'>, Parsed>({
     <FieldFrame label={t('venue.label')} error={fieldState.error}>
       <PickerBox
         label={t('venue.label')}
-        text={current && `${current.name} · ${t(`regions.${current.region}`)}`}
+        text={current && dotted(current.name, t(`regions.${current.region}`))}
         placeholder={t('venue.placeholder')}
         icon={Location}
         error={fieldState.error}

@@ -2,11 +2,11 @@ import {accountRoutes} from '@hitoase/contract/accounts';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {EmailField} from '../../components/form/accountFields';
 import {FormScreen} from '../../components/form/FormScreen';
 import {Typography} from '../../components/Typography';
 import {useRequestReset} from '../../hooks/account/usePasswordReset';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {EmailField} from './components/EmailField';
 
 export function ForgotPasswordScreen(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'reset'});

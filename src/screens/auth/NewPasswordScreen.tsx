@@ -1,10 +1,10 @@
-import {accountRoutes, PASSWORD_MIN} from '@hitoase/contract/accounts';
+import {accountRoutes} from '@hitoase/contract/accounts';
 import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../../components/ActionButton';
+import {NewPasswordField} from '../../components/form/accountFields';
 import {FormScreen} from '../../components/form/FormScreen';
-import {PasswordField} from '../../components/form/PasswordField';
 import {TextField} from '../../components/form/TextField';
 import {Typography} from '../../components/Typography';
 import {
@@ -43,12 +43,10 @@ export function NewPasswordScreen({
         inputMode="numeric"
         autoComplete="one-time-code"
       />
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('reset.newPassword')}
-        hint={t('account.passwordHint', {min: PASSWORD_MIN})}
-        autoComplete="new-password"
         onSubmitEditing={form.submit}
       />
       <ActionButton

@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
 import {ActionButton} from '../../components/ActionButton';
+import {EmailField} from '../../components/form/accountFields';
 import {FormBody} from '../../components/form/FormBody';
 import {PasswordField} from '../../components/form/PasswordField';
 import {SubmitButton} from '../../components/form/SubmitButton';
@@ -16,7 +17,6 @@ import {useSignIn} from '../../hooks/account/useSignIn';
 import {useBottomClearance} from '../../hooks/useBottomClearance';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useSession} from '../../store/session';
-import {EmailField} from './components/EmailField';
 import {WelcomeHero} from './components/WelcomeHero';
 
 export function SignInScreen(): ReactNode {

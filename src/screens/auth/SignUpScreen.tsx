@@ -1,19 +1,19 @@
-import {accountRoutes, PASSWORD_MIN} from '@hitoase/contract/accounts';
+import {accountRoutes} from '@hitoase/contract/accounts';
 import type {StaticScreenProps} from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormScreen} from '../../components/form/FormScreen';
-import {PasswordField} from '../../components/form/PasswordField';
-import {TextField} from '../../components/form/TextField';
-import {SignUpTerms} from '../../components/safety/SignUpTerms';
-import {useSignUp} from '../../hooks/account/useSignIn';
-import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {
+  EmailField,
   GenderField,
+  NewPasswordField,
   NicknameField,
   RegionField,
-} from '../profile/components/profileFields';
-import {EmailField} from './components/EmailField';
+} from '../../components/form/accountFields';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextField} from '../../components/form/TextField';
+import {useSignUp} from '../../hooks/account/useSignIn';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {SignUpTerms} from './components/SignUpTerms';
 
 type Props = StaticScreenProps<{inviteCode?: string} | undefined>;
 
@@ -52,12 +52,10 @@ export function SignUpScreen({route}: Props): ReactNode {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField
+      <NewPasswordField
         control={control}
         name="password"
         label={t('account.password')}
-        hint={t('account.passwordHint', {min: PASSWORD_MIN})}
-        autoComplete="new-password"
       />
       <RegionField control={control} name="region" />
       <GenderField control={control} name="gender" />

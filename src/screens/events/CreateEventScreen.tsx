@@ -6,11 +6,11 @@ import {
 } from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {WithEvent} from '../../components/events/WithEvent';
 import {useCreateEvent} from '../../hooks/events/useHosting';
 import {showToast} from '../../utils/toast';
 import {blankDraft, repeatOf} from './components/eventDraft';
 import {EventForm} from './components/EventForm';
+import {WithEvent} from './components/WithEvent';
 
 type Props = StaticScreenProps<{repeatId?: string} | undefined>;
 

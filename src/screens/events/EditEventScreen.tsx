@@ -6,11 +6,11 @@ import {
 } from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {WithEvent} from '../../components/events/WithEvent';
 import {useEditEvent} from '../../hooks/events/useHosting';
 import {useMyId} from '../../store/session';
 import {showToast} from '../../utils/toast';
 import {EventForm} from './components/EventForm';
+import {WithEvent} from './components/WithEvent';
 import {EventDetailScreen} from './EventDetailScreen';
 
 export function EditEventScreen({

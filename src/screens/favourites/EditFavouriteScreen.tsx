@@ -7,9 +7,9 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {
   useGenderConditionOptions,
   useRegionOptions,
-  useSportOptions,
 } from '../../components/form/options';
 import {SelectField} from '../../components/form/SelectField';
+import {SportField} from '../../components/form/SportField';
 import {useMe} from '../../hooks/account/useMe';
 import {
   useCreateFavourite,
@@ -28,7 +28,6 @@ export function EditFavouriteScreen({
   const saved = useFavourites().data?.find(favourite => favourite.id === id);
   const home = useMe().data?.region;
   const regions = useRegionOptions();
-  const sports = useSportOptions();
   const conditions = useGenderConditionOptions();
   const create = useCreateFavourite();
   const update = useUpdateFavourite();
@@ -52,12 +51,7 @@ export function EditFavouriteScreen({
         label={t('filters.region')}
         options={regions}
       />
-      <SelectField
-        control={form.control}
-        name="sport"
-        label={t('form.sport')}
-        options={sports}
-      />
+      <SportField control={form.control} name="sport" />
       <ChoiceField
         control={form.control}
         name="gender"

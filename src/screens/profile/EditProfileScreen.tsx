@@ -3,22 +3,18 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {
+  GenderField,
+  NicknameField,
+  RegionField,
+} from '../../components/form/accountFields';
 import {FormScreen} from '../../components/form/FormScreen';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {ScrollBody} from '../../components/ScrollBody';
-import {Loaded} from '../../components/states/Loaded';
-import {RowsSkeleton} from '../../components/states/Skeleton';
+import {LoadedScreen} from '../../components/states/LoadedScreen';
 import {Typography} from '../../components/Typography';
 import {useMe} from '../../hooks/account/useMe';
 import {useUpdateMe} from '../../hooks/account/useUpdateMe';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {AvatarPicker} from './components/AvatarPicker';
-import {
-  GenderField,
-  NicknameField,
-  RegionField,
-} from './components/profileFields';
 
 function ProfileForm({me}: {me: User}): ReactNode {
   const {nickname, region, gender} = me;
@@ -53,15 +49,9 @@ function ProfileForm({me}: {me: User}): ReactNode {
 
 export function EditProfileScreen(): ReactNode {
   const {t} = useTranslation();
-  const frame = (state: ReactNode): ReactNode => (
-    <Screen>
-      <ScreenHeader title={t('profile.edit')} />
-      <ScrollBody>{state}</ScrollBody>
-    </Screen>
-  );
   return (
-    <Loaded query={useMe()} skeleton={<RowsSkeleton />} frame={frame}>
+    <LoadedScreen query={useMe()} title={t('profile.edit')}>
       {me => <ProfileForm me={me} />}
-    </Loaded>
+    </LoadedScreen>
   );
 }

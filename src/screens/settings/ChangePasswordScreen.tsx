@@ -1,7 +1,8 @@
-import {accountRoutes, PASSWORD_MIN} from '@hitoase/contract/accounts';
+import {accountRoutes} from '@hitoase/contract/accounts';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {NewPasswordField} from '../../components/form/accountFields';
 import {FormScreen} from '../../components/form/FormScreen';
 import {PasswordField} from '../../components/form/PasswordField';
 import {Typography} from '../../components/Typography';
@@ -36,12 +37,10 @@ export function ChangePasswordScreen(): ReactNode {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('reset.newPassword')}
-        hint={t('account.passwordHint', {min: PASSWORD_MIN})}
-        autoComplete="new-password"
         onSubmitEditing={form.submit}
       />
     </FormScreen>

@@ -2,9 +2,8 @@ import {TEAM_NAME_MAX, teamRoutes} from '@hitoase/contract/teams';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormScreen} from '../../components/form/FormScreen';
-import {useSportOptions} from '../../components/form/options';
 import {PhotoField} from '../../components/form/PhotoField';
-import {SelectField} from '../../components/form/SelectField';
+import {SportField} from '../../components/form/SportField';
 import {TextField} from '../../components/form/TextField';
 import {useCreateTeam} from '../../hooks/teams/useTeamActions';
 import {useGoBack} from '../../hooks/useGoBack';
@@ -13,7 +12,6 @@ import {useSchemaForm} from '../../hooks/useSchemaForm';
 export function CreateTeamScreen(): ReactNode {
   const {t} = useTranslation();
   const goBack = useGoBack();
-  const sports = useSportOptions();
   const create = useCreateTeam();
   const form = useSchemaForm(
     teamRoutes.create.input,
@@ -35,12 +33,10 @@ export function CreateTeamScreen(): ReactNode {
         label={t('teams.name')}
         max={TEAM_NAME_MAX}
       />
-      <SelectField
+      <SportField
         control={form.control}
         name="sport"
-        label={t('form.sport')}
         hint={t('teams.sportIsFixed')}
-        options={sports}
       />
       <PhotoField
         form={form}

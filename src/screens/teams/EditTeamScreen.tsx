@@ -9,13 +9,10 @@ import {useTranslation} from 'react-i18next';
 import {FormScreen} from '../../components/form/FormScreen';
 import {PhotoField} from '../../components/form/PhotoField';
 import {TextField} from '../../components/form/TextField';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
-import {Loaded} from '../../components/states/Loaded';
+import {LoadedScreen} from '../../components/states/LoadedScreen';
 import {useTeam} from '../../hooks/teams/useTeam';
 import {useUpdateTeam} from '../../hooks/teams/useTeamActions';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {TeamPageSkeleton} from './components/TeamPage';
 
 function EditForm({team: {id, name, photo}}: {team: Team}): ReactNode {
   const {t} = useTranslation();
@@ -52,15 +49,9 @@ function EditForm({team: {id, name, photo}}: {team: Team}): ReactNode {
 export function EditTeamScreen({
   route,
 }: StaticScreenProps<{id: string}>): ReactNode {
-  const query = useTeam(route.params.id);
-  return query.data ? (
-    <EditForm team={query.data} />
-  ) : (
-    <Screen>
-      <ScreenHeader />
-      <Loaded query={query} skeleton={<TeamPageSkeleton />}>
-        {() => null}
-      </Loaded>
-    </Screen>
+  return (
+    <LoadedScreen query={useTeam(route.params.id)}>
+      {team => <EditForm team={team} />}
+    </LoadedScreen>
   );
 }

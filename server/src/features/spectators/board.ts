@@ -4,6 +4,7 @@ import type {
   TournamentChange,
   TournamentState,
 } from '@hitoase/contract/tournaments';
+import {dotted} from '../../../../translations/formats';
 import * as wording from '../../../../translations/tournamentWords';
 
 /** What the templates need. Given a change, only the rounds that it touches. */
@@ -15,6 +16,7 @@ export const boardOf = (
 ): object => ({
   ...matches,
   ...wording,
+  dotted,
   state,
   words: wording.tournamentWords(state, language, now),
   rounds: matches

@@ -1,10 +1,10 @@
 import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {WithEvent} from '../../../components/events/WithEvent';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {Typography} from '../../../components/Typography';
+import {WithEvent} from '../components/WithEvent';
 import {EntrantLists} from './components/EntrantLists';
 
 export function EntrantsScreen({

@@ -4,8 +4,8 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
-import {WithEvent} from '../../../components/events/WithEvent';
 import {Bone, Skeleton} from '../../../components/states/Skeleton';
+import {WithEvent} from '../components/WithEvent';
 import {EventPage} from './components/EventPage';
 
 const skeleton = (

@@ -8,12 +8,10 @@ import {
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TimeSpanFields} from '../../../components/events/TimeSpanFields';
 import {FieldPair} from '../../../components/form/FieldPair';
 import {FormScreen} from '../../../components/form/FormScreen';
-import {useSportOptions} from '../../../components/form/options';
 import {PhotoField} from '../../../components/form/PhotoField';
-import {SelectField} from '../../../components/form/SelectField';
+import {SportField} from '../../../components/form/SportField';
 import {TextField} from '../../../components/form/TextField';
 import {Banner} from '../../../components/states/Banner';
 import {VenueField} from '../../../components/venues/VenueField';
@@ -21,6 +19,7 @@ import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {ConditionFields} from './ConditionFields';
 import {changesFrom, type EventDraft} from './eventDraft';
 import {HostTeamField} from './HostTeamField';
+import {TimeSpanFields} from './TimeSpanFields';
 
 interface Props {
   title: string;
@@ -31,7 +30,6 @@ interface Props {
 
 export function EventForm({title, draft, warning, save}: Props): ReactNode {
   const {t} = useTranslation();
-  const sports = useSportOptions();
   const [initial] = useState({
     ...draft,
     photoIds: draft.photos.map(({id}) => id),
@@ -59,12 +57,7 @@ export function EventForm({title, draft, warning, save}: Props): ReactNode {
         placeholder={t('eventForm.titleExample')}
         max={TITLE_MAX}
       />
-      <SelectField
-        control={control}
-        name="sport"
-        label={t('form.sport')}
-        options={sports}
-      />
+      <SportField control={control} name="sport" />
       <TimeSpanFields form={form} />
       <VenueField form={form} name="venueName" />
       <FieldPair>

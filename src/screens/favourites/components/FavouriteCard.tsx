@@ -4,30 +4,28 @@ import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {dotted} from '../../../../translations/formats';
 import {SportTile} from '../../../components/art/SportTile';
 import {Card} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
-import {Toggle} from '../../../components/Toggle';
+import {SwitchRow} from '../../../components/SwitchRow';
 import {
   useRemoveFavourite,
   useUpdateFavourite,
 } from '../../../hooks/favourites/useFavourites';
+import {useFavouriteWords} from '../../../hooks/favourites/useFavouriteWords';
 import {useOnline} from '../../../store/connection';
 
-export function FavouriteCard({
-  favourite: {id, region, sport, gender, notify},
-}: {
-  favourite: Favourite;
-}): ReactNode {
+export function FavouriteCard({favourite}: {favourite: Favourite}): ReactNode {
+  const {id, sport, notify} = favourite;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
   const update = useUpdateFavourite();
   const remove = useRemoveFavourite();
-  const title = t(`sports.${sport}`);
-  const caption = `${t(`regions.${region}`)} · ${t(`genderConditions.${gender}`)}`;
-  const name = `${title} · ${caption}`;
+  const {title, caption} = useFavouriteWords(favourite);
+  const name = dotted(title, caption);
   const question = {
     title: t('favourites.deleteTitle'),
     message: name,
@@ -52,16 +50,12 @@ export function FavouriteCard({
         }
       />
       <View className="mt-2 border-t border-line pt-1">
-        <ListRow
+        <SwitchRow
           title={t('favourites.notify')}
-          control={
-            <Toggle
-              label={`${t('favourites.notify')}: ${name}`}
-              on={update.pending ? !notify : notify}
-              disabled={!online}
-              onChange={on => update.pending || update.run({id, notify: on})}
-            />
-          }
+          label={`${t('favourites.notify')}: ${name}`}
+          on={notify}
+          pending={update.pending}
+          onChange={on => update.run({id, notify: on})}
         />
       </View>
     </Card>

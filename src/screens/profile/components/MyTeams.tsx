@@ -10,8 +10,8 @@ import {ListRow} from '../../../components/ListRow';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {Loaded} from '../../../components/states/Loaded';
 import {RowsSkeleton} from '../../../components/states/Skeleton';
+import {TeamRow} from '../../../components/teams/TeamRow';
 import {useMyTeams} from '../../../hooks/teams/useMyTeams';
-import {TeamRow} from '../../teams/components/TeamRow';
 
 export function MyTeams(): ReactNode {
   const {t} = useTranslation();

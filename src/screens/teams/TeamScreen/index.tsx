@@ -11,14 +11,14 @@ import {BottomBar} from '../../../components/BottomBar';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {Loaded} from '../../../components/states/Loaded';
-import {TeamTournaments} from '../../../components/tournaments/TeamTournaments';
+import {InviteAnswer} from '../../../components/teams/InviteAnswer';
 import {useReceivedInvites} from '../../../hooks/teams/useJoining';
 import {useTeam} from '../../../hooks/teams/useTeam';
 import {Invitation} from '../components/Invitation';
-import {InviteAnswer} from '../components/InviteAnswer';
 import {TeamPage, TeamPageSkeleton} from '../components/TeamPage';
 import {Members} from './components/Members';
 import {TeamActions} from './components/TeamActions';
+import {TeamTournaments} from './components/TeamTournaments';
 
 export function TeamScreen({
   route,

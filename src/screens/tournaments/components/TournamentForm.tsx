@@ -12,8 +12,7 @@ import {ChoiceField} from '../../../components/form/ChoiceField';
 import {DateTimeField} from '../../../components/form/DateTimeField';
 import {FieldPair} from '../../../components/form/FieldPair';
 import {FormScreen} from '../../../components/form/FormScreen';
-import {useSportOptions} from '../../../components/form/options';
-import {SelectField} from '../../../components/form/SelectField';
+import {SportField} from '../../../components/form/SportField';
 import {TextField} from '../../../components/form/TextField';
 import {VenueField} from '../../../components/venues/VenueField';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
@@ -26,7 +25,6 @@ interface Props {
 
 export function TournamentForm({title, defaults, save}: Props): ReactNode {
   const {t} = useTranslation();
-  const sports = useSportOptions();
   const form = useSchemaForm(tournamentRoutes.create.input, defaults, save);
   const {control} = form;
   const [format, endsAt] = useWatch({control, name: ['format', 'endsAt']});
@@ -39,12 +37,7 @@ export function TournamentForm({title, defaults, save}: Props): ReactNode {
         label={t('tournament.form.name')}
         max={TITLE_MAX}
       />
-      <SelectField
-        control={control}
-        name="sport"
-        label={t('form.sport')}
-        options={sports}
-      />
+      <SportField control={control} name="sport" />
       <ChoiceField
         control={control}
         name="format"

@@ -2,9 +2,9 @@ import type {TeamPreview} from '@hitoase/contract/teams';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {InviteAnswer} from '../../../../components/teams/InviteAnswer';
+import {TeamRow} from '../../../../components/teams/TeamRow';
 import {Typography} from '../../../../components/Typography';
-import {InviteAnswer} from '../../../teams/components/InviteAnswer';
-import {TeamRow} from '../../../teams/components/TeamRow';
 
 export function InviteCard({team}: {team: TeamPreview}): ReactNode {
   const {t} = useTranslation();

@@ -4,6 +4,7 @@ import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {dotted} from '../../../../../translations/formats';
 import {Card} from '../../../../components/Card';
 import {IconDisc} from '../../../../components/IconDisc';
 import {ListRow} from '../../../../components/ListRow';
@@ -28,7 +29,7 @@ export function EventFacts({event}: {event: EventDetail}): ReactNode {
       <ListRow
         leading={<IconDisc icon={Clock} />}
         title={`${format(event.startsAt, 'day')} ${hours}`}
-        caption={[nearDay(event.startsAt), length].filter(Boolean).join(' · ')}
+        caption={dotted(nearDay(event.startsAt), length)}
       />
       <ListRow
         leading={<IconDisc icon={Location} />}

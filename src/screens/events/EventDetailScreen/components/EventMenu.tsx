@@ -2,12 +2,10 @@ import {isGoingAhead, type EventDetail} from '@hitoase/contract/events';
 import {useNavigation} from '@react-navigation/native';
 import CalendarRemove from 'iconsax-react-nativejs/dist/esm/CalendarRemove';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
-import More from 'iconsax-react-nativejs/dist/esm/More';
 import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../../components/IconButton';
-import {MenuSheet} from '../../../../components/sheets/MenuSheet';
+import {MenuButton} from '../../../../components/sheets/MenuButton';
 import {useSheet} from '../../../../hooks/useSheet';
 import {CancelEventSheet} from './CancelEventSheet';
 
@@ -15,7 +13,6 @@ import {CancelEventSheet} from './CancelEventSheet';
 export function EventMenu({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [menu, openMenu] = useSheet();
   const [cancelSheet, askToCancel] = useSheet();
   const {id} = event;
   const editable = isGoingAhead(event);
@@ -37,12 +34,11 @@ export function EventMenu({event}: {event: EventDetail}): ReactNode {
       destructive: true,
       onPress: askToCancel,
     },
-  ].filter(item => item !== false);
+  ];
 
   return (
     <>
-      <IconButton icon={More} label={t('actions.more')} onPress={openMenu} />
-      <MenuSheet {...menu} title={event.title} items={items} />
+      <MenuButton title={event.title} items={items} />
       <CancelEventSheet {...cancelSheet} id={id} />
     </>
   );

@@ -5,6 +5,7 @@ import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {dotted} from '../../../../../translations/formats';
 import {ActionButton} from '../../../../components/ActionButton';
 import {Card} from '../../../../components/Card';
 import {PersonRow} from '../../../../components/PersonRow';
@@ -46,9 +47,7 @@ export function HostCard({event}: {event: EventDetail}): ReactNode {
         <View className="grow-[99] basis-40">
           <PersonRow
             person={host}
-            caption={[t('event.host'), hostTeamName]
-              .filter(Boolean)
-              .join(' · ')}
+            caption={dotted(t('event.host'), hostTeamName)}
           />
         </View>
         {hosting ? editButton : messageButton}

@@ -4,17 +4,13 @@ import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Monitor from 'iconsax-react-nativejs/dist/esm/Monitor';
-import More from 'iconsax-react-nativejs/dist/esm/More';
 import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Glyph} from '../../../../components/Icon';
-import {IconButton} from '../../../../components/IconButton';
-import {
-  MenuSheet,
-  type MenuItem,
-} from '../../../../components/sheets/MenuSheet';
+import {MenuButton} from '../../../../components/sheets/MenuButton';
+import type {MenuItem} from '../../../../components/sheets/MenuSheet';
 import {shareLink} from '../../../../device/shareLink';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
 import {useSheet} from '../../../../hooks/useSheet';
@@ -27,7 +23,6 @@ export function OrganiserMenu(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'tournament'});
   const navigation = useNavigation();
   const {id, name, status, matches} = useBoard().tournament;
-  const [menu, openMenu] = useSheet();
   const [spectators, openSpectators] = useSheet();
   const [timetable, openTimetable] = useSheet();
   const undoDraw = useTournamentWrite('undoDraw');
@@ -48,7 +43,7 @@ export function OrganiserMenu(): ReactNode {
       ),
   });
 
-  const items: Array<MenuItem | false> = [
+  const items = [
     status === 'running' && {
       icon: Clock,
       label: t('timetable.title'),
@@ -78,12 +73,7 @@ export function OrganiserMenu(): ReactNode {
 
   return (
     <>
-      <IconButton icon={More} label={t('manage')} onPress={openMenu} />
-      <MenuSheet
-        {...menu}
-        title={t('manage')}
-        items={items.filter(item => item !== false)}
-      />
+      <MenuButton label={t('manage')} title={t('manage')} items={items} />
       <SpectatorSheet {...spectators} />
       <BoardSheet
         {...timetable}

@@ -2,7 +2,7 @@ import type {TeamEntry} from '@hitoase/contract/tournaments';
 import More from 'iconsax-react-nativejs/dist/esm/More';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {dotted} from '../../../../../translations/tournamentWords';
+import {dotted} from '../../../../../translations/formats';
 import {IconButton} from '../../../../components/IconButton';
 import {ListRow} from '../../../../components/ListRow';
 import {MenuSheet} from '../../../../components/sheets/MenuSheet';

@@ -4,7 +4,7 @@ import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {dotted} from '../../../../../translations/tournamentWords';
+import {dotted} from '../../../../../translations/formats';
 import {sportGlyphs} from '../../../../components/art/sportGlyphs';
 import {Card} from '../../../../components/Card';
 import {IconButton} from '../../../../components/IconButton';

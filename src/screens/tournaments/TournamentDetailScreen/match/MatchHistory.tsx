@@ -6,11 +6,8 @@ import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  dotted,
-  scoreline,
-  teamName,
-} from '../../../../../translations/tournamentWords';
+import {dotted} from '../../../../../translations/formats';
+import {scoreline, teamName} from '../../../../../translations/tournamentWords';
 import {IconDisc} from '../../../../components/IconDisc';
 import {ListRow} from '../../../../components/ListRow';
 import {Loaded} from '../../../../components/states/Loaded';

@@ -1,7 +1,8 @@
 import {hasWon, takesResult, type Match} from '@hitoase/contract/matches';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {dotted, sideScore} from '../../../../../translations/tournamentWords';
+import {dotted} from '../../../../../translations/formats';
+import {sideScore} from '../../../../../translations/tournamentWords';
 import {SectionHeader} from '../../../../components/SectionHeader';
 import {Typography} from '../../../../components/Typography';
 import type {SheetState} from '../../../../hooks/useSheet';

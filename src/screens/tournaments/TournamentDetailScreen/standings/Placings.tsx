@@ -1,7 +1,8 @@
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {dotted, teamName} from '../../../../../translations/tournamentWords';
+import {dotted} from '../../../../../translations/formats';
+import {teamName} from '../../../../../translations/tournamentWords';
 import {Card} from '../../../../components/Card';
 import {Tag} from '../../../../components/Tag';
 import {Typography} from '../../../../components/Typography';

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../Card';
-import {Typography} from '../Typography';
-import {AboutRows} from './AboutRows';
+import {Card} from '../../../components/Card';
+import {AboutRows} from '../../../components/safety/AboutRows';
+import {Typography} from '../../../components/Typography';
 
 export function SignUpTerms(): ReactNode {
   const {t} = useTranslation();

@@ -2,10 +2,11 @@ import type {Team} from '@hitoase/contract/teams';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../components/Avatar';
-import {ListRow} from '../../../components/ListRow';
-import {Tag} from '../../../components/Tag';
-import {useMyId} from '../../../store/session';
+import {dotted} from '../../../translations/formats';
+import {useMyId} from '../../store/session';
+import {Avatar} from '../Avatar';
+import {ListRow} from '../ListRow';
+import {Tag} from '../Tag';
 
 export function TeamRow({team}: {team: Team}): ReactNode {
   const {t} = useTranslation();
@@ -15,7 +16,10 @@ export function TeamRow({team}: {team: Team}): ReactNode {
     <ListRow
       leading={<Avatar of={team} />}
       title={team.name}
-      caption={`${t(`sports.${team.sport}`)} · ${t('teams.members', {count: team.memberCount})}`}
+      caption={dotted(
+        t(`sports.${team.sport}`),
+        t('teams.members', {count: team.memberCount}),
+      )}
       note={mine && <Tag tone="price" label={t('teams.owner')} />}
       onPress={() => navigation.navigate('Team', {id: team.id})}
     />

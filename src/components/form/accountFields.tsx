@@ -1,19 +1,42 @@
-// The fields that signing up and editing the profile share.
-import {NICKNAME_MAX} from '@hitoase/contract/accounts';
+export function EmailField<Values extends FieldValues, Parsed>(
+  props: Omit<TextFieldProps<Values, Parsed>, 'label'>,
+): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'account'});
+  return (
+    <TextField
+      label={t('email')}
+      placeholder={t('emailExample')}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField<Values extends FieldValues, Parsed>(
+  props: TextFieldProps<Values, Parsed>,
+): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <PasswordField
+      hint={t('account.passwordHint', {min: PASSWORD_MIN})}
+      autoComplete="new-password"
+      {...props}
+    />
+  );
+}
+import {NICKNAME_MAX, PASSWORD_MIN} from '@hitoase/contract/accounts';
 import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ChoiceField} from '../../../components/form/ChoiceField';
-import type {FieldProps} from '../../../components/form/FieldFrame';
-import {
-  useGenderOptions,
-  useRegionOptions,
-} from '../../../components/form/options';
-import {SelectField} from '../../../components/form/SelectField';
-import {
-  TextField,
-  type TextFieldProps,
-} from '../../../components/form/TextField';
+import {ChoiceField} from './ChoiceField';
+import type {FieldProps} from './FieldFrame';
+import {useGenderOptions, useRegionOptions} from './options';
+import {PasswordField} from './PasswordField';
+import {SelectField} from './SelectField';
+import {TextField, type TextFieldProps} from './TextField';
 
 export function NicknameField<Values extends FieldValues, Parsed>(
   props: Omit<TextFieldProps<Values, Parsed>, 'label'>,

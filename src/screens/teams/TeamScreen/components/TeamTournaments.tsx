@@ -4,16 +4,16 @@ import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {dotted} from '../../../translations/tournamentWords';
-import {useTeamTournaments} from '../../hooks/tournaments/useTeamTournaments';
-import {useDates} from '../../hooks/useDates';
-import {Card} from '../Card';
-import {IconDisc} from '../IconDisc';
-import {ListRow} from '../ListRow';
-import {SectionHeader} from '../SectionHeader';
-import {Loaded} from '../states/Loaded';
-import {RowsSkeleton} from '../states/Skeleton';
-import {Tag} from '../Tag';
+import {dotted} from '../../../../../translations/formats';
+import {Card} from '../../../../components/Card';
+import {IconDisc} from '../../../../components/IconDisc';
+import {ListRow} from '../../../../components/ListRow';
+import {SectionHeader} from '../../../../components/SectionHeader';
+import {Loaded} from '../../../../components/states/Loaded';
+import {RowsSkeleton} from '../../../../components/states/Skeleton';
+import {Tag} from '../../../../components/Tag';
+import {useTeamTournaments} from '../../../../hooks/tournaments/useTeamTournaments';
+import {useDates} from '../../../../hooks/useDates';
 
 const tones = {
   pending: 'warning',

@@ -2,11 +2,11 @@ import type {Team} from '@hitoase/contract/teams';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ActionButton} from '../../../components/ActionButton';
-import {useWithdrawInvite} from '../../../hooks/teams/useInviting';
-import {useAcceptInvite} from '../../../hooks/teams/useJoining';
-import {useMyId} from '../../../store/session';
-import {showToast} from '../../../utils/toast';
+import {useWithdrawInvite} from '../../hooks/teams/useInviting';
+import {useAcceptInvite} from '../../hooks/teams/useJoining';
+import {useMyId} from '../../store/session';
+import {showToast} from '../../utils/toast';
+import {ActionButton} from '../ActionButton';
 
 interface Props {
   team: Team;
