@@ -20,6 +20,18 @@ export interface Vault {
   digest(purpose: string, value: string): Buffer;
 }
 
+interface SealedColumn {
+  seal: (vault: Vault, rowId: string, text: string) => Buffer;
+  open: (vault: Vault, rowId: string, sealed: Buffer) => string;
+}
+
+/** A column of encrypted text. What is stored opens only under this name. */
+export const sealedColumn = (name: string): SealedColumn => ({
+  seal: (vault, rowId, text) => vault.seal(text, `${name}:${rowId}`),
+  open: (vault, rowId, sealed) =>
+    vault.open(sealed, `${name}:${rowId}`).toString(),
+});
+
 // A sealed value is: key id (1 byte), IV, ciphertext, tag.
 const CIPHER = 'aes-256-gcm';
 const IV_LENGTH = 12;

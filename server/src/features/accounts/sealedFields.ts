@@ -1,5 +1,5 @@
 import type {Gender} from '@hitoase/contract/accounts';
-import type {Vault} from '../../platform/vault';
+import {sealedColumn, type Vault} from '../../platform/vault';
 
 // Padded, or the length of the ciphertext would give the gender away.
 const GENDER_LENGTH = 8;
@@ -7,23 +7,20 @@ const GENDER_LENGTH = 8;
 export const indexEmail = (vault: Vault, email: string): Buffer =>
   vault.digest('email', email);
 
-export const sealEmail = (vault: Vault, id: string, email: string): Buffer =>
-  vault.seal(email, `users.email:${id}`);
+export const {seal: sealEmail, open: openEmail} = sealedColumn('users.email');
 
-export const openEmail = (vault: Vault, id: string, sealed: Buffer): string =>
-  vault.open(sealed, `users.email:${id}`).toString();
+const genderColumn = sealedColumn('users.gender');
 
 export const sealGender = (
   vault: Vault,
   id: string,
   gender: Gender | null,
 ): Buffer | null =>
-  gender && vault.seal(gender.padEnd(GENDER_LENGTH), `users.gender:${id}`);
+  gender && genderColumn.seal(vault, id, gender.padEnd(GENDER_LENGTH));
 
 export const openGender = (
   vault: Vault,
   id: string,
   sealed: Buffer | null,
 ): Gender | null =>
-  sealed &&
-  (vault.open(sealed, `users.gender:${id}`).toString().trim() as Gender);
+  sealed && (genderColumn.open(vault, id, sealed).trim() as Gender);

@@ -1,8 +1,8 @@
 import type {BlockedUser} from '@hitoase/contract/blocks';
 import type {TimeCursor} from '@hitoase/contract/fields';
-import sql, {empty} from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
-import {PAGE_LIMIT} from '../../platform/database/pages';
+import {timePage} from '../../platform/database/pages';
 
 /** Ends in a 404 if there is no such user. A block from their side is no bar. */
 export const insertBlock = (
@@ -36,6 +36,4 @@ export const selectBlocked = (
     select u.id, u.nickname, b.created_at as blocked_at
     from blocks b join users u on u.id = b.blocked_id
     where b.blocker_id = ${blockerId}
-      ${cursor ? sql`and (b.created_at, u.id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    order by b.created_at desc, u.id desc
-    ${PAGE_LIMIT}`);
+    ${timePage(cursor, sql`b.created_at`, sql`u.id`, 'desc')}`);

@@ -1,8 +1,8 @@
 import type {Conversation, ConversationDetail} from '@hitoase/contract/chat';
 import type {TimeCursor} from '@hitoase/contract/fields';
-import sql, {empty, type Sql} from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
-import {PAGE_LIMIT} from '../../platform/database/pages';
+import {timePage} from '../../platform/database/pages';
 import type {Viewer} from '../../platform/viewer';
 import {
   conversationsOf,
@@ -64,9 +64,7 @@ export const selectInbox = (
   db.all(sql`
     ${inboxOf(viewer)}
     where ${activeAt} is not null
-      ${cursor ? sql`and (${activeAt}, c.id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    order by active_at desc, c.id desc
-    ${PAGE_LIMIT}`);
+    ${timePage(cursor, activeAt, sql`c.id`, 'desc')}`);
 
 export const selectInboxRow = (
   db: Queryable,

@@ -44,15 +44,13 @@ export const selectMemberIds = (db: Queryable, id: string): Promise<string[]> =>
   db.column(sql`
     select user_id from conversation_members where conversation_id = ${id}`);
 
-export const isChatVisible = async (
+export const isChatVisible = (
   db: Queryable,
   userId: string,
   id: string,
 ): Promise<boolean> =>
-  Boolean(
-    await db.run(sql`
-      select from ${conversationsOf(userId)} where c.id = ${id}`),
-  );
+  db.exists(sql`
+    select from ${conversationsOf(userId)} where c.id = ${id}`);
 
 /** Anyone may write to an event's host, and the host to those entered in it. */
 export const selectPartner = (

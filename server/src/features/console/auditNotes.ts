@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type {Transaction} from '../../platform/database/database';
-import type {Vault} from '../../platform/vault';
+import {sealedColumn, type Vault} from '../../platform/vault';
 import {insertAuditEntry, type Entry, type NewEntry} from './audit.queries';
 
-const ownerOf = (id: string): string => `audit_log.note:${id}`;
+const noteColumn = sealedColumn('audit_log.note');
 
 /** Adds an entry to the audit log, and gives its id. */
 export async function recordWithNote(
@@ -12,7 +12,7 @@ export async function recordWithNote(
   {note, ...entry}: NewEntry & {note?: string | null},
 ): Promise<string> {
   const id = randomUUID();
-  const sealedNote = note ? vault.seal(note, ownerOf(id)) : undefined;
+  const sealedNote = note ? noteColumn.seal(vault, id, note) : undefined;
   await insertAuditEntry(tx, {...entry, id, sealedNote});
   return id;
 }
@@ -24,6 +24,5 @@ export const withNotes = (
   entries.map(entry => ({
     ...entry,
     note:
-      entry.sealedNote &&
-      vault.open(entry.sealedNote, ownerOf(entry.id)).toString(),
+      entry.sealedNote && noteColumn.open(vault, entry.id, entry.sealedNote),
   }));

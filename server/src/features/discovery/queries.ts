@@ -8,7 +8,7 @@ import type {EventSummary} from '@hitoase/contract/events';
 import type {TimeCursor} from '@hitoase/contract/fields';
 import sql, {empty, join, raw, type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
-import {PAGE_LIMIT} from '../../platform/database/pages';
+import {PAGE_LIMIT, pastCursor} from '../../platform/database/pages';
 import type {Viewer} from '../../platform/viewer';
 import {summaryColumns} from '../events/queries';
 import {seesEvent} from '../visibility/queries';
@@ -66,7 +66,7 @@ export function selectUpcoming(
   const period = restOfDay(search.date, now);
   const wanted = sql`${matches(search)} and ${touches(period)}
     and ${seesEvent(viewer.id)}
-    ${cursor ? sql`and (e.starts_at, e.id) > (${cursor[0]}, ${cursor[1]})` : empty}`;
+    ${pastCursor(cursor, sql`e.starts_at`, sql`e.id`, 'asc')}`;
   const found = search.area
     ? fromPlaceIndex(wanted)
     : fromStartIndex(wanted, search, period);

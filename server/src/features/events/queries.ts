@@ -109,13 +109,6 @@ export async function replacePhotos(
     select ${eventId}, * from unnest(${imageIds}::uuid[]) with ordinality`);
 }
 
-export const countOwnedTeam = (
-  tx: Transaction,
-  ownerId: string,
-  teamId: string,
-): Promise<number> =>
-  tx.run(sql`select from teams where id = ${teamId} and owner_id = ${ownerId}`);
-
 export const selectEvent = (
   db: Queryable,
   viewer: Viewer,
@@ -136,15 +129,13 @@ export const selectEvent = (
       on team.id = e.host_team_id and team.owner_id = e.host_id
     where e.id = ${id} and ${seesEvent(viewer.id)}`);
 
-export const isEventVisible = async (
+export const isEventVisible = (
   db: Queryable,
   userId: string,
   id: string,
 ): Promise<boolean> =>
-  Boolean(
-    await db.run(sql`
-      select from events e where e.id = ${id} and ${seesEvent(userId)}`),
-  );
+  db.exists(sql`
+    select from events e where e.id = ${id} and ${seesEvent(userId)}`);
 
 export const lockEvent = (tx: Transaction, id: string): Promise<LockedEvent> =>
   tx.one(sql`

@@ -1,8 +1,8 @@
 import type {eventRoutes, EventSummary} from '@hitoase/contract/events';
 import type {Input} from '@hitoase/contract/route';
-import sql, {empty} from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
-import {PAGE_LIMIT} from '../../platform/database/pages';
+import {timePage} from '../../platform/database/pages';
 import type {Viewer} from '../../platform/viewer';
 import {seesEvent} from '../visibility/queries';
 import {summaryColumns} from './queries';
@@ -17,10 +17,7 @@ export function selectSchedule(
   // A cancelled event stays in its place until its time has passed.
   const coming = sql`(e.state <> 'finished' and e.ends_at > ${now}
     or e.state = 'open' and e.tournament_id is not null)`;
-  const [inPeriod, beyond, direction] =
-    period === 'upcoming'
-      ? [coming, sql`>`, sql`asc`]
-      : [sql`not ${coming}`, sql`<`, sql`desc`];
+  const upcoming = period === 'upcoming';
   return db.all(sql`
     select ${summaryColumns(viewer, now)} from events e
     where e.id = any(array(
@@ -32,8 +29,6 @@ export function selectSchedule(
         select events.id from memberships
           join team_entries using (team_id) join events using (tournament_id)
         where user_id = ${viewer.id} and status <> 'rejected' and not withdrawn))
-      and ${inPeriod} and ${seesEvent(viewer.id)}
-      ${cursor ? sql`and (e.starts_at, e.id) ${beyond} (${cursor[0]}, ${cursor[1]})` : empty}
-    order by e.starts_at ${direction}, e.id ${direction}
-    ${PAGE_LIMIT}`);
+      and ${upcoming ? coming : sql`not ${coming}`} and ${seesEvent(viewer.id)}
+    ${timePage(cursor, sql`e.starts_at`, sql`e.id`, upcoming ? 'asc' : 'desc')}`);
 }

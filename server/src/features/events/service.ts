@@ -15,6 +15,7 @@ import {alertFavourites} from '../favourites/alerts';
 import {attachImages} from '../images/service';
 import type {NewNotification} from '../notifications/queries';
 import {notify} from '../notifications/service';
+import {ownsTeam} from '../teams/queries';
 import {countsChanged, settlePlaces} from './entries';
 import {selectEntrantIds} from './entries.queries';
 import {changeEvent} from './lock';
@@ -34,7 +35,7 @@ async function assertOwnsTeam(
   hostId: string,
   {hostTeamId}: Partial<EventFields>,
 ): Promise<void> {
-  if (hostTeamId && !(await queries.countOwnedTeam(tx, hostId, hostTeamId))) {
+  if (hostTeamId && !(await ownsTeam(tx, hostId, hostTeamId))) {
     throw new Refusal('host-team-not-owned', {field: 'hostTeamId'});
   }
 }

@@ -1,6 +1,6 @@
 import type {ImageCheck} from '@hitoase/contract/images';
 import type {Platform} from '../../platform/platform';
-import {roomName} from '../../platform/realtime/rooms';
+import {roomName} from '../../platform/realtime/sockets';
 import {defineTopic} from '../../platform/realtime/topics';
 import {
   selectBlockedWith,

@@ -3,7 +3,7 @@ import phash from 'sharp-phash';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {readCopy} from './files';
-import {countFingerprintsNear, insertFingerprints} from './queries';
+import {hasFingerprintNear, insertFingerprints} from './queries';
 
 /** Of 64. Unrelated pictures differ in about half. */
 const NEAR_BITS = 8;
@@ -30,5 +30,5 @@ export async function resemblesRejected(
   id: string,
 ): Promise<boolean> {
   const fingerprint = await phash(await readCopy(context, id, 'thumbnail'));
-  return (await countFingerprintsNear(context.db, fingerprint, NEAR_BITS)) > 0;
+  return hasFingerprintNear(context.db, fingerprint, NEAR_BITS);
 }

@@ -102,11 +102,11 @@ export const insertFingerprints = (
     insert into rejected_fingerprints select unnest(${fingerprints}::bit(64)[])
     on conflict do nothing`);
 
-export const countFingerprintsNear = (
+export const hasFingerprintNear = (
   db: Queryable,
   fingerprint: string,
   bits: number,
-): Promise<number> =>
-  db.run(sql`
+): Promise<boolean> =>
+  db.exists(sql`
     select from rejected_fingerprints
     where bit_count(fingerprint # ${fingerprint}::bit(64)) <= ${bits}`);

@@ -7,6 +7,7 @@ import {
   type Scan,
 } from '../../platform/imageScanner';
 import {defineJob, type Lane} from '../../platform/jobs';
+import {sealedColumn} from '../../platform/vault';
 import {readCopy} from './files';
 import {resemblesRejected} from './nearCopies';
 import {findUnscanned, updateScan, type Flag} from './queries';
@@ -21,7 +22,7 @@ const TRIES = 3;
 export const SCAN_LANE: Lane = {concurrency: 2};
 export const scanJob = defineJob<{id: string}>('scan-image');
 
-export const fileNameOwner = (id: string): string => `images.file_name:${id}`;
+export const fileNameColumn = sealedColumn('images.file_name');
 
 // A scanner is someone else's module: any other answer is a failure.
 const answer = z.object({
@@ -50,7 +51,7 @@ async function examine(
   sealedFileName: Buffer,
 ): Promise<Finding> {
   const {scanner, vault} = context;
-  const fileName = vault.open(sealedFileName, fileNameOwner(id)).toString();
+  const fileName = fileNameColumn.open(vault, id, sealedFileName);
   const [scan, isNearCopy] = await Promise.all([
     scanner &&
       scanInTime(scanner, await readCopy(context, id, 'full'), fileName),

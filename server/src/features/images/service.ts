@@ -10,7 +10,7 @@ import {encodeFull, encodeThumbnail} from './encoding';
 import {deleteFilesJob, writeCopy} from './files';
 import type {Upload} from './multipart';
 import {insertImage, selectImage, updateKeptUntil} from './queries';
-import {fileNameOwner, scanJob} from './scanning';
+import {fileNameColumn, scanJob} from './scanning';
 import {deleteUnused} from './uses.queries';
 
 async function recordUpload(
@@ -22,7 +22,7 @@ async function recordUpload(
   await insertImage(db, {
     id,
     uploaderId: viewer.id,
-    sealedFileName: vault.seal(fileName, fileNameOwner(id)),
+    sealedFileName: fileNameColumn.seal(vault, id, fileName),
     keptUntil: addDays(clock.now(), 1),
     createdAt: clock.now(),
   });

@@ -1,9 +1,10 @@
 import type {Notice, PushDevice} from '@hitoase/contract/notifications';
 import type {Context} from '../../platform/context';
+import {sealedColumn} from '../../platform/vault';
 import type {Caller} from '../../platform/viewer';
 import {replaceDevice, selectDevices} from './queries';
 
-const tokenOwner = (sessionId: string): string => `devices.token:${sessionId}`;
+const tokenColumn = sealedColumn('devices.token');
 
 export const registerDevice = (
   {db, vault}: Context,
@@ -14,7 +15,7 @@ export const registerDevice = (
     replaceDevice(tx, vault.digest('device', token), {
       sessionId,
       platform,
-      sealedToken: vault.seal(token, tokenOwner(sessionId)),
+      sealedToken: tokenColumn.seal(vault, sessionId, token),
     }),
   );
 
@@ -35,7 +36,7 @@ export async function pushToUsers(
   await Promise.all(
     devices.map(
       async ({userId, sessionId, sealedToken, platform, mutedKinds}) => {
-        const token = vault.open(sealedToken, tokenOwner(sessionId)).toString();
+        const token = tokenColumn.open(vault, sessionId, sealedToken);
         try {
           for (const notice of noticesOf.get(userId) ?? []) {
             if (!mutedKinds.includes(notice.kind)) {

@@ -5,9 +5,9 @@ import type {
   NoticeSubject,
   NotificationKind,
 } from '@hitoase/contract/notifications';
-import sql, {empty} from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
-import {PAGE_LIMIT} from '../../platform/database/pages';
+import {timePage} from '../../platform/database/pages';
 import {seesUser} from '../visibility/queries';
 
 export interface NewNotification {
@@ -88,9 +88,7 @@ export const selectPage = (
   db.all(sql`
     select ${columns} from notifications n
     where n.user_id = ${userId} and ${seesItsCause}
-      ${cursor ? sql`and (n.created_at, n.id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    order by n.created_at desc, n.id desc
-    ${PAGE_LIMIT}`);
+    ${timePage(cursor, sql`n.created_at`, sql`n.id`, 'desc')}`);
 
 export const countUnread = (
   db: Queryable,

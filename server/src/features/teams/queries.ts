@@ -92,3 +92,10 @@ export const selectOwner = (
 ): Promise<{ownerId: string}> =>
   db.one(sql`
     select t.owner_id from teams t where t.id = ${id} and ${hasMember(memberId)}`);
+
+export const ownsTeam = (
+  db: Queryable,
+  userId: string,
+  id: string,
+): Promise<boolean> =>
+  db.exists(sql`select from teams where id = ${id} and owner_id = ${userId}`);

@@ -1,5 +1,5 @@
 import type {Platform} from '../../platform/platform';
-import {roomName} from '../../platform/realtime/rooms';
+import {roomName} from '../../platform/realtime/sockets';
 import {defineTopic} from '../../platform/realtime/topics';
 import {isTournamentVisible} from './queries';
 import {eventsOf} from './rules/changes';

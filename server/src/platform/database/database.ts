@@ -11,6 +11,7 @@ export interface Queryable {
   one<Row>(query: Sql): Promise<Row>;
   /** The first column of every row. */
   column<Value>(query: Sql): Promise<Value[]>;
+  exists(query: Sql): Promise<boolean>;
   /** How many rows the statement touched. */
   run(query: Sql): Promise<number>;
 }
@@ -97,6 +98,7 @@ function queryable(send: (query: Sql) => Promise<Rows>): Queryable {
     },
     column: async <Value>(query: Sql) =>
       (await send(query)).rows.map(([value]) => value as Value),
+    exists: async query => (await send(query)).rows.length > 0,
     run: async query => (await send(query)).rowCount ?? 0,
   };
 }

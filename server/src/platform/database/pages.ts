@@ -1,10 +1,29 @@
+import type {TimeCursor} from '@hitoase/contract/fields';
 import type {Page} from '@hitoase/contract/route';
-import {raw} from 'sql-template-tag';
+import sql, {empty, join, raw, type Sql} from 'sql-template-tag';
 
 const PAGE_SIZE = 20;
 
 /** One row more than a page, which tells whether another page follows. */
 export const PAGE_LIMIT = raw(`limit ${PAGE_SIZE + 1}`);
+
+type Order = [time: Sql, id: Sql, direction: 'asc' | 'desc'];
+
+/** Adds to a `where` clause. */
+export function pastCursor(
+  cursor: TimeCursor,
+  ...[time, id, direction]: Order
+): Sql {
+  const beyond = raw(direction === 'asc' ? '>' : '<');
+  return cursor ? sql`and (${time}, ${id}) ${beyond} (${join(cursor)})` : empty;
+}
+
+/** Follows a `where` clause, and leaves the rows that `pageByTime` takes. */
+export function timePage(cursor: TimeCursor, ...order: Order): Sql {
+  const [time, id, direction] = order;
+  return sql`${pastCursor(cursor, ...order)}
+    order by ${time} ${raw(direction)}, ${id} ${raw(direction)} ${PAGE_LIMIT}`;
+}
 
 /** A page of rows ordered by time and id, with the `timeCursor` of the next. */
 export function pageByTime<Item extends {id: string}>(

@@ -6,7 +6,12 @@ import {
 } from '@hitoase/contract/socket';
 import {Refusal} from '../refusal';
 import type {Authenticator} from '../viewer';
-import type {Sockets, UserSocket} from './sockets';
+import {
+  roomName,
+  type Audience,
+  type Sockets,
+  type UserSocket,
+} from './sockets';
 import {defineTopic, type Topics} from './topics';
 
 interface RoomRules {
@@ -14,8 +19,6 @@ interface RoomRules {
   /** Runs once the socket is in the room. */
   greet?(id: string): Promise<RoomGreeting>;
 }
-
-type Audience = Room | {type: 'user'; id: string};
 
 export interface Rooms {
   offer(type: Room['type'], rules: RoomRules): void;
@@ -34,8 +37,6 @@ export interface Rooms {
  * disconnected, and the rest leave the rooms that no longer admit them.
  */
 export const accessChanged = defineTopic<Audience>('access-changed');
-
-export const roomName = ({type, id}: Audience): string => `${type}:${id}`;
 
 export function createRooms(
   sockets: Sockets,

@@ -1,6 +1,6 @@
 import type {Language} from '@hitoase/contract/languages';
 import type {Command, Input, Output} from '@hitoase/contract/route';
-import type {ServerEvents} from '@hitoase/contract/socket';
+import type {Room, ServerEvents} from '@hitoase/contract/socket';
 import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
 import type {Context} from '../context';
 import type {Limit} from '../limiter';
@@ -40,7 +40,11 @@ export interface Sockets {
 
 const COMMAND_LIMIT: Limit = {name: 'commands', uses: 1200, minutes: 1};
 
-const userRoom = (userId: string): string => `user:${userId}`;
+export type Audience = Room | {type: 'user'; id: string};
+
+export const roomName = ({type, id}: Audience): string => `${type}:${id}`;
+
+const userRoom = (id: string): string => roomName({type: 'user', id});
 
 // Browsers can't set a websocket's headers, so the handshake may name it too.
 const languageOf = ({handshake: {auth, headers}}: UserSocket): Language =>
