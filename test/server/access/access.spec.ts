@@ -1,42 +1,16 @@
-import {readdirSync, readFileSync} from 'node:fs';
-import path from 'node:path';
 import {chatRoutes} from '@hitoase/contract/chat';
 import {errorStatuses} from '@hitoase/contract/errors';
 import {eventRoutes} from '@hitoase/contract/events';
 import {toRequest} from '@hitoase/contract/route';
 import {teamRoutes} from '@hitoase/contract/teams';
 import axios from 'axios';
+import {everyCall, everyServerEvent} from '../../../dev/surface';
 import {decide, pendingPicture} from '../../harness/images';
 import {block} from '../../harness/safety';
 import {expect, test} from '../../harness/serverTest';
 import {say} from '../../harness/teams';
 import {setScene} from './scene';
 import {callsOn, hearers, OK} from './table';
-
-const CONTRACT = path.join(__dirname, '../../../contract/src');
-const MOUNTS = ['/assets', '/console'];
-
-const matchesOf = (text, pattern) =>
-  [...text.matchAll(pattern)].map(([, part]) => part);
-const inContract = pattern =>
-  readdirSync(CONTRACT).flatMap(file =>
-    matchesOf(readFileSync(path.join(CONTRACT, file), 'utf8'), pattern),
-  );
-
-/** Express forgets where a router is mounted, so an unknown place fails the test. */
-const routesOf = ({stack = []}, prefix = '') =>
-  stack.flatMap(layer =>
-    layer.route
-      ? Object.keys(layer.route.methods).map(
-          method => `${method.toUpperCase()} ${prefix}${layer.route.path}`,
-        )
-      : routesOf(
-          layer.handle,
-          layer.slash
-            ? prefix
-            : prefix + MOUNTS.find(mount => layer.match(mount)),
-        ),
-  );
 
 async function emit(world, actor, name, input) {
   const answer = await world.connect(actor).then(
@@ -77,12 +51,7 @@ test('every route and client event gives each outsider their due and no more', a
 
   expect
     .soft(new Set(calls.map(([call]) => call)))
-    .toEqual(
-      new Set([
-        ...routesOf(world.app.router),
-        ...inContract(/name: '(\w+:\w+)'/g).map(name => `EMIT ${name}`),
-      ]),
-    );
+    .toEqual(new Set(everyCall(world.app)));
 
   const faults = [];
   for (const [call, expected, input = {}] of calls) {
@@ -129,13 +98,7 @@ test('every server event reaches only the outsiders who may hear it', async ({
       .poll(() => wanted.filter(name => !heard.has(`insider ${name}`)))
       .toEqual([]);
 
-  expect(new Set(names)).toEqual(
-    new Set(
-      inContract(/interface \w*ServerEvents[^{]*\{(.*?)^}/gms).flatMap(body =>
-        matchesOf(body, /^ {2}'?([\w:-]+?)'?: /gm),
-      ),
-    ),
-  );
+  expect(new Set(names)).toEqual(new Set(everyServerEvent()));
 
   await owner.call(eventRoutes.edit, {id: event.id, capacity: 12});
   await cup.call('edit', {maxTeams: 4});
