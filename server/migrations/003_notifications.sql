@@ -16,7 +16,7 @@ create table notifications (
 create index notifications_batch on notifications (batch_id);
 create index notifications_list on notifications (user_id, created_at, id);
 create index notifications_from on notifications (from_user_id) where from_user_id is not null;
-create index notifications_age on notifications using brin (created_at);
+create index notifications_age on notifications (created_at);
 create unique index notifications_once on notifications (user_id, kind, once_key)
   where once_key is not null;
 

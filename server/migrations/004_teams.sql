@@ -32,6 +32,7 @@ create table team_links (
   expires_at timestamptz(3) not null
 );
 create index team_links_team on team_links (team_id);
+create index team_links_expiry on team_links (expires_at);
 
 -- Those whom the owner removed: a link no longer lets them in.
 create table team_removals (
@@ -39,6 +40,7 @@ create table team_removals (
   user_id uuid not null references users on delete cascade,
   primary key (user_id, team_id)
 );
+create index team_removals_team on team_removals (team_id);
 
 -- Searches ignore case, width, spaces and the choice of kana.
 create function fold_nickname(nickname text) returns text
@@ -47,5 +49,15 @@ return translate(lower(normalize(nickname, nfkc)),
   'ァアィイゥウェエォオカガキギクグケゲコゴサザシジスズセゼソゾタダチヂッツヅテデトドナニヌネノハバパヒビピフブプヘベペホボポマミムメモャヤュユョヨラリルレロヮワヰヱヲンヴヵヶ ',
   'ぁあぃいぅうぇえぉおかがきぎくぐけげこごさざしじすずせぜそぞただちぢっつづてでとどなにぬねのはばぱひびぴふぶぷへべぺほぼぽまみむめもゃやゅゆょよらりるれろゎわゐゑをんゔゕゖ');
 
-alter table users
-  add folded_nickname text generated always as (fold_nickname(nickname)) stored;
+-- Every run of up to three characters. pg_trgm finds nothing shorter than
+-- three, which many Japanese names are.
+create function nickname_pieces(folded text) returns text[]
+language sql immutable
+return array(select substr(folded, start, size)
+  from generate_series(1, length(folded)) start, generate_series(1, 3) size);
+
+alter table users add folded_nickname text collate "C"
+  generated always as (fold_nickname(nickname)) stored;
+create index users_nickname on users (folded_nickname, region, created_at);
+create index users_nickname_pieces on users
+  using gin (nickname_pieces(folded_nickname)) with (fastupdate = off);

@@ -3,6 +3,7 @@ import type {ReportTarget} from '@hitoase/contract/reports';
 import sql, {empty} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {PAGE_LIMIT} from '../../platform/database/pages';
+import {nicknameHolds} from '../accounts/nicknames.queries';
 import type {Decision} from '../images/verdicts';
 
 /** Something hidden, or a user suspended. */
@@ -93,7 +94,7 @@ export const selectAuditEntries = (
     where true
       ${id ? sql`and a.id = ${id}` : empty}
       ${userId ? sql`and u.id = ${userId}` : empty}
-      ${nickname ? sql`and strpos(u.folded_nickname, fold_nickname(${nickname})) > 0` : empty}
+      ${nickname ? sql`and ${nicknameHolds(nickname)}` : empty}
       ${inForce ? sql`and in_force and u.id is not null` : empty}
       ${cursor ? sql`and (a.created_at, a.id) < (${cursor[0]}, ${cursor[1]})` : empty}
     order by a.created_at desc, a.id desc
