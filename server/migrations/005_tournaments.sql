@@ -16,7 +16,7 @@ create table tournaments (
   draw_revision integer,
   changed_at timestamptz(3)
 );
-create index tournaments_running on tournaments (id) where status = 'running';
+create index tournaments_running on tournaments (changed_at) where status = 'running';
 
 create table team_entries (
   id uuid primary key,

@@ -98,21 +98,29 @@ export const insertTournament = (
   tx.run(sql`insert into tournaments (id, format) values (${id}, ${format})`);
 
 /** The user's own come first, from any region; then the most recently active. */
-export const selectLive = (
+export function selectLive(
   db: Queryable,
   userId: string,
   {region, sport}: Input<typeof tournamentRoutes.live>,
-): Promise<TournamentSummary[]> =>
-  db.all(sql`
-    select ${summaryColumns} from ${withEvent},
-      lateral (select e.host_id = ${userId} or t.id in (
-        select tournament_id from team_entries join memberships using (team_id)
-        where user_id = ${userId} and seed is not null) as mine) part
-    where t.status = 'running' and ${seesEvent(userId)}
-      ${region ? sql`and (e.region = ${region} or mine)` : empty}
+): Promise<TournamentSummary[]> {
+  const latest = (wanted: Sql): Sql => sql`(
+    select t.id from ${withEvent}
+    where t.status = 'running' and ${seesEvent(userId)} and ${wanted}
       ${sport ? sql`and e.sport = ${sport}` : empty}
-    order by mine desc, t.changed_at desc
+    order by t.changed_at desc limit 10)`;
+  const mine = sql`t.id = any(array(table mine))`;
+  return db.all(sql`
+    with mine as (
+      select tournament_id from events where host_id = ${userId} and for_teams
+      union all
+      select tournament_id from team_entries join memberships using (team_id)
+      where user_id = ${userId} and seed is not null)
+    select ${summaryColumns} from ${withEvent}
+    where t.id = any(array(${latest(mine)}
+      union all ${latest(region ? sql`e.region = ${region}` : sql`true`)}))
+    order by ${mine} desc, t.changed_at desc
     limit 10`);
+}
 
 export const selectOfTeam = (
   db: Queryable,
