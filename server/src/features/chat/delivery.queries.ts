@@ -33,12 +33,25 @@ export const findEmission = (
       )) as reader_ids
     from messages m where m.id = ${messageId}`);
 
-export const selectImage = (
+const EACH_VIEWER = {
+  id: sql`viewer.id`,
+  imagePass: {origin: sql`origin`, expires: sql`expires`, key: sql`key`},
+};
+
+/** An image's URLs are signed for one viewer. */
+export const selectImageForEach = (
   db: Queryable,
-  viewer: Viewer,
+  viewers: Viewer[],
   imageId: string,
-): Promise<{image: Image | null}> =>
-  db.one(sql`select ${imageFor(viewer, imageId)} as image`);
+): Promise<Array<{id: string; image: Image | null}>> =>
+  db.all(sql`
+    select viewer.id, ${imageFor(EACH_VIEWER, imageId)} as image
+    from unnest(
+      ${viewers.map(({id}) => id)}::uuid[],
+      ${viewers.map(({imagePass}) => imagePass.origin)}::text[],
+      ${viewers.map(({imagePass}) => imagePass.expires)}::bigint[],
+      ${viewers.map(({imagePass}) => imagePass.key)}::bytea[]
+    ) viewer (id, origin, expires, key)`);
 
 export const findAlert = (
   db: Queryable,

@@ -40,10 +40,11 @@ export async function emitMessage(
   if (!imageId) {
     return sockets.emitToUsers(readerIds, 'message:new', message);
   }
-  // An image's URLs are signed for one viewer.
-  for (const id of readerIds.filter(each => sockets.isConnected(each))) {
-    const viewer = viewerOf(context, id);
-    const {image} = await queries.selectImage(context.db, viewer, imageId);
+  const viewers = readerIds
+    .filter(id => sockets.isConnected(id))
+    .map(id => viewerOf(context, id));
+  const copies = await queries.selectImageForEach(context.db, viewers, imageId);
+  for (const {id, image} of copies) {
     sockets.emitToUsers([id], 'message:new', {...message, image});
   }
 }

@@ -1,6 +1,6 @@
 // Who may see what. Every list, detail, room and notification builds its
 // query from these parts. Ids are values or SQL, such as sql`e.host_id`.
-import sql, {type Sql} from 'sql-template-tag';
+import sql, {raw, type Sql} from 'sql-template-tag';
 import type {Viewer} from '../../platform/viewer';
 
 type Id = Sql | string | null;
@@ -17,6 +17,12 @@ const noBlock = (viewerId: Id, userId: Id): Sql =>
         where blocker_id = ${viewerId} and blocked_id = ${userId})
       and not exists (select from blocks
         where blocked_id = ${viewerId} and blocker_id = ${userId})`;
+
+/** A `Viewer`, or columns that hold one in each row. */
+interface PassHolder {
+  id: Id;
+  imagePass: {origin: Sql | string; expires: Sql | number; key: Sql | Buffer};
+}
 
 /** Neither has blocked the other, and the user is not suspended. */
 export const seesUser = (viewerId: Id, userId: Id): Sql => sql`(
@@ -36,18 +42,18 @@ export const seesImage = (viewerId: Id): Sql => sql`(
   or image.status = 'pending' and image.uploader_id = ${viewerId})`;
 
 /** For `images image`. The pass's key is secret, and the id has one length. */
-export const imageSignature = ({imagePass}: Viewer): Sql =>
+export const imageSignature = ({imagePass}: PassHolder): Sql =>
   sql`encode(sha256(${imagePass.key}::bytea || uuid_send(image.id)), 'hex')`;
 
-function imageUrl(viewer: Viewer, size: 'full' | 'thumbnail'): Sql {
+function imageUrl(viewer: PassHolder, size: 'full' | 'thumbnail'): Sql {
   const {origin, expires} = viewer.imagePass;
-  const tail = `/${size}?viewer=${viewer.id}&expires=${expires}&signature=`;
-  return sql`${`${origin}/media/`} || image.id::text || ${tail}
-    || ${imageSignature(viewer)}`;
+  return sql`format('%s/media/%s/${raw(size)}?viewer=%s&expires=%s&signature=%s',
+    ${origin}::text, image.id, ${viewer.id}::text, ${expires}::text,
+    ${imageSignature(viewer)})`;
 }
 
 /** An `Image` as JSON, or null if the viewer may not see it. */
-export const imageFor = (viewer: Viewer, imageId: Id): Sql => sql`(
+export const imageFor = (viewer: PassHolder, imageId: Id): Sql => sql`(
   select json_build_object(
     'id', image.id,
     'status', image.status,
