@@ -65,6 +65,7 @@ export function Sheet({
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
+  const presented = useRef(false);
   const latest = useRef({open, onClose});
   useEffect(() => {
     latest.current = {open, onClose};
@@ -76,15 +77,24 @@ export function Sheet({
     if (open) {
       Keyboard.dismiss();
       sheet?.present();
-      return () => sheet?.dismiss();
+      presented.current = true;
+      // Dismissing a modal that was swiped away keeps it from opening again.
+      return () => void (presented.current && sheet?.dismiss());
     }
   }, [open]);
+
+  function followDismissal(): void {
+    presented.current = false;
+    if (latest.current.open) {
+      latest.current.onClose();
+    }
+  }
 
   return (
     <FrozenWhileClosed open={open}>
       <BottomSheetModal
         ref={modal}
-        onDismiss={() => latest.current.open && latest.current.onClose()}
+        onDismiss={followDismissal}
         stackBehavior="push"
         topInset={top + TOP_GAP}
         keyboardBlurBehavior="restore"

@@ -1,0 +1,17 @@
+import {button, expect, test} from '../harness/browserTest';
+
+test('a sheet opens again after a tap outside it', async ({world, openApp}) => {
+  const page = await openApp(await world.signUp(), {path: '/settings'});
+  const sheet = page.getByRole('dialog', {name: 'Language'});
+
+  await button(page, /^Language/).click();
+  await expect(sheet).toBeInViewport({ratio: 0.9});
+  // The backdrop takes taps only once it has faded in.
+  await expect(async () => {
+    await page.mouse.click(200, 20);
+    await expect(sheet).toBeHidden({timeout: 1000});
+  }).toPass();
+
+  await button(page, /^Language/).click();
+  await expect(sheet).toBeInViewport({ratio: 0.9});
+});
