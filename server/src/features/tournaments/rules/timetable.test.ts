@@ -1,3 +1,4 @@
+import {inJapan} from '@hitoase/contract/japanTime';
 import {feederOf, sides, teamsOf} from '@hitoase/contract/matches';
 import {apply, drawn, SIZES, START} from '../../../../../test/harness/matchDay';
 import {fillTimetable, moveMatch} from './timetable';
@@ -33,6 +34,17 @@ test.each(['knockout', 'league'])(
     }
   },
 );
+
+test('a timetable that would pass midnight rests from 21:00 to 09:00', () => {
+  const hoursOf = ({matches}) => [
+    ...new Set(matches.map(({startsAt}) => inJapan(startsAt).getHours())),
+  ];
+
+  expect(hoursOf(timed('league', 32, 2))).toEqual([
+    10, 11, 12, 13, 14, 15, 16, 17, 18, 19, 20, 9,
+  ]);
+  expect(hoursOf(timed('league', 9, 1)).at(-1)).toBe(21);
+});
 
 test('a move names its clash', () => {
   const clashOf = (state, number, minute, court) => {

@@ -1,3 +1,4 @@
+import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {
   teamsOf,
   type Match,
@@ -8,6 +9,7 @@ import {
 import type {TournamentState} from '@hitoase/contract/tournaments';
 import {addMinutes} from 'date-fns/addMinutes';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {max} from 'date-fns/max';
 import {teamName} from '../../../../../translations/tournamentWords';
 import {Refusal} from '../../../platform/refusal';
 import {assertRunning} from './entries';
@@ -38,6 +40,24 @@ function nextWave(
   return wave;
 }
 
+function wavesOf(state: TournamentState, courts: number): Match[][] {
+  const waves: Match[][] = [];
+  let waiting = state.matches.filter(({status}) => status === 'scheduled');
+  while (waiting.length > 0) {
+    const wave = nextWave(state, waiting, courts);
+    waves.push(wave);
+    waiting = waiting.filter(match => !wave.includes(match));
+  }
+  return waves;
+}
+
+/** The playing hours of a timetable that can't finish by midnight. */
+const DAY_STARTS = '09:00';
+const DAY_ENDS = '21:00';
+
+const nextDayAt = (moment: Date, time: string): Date =>
+  atJapanTime(shiftDay(japanDay(moment), 1), time);
+
 /** Gives a time and a court to every match that is still to be played. */
 export function fillTimetable(
   state: TournamentState,
@@ -45,13 +65,19 @@ export function fillTimetable(
 ): TournamentState {
   assertRunning(state);
   const slots = new Map<Match, Slot>();
-  let waiting = state.matches.filter(({status}) => status === 'scheduled');
-  for (let wave = 0; waiting.length > 0; wave++) {
-    const time = addMinutes(startsAt, wave * matchMinutes).toISOString();
-    nextWave(state, waiting, courts).forEach((match, index) =>
-      slots.set(match, {startsAt: time, court: index + 1}),
-    );
-    waiting = waiting.filter(match => !slots.has(match));
+  const waves = wavesOf(state, courts);
+  let time = new Date(startsAt);
+  const takesDays =
+    addMinutes(time, waves.length * matchMinutes) > nextDayAt(time, '00:00');
+  for (const wave of waves) {
+    for (const [index, match] of wave.entries()) {
+      slots.set(match, {startsAt: time.toISOString(), court: index + 1});
+    }
+    const ends = addMinutes(time, matchMinutes);
+    const dayIsFull =
+      addMinutes(ends, matchMinutes) > atJapanTime(japanDay(time), DAY_ENDS);
+    time =
+      takesDays && dayIsFull ? max([ends, nextDayAt(time, DAY_STARTS)]) : ends;
   }
   return {
     ...state,
