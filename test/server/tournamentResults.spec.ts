@@ -1,5 +1,6 @@
 import {applyChange} from '@hitoase/contract/tournamentFeed';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
+import {noticesOf} from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
 
@@ -35,6 +36,22 @@ test('a correction changes the final, until the final is played', async ({
     championTeamId: null,
     matches: [{status: 'scheduled'}, {status: 'done'}, {homeTeamId: null}],
   });
+});
+
+test('an organiser who plays is not told of their own changes', async ({
+  world,
+}) => {
+  const [organiser, rival] = [await world.signUp(), await world.signUp()];
+  const {play} = await hostTournament(organiser, {
+    ...cupOfFour,
+    owners: {D: rival},
+  });
+
+  await play('A 2-1 D');
+
+  const kindsOf = async user => (await noticesOf(user)).map(({kind}) => kind);
+  expect(await kindsOf(organiser)).toEqual(['team-entered']);
+  expect(await kindsOf(rival)).toContain('match-result');
 });
 
 test('a stale save is refused, a retry succeeds, and all see the history', async ({

@@ -18,6 +18,7 @@ async function tellTeams(
   tx: Transaction,
   before: TournamentState,
   after: TournamentState,
+  authorId?: string,
 ): Promise<void> {
   const news = newsBetween(before, after);
   const members = await selectMembers(
@@ -33,19 +34,22 @@ async function tellTeams(
       words: {...words, name: after.name},
       userIds: members
         .filter(({teamId}) => teamIds.includes(teamId))
-        .map(({userId}) => userId),
+        .map(({userId}) => userId)
+        .filter(userId => userId !== authorId),
     })),
   );
 }
 
 /**
  * The one way a tournament changes. Given a locked tournament and what a rule
- * made of it, stores the next revision, pushes it and tells the teams.
+ * made of it, stores the next revision, pushes it and tells the teams, all but
+ * the change's author.
  */
 export async function revise(
   tx: Transaction,
   before: TournamentState,
   wanted: TournamentState,
+  authorId?: string,
 ): Promise<TournamentChange> {
   const after = nextRevision(before, wanted);
   const change = changeBetween(before, after);
@@ -72,7 +76,7 @@ export async function revise(
     await queries.upsertMatches(tx, revision, change.matches, history);
   }
   await tournamentRevised.announce(tx, {id, revision});
-  await tellTeams(tx, before, after);
+  await tellTeams(tx, before, after, authorId);
   await grantTournamentBadges(tx, before, after);
   return change;
 }

@@ -87,5 +87,5 @@ export const organise = <Input extends {id: string}>(
     if (state.status === 'cancelled' && rule !== cancel) {
       throw new Refusal('tournament-cancelled');
     }
-    return revise(tx, state, rule(state, input, tx.now));
+    return revise(tx, state, rule(state, input, tx.now), viewer.id);
   });

@@ -70,7 +70,7 @@ export const takeTeamOut = (
       throw new Refusal('entry-owner-only');
     }
     await tellOrganiser(tx, viewer.id, locked, 'team-withdrew', state, entry);
-    return revise(tx, state, rule(state, entry));
+    return revise(tx, state, rule(state, entry), viewer.id);
   });
 
 export const reviseTournamentsOf = async (
