@@ -3,6 +3,7 @@ import {createStaticNavigation, DefaultTheme} from '@react-navigation/native';
 import {useMemo, type ReactNode} from 'react';
 import {getDevice} from '../device/device';
 import {useColours} from '../hooks/useTheme';
+import {withdrawQuestion} from '../store/confirmation';
 import {rootStack} from './rootStack';
 
 const Navigation = createStaticNavigation(rootStack);
@@ -24,6 +25,8 @@ export function AppNavigation(): ReactNode {
     <Navigation
       theme={theme}
       linking={linking}
+      // A question is about its screen, which the server's news can close.
+      onStateChange={withdrawQuestion}
       documentTitle={{enabled: false}}
     />
   );

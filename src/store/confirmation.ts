@@ -17,9 +17,12 @@ interface Confirmation {
 
 export const useConfirmation = create<Confirmation>(() => ({}));
 
+export const withdrawQuestion = (): void =>
+  useConfirmation.getState().answer?.(false);
+
 /** Asks in a sheet, and resolves to whether the user chose the action. */
 export function askToConfirm(question: Question): Promise<boolean> {
-  useConfirmation.getState().answer?.(false);
+  withdrawQuestion();
   return new Promise(resolve =>
     useConfirmation.setState({
       question,

@@ -76,13 +76,17 @@ test('an invite link survives sign-up, and a removal while away closes the chat'
   await expect(shown(page, 'Ueno Pandas')).toBeVisible();
   await button(page, 'Join team').click();
   await expect(shown(page, 'Say hello')).toBeVisible();
+  await button(page, /^Ueno Pandas/).click();
+  await button(page, 'Leave team').click();
+  await expect(shown(page, 'Leave Ueno Pandas?')).toBeVisible();
 
   await page.context().setOffline(true);
-  await expect(shown(page, 'Reconnecting')).toBeVisible();
+  await expect(shown(page, "You're offline")).toBeVisible();
   const {members} = await aki.call(teamRoutes.read, {id});
   await aki.call(teamRoutes.removeMember, {id, userId: members[1].id});
   await page.context().setOffline(false);
 
   await expect(shown(page, "You're no longer in this team.")).toBeVisible();
+  await expect(shown(page, 'Leave Ueno Pandas?')).toBeHidden();
   await expect(shown(page, 'No chats yet')).toBeVisible();
 });
