@@ -1,6 +1,7 @@
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
+import {NARROW_PHONE} from '../constants/layout';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 import {Typography, type Tone} from './Typography';
@@ -14,6 +15,7 @@ interface Props {
   note?: ReactNode;
   /** A button or switch of its own, in place of the arrow. */
   control?: ReactNode;
+  arrow?: boolean;
   onPress?: () => void;
 }
 
@@ -26,8 +28,11 @@ export function ListRow({
   leading,
   note,
   control,
+  arrow = !control,
   onPress,
 }: Props): ReactNode {
+  const narrow = useWindowDimensions().width < NARROW_PHONE;
+  const crowded = narrow && caption && note;
   const content = (
     <>
       {leading}
@@ -49,7 +54,9 @@ export function ListRow({
       {onPress ? (
         <Touchable onPress={onPress} className={ROW}>
           {content}
-          {!control && <Icon glyph={ArrowRight2} tone="soft" size={16} />}
+          {arrow && !crowded && (
+            <Icon glyph={ArrowRight2} tone="soft" size={16} />
+          )}
         </Touchable>
       ) : (
         <View className={ROW}>{content}</View>

@@ -20,6 +20,7 @@ export function PersonRow({person, ...row}: Props): ReactNode {
       leading={<Avatar of={person} />}
       title={person.nickname}
       caption={t(`regions.${person.region}`)}
+      arrow={false}
       onPress={() => showPerson(person)}
       {...row}
     />

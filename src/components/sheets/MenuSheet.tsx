@@ -27,7 +27,9 @@ export const MenuSheet = ({
           title={label}
           caption={caption}
           tone={destructive ? 'error' : 'ink'}
-          leading={<IconDisc icon={icon} />}
+          leading={
+            <IconDisc icon={icon} tone={destructive ? 'error' : 'ink'} />
+          }
           onPress={() => {
             sheet.onClose();
             onPress();

@@ -4,6 +4,7 @@ import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import SearchStatus from 'iconsax-react-nativejs/dist/esm/SearchStatus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFindGame} from '../../hooks/useFindGame';
 import {hasCode} from '../../services/apiError';
 import {EmptyState} from './EmptyState';
 
@@ -30,6 +31,7 @@ export function Loaded<Data>({
   children,
 }: Props<Data>): ReactNode {
   const {t} = useTranslation();
+  const findGame = useFindGame();
   // Before the data: a cached copy must not outlive the right to see it.
   if (hasCode(query.error, 'not-found', 'invalid-input')) {
     return frame(
@@ -37,6 +39,7 @@ export function Loaded<Data>({
         icon={SearchStatus}
         title={t('states.gone')}
         message={t('errors.not-found')}
+        action={findGame}
       />,
     );
   }

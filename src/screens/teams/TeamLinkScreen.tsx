@@ -13,6 +13,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {EmptyState} from '../../components/states/EmptyState';
 import {Loaded} from '../../components/states/Loaded';
 import {useJoinByLink, useLinkedTeam} from '../../hooks/teams/useJoining';
+import {useFindGame} from '../../hooks/useFindGame';
 import {Invitation} from './components/Invitation';
 import {TeamPageSkeleton} from './components/TeamPage';
 
@@ -24,6 +25,7 @@ export function TeamLinkScreen({
   const navigation = useNavigation();
   const query = useLinkedTeam(token);
   const join = useJoinByLink();
+  const findGame = useFindGame();
   const openChat = ({conversationId: id}: Team): void =>
     navigation.dispatch(StackActions.replace('Chat', {id}));
 
@@ -46,6 +48,7 @@ export function TeamLinkScreen({
               icon={Link21}
               title={t('invites.link.dead')}
               message={t('errors.invite-link-dead')}
+              action={findGame}
             />
           )
         }

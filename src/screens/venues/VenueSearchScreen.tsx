@@ -7,6 +7,8 @@ import SearchStatus from 'iconsax-react-nativejs/dist/esm/SearchStatus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {CardSlice} from '../../components/CardSlice';
 import {SearchBox} from '../../components/form/SearchBox';
 import {IconDisc} from '../../components/IconDisc';
 import {ListRow} from '../../components/ListRow';
@@ -43,15 +45,17 @@ export function VenueSearchScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('venue.label')} />
-      <View className="gap-2 border-b border-line px-5 pb-2">
+      <View className="gap-3 px-5 pb-2">
         <SearchBox label={t('venue.search')} onSearch={setSought} />
         <OfflineBanner />
-        <ListRow
-          leading={<IconDisc accent icon={Gps} />}
-          title={t('venue.dropPin')}
-          caption={t('venue.dropPinCaption')}
-          onPress={dropPin}
-        />
+        <Card rows>
+          <ListRow
+            leading={<IconDisc accent icon={Gps} />}
+            title={t('venue.dropPin')}
+            caption={t('venue.dropPinCaption')}
+            onPress={dropPin}
+          />
+        </Card>
       </View>
       <FlashList
         // Each search starts at its first result.
@@ -61,19 +65,21 @@ export function VenueSearchScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={{paddingHorizontal: GUTTER, paddingBottom}}
-        renderItem={({item: venue}) => (
-          <ListRow
-            leading={<IconDisc icon={Location} />}
-            title={venue.name}
-            caption={t('venue.address', {
-              city: venue.city,
-              region: t(`regions.${venue.region}`),
-            })}
-            onPress={() => navigation.navigate('VenuePin', venue)}
-          />
+        renderItem={({item: venue, index}) => (
+          <CardSlice index={index} of={venues.data}>
+            <ListRow
+              leading={<IconDisc icon={Location} />}
+              title={venue.name}
+              caption={t('venue.address', {
+                city: venue.city,
+                region: t(`regions.${venue.region}`),
+              })}
+              onPress={() => navigation.navigate('VenuePin', venue)}
+            />
+          </CardSlice>
         )}
         ListEmptyComponent={
-          <View className="pt-3">
+          <View className="pt-1">
             <Loaded query={venues} skeleton={<RowsSkeleton />}>
               {() => (
                 <EmptyState

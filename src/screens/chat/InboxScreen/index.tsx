@@ -22,7 +22,7 @@ export function InboxScreen(): ReactNode {
   return (
     <Screen>
       <TopBar>
-        <Typography role="heading" variant="title">
+        <Typography role="heading" variant="heading">
           {t('tabs.Inbox')}
         </Typography>
       </TopBar>

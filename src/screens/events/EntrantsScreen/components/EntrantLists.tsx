@@ -8,6 +8,7 @@ import More from 'iconsax-react-nativejs/dist/esm/More';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {CardSlice} from '../../../../components/CardSlice';
 import {ChipTabs} from '../../../../components/ChipTabs';
 import {IconButton} from '../../../../components/IconButton';
 import {PersonRow} from '../../../../components/PersonRow';
@@ -59,26 +60,29 @@ export function EntrantLists({event}: {event: EventDetail}): ReactNode {
             action={isGoingAhead(event) ? share : undefined}
           />
         }
-        renderItem={({item: entrant}) => (
-          <PersonRow
-            person={entrant}
-            control={
-              entrant.id === event.hostId ? (
-                <Tag tone="price" label={t('event.host')} />
-              ) : (
-                hosting && (
-                  <IconButton
-                    icon={More}
-                    label={t('entrants.manage', {name: entrant.nickname})}
-                    onPress={() => {
-                      setChosen(entrant);
-                      openMenu();
-                    }}
-                  />
+        renderItem={({item: entrant, index}) => (
+          <CardSlice index={index} of={entrants.data}>
+            <PersonRow
+              person={entrant}
+              control={
+                entrant.id === event.hostId ? (
+                  <Tag tone="price" label={t('event.host')} />
+                ) : (
+                  hosting && (
+                    <IconButton
+                      icon={More}
+                      variant="plain"
+                      label={t('entrants.manage', {name: entrant.nickname})}
+                      onPress={() => {
+                        setChosen(entrant);
+                        openMenu();
+                      }}
+                    />
+                  )
                 )
-              )
-            }
-          />
+              }
+            />
+          </CardSlice>
         )}
       />
       {chosen && <EntrantMenu {...menu} event={event} entrant={chosen} />}

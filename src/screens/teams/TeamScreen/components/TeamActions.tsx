@@ -7,8 +7,7 @@ import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../../components/Card';
-import {Icon} from '../../../../components/Icon';
-import {ListRow} from '../../../../components/ListRow';
+import {LinkRow} from '../../../../components/LinkRow';
 import {useForgetTeam} from '../../../../hooks/teams/useForgetTeam';
 import {
   useDeleteTeam,
@@ -50,28 +49,28 @@ export function TeamActions({team}: {team: TeamDetail}): ReactNode {
     <Card rows>
       {mine && (
         <>
-          <ListRow
-            leading={<Icon glyph={Edit2} />}
+          <LinkRow
+            icon={Edit2}
             title={t('edit')}
             onPress={() => navigation.navigate('EditTeam', {id})}
           />
-          <ListRow
-            leading={<Icon glyph={Crown1} />}
+          <LinkRow
+            icon={Crown1}
             title={t('transfer.action')}
             onPress={openTransfer}
           />
           <TransferSheet {...transferSheet} team={team} />
         </>
       )}
-      <ListRow
-        leading={<Icon glyph={Logout} tone="error" />}
+      <LinkRow
+        icon={Logout}
         tone="error"
         title={t('leave.action')}
         onPress={mine ? handOverFirst : () => part('leave')}
       />
       {mine && (
-        <ListRow
-          leading={<Icon glyph={Trash} tone="error" />}
+        <LinkRow
+          icon={Trash}
           tone="error"
           title={t('delete.action')}
           onPress={() => part('delete')}
