@@ -9,6 +9,7 @@
     <script defer src="/main.js"></script>
   </head>
   <body>
+    <aside id="guide" lang="en"></aside>
     <main id="phone"><div id="app"></div></main>
   </body>
 </html>

@@ -37,18 +37,71 @@
 /* In a desktop window, the preview sits at phone size. */
 @media (min-width: 600px) {
   body {
-    display: grid;
-    place-items: center;
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    gap: 80px;
     height: 100dvh;
-    background: #8a8c90;
+    background: radial-gradient(at 0 0, #d2d2f4, #e4e4e8 55%, #eaf4cf);
   }
 
   #phone {
     width: 390px;
     height: min(844px, 100dvh - 32px);
     border-radius: 32px;
-    box-shadow: 0 24px 64px #0005;
+    box-shadow: 0 24px 64px #0004;
   }
+}
+
+#guide {
+  width: 320px;
+  color: #16181b;
+  font:
+    500 14px/22px Poppins,
+    sans-serif;
+}
+
+#guide:empty {
+  display: none;
+}
+
+@media (max-width: 860px) {
+  #guide {
+    display: none;
+  }
+}
+
+#guide h2 {
+  font-size: 32px;
+  font-weight: 700;
+  line-height: 56px;
+}
+
+#guide :is(p, dt) {
+  color: #55575c;
+}
+
+#guide dl {
+  margin: 20px 0;
+  padding: 4px 20px 16px;
+  border-radius: 24px;
+  background: #fff;
+}
+
+#guide dt {
+  margin-top: 12px;
+  font-size: 12px;
+}
+
+#guide dd {
+  user-select: all;
+}
+
+#guide a {
+  margin-right: 24px;
+  color: #51661a;
+  font-weight: 600;
+  text-decoration: underline;
 }
 
 /* One at a time: the latest, then any that are still due. */

@@ -86,9 +86,28 @@ function floorAt(look: Look, x: number, y: number): number {
   return mix(mix(lined, 0, 0.55 - shadow * 11), look.haze, depth / 45);
 }
 
+const GOLDEN = (1 + Math.sqrt(5)) / 2;
+
+/** A football's twelve patches sit at the corners of an icosahedron. */
+function toPatch(...[x, y, z]: Triple): number {
+  const [nearest = 0, next = 0] = [1, -1]
+    .flatMap(side => [
+      side * x + GOLDEN * y,
+      side * y + GOLDEN * z,
+      side * z + GOLDEN * x,
+    ])
+    .map(Math.abs)
+    .sort((a, b) => b - a);
+  return 0.42 - (nearest - next);
+}
+
 function ballAt(look: Look, [x, y, z]: Triple): number {
   const across = x * Math.cos(TURN) + y * Math.sin(TURN);
-  const toSeam = Math.abs(Math.abs(across + 0.25 * z) - 0.75 + 0.4 * z);
+  const down = y * Math.cos(TURN) - x * Math.sin(TURN);
+  const toSeam =
+    look === looks.futsal
+      ? toPatch(across, down, z)
+      : Math.abs(Math.abs(across + 0.25 * z) - 0.75 + 0.4 * z);
   const skin = mix(look.ball, look.seam, (0.035 - toSeam) * 90);
   return mix(skin, 0, 0.42 + 0.22 * x + 0.28 * y - 0.35 * z);
 }
