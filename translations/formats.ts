@@ -32,13 +32,16 @@ export interface Span {
   endsAt: string;
 }
 
+export const runsPastMidnight = ({startsAt, endsAt}: Span): boolean =>
+  japanDay(startsAt) < japanDay(Date.parse(endsAt) - 1);
+
 /** "19:00 – 21:00", with the end's day if it runs past midnight. */
 export function formatHours(
   {startsAt, endsAt}: Span,
   language: Language,
 ): string {
-  const sameDay = japanDay(startsAt) === japanDay(Date.parse(endsAt) - 1);
-  return `${formatDate(startsAt, 'time', language)} – ${formatDate(endsAt, sameDay ? 'time' : 'dayTime', language)}`;
+  const endStyle = runsPastMidnight({startsAt, endsAt}) ? 'dayTime' : 'time';
+  return `${formatDate(startsAt, 'time', language)} – ${formatDate(endsAt, endStyle, language)}`;
 }
 
 const thousands = new Intl.NumberFormat('ja-JP');

@@ -1,5 +1,5 @@
 import type {Moment} from '@hitoase/contract/japanTime';
-import {languages, type Language} from '@hitoase/contract/languages';
+import {languages, toLanguage} from '@hitoase/contract/languages';
 import {createInstance, type TFunction} from 'i18next';
 import {en} from './en';
 import {
@@ -43,11 +43,11 @@ for (const language of languages) {
 const {formatter} = translator.services;
 formatter?.add('yen', formatYen);
 formatter?.add('hours', (span: Span, language) =>
-  formatHours(span, language as Language),
+  formatHours(span, toLanguage(language)),
 );
 for (const style of Object.keys(datePatterns) as DateStyle[]) {
   formatter?.add(style, (moment: Moment, language) =>
-    formatDate(moment, style, language as Language),
+    formatDate(moment, style, toLanguage(language)),
   );
 }
 

@@ -106,6 +106,13 @@ export type TournamentChange = Revisions & Partial<TournamentState>;
 export const endOfStartDay = (startsAt: string): string =>
   atJapanTime(shiftDay(japanDay(startsAt), 1)).toISOString();
 
+/** Null if the organiser named no end. */
+export const chosenEnd = ({
+  startsAt,
+  endsAt,
+}: Pick<TournamentDetails, 'startsAt' | 'endsAt'>): string | null =>
+  endsAt === endOfStartDay(startsAt) ? null : endsAt;
+
 const tournamentFields = place.extend({
   name: text({max: TITLE_MAX}),
   sport,

@@ -1,3 +1,4 @@
+import {toLanguage} from '@hitoase/contract/languages';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
@@ -15,7 +16,7 @@ function applyLanguage(): void {
     language === 'system'
       ? Intl.DateTimeFormat().resolvedOptions().locale
       : language;
-  void translator.changeLanguage(locale.startsWith('ja') ? 'ja' : 'en');
+  void translator.changeLanguage(toLanguage(locale));
 }
 
 /** Connects the app to its device, and says when what was stored has been read. */

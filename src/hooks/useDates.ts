@@ -1,10 +1,16 @@
 import {japanDay, shiftDay, type Moment} from '@hitoase/contract/japanTime';
-import type {Language} from '@hitoase/contract/languages';
+import {toLanguage} from '@hitoase/contract/languages';
 import {useTranslation} from 'react-i18next';
-import {formatDate, type DateStyle} from '../../translations/formats';
+import {
+  formatDate,
+  formatHours,
+  type DateStyle,
+  type Span,
+} from '../../translations/formats';
 
 interface Dates {
   format: (moment: Moment, style: DateStyle) => string;
+  hours: (span: Span) => string;
   /** "Today", "Tomorrow" or "Yesterday", if it is one of those. */
   nearDay: (moment: Moment) => string | undefined;
 }
@@ -12,9 +18,10 @@ interface Dates {
 /** Words dates in Japan time and in the user's language. */
 export function useDates(): Dates {
   const {t, i18n} = useTranslation('translation', {keyPrefix: 'days'});
+  const language = toLanguage(i18n.language);
   return {
-    format: (moment, style) =>
-      formatDate(moment, style, i18n.language as Language),
+    format: (moment, style) => formatDate(moment, style, language),
+    hours: span => formatHours(span, language),
     nearDay(moment) {
       const today = japanDay(Date.now());
       return {

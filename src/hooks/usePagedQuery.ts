@@ -5,11 +5,18 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import {queryClient} from '../services/queryClient';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 const allItems = <Item>({pages}: InfiniteData<Page<Item>>): Item[] =>
   pages.flatMap(({items}) => items);
+
+/** What the cache holds of a paged list. */
+export function cachedItems<Item>(queryKey: QueryKey): Item[] {
+  const list = queryClient.getQueryData<InfiniteData<Page<Item>>>(queryKey);
+  return list ? allItems(list) : [];
+}
 
 export const usePagedQuery = <Item>(
   queryKey: QueryKey,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import {QueryClient} from '@tanstack/react-query';
+import {QueryClient, type Query} from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -50,3 +50,9 @@ export const cacheOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
       !hasCode(state.error, 'not-found'),
   },
 };
+
+/** Picks the queries whose data holds this id anywhere. */
+export const holding =
+  (id: string) =>
+  ({state}: Query): boolean =>
+    JSON.stringify(state.data ?? null).includes(id);

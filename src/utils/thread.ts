@@ -30,14 +30,6 @@ export const withLiveMessage = (thread: Thread, message: Message): Thread => ({
     message.seq === thread.syncedSeq + 1 ? message.seq : thread.syncedSeq,
 });
 
-export const withoutMessages = (
-  thread: Thread,
-  matches: (message: Message) => boolean,
-): Thread => ({
-  ...thread,
-  messages: thread.messages.filter(message => !matches(message)),
-});
-
 /** `asked` is the thread as it stood when the page was requested. */
 export function withCatchUp(
   thread: Thread,
@@ -45,10 +37,10 @@ export function withCatchUp(
   {items, removedIds, lastSeq: syncedSeq}: MessagePage,
 ): Thread {
   // The page brings back those of its stretch, and those waiting, that remain.
-  const {messages} = withoutMessages(thread, ({id, seq}) =>
+  const isOutdated = ({id, seq}: Message): boolean =>
     seq
       ? removedIds.includes(id) || (seq > asked.syncedSeq && seq <= syncedSeq)
-      : asked.messages.some(message => message.id === id),
-  );
-  return {...thread, syncedSeq, messages: mergeMessages(messages, items)};
+      : asked.messages.some(message => message.id === id);
+  const kept = thread.messages.filter(message => !isOutdated(message));
+  return {...thread, syncedSeq, messages: mergeMessages(kept, items)};
 }

@@ -1,7 +1,7 @@
 import type {EventSummary} from '@hitoase/contract/events';
-import {japanDay} from '@hitoase/contract/japanTime';
-import {endOfStartDay} from '@hitoase/contract/tournaments';
+import {chosenEnd} from '@hitoase/contract/tournaments';
 import type {ReactNode} from 'react';
+import {runsPastMidnight} from '../../../translations/formats';
 import {useDates} from '../../hooks/useDates';
 import {Typography} from '../Typography';
 
@@ -12,11 +12,11 @@ export function EventHours({
   event: EventSummary;
 }): ReactNode {
   const {format} = useDates();
-  const overnight = japanDay(startsAt) < japanDay(Date.parse(endsAt) - 1);
+  const overnight = runsPastMidnight({startsAt, endsAt});
   const word = (moment: string): string =>
     (overnight ? `${format(moment, 'monthDay')} ` : '') +
     format(moment, 'time');
-  const openEnded = isTournament && endsAt === endOfStartDay(startsAt);
+  const openEnded = isTournament && !chosenEnd({startsAt, endsAt});
   return (
     <Typography variant="tag" tone="soft">
       {word(startsAt)}

@@ -1,4 +1,4 @@
-import type {Language} from '@hitoase/contract/languages';
+import {toLanguage} from '@hitoase/contract/languages';
 import {useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +8,7 @@ import {meKey, useMe} from './useMe';
 
 /** Tells the server which language this user's pushes and mail should be in. */
 export function useLanguageSync(): void {
-  const language = useTranslation().i18n.language as Language;
+  const language = toLanguage(useTranslation().i18n.language);
   const {data: me, dataUpdatedAt} = useMe();
   const {mutate} = useMutation({
     mutationFn: accountsApi.update,

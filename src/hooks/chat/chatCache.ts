@@ -10,6 +10,7 @@ export const chatKeys = {
   unread: ['inbox', 'unread'],
   details: ['chats'],
   detail: (id: string): QueryKey => ['chats', id],
+  threads: ['threads'],
   thread: (id: string): QueryKey => ['threads', id],
 };
 

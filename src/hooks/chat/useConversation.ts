@@ -1,14 +1,9 @@
 import type {Conversation, ConversationDetail} from '@hitoase/contract/chat';
-import type {Page} from '@hitoase/contract/route';
-import {
-  useQuery,
-  type FetchQueryOptions,
-  type InfiniteData,
-} from '@tanstack/react-query';
+import {useQuery, type FetchQueryOptions} from '@tanstack/react-query';
 import {hasCode} from '../../services/apiError';
 import {chatApi} from '../../services/chatApi';
-import {queryClient} from '../../services/queryClient';
 import {useRoom} from '../live/useRoom';
+import {cachedItems} from '../usePagedQuery';
 import {catchUpTo, chatKeys, refetchThread} from './chatCache';
 
 export const conversationQuery = (
@@ -20,10 +15,9 @@ export const conversationQuery = (
 
 /** What the Inbox knows names a chat at once, and offline. */
 function listedChat(id: string): ConversationDetail | undefined {
-  const chat = queryClient
-    .getQueryData<InfiniteData<Page<Conversation>>>(chatKeys.list)
-    ?.pages.flatMap(({items}) => items)
-    .find(listed => listed.id === id);
+  const chat = cachedItems<Conversation>(chatKeys.list).find(
+    listed => listed.id === id,
+  );
   return chat && {...chat, ownerId: null, memberIds: [], members: []};
 }
 

@@ -1,5 +1,5 @@
 import type {QueryKey} from '@tanstack/react-query';
-import {queryClient} from '../../services/queryClient';
+import {holding, queryClient} from '../../services/queryClient';
 
 export const imageKeys = {
   all: ['images'],
@@ -15,6 +15,4 @@ queryClient.setQueryDefaults(imageKeys.all, {
 
 /** Refetches every record and list that holds the image. */
 export const refetchHolders = (id: string): Promise<void> =>
-  queryClient.invalidateQueries({
-    predicate: ({state}) => JSON.stringify(state.data ?? null).includes(id),
-  });
+  queryClient.invalidateQueries({predicate: holding(id)});

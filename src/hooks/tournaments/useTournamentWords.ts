@@ -1,4 +1,4 @@
-import type {Language} from '@hitoase/contract/languages';
+import {toLanguage} from '@hitoase/contract/languages';
 import type {TournamentState} from '@hitoase/contract/tournaments';
 import {useTranslation} from 'react-i18next';
 import {
@@ -8,5 +8,5 @@ import {
 
 export function useTournamentWords(state: TournamentState): TournamentWords {
   const {i18n} = useTranslation();
-  return tournamentWords(state, i18n.language as Language, new Date());
+  return tournamentWords(state, toLanguage(i18n.language), new Date());
 }

@@ -1,5 +1,5 @@
 import {
-  endOfStartDay,
+  chosenEnd,
   tournamentRoutes,
   type Tournament,
   type TournamentFields,
@@ -12,11 +12,10 @@ import {useTournamentWrite} from '../../hooks/tournaments/useTournamentWrite';
 import {TournamentForm} from './components/TournamentForm';
 import {WithTournament} from './components/WithTournament';
 
-function fieldsOf(tournament: Tournament): TournamentFields {
-  const {endsAt, ...fields} = tournamentRoutes.create.input.parse(tournament);
-  const isDefault = endsAt === endOfStartDay(fields.startsAt);
-  return {...fields, endsAt: isDefault ? null : endsAt};
-}
+const fieldsOf = (tournament: Tournament): TournamentFields => ({
+  ...tournamentRoutes.create.input.parse(tournament),
+  endsAt: chosenEnd(tournament),
+});
 
 export function EditTournamentScreen({
   route: {params},

@@ -1,9 +1,9 @@
 import type {User} from '@hitoase/contract/accounts';
 import type {TimeCursor} from '@hitoase/contract/fields';
 import type {Report, ReportReason} from '@hitoase/contract/reports';
-import sql, {empty, type Sql} from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
-import {PAGE_LIMIT} from '../../platform/database/pages';
+import {timePage} from '../../platform/database/pages';
 import type {Sealed} from '../reports/evidence';
 import type {OpenReport} from '../reports/queries';
 import {dueSoonSince, overdueSince} from './deadlines';
@@ -59,8 +59,7 @@ export const selectQueue = (
           min(created_at) as created_at, array_agg(distinct reason) as reasons
         from reports where ${openTo(moderator)} group by target_id
       ) target
-      ${cursor ? sql`where (created_at, id) > (${cursor[0]}, ${cursor[1]})` : empty}
-      order by created_at, id ${PAGE_LIMIT}
+      where true ${timePage(cursor, sql`created_at`, sql`id`, 'asc')}
     ) queued join reports r using (id)
     order by queued.created_at, id`);
 

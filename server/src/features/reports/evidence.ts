@@ -1,4 +1,4 @@
-import type {Vault} from '../../platform/vault';
+import {sealedColumn, type Vault} from '../../platform/vault';
 
 /** What was reported, as it was then. */
 export interface Evidence {
@@ -15,8 +15,8 @@ export interface Sealed {
   sealedEvidence: Buffer | null;
 }
 
-const ownerOf = (id: string, column: string): string =>
-  `reports.${column}:${id}`;
+const noteColumn = sealedColumn('reports.note');
+const evidenceColumn = sealedColumn('reports.evidence');
 
 export const sealReport = (
   vault: Vault,
@@ -25,8 +25,8 @@ export const sealReport = (
   evidence: Evidence,
 ): Sealed => ({
   id,
-  sealedNote: note ? vault.seal(note, ownerOf(id, 'note')) : null,
-  sealedEvidence: vault.seal(JSON.stringify(evidence), ownerOf(id, 'evidence')),
+  sealedNote: note ? noteColumn.seal(vault, id, note) : null,
+  sealedEvidence: evidenceColumn.seal(vault, id, JSON.stringify(evidence)),
 });
 
 /** Both are null once they have been erased. */
@@ -36,14 +36,12 @@ export const openReport = <Row extends Sealed>(
 ): Omit<Row, 'sealedNote' | 'sealedEvidence'> & {
   note: string | null;
   evidence: Evidence | null;
-} => {
-  const open = (sealed: Buffer, column: string): string =>
-    vault.open(sealed, ownerOf(row.id, column)).toString();
-  return {
-    ...row,
-    note: sealedNote && open(sealedNote, 'note'),
-    evidence:
-      sealedEvidence &&
-      (JSON.parse(open(sealedEvidence, 'evidence')) as Evidence),
-  };
-};
+} => ({
+  ...row,
+  note: sealedNote && noteColumn.open(vault, row.id, sealedNote),
+  evidence:
+    sealedEvidence &&
+    (JSON.parse(
+      evidenceColumn.open(vault, row.id, sealedEvidence),
+    ) as Evidence),
+});

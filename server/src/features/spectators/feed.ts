@@ -1,8 +1,11 @@
-import {languages, type Language} from '@hitoase/contract/languages';
+import {
+  languages,
+  toLanguage,
+  type Language,
+} from '@hitoase/contract/languages';
 import type {TournamentChange} from '@hitoase/contract/tournaments';
 import AsyncLock from 'async-lock';
 import type {Namespace, Socket} from 'socket.io';
-import {z} from 'zod';
 import {renderView} from '../../platform/http/pages';
 import type {Platform} from '../../platform/platform';
 import {accessChanged} from '../../platform/realtime/rooms';
@@ -12,8 +15,6 @@ import {selectChange} from '../tournaments/state.queries';
 import {boardOf} from './board';
 import {findLinkOf, type Link} from './queries';
 import {followLink, linkRevoked} from './service';
-
-const sentLanguage = z.enum(languages).catch('en');
 
 const audienceOf = ({token}: Link, language: Language): string =>
   `${token}:${language}`;
@@ -31,7 +32,7 @@ export function serveFeed({context, sockets, topics}: Platform): void {
       socket.disconnect();
       return;
     }
-    const language = sentLanguage.parse(socket.handshake.auth.language);
+    const language = toLanguage(socket.handshake.auth.language);
     await socket.join([link.id, link.token, audienceOf(link, language)]);
     await turns.acquire(link.id, async () => {
       const board = boardOf(

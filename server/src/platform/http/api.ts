@@ -1,4 +1,8 @@
-import {languages, type Language} from '@hitoase/contract/languages';
+import {
+  languages,
+  toLanguage,
+  type Language,
+} from '@hitoase/contract/languages';
 import type {Input, Output, Route} from '@hitoase/contract/route';
 import {json, Router, type Request} from 'express';
 import type {Context} from '../context';
@@ -30,7 +34,7 @@ const ACCOUNT_LIMIT: Limit = {name: 'requests', uses: 1200, minutes: 1};
 const parseJson = json({limit: '256kb'});
 
 export const languageOf = (request: Request): Language =>
-  (request.acceptsLanguages(...languages) || 'en') as Language;
+  toLanguage(request.acceptsLanguages(...languages));
 
 export function createApi({limiter}: Context, auth: Authenticator): Api {
   const router = Router();

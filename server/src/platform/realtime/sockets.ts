@@ -1,4 +1,4 @@
-import type {Language} from '@hitoase/contract/languages';
+import {toLanguage, type Language} from '@hitoase/contract/languages';
 import type {Command, Input, Output} from '@hitoase/contract/route';
 import type {Room, ServerEvents} from '@hitoase/contract/socket';
 import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
@@ -48,9 +48,7 @@ const userRoom = (id: string): string => roomName({type: 'user', id});
 
 // Browsers can't set a websocket's headers, so the handshake may name it too.
 const languageOf = ({handshake: {auth, headers}}: UserSocket): Language =>
-  /^"ja/.test(JSON.stringify(auth.language ?? headers['accept-language']))
-    ? 'ja'
-    : 'en';
+  toLanguage(auth.language ?? headers['accept-language']);
 
 export function createSockets(context: Context, auth: Authenticator): Sockets {
   const {limiter, log} = context;

@@ -1,9 +1,10 @@
-import {isDeepStrictEqual} from 'node:util';
 import {
+  chosenEnd,
   endOfStartDay,
   type TournamentFields,
   type TournamentState,
 } from '@hitoase/contract/tournaments';
+import {isDeepStrictEqual} from 'node:util';
 import {Refusal} from '../../../platform/refusal';
 import {assertFutureStart} from '../../events/rules';
 import {acceptedOf} from './entries';
@@ -24,9 +25,7 @@ export function edit(
   now: Date,
 ): TournamentState {
   // An end that nobody chose follows the start.
-  const chosenEnd =
-    state.endsAt === endOfStartDay(state.startsAt) ? null : state.endsAt;
-  const wanted = {...state, endsAt: chosenEnd, ...changes};
+  const wanted = {...state, endsAt: chosenEnd(state), ...changes};
   const edited = {...wanted, endsAt: endOf(wanted)};
 
   if (edited.startsAt !== state.startsAt) {

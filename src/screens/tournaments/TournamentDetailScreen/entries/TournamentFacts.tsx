@@ -1,6 +1,5 @@
-import {endOfStartDay} from '@hitoase/contract/tournaments';
+import {chosenEnd} from '@hitoase/contract/tournaments';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
-import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,20 +10,19 @@ import {IconButton} from '../../../../components/IconButton';
 import {IconDisc} from '../../../../components/IconDisc';
 import {ListRow} from '../../../../components/ListRow';
 import {PersonRow} from '../../../../components/PersonRow';
+import {VenueFacts} from '../../../../components/venues/VenueFacts';
 import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
-import {useTimeSpan} from '../../../../hooks/events/useTimeSpan';
 import {useDates} from '../../../../hooks/useDates';
 import {useMyId} from '../../../../store/session';
 import {useBoard} from '../useBoard';
 
 export function TournamentFacts(): ReactNode {
   const {t} = useTranslation();
-  const {format, nearDay} = useDates();
+  const {format, hours, nearDay} = useDates();
   const myId = useMyId();
   const chat = useOpenDirectChat();
   const {tournament} = useBoard();
   const {sport, startsAt, endsAt, organiser, eventId} = tournament;
-  const hours = useTimeSpan(tournament);
 
   return (
     <Card rows className="mt-4">
@@ -39,17 +37,13 @@ export function TournamentFacts(): ReactNode {
       <ListRow
         leading={<IconDisc icon={Clock} />}
         title={
-          endsAt === endOfStartDay(startsAt)
-            ? format(startsAt, 'dayTime')
-            : `${format(startsAt, 'day')} ${hours}`
+          chosenEnd(tournament)
+            ? `${format(startsAt, 'day')} ${hours(tournament)}`
+            : format(startsAt, 'dayTime')
         }
         caption={nearDay(startsAt)}
       />
-      <ListRow
-        leading={<IconDisc icon={Location} />}
-        title={tournament.venue}
-        caption={t(`regions.${tournament.region}`)}
-      />
+      <VenueFacts name={tournament.venue} at={tournament} />
       {organiser && organiser.id !== myId && (
         <PersonRow
           person={organiser}
