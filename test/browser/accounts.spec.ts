@@ -6,6 +6,7 @@ import {
   expect,
   input,
   shown,
+  stored,
   test,
 } from '../harness/browserTest';
 import {hostEvent} from '../harness/events';
@@ -95,9 +96,5 @@ test('an expired token is renewed, and signing out leaves nothing', async ({
   await expect(button(page, 'Create an account')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
   expect(await devices()).toBe(0);
-  await expect
-    .poll(async () =>
-      JSON.stringify(await page.context().storageState({indexedDB: true})),
-    )
-    .not.toMatch(/Taro|accessToken/);
+  await expect.poll(() => stored(page)).not.toMatch(/Taro|accessToken/);
 });

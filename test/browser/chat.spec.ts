@@ -5,6 +5,7 @@ import {
   expect,
   input,
   shown,
+  stored,
   test,
 } from '../harness/browserTest';
 import {decide, pickPictures, scanWithDoubts} from '../harness/images';
@@ -13,8 +14,6 @@ import {say, startChat, textsOf, unreadOf} from '../harness/teams';
 const log = page => page.getByRole('log');
 const banners = page => page.locator('.system-banner');
 const inboxTab = page => page.getByRole('tab', {name: /^Inbox/});
-const stored = async page =>
-  JSON.stringify(await page.context().storageState({indexedDB: true}));
 
 /** From the top of the screen down; the list recycles its rows in any order. */
 const inOrder = bubbles =>

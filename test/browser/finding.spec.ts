@@ -1,9 +1,8 @@
 import {inJapan} from '@hitoase/contract/japanTime';
 import {formatDate} from '../../translations/formats';
-import {button, choose, expect, shown, test} from '../harness/browserTest';
+import {button, choose, expect, shown, tab, test} from '../harness/browserTest';
 import {daysAhead, hostEvent} from '../harness/events';
 
-const tab = (page, name) => page.getByRole('tab', {name}).click();
 const dayName = days => formatDate(daysAhead(days), 'day', 'en');
 const cell = (page, days) =>
   page.getByRole('radio', {name: new RegExp(`^${dayName(days)}`)});
@@ -27,14 +26,14 @@ test('one set of filters serves the tabs, and the region is remembered', async (
 
   await button(page, '+30 days').click();
   await expect(cards(page)).toHaveText([/Later golf/]);
-  await tab(page, 'Map');
+  await tab(page, 'Map').click();
   await expect(button(page, 'Golf, 1 event')).toBeVisible();
-  await tab(page, 'Calendar');
+  await tab(page, 'Calendar').click();
   await expect(cell(page, 30)).toBeChecked();
   await button(page, 'Today').click();
   await expect(cell(page, 0)).toBeChecked();
 
-  await tab(page, 'Home');
+  await tab(page, 'Home').click();
   await choose(page, 'Sport', 'Futsal');
   await expect(cards(page)).toHaveCount(2);
   await page.getByRole('checkbox', {name: 'Tournaments'}).click();

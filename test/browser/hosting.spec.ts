@@ -10,6 +10,7 @@ import {
   input,
   pickTime,
   shown,
+  tab,
   test,
 } from '../harness/browserTest';
 import {
@@ -19,8 +20,6 @@ import {
   hostEvent,
   hostTournamentEvent,
 } from '../harness/events';
-
-const tab = (page, name) => page.getByRole('tab', {name});
 
 async function signUp(page, nickname) {
   await button(page, 'Create an account').click();

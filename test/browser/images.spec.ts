@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {teamRoutes} from '@hitoase/contract/teams';
 import {
@@ -6,8 +5,10 @@ import {
   choose,
   confirm,
   expect,
+  expectAccessible,
   input,
   shown,
+  stored,
   test,
 } from '../harness/browserTest';
 import {signInAsModerator} from '../harness/consolePage';
@@ -57,7 +58,7 @@ test('a photo waits for its check, then appears and goes live', async ({
   await expect(flagged.locator('img')).toHaveCSS('filter', /blur/);
   await shown(desk, 'Reveal').click();
   await expect(flagged.locator('img')).toHaveCSS('filter', 'none');
-  expect((await new AxeBuilder({page: desk}).analyze()).violations).toEqual([]);
+  await expectAccessible(desk);
   await button(desk, 'Approve').click();
 
   await expect(shown(host, /Checking/)).toBeHidden();
@@ -138,11 +139,7 @@ test('a list restored from the cache recovers from expired URLs', async ({
   const page = await openApp(await world.signUp());
   await expect.poll(() => loadedPictures(page)).toHaveLength(1);
   const [oldUrl] = await loadedPictures(page);
-  await expect
-    .poll(async () =>
-      JSON.stringify(await page.context().storageState({indexedDB: true})),
-    )
-    .toContain(photo.id);
+  await expect.poll(() => stored(page)).toContain(photo.id);
 
   world.clock.advance({hours: 2});
   await page.route(`${world.url}/events*`, route => route.abort());

@@ -1,5 +1,12 @@
 import {eventRoutes} from '@hitoase/contract/events';
-import {button, confirm, expect, shown, test} from '../harness/browserTest';
+import {
+  button,
+  confirm,
+  expect,
+  shown,
+  stored,
+  test,
+} from '../harness/browserTest';
 import {hostEvent} from '../harness/events';
 
 const card = page => button(page, /Friday night futsal/);
@@ -82,11 +89,7 @@ test('opened offline, the app shows what it saved and disables Join', async ({
   await hostEvent(await world.signUp());
   const page = await openApp(await world.signUp());
   await card(page).click();
-  await expect
-    .poll(async () =>
-      JSON.stringify(await page.context().storageState({indexedDB: true})),
-    )
-    .toContain('indoor shoes');
+  await expect.poll(() => stored(page)).toContain('indoor shoes');
 
   // A phone has its bundle with it, so only the server is out of reach.
   await page.route(`${world.url}/**`, route => route.abort());

@@ -1,4 +1,4 @@
-import {button, expect, shown, test} from '../harness/browserTest';
+import {button, expect, shown, stored, test} from '../harness/browserTest';
 import {daysAhead, hostEvent} from '../harness/events';
 
 const map = page => page.getByRole('application', {name: 'Map of events'});
@@ -80,11 +80,7 @@ test('opened offline, the map shows saved pins and a banner', async ({
   const page = await openApp(await world.signUp());
   await expect(button(page, /Friday night futsal/)).toBeVisible();
   await page.getByRole('tab', {name: 'Map'}).click();
-  await expect
-    .poll(async () =>
-      JSON.stringify(await page.context().storageState({indexedDB: true})),
-    )
-    .toContain('[139.6606,35.6247,');
+  await expect.poll(() => stored(page)).toContain('[139.6606,35.6247,');
 
   await page.route(`${world.url}/**`, route => route.abort());
   await page.addInitScript(() =>

@@ -1,11 +1,12 @@
-import AxeBuilder from '@axe-core/playwright';
 import {PASSWORD} from '../../dev/seed/people';
 import {
   button,
   confirm,
   expect,
+  expectAccessible,
   input,
   shown,
+  stored,
   test,
 } from '../harness/browserTest';
 import {signInAsModerator} from '../harness/consolePage';
@@ -13,12 +14,6 @@ import {hostEvent, signUpMany} from '../harness/events';
 import {openDesk, report} from '../harness/reports';
 import {formTeam, say} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
-
-const stored = async page =>
-  JSON.stringify(await page.context().storageState({indexedDB: true}));
-
-const expectAccessible = async page =>
-  expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
 
 test('acceptance 11: a reported message that a moderator hides is gone for all', async ({
   world,

@@ -8,11 +8,11 @@ import {
   input,
   pickTime,
   shown,
+  tab,
   test,
 } from '../harness/browserTest';
 import {hostTournament} from '../harness/tournaments';
 
-const tab = (page, name) => page.getByRole('tab', {name});
 const tableRows = page => page.getByRole('listitem');
 const leagueOfThree = {format: 'league', accepted: 'ABC', drawn: true};
 

@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import {chromiumOptions} from '../../dev/chromium';
 import {listenOnLoopback} from '../../dev/listenOnLoopback';
 import {previewApp} from '../../dev/preview';
@@ -14,6 +15,15 @@ export const shown = (page, text) =>
 
 export const input = (page, label) =>
   page.getByLabel(label, {exact: true}).filter({visible: true});
+
+export const tab = (page, name) => page.getByRole('tab', {name});
+
+/** All that the app has saved on this phone, as text. */
+export const stored = async page =>
+  JSON.stringify(await page.context().storageState({indexedDB: true}));
+
+export const expectAccessible = async page =>
+  expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
 
 /** Answers a confirmation sheet. */
 export async function confirm(page, action) {

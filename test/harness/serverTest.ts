@@ -21,3 +21,5 @@ export const refusalOf = call =>
     () => Promise.reject(new Error('The call was not refused.')),
     ({status, code, message, fields}) => ({status, code, message, fields}),
   );
+
+export const codeOf = async call => (await refusalOf(call)).code;

@@ -3,7 +3,7 @@ import {eventRoutes} from '@hitoase/contract/events';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {inviteRoutes} from '@hitoase/contract/teams';
 import {hostEvent} from '../harness/events';
-import {expect, refusalOf, test} from '../harness/serverTest';
+import {codeOf, expect, test} from '../harness/serverTest';
 import {formTeam, say, startChat, textsOf, unreadOf} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
 
@@ -144,7 +144,6 @@ test('a host and a player share one chat, until either blocks the other', async 
   const {id: eventId} = await hostEvent(host);
   const open = (user, more = {}) =>
     user.call(chatRoutes.openDirect, {eventId, ...more});
-  const codeOf = async call => (await refusalOf(call)).code;
 
   const {id} = await open(asker);
   expect(await inboxOf(host)).toEqual([]);

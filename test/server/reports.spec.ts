@@ -2,7 +2,7 @@ import {reportRoutes} from '@hitoase/contract/reports';
 import {hostEvent} from '../harness/events';
 import {approvedPicture} from '../harness/images';
 import {report} from '../harness/reports';
-import {expect, refusalOf, test} from '../harness/serverTest';
+import {codeOf, expect, test} from '../harness/serverTest';
 import {say, startChat} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
 
@@ -16,7 +16,6 @@ test('you can report what you can see, once', async ({world}) => {
   const event = await hostEvent(aki, {photoIds: [shown.id]});
   const message = await say(akis, id, 'Cheap shoes');
   const cup = await hostTournament(aki);
-  const codeOf = async call => (await refusalOf(call)).code;
 
   for (const [type, target] of Object.entries({
     event,

@@ -2,11 +2,10 @@ import {chatRoutes} from '@hitoase/contract/chat';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
 import {approvedPicture} from '../harness/images';
-import {expect, refusalOf, test} from '../harness/serverTest';
+import {codeOf, expect, test} from '../harness/serverTest';
 import {formTeam, say, startChat} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
 
-const codeOf = async call => (await refusalOf(call)).code;
 const itemsOf = async (user, route, input?) =>
   (await user.call(route, input)).items;
 

@@ -3,10 +3,9 @@ import {notificationRoutes} from '@hitoase/contract/notifications';
 import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import {daysAhead} from '../harness/events';
-import {expect, refusalOf, test} from '../harness/serverTest';
+import {codeOf, expect, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
 
-const codeOf = async call => (await refusalOf(call)).code;
 const noticesOf = async user =>
   (await user.call(notificationRoutes.list, {})).items
     .filter(({tournamentId}) => tournamentId)

@@ -1,5 +1,4 @@
 import {blockRoutes} from '@hitoase/contract/blocks';
-import * as queries from '../features/blocks/queries';
 import {freeFuturePlaces} from '../features/events/future';
 import {dropUndrawnEntries} from '../features/tournaments/departures';
 import {
@@ -11,6 +10,7 @@ import {pageByTime} from '../platform/database/pages';
 import type {Limit} from '../platform/limiter';
 import type {Platform} from '../platform/platform';
 import {Refusal} from '../platform/refusal';
+import * as queries from './blocking.queries';
 
 // By pair: each change makes the other person's app load everything again.
 const UNBLOCK_LIMIT: Limit = {name: 'unblocks', uses: 20, minutes: 60};

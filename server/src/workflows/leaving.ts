@@ -2,7 +2,6 @@ import {leavingRoutes} from '@hitoase/contract/leaving';
 import {confirmPassword} from '../features/accounts/ownPassword';
 import {callOffFutureEvents, freeFuturePlaces} from '../features/events/future';
 import {pruneImages} from '../features/images/service';
-import * as queries from '../features/leaving/queries';
 import {endAllSessions} from '../features/sessions/service';
 import {dropMembers, handTeamTo} from '../features/teams/members';
 import {lockTeam} from '../features/teams/queries';
@@ -14,6 +13,7 @@ import {refreshEveryone} from '../features/visibility/changes';
 import type {Transaction} from '../platform/database/database';
 import {onlyPage} from '../platform/database/pages';
 import type {Platform} from '../platform/platform';
+import * as queries from './leaving.queries';
 import {deleteTeam} from './teams';
 
 async function leaveTeams(tx: Transaction, userId: string): Promise<void> {

@@ -1,8 +1,8 @@
 import {consequenceKinds, type Consequence} from '@hitoase/contract/leaving';
 import sql from 'sql-template-tag';
-import type {Queryable, Transaction} from '../../platform/database/database';
-import {isAhead} from '../events/future.queries';
-import {seesEvent, seesUser} from '../visibility/queries';
+import {isAhead} from '../features/events/future.queries';
+import {seesEvent, seesUser} from '../features/visibility/queries';
+import type {Queryable, Transaction} from '../platform/database/database';
 
 /** For `teams t`: its longest-standing member, the suspended coming last. */
 const HEIR = sql`(

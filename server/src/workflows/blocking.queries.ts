@@ -1,8 +1,8 @@
 import type {BlockedUser} from '@hitoase/contract/blocks';
 import type {TimeCursor} from '@hitoase/contract/fields';
 import sql from 'sql-template-tag';
-import type {Queryable, Transaction} from '../../platform/database/database';
-import {timePage} from '../../platform/database/pages';
+import type {Queryable, Transaction} from '../platform/database/database';
+import {timePage} from '../platform/database/pages';
 
 /** Ends in a 404 if there is no such user. A block from their side is no bar. */
 export const insertBlock = (
