@@ -17,5 +17,9 @@ export const eventScreens = {
   CreateEvent: {screen: CreateEventScreen, linking: 'new-event'},
   Schedule: {screen: ScheduleScreen, linking: 'schedule'},
   VenueSearch: VenueSearchScreen,
-  VenuePin: VenuePinScreen,
+  // From iOS 26, a drag anywhere goes back, also one that is meant for the map.
+  VenuePin: {
+    screen: VenuePinScreen,
+    options: {fullScreenGestureEnabled: false},
+  },
 };
