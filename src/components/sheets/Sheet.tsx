@@ -114,7 +114,10 @@ export function Sheet({
             style={{paddingBottom: bottom + GUTTER}}>
             <View>
               <View className="flex-row items-center">
-                <Typography role="heading" variant="heading" className="flex-1">
+                <Typography
+                  role="heading"
+                  variant="heading"
+                  className="min-w-0 flex-1">
                   {title}
                 </Typography>
                 <IconButton
