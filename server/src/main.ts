@@ -1,4 +1,5 @@
 import {once} from 'node:events';
+import {access, constants, mkdir} from 'node:fs/promises';
 import {pino} from 'pino';
 import {createServer} from './createServer';
 import {systemClock} from './platform/clock';
@@ -12,8 +13,16 @@ import {readSettings} from './settings';
 
 const log = pino();
 
+const prepareMediaDir = (folder: string): Promise<void> =>
+  mkdir(folder, {recursive: true})
+    .then(() => access(folder, constants.W_OK))
+    .catch(({message}: Error) => {
+      throw new Error(`MEDIA_DIR must be a writable folder: ${message}`);
+    });
+
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
+  await prepareMediaDir(settings.MEDIA_DIR);
   const scanner = await loadModule<ImageScanner>(settings.IMAGE_SCANNER_MODULE);
   const pushSender = await loadModule<PushSender>(settings.PUSH_SENDER_MODULE);
   if (!scanner) {

@@ -6,12 +6,19 @@ const key = required
   .transform(value => Buffer.from(value, 'base64'))
   .refine(({length}) => length === 32, 'must be 32 bytes in base64');
 
+const address = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({protocol, error: `must be an address like ${example}`});
+
+const mailbox = required.pipe(
+  z.string().includes('@', 'must be an e-mail address'),
+);
+
 const KEY_ID = 'must be a list like 1:<key>,2:<key>, with ids from 1 to 255';
 
 const settings = z.object({
   DATABASE_URL: required,
   PUBLIC_URL: required
-    .pipe(z.url('must be an address like https://hitoase.example'))
+    .pipe(address(/^https?$/, 'https://hitoase.example'))
     .transform(url => new URL(url).origin),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').default(4000),
@@ -35,9 +42,9 @@ const settings = z.object({
     )
     .transform(pairs => new Map(pairs)),
   INDEX_KEY: key,
-  SMTP_URL: required,
-  MAIL_FROM: required,
-  CONTACT_EMAIL: required,
+  SMTP_URL: required.pipe(address(/^smtps?$/, 'smtps://mail.example:465')),
+  MAIL_FROM: mailbox,
+  CONTACT_EMAIL: mailbox,
   MEDIA_DIR: required,
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_FINGERPRINTS: z

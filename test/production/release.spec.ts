@@ -36,6 +36,20 @@ test('without settings the server stops and names each one', () => {
   ]);
 });
 
+test('a setting that would fail later stops the server at start', async ({
+  site,
+}) => {
+  for (const [name, value] of Object.entries({
+    SMTP_URL: 'mail.example:465',
+    CONTACT_EMAIL: 'support',
+    MEDIA_DIR: `${MAIN}/media`,
+  })) {
+    await expect(site.start({[name]: value})).rejects.toThrow(
+      `${name} must be`,
+    );
+  }
+});
+
 test('the build does sign-up, reset, a photo and a live result', async ({
   site,
 }) => {
