@@ -7,7 +7,7 @@ import Message from 'iconsax-react-nativejs/dist/esm/Message';
 import Profile from 'iconsax-react-nativejs/dist/esm/Profile';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {CountBadge} from '../components/CountBadge';
 import {Icon} from '../components/Icon';
@@ -15,6 +15,7 @@ import {Touchable} from '../components/Touchable';
 import {Typography} from '../components/Typography';
 import {MOTION_MS} from '../constants/layout';
 import {useUnreadMessages} from '../hooks/chat/useInbox';
+import {useNarrow} from '../hooks/useNarrow';
 import {useColours} from '../hooks/useTheme';
 
 const icons = {Home: Home2, Calendar, Map: Map1, Inbox: Message, Profile};
@@ -26,12 +27,11 @@ interface TabProps {
   onPress: () => void;
 }
 
-const NARROW_PHONE = 360;
 const styles = StyleSheet.create({tab: {flexBasis: 44}});
 
 function DockTab({name, active, count, onPress}: TabProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'tabs'});
-  const narrow = useWindowDimensions().width < NARROW_PHONE;
+  const narrow = useNarrow();
   const width = useAnimatedStyle(
     () => ({flexGrow: withTiming(active ? 12 : 1, {duration: MOTION_MS})}),
     [active],

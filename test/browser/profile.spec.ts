@@ -43,6 +43,23 @@ test("acceptance 9: signing up with Aki's code earns her Inviter", async ({
     .toEqual([]);
 });
 
+test('saved badges follow a change of language made offline', async ({
+  world,
+  openApp,
+}) => {
+  const page = await openApp(await world.signUp(), {path: '/profile'});
+  await expect(button(page, 'Badges 1 / 21')).toBeVisible();
+  await page.context().setOffline(true);
+
+  await button(page, /^Settings/).click();
+  await button(page, /^Language/).click();
+  await page.getByRole('radio', {name: '日本語'}).click();
+  await button(page, '戻る').click();
+  await button(page, /^バッジ/).click();
+
+  await expect(button(page, '常連 イベントに10回参加 0/10')).toBeVisible();
+});
+
 test('opening the app keeps the streak, and the profile can be edited', async ({
   world,
   openApp,

@@ -13,7 +13,8 @@ export function BadgeCelebration(): ReactNode {
   const {t} = useTranslation();
   const {top} = useSafeAreaInsets();
   const badge = useCelebratedBadge();
-  const headline = badge && `${t('badges.new')}: ${badge.name}`;
+  const name = badge && t(`badgeTypes.${badge.code}.name`);
+  const headline = name && `${t('badges.new')}: ${name}`;
 
   useEffect(() => {
     if (headline) {
@@ -38,7 +39,7 @@ export function BadgeCelebration(): ReactNode {
                 {t('badges.new')}
               </Typography>
               <Typography variant="subheading" tone="on-ink">
-                {badge.name}
+                {name}
               </Typography>
             </View>
           </View>

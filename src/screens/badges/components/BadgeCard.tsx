@@ -11,17 +11,19 @@ import {useSheet} from '../../../hooks/useSheet';
 import {BadgeProgress} from './BadgeProgress';
 
 export function BadgeCard({badge}: {badge: Badge}): ReactNode {
-  const {name, condition, earnedAt} = badge;
+  const {code, earnedAt} = badge;
   const {t} = useTranslation();
   const {format} = useDates();
   const [sheet, openSheet] = useSheet();
+  const name = t(`badgeTypes.${code}.name`);
+  const condition = t(`badgeTypes.${code}.condition`);
   return (
     <>
       <Touchable
         onPress={openSheet}
         className="grow items-center rounded-3xl border border-rim bg-card py-3.5">
         <BadgeArt badge={badge} size={72} />
-        <Typography variant="label" className="mt-2 text-center">
+        <Typography variant="label" className="mt-2 px-1 text-center">
           {name}
         </Typography>
         <Typography

@@ -1,13 +1,13 @@
 import {clsx} from 'clsx';
 import type {ReactElement, ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
+import {useNarrow} from '../../../hooks/useNarrow';
 
 /** Narrower than this, a third of the screen can't hold the longest name. */
-const THREE_COLUMNS_FROM = 360;
+const THREE_COLUMNS_FROM = 375;
 
 export function BadgeGrid({children}: {children: ReactElement[]}): ReactNode {
-  const {width, fontScale} = useWindowDimensions();
-  const column = width / fontScale < THREE_COLUMNS_FROM ? 'w-1/2' : 'w-1/3';
+  const column = useNarrow(THREE_COLUMNS_FROM) ? 'w-1/2' : 'w-1/3';
   return (
     <View className="-mx-1 flex-row flex-wrap">
       {children.map(card => (

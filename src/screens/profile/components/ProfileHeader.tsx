@@ -15,7 +15,7 @@ export function ProfileHeader({me}: {me: User}): ReactNode {
     <View className="flex-row items-center gap-3.5">
       <AvatarPicker me={me} />
       <View className="flex-1">
-        <Typography role="heading" variant="heading">
+        <Typography role="heading" variant="heading" numberOfLines={2}>
           {me.nickname}
         </Typography>
         <Typography variant="caption" tone="soft">

@@ -3,20 +3,19 @@ import {useNavigation} from '@react-navigation/native';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Avatar} from '../../../../components/Avatar';
 import {Card} from '../../../../components/Card';
 import {CapacityRing} from '../../../../components/events/CapacityRing';
 import {Icon} from '../../../../components/Icon';
 import {Typography} from '../../../../components/Typography';
-
-const NARROW_PHONE = 360;
+import {useNarrow} from '../../../../hooks/useNarrow';
 
 export function PlacesCard({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'event'});
   const navigation = useNavigation();
   const {id, joinedCount, waitlistCount, capacity, entrants} = event;
-  const faces = useWindowDimensions().width < NARROW_PHONE ? 1 : 3;
+  const faces = useNarrow() ? 1 : 3;
   const left = capacity - joinedCount;
   const full =
     waitlistCount > 0 ? t('fullAndWaiting', {count: waitlistCount}) : t('full');
