@@ -106,6 +106,22 @@ test("only places held at other hosts' events count", async ({world}) => {
   );
 });
 
+test("a host's change of prefecture or sport counts at once", async ({
+  world,
+}) => {
+  const [aki, host] = await signUpMany(world, 2);
+  await joinNew(aki, host);
+  await joinNew(aki, host, {sport: 'tennis'});
+  const id = await joinNew(aki, host);
+
+  expect(
+    await badgesAlong(aki, [
+      () => host.call(eventRoutes.edit, {id, region: 'osaka'}),
+      () => host.call(eventRoutes.edit, {id, sport: 'soccer'}),
+    ]),
+  ).toEqual({traveller: 1, 'all-rounder': 2});
+});
+
 test('ten joins at once still earn Regular', async ({world}) => {
   const [aki, host] = await signUpMany(world, 2);
   const events = await Promise.all(

@@ -16,6 +16,7 @@ import {attachImages} from '../images/service';
 import type {NewNotification} from '../notifications/queries';
 import {notify} from '../notifications/service';
 import {ownsTeam} from '../teams/queries';
+import {grantVarietyBadges} from './badges';
 import {countsChanged, settlePlaces} from './entries';
 import {selectEntrantIds} from './entries.queries';
 import {changeEvent} from './lock';
@@ -120,6 +121,7 @@ export const editEvent = (
       });
     }
     await settlePlaces(tx, after);
+    await grantVarietyBadges(tx, before, after);
     await detailsChanged.announce(tx, {id});
     return queries.selectEvent(tx, viewer, id, tx.now);
   });
