@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dotted} from '../../../translations/formats';
+import {useNarrow} from '../../hooks/useNarrow';
 import {useMyId} from '../../store/session';
 import {Avatar} from '../Avatar';
 import {ListRow} from '../ListRow';
@@ -11,7 +12,8 @@ import {Tag} from '../Tag';
 export function TeamRow({team}: {team: Team}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const mine = team.ownerId === useMyId();
+  const narrow = useNarrow();
+  const role = team.ownerId === useMyId() && t('teams.owner');
   return (
     <ListRow
       leading={<Avatar of={team} />}
@@ -19,8 +21,9 @@ export function TeamRow({team}: {team: Team}): ReactNode {
       caption={dotted(
         t(`sports.${team.sport}`),
         t('teams.members', {count: team.memberCount}),
+        narrow && role,
       )}
-      note={mine && <Tag tone="price" label={t('teams.owner')} />}
+      note={!narrow && role && <Tag tone="price" label={role} />}
       onPress={() => navigation.navigate('Team', {id: team.id})}
     />
   );
