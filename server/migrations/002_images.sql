@@ -10,8 +10,11 @@ create table images (
   scan jsonb,
   -- After this moment, it is deleted as soon as nothing shows it.
   kept_until timestamptz(3) not null,
+  -- The sweep looks at an image once, and again whenever something lets go of it.
+  maybe_unused boolean not null default true,
   created_at timestamptz(3) not null
 );
+create index images_to_sweep on images (kept_until) where maybe_unused;
 create index images_uploader on images (uploader_id);
 create index images_flagged on images (created_at, id) where status = 'pending' and flag is not null;
 create index images_approved on images (created_at, id) where status = 'approved';

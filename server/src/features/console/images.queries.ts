@@ -1,9 +1,10 @@
 import type {TimeCursor} from '@hitoase/contract/fields';
 import type {ImageStatus} from '@hitoase/contract/images';
-import sql, {empty} from 'sql-template-tag';
+import sql, {empty, type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
-import {PAGE_LIMIT} from '../../platform/database/pages';
+import {PAGE_LIMIT, pastCursor, timePage} from '../../platform/database/pages';
 import type {Scan} from '../../platform/imageScanner';
+import {nicknameHolds} from '../accounts/nicknames.queries';
 import type {Flag} from '../images/queries';
 import {REPORTED, usesOf, type ImageUse} from '../images/uses.queries';
 
@@ -26,34 +27,37 @@ export const APPROVED_FOR_REVIEW = sql`image.status = 'approved' and (
   or exists (select from (${usesOf(sql`image.id`)}) used where type <> 'conversation')
   or ${REPORTED})`;
 
-const IMAGES = sql`
+const underReview = (images: Sql): Sql => sql`
   select image.id, image.status, image.flag, image.scan, image.hidden, image.created_at,
     uploader.nickname as uploader,
     (select coalesce(json_agg(used), '[]')
       from (${usesOf(sql`image.id`)}) used) as uses
-  from images image join users uploader on uploader.id = image.uploader_id`;
+  from ${images} image join users uploader on uploader.id = image.uploader_id`;
 
 export const selectFlagged = (
   db: Queryable,
   cursor: TimeCursor,
 ): Promise<ImageUnderReview[]> =>
   db.all(sql`
-    ${IMAGES} where ${FLAGGED}
-      ${cursor ? sql`and (image.created_at, image.id) > (${cursor[0]}, ${cursor[1]})` : empty}
-    order by image.created_at, image.id
-    ${PAGE_LIMIT}`);
+    ${underReview(sql`images`)} where ${FLAGGED}
+    ${timePage(cursor, sql`image.created_at`, sql`image.id`, 'asc')}`);
 
-export const selectApproved = (
+export function selectApproved(
   db: Queryable,
   nickname: string,
   cursor: TimeCursor,
-): Promise<ImageUnderReview[]> =>
-  db.all(sql`
-    ${IMAGES} where ${APPROVED_FOR_REVIEW}
-      and strpos(uploader.folded_nickname, fold_nickname(${nickname})) > 0
-      ${cursor ? sql`and (image.created_at, image.id) < (${cursor[0]}, ${cursor[1]})` : empty}
+): Promise<ImageUnderReview[]> {
+  // The offset keeps the costly check of each image's uses until after the sort.
+  const latest = sql`(
+    select * from images where status = 'approved'
+      ${nickname ? sql`and uploader_id in (select id from users where ${nicknameHolds(nickname)})` : empty}
+      ${pastCursor(cursor, sql`created_at`, sql`id`, 'desc')}
+    order by created_at desc, id desc offset 0)`;
+  return db.all(sql`
+    ${underReview(latest)} where ${APPROVED_FOR_REVIEW}
     order by image.created_at desc, image.id desc
     ${PAGE_LIMIT}`);
+}
 
 export const countFlagged = (db: Queryable): Promise<{count: number}> =>
   db.one(sql`select count(*) from images image where ${FLAGGED}`);

@@ -8,7 +8,8 @@ export interface ImageUse {
   name: string | null;
 }
 
-// A place that is missing here loses its images to the sweep.
+// A place that is missing here loses its images to the sweep. One without
+// the `release_image` trigger keeps them for ever.
 const USES = sql`(
   select p.image_id, 'event' as type, e.id, e.title as name
   from event_photos p join events e on e.id = p.event_id
@@ -54,15 +55,20 @@ export const selectTournamentsOfTeam = (
     sql`select tournament_id from team_entries where team_id = ${teamId}`,
   );
 
-export const deleteUnused = (tx: Transaction): Promise<string[]> =>
-  tx.column(sql`
-    delete from images
-    where (uploader_id is null or kept_until <= ${tx.now}) and id = any(array(
-      select id from images where uploader_id is null
-      union all
+export async function deleteUnused(tx: Transaction): Promise<string[]> {
+  // Locked before their uses are read, so that no release goes unnoticed.
+  const ids = await tx.column<string>(sql`
+    update images set maybe_unused = false
+    where id = any(array(
       select id from images image
-      where kept_until <= ${tx.now}
-        and not exists (select from ${USES} place where place.image_id = image.id)
-        and not ${REPORTED}
-      limit 1000))
+      where maybe_unused and kept_until <= ${tx.now} and not ${REPORTED}
+      order by kept_until limit 1000 for no key update skip locked))
     returning id`);
+  return tx.column(sql`
+    delete from images where id = any(array(
+      (select id from images where uploader_id is null limit 1000)
+      union all
+      select id from unnest(${ids}::uuid[]) image (id)
+      where (select count(*) from (${usesOf(sql`image.id`)}) used) = 0))
+    returning id`);
+}
