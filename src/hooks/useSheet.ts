@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useCallback, useContext, useEffect, useState} from 'react';
 
 export interface SheetState {
   open: boolean;
@@ -9,5 +10,9 @@ export interface SheetState {
 /** The props that drive a sheet, and the function that opens it. */
 export function useSheet(): [SheetState, () => void] {
   const [open, setOpen] = useState(false);
-  return [{open, onClose: () => setOpen(false)}, () => setOpen(true)];
+  const show = useCallback(() => setOpen(true), []);
+  // A link or a tapped notice would otherwise open its screen under the sheet.
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', () => setOpen(false)), [screen]);
+  return [{open, onClose: () => setOpen(false)}, show];
 }

@@ -4,25 +4,22 @@ import {
   type Match,
   type Side,
 } from '@hitoase/contract/matches';
-import type {TournamentState} from '@hitoase/contract/tournaments';
 import {clsx} from 'clsx';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {scoreText} from '../../../translations/tournamentWords';
-import {useTournamentWords} from '../../hooks/tournaments/useTournamentWords';
 import {Typography} from '../Typography';
 import {Flash} from './Flash';
 
-interface Props {
-  tournament: TournamentState;
+/** Each side's name comes with the match. */
+interface Props extends Record<Side, string> {
   match: Match;
 }
 
 /** The two teams with the score between them. */
-export function Scoreline({tournament, match}: Props): ReactNode {
+export const Scoreline = memo(({match, ...names}: Props): ReactNode => {
   const {t} = useTranslation('translation', {keyPrefix: 'fixtures'});
-  const words = useTournamentWords(tournament);
   const noScore = t(match.winnerTeamId ? 'walkoverShort' : 'versus');
   const team = (side: Side): ReactNode => (
     <Typography
@@ -30,7 +27,7 @@ export function Scoreline({tournament, match}: Props): ReactNode {
       tone={hasLost(match, side) ? 'soft' : 'ink'}
       numberOfLines={2}
       className={clsx('flex-1', side === 'home' && 'text-right')}>
-      {words.side(match, side)}
+      {names[side]}
     </Typography>
   );
   return (
@@ -45,4 +42,4 @@ export function Scoreline({tournament, match}: Props): ReactNode {
       {team('away')}
     </View>
   );
-}
+});

@@ -18,7 +18,8 @@ import {
 } from './tournamentCache';
 
 /** Long enough for the rest of a change's events to arrive. */
-const CATCH_UP_MS = 750;
+const GATHERING_MS = 250;
+const CATCH_UP_MS = 500;
 
 async function fetchTournament(id: string): Promise<Tournament> {
   const before = cachedTournament(id);
@@ -41,13 +42,19 @@ export function useTournament(id: string): {
     copy !== undefined && copy.revision < (newest[id] ?? 0);
   const learn = ({revision = 0}): void =>
     setNewest(known => ({[id]: Math.max(known[id] ?? 0, revision)}));
+  // Learning redraws the screen, which would hold up the rest of the change.
+  const learnIfMissed = (part: FeedPart): void => {
+    if ((cachedTournament(id)?.revision ?? 0) < part.revision) {
+      learn(part);
+    }
+  };
 
   const hear = (event: FeedEvent) => (part: FeedPart) => {
     if (part.tournamentId === id) {
       const gathered = gather(heard.current, event, part);
       heard.current = gathered.heard;
       if (!(gathered.whole && keepChange(gathered.whole))) {
-        learn(part);
+        setTimeout(() => learnIfMissed(part), GATHERING_MS);
       }
     }
   };

@@ -1,3 +1,4 @@
+import type {Match} from '@hitoase/contract/matches';
 import type {Tournament} from '@hitoase/contract/tournaments';
 import type {StaticScreenProps} from '@react-navigation/native';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
@@ -5,7 +6,7 @@ import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import Hierarchy from 'iconsax-react-nativejs/dist/esm/Hierarchy';
 import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
-import {useState, type ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LiveStatus} from '../../../components/LiveStatus';
 import {VisitorMenu} from '../../../components/safety/VisitorMenu';
@@ -54,6 +55,13 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
   const [tab, setTab] = useState<Tab>(firstTabs[status]);
   const [matchId, setMatchId] = useState<string>();
   const [matchSheet, openMatchSheet] = useSheet();
+  const openMatch = useCallback(
+    (match: Match) => {
+      setMatchId(match.id);
+      openMatchSheet();
+    },
+    [openMatchSheet],
+  );
   const opened = matches.find(match => match.id === matchId);
   const Fixtures = format === 'league' ? LeagueFixtures : Bracket;
   const Drawn = tab === 'fixtures' ? Fixtures : StandingsTab;
@@ -72,10 +80,7 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
         inCharge,
         refetch: query.refetch,
         isMine: teamId => myTeams.some(team => team.id === teamId),
-        openMatch(match) {
-          setMatchId(match.id);
-          openMatchSheet();
-        },
+        openMatch,
       }}>
       <Screen>
         <ScreenHeader title={name} subtitle={<LiveStatus live={live} />}>

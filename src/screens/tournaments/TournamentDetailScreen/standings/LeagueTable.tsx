@@ -1,17 +1,13 @@
-import type {Standing} from '@hitoase/contract/tournaments';
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {
-  goalDifference,
-  teamName,
-} from '../../../../../translations/tournamentWords';
+import {goalDifference} from '../../../../../translations/tournamentWords';
 import {Card} from '../../../../components/Card';
 import {Typography} from '../../../../components/Typography';
 import {useBoard} from '../useBoard';
 import {SlidingRows} from './SlidingRows';
-import {TeamCell} from './TeamCell';
+import {StandingRow, type TeamStanding} from './StandingRow';
 
 const widths = {
   played: 'w-5',
@@ -48,38 +44,44 @@ const Figures = ({stacked, valueOf, strong}: FiguresProps): ReactNode => (
   </View>
 );
 
+function useStacked(): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  return width / fontScale < ONE_LINE_WIDTH;
+}
+
+function LeagueRow(team: TeamStanding): ReactNode {
+  const {t} = useTranslation('translation', {keyPrefix: 'standings'});
+  const stacked = useStacked();
+  const {standing, entry} = team;
+  const figures = (
+    <Figures
+      stacked={stacked}
+      strong="points"
+      valueOf={column =>
+        column === 'difference' ? goalDifference(standing) : standing[column]
+      }
+    />
+  );
+  const goals = (
+    <Typography variant="caption" tone="soft" numberOfLines={1}>
+      {t('goals', {...standing})}
+    </Typography>
+  );
+  return (
+    <StandingRow
+      {...team}
+      label={t('spoken', {...standing, team: entry?.teamName})}
+      withAvatar={!stacked}
+      underName={stacked ? figures : goals}
+      trailing={!stacked && figures}
+    />
+  );
+}
+
 export function LeagueTable(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'standings'});
   const {tournament} = useBoard();
-  const {width, fontScale} = useWindowDimensions();
-  const stacked = width / fontScale < ONE_LINE_WIDTH;
-
-  function renderRow(row: Standing): ReactNode {
-    const figures = (
-      <Figures
-        stacked={stacked}
-        strong="points"
-        valueOf={column =>
-          column === 'difference' ? goalDifference(row) : row[column]
-        }
-      />
-    );
-    return stacked ? (
-      <TeamCell standing={row} withAvatar={false}>
-        {figures}
-      </TeamCell>
-    ) : (
-      <>
-        <TeamCell standing={row} withAvatar>
-          <Typography variant="caption" tone="soft" numberOfLines={1}>
-            {t('goals', {...row})}
-          </Typography>
-        </TeamCell>
-        {figures}
-      </>
-    );
-  }
-
+  const stacked = useStacked();
   return (
     <>
       <Card rows>
@@ -93,12 +95,7 @@ export function LeagueTable(): ReactNode {
           )}
           <Figures stacked={stacked} valueOf={column => t(`short.${column}`)} />
         </View>
-        <SlidingRows
-          describe={row =>
-            t('spoken', {...row, team: teamName(tournament, row.teamId)})
-          }>
-          {renderRow}
-        </SlidingRows>
+        <SlidingRows Row={LeagueRow} />
       </Card>
       {tournament.standings.some(({byName}) => byName) && (
         <Typography variant="caption" tone="soft">

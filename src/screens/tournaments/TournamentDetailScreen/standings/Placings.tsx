@@ -8,32 +8,36 @@ import {Tag} from '../../../../components/Tag';
 import {Typography} from '../../../../components/Typography';
 import {useBoard} from '../useBoard';
 import {SlidingRows} from './SlidingRows';
-import {TeamCell} from './TeamCell';
+import {StandingRow, type TeamStanding} from './StandingRow';
 
-export function Placings(): ReactNode {
+function PlacingRow(team: TeamStanding): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'standings'});
   const {tournament, words} = useBoard();
+  const {standing} = team;
+  const placing = words.placing(standing);
   return (
-    <Card rows>
-      <SlidingRows
-        describe={row =>
-          dotted(teamName(tournament, row.teamId), words.placing(row))
-        }>
-        {row => (
-          <>
-            <TeamCell standing={row} withAvatar>
-              <Typography variant="caption" tone="soft">
-                {t('record', {...row})}
-              </Typography>
-            </TeamCell>
-            <Tag
-              icon={row.rank === 1 ? Cup : undefined}
-              tone={(row.rank ?? 1) === 1 ? 'success' : 'soft'}
-              label={words.placing(row)}
-            />
-          </>
-        )}
-      </SlidingRows>
-    </Card>
+    <StandingRow
+      {...team}
+      label={dotted(teamName(tournament, standing.teamId), placing)}
+      withAvatar
+      underName={
+        <Typography variant="caption" tone="soft">
+          {t('record', {...standing})}
+        </Typography>
+      }
+      trailing={
+        <Tag
+          icon={standing.rank === 1 ? Cup : undefined}
+          tone={(standing.rank ?? 1) === 1 ? 'success' : 'soft'}
+          label={placing}
+        />
+      }
+    />
   );
 }
+
+export const Placings = (): ReactNode => (
+  <Card rows>
+    <SlidingRows Row={PlacingRow} />
+  </Card>
+);

@@ -17,7 +17,7 @@ const LATEST_SHOWN = 5;
 
 export function StandingsTab(): ReactNode {
   const {t} = useTranslation();
-  const {tournament, openMatch, refetch} = useBoard();
+  const {tournament, words, openMatch, refetch} = useBoard();
   const latest = latestResults(tournament.matches).slice(0, LATEST_SHOWN);
   return (
     <ScrollBody onRefresh={refetch}>
@@ -38,7 +38,11 @@ export function StandingsTab(): ReactNode {
                 key={match.id}
                 className="min-h-11 justify-center"
                 onPress={() => openMatch(match)}>
-                <Scoreline tournament={tournament} match={match} />
+                <Scoreline
+                  match={match}
+                  home={words.side(match, 'home')}
+                  away={words.side(match, 'away')}
+                />
               </Touchable>
             ))}
           </Card>
