@@ -87,7 +87,7 @@ export async function createServer({
   const api = createApi(context, auth);
   const sockets = createSockets(context, auth);
   const topics = createTopics(pool, context.log);
-  const rooms = createRooms(sockets, topics, auth);
+  const rooms = createRooms(context.db, sockets, topics, auth);
   const jobs = createJobs(pool, context);
   for (const mount of features) {
     mount({context, api, sockets, rooms, topics, jobs});

@@ -6,6 +6,21 @@ export const LISTEN = `listen ${CHANNEL}`;
 
 export const ping = (db: Queryable): Promise<number> => db.run(sql`select 1`);
 
+/** A query that gives a row if the user may see the subject. */
+export type Admission = (userId: Sql | string, id: Sql | string) => Sql;
+
+/** The positions, from 0, of the places that their users may no longer hold. */
+export const selectBarred = (
+  db: Queryable,
+  admission: Admission,
+  places: Array<{userId: string; id: string}>,
+): Promise<number[]> =>
+  db.column(sql`
+    select position - 1 from unnest(
+      ${places.map(({userId}) => userId)}::uuid[], ${places.map(({id}) => id)}::uuid[]
+    ) with ordinality place (viewer_id, subject_id, position)
+    where not exists (${admission(sql`viewer_id`, sql`subject_id`)})`);
+
 /** A function call that a statement makes in its `from` list. */
 export type Effect = Sql;
 

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
+import type {Admission} from '../../platform/queries';
 import {conversationsOf} from '../visibility/chat.queries';
 import {seesEvent, seesUser} from '../visibility/queries';
 
@@ -44,13 +45,8 @@ export const selectMemberIds = (db: Queryable, id: string): Promise<string[]> =>
   db.column(sql`
     select user_id from conversation_members where conversation_id = ${id}`);
 
-export const isChatVisible = (
-  db: Queryable,
-  userId: string,
-  id: string,
-): Promise<boolean> =>
-  db.exists(sql`
-    select from ${conversationsOf(userId)} where c.id = ${id}`);
+export const visibleChat: Admission = (userId, id) => sql`
+  select from ${conversationsOf(userId)} where c.id = ${id}`;
 
 /** Anyone may write to an event's host, and the host to those entered in it. */
 export const selectPartner = (

@@ -12,7 +12,7 @@ import {listMessages} from './history';
 import {selectGreeting} from './history.queries';
 import * as inbox from './inbox';
 import {countUnread} from './inbox.queries';
-import {isChatVisible, selectMemberIds} from './members.queries';
+import {visibleChat, selectMemberIds} from './members.queries';
 import {sendMessage, settleImageMessages} from './sending';
 
 export function mountChat(platform: Platform): void {
@@ -44,7 +44,7 @@ export function mountChat(platform: Platform): void {
   );
 
   rooms.offer('conversation', {
-    admits: (userId, id) => isChatVisible(context.db, userId, id),
+    admits: visibleChat,
     greet: id => selectGreeting(context.db, id),
   });
   topics.on(messagePosted, ({messageId}) =>

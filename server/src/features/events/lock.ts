@@ -3,7 +3,8 @@ import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
-import {isEventVisible, lockEvent, type LockedEvent} from './queries';
+import {visibleEvent} from '../visibility/queries';
+import {lockEvent, type LockedEvent} from './queries';
 
 // A rush for one event waits here; waiting on its row would drain the pool.
 const turns = new AsyncLock({maxPending: Infinity});
@@ -18,7 +19,7 @@ export const changeEvent = <Result>(
   turns.acquire(eventId, () =>
     db.transaction(async tx => {
       const event = await lockEvent(tx, eventId);
-      if (!(await isEventVisible(tx, viewer.id, eventId))) {
+      if (!(await tx.exists(visibleEvent(viewer.id, eventId)))) {
         throw new Refusal('not-found');
       }
       return change(tx, event);

@@ -1,6 +1,7 @@
 import {eventRoutes} from '@hitoase/contract/events';
 import {pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
+import {visibleEvent} from '../visibility/queries';
 import {
   cancelEntry,
   countsChanged,
@@ -8,7 +9,7 @@ import {
   listEntrants,
   removeEntrant,
 } from './entries';
-import {isEventVisible, selectCounts} from './queries';
+import {selectCounts} from './queries';
 import {selectSchedule} from './schedule.queries';
 import {
   cancelEvent,
@@ -60,7 +61,7 @@ export function mountEvents({
   );
 
   rooms.offer('event', {
-    admits: (userId, id) => isEventVisible(db, userId, id),
+    admits: visibleEvent,
     greet: async id => ({counts: await selectCounts(db, id, clock.now())}),
   });
   topics.on(countsChanged, async ({id}) => {

@@ -1,7 +1,7 @@
 import type {Platform} from '../../platform/platform';
 import {roomName} from '../../platform/realtime/sockets';
 import {defineTopic} from '../../platform/realtime/topics';
-import {isTournamentVisible} from './queries';
+import {visibleTournament} from './queries';
 import {eventsOf} from './rules/changes';
 import {selectChange, selectRevision} from './state.queries';
 
@@ -18,7 +18,7 @@ export function serveFeed({context, sockets, rooms, topics}: Platform): void {
   );
 
   rooms.offer('tournament', {
-    admits: (userId, id) => isTournamentVisible(db, userId, id),
+    admits: visibleTournament,
     greet: id => selectRevision(db, id),
   });
 

@@ -9,6 +9,7 @@ import type {
 import sql, {empty, type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {PAGE_LIMIT} from '../../platform/database/pages';
+import type {Admission} from '../../platform/queries';
 import {seesEvent} from '../visibility/queries';
 import type {EnteringTeam} from './rules/entries';
 import {summaryColumns, withEvent} from './state.queries';
@@ -24,24 +25,20 @@ export type Lock = (
   id: string,
 ) => Promise<Locked>;
 
-const visible = (userId: string, id: Sql | string): Sql => sql`
+export const visibleTournament: Admission = (userId, id) => sql`
   select t.id, e.host_id as organiser_id from ${withEvent}
   where t.id = ${id} and ${seesEvent(userId)}`;
 
 const ofMatch = (matchId: string): Sql =>
   sql`(select tournament_id from matches where id = ${matchId})`;
 
-export const isTournamentVisible = async (
-  db: Queryable,
-  userId: string,
-  id: string,
-): Promise<boolean> => Boolean(await db.run(visible(userId, id)));
-
 export const lockTournament: Lock = (tx, userId, id) =>
-  tx.one(sql`${visible(userId, id)} for no key update of t`);
+  tx.one(sql`${visibleTournament(userId, id)} for no key update of t`);
 
 export const lockTournamentOfMatch: Lock = (tx, userId, matchId) =>
-  tx.one(sql`${visible(userId, ofMatch(matchId))} for no key update of t`);
+  tx.one(
+    sql`${visibleTournament(userId, ofMatch(matchId))} for no key update of t`,
+  );
 
 export const lockTournamentsOfTeam = (
   tx: Transaction,
@@ -141,7 +138,7 @@ export async function selectHistory(
   userId: string,
   matchId: string,
 ): Promise<MatchChange[]> {
-  await db.one(visible(userId, ofMatch(matchId)));
+  await db.one(visibleTournament(userId, ofMatch(matchId)));
   return db.all(sql`
     select revision, kind, match, created_at from match_changes
     where match_id = ${matchId} order by revision desc limit 100`);

@@ -1,6 +1,7 @@
 // Who may see what. Every list, detail, room and notification builds its
 // query from these parts. Ids are values or SQL, such as sql`e.host_id`.
 import sql, {raw, type Sql} from 'sql-template-tag';
+import type {Admission} from '../../platform/queries';
 import type {Viewer} from '../../platform/viewer';
 
 type Id = Sql | string | null;
@@ -34,6 +35,9 @@ export const seesUser = (viewerId: Id, userId: Id): Sql => sql`(
 export const seesEvent = (viewerId: Id): Sql => sql`(
   (not e.hidden or e.host_id = ${viewerId})
   and ${seesUser(viewerId, sql`e.host_id`)})`;
+
+export const visibleEvent: Admission = (viewerId, id) => sql`
+  select from events e where e.id = ${id} and ${seesEvent(viewerId)}`;
 
 /** For `images image`: until it is approved, only its uploader sees it. */
 export const seesImage = (viewerId: Id): Sql => sql`(

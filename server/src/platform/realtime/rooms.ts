@@ -4,6 +4,8 @@ import {
   type RoomGreeting,
   type ServerEvents,
 } from '@hitoase/contract/socket';
+import type {Queryable} from '../database/database';
+import {selectBarred, type Admission} from '../queries';
 import {Refusal} from '../refusal';
 import type {Authenticator} from '../viewer';
 import {
@@ -15,7 +17,7 @@ import {
 import {defineTopic, type Topics} from './topics';
 
 interface RoomRules {
-  admits(userId: string, id: string): Promise<boolean>;
+  admits: Admission;
   /** Runs once the socket is in the room. */
   greet?(id: string): Promise<RoomGreeting>;
 }
@@ -39,18 +41,31 @@ export interface Rooms {
 export const accessChanged = defineTopic<Audience>('access-changed');
 
 export function createRooms(
+  db: Queryable,
   sockets: Sockets,
   topics: Topics,
   auth: Authenticator,
 ): Rooms {
   const {io} = sockets;
-  const offered = new Map<string, RoomRules>();
+  const offered = new Map<Room['type'], RoomRules>();
 
-  async function leaveClosedRooms(socket: UserSocket): Promise<void> {
-    for (const name of [...socket.rooms]) {
-      const [type, id] = name.split(':') as [Room['type'], string];
-      if ((await offered.get(type)?.admits(socket.data.userId, id)) === false) {
-        await socket.leave(name);
+  async function leaveClosedRooms(audience: UserSocket[]): Promise<void> {
+    for (const [type, {admits}] of offered) {
+      const prefix = roomName({type, id: ''});
+      const places = audience.flatMap(socket =>
+        [...socket.rooms]
+          .filter(name => name.startsWith(prefix))
+          .map(name => ({
+            socket,
+            userId: socket.data.userId,
+            id: name.slice(prefix.length),
+          })),
+      );
+      const barred = new Set(
+        places.length > 0 ? await selectBarred(db, admits, places) : [],
+      );
+      for (const {socket, id} of places.filter((_, n) => barred.has(n))) {
+        await socket.leave(prefix + id);
         socket.emit('room:closed', {type, id});
       }
     }
@@ -64,21 +79,20 @@ export function createRooms(
       await auth.stillValid(audience.map(({data}) => data.sessionId)),
     );
     for (const socket of audience) {
-      if (valid.has(socket.data.sessionId)) {
-        await leaveClosedRooms(socket);
-      } else {
+      if (!valid.has(socket.data.sessionId)) {
         socket.disconnect();
       }
     }
+    await leaveClosedRooms(audience);
   }
 
   sockets.serve(roomCommands.join, async ({viewer, input: room, socket}) => {
     const rules = offered.get(room.type);
-    if (!(await rules?.admits(viewer.id, room.id))) {
+    if (!rules || !(await db.exists(rules.admits(viewer.id, room.id)))) {
       throw new Refusal('not-found');
     }
     await socket.join(roomName(room));
-    return {...room, ...(await rules?.greet?.(room.id))};
+    return {...room, ...(await rules.greet?.(room.id))};
   });
   sockets.serve(roomCommands.leave, async ({input: room, socket}) => {
     await socket.leave(roomName(room));
