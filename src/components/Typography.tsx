@@ -1,5 +1,5 @@
 import {clsx} from 'clsx';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {Text, type TextProps} from 'react-native';
 
 const variants = {
@@ -34,15 +34,13 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export const Typography = ({
-  variant = 'body',
-  tone = 'ink',
-  className,
-  ...props
-}: Props): ReactNode => (
-  <Text
-    maxFontSizeMultiplier={1.6}
-    className={clsx('font-sans', variants[variant], tones[tone], className)}
-    {...props}
-  />
+// Most of a screen is text, and a live update changes little of it.
+export const Typography = memo(
+  ({variant = 'body', tone = 'ink', className, ...props}: Props): ReactNode => (
+    <Text
+      maxFontSizeMultiplier={1.6}
+      className={clsx('font-sans', variants[variant], tones[tone], className)}
+      {...props}
+    />
+  ),
 );
