@@ -11,7 +11,7 @@ module.exports = {
         'bench/**/*.ts',
         'dev/{app,browser}/index.{js,tsx}',
         'phones/*.js',
-        'test/harness/{secondProcess.ts,approvingScanner.mjs}',
+        'test/harness/{*Process.ts,approvingScanner.mjs}',
         'test/**/*.{spec,setup}.ts',
       ],
       ignoreDependencies: [

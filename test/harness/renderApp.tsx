@@ -36,7 +36,8 @@ export function createFakeDevice() {
     serverUrl: 'https://hitoase.example',
     openSocket: () => socket,
     watchNetwork: () => () => {},
-    MapView: () => null,
+    MapView: ({markers}) => markers?.[0]?.look,
+    dateTimePicker: {Inline: () => null},
     locate: async () => null,
     tokenStorage: {
       read: async () => JSON.stringify(session),
@@ -70,6 +71,7 @@ export async function renderApp({
   tracking = 'declined',
   answer = () => {},
   tappedNotice,
+  stored = session,
 } = {}) {
   // Timers that collect the cache would keep Jest from exiting.
   queryClient.setQueryDefaults([], {gcTime: Infinity});
@@ -82,6 +84,7 @@ export async function renderApp({
   );
   answerRequests(answer);
   const device = createFakeDevice();
+  device.tokenStorage.read = async () => JSON.stringify(stored);
   if (tappedNotice) {
     device.notifier.onTap = jest
       .fn(() => () => {})
