@@ -174,6 +174,29 @@ for (const targetType of ['image', 'user']) {
   });
 }
 
+test('a hidden photo outlasts an edit of its event, until its place is filled', async ({
+  world,
+}) => {
+  const [aki, ren] = await signUpMany(world, 2);
+  const [reported, ...others] = await Promise.all(
+    Array.from({length: 6}, async () => (await approvedPicture(world, aki)).id),
+  );
+  const {id} = await hostEvent(aki, {photoIds: [reported]});
+  const desk = await openDesk(world);
+  async function photosAfterRestoring(photoIds) {
+    const filed = await report(await world.signUp(), 'image', {id: reported});
+    await desk.rule(filed, 'hide');
+    await aki.call(eventRoutes.edit, {id, photoIds});
+    await desk.undo();
+    const {photos} = await ren.call(eventRoutes.read, {id});
+    return photos.map(photo => photo.id);
+  }
+
+  expect(await photosAfterRestoring([])).toEqual([reported]);
+  expect(await photosAfterRestoring(others)).toEqual(others);
+  expect((await kindsOf(aki))[0]).toBe('content-hidden');
+});
+
 test('suspension takes effect at once, and lifting it restores the content', async ({
   world,
 }) => {

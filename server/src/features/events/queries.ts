@@ -1,8 +1,9 @@
-import type {
-  EventCounts,
-  EventDetail,
-  EventFields,
-  EventSummary,
+import {
+  PHOTOS_MAX,
+  type EventCounts,
+  type EventDetail,
+  type EventFields,
+  type EventSummary,
 } from '@hitoase/contract/events';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
@@ -103,7 +104,12 @@ export async function replacePhotos(
   eventId: string,
   imageIds: string[],
 ): Promise<void> {
-  await tx.run(sql`delete from event_photos where event_id = ${eventId}`);
+  // The host can't name a hidden photo. It stays while there is room, to be restored.
+  await tx.run(sql`
+    delete from event_photos where event_id = ${eventId} and image_id not in (
+      select id from event_photos join images on id = image_id
+      where event_id = ${eventId} and hidden and id <> all(${imageIds})
+      limit ${PHOTOS_MAX - imageIds.length})`);
   await tx.run(sql`
     insert into event_photos (event_id, image_id, position)
     select ${eventId}, * from unnest(${imageIds}::uuid[]) with ordinality`);
