@@ -8,11 +8,23 @@ import {ActionButton} from '../../../../components/ActionButton';
 import {BottomBar} from '../../../../components/BottomBar';
 import {Fee} from '../../../../components/events/Fee';
 import {Typography} from '../../../../components/Typography';
+import {openAboutPage} from '../../../../device/openAboutPage';
 import {useFindGame} from '../../../../hooks/useFindGame';
 import {useMyId} from '../../../../store/session';
 import {CancelEntryButton} from './CancelEntryButton';
 import {JoinButton} from './JoinButton';
 import {StandingBanner} from './StandingBanner';
+
+function AppealButton(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <ActionButton
+      variant="outline"
+      label={t('about.contact.title')}
+      onPress={() => openAboutPage('contact')}
+    />
+  );
+}
 
 function MainAction({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'event'});
@@ -27,6 +39,9 @@ function MainAction({event}: {event: EventDetail}): ReactNode {
     ) : (
       <JoinButton event={event} />
     );
+  }
+  if (event.status === 'hidden') {
+    return <AppealButton />;
   }
   if (hosting) {
     return (
