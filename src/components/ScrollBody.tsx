@@ -23,6 +23,8 @@ export function ScrollBody({
   return (
     <ScrollView
       className="flex-1"
+      // So that a keyboard can scroll a page that holds no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onScroll={onScroll}
       scrollEventThrottle={32}

@@ -18,9 +18,9 @@ const toastWith =
     isVisible && (
       <View
         role="alert"
-        className="mx-5 flex-row items-center gap-2 rounded-3xl bg-ink px-4 py-3">
+        className="max-w-[90%] flex-row items-center gap-2 rounded-3xl bg-ink px-4 py-3">
         <Icon glyph={icon} tone="on-ink" bold />
-        <Typography tone="on-ink" className="shrink">
+        <Typography tone="on-ink" className="min-w-0 shrink">
           {text1}
         </Typography>
       </View>

@@ -37,7 +37,7 @@ export function PersonSheet({
         <View className="rounded-full bg-card p-1">
           <Avatar key={id} of={{id, nickname, avatar}} size={88} />
         </View>
-        <Typography variant="heading" className="text-center">
+        <Typography variant="heading" className="max-w-full text-center">
           {nickname}
         </Typography>
         {region && <Tag icon={Location} label={t(`regions.${region}`)} />}
