@@ -135,14 +135,6 @@ export const selectEvent = (
       on team.id = e.host_team_id and team.owner_id = e.host_id
     where e.id = ${id} and ${seesEvent(viewer.id)}`);
 
-export const isEventVisible = (
-  db: Queryable,
-  userId: string,
-  id: string,
-): Promise<boolean> =>
-  db.exists(sql`
-    select from events e where e.id = ${id} and ${seesEvent(userId)}`);
-
 export const lockEvent = (tx: Transaction, id: string): Promise<LockedEvent> =>
   tx.one(sql`
     select e.id, e.host_id, e.tournament_id, e.joined_count, e.waitlist_count,
