@@ -7,6 +7,8 @@ export function createPool(connectionString: string, log: Logger): pg.Pool {
     max: 16,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
+    // Left to the system, a connection lost in a failover is waited on for two hours.
+    keepAliveInitialDelayMillis: 10_000,
   });
   // An error event that nobody hears ends the process, and the pool hears
   // only those of idle clients.
