@@ -1,8 +1,13 @@
 import {button, expect, test} from '../harness/browserTest';
 
-test('a sheet opens again after a tap outside it', async ({world, openApp}) => {
+test('a sheet opens again after a tap outside it, and leaves with its screen', async ({
+  world,
+  openApp,
+}) => {
   const page = await openApp(await world.signUp(), {path: '/settings'});
   const sheet = page.getByRole('dialog', {name: 'Language'});
+  await button(page, 'Change password').click();
+  await page.goBack();
 
   await button(page, /^Language/).click();
   await expect(sheet).toBeInViewport({ratio: 0.9});
@@ -14,4 +19,6 @@ test('a sheet opens again after a tap outside it', async ({world, openApp}) => {
 
   await button(page, /^Language/).click();
   await expect(sheet).toBeInViewport({ratio: 0.9});
+  await page.goForward();
+  await expect(sheet).toBeHidden();
 });
