@@ -34,12 +34,25 @@ function serialize({clientState, ...client}: PersistedClient): string {
   return JSON.stringify({...client, clientState: {...clientState, queries}});
 }
 
+const storage = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'lists',
+  serialize,
+});
+
+const PAINT_FIRST_MS = 300;
+let latest: PersistedClient;
+
+/** Saving holds up the screen, so it lets a change be drawn first. */
+async function persistClient(client: PersistedClient): Promise<void> {
+  latest = client;
+  await new Promise<void>(resolve => setTimeout(resolve, PAINT_FIRST_MS));
+  // Not `client`, which may be from before a sign-out.
+  await storage.persistClient(latest);
+}
+
 export const cacheOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'lists',
-    serialize,
-  }),
+  persister: {...storage, persistClient},
   maxAge: KEPT_MS,
   buster: version,
   dehydrateOptions: {

@@ -100,9 +100,11 @@ export function selectLive(
   userId: string,
   {region, sport}: Input<typeof tournamentRoutes.live>,
 ): Promise<TournamentSummary[]> {
+  // The conditions on `e` that always hold let a rare filter use its index.
   const latest = (wanted: Sql): Sql => sql`(
     select t.id from ${withEvent}
     where t.status = 'running' and ${seesEvent(userId)} and ${wanted}
+      and e.state = 'open' and e.for_teams and e.nights in (0, 1, 2)
       ${sport ? sql`and e.sport = ${sport}` : empty}
     order by t.changed_at desc limit 10)`;
   const mine = sql`t.id = any(array(table mine))`;
