@@ -4,7 +4,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import {clsx} from 'clsx';
 import {cssInterop} from 'nativewind';
-import {useContext, useState, type ReactNode, type Ref} from 'react';
+import {useContext, useRef, useState, type ReactNode, type Ref} from 'react';
 import {Platform, TextInput, type TextInputProps} from 'react-native';
 import {SchemeContext, useColours} from '../../hooks/useTheme';
 
@@ -28,15 +28,25 @@ export interface PlainInputProps extends Omit<
 export function PlainInput({
   defaultValue,
   className,
+  onChangeText,
   ...props
 }: PlainInputProps): ReactNode {
   const {soft} = useColours();
   const scheme = useContext(SchemeContext);
-  const [firstValue] = useState(defaultValue);
+  const typed = useRef(defaultValue);
+  const [drawn, setDrawn] = useState({scheme, text: defaultValue});
+  // In new colours, a phone draws the input again from its `defaultValue`.
+  if (drawn.scheme !== scheme) {
+    setDrawn({scheme, text: typed.current});
+  }
   const Input = useBottomSheetInternal(true) ? SheetInput : TextInput;
   return (
     <Input
-      defaultValue={firstValue}
+      defaultValue={drawn.text}
+      onChangeText={text => {
+        typed.current = text;
+        onChangeText?.(text);
+      }}
       placeholderTextColor={soft}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={1.6}
