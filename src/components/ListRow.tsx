@@ -1,7 +1,7 @@
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type {ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
-import {NARROW_PHONE} from '../constants/layout';
+import {View} from 'react-native';
+import {useNarrow} from '../hooks/useNarrow';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 import {Typography, type Tone} from './Typography';
@@ -31,8 +31,7 @@ export function ListRow({
   arrow = !control,
   onPress,
 }: Props): ReactNode {
-  const narrow = useWindowDimensions().width < NARROW_PHONE;
-  const crowded = narrow && caption && note;
+  const crowded = useNarrow() && caption && note;
   const content = (
     <>
       {leading}

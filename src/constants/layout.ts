@@ -4,5 +4,3 @@ export const GUTTER = 20;
 export const DOCK_CLEARANCE = 100;
 
 export const MOTION_MS = 250;
-/** Below this width, decoration gives way to words. */
-export const NARROW_PHONE = 360;
