@@ -1,0 +1,74 @@
+import {aboutPages, aboutPath} from '@hitoase/contract/about';
+import {LINK_PATH} from '@hitoase/contract/links';
+
+// A stop is a screen's name, its path (null to go on from the last stop) and
+// the translation keys of what to tap there.
+
+export const signedOutStops = [
+  ['SignUp', '/sign-up', 'account.region'],
+  ['ForgotPassword', '/forgot-password'],
+  ['NewPassword', '/new-password/aki@example.com'],
+  ['SignIn', '/sign-in'],
+];
+
+const findingStops = ({event, hosted}) => [
+  ['Home', '/', 'home.host'],
+  ['Home', null, 'filters.date'],
+  ['Calendar', '/calendar'],
+  ['Map', '/map'],
+  ['Notifications', '/notifications'],
+  ['EventDetail', `/events/${event}`, 'actions.more', 'reporting.event'],
+  ['EventDetail', `/events/${hosted}`, 'actions.more', 'event.cancel.action'],
+  ['Entrants', `/events/${hosted}/entrants`, 'regions.tokyo'],
+  ['EditEvent', `/events/${hosted}/edit`],
+  ['CreateEvent', '/new-event'],
+  ['VenueSearch', null, 'venue.label'],
+  ['VenuePin', null, 'venue.dropPin'],
+  ['Schedule', '/schedule'],
+  ['Favourites', '/favourites'],
+  ['EditFavourite', null, 'favourites.add'],
+];
+
+const tournamentStops = ({openCup, cup, league}) => [
+  ['CreateTournament', '/new-tournament'],
+  ['TournamentDetail', `/tournaments/${openCup}`, 'entries.enterAnother'],
+  ['TournamentDetail', `/tournaments/${cup}`, 'tournament.tabs.standings'],
+  ['TournamentDetail', `/tournaments/${league}`, 'fixtures.versus'],
+  ['TournamentDetail', null, 'tournament.tabs.standings'],
+  ['TournamentDetail', null, 'tournament.manage', 'tournament.timetable.title'],
+  ['EditTournament', `/tournaments/${league}/edit`],
+];
+
+const personalStops = ({team, chat, teamLink}) => [
+  ['Inbox', '/inbox'],
+  ['Chat', `/chats/${chat}`],
+  ['Team', `/teams/${team}`, 'teams.leave.action'],
+  ['EditTeam', `/teams/${team}/edit`],
+  ['Invite', `/teams/${team}/invite`],
+  ['TeamLink', `/team-invites/${teamLink}`],
+  ['CreateTeam', '/new-team'],
+  ['Profile', '/profile'],
+  ['EditProfile', '/profile/edit'],
+  ['Badges', '/badges'],
+  ['NoticeSettings', '/settings/notifications'],
+  ['Settings', '/settings'],
+  ['ChangePassword', null, 'changePassword.title'],
+  ['BlockedUsers', '/blocked-users'],
+  ['DeleteAccount', '/delete-account', 'leaving.continue'],
+];
+
+export const signedInStops = scene => [
+  ['TrackingChoice', null, 'tracking.decline'],
+  ...findingStops(scene),
+  ...tournamentStops(scene),
+  ...personalStops(scene),
+];
+
+export const serverPages = ({event, report, spectatorUrl}, language) => [
+  ...['reports', `reports/${report}`, 'flagged', 'approved', 'audit'].map(
+    page => `/console/${page}`,
+  ),
+  ...aboutPages.map(page => aboutPath(page, language)),
+  `${LINK_PATH}events/${event}`,
+  spectatorUrl,
+];
