@@ -59,6 +59,11 @@ module.exports = {
       {path: '^src/services/'},
     ),
     forbid(
+      'areas-share-through-components',
+      {path: '^src/screens/([^/]+)/'},
+      {path: '^src/screens/', pathNot: '^src/screens/$1/'},
+    ),
+    forbid(
       'entries-hand-the-device-in',
       {pathNot: '^(index\\.js|src/device/native/)'},
       {path: '^src/device/native/'},

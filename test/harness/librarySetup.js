@@ -7,3 +7,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Timers that retry, save and collect the cache would keep Jest from exiting.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (run, ms) => setTimeout(run, ms).unref(),
+  setInterval: (run, ms) => setInterval(run, ms).unref(),
+  clearTimeout,
+  clearInterval,
+});
