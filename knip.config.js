@@ -1,6 +1,3 @@
-const dependenciesOf = workspace =>
-  Object.keys(require(`./${workspace}/package.json`).dependencies);
-
 module.exports = {
   ignoreExportsUsedInFile: {interface: true, type: true},
   expo: false,
@@ -16,7 +13,12 @@ module.exports = {
       ],
       ignoreDependencies: [
         // The dev server, tests and benchmarks use the server's own copies.
-        ...['server', 'scanner'].flatMap(dependenciesOf),
+        '@tensorflow/tfjs',
+        'eta',
+        'express',
+        'pg',
+        'pino',
+        'socket.io',
         // Named in strings.
         /-loader$/,
         'babel-jest',

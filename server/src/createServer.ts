@@ -15,6 +15,7 @@ import {mountTeams} from './features/teams/router';
 import {mountTournaments} from './features/tournaments/router';
 import {mountVenues} from './features/venues/router';
 import {createAuthenticator} from './features/sessions/service';
+import {mountVisibility} from './features/visibility/changes';
 import type {Context} from './platform/context';
 import {createDatabase} from './platform/database/database';
 import {migrate} from './platform/database/migrate';
@@ -34,8 +35,10 @@ import {mountModeration} from './workflows/moderation';
 import {mountTeamWorkflows} from './workflows/teams';
 
 const features = [
+  mountAbout,
   mountAccounts,
   mountAppAssociation,
+  mountBadges,
   mountChat,
   mountDiscovery,
   mountEvents,
@@ -43,14 +46,15 @@ const features = [
   mountImages,
   mountLinks,
   mountNotifications,
+  mountReports,
   mountSessions,
   mountSpectators,
   mountTeams,
   mountTournaments,
   mountVenues,
-  mountAbout,
-  mountBadges,
-  mountReports,
+  mountVisibility,
+];
+const workflows = [
   mountBlocking,
   mountLeaving,
   mountModeration,
@@ -89,7 +93,7 @@ export async function createServer({
   const topics = createTopics(pool, context.log);
   const rooms = createRooms(context.db, sockets, topics, auth);
   const jobs = createJobs(pool, context);
-  for (const mount of features) {
+  for (const mount of [...features, ...workflows]) {
     mount({context, api, sockets, rooms, topics, jobs});
   }
 

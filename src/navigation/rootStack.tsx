@@ -6,17 +6,9 @@ import {ForgotPasswordScreen} from '../screens/auth/ForgotPasswordScreen';
 import {NewPasswordScreen} from '../screens/auth/NewPasswordScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {SignUpScreen} from '../screens/auth/SignUpScreen';
-import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
 import {useMyId} from '../store/session';
-import {chatScreens} from './chatScreens';
-import {discoveryScreens} from './discoveryScreens';
-import {eventScreens} from './eventScreens';
-import {profileScreens} from './profileScreens';
-import {safetyScreens} from './safetyScreens';
+import {signedInScreens} from './signedInScreens';
 import {SignedInShell} from './SignedInShell';
-import {tabs} from './tabs';
-import {teamScreens} from './teamScreens';
-import {tournamentScreens} from './tournamentScreens';
 
 const useSignedIn = (): boolean => Boolean(useMyId());
 const useSignedOut = (): boolean => !useMyId();
@@ -33,20 +25,7 @@ export const rootStack = createNativeStackNavigator({
   // A link that needs a sign-in opens once the user has signed in.
   UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
   groups: {
-    SignedIn: {
-      if: useSignedIn,
-      screens: {
-        Tabs: tabs,
-        Notifications: {screen: NotificationsScreen, linking: 'notifications'},
-        ...chatScreens,
-        ...discoveryScreens,
-        ...eventScreens,
-        ...profileScreens,
-        ...safetyScreens,
-        ...teamScreens,
-        ...tournamentScreens,
-      },
-    },
+    SignedIn: {if: useSignedIn, screens: signedInScreens},
     SignedOut: {
       if: useSignedOut,
       screens: {

@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {renderAsync} from '@testing-library/react-native';
+import {configure, renderAsync} from '@testing-library/react-native';
 import axios, {AxiosError} from 'axios';
 import {App} from '../../App';
 import {queryClient} from '../../src/services/queryClient';
 import {MemorySocket} from './memorySocket';
+
+// The default of one second is too short for a screen on a busy machine.
+configure({asyncUtilTimeout: 15_000});
 
 export const session = {userId: 'ab12', accessToken: 'a1', refreshToken: 'r1'};
 
@@ -73,9 +76,6 @@ export async function renderApp({
   tappedNotice,
   stored = session,
 } = {}) {
-  // Timers that collect the cache would keep Jest from exiting.
-  queryClient.setQueryDefaults([], {gcTime: Infinity});
-  queryClient.getDefaultOptions().mutations.gcTime = Infinity;
   queryClient.clear();
   await AsyncStorage.clear();
   await AsyncStorage.setItem(

@@ -1,10 +1,7 @@
 import {blockRoutes} from '@hitoase/contract/blocks';
 import {freeFuturePlaces} from '../features/events/future';
 import {dropUndrawnEntries} from '../features/tournaments/departures';
-import {
-  refreshViewers,
-  relayVisibilityChanges,
-} from '../features/visibility/changes';
+import {refreshViewers} from '../features/visibility/changes';
 import type {Transaction} from '../platform/database/database';
 import {pageByTime} from '../platform/database/pages';
 import type {Limit} from '../platform/limiter';
@@ -57,6 +54,4 @@ export function mountBlocking(platform: Platform): void {
       }
     });
   });
-
-  relayVisibilityChanges(platform);
 }

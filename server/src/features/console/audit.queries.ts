@@ -2,7 +2,7 @@ import type {TimeCursor} from '@hitoase/contract/fields';
 import type {ReportTarget} from '@hitoase/contract/reports';
 import sql, {empty} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
-import {PAGE_LIMIT} from '../../platform/database/pages';
+import {timePage} from '../../platform/database/pages';
 import {nicknameHolds} from '../accounts/nicknames.queries';
 import type {Decision} from '../images/verdicts';
 
@@ -96,6 +96,4 @@ export const selectAuditEntries = (
       ${userId ? sql`and u.id = ${userId}` : empty}
       ${nickname ? sql`and ${nicknameHolds(nickname)}` : empty}
       ${inForce ? sql`and in_force and u.id is not null` : empty}
-      ${cursor ? sql`and (a.created_at, a.id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    order by a.created_at desc, a.id desc
-    ${PAGE_LIMIT}`);
+    ${timePage(cursor, sql`a.created_at`, sql`a.id`, 'desc')}`);

@@ -6,8 +6,8 @@ import {
   selectBlockedWith,
   selectTeammates,
   selectTournamentsOfTeam,
-  selectUses,
-} from './uses.queries';
+} from './live.queries';
+import {selectUses} from './uses.queries';
 
 export const imageSettled = defineTopic<ImageCheck & {uploaderId: string}>(
   'image-settled',

@@ -33,28 +33,6 @@ export const usesOf = (imageId: Sql | string): Sql => sql`
 export const selectUses = (db: Queryable, id: string): Promise<ImageUse[]> =>
   db.all(usesOf(id));
 
-/** The members of this team, or of this user's teams. */
-export const selectTeammates = (db: Queryable, id: string): Promise<string[]> =>
-  db.column(sql`
-    select distinct user_id from memberships where team_id = ${id}
-      or team_id = any(array(select team_id from memberships where user_id = ${id}))`);
-
-export const selectBlockedWith = (
-  db: Queryable,
-  userId: string,
-): Promise<string[]> =>
-  db.column(sql`
-    select blocked_id from blocks where blocker_id = ${userId}
-    union select blocker_id from blocks where blocked_id = ${userId}`);
-
-export const selectTournamentsOfTeam = (
-  db: Queryable,
-  teamId: string,
-): Promise<string[]> =>
-  db.column(
-    sql`select tournament_id from team_entries where team_id = ${teamId}`,
-  );
-
 export async function deleteUnused(tx: Transaction): Promise<string[]> {
   // Locked before their uses are read, so that no release goes unnoticed.
   const ids = await tx.column<string>(sql`

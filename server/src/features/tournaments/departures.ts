@@ -1,10 +1,9 @@
 // What a block or a deleted account does to tournaments.
 import type {Transaction} from '../../platform/database/database';
 import {lockUnfinishedOf, selectOwnedTeamIds} from './departures.queries';
-import {reviseEach} from './reviseEach';
+import {reviseEach, reviseTournamentsOf} from './revise';
 import {cancel} from './rules/details';
 import {acceptedOf, withdraw, withoutTeam} from './rules/entries';
-import {reviseTournamentsOf} from './teams';
 
 export const cancelUnfinished = async (
   tx: Transaction,

@@ -8,11 +8,12 @@ import {detailsChanged} from '../events/service';
 import {notifyAll} from '../notifications/service';
 import {grantTournamentBadges} from './badges';
 import {tournamentRevised} from './feed';
-import {selectMembers} from './queries';
+import {lockTournamentsOfTeam, selectMembers} from './queries';
 import * as queries from './revise.queries';
 import {changeBetween, historyBetween} from './rules/changes';
 import {newsBetween} from './rules/news';
 import {nextRevision} from './rules/settle';
+import {selectState} from './state.queries';
 
 async function tellTeams(
   tx: Transaction,
@@ -80,3 +81,22 @@ export async function revise(
   await grantTournamentBadges(tx, before, after);
   return change;
 }
+
+/** Applies one rule to each of these locked tournaments. */
+export async function reviseEach(
+  tx: Transaction,
+  ids: string[],
+  rule: (state: TournamentState) => TournamentState,
+): Promise<void> {
+  for (const id of ids) {
+    const state = await selectState(tx, id);
+    await revise(tx, state, rule(state));
+  }
+}
+
+export const reviseTournamentsOf = async (
+  tx: Transaction,
+  teamId: string,
+  rule: (state: TournamentState) => TournamentState,
+): Promise<void> =>
+  reviseEach(tx, await lockTournamentsOfTeam(tx, teamId), rule);

@@ -10,8 +10,7 @@ import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
 import {notify} from '../notifications/service';
 import * as queries from './queries';
-import {revise} from './revise';
-import {reviseEach} from './reviseEach';
+import {revise, reviseTournamentsOf} from './revise';
 import {enter, entryOf, withoutTeam} from './rules/entries';
 import {selectState} from './state.queries';
 
@@ -72,13 +71,6 @@ export const takeTeamOut = (
     await tellOrganiser(tx, viewer.id, locked, 'team-withdrew', state, entry);
     return revise(tx, state, rule(state, entry), viewer.id);
   });
-
-export const reviseTournamentsOf = async (
-  tx: Transaction,
-  teamId: string,
-  rule: (state: TournamentState) => TournamentState,
-): Promise<void> =>
-  reviseEach(tx, await queries.lockTournamentsOfTeam(tx, teamId), rule);
 
 /** Takes a team out of those not yet drawn, and refuses while it plays in one. */
 export const withdrawDeletedTeam = (

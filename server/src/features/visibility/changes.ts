@@ -22,7 +22,7 @@ export const refreshEveryone = (
   subjectId: string,
 ): Promise<unknown> => subjectChanged.announce(tx, {id: subjectId});
 
-export function relayVisibilityChanges({topics, sockets}: Platform): void {
+export function mountVisibility({topics, sockets}: Platform): void {
   topics.on(viewerChanged, ({id}) =>
     sockets.emitToUsers([id], 'visibility:changed', {}),
   );

@@ -1,5 +1,0 @@
-import {ChatScreen} from '../screens/chat/ChatScreen';
-
-export const chatScreens = {
-  Chat: {screen: ChatScreen, linking: 'chats/:id'},
-};

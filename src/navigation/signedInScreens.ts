@@ -1,0 +1,83 @@
+import {BadgesScreen} from '../screens/badges/BadgesScreen';
+import {ChatScreen} from '../screens/chat/ChatScreen';
+import {CreateEventScreen} from '../screens/events/CreateEventScreen';
+import {EditEventScreen} from '../screens/events/EditEventScreen';
+import {EntrantsScreen} from '../screens/events/EntrantsScreen';
+import {EventDetailScreen} from '../screens/events/EventDetailScreen';
+import {ScheduleScreen} from '../screens/events/ScheduleScreen';
+import {EditFavouriteScreen} from '../screens/favourites/EditFavouriteScreen';
+import {FavouritesScreen} from '../screens/favourites/FavouritesScreen';
+import {NotificationsScreen} from '../screens/notifications/NotificationsScreen';
+import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
+import {BlockedUsersScreen} from '../screens/safety/BlockedUsersScreen';
+import {DeleteAccountScreen} from '../screens/safety/DeleteAccountScreen';
+import {ChangePasswordScreen} from '../screens/settings/ChangePasswordScreen';
+import {NoticeSettingsScreen} from '../screens/settings/NoticeSettingsScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {CreateTeamScreen} from '../screens/teams/CreateTeamScreen';
+import {EditTeamScreen} from '../screens/teams/EditTeamScreen';
+import {InviteScreen} from '../screens/teams/InviteScreen';
+import {TeamLinkScreen} from '../screens/teams/TeamLinkScreen';
+import {TeamScreen} from '../screens/teams/TeamScreen';
+import {CreateTournamentScreen} from '../screens/tournaments/CreateTournamentScreen';
+import {EditTournamentScreen} from '../screens/tournaments/EditTournamentScreen';
+import {TournamentDetailScreen} from '../screens/tournaments/TournamentDetailScreen';
+import {VenuePinScreen} from '../screens/venues/VenuePinScreen';
+import {VenueSearchScreen} from '../screens/venues/VenueSearchScreen';
+import {tabs} from './tabs';
+
+/** A notice about another event opens a screen of its own, with its own state. */
+const getId = ({params}: {params?: {id?: string}}): string | undefined =>
+  params?.id;
+
+export const signedInScreens = {
+  Tabs: tabs,
+  Notifications: {screen: NotificationsScreen, linking: 'notifications'},
+
+  EventDetail: {screen: EventDetailScreen, linking: 'events/:id', getId},
+  EditEvent: {screen: EditEventScreen, linking: 'events/:id/edit', getId},
+  Entrants: {screen: EntrantsScreen, linking: 'events/:id/entrants', getId},
+  CreateEvent: {screen: CreateEventScreen, linking: 'new-event'},
+  Schedule: {screen: ScheduleScreen, linking: 'schedule'},
+  VenueSearch: VenueSearchScreen,
+  // From iOS 26, a drag anywhere goes back, also one that is meant for the map.
+  VenuePin: {
+    screen: VenuePinScreen,
+    options: {fullScreenGestureEnabled: false},
+  },
+
+  TournamentDetail: {
+    screen: TournamentDetailScreen,
+    linking: 'tournaments/:id',
+  },
+  CreateTournament: {screen: CreateTournamentScreen, linking: 'new-tournament'},
+  EditTournament: {
+    screen: EditTournamentScreen,
+    linking: 'tournaments/:id/edit',
+  },
+
+  CreateTeam: {screen: CreateTeamScreen, linking: 'new-team'},
+  Team: {screen: TeamScreen, linking: 'teams/:id'},
+  EditTeam: {screen: EditTeamScreen, linking: 'teams/:id/edit'},
+  InviteToTeam: {screen: InviteScreen, linking: 'teams/:id/invite'},
+  TeamLink: {screen: TeamLinkScreen, linking: 'team-invites/:token'},
+
+  Chat: {screen: ChatScreen, linking: 'chats/:id'},
+
+  Favourites: {screen: FavouritesScreen, linking: 'favourites'},
+  // No link: it edits what the list has loaded.
+  EditFavourite: {screen: EditFavouriteScreen, linking: null},
+
+  EditProfile: {screen: EditProfileScreen, linking: 'profile/edit'},
+  Badges: {screen: BadgesScreen, linking: 'badges'},
+  Settings: {screen: SettingsScreen, linking: 'settings'},
+  NoticeSettings: {
+    screen: NoticeSettingsScreen,
+    linking: 'settings/notifications',
+  },
+  // No link: saving returns to the Settings screen beneath it.
+  ChangePassword: {screen: ChangePasswordScreen, linking: null},
+
+  BlockedUsers: {screen: BlockedUsersScreen, linking: 'blocked-users'},
+  DeleteAccount: {screen: DeleteAccountScreen, linking: 'delete-account'},
+};
