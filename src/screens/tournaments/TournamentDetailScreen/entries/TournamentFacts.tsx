@@ -22,7 +22,7 @@ export function TournamentFacts(): ReactNode {
   const myId = useMyId();
   const chat = useOpenDirectChat();
   const {tournament} = useBoard();
-  const {sport, startsAt, endsAt, organiser, eventId} = tournament;
+  const {sport, startsAt, organiser, eventId} = tournament;
 
   return (
     <Card rows className="mt-4">
