@@ -13,12 +13,17 @@ module.exports = {
       ],
       ignoreDependencies: [
         // The dev server, tests and benchmarks use the server's own copies.
-        '@tensorflow/tfjs',
+        /^@tensorflow/,
         'eta',
         'express',
+        'nsfwjs',
+        'p-limit',
         'pg',
         'pino',
         'socket.io',
+        'sql-template-tag',
+        // A test has to use NativeWind's own copy.
+        'react-native-css-interop',
         // Named in strings.
         /-loader$/,
         'babel-jest',
