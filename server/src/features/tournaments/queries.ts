@@ -8,7 +8,7 @@ import type {
 } from '@hitoase/contract/tournaments';
 import sql, {empty, type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
-import {PAGE_LIMIT} from '../../platform/database/pages';
+import {timePage} from '../../platform/database/pages';
 import type {Admission} from '../../platform/queries';
 import {seesEvent} from '../visibility/queries';
 import type {EnteringTeam} from './rules/entries';
@@ -58,16 +58,6 @@ export const lockOwnTeam = (
   tx.first(sql`
     select id, name, sport from teams
     where id = ${teamId} and owner_id = ${ownerId} for share`);
-
-export const ownsTeam = async (
-  db: Queryable,
-  userId: string,
-  teamId: string,
-): Promise<boolean> =>
-  Boolean(
-    await db.run(sql`
-      select from teams where id = ${teamId} and owner_id = ${userId}`),
-  );
 
 /** Those of the teams' members who can see the tournament. */
 export const selectMembers = (
@@ -131,9 +121,7 @@ export const selectOfTeam = (
       t.champion_team_id is not distinct from n.team_id as is_champion
     from ${withEvent} join team_entries n on n.tournament_id = t.id
     where n.team_id = ${id} and n.status <> 'rejected' and ${seesEvent(userId)}
-      ${cursor ? sql`and (e.starts_at, t.id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    order by e.starts_at desc, t.id desc
-    ${PAGE_LIMIT}`);
+    ${timePage(cursor, sql`e.starts_at`, sql`t.id`, 'desc')}`);
 
 export async function selectHistory(
   db: Queryable,

@@ -9,6 +9,7 @@ import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
 import {notify} from '../notifications/service';
+import {ownsTeam} from '../teams/queries';
 import * as queries from './queries';
 import {revise, reviseTournamentsOf} from './revise';
 import {enter, entryOf, withoutTeam} from './rules/entries';
@@ -64,7 +65,7 @@ export const takeTeamOut = (
     const entry = entryOf(state, input.entryId);
     if (
       locked.organiserId !== viewer.id &&
-      !(await queries.ownsTeam(tx, viewer.id, entry.teamId))
+      !(await ownsTeam(tx, viewer.id, entry.teamId))
     ) {
       throw new Refusal('entry-owner-only');
     }
