@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {translator} from '../../translations/translator';
 import {isTransient} from '../services/apiError';
 import {askToConfirm, type Question} from '../store/confirmation';
-import {showToast} from '../utils/toast';
+import {popToast} from '../utils/toast';
 
 export interface Action<Input, Result = unknown> {
   /** For buttons: a refusal is shown as a toast. */
@@ -54,7 +54,7 @@ export function useAction<Input, Result>(
   });
   const run: Action<Input, Result>['run'] = (input, onDone) => {
     mutateAsync(input).then(onDone, ({message}: Error) =>
-      showToast(message, 'error'),
+      popToast(message, 'error'),
     );
   };
   return {

@@ -9,7 +9,7 @@ import {useReport} from '../../hooks/safety/useReport';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import type {SheetState} from '../../hooks/useSheet';
 import type {Reportable} from '../../store/safety';
-import {showToast} from '../../utils/toast';
+import {popToast} from '../../utils/toast';
 import {ChoiceField} from '../form/ChoiceField';
 import {SubmitButton} from '../form/SubmitButton';
 import {TextField} from '../form/TextField';
@@ -29,7 +29,7 @@ export function ReportSheet({
     const targetType = kind === 'tournament' ? 'event' : kind;
     await report.attempt({...values, targetType, targetId: id});
     sheet.onClose();
-    showToast(t('reporting.sent'));
+    popToast(t('reporting.sent'));
   });
   // What was typed outlasts closing the sheet, until something else is reported.
   const {reset} = form;

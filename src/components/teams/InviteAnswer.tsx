@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {useWithdrawInvite} from '../../hooks/teams/useInviting';
 import {useAcceptInvite} from '../../hooks/teams/useJoining';
 import {useMyId} from '../../store/session';
-import {showToast} from '../../utils/toast';
+import {popToast} from '../../utils/toast';
 import {ActionButton} from '../ActionButton';
 
 interface Props {
@@ -47,7 +47,7 @@ export function InviteAnswer({
         needsNetwork
         label={t('accept')}
         pending={accept.pending}
-        onPress={() => accept.run({id}, () => showToast(t('joined', {name})))}
+        onPress={() => accept.run({id}, () => popToast(t('joined', {name})))}
         className="flex-1"
       />
     </View>

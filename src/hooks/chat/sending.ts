@@ -11,7 +11,7 @@ import {
   useOutbox,
   type Unsent,
 } from '../../store/outbox';
-import {showToast} from '../../utils/toast';
+import {popToast} from '../../utils/toast';
 import {receiveMessage} from './chatCache';
 
 export type MessageContent = Partial<Pick<Message, 'text' | 'image'>>;
@@ -40,7 +40,7 @@ export function transmit(message: Omit<Unsent, 'failed'>): void {
         keepUnsent({...message, failed: true});
       }
       if (!isTransient(error)) {
-        showToast(error.message, 'error');
+        popToast(error.message, 'error');
       }
     },
   );

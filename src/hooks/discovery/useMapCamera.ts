@@ -13,7 +13,7 @@ import type {MapHandle} from '../../device/map';
 import {useFilters} from '../../store/filters';
 import type {Camera} from '../../utils/mercator';
 import {contains} from '../../utils/pins';
-import {showToast} from '../../utils/toast';
+import {popToast} from '../../utils/toast';
 
 interface MapCamera {
   map: RefObject<MapHandle | null>;
@@ -65,7 +65,7 @@ export function useMapCamera(home: Region): MapCamera {
     const user = await findUser();
     map.current?.moveTo(user ?? over(home));
     if (!user) {
-      showToast(t('map.noLocation', {region: t(`regions.${home}`)}), 'info');
+      popToast(t('map.noLocation', {region: t(`regions.${home}`)}), 'info');
     }
   }
 

@@ -6,7 +6,7 @@ import type {PickedPhoto} from '../../device/photos';
 import {ApiError} from '../../services/apiError';
 import {imagesApi} from '../../services/imagesApi';
 import {queryClient} from '../../services/queryClient';
-import {showToast} from '../../utils/toast';
+import {popToast} from '../../utils/toast';
 import {imageKeys} from './imageCache';
 
 export interface Upload extends PickedPhoto {
@@ -63,7 +63,7 @@ export function useUploads(onUploaded: (image: Image) => unknown): Uploads {
         const error =
           cause instanceof ApiError ? cause.message : t('unreadable');
         change(upload, {error});
-        showToast(error, 'error');
+        popToast(error, 'error');
       }
     }
   }
@@ -89,8 +89,6 @@ export function useUploads(onUploaded: (image: Image) => unknown): Uploads {
     remove,
     retry: start,
     pick: limit =>
-      void photos
-        .pick(limit)
-        .then(add, () => showToast(t('noPicker'), 'error')),
+      void photos.pick(limit).then(add, () => popToast(t('noPicker'), 'error')),
   };
 }

@@ -2,7 +2,7 @@ import type {BlockedUser} from '@hitoase/contract/blocks';
 import {useTranslation} from 'react-i18next';
 import {blocksApi} from '../../services/safetyApi';
 import type {Someone} from '../../store/safety';
-import {showToast} from '../../utils/toast';
+import {popToast} from '../../utils/toast';
 import {useAction, type ActionOf} from '../useAction';
 import {usePagedQuery, type PagedQuery} from '../usePagedQuery';
 import {refreshVisible} from './refreshVisible';
@@ -27,7 +27,7 @@ export function useAskToBlock(): (
       },
       {userId},
       () => {
-        showToast(t('done', {name}));
+        popToast(t('done', {name}));
         onBlocked?.();
       },
     );

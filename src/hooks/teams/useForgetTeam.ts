@@ -2,7 +2,7 @@ import type {Team} from '@hitoase/contract/teams';
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {queryClient} from '../../services/queryClient';
-import {showToast} from '../../utils/toast';
+import {popToast} from '../../utils/toast';
 import {forgetChat} from '../chat/chatCache';
 import {refetchTeams, teamKeys} from './teamCache';
 
@@ -25,7 +25,7 @@ export function useForgetTeam(): (
       navigation.dispatch(
         CommonActions.reset({index: routes.length - 1, routes} as never),
       );
-      showToast(t('teams.noLongerMember'), 'info');
+      popToast(t('teams.noLongerMember'), 'info');
     }
   }
 

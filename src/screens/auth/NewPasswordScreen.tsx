@@ -13,7 +13,7 @@ import {
 } from '../../hooks/account/usePasswordReset';
 import {useSignIn} from '../../hooks/account/useSignIn';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {showToast} from '../../utils/toast';
+import {popToast} from '../../utils/toast';
 
 export function NewPasswordScreen({
   route,
@@ -28,7 +28,7 @@ export function NewPasswordScreen({
     {email, code: '', password: ''},
     async values => {
       await confirm.attempt(values);
-      showToast(t('reset.changed'));
+      popToast(t('reset.changed'));
       await signIn.attempt({email, password: values.password});
     },
   );
@@ -56,7 +56,7 @@ export function NewPasswordScreen({
         label={t('reset.resend')}
         pending={request.pending}
         className="self-start"
-        onPress={() => request.run({email}, () => showToast(t('reset.resent')))}
+        onPress={() => request.run({email}, () => popToast(t('reset.resent')))}
       />
     </FormScreen>
   );

@@ -7,7 +7,7 @@ import {
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCreateEvent} from '../../hooks/events/useHosting';
-import {showToast} from '../../utils/toast';
+import {popToast} from '../../utils/toast';
 import {blankDraft, repeatOf} from './components/eventDraft';
 import {EventForm} from './components/EventForm';
 import {WithEvent} from './components/WithEvent';
@@ -22,7 +22,7 @@ export function CreateEventScreen({route}: Props): ReactNode {
 
   async function save(event: EventFields): Promise<void> {
     const {id} = await create.attempt(event);
-    showToast(t('published'));
+    popToast(t('published'));
     navigation.dispatch(StackActions.replace('EventDetail', {id}));
   }
 

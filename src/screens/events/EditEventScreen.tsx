@@ -8,7 +8,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useEditEvent} from '../../hooks/events/useHosting';
 import {useMyId} from '../../store/session';
-import {showToast} from '../../utils/toast';
+import {popToast} from '../../utils/toast';
 import {EventForm} from './components/EventForm';
 import {WithEvent} from './components/WithEvent';
 import {EventDetailScreen} from './EventDetailScreen';
@@ -28,7 +28,7 @@ export function EditEventScreen({
     changes: Partial<EventFields>,
   ): Promise<void> {
     await edit.attempt({...changes, id});
-    showToast(t('saved'));
+    popToast(t('saved'));
     navigation.dispatch(StackActions.popTo('EventDetail', {id}));
   }
 

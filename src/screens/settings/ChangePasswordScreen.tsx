@@ -8,7 +8,7 @@ import {PasswordField} from '../../components/form/PasswordField';
 import {Typography} from '../../components/Typography';
 import {useChangePassword} from '../../hooks/account/useChangePassword';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {showToast} from '../../utils/toast';
+import {popToast} from '../../utils/toast';
 
 export function ChangePasswordScreen(): ReactNode {
   const {t} = useTranslation();
@@ -19,7 +19,7 @@ export function ChangePasswordScreen(): ReactNode {
     {currentPassword: '', password: ''},
     async passwords => {
       await change.attempt(passwords);
-      showToast(t('reset.changed'));
+      popToast(t('reset.changed'));
       navigation.navigate('Settings', undefined, {pop: true});
     },
   );

@@ -6,7 +6,7 @@ import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {useUnblock} from '../../../hooks/safety/useBlocking';
-import {showToast} from '../../../utils/toast';
+import {popToast} from '../../../utils/toast';
 
 export function BlockedCard({user}: {user: BlockedUser}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'blocked'});
@@ -33,7 +33,7 @@ export function BlockedCard({user}: {user: BlockedUser}): ReactNode {
             pending={unblock.pending}
             onPress={() =>
               unblock.confirmThenRun(question, {userId: id}, () =>
-                showToast(t('done', {name})),
+                popToast(t('done', {name})),
               )
             }
           />

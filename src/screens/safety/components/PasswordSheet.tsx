@@ -8,7 +8,7 @@ import {Sheet} from '../../../components/sheets/Sheet';
 import {useDeleteAccount} from '../../../hooks/safety/useLeaving';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import type {SheetState} from '../../../hooks/useSheet';
-import {showToast} from '../../../utils/toast';
+import {popToast} from '../../../utils/toast';
 
 /** The last step of deleting the account. */
 export function PasswordSheet(sheet: SheetState): ReactNode {
@@ -19,7 +19,7 @@ export function PasswordSheet(sheet: SheetState): ReactNode {
     {password: ''},
     async values => {
       await deletion.attempt(values);
-      showToast(t('leaving.done'));
+      popToast(t('leaving.done'));
     },
   );
   return (

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../../components/IconButton';
 import {useMuteChat} from '../../../../hooks/chat/useMuteChat';
 import {useOnline} from '../../../../store/connection';
-import {showToast} from '../../../../utils/toast';
+import {popToast} from '../../../../utils/toast';
 
 export function MuteButton({
   id,
@@ -23,7 +23,7 @@ export function MuteButton({
       disabled={!online || mute.pending}
       onPress={() =>
         mute.run({id, muted: !muted}, () =>
-          showToast(t(muted ? 'nowUnmuted' : 'nowMuted')),
+          popToast(t(muted ? 'nowUnmuted' : 'nowMuted')),
         )
       }
     />

@@ -9,7 +9,7 @@ import {
   useInvite,
   useWithdrawInvite,
 } from '../../../../hooks/teams/useInviting';
-import {showToast} from '../../../../utils/toast';
+import {popToast} from '../../../../utils/toast';
 
 function CandidateRow({
   id,
@@ -36,7 +36,7 @@ function CandidateRow({
             pending={actions[next].pending}
             onPress={() =>
               actions[next].run({id, userId: person.id}, () =>
-                showToast(t(`invites.done.${next}`, {name: person.nickname})),
+                popToast(t(`invites.done.${next}`, {name: person.nickname})),
               )
             }
           />

@@ -13,7 +13,7 @@ import {
 } from '../../../../hooks/teams/useInviting';
 import {useTeam} from '../../../../hooks/teams/useTeam';
 import {useDates} from '../../../../hooks/useDates';
-import {showToast} from '../../../../utils/toast';
+import {popToast} from '../../../../utils/toast';
 
 interface Props {
   teamId: string;
@@ -64,7 +64,7 @@ export function LinkCard({teamId: id, linksExpireAt}: Props): ReactNode {
           label={t('revoke')}
           pending={revoke.pending}
           onPress={() =>
-            revoke.confirmThenRun(question, {id}, () => showToast(t('revoked')))
+            revoke.confirmThenRun(question, {id}, () => popToast(t('revoked')))
           }
         />
       ) : null}

@@ -16,7 +16,7 @@ import {
 import {useSheet} from '../../../../hooks/useSheet';
 import {askToConfirm, type Question} from '../../../../store/confirmation';
 import {useMyId} from '../../../../store/session';
-import {showToast} from '../../../../utils/toast';
+import {popToast} from '../../../../utils/toast';
 import {TransferSheet} from './TransferSheet';
 
 export function TeamActions({team}: {team: TeamDetail}): ReactNode {
@@ -38,7 +38,7 @@ export function TeamActions({team}: {team: TeamDetail}): ReactNode {
   const part = (way: keyof typeof actions): void =>
     actions[way].confirmThenRun(question(way), {id, userId}, () => {
       forgetTeam(team);
-      showToast(t(`${way}.done`, {name}));
+      popToast(t(`${way}.done`, {name}));
     });
   const handOverFirst = (): void =>
     void askToConfirm(question('handOverFirst')).then(

@@ -9,7 +9,7 @@ import {ListRow} from '../../../../components/ListRow';
 import {Sheet} from '../../../../components/sheets/Sheet';
 import {useTransferTeam} from '../../../../hooks/teams/useTeamActions';
 import type {SheetState} from '../../../../hooks/useSheet';
-import {showToast} from '../../../../utils/toast';
+import {popToast} from '../../../../utils/toast';
 
 export function TransferSheet({
   team,
@@ -29,7 +29,7 @@ export function TransferSheet({
         action: t('teams.transfer.action'),
       },
       {id: team.id, userId},
-      () => showToast(t('teams.transfer.done', {name})),
+      () => popToast(t('teams.transfer.done', {name})),
     );
   }
 
