@@ -68,17 +68,17 @@ export async function lockAsOrganiser(
   return id;
 }
 
-type Rule<Input> = (
+type Rule<Fields> = (
   state: TournamentState,
-  input: Input,
+  input: Fields,
   now: Date,
 ) => TournamentState;
 
 /** Applies one of the rules on the organiser's word. */
-export const organise = <Input extends {id: string}>(
+export const organise = <Fields extends {id: string}>(
   {db}: Context,
-  {viewer, input}: {viewer: Viewer; input: Input},
-  rule: Rule<Input>,
+  {viewer, input}: {viewer: Viewer; input: Fields},
+  rule: Rule<Fields>,
   lock?: Lock,
 ): Promise<TournamentChange> =>
   db.transaction(async tx => {
