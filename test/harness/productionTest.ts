@@ -19,7 +19,6 @@ const newKey = () => randomBytes(32).toString('base64');
 export const test = base.extend({
   /** Settings, a database and a mailbox, on which to start the built server. */
   site: async ({}, provide, {outputDir}) => {
-    // eslint-disable-line no-empty-pattern -- Playwright reads the pattern
     const cleanups = [];
     const mailbox = await startMailbox();
 
