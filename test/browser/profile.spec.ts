@@ -96,7 +96,9 @@ test('a team, a favourite and a kind each have a switch', async ({
   const page = await openApp(aki, {path: '/settings/notifications'});
 
   for (const name of ['Ueno Pandas', 'Futsal · Tokyo', 'Your next match']) {
-    await page.getByRole('switch', {name}).uncheck();
+    const toggle = page.getByRole('switch', {name});
+    await toggle.click();
+    await expect(toggle).not.toBeChecked();
   }
 
   await expect
