@@ -1,7 +1,6 @@
 import type {NoticeSettings} from '@hitoase/contract/notifications';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {getDevice} from '../../device/device';
-import {chatApi} from '../../services/chatApi';
 import {noticeSettingsKey} from '../../services/notices';
 import {notificationsApi} from '../../services/notificationsApi';
 import {queryClient} from '../../services/queryClient';
@@ -18,9 +17,6 @@ export const useNoticeSettings = (): UseQueryResult<NoticeSettings> =>
 
 export const useMuteKind = (): ActionOf<typeof notificationsApi.muteKind> =>
   useAction(notificationsApi.muteKind, refetch);
-
-export const useMuteTeam = (): ActionOf<typeof chatApi.update> =>
-  useAction(chatApi.update, refetch);
 
 /** Asked again on each return to the app, as from the phone's settings. */
 export const useNoticesAllowed = (): boolean =>

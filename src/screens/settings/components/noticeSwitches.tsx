@@ -6,12 +6,10 @@ import {useTranslation} from 'react-i18next';
 import {SportTile} from '../../../components/art/SportTile';
 import {Avatar} from '../../../components/Avatar';
 import {SwitchRow} from '../../../components/SwitchRow';
+import {useMuteChat} from '../../../hooks/chat/useMuteChat';
 import {useUpdateFavourite} from '../../../hooks/favourites/useFavourites';
 import {useFavouriteWords} from '../../../hooks/favourites/useFavouriteWords';
-import {
-  useMuteKind,
-  useMuteTeam,
-} from '../../../hooks/notifications/useNoticeSettings';
+import {useMuteKind} from '../../../hooks/notifications/useNoticeSettings';
 
 export function TeamSwitch({
   team,
@@ -20,7 +18,7 @@ export function TeamSwitch({
   team: Team;
   muted: boolean;
 }): ReactNode {
-  const {run, pending} = useMuteTeam();
+  const {run, pending} = useMuteChat();
   return (
     <SwitchRow
       leading={<Avatar of={team} />}
