@@ -1,5 +1,4 @@
 import {
-  hasLost,
   hasWon,
   latestResults,
   sides,
@@ -29,6 +28,7 @@ import {Bone} from '../states/Skeleton';
 import {Typography} from '../Typography';
 import {Flash} from './Flash';
 import {RoundProgress} from './RoundProgress';
+import {sideLook} from './sideLook';
 
 const CARD_WIDTH = 280;
 
@@ -43,25 +43,20 @@ function Happening({tournament}: {tournament: Tournament}): ReactNode {
       {match && (
         <View className="gap-0.5 overflow-hidden rounded-2xl bg-page px-3 py-2">
           <Flash match={match} />
-          {sides.map(side => {
-            const won = hasWon(match, side);
-            const tone = hasLost(match, side) ? 'soft' : 'ink';
-            return (
-              <View key={side} className="flex-row gap-2">
-                <Typography
-                  variant={won ? 'label' : 'body'}
-                  tone={tone}
-                  numberOfLines={1}
-                  className="flex-1">
-                  {words.side(match, side)}
-                </Typography>
-                <Typography variant="label" tone={tone}>
-                  {sideScore(match, side) ||
-                    (won && t('fixtures.walkoverShort'))}
-                </Typography>
-              </View>
-            );
-          })}
+          {sides.map(side => (
+            <View key={side} className="flex-row gap-2">
+              <Typography
+                {...sideLook(match, side)}
+                numberOfLines={1}
+                className="flex-1">
+                {words.side(match, side)}
+              </Typography>
+              <Typography {...sideLook(match, side)}>
+                {sideScore(match, side) ||
+                  (hasWon(match, side) && t('fixtures.walkoverShort'))}
+              </Typography>
+            </View>
+          ))}
         </View>
       )}
       <RoundProgress of={tournament} />

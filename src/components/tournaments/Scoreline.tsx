@@ -1,9 +1,4 @@
-import {
-  hasLost,
-  hasWon,
-  type Match,
-  type Side,
-} from '@hitoase/contract/matches';
+import type {Match, Side} from '@hitoase/contract/matches';
 import {clsx} from 'clsx';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +6,7 @@ import {View} from 'react-native';
 import {scoreText} from '../../../translations/tournamentWords';
 import {Typography} from '../Typography';
 import {Flash} from './Flash';
+import {sideLook} from './sideLook';
 
 /** Each side's name comes with the match. */
 interface Props extends Record<Side, string> {
@@ -23,8 +19,7 @@ export const Scoreline = memo(({match, ...names}: Props): ReactNode => {
   const noScore = t(match.winnerTeamId ? 'walkoverShort' : 'versus');
   const team = (side: Side): ReactNode => (
     <Typography
-      variant={hasWon(match, side) ? 'label' : 'body'}
-      tone={hasLost(match, side) ? 'soft' : 'ink'}
+      {...sideLook(match, side)}
       numberOfLines={2}
       className={clsx('flex-1', side === 'home' && 'text-right')}>
       {names[side]}
