@@ -3,6 +3,7 @@ import type {QueryKey} from '@tanstack/react-query';
 import {queryClient} from '../../services/queryClient';
 import {dropUnsent, keepDraft} from '../../store/outbox';
 import {withLiveMessage, type Thread} from '../../utils/thread';
+import {refetchSoon} from '../live/refetchSoon';
 
 export const chatKeys = {
   inbox: ['inbox'],
@@ -14,25 +15,7 @@ export const chatKeys = {
   thread: (id: string): QueryKey => ['threads', id],
 };
 
-const INBOX_PAUSE_MS = 500;
-let inbox: 'ready' | 'pausing' | 'due' = 'ready';
-
-/** At once, but in a burst of messages no more than twice a second. */
-export function refetchInbox(): void {
-  if (inbox !== 'ready') {
-    inbox = 'due';
-    return;
-  }
-  inbox = 'pausing';
-  void queryClient.invalidateQueries({queryKey: chatKeys.inbox});
-  setTimeout(() => {
-    const due = inbox === 'due';
-    inbox = 'ready';
-    if (due) {
-      refetchInbox();
-    }
-  }, INBOX_PAUSE_MS);
-}
+export const refetchInbox = (): void => refetchSoon(chatKeys.inbox);
 
 export const patchMuted = (id: string, muted: boolean): unknown =>
   queryClient.setQueryData<ConversationDetail>(

@@ -1,21 +1,6 @@
-import {hashKey, type QueryKey} from '@tanstack/react-query';
+import {refetchSoon} from '../live/refetchSoon';
 import {useServerEvent} from '../live/useServerEvent';
 import {eventKeys, patchCounts, refetchEvents} from './eventCache';
-
-const BURST_MS = 300;
-const due = new Set<string>();
-
-/** A rush of joins costs a viewer a few requests, not one for each. */
-function refetchSoon(queryKey: QueryKey): void {
-  const hash = hashKey(queryKey);
-  if (!due.has(hash)) {
-    due.add(hash);
-    setTimeout(() => {
-      due.delete(hash);
-      refetchEvents(queryKey);
-    }, BURST_MS);
-  }
-}
 
 export function useEventUpdates(): void {
   useServerEvent('event:counts', counts => {
