@@ -8,7 +8,7 @@ import type {ImageServerEvents} from './images';
 import type {NotificationServerEvents} from './notifications';
 import {returns, type Command} from './route';
 import type {TeamServerEvents} from './teams';
-import type {TournamentServerEvents} from './tournaments';
+import type {TournamentServerEvents} from './tournamentFeed';
 
 const room = z.object({
   type: z.enum(['event', 'tournament', 'conversation']),

@@ -1,13 +1,26 @@
 // How a viewer keeps a copy of a tournament in step with the server's events.
 import type {Match} from './matches';
 import type {
+  Revisions,
+  Standing,
   TournamentChange,
-  TournamentServerEvents,
+  TournamentDetails,
   TournamentState,
 } from './tournaments';
 
+interface Part extends Revisions {
+  /** How many events make up this change. */
+  parts: number;
+}
+
+export interface TournamentServerEvents {
+  'tournament:updated': (part: Part & TournamentDetails) => void;
+  'match:updated': (part: Part & {matches: Match[]}) => void;
+  'standings:updated': (part: Part & {standings: Standing[]}) => void;
+}
+
 export type FeedEvent = keyof TournamentServerEvents;
-export type FeedPart = TournamentChange & {parts: number};
+export type FeedPart = Part & TournamentChange;
 
 /** The events heard so far of the latest change. */
 export type Heard = Partial<Record<FeedEvent, TournamentChange>>;

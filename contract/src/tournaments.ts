@@ -56,11 +56,11 @@ export interface TournamentSummary {
 }
 
 export interface TeamTournament extends TournamentSummary {
-  entryStatus: TeamEntry['status'];
+  entryStatus: 'pending' | 'accepted';
   isChampion: boolean;
 }
 
-interface TournamentDetails extends TournamentSummary, Coordinates {
+export interface TournamentDetails extends TournamentSummary, Coordinates {
   eventId: string;
   maxTeams: number;
   endsAt: string;
@@ -93,7 +93,7 @@ export interface Tournament extends TournamentState {
   spectatorUrl: string | null;
 }
 
-interface Revisions {
+export interface Revisions {
   tournamentId: string;
   fromRevision: number;
   revision: number;
@@ -267,14 +267,3 @@ export const tournamentNoticeKinds = [
   'tournament-changed',
   'tournament-cancelled',
 ] as const;
-
-interface Part extends Revisions {
-  /** How many events make up this change. */
-  parts: number;
-}
-
-export interface TournamentServerEvents {
-  'tournament:updated': (part: Part & TournamentDetails) => void;
-  'match:updated': (part: Part & {matches: Match[]}) => void;
-  'standings:updated': (part: Part & {standings: Standing[]}) => void;
-}

@@ -18,7 +18,6 @@ import {useDates} from '../../../../hooks/useDates';
 const tones = {
   pending: 'warning',
   accepted: 'accent-text',
-  rejected: 'error',
   running: 'success',
   finished: 'soft',
   cancelled: 'error',
