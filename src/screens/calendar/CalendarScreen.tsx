@@ -1,7 +1,7 @@
 import {japanDay} from '@hitoase/contract/japanTime';
 import {monthOf} from '@hitoase/contract/months';
 import type {ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {DayJump} from '../../components/discovery/DayJump';
 import {FilterChips} from '../../components/discovery/FilterChips';
 import {MonthGrid} from '../../components/discovery/MonthGrid';
@@ -14,13 +14,14 @@ import {TopBar} from '../../components/TopBar';
 import {useEventDays} from '../../hooks/discovery/useEventDays';
 import {useEventList} from '../../hooks/discovery/useEventList';
 import {useShownMonth} from '../../hooks/discovery/useShownMonth';
+import {useNarrow} from '../../hooks/useNarrow';
 import {setFilters, useFilters} from '../../store/filters';
 
 /** The width at which two pills still fit beside "Wednesday". */
 const ROOM_FOR_PILLS = 350;
 
 export function CalendarScreen(): ReactNode {
-  const {width, fontScale} = useWindowDimensions();
+  const narrow = useNarrow(ROOM_FOR_PILLS);
   const today = japanDay(Date.now());
   const {date = today, ...filters} = useFilters();
   const [month, turnTo] = useShownMonth(date);
@@ -56,7 +57,7 @@ export function CalendarScreen(): ReactNode {
         }
         actions={
           <DayJump
-            variant={width / fontScale < ROOM_FOR_PILLS ? 'text' : 'tonal'}
+            variant={narrow ? 'text' : 'tonal'}
             awayFromToday={date !== today || month !== monthOf(today)}
             onJump={day => turnTo(monthOf(day))}
           />

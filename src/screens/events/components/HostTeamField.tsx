@@ -2,8 +2,7 @@ import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {SelectField} from '../../../components/form/SelectField';
-import {useMyTeams} from '../../../hooks/teams/useMyTeams';
-import {useMyId} from '../../../store/session';
+import {useOwnedTeams} from '../../../hooks/teams/useMyTeams';
 import type {EventFormState} from './eventDraft';
 
 /** Offered to those who own a team. */
@@ -13,11 +12,8 @@ export function HostTeamField({
   form: EventFormState;
 }): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'eventForm'});
-  const myId = useMyId();
   const chosen = useWatch({control, name: 'hostTeamId'});
-  const owned = (useMyTeams().data ?? [])
-    .filter(({ownerId}) => ownerId === myId)
-    .map(({id, name}) => ({value: id, label: name}));
+  const owned = useOwnedTeams().map(({id, name}) => ({value: id, label: name}));
   return (
     (owned.length > 0 || Boolean(chosen)) && (
       <SelectField

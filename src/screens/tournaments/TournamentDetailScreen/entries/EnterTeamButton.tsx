@@ -8,24 +8,19 @@ import {Avatar} from '../../../../components/Avatar';
 import {IconDisc} from '../../../../components/IconDisc';
 import {ListRow} from '../../../../components/ListRow';
 import {Sheet} from '../../../../components/sheets/Sheet';
-import {useMyTeams} from '../../../../hooks/teams/useMyTeams';
+import {useOwnedTeams} from '../../../../hooks/teams/useMyTeams';
 import {useEnterTeam} from '../../../../hooks/tournaments/useEnterTeam';
 import {useSheet} from '../../../../hooks/useSheet';
-import {useMyId} from '../../../../store/session';
 import {useBoard} from '../useBoard';
 
 export function EnterTeamButton(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const myId = useMyId();
-  const {data: myTeams = []} = useMyTeams();
   const {tournament, inCharge} = useBoard();
   const {id, sport, entries} = tournament;
   const [sheet, openSheet] = useSheet();
   const enter = useEnterTeam();
-  const owned = myTeams.filter(
-    team => team.ownerId === myId && team.sport === sport,
-  );
+  const owned = useOwnedTeams().filter(team => team.sport === sport);
   const eligible = owned.filter(
     team => !entries.some(({teamId}) => teamId === team.id),
   );

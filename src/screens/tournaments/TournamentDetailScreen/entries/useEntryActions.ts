@@ -7,10 +7,9 @@ import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import {useTranslation} from 'react-i18next';
 import type {MenuItem} from '../../../../components/sheets/MenuSheet';
 import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
-import {useMyTeams} from '../../../../hooks/teams/useMyTeams';
+import {useOwnedTeams} from '../../../../hooks/teams/useMyTeams';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
 import type {Question} from '../../../../store/confirmation';
-import {useMyId} from '../../../../store/session';
 import {useBoard} from '../useBoard';
 
 interface EntryActions {
@@ -21,8 +20,6 @@ interface EntryActions {
 
 export function useEntryActions(entry: TeamEntry): EntryActions {
   const {t} = useTranslation('translation', {keyPrefix: 'entries'});
-  const myId = useMyId();
-  const {data: myTeams = []} = useMyTeams();
   const {tournament, inCharge, refetch} = useBoard();
   const chat = useOpenDirectChat();
   const decide = useTournamentWrite('decideEntry');
@@ -33,9 +30,7 @@ export function useEntryActions(entry: TeamEntry): EntryActions {
 
   const {status, withdrawn, teamId, teamName: team} = entry;
   const ids = {id: tournament.id, entryId: entry.id};
-  const owns = myTeams.some(
-    ({id, ownerId}) => id === teamId && ownerId === myId,
-  );
+  const owns = useOwnedTeams().some(({id}) => id === teamId);
   const userId = tournament.teamOwnerIds?.[teamId] ?? undefined;
   const decides = inCharge && beforeDraw;
   const mayLeave = beforeDraw
