@@ -17,6 +17,8 @@ const LAYOUT = {nativeEvent: {layout: {width: 390, height: 844}}};
 let server, baseURL, session, ids, css;
 
 beforeAll(async () => {
+  // A real server answers when it likes, so updates can't be wrapped in `act`.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
   server = fork(require.resolve('../harness/seededProcess.ts'), {
     execArgv: ['--import=tsx'],
   });
@@ -107,8 +109,5 @@ test.each([
       fireEvent.press(screen.getAllByText(text).at(-1));
     }
   }
-  // A real server answers when it likes, which may be outside `act`.
-  expect(errors.mock.calls.filter(([text]) => !/\bact\(/.test(text))).toEqual(
-    [],
-  );
+  expect(errors).not.toHaveBeenCalled();
 });
