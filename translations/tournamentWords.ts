@@ -59,6 +59,7 @@ export function tournamentWords(
   const rounds = roundCount(matches);
   const today = japanDay(now);
 
+  // i18next's types allow only the contexts that exist; any other falls back.
   const words: TournamentWords = {
     round(round) {
       const teams = 2 ** (rounds - round + 1);

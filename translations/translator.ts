@@ -1,4 +1,5 @@
 import type {Moment} from '@hitoase/contract/japanTime';
+import {keysOf} from '@hitoase/contract/keysOf';
 import {languages, toLanguage} from '@hitoase/contract/languages';
 import {createInstance, type TFunction} from 'i18next';
 import {en} from './en';
@@ -7,7 +8,6 @@ import {
   formatDate,
   formatHours,
   formatYen,
-  type DateStyle,
   type Span,
 } from './formats';
 import {ja} from './ja';
@@ -45,7 +45,7 @@ formatter?.add('yen', formatYen);
 formatter?.add('hours', (span: Span, language) =>
   formatHours(span, toLanguage(language)),
 );
-for (const style of Object.keys(datePatterns) as DateStyle[]) {
+for (const style of keysOf(datePatterns)) {
   formatter?.add(style, (moment: Moment, language) =>
     formatDate(moment, style, toLanguage(language)),
   );

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {keysOf} from './keysOf';
 
 export interface Coordinates {
   lat: number;
@@ -57,5 +58,5 @@ export const regionCentres = {
 } satisfies Record<string, Coordinates>;
 
 export type Region = keyof typeof regionCentres;
-export const regions = Object.keys(regionCentres) as Region[];
+export const regions = keysOf(regionCentres);
 export const region = z.enum(regions);

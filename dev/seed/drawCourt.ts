@@ -1,4 +1,5 @@
 // Traced pixel by pixel, since the server's sharp refuses to render SVG.
+import {keysOf} from '@hitoase/contract/keysOf';
 import sharp, {type Sharp} from 'sharp';
 
 type Triple = [number, number, number];
@@ -34,7 +35,7 @@ const looks = {
   },
 };
 export type DrawnSport = keyof typeof looks;
-export const drawnSports = Object.keys(looks) as DrawnSport[];
+export const drawnSports = keysOf(looks);
 type Look = (typeof looks)[DrawnSport];
 
 const [WIDTH, HEIGHT] = [1200, 800];

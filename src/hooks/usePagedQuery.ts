@@ -24,8 +24,9 @@ export const usePagedQuery = <Item>(
 ): PagedQuery<Item> =>
   useInfiniteQuery({
     queryKey,
-    queryFn: ({pageParam}) => fetchPage(pageParam),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({pageParam}: {pageParam: string | undefined}) =>
+      fetchPage(pageParam),
+    initialPageParam: undefined,
     getNextPageParam: ({nextCursor}) => nextCursor,
     select: allItems,
   });

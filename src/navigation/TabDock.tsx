@@ -93,6 +93,7 @@ export function TabDock({
       {state.routes.map(({key, name}, index) => (
         <DockTab
           key={key}
+          // A tab bar is told its routes' names only as strings.
           name={name as TabProps['name']}
           active={index === state.index}
           count={name === 'Inbox' ? unread : undefined}

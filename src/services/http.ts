@@ -49,7 +49,7 @@ async function refresh(session: Session): Promise<void> {
     }
   } catch (error) {
     if (needsRenewal(error) && currentSession() === session) {
-      await forgetSession((error as ApiError).message);
+      await forgetSession(error.message);
     }
     throw error;
   }
@@ -58,7 +58,7 @@ async function refresh(session: Session): Promise<void> {
 let refreshing: Promise<void> | undefined;
 
 /** Whether a refresh decides what happens next: a new token, or sign-in. */
-export const needsRenewal = (error: unknown): boolean =>
+export const needsRenewal = (error: unknown): error is ApiError =>
   hasCode(error, 'unauthenticated', 'account-suspended');
 
 /** All who were refused with the same session share one refresh. */
@@ -95,6 +95,7 @@ type Api<Routes extends Record<string, Route>> = {
 export const createApi = <Routes extends Record<string, Route>>(
   routes: Routes,
 ): Api<Routes> =>
+  // `fromEntries` forgets which function goes with which name.
   Object.fromEntries(
     Object.entries(routes).map(([name, route]) => [
       name,

@@ -72,7 +72,11 @@ export function createJobs(pgPool: pg.Pool, {db, log}: Context): Jobs {
       lanes.set(lane, {
         ...lanes.get(lane),
         [job.name]: async (payload, helpers) => {
-          await handler(payload as never, helpers.job.attempts);
+          // Only `job` enqueues under this name, so the payload is its own.
+          await handler(
+            payload as Parameters<typeof handler>[0],
+            helpers.job.attempts,
+          );
         },
       });
     },

@@ -8,7 +8,8 @@ import {useContext, useRef, useState, type ReactNode, type Ref} from 'react';
 import {Platform, TextInput, type TextInputProps} from 'react-native';
 import {SchemeContext, useColours} from '../../hooks/useTheme';
 
-// It lifts its sheet over the keyboard, and throws on blur in a browser.
+// It lifts its sheet over the keyboard, and throws on blur in a browser. Its
+// ref is a `TextInput`, though typed as Gesture Handler's.
 const SheetInput =
   Platform.OS === 'web'
     ? TextInput

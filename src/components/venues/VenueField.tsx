@@ -27,6 +27,7 @@ export function VenueField<Values extends Omit<Place, 'name'>, Parsed>({
   const navigation = useNavigation();
   const route = useRoute();
   const {field: venue, fieldState} = useController({control, name});
+  // `Path` can't see the keys that a generic form is known to have.
   const lat = useController({control, name: 'lat' as Path<Values>}).field;
   const lng = useController({control, name: 'lng' as Path<Values>}).field;
   const region = useController({control, name: 'region' as Path<Values>}).field;

@@ -18,12 +18,12 @@ export function useForgetTeam(): (
   function closeScreensOf(ids: unknown[]): void {
     const open = navigation.getState()?.routes ?? [];
     const kept = open.filter(
-      ({params}) => !ids.includes((params as {id?: string} | undefined)?.id),
+      ({params = {}}) => !('id' in params && ids.includes(params.id)),
     );
     if (kept.length < open.length) {
-      const routes = kept.length > 0 ? kept : [INBOX];
+      const routes: Array<{name: string}> = kept.length > 0 ? kept : [INBOX];
       navigation.dispatch(
-        CommonActions.reset({index: routes.length - 1, routes} as never),
+        CommonActions.reset({index: routes.length - 1, routes}),
       );
       popToast(t('teams.noLongerMember'), 'info');
     }

@@ -23,4 +23,5 @@ export const openGender = (
   id: string,
   sealed: Buffer | null,
 ): Gender | null =>
-  sealed && (genderColumn.open(vault, id, sealed).trim() as Gender);
+  sealed && // Only `sealGender` writes this column.
+  (genderColumn.open(vault, id, sealed).trim() as Gender);

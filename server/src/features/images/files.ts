@@ -2,11 +2,12 @@ import {mkdir, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {byId} from '@hitoase/contract/fields';
 import {imageSides, type ImageSize} from '@hitoase/contract/images';
+import {keysOf} from '@hitoase/contract/keysOf';
 import {z} from 'zod';
 import type {Context} from '../../platform/context';
 import {defineJob} from '../../platform/jobs';
 
-const sizes = Object.keys(imageSides) as ImageSize[];
+const sizes = keysOf(imageSides);
 
 /** Names one stored file, in the path of a request for it. */
 export const copyAddress = byId.extend({size: z.enum(sizes)});

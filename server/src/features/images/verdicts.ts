@@ -1,3 +1,4 @@
+import {keysOf} from '@hitoase/contract/keysOf';
 import type {NoticeSubject} from '@hitoase/contract/notifications';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
@@ -17,7 +18,7 @@ const transitions = {
 } as const;
 
 export type Decision = keyof typeof transitions;
-export const decisions = Object.keys(transitions) as Decision[];
+export const decisions = keysOf(transitions);
 
 /** Follows each change of an image's status. Chat works it, for its messages. */
 export const imageSettledJob = defineJob<{id: string}>('image-settled');

@@ -36,6 +36,7 @@ export function serveFeed({context, sockets, rooms, topics}: Platform): void {
       emitted.set(roomName(room), change.revision);
     }
     for (const [name, part] of eventsOf(change)) {
+      // `eventsOf` pairs each name with its part, which a loop's types forget.
       rooms.emit(room, name, part as never);
     }
   });

@@ -54,6 +54,7 @@ export function createApi({limiter}: Context, auth: Authenticator): Api {
         const viewer = route.open ? undefined : await identify(request);
         const sent: unknown =
           route.method === 'get' ? request.query : request.body;
+        // TypeScript can't follow a generic route to its viewer and input.
         const output = await handler({
           viewer,
           input: route.input?.parse({...(sent as object), ...request.params}),

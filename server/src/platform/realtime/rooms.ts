@@ -111,6 +111,6 @@ export function createRooms(
     offer: (type, rules) => offered.set(type, rules),
     isWatched: room => io.sockets.adapter.rooms.has(roomName(room)),
     emit: (room, name, ...payload) =>
-      io.to(roomName(room)).emit(name, ...(payload as never)),
+      io.to(roomName(room)).emit<keyof ServerEvents>(name, ...payload),
   };
 }

@@ -50,6 +50,9 @@ const userRoom = (id: string): string => roomName({type: 'user', id});
 const languageOf = ({handshake: {auth, headers}}: UserSocket): Language =>
   toLanguage(auth.language ?? headers['accept-language']);
 
+const isAcknowledgement = (sent: unknown): sent is (answer: unknown) => void =>
+  typeof sent === 'function';
+
 export function createSockets(context: Context, auth: Authenticator): Sockets {
   const {limiter, log} = context;
   const commands = new Map<
@@ -101,12 +104,9 @@ export function createSockets(context: Context, auth: Authenticator): Sockets {
     void socket.join(userRoom(socket.data.userId));
     let latest: Promise<unknown> = Promise.resolve();
     socket.onAny((name: string, ...sent: unknown[]) => {
-      const acknowledge = sent.at(-1);
       latest = answer(socket, name, sent[0], latest)
         .catch((error: unknown) => explain(error, languageOf(socket), log))
-        .then(
-          typeof acknowledge === 'function' ? (acknowledge as never) : null,
-        );
+        .then(sent.find(isAcknowledgement));
     });
   });
 
@@ -117,6 +117,7 @@ export function createSockets(context: Context, auth: Authenticator): Sockets {
         handler({
           socket,
           viewer: viewerOf(context, socket.data.userId),
+          // TypeScript can't follow a generic command to its schema's output.
           input: command.input.parse(sent) as Input<typeof command>,
         }),
       );
@@ -124,7 +125,7 @@ export function createSockets(context: Context, auth: Authenticator): Sockets {
     emitToUsers(userIds, name, ...payload) {
       // To Socket.IO, no rooms at all means everyone.
       if (userIds.length > 0) {
-        io.to(userIds.map(userRoom)).emit(name, ...(payload as never));
+        io.to(userIds.map(userRoom)).emit<keyof ServerEvents>(name, ...payload);
       }
     },
     isConnected: userId => io.sockets.adapter.rooms.has(userRoom(userId)),

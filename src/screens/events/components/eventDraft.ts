@@ -43,12 +43,11 @@ export function repeatOf(event: EventDetail, now: number): EventDraft {
 
 /** Saving these alone undoes nothing that another of the host's phones saved. */
 export const changesFrom = (
-  draft: EventDraft,
+  draft: Record<string, unknown>,
   event: EventFields,
 ): Partial<EventFields> =>
   Object.fromEntries(
     Object.entries(event).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(draft[name as keyof Typed]),
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(draft[name]),
     ),
   );

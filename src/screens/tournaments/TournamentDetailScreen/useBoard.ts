@@ -16,4 +16,5 @@ interface Board {
 
 export const BoardContext = createContext<Board | null>(null);
 
+/** Only for the parts of the screen, which are always inside its context. */
 export const useBoard = (): Board => useContext(BoardContext) as Board;

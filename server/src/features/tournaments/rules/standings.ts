@@ -36,7 +36,7 @@ function doneByTeam(
   teams: TeamEntry[],
   matches: Match[],
 ): Array<[string, Match[]]> {
-  const done = new Map(teams.map(({teamId}) => [teamId, [] as Match[]]));
+  const done = new Map<string, Match[]>(teams.map(({teamId}) => [teamId, []]));
   for (const match of matches.filter(({status}) => status === 'done')) {
     teamsOf(match).forEach(teamId => done.get(teamId)?.push(match));
   }
