@@ -1,9 +1,11 @@
+import {once} from 'node:events';
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {eventRoutes} from '@hitoase/contract/events';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {pino} from 'pino';
 import {callerAt} from '../../dev/apiClient';
 import {startDevServer} from '../../dev/server/startDevServer';
+import {createPool} from '../../server/src/platform/database/pool';
 import {startDatabaseLine} from '../harness/databaseLine';
 import {hostEvent} from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
@@ -34,6 +36,30 @@ test('without its database the server says 503, and then recovers', async ({
     .poll(() => socket.heard('event:counts'))
     .toMatchObject([{joinedCount: 1}]);
   await server.close();
+});
+
+test('a connection that stops answering is closed, and leaves the pool', async ({
+  world,
+}) => {
+  const pool = createPool(world.databaseUrl, log);
+  const clients = await Promise.all([1, 2, 3].map(() => pool.connect()));
+  const [worker, listener, resting] = clients;
+  await resting.query('select 1');
+  listener.on('notification', () => {});
+  const sockets = clients.map(({connection}) => connection.stream.pause());
+  const waitOut = () =>
+    sockets.forEach(socket => socket.timeout && socket.emit('timeout'));
+
+  const query = worker.query('select 1');
+  waitOut();
+  await expect(query).rejects.toThrow('did not answer');
+  waitOut();
+  await once(listener, 'error');
+
+  clients.forEach(client => client.release());
+  expect(pool.totalCount).toBe(1);
+  resting.connection.stream.resume();
+  await pool.end();
 });
 
 test.describe('with mail and push down at first', () => {

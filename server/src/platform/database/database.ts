@@ -41,23 +41,10 @@ types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, value =>
 // A named statement is parsed and planned once per connection.
 const statementNames = new Map<string, string>();
 
-/** Past this, the database counts as unreachable. */
-const ANSWER_MS = 10_000;
-
-function prepared({
-  text,
-  values,
-}: Sql): pg.QueryArrayConfig & {query_timeout: number} {
+function prepared({text, values}: Sql): pg.QueryArrayConfig {
   const name = statementNames.get(text) ?? `s${statementNames.size}`;
   statementNames.set(text, name);
-  return {
-    name,
-    text,
-    values,
-    types,
-    rowMode: 'array',
-    query_timeout: ANSWER_MS,
-  };
+  return {name, text, values, types, rowMode: 'array'};
 }
 
 type Rows = pg.QueryArrayResult<unknown[]>;

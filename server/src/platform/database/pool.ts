@@ -1,20 +1,39 @@
+import type {Socket} from 'node:net';
 import pg from 'pg';
 import type {Logger} from 'pino';
+
+/** Past this, the database counts as unreachable. */
+const ANSWER_MS = 10_000;
+
+/**
+ * Closes a connection that stops answering, whoever is using it. pg's
+ * `query_timeout` would fail the query and leave the dead connection in the pool.
+ */
+export function closeWhenSilent(client: pg.Client): void {
+  const socket = client.connection.stream as Socket;
+  let answered = socket.bytesWritten;
+  client.on('drain', () => (answered = socket.bytesWritten));
+  socket.setTimeout(ANSWER_MS).on('timeout', () => {
+    if (socket.bytesWritten > answered) {
+      socket.destroy(new Error('The database did not answer.'));
+    } else if (client.listenerCount('notification') > 0) {
+      // A listener asks nothing by itself. A failure comes as an error event.
+      client.query('').catch(() => {});
+    }
+  });
+}
 
 export function createPool(connectionString: string, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
     max: 16,
     connectionTimeoutMillis: 5000,
-    keepAlive: true,
-    // Left to the system, a connection lost in a failover is waited on for two hours.
-    keepAliveInitialDelayMillis: 10_000,
   });
   // An error event that nobody hears ends the process, and the pool hears
   // only those of idle clients.
   const report = (err: Error): void =>
     log.warn(`database connection lost: ${err.message}`);
   pool.on('error', report);
-  pool.on('connect', client => client.on('error', report));
+  pool.on('connect', client => closeWhenSilent(client.on('error', report)));
   return pool;
 }

@@ -2,6 +2,7 @@ import AsyncLock from 'async-lock';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import type {Queryable} from '../database/database';
+import {closeWhenSilent} from '../database/pool';
 import {
   LISTEN,
   notifyChannel,
@@ -90,6 +91,7 @@ export function createTopics(pool: pg.Pool, log: Logger): Topics {
         }
       });
     await client.connect();
+    closeWhenSilent(client);
     await client.query(LISTEN);
   }
 
