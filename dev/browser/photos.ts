@@ -15,14 +15,13 @@ export const photos: Photos = {
             .slice(0, limit)
             .map(file => ({
               uri: URL.createObjectURL(file),
-              type: file.type,
               fileName: file.name,
             })),
         );
       input.click();
     }),
   async compress(photo) {
-    const file = await compressPhoto(photo);
+    const file = await compressPhoto(photo.uri);
     const form = new FormData();
     form.append('file', await (await fetch(file.uri)).blob(), photo.fileName);
     return {...file, form};

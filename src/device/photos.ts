@@ -1,10 +1,11 @@
 export interface PhotoFile {
   uri: string;
-  /** Its media type, such as image/png. */
+  /** Its media type, such as image/jpeg. */
   type: string;
 }
 
-export interface PickedPhoto extends PhotoFile {
+export interface PickedPhoto {
+  uri: string;
   fileName: string;
 }
 

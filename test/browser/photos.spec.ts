@@ -16,7 +16,7 @@ import {
   pickPictures,
 } from '../harness/images';
 
-test('a transparent logo takes the place of a removed photo, on white', async ({
+test('a transparent logo named .jpg takes the place of a removed photo, on white', async ({
   world,
   openApp,
 }) => {
@@ -29,7 +29,7 @@ test('a transparent logo takes the place of a removed photo, on white', async ({
 
   const buffer = await drawPicture().ensureAlpha(0).png().toBuffer();
   page.once('filechooser', chooser =>
-    chooser.setFiles({name: 'logo.png', mimeType: 'image/png', buffer}),
+    chooser.setFiles({name: 'logo.jpg', mimeType: 'image/jpeg', buffer}),
   );
   await button(page, 'Add photo').click();
   await expect(shown(page, /^Approved$/)).toBeVisible();

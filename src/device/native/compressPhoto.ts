@@ -2,15 +2,18 @@ import {imageSides} from '@hitoase/contract/images';
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import type {PhotoFile} from '../photos';
 
-const CAMERA_TYPES = /^image\/(jpe?g|hei[cf])$/;
+const JPEG_OR_HEIC = /^(\xff\xd8|[^]{4}ftyphei)/;
+
+/** By its first bytes: the pickers go by the name, or call what they don't know JPEG. */
+async function isFromCamera(uri: string): Promise<boolean> {
+  const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
+  return JPEG_OR_HEIC.test(String.fromCharCode(...bytes.subarray(0, 12)));
+}
 
 /** Saves an upright copy, no larger than the server keeps. */
-export async function compressPhoto({
-  uri,
-  type,
-}: PhotoFile): Promise<PhotoFile> {
+export async function compressPhoto(uri: string): Promise<PhotoFile> {
   // JPEG would turn a logo's transparent parts black; the server makes them white.
-  const format = CAMERA_TYPES.test(type) ? SaveFormat.JPEG : SaveFormat.WEBP;
+  const format = (await isFromCamera(uri)) ? SaveFormat.JPEG : SaveFormat.WEBP;
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
   const longer = image.width > image.height ? 'width' : 'height';

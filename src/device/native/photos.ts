@@ -14,12 +14,10 @@ export const photos: Photos = {
     // Before Android 13, the picker keeps to no limit above one.
     return assets
       .slice(0, limit)
-      .flatMap(({uri, type = '', fileName = 'photo.jpg'}) =>
-        uri ? {uri, type, fileName} : [],
-      );
+      .flatMap(({uri, fileName = 'photo.jpg'}) => (uri ? {uri, fileName} : []));
   },
   async compress(photo) {
-    const file = await compressPhoto(photo);
+    const file = await compressPhoto(photo.uri);
     const form = new FormData();
     form.append('file', {...file, name: photo.fileName});
     return {...file, form};
