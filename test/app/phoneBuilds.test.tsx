@@ -93,3 +93,17 @@ test('a shipped bundle may hold nothing from dev/ or test/', () => {
     stderr: 'server/dist/main.js holds dev/seed/seed.ts\n',
   });
 });
+
+test('saved chats stay out of backups and transfers', () => {
+  const read = file => fs.readFileSync(file, 'utf8');
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const [, rules] = manifest.match(/dataExtractionRules="@(.+)"/);
+
+  expect(manifest).toContain('allowBackup="false"');
+  expect(read(`android/app/src/main/res/${rules}.xml`)).toMatch(
+    /<device-transfer>[^]*<exclude domain="database"/,
+  );
+  expect(read('ios/Hitoase/Info.plist')).toMatch(
+    /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/,
+  );
+});
