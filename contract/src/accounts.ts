@@ -39,6 +39,12 @@ const profile = z.object({
   gender: z.enum(genders).nullish(),
 });
 
+const byRefreshToken = z.object({refreshToken: text({max: 200})});
+
+/** The part of a refresh token that is enough to end its sign-in, but not to use it. */
+export const familyOf = (refreshToken: string): string =>
+  refreshToken.replace(/\..*/, '');
+
 export const accountRoutes = {
   signUp: {
     method: 'post',
@@ -63,7 +69,7 @@ export const accountRoutes = {
     method: 'post',
     path: '/auth/refresh',
     open: true,
-    input: z.object({refreshToken: text({max: 200})}),
+    input: byRefreshToken,
     output: returns<Tokens>(),
   },
   requestReset: {
@@ -83,7 +89,12 @@ export const accountRoutes = {
       password: password(PASSWORD_MIN),
     }),
   },
-  signOut: {method: 'post', path: '/auth/logout'},
+  signOut: {
+    method: 'post',
+    path: '/auth/logout',
+    open: true,
+    input: byRefreshToken,
+  },
   me: {method: 'get', path: '/me', output: returns<User>()},
   update: {
     method: 'patch',

@@ -15,6 +15,7 @@ export function createLocalPush(serverUrl: string, platform: string): Push {
   };
   return {
     identify: () => Promise.resolve(device),
+    abandonToken: () => void socket.disconnect(),
     gateway: {
       registerToken(token) {
         socket.auth = {token};

@@ -23,4 +23,6 @@ export interface Push {
   gateway: PushGateway;
   /** The token by which the push service knows this installation. */
   identify(): Promise<PushDevice>;
+  /** Stops pushes to that token, since the server may hear of a sign-out late. */
+  abandonToken(): void;
 }

@@ -6,6 +6,7 @@ import {translator} from '../../translations/translator';
 import {installDevice, type Device} from '../device/device';
 import {followTrackingChoice} from '../services/crashReports';
 import {restoreSession} from '../services/session';
+import {finishSignOuts} from '../services/signOut';
 import {prepareSocket} from '../services/socket';
 import {useConnection} from '../store/connection';
 import {usePreferences} from '../store/preferences';
@@ -31,11 +32,15 @@ export function useAppStart(device: Device): boolean {
     );
     const stops = [
       () => foreground.remove(),
+      focusManager.subscribe(finishSignOuts),
       followTrackingChoice(),
       usePreferences.subscribe(applyLanguage),
       device.watchNetwork(online => {
         useConnection.setState({online});
         onlineManager.setOnline(online);
+        if (online) {
+          finishSignOuts();
+        }
       }),
     ];
     void Promise.allSettled([

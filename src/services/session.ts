@@ -1,6 +1,16 @@
+import type {StoreApi} from 'zustand';
 import {getDevice} from '../device/device';
+import {useOutbox} from '../store/outbox';
+import {useSafetySheets} from '../store/safety';
+import {useScoreDrafts} from '../store/scoreDrafts';
 import {useSession, type Session} from '../store/session';
 import {cacheOptions, queryClient} from './queryClient';
+
+// Metro loads a module at its first use, so a store can't see to this itself.
+const personalStores = [useOutbox, useSafetySheets, useScoreDrafts];
+
+const empty = (store: StoreApi<object>): void =>
+  store.setState(store.getInitialState(), true);
 
 export const currentSession = (): Session | null =>
   useSession.getState().session;
@@ -19,6 +29,7 @@ export async function keepSession(session: Session): Promise<void> {
 
 export async function forgetSession(endedBecause?: string): Promise<void> {
   useSession.setState({session: null, endedBecause});
+  personalStores.forEach(empty);
   await getDevice().tokenStorage.clear();
   queryClient.clear();
   await cacheOptions.persister.removeClient();

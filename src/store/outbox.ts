@@ -2,7 +2,6 @@ import type {Message} from '@hitoase/contract/chat';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
-import {useSession} from './session';
 
 /** A message that the server has not acknowledged. */
 export interface Unsent extends Pick<
@@ -30,12 +29,6 @@ export const useOutbox = create(
     }),
   }),
 );
-
-useSession.subscribe(({session}) => {
-  if (!session) {
-    useOutbox.setState({drafts: {}, unsent: []});
-  }
-});
 
 export const keepDraft = (conversationId: string, text: string): void =>
   void useOutbox.setState(({drafts}) => ({

@@ -1,7 +1,6 @@
 import type {Person} from '@hitoase/contract/people';
 import type {ReportTarget} from '@hitoase/contract/reports';
 import {create} from 'zustand';
-import {useSession} from './session';
 
 /** Of someone who has left a chat, only the name is known. */
 export type Someone = Pick<Person, 'id' | 'nickname'> & Partial<Person>;
@@ -19,12 +18,6 @@ interface SafetySheets {
 }
 
 export const useSafetySheets = create<SafetySheets>(() => ({}));
-
-useSession.subscribe(({session}) => {
-  if (!session) {
-    useSafetySheets.setState({}, true);
-  }
-});
 
 export const showPerson = (person: Someone): void =>
   useSafetySheets.setState({showing: 'person', person});

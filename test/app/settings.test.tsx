@@ -1,7 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {focusManager} from '@tanstack/react-query';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {reportCrash} from '../../src/services/crashReports';
 import {forgetSession} from '../../src/services/session';
+import {keepDraft} from '../../src/store/outbox';
+import {draftOf, setScoreDraft} from '../../src/store/scoreDrafts';
 import {renderApp} from '../harness/renderApp';
 
 const answer = ({url}) =>
@@ -41,7 +44,7 @@ test("a refused permission leads to the phone's settings", async () => {
   );
 });
 
-test('a muted kind shows no banner, and signing out clears the rest', async () => {
+test('a muted kind shows no banner, and signing out clears the rest and all drafts', async () => {
   const {socket, notifier} = await renderApp({answer});
   await screen.findByText('No events yet – host one');
   const cancelled = {id: 'n2', kind: 'event-cancelled'};
@@ -52,6 +55,10 @@ test('a muted kind shows no banner, and signing out clears the rest', async () =
   });
   expect(notifier.show.mock.calls).toEqual([[cancelled]]);
 
+  keepDraft('typed-chat', 'See you');
+  setScoreDraft('typed-match', draftOf({version: 1}));
   await act(() => forgetSession());
   expect(notifier.clear).toHaveBeenCalledTimes(1);
+  const kept = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(kept)).not.toContain('typed-');
 });

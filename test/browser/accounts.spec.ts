@@ -77,7 +77,7 @@ test('a link opens its screen after sign-in', async ({world, openApp}) => {
   await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
 });
 
-test('an expired token is renewed, and signing out leaves nothing', async ({
+test('an expired token is renewed, and signing out offline leaves nothing', async ({
   world,
   openApp,
 }) => {
@@ -90,11 +90,16 @@ test('an expired token is renewed, and signing out leaves nothing', async ({
   await expect.poll(devices).toBe(1);
 
   await button(page, 'Settings').click();
+  await page.context().setOffline(true);
   await button(page, 'Sign out').click();
   await confirm(page, 'Sign out');
 
   await expect(button(page, 'Create an account')).toBeVisible();
-  await expect(page.getByRole('alert')).toBeHidden();
-  expect(await devices()).toBe(0);
   await expect.poll(() => stored(page)).not.toMatch(/Taro|accessToken/);
+
+  world.clock.advance({minutes: 16});
+  await page.context().setOffline(false);
+  await expect.poll(devices).toBe(0);
+  await expect.poll(() => stored(page)).not.toMatch(/signed-out/);
+  await expect(page.getByRole('alert')).toBeHidden();
 });

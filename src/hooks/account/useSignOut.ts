@@ -1,6 +1,4 @@
-import {accountsApi} from '../../services/accountsApi';
-import {forgetSession} from '../../services/session';
-import {useAction, type ActionOf} from '../useAction';
+import {signOut} from '../../services/signOut';
+import {useAction, type Action} from '../useAction';
 
-export const useSignOut = (): ActionOf<typeof accountsApi.signOut> =>
-  useAction(accountsApi.signOut, () => forgetSession());
+export const useSignOut = (): Action<void> => useAction(signOut);

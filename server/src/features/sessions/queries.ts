@@ -64,8 +64,12 @@ export const selectValidSessionIds = (
     select s.id from sessions s join users u on u.id = s.user_id
     where s.id = any(${ids}) and u.status = 'active'`);
 
-export const deleteSession = (tx: Transaction, id: string): Promise<number> =>
-  tx.run(sql`delete from sessions where id = ${id}`);
+export const deleteSession = (
+  tx: Transaction,
+  familyHash: Buffer,
+): Promise<{userId: string} | undefined> =>
+  tx.first(sql`
+    delete from sessions where family_hash = ${familyHash} returning user_id`);
 
 export const deleteUserSessions = (
   tx: Transaction,

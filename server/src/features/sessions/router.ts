@@ -6,7 +6,9 @@ export function mountSessions({context, api, jobs}: Platform): void {
   api.serve(accountRoutes.refresh, ({input}) =>
     refreshSession(context, input.refreshToken),
   );
-  api.serve(accountRoutes.signOut, ({viewer}) => signOut(context, viewer));
+  api.serve(accountRoutes.signOut, ({input}) =>
+    signOut(context, input.refreshToken),
+  );
 
   jobs.everyMinute(() => pruneSessions(context));
 }

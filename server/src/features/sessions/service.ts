@@ -1,4 +1,4 @@
-import type {Tokens, User} from '@hitoase/contract/accounts';
+import {familyOf, type Tokens, type User} from '@hitoase/contract/accounts';
 import DataLoader from 'dataloader';
 import {subDays} from 'date-fns/subDays';
 import {subMinutes} from 'date-fns/subMinutes';
@@ -7,7 +7,7 @@ import type {Transaction} from '../../platform/database/database';
 import {accessChanged} from '../../platform/realtime/rooms';
 import {Refusal} from '../../platform/refusal';
 import type {Vault} from '../../platform/vault';
-import {viewerOf, type Authenticator, type Caller} from '../../platform/viewer';
+import {viewerOf, type Authenticator} from '../../platform/viewer';
 import * as queries from './queries';
 import {firstTokens, hashToken, hashTokens, nextTokens} from './tokens';
 
@@ -57,13 +57,11 @@ export async function startSession(
   return tokens;
 }
 
-async function endSession(
-  tx: Transaction,
-  userId: string,
-  sessionId: string,
-): Promise<void> {
-  await queries.deleteSession(tx, sessionId);
-  await accessChanged.announce(tx, {type: 'user', id: userId});
+async function endSession(tx: Transaction, familyHash: Buffer): Promise<void> {
+  const ended = await queries.deleteSession(tx, familyHash);
+  if (ended) {
+    await accessChanged.announce(tx, {type: 'user', id: ended.userId});
+  }
 }
 
 export async function endAllSessions(
@@ -75,8 +73,13 @@ export async function endAllSessions(
   await accessChanged.announce(tx, {type: 'user', id: userId});
 }
 
-export const signOut = ({db}: Context, caller: Caller): Promise<void> =>
-  db.transaction(tx => endSession(tx, caller.id, caller.sessionId));
+export const signOut = (
+  {db, vault}: Context,
+  refreshToken: string,
+): Promise<void> =>
+  db.transaction(tx =>
+    endSession(tx, hashToken(vault, familyOf(refreshToken))),
+  );
 
 export async function refreshSession(
   {db, vault}: Context,
@@ -103,7 +106,7 @@ export async function refreshSession(
       return true;
     }
     // Throwing here would roll the sign-out back.
-    await endSession(tx, session.userId, session.id);
+    await endSession(tx, hashes.familyHash);
     return false;
   });
   if (!refreshed) {

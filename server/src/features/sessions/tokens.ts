@@ -2,12 +2,9 @@
 // sign-in, so a stolen older token is recognised. Each pair is derived from the
 // token before it, so repeating a refresh gives the same answer.
 import {randomBytes} from 'node:crypto';
-import type {Tokens} from '@hitoase/contract/accounts';
+import {familyOf, type Tokens} from '@hitoase/contract/accounts';
 import type {Vault} from '../../platform/vault';
 import type {TokenHashes} from './queries';
-
-const familyOf = (refreshToken: string): string =>
-  refreshToken.replace(/\..*/, '');
 
 function pair(vault: Vault, family: string, secret: Buffer): Tokens {
   const refreshToken = `${family}.${secret.toString('base64url')}`;

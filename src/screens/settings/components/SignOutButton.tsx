@@ -12,11 +12,9 @@ export function SignOutButton(): ReactNode {
     message: t('message'),
     action: t('action'),
   };
-  // Online only: the server has to stop this phone's pushes.
   return (
     <ActionButton
       variant="outline"
-      needsNetwork
       icon={Logout}
       label={t('action')}
       pending={signOut.pending}

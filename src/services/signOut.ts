@@ -1,0 +1,31 @@
+import {familyOf} from '@hitoase/contract/accounts';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {getDevice} from '../device/device';
+import {accountsApi} from './accountsApi';
+import {currentSession, forgetSession} from './session';
+
+/** Starts the key of each sign-out that the server has yet to hear of. */
+const UNTOLD = 'signed-out:';
+
+async function tellServer(): Promise<void> {
+  for (const key of await AsyncStorage.getAllKeys()) {
+    if (key.startsWith(UNTOLD)) {
+      await accountsApi.signOut({refreshToken: key.slice(UNTOLD.length)});
+      await AsyncStorage.removeItem(key);
+    }
+  }
+}
+
+/** What fails is left for the next call. */
+export const finishSignOuts = (): void => void tellServer().catch(() => {});
+
+/** Needs no connection, and leaves nothing that opens the account. */
+export async function signOut(): Promise<void> {
+  const session = currentSession();
+  if (session) {
+    await AsyncStorage.setItem(UNTOLD + familyOf(session.refreshToken), '');
+    finishSignOuts();
+    getDevice().push?.abandonToken();
+    await forgetSession();
+  }
+}
