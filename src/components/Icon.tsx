@@ -1,6 +1,6 @@
 import type {ColourRole} from '@hitoase/contract/colours';
 import type {IconProps} from 'iconsax-react-nativejs';
-import type {ComponentType, ReactNode} from 'react';
+import {memo, type ComponentType, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useColours} from '../hooks/useTheme';
 
@@ -16,20 +16,17 @@ interface Props {
   bold?: boolean;
 }
 
-export function Icon({
-  glyph: Drawing,
-  tone = 'ink',
-  size = 20,
-  bold,
-}: Props): ReactNode {
-  const colours = useColours();
-  return (
-    <View aria-hidden>
-      <Drawing
-        size={size}
-        color={colours[tone]}
-        variant={bold ? 'Bold' : 'Linear'}
-      />
-    </View>
-  );
-}
+export const Icon = memo(
+  ({glyph: Drawing, tone = 'ink', size = 20, bold}: Props): ReactNode => {
+    const colours = useColours();
+    return (
+      <View aria-hidden>
+        <Drawing
+          size={size}
+          color={colours[tone]}
+          variant={bold ? 'Bold' : 'Linear'}
+        />
+      </View>
+    );
+  },
+);

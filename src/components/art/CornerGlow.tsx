@@ -1,9 +1,9 @@
-import {useId, type ReactNode} from 'react';
+import {memo, useId, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Defs, RadialGradient, Stop} from 'react-native-svg';
 import {useColours} from '../../hooks/useTheme';
 
-export function CornerGlow(): ReactNode {
+export const CornerGlow = memo((): ReactNode => {
   const id = useId();
   const {glow} = useColours();
   return (
@@ -19,4 +19,4 @@ export function CornerGlow(): ReactNode {
       </Svg>
     </View>
   );
-}
+});

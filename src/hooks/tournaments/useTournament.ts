@@ -5,6 +5,7 @@ import {
   type Heard,
 } from '@hitoase/contract/tournamentFeed';
 import type {Tournament} from '@hitoase/contract/tournaments';
+import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
 import {tournamentsApi} from '../../services/tournamentsApi';
@@ -70,6 +71,8 @@ export function useTournament(id: string): {
     queryKey: tournamentKeys.detail(id),
     queryFn: () => fetchTournament(id),
     refetchInterval: ({state}) => inRoom && isBehind(state.data) && CATCH_UP_MS,
+    // A covered screen is redrawn when it returns to the front.
+    notifyOnChangeProps: useIsFocused() ? undefined : [],
   });
   const catchingUp =
     query.isError || (query.isFetching && isBehind(query.data));

@@ -5,27 +5,21 @@ import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import Hierarchy from 'iconsax-react-nativejs/dist/esm/Hierarchy';
 import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
-import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {LiveStatus} from '../../../components/LiveStatus';
-import {VisitorMenu} from '../../../components/safety/VisitorMenu';
 import {Screen} from '../../../components/Screen';
-import {ScreenHeader} from '../../../components/ScreenHeader';
 import {ScrollBody} from '../../../components/ScrollBody';
-import {ShareButton} from '../../../components/ShareButton';
 import {Banner} from '../../../components/states/Banner';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {StaleBanner} from '../../../components/states/StaleBanner';
-import {shareLink} from '../../../device/shareLink';
 import {useMyTeams} from '../../../hooks/teams/useMyTeams';
 import {useTournament} from '../../../hooks/tournaments/useTournament';
 import {useTournamentWords} from '../../../hooks/tournaments/useTournamentWords';
 import {useSheet} from '../../../hooks/useSheet';
 import {useMyId} from '../../../store/session';
 import {WithTournament} from '../components/WithTournament';
-import {OrganiserMenu} from './components/OrganiserMenu';
+import {BoardHeader} from './components/BoardHeader';
 import {TabStrip, type Tab} from './components/TabStrip';
 import {EntriesTab} from './entries/EntriesTab';
 import {Bracket} from './fixtures/Bracket';
@@ -49,7 +43,7 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
   const {t} = useTranslation();
   const words = useTournamentWords(tournament);
   const {data: myTeams = []} = useMyTeams();
-  const {id, name, status, format, matches} = tournament;
+  const {id, name, organiser, status, format, matches} = tournament;
   const organising = useMyId() === tournament.organiserId;
   const inCharge = organising && status !== 'cancelled';
   const [tab, setTab] = useState<Tab>(firstTabs[status]);
@@ -65,12 +59,6 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
   const opened = matches.find(match => match.id === matchId);
   const Fixtures = format === 'league' ? LeagueFixtures : Bracket;
   const Drawn = tab === 'fixtures' ? Fixtures : StandingsTab;
-  const path = `tournaments/${id}`;
-  const share = {
-    icon: Share,
-    label: t('tournament.share'),
-    onPress: () => shareLink(path, name),
-  };
 
   return (
     <BoardContext
@@ -83,21 +71,14 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
         openMatch,
       }}>
       <Screen>
-        <ScreenHeader title={name} subtitle={<LiveStatus live={live} />}>
-          {inCharge ? (
-            <OrganiserMenu />
-          ) : organising ? (
-            <ShareButton path={path} message={name} />
-          ) : (
-            <VisitorMenu
-              kind="tournament"
-              id={id}
-              title={name}
-              host={tournament.organiser}
-              first={[share]}
-            />
-          )}
-        </ScreenHeader>
+        <BoardHeader
+          id={id}
+          name={name}
+          organiser={organiser}
+          live={live}
+          organising={organising}
+          inCharge={inCharge}
+        />
         <TabStrip format={format} value={tab} onChange={setTab} />
         <StaleBanner query={query} />
         {tournament.hidden && (

@@ -1,5 +1,5 @@
 import type {TournamentFormat} from '@hitoase/contract/events';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Touchable} from '../../../../components/Touchable';
@@ -14,7 +14,7 @@ interface Props {
   onChange: (tab: Tab) => void;
 }
 
-export function TabStrip({format, value, onChange}: Props): ReactNode {
+export const TabStrip = memo(({format, value, onChange}: Props): ReactNode => {
   const {t} = useTranslation('translation', {keyPrefix: 'tournament.tabs'});
   return (
     <View role="tablist" className="flex-row border-b border-line">
@@ -38,4 +38,4 @@ export function TabStrip({format, value, onChange}: Props): ReactNode {
       ))}
     </View>
   );
-}
+});

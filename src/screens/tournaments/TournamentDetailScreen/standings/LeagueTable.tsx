@@ -1,5 +1,5 @@
 import {clsx} from 'clsx';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {goalDifference} from '../../../../../translations/tournamentWords';
@@ -20,28 +20,34 @@ const widths = {
   points: 'min-w-7',
 };
 type Column = keyof typeof widths;
+type Values = Partial<Record<Column, string | number>>;
+const columns = Object.keys(widths) as Column[];
+
+const perColumn = (valueOf: (column: Column) => string | number): Values =>
+  Object.fromEntries(columns.map(column => [column, valueOf(column)]));
 
 /** On a screen narrower than this, the figures go under the name. */
 const ONE_LINE_WIDTH = 375;
 
-interface FiguresProps {
+interface FiguresProps extends Values {
   stacked: boolean;
-  valueOf: (column: Column) => string | number;
   strong?: Column;
 }
 
-const Figures = ({stacked, valueOf, strong}: FiguresProps): ReactNode => (
-  <View className="flex-row items-center">
-    {(Object.keys(widths) as Column[]).map(column => (
-      <Typography
-        key={column}
-        variant={column === strong ? 'label' : 'caption'}
-        tone={column === strong ? 'ink' : 'soft'}
-        className={clsx('text-center', stacked ? 'flex-1' : widths[column])}>
-        {valueOf(column)}
-      </Typography>
-    ))}
-  </View>
+const Figures = memo(
+  ({stacked, strong, ...values}: FiguresProps): ReactNode => (
+    <View className="flex-row items-center">
+      {columns.map(column => (
+        <Typography
+          key={column}
+          variant={column === strong ? 'label' : 'caption'}
+          tone={column === strong ? 'ink' : 'soft'}
+          className={clsx('text-center', stacked ? 'flex-1' : widths[column])}>
+          {values[column]}
+        </Typography>
+      ))}
+    </View>
+  ),
 );
 
 function useStacked(): boolean {
@@ -57,9 +63,9 @@ function LeagueRow(team: TeamStanding): ReactNode {
     <Figures
       stacked={stacked}
       strong="points"
-      valueOf={column =>
-        column === 'difference' ? goalDifference(standing) : standing[column]
-      }
+      {...perColumn(column =>
+        column === 'difference' ? goalDifference(standing) : standing[column],
+      )}
     />
   );
   const goals = (
@@ -93,7 +99,10 @@ export function LeagueTable(): ReactNode {
               {t('team')}
             </Typography>
           )}
-          <Figures stacked={stacked} valueOf={column => t(`short.${column}`)} />
+          <Figures
+            stacked={stacked}
+            {...perColumn(column => t(`short.${column}`))}
+          />
         </View>
         <SlidingRows Row={LeagueRow} />
       </Card>

@@ -2,23 +2,19 @@ import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dotted} from '../../../../../translations/formats';
-import {teamName} from '../../../../../translations/tournamentWords';
 import {Card} from '../../../../components/Card';
 import {Tag} from '../../../../components/Tag';
 import {Typography} from '../../../../components/Typography';
-import {useBoard} from '../useBoard';
 import {SlidingRows} from './SlidingRows';
 import {StandingRow, type TeamStanding} from './StandingRow';
 
 function PlacingRow(team: TeamStanding): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'standings'});
-  const {tournament, words} = useBoard();
-  const {standing} = team;
-  const placing = words.placing(standing);
+  const {standing, entry, placing = ''} = team;
   return (
     <StandingRow
       {...team}
-      label={dotted(teamName(tournament, standing.teamId), placing)}
+      label={dotted(entry?.teamName, placing)}
       withAvatar
       underName={
         <Typography variant="caption" tone="soft">

@@ -1,4 +1,9 @@
-import {memo, type ComponentType, type ReactNode} from 'react';
+import {
+  memo,
+  useDeferredValue,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {MOTION_MS} from '../../../../constants/layout';
@@ -34,15 +39,19 @@ const SlidingRow = memo(({Row, top, height, ...team}: RowProps): ReactNode => {
 
 /** The standings, a row each, which slide to their new places. */
 export function SlidingRows({Row}: Props): ReactNode {
-  const {tournament, isMine} = useBoard();
-  const {standings, entries, teamPhotos} = tournament;
+  const {tournament, words, isMine} = useBoard();
+  const {format, standings, entries, teamPhotos} = tournament;
+  // The new figures are painted first, and then the rows set off.
+  const placed = useDeferredValue(standings).map(
+    row => standings.find(({teamId}) => teamId === row.teamId) ?? row,
+  );
   const height = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   return (
     <View
       role="list"
       className="-mx-2"
       style={{height: height * standings.length}}>
-      {standings.map((standing, index) => (
+      {placed.map((standing, index) => (
         <SlidingRow
           key={standing.teamId}
           Row={Row}
@@ -52,6 +61,7 @@ export function SlidingRows({Row}: Props): ReactNode {
           entry={entries.find(({teamId}) => teamId === standing.teamId)}
           photo={teamPhotos[standing.teamId]}
           mine={isMine(standing.teamId)}
+          placing={format === 'knockout' ? words.placing(standing) : undefined}
         />
       ))}
     </View>

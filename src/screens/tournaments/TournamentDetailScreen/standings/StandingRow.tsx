@@ -1,7 +1,7 @@
 import type {Image} from '@hitoase/contract/images';
 import type {Standing, TeamEntry} from '@hitoase/contract/tournaments';
 import {clsx} from 'clsx';
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar} from '../../../../components/Avatar';
@@ -13,6 +13,7 @@ export interface TeamStanding {
   entry?: TeamEntry;
   photo?: Image | null;
   mine: boolean;
+  placing?: string;
 }
 
 interface Props extends TeamStanding {
@@ -35,6 +36,10 @@ export function StandingRow({
 }: Props): ReactNode {
   const {t} = useTranslation();
   const {teamName: name = '', withdrawn} = entry ?? {};
+  const avatar = useMemo(
+    () => <Avatar of={{id: teamId, name, photo}} size={26} />,
+    [teamId, name, photo],
+  );
   return (
     <View
       accessible
@@ -48,7 +53,7 @@ export function StandingRow({
         {rank ?? '–'}
         {byName && '*'}
       </Typography>
-      {withAvatar && <Avatar of={{id: teamId, name, photo}} size={26} />}
+      {withAvatar && avatar}
       <View className="flex-1">
         <Typography tone={withdrawn ? 'soft' : 'ink'} numberOfLines={1}>
           {withdrawn && (

@@ -1,0 +1,45 @@
+import type {Tournament} from '@hitoase/contract/tournaments';
+import Share from 'iconsax-react-nativejs/dist/esm/Share';
+import {memo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {LiveStatus} from '../../../../components/LiveStatus';
+import {VisitorMenu} from '../../../../components/safety/VisitorMenu';
+import {ScreenHeader} from '../../../../components/ScreenHeader';
+import {ShareButton} from '../../../../components/ShareButton';
+import {shareLink} from '../../../../device/shareLink';
+import {OrganiserMenu} from './OrganiserMenu';
+
+interface Props extends Pick<Tournament, 'id' | 'name' | 'organiser'> {
+  live: boolean;
+  organising: boolean;
+  inCharge: boolean;
+}
+
+export const BoardHeader = memo(
+  ({id, name, organiser, live, organising, inCharge}: Props): ReactNode => {
+    const {t} = useTranslation();
+    const path = `tournaments/${id}`;
+    const share = {
+      icon: Share,
+      label: t('tournament.share'),
+      onPress: () => shareLink(path, name),
+    };
+    return (
+      <ScreenHeader title={name} subtitle={<LiveStatus live={live} />}>
+        {inCharge ? (
+          <OrganiserMenu />
+        ) : organising ? (
+          <ShareButton path={path} message={name} />
+        ) : (
+          <VisitorMenu
+            kind="tournament"
+            id={id}
+            title={name}
+            host={organiser}
+            first={[share]}
+          />
+        )}
+      </ScreenHeader>
+    );
+  },
+);

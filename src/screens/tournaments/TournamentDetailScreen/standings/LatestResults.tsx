@@ -1,0 +1,39 @@
+import {latestResults} from '@hitoase/contract/matches';
+import {useDeferredValue, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../../../components/Card';
+import {SectionHeader} from '../../../../components/SectionHeader';
+import {Touchable} from '../../../../components/Touchable';
+import {Scoreline} from '../../../../components/tournaments/Scoreline';
+import {useBoard} from '../useBoard';
+
+const SHOWN = 5;
+
+export function LatestResults(): ReactNode {
+  const {t} = useTranslation();
+  const {tournament, words, openMatch} = useBoard();
+  const latest = latestResults(tournament.matches).slice(0, SHOWN);
+  // It stands under the table, which is drawn first.
+  return useDeferredValue(
+    latest.length > 0 && (
+      <View>
+        <SectionHeader title={t('fixtures.latest')} />
+        <Card rows>
+          {latest.map(match => (
+            <Touchable
+              key={match.id}
+              className="min-h-11 justify-center"
+              onPress={() => openMatch(match)}>
+              <Scoreline
+                match={match}
+                home={words.side(match, 'home')}
+                away={words.side(match, 'away')}
+              />
+            </Touchable>
+          ))}
+        </Card>
+      </View>
+    ),
+  );
+}
