@@ -5,7 +5,7 @@ import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useRejectedIds} from '../../hooks/images/useImageUpdates';
+import {useUnrejected} from '../../hooks/images/useUnrejected';
 import {useUploads} from '../../hooks/images/useUploads';
 import type {SchemaForm} from '../../hooks/useSchemaForm';
 import {useOnline} from '../../store/connection';
@@ -46,8 +46,7 @@ export function PhotoField<Values extends FieldValues, Parsed>({
   const {uploads, pick, retry, remove} = useUploads(image =>
     setImages(others => [...others, image]),
   );
-  const rejectedIds = useRejectedIds();
-  const usable = images.filter(({id}) => !rejectedIds.includes(id));
+  const usable = useUnrejected(images);
   const ids = [...usable.map(({id}) => id), ...uploads.map(() => UNFINISHED)];
   const room = (max ?? 1) - ids.length;
   const uploading = uploads.some(({error}) => !error);
@@ -81,9 +80,7 @@ export function PhotoField<Values extends FieldValues, Parsed>({
         {images.map(image => (
           <View key={image.id} className={TILE}>
             <Photo
-              image={
-                usable.includes(image) ? image : {...image, status: 'rejected'}
-              }
+              image={image}
               showsApproval
               className="flex-1 rounded-2xl bg-raised"
             />

@@ -1,9 +1,10 @@
-import type {QueryKey} from '@tanstack/react-query';
+import type {Image, RejectedImage} from '@hitoase/contract/images';
+import type {DefinedInitialDataOptions, QueryKey} from '@tanstack/react-query';
+import {imagesApi} from '../../services/imagesApi';
 import {holding, queryClient} from '../../services/queryClient';
 
 export const imageKeys = {
   all: ['images'],
-  latest: (id: string): QueryKey => ['images', 'latest', id],
   /** Where this phone holds the bytes of one of the user's own images. */
   ownCopy: (id: string): QueryKey => ['images', 'own-copy', id],
 };
@@ -11,6 +12,16 @@ export const imageKeys = {
 queryClient.setQueryDefaults(imageKeys.all, {
   gcTime: 5 * 60_000,
   meta: {fleeting: true},
+});
+
+/** Follows an image for as long as its check is under way. */
+export const latestImageQuery = (
+  given: Image,
+): DefinedInitialDataOptions<Image | RejectedImage> => ({
+  queryKey: [...imageKeys.all, 'latest', given.id],
+  queryFn: () => imagesApi.read({id: given.id}),
+  initialData: given,
+  enabled: given.status === 'pending',
 });
 
 /** Refetches every record and list that holds the image. */

@@ -1,13 +1,8 @@
-import type {
-  Image,
-  ImageSize,
-  ImageStatus,
-  RejectedImage,
-} from '@hitoase/contract/images';
+import type {Image, ImageSize, ImageStatus} from '@hitoase/contract/images';
 import {useQuery} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
 import {imagesApi} from '../../services/imagesApi';
-import {imageKeys} from './imageCache';
+import {imageKeys, latestImageQuery} from './imageCache';
 
 interface LiveImage {
   status: ImageStatus;
@@ -19,21 +14,15 @@ interface LiveImage {
 
 /** An image's present status, and where to load it from. */
 export function useImage(given: Image, size: ImageSize): LiveImage {
-  const {id} = given;
   const [failedUrl, setFailedUrl] = useState<string>();
   const failed = failedUrl === given.url;
   const inDoubt = failed || given.status === 'pending';
 
-  const latest = useQuery<Image | RejectedImage>({
-    queryKey: imageKeys.latest(id),
-    queryFn: () => imagesApi.read({id}),
-    initialData: given,
-    enabled: inDoubt,
-  });
+  const latest = useQuery({...latestImageQuery(given), enabled: inDoubt});
   const image = inDoubt ? latest.data : given;
 
   const {data: ownCopy} = useQuery({
-    queryKey: imageKeys.ownCopy(id),
+    queryKey: imageKeys.ownCopy(given.id),
     queryFn: () => imagesApi.downloadAsDataUri(image.url ?? given.url),
     // After the query above, which renews both the URL and the access token.
     enabled: image.status === 'pending' && !latest.isFetching,
