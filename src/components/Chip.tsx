@@ -14,6 +14,7 @@ export function Chip({
   label,
   selected,
   trailingIcon,
+  className,
   ...props
 }: Props): ReactNode {
   const tone = selected ? 'on-ink' : 'ink';
@@ -22,6 +23,7 @@ export function Chip({
       className={clsx(
         'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full px-4',
         selected ? 'bg-ink' : 'bg-raised',
+        className,
       )}
       {...props}>
       <Typography

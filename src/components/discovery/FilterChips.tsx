@@ -4,8 +4,8 @@ import {ScrollView, View} from 'react-native';
 import {setFilters, useFilters} from '../../store/filters';
 import {Chip} from '../Chip';
 import {useRegionOptions, useSportOptions} from '../form/options';
+import {OptionChip} from '../OptionChip';
 import {DateChip} from './DateChip';
-import {OptionChip} from './OptionChip';
 
 /** The calendar leaves the date out, because its grid sets that filter. */
 export function FilterChips({withoutDate}: {withoutDate?: boolean}): ReactNode {
@@ -28,7 +28,7 @@ export function FilterChips({withoutDate}: {withoutDate?: boolean}): ReactNode {
           {!withoutDate && <DateChip />}
           <OptionChip
             title={t('sport')}
-            idleLabel={t('sport')}
+
             anyLabel={t('allSports')}
             options={sports}
             value={sport}

@@ -1,17 +1,17 @@
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import type {ReactNode} from 'react';
-import {useSheet} from '../../hooks/useSheet';
-import {Chip} from '../Chip';
-import {OptionSheet, type Option} from '../sheets/OptionSheet';
+import {useSheet} from '../hooks/useSheet';
+import {Chip} from './Chip';
+import {OptionSheet, type Option} from './sheets/OptionSheet';
 
 interface Props<Value> {
   title: string;
-  /** On the chip while nothing is picked. */
-  idleLabel: string;
+  /** On the chip while nothing is picked, in place of the title. */
+  idleLabel?: string;
   /** The option that picks nothing. */
-  anyLabel: string;
+  anyLabel?: string;
   options: Array<Option<Value>>;
-  value: Value | undefined;
+  value?: Value;
   onPick: (value: Value | undefined) => void;
 }
 
@@ -26,16 +26,19 @@ export function OptionChip<Value>({
   return (
     <>
       <Chip
-        label={picked ?? idleLabel}
-        aria-label={`${picker.title}: ${picked ?? anyLabel}`}
+        label={picked ?? idleLabel ?? picker.title}
+        aria-label={anyLabel && `${picker.title}: ${picked ?? anyLabel}`}
         selected={Boolean(picked)}
         trailingIcon={ArrowDown2}
         onPress={openSheet}
+        className={picked && 'shrink'}
       />
       <OptionSheet
         {...sheet}
         {...picker}
-        options={[{value: undefined, label: anyLabel}, ...options]}
+        options={
+          anyLabel ? [{value: undefined, label: anyLabel}, ...options] : options
+        }
       />
     </>
   );
