@@ -24,7 +24,17 @@ export const ScreenHeader = ({title, subtitle, children}: Props): ReactNode => (
           {title}
         </Typography>
       ) : null}
-      {subtitle}
+      {typeof subtitle === 'string' ? (
+        <Typography
+          variant="caption"
+          tone="soft"
+          numberOfLines={2}
+          className="text-center">
+          {subtitle}
+        </Typography>
+      ) : (
+        subtitle
+      )}
     </View>
     <View className="min-w-11 flex-row gap-2">{children}</View>
   </TopBar>

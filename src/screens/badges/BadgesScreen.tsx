@@ -9,7 +9,6 @@ import {Loaded} from '../../components/states/Loaded';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {Bone, Skeleton} from '../../components/states/Skeleton';
 import {StaleBanner} from '../../components/states/StaleBanner';
-import {Typography} from '../../components/Typography';
 import {useBadges} from '../../hooks/badges/useBadges';
 import {BadgeCard} from './components/BadgeCard';
 import {BadgeGrid} from './components/BadgeGrid';
@@ -37,11 +36,8 @@ export function BadgesScreen(): ReactNode {
       <ScreenHeader
         title={t('title')}
         subtitle={
-          query.data && (
-            <Typography variant="caption" tone="soft">
-              {t('count', {earned: earned.length, total: query.data.length})}
-            </Typography>
-          )
+          query.data &&
+          t('count', {earned: earned.length, total: query.data.length})
         }
       />
       <StaleBanner query={query} />

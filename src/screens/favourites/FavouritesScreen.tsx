@@ -12,7 +12,6 @@ import {EmptyState} from '../../components/states/EmptyState';
 import {Loaded} from '../../components/states/Loaded';
 import {RowsSkeleton} from '../../components/states/Skeleton';
 import {StaleBanner} from '../../components/states/StaleBanner';
-import {Typography} from '../../components/Typography';
 import {useFavourites} from '../../hooks/favourites/useFavourites';
 import {FavouriteCard} from './components/FavouriteCard';
 
@@ -25,11 +24,8 @@ export function FavouritesScreen(): ReactNode {
       <ScreenHeader
         title={t('title')}
         subtitle={
-          query.data && (
-            <Typography variant="caption" tone="soft">
-              {t('used', {used: query.data.length, limit: FAVOURITES_MAX})}
-            </Typography>
-          )
+          query.data &&
+          t('used', {used: query.data.length, limit: FAVOURITES_MAX})
         }
       />
       <StaleBanner query={query} />

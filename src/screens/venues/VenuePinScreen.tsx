@@ -11,7 +11,6 @@ import {TextField} from '../../components/form/TextField';
 import {PinnedMap} from '../../components/map/PinnedMap';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {Typography} from '../../components/Typography';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useSuggestedRegion} from '../../hooks/venues/useSuggestedRegion';
 import {useVenueRequest} from '../../store/venueRequest';
@@ -40,14 +39,7 @@ export function VenuePinScreen({
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t('checkPin')}
-        subtitle={
-          <Typography variant="caption" tone="soft" className="text-center">
-            {t('dragHint')}
-          </Typography>
-        }
-      />
+      <ScreenHeader title={t('checkPin')} subtitle={t('dragHint')} />
       <PinnedMap
         at={{lat, lng}}
         zoom={start.zoom}

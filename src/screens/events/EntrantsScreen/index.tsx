@@ -3,7 +3,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
-import {Typography} from '../../../components/Typography';
 import {WithEvent} from '../components/WithEvent';
 import {EntrantLists} from './components/EntrantLists';
 
@@ -16,14 +15,7 @@ export function EntrantsScreen({
     <WithEvent id={route.params.id} title={title}>
       {event => (
         <Screen>
-          <ScreenHeader
-            title={title}
-            subtitle={
-              <Typography variant="caption" tone="soft" numberOfLines={1}>
-                {event.title}
-              </Typography>
-            }
-          />
+          <ScreenHeader title={title} subtitle={event.title} />
           <EntrantLists event={event} />
         </Screen>
       )}
