@@ -1,6 +1,7 @@
 import {consequenceKinds, type Consequence} from '@hitoase/contract/leaving';
 import sql from 'sql-template-tag';
 import {isAhead} from '../features/events/future.queries';
+import {lockedColumns, type LockedTeam} from '../features/teams/queries';
 import {seesEvent, seesUser} from '../features/visibility/queries';
 import type {Queryable, Transaction} from '../platform/database/database';
 
@@ -38,24 +39,22 @@ export const selectConsequences = (
     ) item
     group by kind order by array_position(${consequenceKinds}::text[], kind)`);
 
-export const findHeir = (
-  tx: Transaction,
-  teamId: string,
-): Promise<{id: string} | undefined> =>
-  tx.first(sql`
-    select heir.id from teams t, lateral ${HEIR} heir where t.id = ${teamId}`);
-
 /** Until the commit, nothing new can refer to the user. */
 export const lockLeaver = (tx: Transaction, userId: string): Promise<unknown> =>
   tx.one(sql`select from users where id = ${userId} for update`);
 
-export const lockTeamsOf = (
+export async function lockTeamsOf(
   tx: Transaction,
   userId: string,
-): Promise<string[]> =>
-  tx.column(sql`
+): Promise<Array<LockedTeam & {heirId: string | null}>> {
+  // Locked before the members are read, so that a change under way is counted.
+  const ids = await tx.column(sql`
     select t.id from teams t join memberships m on m.team_id = t.id
     where m.user_id = ${userId} order by t.id for no key update`);
+  return tx.all(sql`
+    select ${lockedColumns}, heir.id as heir_id
+    from teams t left join lateral ${HEIR} heir on true where t.id = any(${ids})`);
+}
 
 /** Foreign keys delete or detach everything else that is the user's. */
 export async function eraseUser(

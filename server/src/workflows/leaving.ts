@@ -3,32 +3,35 @@ import {confirmPassword} from '../features/accounts/ownPassword';
 import {callOffFutureEvents, freeFuturePlaces} from '../features/events/future';
 import {pruneImages} from '../features/images/service';
 import {endAllSessions} from '../features/sessions/service';
-import {dropMembers, handTeamTo} from '../features/teams/members';
-import {lockTeam} from '../features/teams/queries';
+import {dropMembers, handOver} from '../features/teams/members';
 import {
   cancelUnfinished,
   forfeitRunning,
 } from '../features/tournaments/departures';
 import {refreshEveryone} from '../features/visibility/changes';
+import {idsOf} from '../platform/database/among';
 import type {Transaction} from '../platform/database/database';
 import {onlyPage} from '../platform/database/pages';
 import type {Platform} from '../platform/platform';
 import * as queries from './leaving.queries';
-import {deleteTeam} from './teams';
+import {deleteTeams} from './teams';
 
 async function leaveTeams(tx: Transaction, userId: string): Promise<void> {
-  for (const id of await queries.lockTeamsOf(tx, userId)) {
-    const team = await lockTeam(tx, id);
-    if (team.ownerId === userId) {
-      const heir = await queries.findHeir(tx, id);
-      if (!heir) {
-        await forfeitRunning(tx, id);
-        await deleteTeam(tx, team);
-        continue;
-      }
-      await handTeamTo(tx, team, heir.id);
-    }
-    await dropMembers(tx, team, [userId]);
+  const teams = await queries.lockTeamsOf(tx, userId);
+  const owned = teams.filter(({ownerId}) => ownerId === userId);
+  const closing = owned.filter(({heirId}) => !heirId);
+  await handOver(
+    tx,
+    owned.flatMap(({heirId, ...team}) => (heirId ? {...team, heirId} : [])),
+  );
+  await dropMembers(
+    tx,
+    teams.filter(team => !closing.includes(team)),
+    [userId],
+  );
+  if (closing.length > 0) {
+    await forfeitRunning(tx, idsOf(closing));
+    await deleteTeams(tx, closing);
   }
 }
 

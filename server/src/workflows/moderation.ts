@@ -96,7 +96,7 @@ async function undo(tx: Transaction, measure: Measure): Promise<boolean> {
   await tellEntrants(tx, 'event-restored', ahead);
   // The waitlist stood still while the event was hidden.
   if (type === 'event' && !changed.tournamentId) {
-    await settlePlaces(tx, await lockEvent(tx, id));
+    await settlePlaces(tx, [await lockEvent(tx, id)]);
   }
   // A chat's catch-up brings no earlier message back, so its readers reload.
   await refreshViewers(tx, await queries.selectReaders(tx, id));

@@ -2,20 +2,21 @@ import {teamRoutes} from '@hitoase/contract/teams';
 import {teamPhotoChanged} from '../features/images/live';
 import {asOwner} from '../features/teams/members';
 import {selectTeam, type LockedTeam} from '../features/teams/queries';
-import {closeTeam, editTeam} from '../features/teams/service';
+import {closeTeams, editTeam} from '../features/teams/service';
 import {
   announceTeamName,
-  withdrawDeletedTeam,
+  withdrawDeletedTeams,
 } from '../features/tournaments/teams';
+import {idsOf} from '../platform/database/among';
 import type {Transaction} from '../platform/database/database';
 import type {Platform} from '../platform/platform';
 
-export async function deleteTeam(
+export async function deleteTeams(
   tx: Transaction,
-  team: LockedTeam,
+  teams: LockedTeam[],
 ): Promise<void> {
-  await withdrawDeletedTeam(tx, team.id);
-  await closeTeam(tx, team);
+  await withdrawDeletedTeams(tx, idsOf(teams));
+  await closeTeams(tx, teams);
 }
 
 export function mountTeamWorkflows({context, api}: Platform): void {
@@ -32,6 +33,8 @@ export function mountTeamWorkflows({context, api}: Platform): void {
     }),
   );
   api.serve(teamRoutes.delete, ({viewer, input}) =>
-    asOwner(context, viewer.id, input.id, deleteTeam),
+    asOwner(context, viewer.id, input.id, (tx, team) =>
+      deleteTeams(tx, [team]),
+    ),
   );
 }

@@ -1,5 +1,6 @@
 import {badgeCodes, type Badge, type BadgeCode} from '@hitoase/contract/badges';
 import sql, {join} from 'sql-template-tag';
+import {among} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {progressIn, type Measure} from './measures.queries';
 
@@ -14,11 +15,7 @@ export async function insertDueBadges(
   userIds: string[],
   measures: Measure[],
 ): Promise<Grant[]> {
-  // PostgreSQL keeps the plan for one id, but plans afresh for each list.
-  const earners =
-    userIds.length === 1
-      ? sql`u.id = ${userIds[0]}`
-      : sql`u.id = any(${userIds})`;
+  const earners = sql`u.id ${among(userIds)}`;
   // Or a ninth and a tenth join, made together, would both count nine.
   await tx.run(sql`
     select from users u where ${earners} order by u.id for no key update`);

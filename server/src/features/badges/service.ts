@@ -24,12 +24,14 @@ export async function grantBadges(
     return;
   }
   const grants = await queries.insertDueBadges(tx, earnerIds, measures);
+  const announcements = [];
   while (grants[0]) {
-    await badgesGranted.announce(tx, {
+    announcements.push({
       id: grants[0].userId,
       grants: grants.splice(0, GRANTS_PER_ANNOUNCEMENT),
     });
   }
+  await badgesGranted.announceAll(tx, announcements);
 }
 
 export async function grantPioneer(

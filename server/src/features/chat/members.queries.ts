@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {among} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Admission} from '../../platform/queries';
 import {conversationsOf} from '../visibility/chat.queries';
@@ -10,11 +11,11 @@ export const insertTeamChat = (
 ): Promise<number> =>
   tx.run(sql`insert into conversations (team_id) values (${teamId})`);
 
-export const deleteTeamChat = (
+export const deleteTeamChats = (
   tx: Transaction,
-  teamId: string,
+  teamIds: string[],
 ): Promise<number> =>
-  tx.run(sql`delete from conversations where team_id = ${teamId}`);
+  tx.run(sql`delete from conversations where team_id ${among(teamIds)}`);
 
 /** A newcomer can read what came before, but none of it counts as unread. */
 export const insertTeamChatMember = (
@@ -31,15 +32,16 @@ export const insertTeamChatMember = (
 /** Their images that still wait for the check go too, and never arrive. */
 export const deleteChatMembers = (
   tx: Transaction,
-  id: string,
+  ids: string[],
   userIds: string[],
 ): Promise<number> =>
   tx.run(sql`
     with waiting as (
       delete from messages
-      where conversation_id = ${id} and seq is null and sender_id = any(${userIds}))
+      where conversation_id ${among(ids)} and seq is null
+        and sender_id ${among(userIds)})
     delete from conversation_members
-    where conversation_id = ${id} and user_id = any(${userIds})`);
+    where conversation_id ${among(ids)} and user_id ${among(userIds)}`);
 
 export const selectMemberIds = (db: Queryable, id: string): Promise<string[]> =>
   db.column(sql`

@@ -1,24 +1,30 @@
-import type {Transaction} from '../../platform/database/database';
+import type {Lookup, Transaction} from '../../platform/database/database';
 import {grantBadges} from '../badges/service';
 import {selectEntrantIds} from './entries.queries';
 import type {LockedEvent} from './queries';
 
-/** The event's counts and status are those from before these users got a place. */
+/** The events' counts and statuses are those from before these users got a place. */
 export async function grantPlaceBadges(
   tx: Transaction,
-  {hostId, status, joinedCount, capacity}: LockedEvent,
-  placedIds: string[],
+  events: LockedEvent[],
+  placedIn: Lookup,
 ): Promise<void> {
   await grantBadges(
     tx,
-    placedIds,
+    events.flatMap(({id}) => placedIn(id)),
     'events-joined',
     'sports-joined',
     'regions-joined',
   );
-  if (status === 'open' && joinedCount + placedIds.length >= capacity) {
-    await grantBadges(tx, [hostId], 'event-filled');
-  }
+  const filled = events.filter(
+    ({id, status, joinedCount, capacity}) =>
+      status === 'open' && joinedCount + placedIn(id).length >= capacity,
+  );
+  await grantBadges(
+    tx,
+    filled.map(({hostId}) => hostId),
+    'event-filled',
+  );
 }
 
 /** A new sport or prefecture counts for those who already hold a place. */
@@ -28,7 +34,7 @@ export async function grantVarietyBadges(
   {id, sport, region}: LockedEvent,
 ): Promise<void> {
   if (sport !== before.sport || region !== before.region) {
-    const placedIds = await selectEntrantIds(tx, id, ['joined']);
-    await grantBadges(tx, placedIds, 'sports-joined', 'regions-joined');
+    const placedIn = await selectEntrantIds(tx, [id], ['joined']);
+    await grantBadges(tx, placedIn(id), 'sports-joined', 'regions-joined');
   }
 }

@@ -7,7 +7,12 @@ import type {
 } from '@hitoase/contract/events';
 import type {Input} from '@hitoase/contract/route';
 import sql, {type Sql} from 'sql-template-tag';
-import type {Queryable, Transaction} from '../../platform/database/database';
+import {among} from '../../platform/database/among';
+import type {
+  Lookup,
+  Queryable,
+  Transaction,
+} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {personColumns, seesUser} from '../visibility/queries';
 
@@ -46,12 +51,12 @@ export const selectEntrants = (
 
 export const selectEntrantIds = (
   tx: Transaction,
-  eventId: string,
+  eventIds: string[],
   statuses: readonly EntryStatus[],
-): Promise<string[]> =>
-  tx.column(sql`
-    select user_id from entries
-    where event_id = ${eventId} and status = any(${statuses})`);
+): Promise<Lookup> =>
+  tx.lookup(sql`
+    select event_id, user_id from entries
+    where event_id ${among(eventIds)} and status = any(${statuses})`);
 
 const entryOf = (eventId: string, userId: string): Sql => sql`
   select ${entryColumns} from entries entry
@@ -84,40 +89,45 @@ export const upsertEntry = (
     set status = excluded.status, created_at = excluded.created_at,
       turn = default`);
 
-export const endEntry = (
+/** Gives the events where the entry was still active. */
+export const endEntries = (
   tx: Transaction,
-  eventId: string,
+  eventIds: string[],
   userId: string,
   status: EntryStatus,
-): Promise<number> =>
-  tx.run(sql`
+): Promise<string[]> =>
+  tx.column(sql`
     update entries set status = ${status}
-    where event_id = ${eventId} and user_id = ${userId}
-      and status in ('joined', 'waitlisted')`);
+    where event_id ${among(eventIds)} and user_id = ${userId}
+      and status in ('joined', 'waitlisted')
+    returning event_id`);
 
 /** Gives free places to those who have waited longest, and returns them. */
 export const promoteWaiting = (
   tx: Transaction,
-  eventId: string,
-): Promise<string[]> =>
-  tx.column(sql`
+  eventIds: string[],
+): Promise<Lookup> =>
+  tx.lookup(sql`
     update entries set status = 'joined'
     where id = any(array(
-      select id from entries
-      where event_id = ${eventId} and status = 'waitlisted'
-      order by turn
-      limit (select capacity from events where id = ${eventId}) - (
-        select count(*) from entries
-        where event_id = ${eventId} and status = 'joined')))
-    returning user_id`);
+      select waiting.id from events e, lateral (
+        select id from entries
+        where event_id = e.id and status = 'waitlisted'
+        order by turn
+        limit e.capacity - (
+          select count(*) from entries
+          where event_id = e.id and status = 'joined')
+      ) waiting
+      where e.id ${among(eventIds)}))
+    returning event_id, user_id`);
 
 export const recountEntries = (
   tx: Transaction,
-  eventId: string,
+  eventIds: string[],
 ): Promise<number> =>
   tx.run(sql`
-    update events set (joined_count, waitlist_count) = (
+    update events e set (joined_count, waitlist_count) = (
       select count(*) filter (where status = 'joined'),
         count(*) filter (where status = 'waitlisted')
-      from entries where event_id = ${eventId})
-    where id = ${eventId}`);
+      from entries where event_id = e.id)
+    where e.id ${among(eventIds)}`);

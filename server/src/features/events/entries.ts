@@ -6,16 +6,17 @@ import {
 } from '@hitoase/contract/events';
 import type {Input, Page} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
+import {idsOf} from '../../platform/database/among';
 import type {Transaction} from '../../platform/database/database';
 import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
 import {readUser} from '../accounts/profile';
-import {notify} from '../notifications/service';
+import {notify, notifyAll} from '../notifications/service';
 import {grantPlaceBadges} from './badges';
 import * as queries from './entries.queries';
 import {changeEvent} from './lock';
-import {selectEvent, type LockedEvent} from './queries';
+import {lockEvents, selectEvent, type LockedEvent} from './queries';
 import * as rules from './rules';
 
 const ENTRANTS_PER_PAGE = 100;
@@ -25,36 +26,43 @@ export const countsChanged = defineTopic('event-counts');
 /** Fills free places from the waitlist, until the start, and tells the counts. */
 export async function settlePlaces(
   tx: Transaction,
-  event: LockedEvent,
+  events: LockedEvent[],
   joinerIds: string[] = [],
 ): Promise<void> {
-  const {id, title, startsAt} = event;
-  if (isGoingAhead(event) && !rules.hasStarted(startsAt, tx.now)) {
-    const promotedIds = await queries.promoteWaiting(tx, id);
-    await grantPlaceBadges(tx, event, [...joinerIds, ...promotedIds]);
-    await notify(tx, promotedIds, {
+  const ahead = events.filter(
+    event => isGoingAhead(event) && !rules.hasStarted(event.startsAt, tx.now),
+  );
+  const promotedIn = await queries.promoteWaiting(tx, idsOf(ahead));
+  await grantPlaceBadges(tx, ahead, id => [...joinerIds, ...promotedIn(id)]);
+  await notifyAll(
+    tx,
+    ahead.map(({id, title, hostId}) => ({
       kind: 'waitlist-promoted',
       subject: {eventId: id},
       words: {title},
-      fromUserId: event.hostId,
-    });
-  }
-  await queries.recountEntries(tx, id);
-  await countsChanged.announce(tx, {id});
+      fromUserId: hostId,
+      userIds: promotedIn(id),
+    })),
+  );
+  await queries.recountEntries(tx, idsOf(events));
+  await countsChanged.announceAll(
+    tx,
+    events.map(({id}) => ({id})),
+  );
 }
 
-/** Ends a user's entry, if it is active, and gives its place to the next. */
-export async function releaseEntry(
+/** Ends a user's active entries and gives each place to the next. False if there were none. */
+export async function releaseEntries(
   tx: Transaction,
-  event: LockedEvent,
+  eventIds: string[],
   userId: string,
   status: 'cancelled' | 'removed',
 ): Promise<boolean> {
-  const released = (await queries.endEntry(tx, event.id, userId, status)) > 0;
-  if (released) {
-    await settlePlaces(tx, event);
+  const freedIds = await queries.endEntries(tx, eventIds, userId, status);
+  if (freedIds.length > 0) {
+    await settlePlaces(tx, await lockEvents(tx, freedIds));
   }
-  return released;
+  return freedIds.length > 0;
 }
 
 export async function joinEvent(
@@ -74,7 +82,7 @@ export async function joinEvent(
     rules.assertEntriesOpen(event, tx.now);
     rules.assertGenderAdmitted(event.genderCondition, gender);
     await queries.upsertEntry(tx, eventId, viewer.id);
-    await settlePlaces(tx, event, event.status === 'full' ? [] : [viewer.id]);
+    await settlePlaces(tx, [event], event.status === 'full' ? [] : [viewer.id]);
     return queries.selectEntry(tx, eventId, viewer.id);
   });
 }
@@ -86,7 +94,7 @@ export const cancelEntry = (
 ): Promise<Entry> =>
   changeEvent(context, viewer, eventId, async (tx, event) => {
     rules.assertEntriesOpen(event, tx.now);
-    await releaseEntry(tx, event, viewer.id, 'cancelled');
+    await releaseEntries(tx, [eventId], viewer.id, 'cancelled');
     return queries.selectEntry(tx, eventId, viewer.id);
   });
 
@@ -102,7 +110,7 @@ export const removeEntrant = (
     if (userId === viewer.id) {
       throw new Refusal('forbidden');
     }
-    if (await releaseEntry(tx, event, userId, 'removed')) {
+    if (await releaseEntries(tx, [id], userId, 'removed')) {
       await notify(tx, [userId], {
         kind: 'entrant-removed',
         subject: {eventId: id},

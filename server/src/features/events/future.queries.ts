@@ -1,29 +1,24 @@
-import sql, {empty, type Sql} from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Transaction} from '../../platform/database/database';
 
 /** For `events e`. */
 export const isAhead = (now: Date): Sql =>
   sql`e.state = 'open' and e.starts_at > ${now}`;
 
-/** Where the user holds or awaits a place, with one host or with any. */
-export async function lockFuturePlaces(
+/** All of one host's, so that a join under way is waited for, or else all the user's. */
+export const lockFutureEntered = (
   tx: Transaction,
   userId: string,
   hostId?: string,
-): Promise<string[]> {
-  const entered = (condition: Sql): Sql => sql`
-    select event_id from entries where user_id = ${userId} ${condition}`;
-  // Locked before the entries are read, so that a join under way is counted.
-  const locked = await tx.column<string>(sql`
+): Promise<string[]> =>
+  tx.column(sql`
     select e.id from events e
-    where ${isAhead(tx.now)}
-      and ${hostId ? sql`e.host_id = ${hostId}` : sql`e.id in (${entered(empty)})`}
+    where ${isAhead(tx.now)} and ${
+      hostId
+        ? sql`e.host_id = ${hostId}`
+        : sql`e.id in (select event_id from entries where user_id = ${userId})`
+    }
     order by e.id for no key update`);
-  return tx.column(
-    entered(sql`
-      and event_id = any(${locked}) and status in ('joined', 'waitlisted')`),
-  );
-}
 
 /** A tournament's event follows its tournament, and is left out. */
 export const lockFutureHosted = (

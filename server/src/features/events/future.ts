@@ -1,8 +1,8 @@
 import type {Transaction} from '../../platform/database/database';
-import {releaseEntry} from './entries';
-import {lockFutureHosted, lockFuturePlaces} from './future.queries';
-import {lockEvent} from './queries';
-import {callOffEvent} from './service';
+import {releaseEntries} from './entries';
+import {lockFutureEntered, lockFutureHosted} from './future.queries';
+import {lockEvents} from './queries';
+import {callOffEvents} from './service';
 
 /**
  * Cancels a user's entries to events that have not started, those of one host
@@ -13,9 +13,8 @@ export async function freeFuturePlaces(
   userId: string,
   hostId?: string,
 ): Promise<void> {
-  for (const id of await lockFuturePlaces(tx, userId, hostId)) {
-    await releaseEntry(tx, await lockEvent(tx, id), userId, 'cancelled');
-  }
+  const ids = await lockFutureEntered(tx, userId, hostId);
+  await releaseEntries(tx, ids, userId, 'cancelled');
 }
 
 /** The entrants are told, and given no reason. */
@@ -23,7 +22,6 @@ export async function callOffFutureEvents(
   tx: Transaction,
   hostId: string,
 ): Promise<void> {
-  for (const id of await lockFutureHosted(tx, hostId)) {
-    await callOffEvent(tx, await lockEvent(tx, id));
-  }
+  const ids = await lockFutureHosted(tx, hostId);
+  await callOffEvents(tx, await lockEvents(tx, ids));
 }

@@ -6,6 +6,7 @@ import {
   type EventSummary,
 } from '@hitoase/contract/events';
 import sql, {type Sql} from 'sql-template-tag';
+import {among} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {
@@ -92,12 +93,12 @@ export const updateEvent = (
 
 export const updateCancelled = (
   tx: Transaction,
-  id: string,
+  ids: string[],
   reason: string | null,
 ): Promise<number> =>
   tx.run(sql`
     update events set state = 'cancelled', cancel_reason = ${reason}
-    where id = ${id}`);
+    where id ${among(ids)}`);
 
 export async function replacePhotos(
   tx: Transaction,
@@ -135,17 +136,24 @@ export const selectEvent = (
       on team.id = e.host_team_id and team.owner_id = e.host_id
     where e.id = ${id} and ${seesEvent(viewer.id)}`);
 
+const locking = (ids: string[], now: Date): Sql => sql`
+  select e.id, e.host_id, e.tournament_id, e.joined_count, e.waitlist_count,
+    ${fieldColumns}, ${statusAt(now)}
+  from events e where e.id ${among(ids)} order by e.id for no key update`;
+
 export const lockEvent = (tx: Transaction, id: string): Promise<LockedEvent> =>
-  tx.one(sql`
-    select e.id, e.host_id, e.tournament_id, e.joined_count, e.waitlist_count,
-      ${fieldColumns}, ${statusAt(tx.now)}
-    from events e where e.id = ${id} for no key update`);
+  tx.one(locking([id], tx.now));
+
+export const lockEvents = (
+  tx: Transaction,
+  ids: string[],
+): Promise<LockedEvent[]> => tx.all(locking(ids, tx.now));
 
 export const selectCounts = (
   db: Queryable,
-  id: string,
+  ids: string[],
   now: Date,
-): Promise<EventCounts> =>
-  db.one(sql`
+): Promise<EventCounts[]> =>
+  db.all(sql`
     select e.id as event_id, e.joined_count, e.waitlist_count, ${statusAt(now)}
-    from events e where e.id = ${id}`);
+    from events e where e.id ${among(ids)}`);

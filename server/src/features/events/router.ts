@@ -1,4 +1,5 @@
 import {eventRoutes} from '@hitoase/contract/events';
+import {idsOf} from '../../platform/database/among';
 import {pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import {visibleEvent} from '../visibility/queries';
@@ -62,12 +63,19 @@ export function mountEvents({
 
   rooms.offer('event', {
     admits: visibleEvent,
-    greet: async id => ({counts: await selectCounts(db, id, clock.now())}),
+    async greet(id) {
+      const [counts] = await selectCounts(db, [id], clock.now());
+      return {counts};
+    },
   });
-  topics.on(countsChanged, async ({id}) => {
-    const room = {type: 'event', id} as const;
-    if (rooms.isWatched(room)) {
-      rooms.emit(room, 'event:counts', await selectCounts(db, id, clock.now()));
+  topics.onAll(countsChanged, async events => {
+    const ids = idsOf(events).filter(id =>
+      rooms.isWatched({type: 'event', id}),
+    );
+    if (ids.length > 0) {
+      for (const counts of await selectCounts(db, ids, clock.now())) {
+        rooms.emit({type: 'event', id: counts.eventId}, 'event:counts', counts);
+      }
     }
   });
   topics.on(detailsChanged, ({id}) =>

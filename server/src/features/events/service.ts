@@ -7,6 +7,7 @@ import {
 import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
 import {createOnce} from '../../platform/createOnce';
+import {idsOf} from '../../platform/database/among';
 import type {Transaction} from '../../platform/database/database';
 import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
@@ -14,7 +15,7 @@ import type {Viewer} from '../../platform/viewer';
 import {alertFavourites} from '../favourites/alerts';
 import {attachImages} from '../images/service';
 import type {NewNotification} from '../notifications/queries';
-import {notify} from '../notifications/service';
+import {notifyAll} from '../notifications/service';
 import {ownsTeam} from '../teams/queries';
 import {grantVarietyBadges} from './badges';
 import {countsChanged, settlePlaces} from './entries';
@@ -56,14 +57,17 @@ async function setPhotos(
 /** Tells everyone joined or waiting, except the host, whose doing it is. */
 async function tellEntrants(
   tx: Transaction,
-  {id, hostId, title}: queries.LockedEvent,
-  {words, ...notification}: NewNotification,
+  events: queries.LockedEvent[],
+  noticeOf: (event: queries.LockedEvent) => NewNotification,
 ): Promise<void> {
-  const entrants = await selectEntrantIds(tx, id, entrantStatuses);
-  await notify(
+  const entrantsOf = await selectEntrantIds(tx, idsOf(events), entrantStatuses);
+  await notifyAll(
     tx,
-    entrants.filter(userId => userId !== hostId),
-    {...notification, subject: {eventId: id}, words: {title, ...words}},
+    events.map(event => ({
+      ...noticeOf(event),
+      subject: {eventId: event.id},
+      userIds: entrantsOf(event.id).filter(userId => userId !== event.hostId),
+    })),
   );
 }
 
@@ -108,40 +112,41 @@ export const editEvent = (
 
     const changed = rules.noteworthyChanges(before, after);
     if (changed.length > 0) {
-      const {startsAt, endsAt, venueName, feeYen} = after;
-      await tellEntrants(tx, after, {
+      const {title, startsAt, endsAt, venueName, feeYen} = after;
+      await tellEntrants(tx, [after], () => ({
         kind: 'event-changed',
         fromUserId: viewer.id,
         words: {
           context: changed.join('-'),
+          title,
           span: {startsAt, endsAt},
           venueName,
           feeYen,
         },
-      });
+      }));
     }
-    await settlePlaces(tx, after);
+    await settlePlaces(tx, [after]);
     await grantVarietyBadges(tx, before, after);
     await detailsChanged.announce(tx, {id});
     return queries.selectEvent(tx, viewer, id, tx.now);
   });
 
-/** Cancels an event and tells its entrants, whose entries stay as they were. */
-export async function callOffEvent(
+/** Cancels events and tells their entrants, whose entries stay as they were. */
+export async function callOffEvents(
   tx: Transaction,
-  event: queries.LockedEvent,
+  events: queries.LockedEvent[],
   reason: string | null = null,
 ): Promise<void> {
-  const {id, startsAt} = event;
-  await queries.updateCancelled(tx, id, reason);
-  await tellEntrants(tx, event, {
+  await queries.updateCancelled(tx, idsOf(events), reason);
+  await tellEntrants(tx, events, ({hostId, title, startsAt}) => ({
     kind: 'event-cancelled',
     // Without the host's own words, the notice outlives their account.
-    fromUserId: reason ? event.hostId : null,
-    words: {startsAt, ...(reason && {context: 'reason', reason})},
-  });
-  await countsChanged.announce(tx, {id});
-  await detailsChanged.announce(tx, {id});
+    fromUserId: reason ? hostId : null,
+    words: {title, startsAt, ...(reason && {context: 'reason', reason})},
+  }));
+  const announcements = events.map(({id}) => ({id}));
+  await countsChanged.announceAll(tx, announcements);
+  await detailsChanged.announceAll(tx, announcements);
 }
 
 export const cancelEvent = (
@@ -152,6 +157,6 @@ export const cancelEvent = (
   changeEvent(context, viewer, id, async (tx, event) => {
     rules.assertHost(event, viewer.id);
     rules.assertChangeable(event);
-    await callOffEvent(tx, event, reason);
+    await callOffEvents(tx, [event], reason);
     return queries.selectEvent(tx, viewer, id, tx.now);
   });

@@ -1,7 +1,8 @@
 import {japanDay} from '@hitoase/contract/japanTime';
+import {idsOf} from '../../platform/database/among';
 import type {Database, Transaction} from '../../platform/database/database';
 import {grantBadges} from '../badges/service';
-import {notify} from '../notifications/service';
+import {notifyAll} from '../notifications/service';
 import {countsChanged} from './entries';
 import {selectEntrantIds} from './entries.queries';
 import {claimDueReminders, claimEnded, type SweptEvent} from './sweeps.queries';
@@ -10,14 +11,14 @@ import {claimDueReminders, claimEnded, type SweptEvent} from './sweeps.queries';
 async function sweep(
   db: Database,
   claim: (tx: Transaction) => Promise<SweptEvent[]>,
-  act: (tx: Transaction, event: SweptEvent) => Promise<unknown>,
+  act: (tx: Transaction, events: SweptEvent[]) => Promise<unknown>,
 ): Promise<void> {
   let claimed: number;
   do {
     claimed = await db.transaction(async tx => {
       const events = await claim(tx);
-      for (const event of events) {
-        await act(tx, event);
+      if (events.length > 0) {
+        await act(tx, events);
       }
       return events.length;
     });
@@ -25,19 +26,31 @@ async function sweep(
 }
 
 export const finishEndedEvents = (db: Database): Promise<void> =>
-  sweep(db, claimEnded, async (tx, {id, hostId}) => {
-    await grantBadges(tx, [hostId], 'events-hosted');
-    await countsChanged.announce(tx, {id});
+  sweep(db, claimEnded, async (tx, events) => {
+    await grantBadges(
+      tx,
+      events.map(({hostId}) => hostId),
+      'events-hosted',
+    );
+    await countsChanged.announceAll(
+      tx,
+      events.map(({id}) => ({id})),
+    );
   });
 
 export const sendReminders = (db: Database): Promise<void> =>
-  sweep(db, claimDueReminders, async (tx, {id, hostId, ...words}) =>
-    notify(tx, await selectEntrantIds(tx, id, ['joined']), {
-      kind: 'event-reminder',
-      subject: {eventId: id},
-      words,
-      fromUserId: hostId,
-      // A start that moves within its day reminds nobody twice.
-      onceKey: `${id}:${japanDay(words.startsAt)}`,
-    }),
-  );
+  sweep(db, claimDueReminders, async (tx, events) => {
+    const placedIn = await selectEntrantIds(tx, idsOf(events), ['joined']);
+    await notifyAll(
+      tx,
+      events.map(({id, hostId, ...words}) => ({
+        kind: 'event-reminder',
+        subject: {eventId: id},
+        words,
+        fromUserId: hostId,
+        // A start that moves within its day reminds nobody twice.
+        onceKey: `${id}:${japanDay(words.startsAt)}`,
+        userIds: placedIn(id),
+      })),
+    );
+  });

@@ -4,7 +4,12 @@ import type {
   TeamPreview,
 } from '@hitoase/contract/teams';
 import sql, {type Sql} from 'sql-template-tag';
-import type {Queryable, Transaction} from '../../platform/database/database';
+import {among} from '../../platform/database/among';
+import type {
+  Lookup,
+  Queryable,
+  Transaction,
+} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {likelyNamesakes} from '../accounts/nicknames.queries';
 import {personColumns, personFor, seesUser} from '../visibility/queries';
@@ -87,10 +92,11 @@ export const deleteInvite = (
 
 export const deleteInvites = (
   tx: Transaction,
-  teamId: string,
-): Promise<string[]> =>
-  tx.column(sql`
-    delete from team_invites where team_id = ${teamId} returning user_id`);
+  teamIds: string[],
+): Promise<Lookup> =>
+  tx.lookup(sql`
+    delete from team_invites where team_id ${among(teamIds)}
+    returning team_id, user_id`);
 
 export const insertLink = (
   tx: Transaction,
@@ -112,8 +118,11 @@ export const findLinkedTeam = (
     ${previewsFor(viewer, sql`team_links link`)}
       and link.token_hash = ${tokenHash} and link.expires_at > ${now}`);
 
-export const deleteLinks = (tx: Transaction, teamId: string): Promise<number> =>
-  tx.run(sql`delete from team_links where team_id = ${teamId}`);
+export const deleteLinks = (
+  tx: Transaction,
+  teamIds: string[],
+): Promise<number> =>
+  tx.run(sql`delete from team_links where team_id ${among(teamIds)}`);
 
 export const deleteExpiredLinks = (db: Queryable, now: Date): Promise<number> =>
   db.run(sql`delete from team_links where expires_at <= ${now}`);

@@ -118,7 +118,7 @@ export const revokeLinks = (
   id: string,
 ): Promise<void> =>
   asOwner(context, ownerId, id, async tx => {
-    await queries.deleteLinks(tx, id);
+    await queries.deleteLinks(tx, [id]);
   });
 
 export async function previewLink(

@@ -1,5 +1,10 @@
 import sql from 'sql-template-tag';
-import type {Queryable, Transaction} from '../../platform/database/database';
+import {among} from '../../platform/database/among';
+import type {
+  Lookup,
+  Queryable,
+  Transaction,
+} from '../../platform/database/database';
 import {seesUser} from '../visibility/queries';
 import {hasMember} from './queries';
 
@@ -44,15 +49,16 @@ export const insertMembership = (
       (select count(*) from memberships where team_id = ${teamId}) as member_count,
       (select count(*) from memberships where user_id = ${userId}) as team_count`);
 
-/** Ends in a 404 if none of them is a member. */
+/** Gives those who were members, by team. */
 export const deleteMemberships = (
   tx: Transaction,
-  teamId: string,
+  teamIds: string[],
   userIds: string[],
-): Promise<unknown> =>
-  tx.one(sql`
-    delete from memberships where team_id = ${teamId} and user_id = any(${userIds})
-    returning user_id`);
+): Promise<Lookup> =>
+  tx.lookup(sql`
+    delete from memberships
+    where team_id ${among(teamIds)} and user_id ${among(userIds)}
+    returning team_id, user_id`);
 
 export const insertRemoval = (
   tx: Transaction,
@@ -64,6 +70,7 @@ export const insertRemoval = (
 
 export const selectMemberIds = (
   db: Queryable,
-  teamId: string,
-): Promise<string[]> =>
-  db.column(sql`select user_id from memberships where team_id = ${teamId}`);
+  teamIds: string[],
+): Promise<Lookup> =>
+  db.lookup(sql`
+    select team_id, user_id from memberships where team_id ${among(teamIds)}`);

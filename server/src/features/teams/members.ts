@@ -1,14 +1,21 @@
 import type {TeamAndUser} from '@hitoase/contract/teams';
 import type {Context} from '../../platform/context';
+import {idsOf} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {accessChanged} from '../../platform/realtime/rooms';
 import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
 import {grantBadges} from '../badges/service';
 import {deleteChatMembers, insertTeamChatMember} from '../chat/members.queries';
-import {notify} from '../notifications/service';
+import {notify, notifyAll} from '../notifications/service';
 import * as queries from './members.queries';
-import {lockTeam, selectOwner, updateOwner, type LockedTeam} from './queries';
+import {
+  lockTeam,
+  selectOwner,
+  updateOwners,
+  type Handover,
+  type LockedTeam,
+} from './queries';
 
 /** Their ids fit in one announcement. */
 const MEMBERS_MAX = 200;
@@ -66,17 +73,37 @@ export async function addMember(
   await teamChanged.announce(tx, {id: teamId});
 }
 
-/** Takes people out of the team and its chat, on all their devices at once. */
+/**
+ * Takes people out of these teams and their chats, on all their devices at
+ * once. Ends in a 404 if a team has none of them.
+ */
 export async function dropMembers(
   tx: Transaction,
-  {id, conversationId}: LockedTeam,
+  teams: LockedTeam[],
   userIds: string[],
 ): Promise<void> {
-  await queries.deleteMemberships(tx, id, userIds);
-  await deleteChatMembers(tx, conversationId, userIds);
-  await membersDropped.announce(tx, {id, conversationId, userIds});
-  await accessChanged.announce(tx, {type: 'conversation', id: conversationId});
-  await teamChanged.announce(tx, {id});
+  const leaversOf = await queries.deleteMemberships(tx, idsOf(teams), userIds);
+  if (teams.some(({id}) => leaversOf(id).length === 0)) {
+    throw new Refusal('not-found');
+  }
+  const chatIds = teams.map(({conversationId}) => conversationId);
+  await deleteChatMembers(tx, chatIds, userIds);
+  await membersDropped.announceAll(
+    tx,
+    teams.map(({id, conversationId}) => ({
+      id,
+      conversationId,
+      userIds: leaversOf(id),
+    })),
+  );
+  await accessChanged.announceAll(
+    tx,
+    chatIds.map(id => ({type: 'conversation', id})),
+  );
+  await teamChanged.announceAll(
+    tx,
+    teams.map(({id}) => ({id})),
+  );
 }
 
 export const leaveTeam = (
@@ -88,7 +115,7 @@ export const leaveTeam = (
     if (team.ownerId === userId) {
       throw new Refusal('owner-cannot-leave');
     }
-    await dropMembers(tx, team, [userId]);
+    await dropMembers(tx, [team], [userId]);
   });
 
 export const removeMember = (
@@ -97,7 +124,7 @@ export const removeMember = (
   {id, userId}: TeamAndUser,
 ): Promise<void> =>
   asOwner(context, ownerId, id, async (tx, team) => {
-    await dropMembers(tx, team, [userId]);
+    await dropMembers(tx, [team], [userId]);
     await queries.insertRemoval(tx, id, userId);
     await notify(tx, [userId], {
       kind: 'team-removed',
@@ -105,18 +132,24 @@ export const removeMember = (
     });
   });
 
-export async function handTeamTo(
+export async function handOver(
   tx: Transaction,
-  {id, name}: LockedTeam,
-  userId: string,
+  teams: Handover[],
 ): Promise<void> {
-  await updateOwner(tx, id, userId);
-  await teamChanged.announce(tx, {id});
-  await notify(tx, [userId], {
-    kind: 'team-transferred',
-    subject: {teamId: id},
-    words: {team: name},
-  });
+  await updateOwners(tx, teams);
+  await teamChanged.announceAll(
+    tx,
+    teams.map(({id}) => ({id})),
+  );
+  await notifyAll(
+    tx,
+    teams.map(({id, name, heirId}) => ({
+      kind: 'team-transferred',
+      subject: {teamId: id},
+      words: {team: name},
+      userIds: [heirId],
+    })),
+  );
 }
 
 export const transferTeam = (
@@ -130,6 +163,6 @@ export const transferTeam = (
       throw new Refusal('not-found');
     }
     if (userId !== ownerId) {
-      await handTeamTo(tx, team, userId);
+      await handOver(tx, [{...team, heirId: userId}]);
     }
   });

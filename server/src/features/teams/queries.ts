@@ -1,5 +1,6 @@
 import type {Team, TeamDetail, TeamFields} from '@hitoase/contract/teams';
 import sql, {type Sql} from 'sql-template-tag';
+import {among, idsOf} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {imageFor, personColumns, seesUser} from '../visibility/queries';
@@ -11,8 +12,16 @@ export interface LockedTeam extends Pick<
   photoId: string | null;
 }
 
+export interface Handover extends LockedTeam {
+  heirId: string;
+}
+
 const conversationId = sql`
   (select id from conversations where team_id = t.id) as conversation_id`;
+
+/** The columns of a `LockedTeam`, for `teams t`. */
+export const lockedColumns = sql`
+  t.id, t.owner_id, t.name, t.photo_id, ${conversationId}`;
 
 /** For `teams t`. */
 export const hasMember = (userId: Sql | string): Sql => sql`
@@ -45,22 +54,28 @@ export const updateTeam = (
       photo_id = ${photoId === undefined ? sql`photo_id` : photoId}
     where id = ${id}`);
 
-export const updateOwner = (
+export const updateOwners = (
   tx: Transaction,
-  id: string,
-  userId: string,
+  teams: Handover[],
 ): Promise<number> =>
-  tx.run(sql`update teams set owner_id = ${userId} where id = ${id}`);
-
-export const keepOnlyName = (tx: Transaction, id: string): Promise<number> =>
   tx.run(sql`
-    with removals as (delete from team_removals where team_id = ${id})
-    update teams set owner_id = null, photo_id = null where id = ${id}`);
+    update teams set owner_id = heir_id
+    from unnest(${idsOf(teams)}::uuid[], ${teams.map(({heirId}) => heirId)}::uuid[])
+      handover (team_id, heir_id)
+    where id = team_id`);
+
+export const keepOnlyNames = (
+  tx: Transaction,
+  ids: string[],
+): Promise<number> =>
+  tx.run(sql`
+    with removals as (delete from team_removals where team_id ${among(ids)})
+    update teams set owner_id = null, photo_id = null where id ${among(ids)}`);
 
 /** Every change to a team, its members or its invites holds this lock. */
 export const lockTeam = (tx: Transaction, id: string): Promise<LockedTeam> =>
   tx.one(sql`
-    select t.id, t.owner_id, t.name, t.photo_id, ${conversationId} from teams t
+    select ${lockedColumns} from teams t
     where t.id = ${id} and t.owner_id is not null for no key update`);
 
 export const selectTeam = (

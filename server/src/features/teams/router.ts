@@ -1,4 +1,5 @@
 import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
+import {idsOf} from '../../platform/database/among';
 import {onlyPage} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import * as invites from './invites';
@@ -76,9 +77,12 @@ export function mountTeams(platform: Platform): void {
   );
   mountInvites(platform);
 
-  topics.on(members.teamChanged, async ({id, inviteeIds = []}) => {
-    const userIds = inviteeIds.concat(await selectMemberIds(context.db, id));
-    sockets.emitToUsers(userIds, 'team:changed', {teamId: id});
+  topics.onAll(members.teamChanged, async teams => {
+    const membersOf = await selectMemberIds(context.db, idsOf(teams));
+    for (const {id, inviteeIds = []} of teams) {
+      const userIds = inviteeIds.concat(membersOf(id));
+      sockets.emitToUsers(userIds, 'team:changed', {teamId: id});
+    }
   });
   topics.on(members.membersDropped, ({id: teamId, conversationId, userIds}) =>
     sockets.emitToUsers(userIds, 'membership:removed', {

@@ -2,11 +2,12 @@ import type {Input} from '@hitoase/contract/route';
 import type {TeamDetail, TeamFields, teamRoutes} from '@hitoase/contract/teams';
 import type {Context} from '../../platform/context';
 import {createOnce} from '../../platform/createOnce';
+import {idsOf} from '../../platform/database/among';
 import type {Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
-import {deleteTeamChat, insertTeamChat} from '../chat/members.queries';
+import {deleteTeamChats, insertTeamChat} from '../chat/members.queries';
 import {attachImages} from '../images/service';
-import {notify} from '../notifications/service';
+import {notifyAll} from '../notifications/service';
 import {deleteInvites, deleteLinks} from './invites.queries';
 import {addMember, dropMembers, teamChanged} from './members';
 import {selectMemberIds} from './members.queries';
@@ -38,21 +39,28 @@ export async function editTeam(
   await teamChanged.announce(tx, {id});
 }
 
-/** Erases the team's members, invites and chat. Past results keep its name. */
-export async function closeTeam(
+/** Erases the teams' members, invites and chats. Past results keep their names. */
+export async function closeTeams(
   tx: Transaction,
-  team: queries.LockedTeam,
+  teams: queries.LockedTeam[],
 ): Promise<void> {
-  const {id, ownerId, name} = team;
-  const memberIds = await selectMemberIds(tx, id);
-  await dropMembers(tx, team, memberIds);
-  await teamChanged.announce(tx, {id, inviteeIds: await deleteInvites(tx, id)});
-  await deleteLinks(tx, id);
-  await deleteTeamChat(tx, id);
-  await queries.keepOnlyName(tx, id);
-  await notify(
+  const ids = idsOf(teams);
+  const membersOf = await selectMemberIds(tx, ids);
+  await dropMembers(tx, teams, ids.flatMap(membersOf));
+  const inviteesOf = await deleteInvites(tx, ids);
+  await teamChanged.announceAll(
     tx,
-    memberIds.filter(userId => userId !== ownerId),
-    {kind: 'team-deleted', words: {team: name}},
+    ids.map(id => ({id, inviteeIds: inviteesOf(id)})),
+  );
+  await deleteLinks(tx, ids);
+  await deleteTeamChats(tx, ids);
+  await queries.keepOnlyNames(tx, ids);
+  await notifyAll(
+    tx,
+    teams.map(({id, ownerId, name}) => ({
+      kind: 'team-deleted',
+      words: {team: name},
+      userIds: membersOf(id).filter(userId => userId !== ownerId),
+    })),
   );
 }

@@ -1,28 +1,43 @@
-import type {TournamentState} from '@hitoase/contract/tournaments';
 import type {Transaction} from '../../platform/database/database';
+import type {Measure} from '../badges/measures.queries';
 import {grantBadges} from '../badges/service';
-import {selectMembers, selectOrganiser} from './queries';
+import {selectOrganiserIds, selectPlayers, type Lineup} from './queries';
+import type {Step} from './rules/changes';
 import {acceptedOf} from './rules/entries';
+
+async function grantToPlayers(
+  tx: Transaction,
+  lineups: Lineup[],
+  deed: Measure,
+): Promise<void> {
+  if (lineups.length > 0) {
+    const playersOf = await selectPlayers(tx, lineups);
+    await grantBadges(tx, lineups.flatMap(playersOf), deed);
+  }
+}
 
 /** Only the draw and the finish cost a query; other results cost none. */
 export async function grantTournamentBadges(
   tx: Transaction,
-  before: TournamentState,
-  after: TournamentState,
+  steps: Step[],
 ): Promise<void> {
-  const {id, status, drawRevision, championTeamId} = after;
-  const playersOf = async (teamIds: string[]): Promise<string[]> =>
-    (await selectMembers(tx, id, teamIds)).map(({userId}) => userId);
-
-  if (drawRevision && !before.drawRevision) {
-    const teamIds = acceptedOf(after).map(({teamId}) => teamId);
-    await grantBadges(tx, await playersOf(teamIds), 'team-drawn');
-  }
-  if (championTeamId && championTeamId !== before.championTeamId) {
-    await grantBadges(tx, await playersOf([championTeamId]), 'tournament-won');
-  }
-  if (status === 'finished' && before.status !== status) {
-    const {organiserId} = await selectOrganiser(tx, id);
-    await grantBadges(tx, [organiserId], 'tournament-finished');
+  const drawn = steps.flatMap(({before, after}) =>
+    after.drawRevision && !before.drawRevision
+      ? {id: after.id, teamIds: acceptedOf(after).map(({teamId}) => teamId)}
+      : [],
+  );
+  const champions = steps.flatMap(({before, after: {id, championTeamId}}) =>
+    championTeamId && championTeamId !== before.championTeamId
+      ? {id, teamIds: [championTeamId]}
+      : [],
+  );
+  const finishedIds = steps.flatMap(({before, after: {id, status}}) =>
+    status === 'finished' && before.status !== status ? id : [],
+  );
+  await grantToPlayers(tx, drawn, 'team-drawn');
+  await grantToPlayers(tx, champions, 'tournament-won');
+  if (finishedIds.length > 0) {
+    const organiserIds = await selectOrganiserIds(tx, finishedIds);
+    await grantBadges(tx, organiserIds, 'tournament-finished');
   }
 }

@@ -30,12 +30,15 @@ export async function dropUndrawnEntries(
   );
 }
 
-/** Its results stay, and its remaining matches go to its opponents. */
+/** Their results stay, and their remaining matches go to their opponents. */
 export const forfeitRunning = (
   tx: Transaction,
-  teamId: string,
+  teamIds: string[],
 ): Promise<void> =>
-  reviseTournamentsOf(tx, teamId, state => {
-    const entry = acceptedOf(state).find(other => other.teamId === teamId);
-    return entry && state.status === 'running' ? withdraw(state, entry) : state;
-  });
+  reviseTournamentsOf(tx, teamIds, state =>
+    state.status === 'running'
+      ? acceptedOf(state)
+          .filter(({teamId}) => teamIds.includes(teamId))
+          .reduce(withdraw, state)
+      : state,
+  );

@@ -7,6 +7,7 @@ import type {
   TournamentSummary,
 } from '@hitoase/contract/tournaments';
 import sql, {empty, type Sql} from 'sql-template-tag';
+import {among} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
 import type {Admission} from '../../platform/queries';
@@ -40,14 +41,15 @@ export const lockTournamentOfMatch: Lock = (tx, userId, matchId) =>
     sql`${visibleTournament(userId, ofMatch(matchId))} for no key update of t`,
   );
 
-export const lockTournamentsOfTeam = (
+export const lockTournamentsOfTeams = (
   tx: Transaction,
-  teamId: string,
+  teamIds: string[],
 ): Promise<string[]> =>
   tx.column(sql`
-    select t.id from tournaments t join team_entries n on n.tournament_id = t.id
-    where n.team_id = ${teamId} and t.status in ('entry', 'running')
-    order by t.id for no key update of t`);
+    select id from tournaments
+    where status in ('entry', 'running') and id in (
+      select tournament_id from team_entries where team_id ${among(teamIds)})
+    order by id for no key update`);
 
 /** Taken before a tournament's lock, as renaming and deleting a team do. */
 export const lockOwnTeam = (
@@ -59,23 +61,35 @@ export const lockOwnTeam = (
     select id, name, sport from teams
     where id = ${teamId} and owner_id = ${ownerId} for share`);
 
-/** Those of the teams' members who can see the tournament. */
-export const selectMembers = (
-  db: Queryable,
-  id: string,
-  teamIds: string[],
-): Promise<Array<{teamId: string; userId: string}>> =>
-  db.all(sql`
-    select m.team_id, m.user_id from memberships m, events e
-    where m.team_id = any(${teamIds}) and e.tournament_id = ${id}
-      and ${seesEvent(sql`m.user_id`)}`);
+/** Some of the teams in one tournament. */
+export interface Lineup {
+  id: string;
+  teamIds: string[];
+}
 
-export const selectOrganiser = (
+/** For each of these, those of the teams' members who can see the tournament. */
+export async function selectPlayers(
   db: Queryable,
-  id: string,
-): Promise<{organiserId: string | null}> =>
-  db.one(sql`
-    select host_id as organiser_id from events where tournament_id = ${id}`);
+  lineups: Lineup[],
+): Promise<(lineup: Lineup) => string[]> {
+  const pairs = lineups.flatMap(({id, teamIds}) =>
+    teamIds.map(team => ({tournament: id, team})),
+  );
+  const membersOf = await db.lookup(sql`
+    select distinct concat(tournament, team), unnest(array(
+      select m.user_id from memberships m, events e
+      where m.team_id = team and e.tournament_id = tournament
+        and ${seesEvent(sql`m.user_id`)}))
+    from json_to_recordset(${JSON.stringify(pairs)})
+      as pair (tournament uuid, team uuid)`);
+  return ({id, teamIds}) => teamIds.flatMap(teamId => membersOf(id + teamId));
+}
+
+export const selectOrganiserIds = (
+  db: Queryable,
+  ids: string[],
+): Promise<Array<string | null>> =>
+  db.column(sql`select host_id from events where tournament_id ${among(ids)}`);
 
 export const insertTournament = (
   tx: Transaction,
@@ -90,11 +104,13 @@ export function selectLive(
   userId: string,
   {region, sport}: Input<typeof tournamentRoutes.live>,
 ): Promise<TournamentSummary[]> {
-  // The conditions on `e` that always hold let a rare filter use its index.
+  // These always hold. They let a rare filter use its index, but without a
+  // filter they lead PostgreSQL away from the index of running tournaments.
+  const indexed = sql`and e.state = 'open' and e.for_teams and e.nights in (0, 1, 2)`;
   const latest = (wanted: Sql): Sql => sql`(
     select t.id from ${withEvent}
     where t.status = 'running' and ${seesEvent(userId)} and ${wanted}
-      and e.state = 'open' and e.for_teams and e.nights in (0, 1, 2)
+      ${region || sport ? indexed : empty}
       ${sport ? sql`and e.sport = ${sport}` : empty}
     order by t.changed_at desc limit 10)`;
   const mine = sql`t.id = any(array(table mine))`;

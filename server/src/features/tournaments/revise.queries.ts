@@ -1,12 +1,9 @@
-// The writes here need the tournament's row locked first.
-import type {Match} from '@hitoase/contract/matches';
-import type {
-  TournamentChange,
-  TournamentState,
-} from '@hitoase/contract/tournaments';
-import sql, {empty} from 'sql-template-tag';
+// The writes here need the tournaments' rows locked first. Each update names
+// its ids outright too, as PostgreSQL plans for 100 rows from any JSON.
+import sql, {type Sql} from 'sql-template-tag';
+import {among, idsOf} from '../../platform/database/among';
 import type {Transaction} from '../../platform/database/database';
-import type {HistoryLine} from './rules/changes';
+import {historyBetween, type Step} from './rules/changes';
 import {acceptedOf} from './rules/entries';
 
 const eventStates = {
@@ -16,43 +13,75 @@ const eventStates = {
   cancelled: 'cancelled',
 };
 
-export const updateTournament = (
-  tx: Transaction,
-  state: TournamentState,
-  {revision, entries, standings}: TournamentChange,
-): Promise<number> =>
-  tx.run(sql`
-    update tournaments set format = ${state.format}, status = ${state.status},
-      match_minutes = ${state.matchMinutes},
-      draw_revision = ${state.drawRevision},
-      champion_team_id = ${state.championTeamId},
-      ${entries ? sql`details_revision = ${revision},` : empty}
-      ${standings ? sql`standings = ${JSON.stringify(standings)}, standings_revision = ${revision},` : empty}
-      revision = ${revision}, changed_at = ${tx.now}
-    where id = ${state.id}`);
+const amongRevised = (steps: Step[]): Sql =>
+  among(steps.map(({after}) => after.id));
 
-export const updateLinkedEvent = (
+export function updateTournaments(
   tx: Transaction,
-  state: TournamentState,
-): Promise<number> =>
-  tx.run(sql`
-    update events set title = ${state.name}, sport = ${state.sport},
-      starts_at = ${state.startsAt}, ends_at = ${state.endsAt},
-      venue_name = ${state.venue}, lat = ${state.lat}, lng = ${state.lng},
-      region = ${state.region}, capacity = ${state.maxTeams},
-      joined_count = ${acceptedOf(state).length},
-      state = ${eventStates[state.status]}
-    where id = ${state.eventId}`);
+  steps: Step[],
+): Promise<number> {
+  const rows = steps.map(({after, change}) => ({
+    id: after.id,
+    format: after.format,
+    status: after.status,
+    match_minutes: after.matchMinutes,
+    champion_team_id: after.championTeamId,
+    standings: change.standings,
+    revision: after.revision,
+    draw_revision: after.drawRevision,
+    details_revision: change.entries && after.revision,
+    standings_revision: change.standings && after.revision,
+  }));
+  return tx.run(sql`
+    update tournaments t set format = next.format, status = next.status,
+      match_minutes = next.match_minutes,
+      champion_team_id = next.champion_team_id,
+      standings = coalesce(next.standings, t.standings),
+      revision = next.revision, draw_revision = next.draw_revision,
+      details_revision = coalesce(next.details_revision, t.details_revision),
+      standings_revision = coalesce(next.standings_revision, t.standings_revision),
+      changed_at = ${tx.now}
+    from json_populate_recordset(null::tournaments, ${JSON.stringify(rows)}) next
+    where t.id = next.id and t.id ${amongRevised(steps)}`);
+}
 
-export const replaceEntries = (
+export function updateLinkedEvents(
   tx: Transaction,
-  {id, entries}: TournamentState,
-): Promise<number> =>
-  tx.run(sql`
+  steps: Step[],
+): Promise<number> {
+  const rows = steps.map(({after}) => ({
+    id: after.eventId,
+    title: after.name,
+    sport: after.sport,
+    starts_at: after.startsAt,
+    ends_at: after.endsAt,
+    venue_name: after.venue,
+    lat: after.lat,
+    lng: after.lng,
+    region: after.region,
+    capacity: after.maxTeams,
+    joined_count: acceptedOf(after).length,
+    state: eventStates[after.status],
+  }));
+  return tx.run(sql`
+    update events e set title = next.title, sport = next.sport,
+      starts_at = next.starts_at, ends_at = next.ends_at,
+      venue_name = next.venue_name, lat = next.lat, lng = next.lng,
+      region = next.region, capacity = next.capacity,
+      joined_count = next.joined_count, state = next.state
+    from json_populate_recordset(null::events, ${JSON.stringify(rows)}) next
+    where e.id = next.id and e.id ${among(idsOf(rows))}`);
+}
+
+export function replaceEntries(
+  tx: Transaction,
+  steps: Step[],
+): Promise<number> {
+  const entries = steps.flatMap(({after}) => after.entries);
+  return tx.run(sql`
     with gone as (
       delete from team_entries
-      where tournament_id = ${id}
-        and id <> all(${entries.map(entry => entry.id)}))
+      where tournament_id ${amongRevised(steps)} and id <> all(${idsOf(entries)}))
     insert into team_entries as kept
       (id, tournament_id, team_id, status, seed, withdrawn)
     select * from json_to_recordset(${JSON.stringify(entries)}) as entry (
@@ -63,27 +92,36 @@ export const replaceEntries = (
       withdrawn = excluded.withdrawn
     where (kept.status, kept.seed, kept.withdrawn)
       is distinct from (excluded.status, excluded.seed, excluded.withdrawn)`);
+}
 
-export const deleteMatches = (tx: Transaction, id: string): Promise<number> =>
-  tx.run(sql`delete from matches where tournament_id = ${id}`);
-
-export const upsertMatches = (
+export const deleteMatches = (
   tx: Transaction,
-  revision: number,
-  matches: Match[],
-  history: HistoryLine[],
+  steps: Step[],
 ): Promise<number> =>
-  tx.run(sql`
+  tx.run(sql`delete from matches where tournament_id ${amongRevised(steps)}`);
+
+export function upsertMatches(tx: Transaction, steps: Step[]): Promise<number> {
+  const history = steps.flatMap(({before, after}) =>
+    historyBetween(before, after).map(line => ({
+      ...line,
+      revision: after.revision,
+    })),
+  );
+  const changed = steps.flatMap(({change: {revision, matches = []}}) =>
+    matches.map(match => ({...match, revision})),
+  );
+  return tx.run(sql`
     with logged as (
       insert into match_changes (match_id, revision, kind, match, created_at)
-      select (match ->> 'id')::uuid, ${revision}, kind, match, ${tx.now}
+      select (match ->> 'id')::uuid, revision, kind, match, ${tx.now}
       from json_to_recordset(${JSON.stringify(history)})
-        as line (kind text, match json))
+        as line (revision integer, kind text, match json))
     insert into matches (revision, id, tournament_id, round, position, number,
       home_team_id, away_team_id, outcome, home_score, away_score, shootout,
       winner_team_id, entered_at, starts_at, court, version)
-    select ${revision}, * from json_to_recordset(${JSON.stringify(matches)})
-      as match (id uuid, "tournamentId" uuid, round integer, position integer,
+    select * from json_to_recordset(${JSON.stringify(changed)})
+      as match (revision integer,
+        id uuid, "tournamentId" uuid, round integer, position integer,
         number integer, "homeTeamId" uuid, "awayTeamId" uuid, outcome text,
         "homeScore" integer, "awayScore" integer, shootout json,
         "winnerTeamId" uuid, "enteredAt" timestamptz, "startsAt" timestamptz,
@@ -95,3 +133,4 @@ export const upsertMatches = (
       shootout = excluded.shootout, winner_team_id = excluded.winner_team_id,
       entered_at = excluded.entered_at, starts_at = excluded.starts_at,
       court = excluded.court, version = excluded.version`);
+}

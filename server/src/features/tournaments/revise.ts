@@ -8,78 +8,103 @@ import {detailsChanged} from '../events/service';
 import {notifyAll} from '../notifications/service';
 import {grantTournamentBadges} from './badges';
 import {tournamentRevised} from './feed';
-import {lockTournamentsOfTeam, selectMembers} from './queries';
+import {lockTournamentsOfTeams, selectPlayers} from './queries';
 import * as queries from './revise.queries';
-import {changeBetween, historyBetween} from './rules/changes';
+import {changeBetween, type Step} from './rules/changes';
 import {newsBetween} from './rules/news';
 import {nextRevision} from './rules/settle';
-import {selectState} from './state.queries';
+import {selectStates} from './state.queries';
 
 async function tellTeams(
   tx: Transaction,
-  before: TournamentState,
-  after: TournamentState,
+  steps: Step[],
   authorId?: string,
 ): Promise<void> {
-  const news = newsBetween(before, after);
-  const members = await selectMembers(
-    tx,
-    after.id,
-    news.flatMap(({teamIds}) => teamIds),
+  const news = steps.flatMap(({before, after}) =>
+    newsBetween(before, after).map(item => ({
+      ...item,
+      id: after.id,
+      name: after.name,
+    })),
   );
+  const playersOf = await selectPlayers(tx, news);
   await notifyAll(
     tx,
-    news.map(({kind, teamIds, words}) => ({
+    news.map(({id, name, kind, teamIds, words}) => ({
       kind,
-      subject: {tournamentId: after.id},
-      words: {...words, name: after.name},
-      userIds: members
-        .filter(({teamId}) => teamIds.includes(teamId))
-        .map(({userId}) => userId)
-        .filter(userId => userId !== authorId),
+      subject: {tournamentId: id},
+      words: {...words, name},
+      userIds: playersOf({id, teamIds}).filter(userId => userId !== authorId),
     })),
   );
 }
 
+async function storeDetails(tx: Transaction, steps: Step[]): Promise<void> {
+  const eventOf = ({after}: Step): {id: string} => ({id: after.eventId});
+  await queries.replaceEntries(tx, steps);
+  await queries.updateLinkedEvents(tx, steps);
+  await countsChanged.announceAll(tx, steps.map(eventOf));
+  // Of a change to the entries, the event's card shows only the count.
+  await detailsChanged.announceAll(
+    tx,
+    steps
+      .filter(({before, after}) => after.entries === before.entries)
+      .map(eventOf),
+  );
+}
+
 /**
- * The one way a tournament changes. Given a locked tournament and what a rule
- * made of it, stores the next revision, pushes it and tells the teams, all but
- * the change's author.
+ * The one way tournaments change. Stores their next revisions, pushes them and
+ * tells the teams, all but the change's author.
  */
+async function takeSteps(
+  tx: Transaction,
+  proposed: Step[],
+  authorId?: string,
+): Promise<void> {
+  const steps = proposed.filter(({before, after}) => after !== before);
+  if (steps.length === 0) {
+    return;
+  }
+  const detailed = steps.filter(({change}) => change.entries);
+  const undrawn = steps.filter(
+    ({before, after}) => before.drawRevision && !after.drawRevision,
+  );
+  const played = steps.filter(({change}) => change.matches?.length);
+
+  await queries.updateTournaments(tx, steps);
+  if (detailed.length > 0) {
+    await storeDetails(tx, detailed);
+  }
+  if (undrawn.length > 0) {
+    await queries.deleteMatches(tx, undrawn);
+  }
+  if (played.length > 0) {
+    await queries.upsertMatches(tx, played);
+  }
+  await tournamentRevised.announceAll(
+    tx,
+    steps.map(({after: {id, revision}}) => ({id, revision})),
+  );
+  await tellTeams(tx, steps, authorId);
+  await grantTournamentBadges(tx, steps);
+}
+
+function stepTo(before: TournamentState, wanted: TournamentState): Step {
+  const after = nextRevision(before, wanted);
+  return {before, after, change: changeBetween(before, after)};
+}
+
+/** Takes a locked tournament and what a rule made of it. */
 export async function revise(
   tx: Transaction,
   before: TournamentState,
   wanted: TournamentState,
   authorId?: string,
 ): Promise<TournamentChange> {
-  const after = nextRevision(before, wanted);
-  const change = changeBetween(before, after);
-  if (after === before) {
-    return change;
-  }
-  const {id, revision} = after;
-
-  await queries.updateTournament(tx, after, change);
-  if (change.entries) {
-    await queries.replaceEntries(tx, after);
-    await queries.updateLinkedEvent(tx, after);
-    await countsChanged.announce(tx, {id: after.eventId});
-    // Of a change to the entries, the event's card shows only the count.
-    if (after.entries === before.entries) {
-      await detailsChanged.announce(tx, {id: after.eventId});
-    }
-  }
-  if (before.drawRevision && !after.drawRevision) {
-    await queries.deleteMatches(tx, id);
-  }
-  if (change.matches?.length) {
-    const history = historyBetween(before, after);
-    await queries.upsertMatches(tx, revision, change.matches, history);
-  }
-  await tournamentRevised.announce(tx, {id, revision});
-  await tellTeams(tx, before, after, authorId);
-  await grantTournamentBadges(tx, before, after);
-  return change;
+  const step = stepTo(before, wanted);
+  await takeSteps(tx, [step], authorId);
+  return step.change;
 }
 
 /** Applies one rule to each of these locked tournaments. */
@@ -88,15 +113,18 @@ export async function reviseEach(
   ids: string[],
   rule: (state: TournamentState) => TournamentState,
 ): Promise<void> {
-  for (const id of ids) {
-    const state = await selectState(tx, id);
-    await revise(tx, state, rule(state));
+  if (ids.length > 0) {
+    const states = await selectStates(tx, ids);
+    await takeSteps(
+      tx,
+      states.map(state => stepTo(state, rule(state))),
+    );
   }
 }
 
 export const reviseTournamentsOf = async (
   tx: Transaction,
-  teamId: string,
+  teamIds: string[],
   rule: (state: TournamentState) => TournamentState,
 ): Promise<void> =>
-  reviseEach(tx, await lockTournamentsOfTeam(tx, teamId), rule);
+  reviseEach(tx, await lockTournamentsOfTeams(tx, teamIds), rule);

@@ -5,6 +5,7 @@ import type {
   TournamentState,
 } from '@hitoase/contract/tournaments';
 import sql, {type Sql} from 'sql-template-tag';
+import {among} from '../../platform/database/among';
 import type {Queryable} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {imageFor, personFor, seesEvent} from '../visibility/queries';
@@ -43,14 +44,19 @@ const matchesSince = (revision: number): Sql => sql`
 const stateColumns = (since: number): Sql => sql`
   ${detailColumns}, t.revision, t.standings, ${matchesSince(since)}`;
 
+const statesOf = (ids: string[], since = 0): Sql =>
+  sql`select ${stateColumns(since)} from ${withEvent} where t.id ${among(ids)}`;
+
 export const selectState = (
   db: Queryable,
   id: string,
-  since = 0,
-): Promise<TournamentState> =>
-  db.one(
-    sql`select ${stateColumns(since)} from ${withEvent} where t.id = ${id}`,
-  );
+  since?: number,
+): Promise<TournamentState> => db.one(statesOf([id], since));
+
+export const selectStates = (
+  db: Queryable,
+  ids: string[],
+): Promise<TournamentState[]> => db.all(statesOf(ids));
 
 export const selectTournament = (
   db: Queryable,

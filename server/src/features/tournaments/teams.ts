@@ -73,17 +73,22 @@ export const takeTeamOut = (
     return revise(tx, state, rule(state, entry), viewer.id);
   });
 
-/** Takes a team out of those not yet drawn, and refuses while it plays in one. */
-export const withdrawDeletedTeam = (
+/** Takes teams out of those not yet drawn, and refuses while one plays in any. */
+export const withdrawDeletedTeams = (
   tx: Transaction,
-  teamId: string,
+  teamIds: string[],
 ): Promise<void> =>
-  reviseTournamentsOf(tx, teamId, state => {
-    const entry = state.entries.find(other => other.teamId === teamId);
-    if (state.status === 'running' && entry?.seed && !entry.withdrawn) {
+  reviseTournamentsOf(tx, teamIds, state => {
+    const playing = state.entries.some(
+      ({teamId, seed, withdrawn}) =>
+        teamIds.includes(teamId) && seed && !withdrawn,
+    );
+    if (state.status === 'running' && playing) {
       throw new Refusal('team-in-tournament', {words: {name: state.name}});
     }
-    return state.status === 'entry' ? withoutTeam(state, teamId) : state;
+    return state.status === 'entry'
+      ? teamIds.reduce(withoutTeam, state)
+      : state;
   });
 
 /** Sends the entries again, which by now read the team's new name. */
@@ -91,7 +96,7 @@ export const announceTeamName = (
   tx: Transaction,
   teamId: string,
 ): Promise<void> =>
-  reviseTournamentsOf(tx, teamId, state => ({
+  reviseTournamentsOf(tx, [teamId], state => ({
     ...state,
     entries: [...state.entries],
   }));

@@ -3,6 +3,9 @@ import sql, {type Sql} from 'sql-template-tag';
 import type {Clock} from '../clock';
 import {Refusal} from '../refusal';
 
+/** The ids that belong to another, such as the members of a team. */
+export type Lookup = (id: string) => string[];
+
 /** Runs plain SQL. Rows come with camelCase keys and ISO 8601 times. */
 export interface Queryable {
   all<Row>(query: Sql): Promise<Row[]>;
@@ -11,6 +14,8 @@ export interface Queryable {
   one<Row>(query: Sql): Promise<Row>;
   /** The first column of every row. */
   column<Value>(query: Sql): Promise<Value[]>;
+  /** The second column, by the first. */
+  lookup(query: Sql): Promise<Lookup>;
   exists(query: Sql): Promise<boolean>;
   /** How many rows the statement touched. */
   run(query: Sql): Promise<number>;
@@ -70,6 +75,14 @@ function toRecords<Row>({fields, rows}: Rows): Row[] {
   });
 }
 
+function toLookup({rows}: Rows): Lookup {
+  const groups: Record<string, string[]> = {};
+  for (const [key, id] of rows as Array<[string, string]>) {
+    (groups[key] ??= []).push(id);
+  }
+  return key => groups[key] ?? [];
+}
+
 function queryable(send: (query: Sql) => Promise<Rows>): Queryable {
   const all = async <Row>(query: Sql): Promise<Row[]> =>
     toRecords(await send(query));
@@ -85,6 +98,7 @@ function queryable(send: (query: Sql) => Promise<Rows>): Queryable {
     },
     column: async <Value>(query: Sql) =>
       (await send(query)).rows.map(([value]) => value as Value),
+    lookup: async query => toLookup(await send(query)),
     exists: async query => (await send(query)).rows.length > 0,
     run: async query => (await send(query)).rowCount ?? 0,
   };

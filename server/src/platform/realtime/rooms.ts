@@ -71,10 +71,13 @@ export function createRooms(
     }
   }
 
-  async function recheck(socketIds: Iterable<string> = []): Promise<void> {
-    const audience = [...socketIds].flatMap(
+  async function recheck(socketIds: Iterable<string>): Promise<void> {
+    const audience = [...new Set(socketIds)].flatMap(
       id => io.sockets.sockets.get(id) ?? [],
     );
+    if (audience.length === 0) {
+      return;
+    }
     const valid = new Set(
       await auth.stillValid(audience.map(({data}) => data.sessionId)),
     );
@@ -99,8 +102,12 @@ export function createRooms(
     return room;
   });
 
-  topics.on(accessChanged, audience =>
-    recheck(io.sockets.adapter.rooms.get(roomName(audience))),
+  topics.onAll(accessChanged, audiences =>
+    recheck(
+      audiences.flatMap(audience => [
+        ...(io.sockets.adapter.rooms.get(roomName(audience)) ?? []),
+      ]),
+    ),
   );
   topics.onGap(() => {
     io.emit('resync');

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import AsyncLock from 'async-lock';
 import pg from 'pg';
 import type {Logger} from 'pino';
@@ -35,7 +36,8 @@ export function defineTopic<Payload extends Announcement = Announcement>(
     name,
     announcing,
     announce: (tx, payload) => perform(tx, announcing(payload)),
-    announceAll: (tx, payloads) => notifyChannelOfAll(tx, payloads.map(encode)),
+    announceAll: async (tx, payloads) =>
+      payloads.length > 0 && notifyChannelOfAll(tx, payloads.map(encode)),
   };
 }
 
@@ -46,6 +48,11 @@ export interface Topics {
   on<Payload extends Announcement>(
     topic: Topic<Payload>,
     handler: Handler<Payload>,
+  ): void;
+  /** One run at a time takes all that has come since the last, to load it together. */
+  onAll<Payload extends Announcement>(
+    topic: Topic<Payload>,
+    handler: Handler<Payload[]>,
   ): void;
   /** Runs when listening resumes, since announcements were lost meanwhile. */
   onGap(handler: Handler<void>): void;
@@ -100,9 +107,26 @@ export function createTopics(pool: pg.Pool, log: Logger): Topics {
     await Promise.all(gapHandlers.map(async handler => handler()));
   }
 
+  const on: Topics['on'] = (topic, handler) =>
+    handlers.set(topic.name, [...handlersOf(topic.name), handler]);
+
+  function onAll<Payload extends Announcement>(
+    topic: Topic<Payload>,
+    handler: Handler<Payload[]>,
+  ): void {
+    const waiting: Payload[] = [];
+    on(topic, async payload => {
+      if (waiting.push(payload) === 1) {
+        // The rest of this commit's announcements come in meanwhile.
+        await setImmediate();
+        await turns.acquire(topic.name, () => handler(waiting.splice(0)));
+      }
+    });
+  }
+
   return {
-    on: (topic, handler) =>
-      handlers.set(topic.name, [...handlersOf(topic.name), handler]),
+    on,
+    onAll,
     onGap: handler => gapHandlers.push(handler),
     start,
     async stop() {

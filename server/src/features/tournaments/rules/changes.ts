@@ -11,6 +11,13 @@ import {sameSlot} from './timetable';
 
 export type HistoryLine = Pick<MatchChange, 'kind' | 'match'>;
 
+/** One tournament's step from a revision to the next. */
+export interface Step {
+  before: TournamentState;
+  after: TournamentState;
+  change: TournamentChange;
+}
+
 export const changedMatches = (
   before: TournamentState,
   {matches}: {matches: Match[]},
