@@ -1,9 +1,13 @@
 import sql, {type Sql} from 'sql-template-tag';
 
+/** For `users`: where the text starts in the nickname, from 1, or else 0. */
+export const placeInNickname = (typed: string): Sql =>
+  sql`strpos(folded_nickname, (select fold_nickname(${typed})))`;
+
 /** For `users`: the text is some part of the nickname. The pieces are indexed. */
 export function nicknameHolds(typed: string): Sql {
   const sought = sql`fold_nickname(${typed})`;
-  return sql`strpos(folded_nickname, ${sought}) > 0
+  return sql`${placeInNickname(typed)} > 0
     and nickname_pieces(folded_nickname) @> array[left(${sought}, 3), right(${sought}, 3)]`;
 }
 

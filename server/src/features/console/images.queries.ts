@@ -1,10 +1,15 @@
 import type {TimeCursor} from '@hitoase/contract/fields';
 import type {ImageStatus} from '@hitoase/contract/images';
-import sql, {empty, type Sql} from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
-import {PAGE_LIMIT, pastCursor, timePage} from '../../platform/database/pages';
+import {
+  PAGE_LIMIT,
+  PAGE_SIZE,
+  pastCursor,
+  timePage,
+} from '../../platform/database/pages';
 import type {Scan} from '../../platform/imageScanner';
-import {nicknameHolds} from '../accounts/nicknames.queries';
+import {nicknameHolds, placeInNickname} from '../accounts/nicknames.queries';
 import type {Flag} from '../images/queries';
 import {REPORTED, usesOf, type ImageUse} from '../images/uses.queries';
 
@@ -42,21 +47,36 @@ export const selectFlagged = (
     ${underReview(sql`images`)} where ${FLAGGED}
     ${timePage(cursor, sql`image.created_at`, sql`image.id`, 'asc')}`);
 
-export function selectApproved(
+/** A name too rare to fill a page from this many is quick to find by its users. */
+const LATEST_TRIED = sql`1000`;
+
+export async function selectApproved(
   db: Queryable,
   nickname: string,
   cursor: TimeCursor,
 ): Promise<ImageUnderReview[]> {
-  // The offset keeps the costly check of each image's uses until after the sort.
-  const latest = sql`(
+  const approved = sql`
     select * from images where status = 'approved'
-      ${nickname ? sql`and uploader_id in (select id from users where ${nicknameHolds(nickname)})` : empty}
-      ${pastCursor(cursor, sql`created_at`, sql`id`, 'desc')}
-    order by created_at desc, id desc offset 0)`;
-  return db.all(sql`
-    ${underReview(latest)} where ${APPROVED_FOR_REVIEW}
-    order by image.created_at desc, image.id desc
-    ${PAGE_LIMIT}`);
+      ${pastCursor(cursor, sql`created_at`, sql`id`, 'desc')}`;
+  const newestFirst = sql`order by created_at desc, id desc`;
+  // The offset keeps the costly check of each image's uses until after the sort.
+  const pageOf = (images: Sql): Promise<ImageUnderReview[]> =>
+    db.all(sql`
+      ${underReview(sql`(${images} ${newestFirst} offset 0)`)}
+      where ${APPROVED_FOR_REVIEW}
+      order by image.created_at desc, image.id desc
+      ${PAGE_LIMIT}`);
+
+  if (!nickname) {
+    return pageOf(approved);
+  }
+  const latest = await pageOf(sql`
+    select * from (${approved} ${newestFirst} limit ${LATEST_TRIED}) latest
+    where (select ${placeInNickname(nickname)} > 0 from users where id = uploader_id)`);
+  return latest.length > PAGE_SIZE
+    ? latest
+    : pageOf(sql`${approved} and uploader_id in (
+        select id from users where ${nicknameHolds(nickname)})`);
 }
 
 export const countFlagged = (db: Queryable): Promise<{count: number}> =>

@@ -2,7 +2,7 @@ import type {TimeCursor} from '@hitoase/contract/fields';
 import type {Page} from '@hitoase/contract/route';
 import sql, {empty, join, raw, type Sql} from 'sql-template-tag';
 
-const PAGE_SIZE = 20;
+export const PAGE_SIZE = 20;
 
 /** One row more than a page, which tells whether another page follows. */
 export const PAGE_LIMIT = raw(`limit ${PAGE_SIZE + 1}`);
