@@ -2,6 +2,7 @@ import {applyChange} from '@hitoase/contract/tournamentFeed';
 import type {Tournament, TournamentChange} from '@hitoase/contract/tournaments';
 import type {QueryKey} from '@tanstack/react-query';
 import {queryClient} from '../../services/queryClient';
+import {tournamentsApi} from '../../services/tournamentsApi';
 import {refetchEvents} from '../events/eventCache';
 
 export const tournamentKeys = {
@@ -11,6 +12,17 @@ export const tournamentKeys = {
 
 export const cachedTournament = (id: string): Tournament | undefined =>
   queryClient.getQueryData(tournamentKeys.detail(id));
+
+export async function fetchTournament(id: string): Promise<Tournament> {
+  const before = cachedTournament(id);
+  const fetched = await tournamentsApi.read({id});
+  const pushed = cachedTournament(id);
+  // An event may overtake a slow answer, but carries none of these parts.
+  const {organiser, hidden, teamPhotos, teamOwnerIds, spectatorUrl} = fetched;
+  return pushed && pushed !== before && pushed.revision > fetched.revision
+    ? {...pushed, organiser, hidden, teamPhotos, teamOwnerIds, spectatorUrl}
+    : fetched;
+}
 
 export const refetchTournament = (id: string): Promise<void> =>
   queryClient.invalidateQueries({queryKey: tournamentKeys.detail(id)});

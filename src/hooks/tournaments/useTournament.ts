@@ -8,11 +8,11 @@ import type {Tournament} from '@hitoase/contract/tournaments';
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
-import {tournamentsApi} from '../../services/tournamentsApi';
 import {useRoom} from '../live/useRoom';
 import {useServerEvent} from '../live/useServerEvent';
 import {
   cachedTournament,
+  fetchTournament,
   keepChange,
   refetchTournament,
   tournamentKeys,
@@ -21,16 +21,6 @@ import {
 /** Long enough for the rest of a change's events to arrive. */
 const GATHERING_MS = 250;
 const CATCH_UP_MS = 500;
-
-async function fetchTournament(id: string): Promise<Tournament> {
-  const before = cachedTournament(id);
-  const fetched = await tournamentsApi.read({id});
-  const pushed = cachedTournament(id);
-  // An event may overtake a slow answer.
-  return pushed && pushed !== before && pushed.revision > fetched.revision
-    ? pushed
-    : fetched;
-}
 
 /** One tournament, kept in step with the server, and whether it is. */
 export function useTournament(id: string): {
