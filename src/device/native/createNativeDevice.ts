@@ -5,15 +5,15 @@ import type {Device} from '../device';
 import {crashReporter} from './crashReporter';
 import {dateTimePicker} from './dateTimePicker';
 import {GoogleMap} from './GoogleMap';
+import {keychain} from './keychain';
 import {locate} from './locate';
 import {watchNetwork} from './network';
 import {notifier} from './notifier';
 import {photos} from './photos';
-import {tokenStorage} from './tokenStorage';
 
 export const createNativeDevice = (serverUrl: string): Device => ({
   serverUrl,
-  tokenStorage,
+  tokenStorage: keychain,
   crashReporter,
   dateTimePicker,
   notifier,

@@ -8,7 +8,7 @@ import type {TokenStorage} from '../device';
 
 const service = 'hitoase.session';
 
-export const tokenStorage: TokenStorage = {
+export const keychain: TokenStorage = {
   async read() {
     const stored = await getGenericPassword({service});
     return stored ? stored.password : null;
