@@ -9,7 +9,8 @@ import {ErrorBoundary} from './src/components/states/ErrorBoundary';
 import type {Device} from './src/device/device';
 import {useAppStart} from './src/hooks/useAppStart';
 import {AppNavigation} from './src/navigation/AppNavigation';
-import {cacheOptions, queryClient} from './src/services/queryClient';
+import {queryClient} from './src/services/queryClient';
+import {cacheOptions} from './src/services/savedCache';
 import {translator} from './translations/translator';
 
 export function App({device}: {device: Device}): ReactNode {

@@ -4,7 +4,8 @@ import {useOutbox} from '../store/outbox';
 import {useSafetySheets} from '../store/safety';
 import {useScoreDrafts} from '../store/scoreDrafts';
 import {useSession, type Session} from '../store/session';
-import {cacheOptions, queryClient} from './queryClient';
+import {queryClient} from './queryClient';
+import {cacheOptions} from './savedCache';
 
 // Metro loads a module at its first use, so a store can't see to this itself.
 const personalStores = [useOutbox, useSafetySheets, useScoreDrafts];

@@ -1,7 +1,8 @@
 import {persistQueryClientSave} from '@tanstack/react-query-persist-client';
 import {subDays} from 'date-fns';
 import {eventKeys, patchEvent} from '../../src/hooks/events/eventCache';
-import {cacheOptions, queryClient} from '../../src/services/queryClient';
+import {queryClient} from '../../src/services/queryClient';
+import {cacheOptions} from '../../src/services/savedCache';
 
 afterEach(() => queryClient.clear());
 
