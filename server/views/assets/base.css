@@ -122,3 +122,22 @@ a {
 .button.danger {
   background: var(--error);
 }
+
+progress {
+  width: 100%;
+  height: 0.375rem;
+  overflow: hidden;
+  border: 0;
+  border-radius: 1rem;
+  background: var(--raised);
+  appearance: none;
+}
+::-webkit-progress-bar {
+  background: none;
+}
+::-webkit-progress-value {
+  background: currentColor;
+}
+::-moz-progress-bar {
+  background: currentColor;
+}

@@ -224,23 +224,7 @@ small {
 }
 
 progress {
-  width: 100%;
-  height: 0.375rem;
-  overflow: hidden;
-  border: 0;
-  border-radius: 1rem;
-  background: var(--raised);
   color: var(--price);
-  appearance: none;
-}
-::-webkit-progress-bar {
-  background: none;
-}
-::-webkit-progress-value {
-  background: currentColor;
-}
-::-moz-progress-bar {
-  background: currentColor;
 }
 
 @media (max-width: 56rem) {

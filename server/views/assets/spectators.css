@@ -73,22 +73,7 @@ small {
   gap: 0.5rem;
 }
 progress {
-  width: 100%;
-  height: 0.375rem;
-  overflow: hidden;
-  border: 0;
-  border-radius: 1rem;
-  background: var(--raised);
-  appearance: none;
-}
-::-webkit-progress-bar {
-  background: none;
-}
-::-webkit-progress-value {
-  background: var(--accent);
-}
-::-moz-progress-bar {
-  background: var(--accent);
+  color: var(--accent);
 }
 .champion {
   padding: 0.625rem 1.25rem;
