@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {id, optionalText} from './fields';
-import {returns, type Route} from './route';
+import {returns, type Page, type Route} from './route';
 
 export const REPORT_NOTE_MAX = 500;
 
@@ -32,7 +32,22 @@ export interface Report extends ReportTarget {
   resolvedAt: string | null;
 }
 
+/** What one sender wrote in one chat before a block or suspension hid it. */
+export interface VanishedMessages {
+  /** Of the last message. Reporting it reports those before it too. */
+  id: string;
+  /** Null in a direct chat. */
+  teamName: string | null;
+  count: number;
+  lastAt: string;
+}
+
 export const reportRoutes = {
+  vanished: {
+    method: 'get',
+    path: '/me/messages/vanished',
+    output: returns<Page<VanishedMessages>>(),
+  },
   create: {
     method: 'post',
     path: '/reports',

@@ -6,7 +6,7 @@ import {create} from 'zustand';
 export type Someone = Pick<Person, 'id' | 'nickname'> & Partial<Person>;
 
 export interface Reportable {
-  kind: ReportTarget['targetType'] | 'tournament';
+  kind: ReportTarget['targetType'] | 'tournament' | 'vanished';
   id: string;
 }
 

@@ -1,7 +1,8 @@
 import {reportRoutes} from '@hitoase/contract/reports';
 import {hostEvent} from '../harness/events';
 import {approvedPicture} from '../harness/images';
-import {report} from '../harness/reports';
+import {openDesk, report} from '../harness/reports';
+import {block} from '../harness/safety';
 import {codeOf, expect, test} from '../harness/serverTest';
 import {say, startChat} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
@@ -42,4 +43,34 @@ test('you can report what you can see, once', async ({world}) => {
   expect(await codeOf(world.call(reportRoutes.create, {}))).toBe(
     'unauthenticated',
   );
+});
+
+test('what someone sent before blocking you can be reported unseen', async ({
+  world,
+}) => {
+  const {id, aki, ren, akis, rens} = await startChat(world);
+  const {id: imageId} = await approvedPicture(world, aki);
+  await say(akis, id, 'You are useless', {imageId});
+  await say(rens, id, 'Said in reply');
+  const last = await say(akis, id, 'Have a nice day');
+  await block(aki, ren);
+  world.clock.advance({minutes: 1});
+  const later = await say(akis, id, 'Said after the block');
+
+  expect((await ren.call(reportRoutes.vanished)).items).toEqual([
+    {
+      id: last.id,
+      count: 2,
+      lastAt: last.createdAt,
+      teamName: expect.any(String),
+    },
+  ]);
+  expect(await codeOf(report(ren, 'message', later))).toBe('not-found');
+  const filed = await report(ren, 'message', last);
+
+  const desk = await openDesk(world);
+  const page = await desk.read(`reports/${filed.id}`);
+  expect(page).toMatch(/You are useless.+Have a nice day.+record Aki.+Suspend/);
+  expect(page).not.toContain('Said');
+  expect((await desk.get(`/console/images/${imageId}/full`)).status).toBe(200);
 });

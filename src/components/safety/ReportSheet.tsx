@@ -18,6 +18,15 @@ import {OfflineBanner} from '../states/OfflineBanner';
 
 const answers = reportRoutes.create.input.pick({reason: true, note: true});
 
+const targetTypes = {
+  event: 'event',
+  tournament: 'event',
+  message: 'message',
+  vanished: 'message',
+  user: 'user',
+  image: 'image',
+} as const;
+
 export function ReportSheet({
   kind,
   id,
@@ -26,8 +35,11 @@ export function ReportSheet({
   const {t} = useTranslation();
   const report = useReport();
   const form = useSchemaForm(answers, {note: ''}, async values => {
-    const targetType = kind === 'tournament' ? 'event' : kind;
-    await report.attempt({...values, targetType, targetId: id});
+    await report.attempt({
+      ...values,
+      targetType: targetTypes[kind],
+      targetId: id,
+    });
     sheet.onClose();
     popToast(t('reporting.sent'));
   });

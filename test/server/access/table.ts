@@ -107,7 +107,7 @@ export function callsOn(scene) {
     ['PUT /me/blocks/:userId', UNSEEN, {userId: randomUUID()}],
     ['POST /reports', UNLESS_BLOCKED, reportOf('event', event)],
     ['POST /reports', UNLESS_BLOCKED, reportOf('user', owner)],
-    ['POST /reports', UNSEEN, reportOf('message', message)],
+    ['POST /reports', TEAM_ONLY, reportOf('message', message)],
     ['POST /reports', UNSEEN, reportOf('image', chatPhoto)],
 
     ['POST /media', signedIn(400, 400, 400)],
@@ -217,6 +217,7 @@ export function callsOn(scene) {
 
     ['GET /conversations', ANY_USER],
     ['GET /me/messages/unread', ANY_USER],
+    ['GET /me/messages/vanished', ANY_USER],
     ['POST /conversations', UNLESS_BLOCKED, {eventId: event.id}],
     ['POST /conversations', UNSEEN, {eventId: event.id, userId: member.id}],
     ...[

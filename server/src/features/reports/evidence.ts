@@ -3,9 +3,11 @@ import {sealedColumn, type Vault} from '../../platform/vault';
 /** What was reported, as it was then. */
 export interface Evidence {
   /** A message is `direct` or `team`, after its chat. */
-  kind: 'event' | 'tournament' | 'direct' | 'team' | 'user' | 'image';
+  kind:
+    'event' | 'tournament' | 'direct' | 'team' | 'vanished' | 'user' | 'image';
   title?: string;
   text?: string | null;
+  messages?: Array<{text: string | null; createdAt: string}>;
   imageIds: string[];
 }
 

@@ -6,7 +6,7 @@ import type {Sealed} from './evidence';
 interface NewReport
   extends Sealed, ReportTarget, Pick<Report, 'reporterId' | 'reason'> {
   authorId: string | null;
-  contentId: string | undefined;
+  contentId?: string;
   imageIds: string[];
 }
 

@@ -5,11 +5,10 @@ import {subDays} from 'date-fns/subDays';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
-import {openText} from '../chat/sealedText';
 import {notifyAll} from '../notifications/service';
 import {sealReport} from './evidence';
 import * as queries from './queries';
-import {selectTarget} from './targets.queries';
+import {readTarget} from './targets';
 
 const EVIDENCE_KEPT_DAYS = 30;
 
@@ -19,22 +18,21 @@ export const fileReport = (
   {note = null, ...input}: Input<typeof reportRoutes.create>,
 ): Promise<Report> =>
   db.transaction(async tx => {
-    const target = await selectTarget(tx, reporterId, input);
-    const {id: targetId, authorId, sealedText, ...evidence} = target;
-    if (authorId === reporterId) {
+    const {evidence, ...target} = await readTarget(
+      tx,
+      vault,
+      reporterId,
+      input,
+    );
+    if (target.authorId === reporterId) {
       throw new Refusal('report-own');
-    }
-    if (sealedText) {
-      evidence.text = openText(vault, targetId, sealedText);
     }
     const report = await queries.insertReport(tx, {
       ...input,
+      ...target,
       ...sealReport(vault, randomUUID(), note, evidence),
       reporterId,
-      authorId,
-      targetId,
       imageIds: evidence.imageIds,
-      contentId: evidence.kind === 'user' ? evidence.imageIds[0] : targetId,
     });
     if (!report) {
       throw new Refusal('already-reported');

@@ -1,4 +1,5 @@
 // Who may see which chats and messages.
+import {subDays} from 'date-fns/subDays';
 import sql, {type Sql} from 'sql-template-tag';
 import {seesImage, seesUser} from './queries';
 
@@ -23,6 +24,15 @@ export const seesMessage = (viewerId: Id): Sql => sql`(
   and case when m.image_id is null then m.sealed_text is not null
     else (select ${seesImage(viewerId)} from images image
       where image.id = m.image_id) is true end)`;
+
+/** The past 30 days' `messages m` that reached the viewer before their sender was hidden. */
+export const vanishedFor = (viewerId: string, now: Date): Sql => sql`
+  conversation_members mine join messages m
+    on m.conversation_id = mine.conversation_id and mine.user_id = ${viewerId}
+    and m.seq > mine.joined_seq and m.created_at > ${subDays(now, 30)}
+    and not m.hidden and not ${seesUser(viewerId, sql`m.sender_id`)}
+    and not exists (select from blocks b where b.created_at < m.created_at
+      and (blocker_id, blocked_id) in ((m.sender_id, mine.user_id), (mine.user_id, m.sender_id)))`;
 
 /** The viewer may see a message that holds this image. */
 export const seesMessageWithImage = (viewerId: Id, imageId: Id): Sql => sql`

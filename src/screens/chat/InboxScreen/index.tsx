@@ -12,6 +12,7 @@ import {useInbox} from '../../../hooks/chat/useInbox';
 import {useReceivedInvites} from '../../../hooks/teams/useJoining';
 import {ConversationCard} from './components/ConversationCard';
 import {InviteCard} from './components/InviteCard';
+import {VanishedButton} from './components/VanishedButton';
 
 export function InboxScreen(): ReactNode {
   const {t} = useTranslation();
@@ -22,9 +23,10 @@ export function InboxScreen(): ReactNode {
   return (
     <Screen>
       <TopBar>
-        <Typography role="heading" variant="heading">
+        <Typography role="heading" variant="heading" className="flex-1">
           {t('tabs.Inbox')}
         </Typography>
+        <VanishedButton />
       </TopBar>
       <PagedList
         query={inbox}
