@@ -134,6 +134,48 @@ test('list, calendar and map agree under every filter', async ({world}) => {
   ]);
 });
 
+test("the map's tallies match a count of the events after every change", async ({
+  world,
+}) => {
+  world.clock.set('2040-06-01T09:00:00+09:00');
+  const [viewer, other] = [await world.signUp(), await world.signUp()];
+  const some = (change, every) =>
+    `update events set ${change} where fee_yen % ${every} = 0`;
+
+  for (const change of [
+    `insert into events (host_id, title, sport, starts_at, ends_at, venue_name,
+      lat, lng, region, fee_yen, capacity, gender_condition, description, created_at)
+    select (case when n % 5 = 0 then '${other.id}' else '${viewer.id}' end)::uuid,
+      'Game', case when n % 10 = 0 then 'golf' else 'futsal' end,
+      '2040-05-31T22:00Z', '2040-06-01T02:00Z', 'Court', 34.875 + n * n % 67 / 256.0,
+      138.875 + n * 7 % 59 / 256.0, 'tokyo', n, 10, 'any', '', now()
+    from generate_series(1, 300) n`,
+    some('lat = lat + 3 / 256.0, lng = 278 - lng', 4),
+    some("sport = 'golf', region = 'osaka'", 9),
+    some("state = 'cancelled'", 3),
+    some('hidden = true', 7),
+    some("ends_at = '2040-05-31T23:00Z'", 11),
+    `update users set status = 'suspended' where id = '${other.id}'`,
+    `update users set status = 'active';
+    insert into blocks values ('${other.id}', '${viewer.id}', now())`,
+    'delete from events where fee_yen > 20',
+  ]) {
+    await world.pool.query(change);
+    for (const search of [
+      {area: '0,0,180,90'},
+      {area: '138.5,34.5,139.5,35.5'},
+      {area: '138.93,34.91,139.6,35.07'},
+      {area: '138,34,140,36', sport: 'golf'},
+      {area: '137,33,141,37', region: 'tokyo'},
+    ]) {
+      // One day's events are counted without the tallies.
+      const counted = await spots(viewer, {...search, date: '2040-06-01'});
+      expect(await spots(viewer, search), change).toEqual(counted);
+    }
+  }
+  expect(total(await spots(viewer))).toBe(10);
+});
+
 test('at 100,000 events the map answers briefly and counts them all', async ({
   world,
 }) => {
@@ -143,8 +185,9 @@ test('at 100,000 events the map answers briefly and counts them all', async ({
     `insert into events (host_id, title, sport, starts_at, ends_at, venue_name,
       lat, lng, region, fee_yen, capacity, gender_condition, description, created_at)
     select $1, 'Game', 'futsal', '2040-06-01T01:00Z', '2040-06-01T02:00Z', 'Court',
-      31 + n % 317 * 0.04, 130 + n / 317 * 0.04, 'tokyo', 0, 10, 'any', '', now()
-    from generate_series(1, 100000) n`,
+      31 + town % 79 * 0.16 + n % 4 * 0.001, 130 + town / 79 * 0.16 + n / 4 * 0.001,
+      'tokyo', 0, 10, 'any', '', now()
+    from generate_series(1, 6250) town, generate_series(0, 15) n`,
     [host.id],
   );
 

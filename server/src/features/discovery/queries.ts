@@ -1,9 +1,4 @@
-import {
-  squareSize,
-  type Area,
-  type EventSearch,
-  type MapSpot,
-} from '@hitoase/contract/discovery';
+import type {Area, EventSearch} from '@hitoase/contract/discovery';
 import type {EventSummary} from '@hitoase/contract/events';
 import type {TimeCursor} from '@hitoase/contract/fields';
 import sql, {empty, join, raw, type Sql} from 'sql-template-tag';
@@ -17,14 +12,25 @@ import {restOfDay, restOfMonth, type Period} from './periods';
 const inArea = ([west, south, east, north]: Area): Sql =>
   sql`e.lat between ${south} and ${north} and e.lng between ${west} and ${east}`;
 
-const matches = ({region, sport, tournamentsOnly, area}: EventSearch): Sql =>
-  sql`e.state = 'open'
-    ${region ? sql`and e.region = ${region}` : empty}
-    ${sport ? sql`and e.sport = ${sport}` : empty}
-    ${tournamentsOnly ? sql`and e.for_teams` : empty}
-    ${area ? sql`and ${inArea(area)}` : empty}`;
+/** PostgreSQL can't see this value when it plans, so it keeps one plan for all. */
+const opaque = (value: string, type: 'text' | 'timestamptz' = 'text'): Sql =>
+  sql`(select ${value}::${raw(type)})`;
 
-const touches = ({from, until}: Period): Sql =>
+/** For `events e`, or their tallies. */
+export const byChips = ({
+  region,
+  sport,
+  tournamentsOnly,
+}: EventSearch): Sql => sql`
+  ${region ? sql`and e.region = ${opaque(region)}` : empty}
+  ${sport ? sql`and e.sport = ${opaque(sport)}` : empty}
+  ${tournamentsOnly ? sql`and e.for_teams` : empty}`;
+
+export const matches = (search: EventSearch): Sql =>
+  sql`e.state = 'open' ${byChips(search)}
+    ${search.area ? sql`and ${inArea(search.area)}` : empty}`;
+
+export const touches = ({from, until}: Period): Sql =>
   sql`e.ends_at > ${from} and e.starts_at < ${until}`;
 
 /** The parts of an index that a search reads, one after the other. */
@@ -83,6 +89,8 @@ export function selectDaysWithEvents(
   now: Date,
 ): Promise<string[]> {
   const period = restOfMonth(month, now);
+  const from = opaque(period.from, 'timestamptz');
+  const until = opaque(period.until, 'timestamptz');
   const shown = sql`${matches(search)} and ${seesEvent(viewerId)}`;
   const beforeNextDay = sql`e.starts_at < midnight + interval '24 hours'`;
   const startsThatDay = kinds(search).map(
@@ -90,13 +98,14 @@ export function selectDaysWithEvents(
       select true from events e
       where e.nights = 0 and ${kind} and ${shown}
         and e.starts_at >= midnight and ${beforeNextDay}
-        and e.ends_at > ${period.from}
+        and e.ends_at > ${from}
       order by e.starts_at desc limit 1)`,
   );
   const overnight = kinds(search).map(
     kind => sql`
       select e.starts_at, e.ends_at from events e
-      where e.nights in (1, 2) and ${kind} and ${shown} and ${touches(period)}`,
+      where e.nights in (1, 2) and ${kind} and ${shown}
+        and e.ends_at > ${from} and e.starts_at < ${until}`,
   );
   // The overnight events are read only if a day has no other.
   return db.column(sql`
@@ -107,25 +116,4 @@ export function selectDaysWithEvents(
     where coalesce(${join(startsThatDay)}, exists (
       select from overnight e where e.ends_at > midnight and ${beforeNextDay}))
     order by midnight`);
-}
-
-export function selectSpots(
-  db: Queryable,
-  viewerId: string,
-  search: EventSearch & {area: Area},
-  now: Date,
-): Promise<MapSpot[]> {
-  const side = squareSize(search.area);
-  return db.all(sql`
-    select count(*),
-      round(avg(e.lat)::numeric, 6)::float8 as lat,
-      round(avg(e.lng)::numeric, 6)::float8 as lng,
-      case when min(e.sport collate "C") = max(e.sport collate "C")
-        then min(e.sport collate "C") end as sport,
-      array[min(e.lng), min(e.lat), max(e.lng), max(e.lat)] as area
-    from events e
-    where ${matches(search)} and ${touches(restOfDay(search.date, now))}
-      and ${seesEvent(viewerId)}
-    group by floor(e.lat / ${side}), floor(e.lng / ${side})
-    order by 1 desc, 2, 3`);
 }

@@ -1,7 +1,8 @@
 import {discoveryRoutes} from '@hitoase/contract/discovery';
 import {onlyPage, pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
-import {selectDaysWithEvents, selectSpots, selectUpcoming} from './queries';
+import {selectSpots} from './map.queries';
+import {selectDaysWithEvents, selectUpcoming} from './queries';
 
 export function mountDiscovery({context: {db, clock}, api}: Platform): void {
   api.serve(discoveryRoutes.list, async ({viewer, input}) =>

@@ -6,14 +6,16 @@ import type {Viewer} from '../../platform/viewer';
 
 type Id = Sql | string | null;
 
+const blockedWith = (viewerId: string): Sql => sql`
+  select blocked_id from blocks where blocker_id = ${viewerId}
+  union all
+  select blocker_id from blocks where blocked_id = ${viewerId}`;
+
 // One viewer's blocks are hashed once. As a join, which is planned for the few
 // blocks that most people have, they would all be read again for every row.
 const noBlock = (viewerId: Id, userId: Id): Sql =>
   typeof viewerId === 'string'
-    ? sql`(${userId} in (
-        select blocked_id from blocks where blocker_id = ${viewerId}
-        union all
-        select blocker_id from blocks where blocked_id = ${viewerId})) is not true`
+    ? sql`(${userId} in (${blockedWith(viewerId)})) is not true`
     : sql`not exists (select from blocks
         where blocker_id = ${viewerId} and blocked_id = ${userId})
       and not exists (select from blocks
@@ -35,6 +37,11 @@ export const seesUser = (viewerId: Id, userId: Id): Sql => sql`(
 export const seesEvent = (viewerId: Id): Sql => sql`(
   (not e.hidden or e.host_id = ${viewerId})
   and ${seesUser(viewerId, sql`e.host_id`)})`;
+
+/** Narrows `events e`, by index, to those that `seesEvent` might refuse. */
+export const mayBeUnseen = (viewerId: string): Sql => sql`(
+  e.hidden or e.host_id = any(array(${blockedWith(viewerId)}
+    union all select id from users where status = 'suspended')))`;
 
 export const visibleEvent: Admission = (viewerId, id) => sql`
   select from events e where e.id = ${id} and ${seesEvent(viewerId)}`;
