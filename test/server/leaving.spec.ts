@@ -13,7 +13,7 @@ import {
   signUpMany,
 } from '../harness/events';
 import {approvedPicture, storedFiles} from '../harness/images';
-import {report} from '../harness/reports';
+import {openDesk, report} from '../harness/reports';
 import {block, deleteAccount} from '../harness/safety';
 import {expect, refusalOf, test} from '../harness/serverTest';
 import {formTeam, say, textsOf} from '../harness/teams';
@@ -91,6 +91,30 @@ test('deleting an account leaves nothing of the person', async ({world}) => {
   expect((await refusalOf(leaver.call(accountRoutes.me))).status).toBe(401);
   const returned = await world.signUp('Kotaro', {email: leaver.email});
   expect((await returned.call(teamRoutes.mine)).items).toEqual([]);
+});
+
+test('a reported photo outlasts the account, for moderators, until they decide', async ({
+  world,
+}) => {
+  const [leaver, reporter] = [await world.signUp(), await world.signUp()];
+  const photo = await approvedPicture(world, leaver);
+  const {id} = await hostEvent(leaver, {photoIds: [photo.id]});
+  const [{url}] = (await reporter.call(eventRoutes.read, {id})).photos;
+  const filed = await report(reporter, 'image', photo);
+  const desk = await openDesk(world);
+
+  await deleteAccount(leaver);
+
+  const exhibit = `/console/images/${photo.id}/full`;
+  expect((await desk.get(`/console/reports/${filed.id}`)).text).toContain(
+    exhibit,
+  );
+  expect((await desk.get(exhibit)).status).toBe(200);
+  expect((await fetch(url)).status).toBe(404);
+  await desk.rule(filed, 'hide');
+  await expect
+    .poll(() => world.sweep().then(() => storedFiles(world)))
+    .toEqual([]);
 });
 
 test('what others share is listed first, then cancelled or passed on', async ({

@@ -11,7 +11,12 @@ import {
 import type {Scan} from '../../platform/imageScanner';
 import {nicknameHolds, placeInNickname} from '../accounts/nicknames.queries';
 import type {Flag} from '../images/queries';
-import {REPORTED, usesOf, type ImageUse} from '../images/uses.queries';
+import {
+  AWAITS_RULING,
+  REPORTED,
+  usesOf,
+  type ImageUse,
+} from '../images/uses.queries';
 
 interface ImageUnderReview {
   id: string;
@@ -27,10 +32,15 @@ interface ImageUnderReview {
 export const FLAGGED = sql`image.status = 'pending' and image.flag is not null`;
 
 /** For `images image`. One in a chat stays private unless flagged or reported. */
-export const APPROVED_FOR_REVIEW = sql`image.status = 'approved' and (
+const APPROVED_FOR_REVIEW = sql`image.status = 'approved' and (
   image.flag is not null
   or exists (select from (${usesOf(sql`image.id`)}) used where type <> 'conversation')
   or ${REPORTED})`;
+
+/** For `images image`: a moderator may open it. */
+export const REVIEWABLE = sql`case when image.uploader_id is null
+  then image.status = 'approved' and ${AWAITS_RULING}
+  else image.status = 'pending' or ${APPROVED_FOR_REVIEW} end`;
 
 const underReview = (images: Sql): Sql => sql`
   select image.id, image.status, image.flag, image.scan, image.hidden, image.created_at,
@@ -83,10 +93,7 @@ export const countFlagged = (db: Queryable): Promise<{count: number}> =>
   db.one(sql`select count(*) from images image where ${FLAGGED}`);
 
 export const selectReviewable = (db: Queryable, id: string): Promise<unknown> =>
-  db.one(sql`
-    select from images image
-    where id = ${id} and uploader_id is not null
-      and (status = 'pending' or ${APPROVED_FOR_REVIEW})`);
+  db.one(sql`select from images image where id = ${id} and ${REVIEWABLE}`);
 
 export const selectUploader = (
   db: Queryable,

@@ -7,7 +7,7 @@ import {timePage} from '../../platform/database/pages';
 import type {Sealed} from '../reports/evidence';
 import type {OpenReport} from '../reports/queries';
 import {dueSoonSince, overdueSince} from './deadlines';
-import {APPROVED_FOR_REVIEW} from './images.queries';
+import {REVIEWABLE} from './images.queries';
 import type {Moderator} from './queries';
 
 /** The oldest open report on a target, standing for all of them. */
@@ -92,4 +92,4 @@ export const selectStoredImages = (
 ): Promise<string[]> =>
   db.column(sql`
     select id from images image
-    where id = any(${ids}) and uploader_id is not null and ${APPROVED_FOR_REVIEW}`);
+    where id = any(${ids}) and ${REVIEWABLE}`);

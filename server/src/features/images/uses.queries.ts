@@ -25,6 +25,10 @@ const USES = sql`(
 export const REPORTED = sql`exists (select from reports r
   where r.author_id = image.uploader_id and image.id = any(r.image_ids))`;
 
+/** For `images image`. Such an image outlasts its uploader's account. */
+export const AWAITS_RULING = sql`image.id in (
+  select unnest(image_ids) from reports where status = 'open')`;
+
 /** A query for the first few `ImageUse`s of an image. */
 export const usesOf = (imageId: Sql | string): Sql => sql`
   select place.type, place.id, place.name from ${USES} place
@@ -44,7 +48,8 @@ export async function deleteUnused(tx: Transaction): Promise<string[]> {
     returning id`);
   return tx.column(sql`
     delete from images where id = any(array(
-      (select id from images where uploader_id is null limit 1000)
+      (select id from images image
+        where uploader_id is null and not ${AWAITS_RULING} limit 1000)
       union all
       select id from unnest(${ids}::uuid[]) image (id)
       where (select count(*) from (${usesOf(sql`image.id`)}) used) = 0))
