@@ -2,6 +2,7 @@ import {consequenceKinds, type Consequence} from '@hitoase/contract/leaving';
 import sql from 'sql-template-tag';
 import {isAhead} from '../features/events/future.queries';
 import {lockedColumns, type LockedTeam} from '../features/teams/queries';
+import {ACTIVE_ENTRY} from '../features/visibility/entrants.queries';
 import {seesEvent, seesUser} from '../features/visibility/queries';
 import type {Queryable, Transaction} from '../platform/database/database';
 
@@ -28,8 +29,7 @@ export const selectConsequences = (
       select 'place', e.id, e.title, e.starts_at, null
       from entries entry join events e on e.id = entry.event_id
       where entry.user_id = ${userId} and e.host_id <> ${userId}
-        and entry.status in ('joined', 'waitlisted') and ${isAhead(now)}
-        and ${seesEvent(userId)}
+        and ${ACTIVE_ENTRY} and ${isAhead(now)} and ${seesEvent(userId)}
       union all
       select case when heir.id is null then 'closure' else 'handover' end,
         t.id, t.name, null,

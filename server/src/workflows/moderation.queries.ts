@@ -1,6 +1,7 @@
 import sql, {type Sql} from 'sql-template-tag';
 import type {Measure} from '../features/console/audit.queries';
 import {usesOf} from '../features/images/uses.queries';
+import {ENTRANTS} from '../features/visibility/entrants.queries';
 import {seesEvent} from '../features/visibility/queries';
 import type {Transaction} from '../platform/database/database';
 
@@ -57,15 +58,9 @@ export async function lockPublicEvents(
   return tx.all(sql`
     select e.id, e.tournament_id, e.title, e.starts_at,
       e.state = 'open' as going_ahead,
-      array(select user_id from (
-        select user_id from entries
-        where event_id = e.id and status in ('joined', 'waitlisted')
-        union
-        select user_id from team_entries join memberships using (team_id)
-        where tournament_id = e.tournament_id and status <> 'rejected'
-          and not withdrawn
-        except select e.host_id
-      ) entrant where ${seesEvent(sql`entrant.user_id`)}) as entrant_ids
+      array(select distinct user_id from ${ENTRANTS}
+        where event_id = e.id and not withdrawn and user_id is distinct from e.host_id
+          and ${seesEvent(sql`entrant.user_id`)}) as entrant_ids
     from events e where e.id = any(${eventIds})`);
 }
 

@@ -3,6 +3,7 @@ import {among} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Admission} from '../../platform/queries';
 import {conversationsOf} from '../visibility/chat.queries';
+import {ENTRANTS} from '../visibility/entrants.queries';
 import {seesEvent, seesUser} from '../visibility/queries';
 
 export const insertTeamChat = (
@@ -63,13 +64,7 @@ export const selectPartner = (
     where e.id = ${eventId} and ${seesEvent(userId)}
       and ${seesUser(userId, sql`partner.id`)}
       and (partner.id = e.host_id or e.host_id = ${userId} and exists (
-        select from entries
-        where event_id = e.id and user_id = partner.id
-          and status in ('joined', 'waitlisted')
-        union all
-        select from team_entries join memberships using (team_id)
-        where tournament_id = e.tournament_id and user_id = partner.id
-          and status in ('pending', 'accepted')))`);
+        select from ${ENTRANTS} where event_id = e.id and user_id = partner.id))`);
 
 export const upsertDirectChat = (
   tx: Transaction,

@@ -14,6 +14,7 @@ import type {
   Transaction,
 } from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
+import {ACTIVE_ENTRY} from '../visibility/entrants.queries';
 import {personColumns, seesUser} from '../visibility/queries';
 
 /** The columns of an `Entry`, for `entries entry`, named for use in JSON too. */
@@ -98,8 +99,7 @@ export const endEntries = (
 ): Promise<string[]> =>
   tx.column(sql`
     update entries set status = ${status}
-    where event_id ${among(eventIds)} and user_id = ${userId}
-      and status in ('joined', 'waitlisted')
+    where event_id ${among(eventIds)} and user_id = ${userId} and ${ACTIVE_ENTRY}
     returning event_id`);
 
 /** Gives free places to those who have waited longest, and returns them. */

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
 import type {Viewer} from '../../platform/viewer';
+import {ENTRANTS} from '../visibility/entrants.queries';
 import {seesEvent} from '../visibility/queries';
 import {summaryColumns} from './queries';
 
@@ -23,12 +24,8 @@ export function selectSchedule(
     where e.id = any(array(
         select id from events where host_id = ${viewer.id}
         union all
-        select event_id from entries
-        where user_id = ${viewer.id} and status in ('joined', 'waitlisted')
-        union all
-        select events.id from memberships
-          join team_entries using (team_id) join events using (tournament_id)
-        where user_id = ${viewer.id} and status <> 'rejected' and not withdrawn))
+        select event_id from ${ENTRANTS}
+        where user_id = ${viewer.id} and not withdrawn))
       and ${upcoming ? coming : sql`not ${coming}`} and ${seesEvent(viewer.id)}
     ${timePage(cursor, sql`e.starts_at`, sql`e.id`, upcoming ? 'asc' : 'desc')}`);
 }
