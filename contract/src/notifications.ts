@@ -9,7 +9,7 @@ import {teamNoticeKinds} from './teams';
 import {tournamentNoticeKinds} from './tournaments';
 
 /** The kinds that are stored and listed behind the bell. */
-export const notificationKinds = [
+const notificationKinds = [
   ...eventNoticeKinds,
   ...favouriteNoticeKinds,
   ...imageNoticeKinds,

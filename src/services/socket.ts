@@ -44,6 +44,7 @@ export function prepareSocket(): void {
   });
 }
 
+/** The answer's type rests on the contract, which the server is compiled against. */
 export async function sendCommand<C extends Command>(
   command: C,
   input: RawInput<C>,

@@ -47,6 +47,7 @@ export const enterTeam = (
     }
     const state = await selectState(tx, id);
     const entered = enter(state, team);
+    // `enter` has appended it, or thrown.
     const entry = entered.entries.at(-1) as TeamEntry;
     await revise(tx, state, entered);
     await tellOrganiser(tx, viewer.id, locked, 'team-entered', state, entry);

@@ -6,7 +6,10 @@ import {Refusal} from '../refusal';
 /** The ids that belong to another, such as the members of a team. */
 export type Lookup = (id: string) => string[];
 
-/** Runs plain SQL. Rows come with camelCase keys and ISO 8601 times. */
+/**
+ * Runs plain SQL. Rows come with camelCase keys and ISO 8601 times, and their
+ * type is taken on the caller's word.
+ */
 export interface Queryable {
   all<Row>(query: Sql): Promise<Row[]>;
   first<Row>(query: Sql): Promise<Row | undefined>;
@@ -107,7 +110,8 @@ function queryable(send: (query: Sql) => Promise<Rows>): Queryable {
 const CONNECTION_LOST = /^(08|57P)/;
 const DEADLOCK = '40P01';
 
-const codeOf = (error: unknown): unknown => (error as {code?: unknown}).code;
+const isUnavailable = (error: unknown): boolean =>
+  error instanceof Refusal && error.code === 'unavailable';
 
 async function execute(client: pg.PoolClient, query: Sql): Promise<Rows> {
   try {
@@ -131,7 +135,7 @@ export function createDatabase(pool: pg.Pool, clock: Clock): Database {
     try {
       return await work(client);
     } catch (error) {
-      broken = codeOf(error) === 'unavailable';
+      broken = isUnavailable(error);
       throw error;
     } finally {
       client.release(broken);
@@ -150,14 +154,14 @@ export function createDatabase(pool: pg.Pool, clock: Clock): Database {
         await tx.run(sql`commit`);
         return result;
       } catch (error) {
-        if (codeOf(error) !== 'unavailable') {
+        if (!isUnavailable(error)) {
           await tx.run(sql`rollback`);
         }
         throw error;
       }
     }).catch((error: unknown) => {
       // PostgreSQL undid this one so that the other could finish.
-      if (codeOf(error) === DEADLOCK) {
+      if (error instanceof pg.DatabaseError && error.code === DEADLOCK) {
         return transaction(work);
       }
       throw error;

@@ -63,23 +63,21 @@ export interface Topics {
 const RECONNECT_MS = 500;
 
 export function createTopics(pool: pg.Pool, log: Logger): Topics {
-  const handlers = new Map<string, Array<Handler<never>>>();
+  const handlers = new Map<string, Array<Handler<Announcement>>>();
   const gapHandlers: Array<Handler<void>> = [];
   const turns = new AsyncLock({maxPending: Infinity});
   let client: pg.Client | undefined;
   let retry: NodeJS.Timeout | undefined;
   let stopped = false;
 
-  const handlersOf = (name: string): Array<Handler<never>> =>
+  const handlersOf = (name: string): Array<Handler<Announcement>> =>
     handlers.get(name) ?? [];
   const report = (err: unknown): void => log.error({err}, 'live update failed');
 
   async function dispatch(json: string): Promise<void> {
     const [name, payload] = JSON.parse(json) as [string, Announcement];
     await turns.acquire(`${name}:${payload.id}`, () =>
-      Promise.all(
-        handlersOf(name).map(async handler => handler(payload as never)),
-      ),
+      Promise.all(handlersOf(name).map(async handler => handler(payload))),
     );
   }
 
@@ -108,7 +106,11 @@ export function createTopics(pool: pg.Pool, log: Logger): Topics {
   }
 
   const on: Topics['on'] = (topic, handler) =>
-    handlers.set(topic.name, [...handlersOf(topic.name), handler]);
+    handlers.set(topic.name, [
+      ...handlersOf(topic.name),
+      // Only this topic's payloads are announced under its name.
+      handler as Handler<Announcement>,
+    ]);
 
   function onAll<Payload extends Announcement>(
     topic: Topic<Payload>,

@@ -1,5 +1,6 @@
 // The rules keep what they don't change, so a changed part is another object.
 import {isDeepStrictEqual} from 'node:util';
+import {keysOf} from '@hitoase/contract/keysOf';
 import type {Match, MatchChange} from '@hitoase/contract/matches';
 import type {FeedEvent, FeedPart} from '@hitoase/contract/tournamentFeed';
 import type {
@@ -27,8 +28,8 @@ export function changeBetween(
   before: TournamentState,
   {revision, matches, standings, ...details}: TournamentState,
 ): TournamentChange {
-  const detailsDiffer = Object.entries(details).some(
-    ([key, value]) => value !== before[key as keyof typeof details],
+  const detailsDiffer = keysOf(details).some(
+    key => details[key] !== before[key],
   );
   return {
     tournamentId: before.id,
