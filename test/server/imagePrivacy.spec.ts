@@ -162,6 +162,48 @@ test("a tournament's viewers hear of a team's new photo, and of its approval", a
   await expect.poll(() => socket.heard('photos:changed')).toHaveLength(2);
 });
 
+test('an avatar or team photo stays until its replacement is approved', async ({
+  world,
+}) => {
+  const [aki, ren] = [await world.signUp(), await world.signUp()];
+  const {id} = await formTeam(aki, ren);
+  async function choose(imageId) {
+    await aki.call(accountRoutes.update, {avatarId: imageId});
+    await aki.call(teamRoutes.update, {id, photoId: imageId});
+  }
+  async function expectShown(toAki, toRen) {
+    const {photo, members} = await ren.call(teamRoutes.read, {id});
+    const shown = [
+      (await aki.call(accountRoutes.me)).avatar,
+      (await aki.call(teamRoutes.read, {id})).photo,
+      members.find(member => member.id === aki.id).avatar,
+      photo,
+    ];
+    expect(shown.map(image => image?.id)).toEqual([toAki, toAki, toRen, toRen]);
+  }
+  const old = await approvedPicture(world, aki);
+  const [bad, good] = [
+    await pendingPicture(world, aki),
+    await pendingPicture(world, aki),
+  ];
+
+  await choose(old.id);
+  await choose(bad.id);
+  world.clock.advance({minutes: 2});
+  await world.sweep();
+  await expectShown(bad.id, old.id);
+  await decide(world, bad, 'reject');
+  await expectShown(old.id, old.id);
+
+  await choose(good.id);
+  await decide(world, good, 'approve');
+  await expectShown(good.id, good.id);
+  await world.sweep();
+  await expect.poll(() => storedFiles(world)).toHaveLength(2);
+  await choose(null);
+  await expectShown(undefined, undefined);
+});
+
 test('a URL holds for one viewer, an hour, and while they may see its event', async ({
   world,
 }) => {

@@ -53,8 +53,10 @@ export function PhotoField<Values extends FieldValues, Parsed>({
   const reason = uploads.find(({error}) => error)?.error;
 
   useEffect(() => {
-    if (String(ids) !== String(field.value ?? '')) {
-      field.onChange(max ? ids : (ids[0] ?? null));
+    // Null would remove the old photo; a rejected replacement leaves it be.
+    const value = max ? ids : (ids[0] ?? images[0]?.id ?? null);
+    if (String(value ?? '') !== String(field.value ?? '')) {
+      field.onChange(value);
     }
   });
   const holdSave = useEffectEvent(waitFor);

@@ -3,6 +3,7 @@ import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
 import type {Viewer} from '../../platform/viewer';
 import {attachImages} from '../images/service';
+import {promoteIfApproved} from '../images/uses.queries';
 import * as queries from './queries';
 import {openEmail, openGender, sealGender} from './sealedFields';
 
@@ -35,6 +36,7 @@ export async function updateUser(
     if (avatarId !== undefined) {
       await attachImages(tx, viewer.id, avatarId ? [avatarId] : []);
       await queries.updateAvatar(tx, viewer.id, avatarId);
+      await promoteIfApproved(tx, avatarId);
     }
   });
   return readUser(context, viewer);

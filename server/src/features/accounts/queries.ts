@@ -2,7 +2,7 @@ import type {User} from '@hitoase/contract/accounts';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
-import {personColumns} from '../visibility/queries';
+import {imageFor} from '../visibility/queries';
 
 interface UserRow extends Omit<User, 'email' | 'gender'> {
   sealedEmail: Buffer;
@@ -39,9 +39,11 @@ export const insertUser = (tx: Transaction, user: NewUser): Promise<number> =>
 
 export const selectUser = (db: Queryable, viewer: Viewer): Promise<UserRow> =>
   db.one(sql`
-    select ${personColumns(viewer)}, sealed_email, sealed_gender, language,
-      invite_code, invited_by, login_streak, last_login_date, status, created_at
-    from users person where id = ${viewer.id}`);
+    select id, nickname, region, sealed_email, sealed_gender, language,
+      invite_code, invited_by, login_streak, last_login_date, status, created_at,
+      coalesce(${imageFor(viewer, sql`next_avatar_id`)},
+        ${imageFor(viewer, sql`avatar_id`)}) as avatar
+    from users where id = ${viewer.id}`);
 
 export const findAccount = (
   db: Queryable,
@@ -95,7 +97,10 @@ export const updateAvatar = (
   id: string,
   avatarId: string | null,
 ): Promise<number> =>
-  tx.run(sql`update users set avatar_id = ${avatarId} where id = ${id}`);
+  tx.run(sql`
+    update users
+    set next_avatar_id = ${avatarId}, avatar_id = ${avatarId && sql`avatar_id`}
+    where id = ${id}`);
 
 /** Touches no row if the day has been counted already. */
 export const updateStreak = (

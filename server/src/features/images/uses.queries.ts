@@ -16,10 +16,14 @@ const USES = sql`(
   union all
   select photo_id, 'team', id, name from teams where owner_id is not null
   union all
+  select next_photo_id, 'team', id, name from teams
+  union all
   select image_id, 'conversation', conversation_id, null from messages
   where image_id is not null
   union all
-  select avatar_id, 'avatar', id, nickname from users where avatar_id is not null)`;
+  select avatar_id, 'avatar', id, nickname from users where avatar_id is not null
+  union all
+  select next_avatar_id, 'avatar', id, nickname from users)`;
 
 /** For `images image`: it is a report's evidence. */
 export const REPORTED = sql`exists (select from reports r
@@ -36,6 +40,19 @@ export const usesOf = (imageId: Sql | string): Sql => sql`
 
 export const selectUses = (db: Queryable, id: string): Promise<ImageUse[]> =>
   db.all(usesOf(id));
+
+/** If the image is approved, it replaces the avatar or team photos that it waits behind. */
+export const promoteIfApproved = (
+  tx: Transaction,
+  id: string | null,
+): Promise<number> =>
+  tx.run(sql`
+    with approved as (select id from images where id = ${id} and status = 'approved'),
+    avatar as (
+      update users set avatar_id = next_avatar_id, next_avatar_id = null
+      where next_avatar_id = (table approved))
+    update teams set photo_id = next_photo_id, next_photo_id = null
+    where next_photo_id = (table approved)`);
 
 export async function deleteUnused(tx: Transaction): Promise<string[]> {
   // Locked before their uses are read, so that no release goes unnoticed.

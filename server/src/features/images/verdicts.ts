@@ -9,7 +9,7 @@ import {deleteFilesJob} from './files';
 import {imageSettled} from './live';
 import {rememberRejected} from './nearCopies';
 import {updateStatus} from './queries';
-import {selectUses, type ImageUse} from './uses.queries';
+import {promoteIfApproved, selectUses, type ImageUse} from './uses.queries';
 
 const transitions = {
   approve: {from: 'pending', to: 'approved'},
@@ -47,6 +47,8 @@ export async function settleImage(
     if (from === 'approved' && uses.some(({type}) => type !== 'conversation')) {
       await refreshEveryone(tx, id);
     }
+  } else {
+    await promoteIfApproved(tx, id);
   }
   await imageSettled.announce(tx, {id, status: to, ...image});
   await imageSettledJob.enqueue(tx, {id});

@@ -30,7 +30,8 @@ export const hasMember = (userId: Sql | string): Sql => sql`
 /** The columns of a `Team`, for `teams t`. */
 export const teamColumns = (viewer: Viewer): Sql => sql`
   t.id, t.owner_id, t.name, t.sport, t.created_at, ${conversationId},
-  ${imageFor(viewer, sql`t.photo_id`)} as photo,
+  coalesce(${imageFor(viewer, sql`t.next_photo_id`)},
+    ${imageFor(viewer, sql`t.photo_id`)}) as photo,
   (select count(*) from memberships where team_id = t.id) as member_count`;
 
 export const insertTeam = (
@@ -43,15 +44,21 @@ export const insertTeam = (
     insert into teams (id, owner_id, name, sport, photo_id, created_at)
     values (${id}, ${ownerId}, ${name}, ${sport}, ${photoId}, ${tx.now})`);
 
-export const updateTeam = (
+export const updateName = (
   tx: Transaction,
   id: string,
-  {name, photoId}: Partial<TeamFields>,
+  name: string,
+): Promise<number> =>
+  tx.run(sql`update teams set name = ${name} where id = ${id}`);
+
+export const updatePhoto = (
+  tx: Transaction,
+  id: string,
+  photoId: string | null,
 ): Promise<number> =>
   tx.run(sql`
     update teams
-    set name = coalesce(${name}, name),
-      photo_id = ${photoId === undefined ? sql`photo_id` : photoId}
+    set next_photo_id = ${photoId}, photo_id = ${photoId && sql`photo_id`}
     where id = ${id}`);
 
 export const updateOwners = (
@@ -70,7 +77,8 @@ export const keepOnlyNames = (
 ): Promise<number> =>
   tx.run(sql`
     with removals as (delete from team_removals where team_id ${among(ids)})
-    update teams set owner_id = null, photo_id = null where id ${among(ids)}`);
+    update teams set owner_id = null, photo_id = null, next_photo_id = null
+    where id ${among(ids)}`);
 
 /** Every change to a team, its members or its invites holds this lock. */
 export const lockTeam = (tx: Transaction, id: string): Promise<LockedTeam> =>

@@ -7,6 +7,7 @@ import type {Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {deleteTeamChats, insertTeamChat} from '../chat/members.queries';
 import {attachImages} from '../images/service';
+import {promoteIfApproved} from '../images/uses.queries';
 import {notifyAll} from '../notifications/service';
 import {deleteInvites, deleteLinks} from './invites.queries';
 import {addMember, dropMembers, teamChanged} from './members';
@@ -29,13 +30,17 @@ export async function createTeam(
 
 export async function editTeam(
   tx: Transaction,
-  {id, ownerId, photoId}: queries.LockedTeam,
-  changes: Partial<TeamFields>,
+  {id, ...team}: queries.LockedTeam,
+  {name, photoId}: Partial<TeamFields>,
 ): Promise<void> {
-  if (changes.photoId && changes.photoId !== photoId) {
-    await attachImages(tx, ownerId, [changes.photoId]);
+  if (name) {
+    await queries.updateName(tx, id, name);
   }
-  await queries.updateTeam(tx, id, changes);
+  if (photoId === null || (photoId && photoId !== team.photoId)) {
+    await attachImages(tx, team.ownerId, photoId ? [photoId] : []);
+    await queries.updatePhoto(tx, id, photoId);
+    await promoteIfApproved(tx, photoId);
+  }
   await teamChanged.announce(tx, {id});
 }
 
