@@ -10,6 +10,8 @@ export default defineConfig({
   reporter: 'list',
   use: {actionTimeout: 20_000},
   projects: [
+    // First, so that it compiles while the other worker tests the server.
+    {name: 'preview', testMatch: 'harness/preview.setup.ts', timeout: 600_000},
     {name: 'server', testMatch: 'server/**/*.spec.ts'},
     {name: 'build', testMatch: 'harness/build.setup.ts'},
     {
@@ -18,7 +20,6 @@ export default defineConfig({
       dependencies: ['build'],
       timeout: 180_000,
     },
-    {name: 'preview', testMatch: 'harness/preview.setup.ts', timeout: 600_000},
     {
       name: 'browser',
       testMatch: 'browser/**/*.spec.ts',

@@ -1,6 +1,18 @@
 import type {LaunchOptions} from '@playwright/test';
 import which from 'which';
 
+const SWITCHED_OFF = [
+  // Each window would spend a second preparing its address bar.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it too must keep Chromium off the network.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 /** How the tests and benchmarks start the Chromium that is installed. */
 export function chromiumOptions(): LaunchOptions {
   const executablePath =
@@ -11,5 +23,12 @@ export function chromiumOptions(): LaunchOptions {
   if (!executablePath) {
     throw new Error('Put Chromium on PATH, or set CHROMIUM_PATH to it.');
   }
-  return {executablePath, args: ['--disable-gpu', '--disable-quic']};
+  return {
+    executablePath,
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      `--disable-features=${SWITCHED_OFF.join()}`,
+    ],
+  };
 }

@@ -64,14 +64,6 @@ export const test = serverTest.extend({
         baseURL: preview.url,
         viewport: {width: 390, height: 844},
         reducedMotion: 'reduce',
-        storageState: actor && {
-          origins: [
-            {
-              origin: preview.url,
-              localStorage: [{name: 'session', value: session}],
-            },
-          ],
-        },
         ...options,
       });
       phones.push(phone);
@@ -88,7 +80,14 @@ export const test = serverTest.extend({
           errors.push(message.text());
         }
       });
+      // `storageState` would open another window to do this.
+      const signIn =
+        actor &&
+        (await page.addInitScript(
+          `localStorage.session = ${JSON.stringify(session)}`,
+        ));
       await page.goto(path);
+      await signIn?.dispose();
       if (actor) {
         await button(page, /Don't allow|許可しない/).click();
       }
