@@ -27,6 +27,10 @@ test('without its database the server says 503, and then recovers', async ({
   line.cut();
   expect(await health()).toBe(503);
   expect((await refusalOf(call(eventRoutes.join, {id}))).status).toBe(503);
+  const page = await fetch(`${server.url}/watch/${'a'.repeat(22)}`, {
+    headers: {Accept: 'text/html'},
+  });
+  expect(await page.text()).toContain('>Try again</a>');
 
   line.mend();
   await expect.poll(() => socket.heard('resync')).toHaveLength(1);

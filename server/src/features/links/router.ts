@@ -7,6 +7,7 @@ const INVITE_CODE = /^sign-up\/(\w{8})$/;
 
 /** The page is made from the link alone, so it can give nothing away. */
 export function mountLinks({api}: Platform): void {
+  api.router.get('/', (_, response) => response.redirect(LINK_PATH));
   api.router.get(`${LINK_PATH}{*parts}`, ({params: {parts = []}}, response) => {
     const path = parts.filter(Boolean).map(encodeURIComponent).join('/');
     sendPage(response, 'link', {

@@ -16,7 +16,7 @@ import type {Limit} from '../limiter';
 import {ping} from '../queries';
 import {explain, Refusal} from '../refusal';
 import {languageOf} from './api';
-import {pageAssets} from './pages';
+import {pageAssets, sendPage} from './pages';
 
 // Loose, because a whole venue shares one address.
 const ADDRESS_LIMIT: Limit = {name: 'address', uses: 30_000, minutes: 1};
@@ -60,7 +60,14 @@ const answerError: ErrorRequestHandler = (error, request, response, next) => {
     return next(error);
   }
   const body = explain(nameHttpFault(error), languageOf(request), request.log);
-  response.status(errorStatuses[body.error.code]).json(body);
+  const {code, message} = body.error;
+  const status = errorStatuses[code];
+  // A person who followed a link gets a page.
+  if (request.accepts('json', 'html') === 'html') {
+    const transient = status >= 500 || code === 'too-many-requests';
+    return sendPage(response.status(status), 'problem', {message, transient});
+  }
+  response.status(status).json(body);
 };
 
 // The route's pattern stands for the URL, which may hold a token.
