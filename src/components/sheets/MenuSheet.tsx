@@ -13,11 +13,19 @@ export interface MenuItem {
   onPress: () => unknown;
 }
 
+interface Props extends SheetProps {
+  items: MenuItem[];
+  children?: ReactNode;
+  /** For what could be long enough to push the items out of sight. */
+  footer?: ReactNode;
+}
+
 export const MenuSheet = ({
   items,
   children,
+  footer,
   ...sheet
-}: SheetProps & {items: MenuItem[]; children?: ReactNode}): ReactNode => (
+}: Props): ReactNode => (
   <Sheet {...sheet}>
     {children}
     <View className="gap-1">
@@ -37,5 +45,6 @@ export const MenuSheet = ({
         />
       ))}
     </View>
+    {footer}
   </Sheet>
 );

@@ -2,6 +2,7 @@ import type {Message} from '@hitoase/contract/chat';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Photo} from '../../../../components/images/Photo';
+import {LinkedText} from '../../../../components/LinkedText';
 import {useSafetyItems} from '../../../../components/safety/useSafetyItems';
 import {MenuSheet} from '../../../../components/sheets/MenuSheet';
 import {Typography} from '../../../../components/Typography';
@@ -18,7 +19,19 @@ export function MessageMenu({
     block({id: senderId, nickname}),
   ];
   return (
-    <MenuSheet {...sheet} title={nickname} items={items}>
+    <MenuSheet
+      {...sheet}
+      title={nickname}
+      items={items}
+      footer={
+        text ? (
+          <View className="rounded-2xl bg-page px-3.5 py-2.5">
+            <Typography selectable>
+              <LinkedText text={text} />
+            </Typography>
+          </View>
+        ) : null
+      }>
       {image && (
         <Photo
           key={image.id}
@@ -26,11 +39,6 @@ export function MessageMenu({
           className="h-40 rounded-2xl bg-raised"
         />
       )}
-      {text ? (
-        <View className="rounded-2xl bg-page px-3.5 py-2.5">
-          <Typography selectable>{text}</Typography>
-        </View>
-      ) : null}
     </MenuSheet>
   );
 }

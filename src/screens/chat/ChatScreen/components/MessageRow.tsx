@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar} from '../../../../components/Avatar';
+import {LinkedText} from '../../../../components/LinkedText';
 import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 import {useDates} from '../../../../hooks/useDates';
@@ -42,10 +43,11 @@ export function MessageRow({
   const stored = 'id' in message;
   const theirs = stored && !mine;
   const Bubble = theirs ? Touchable : View;
-  const holdable = theirs && {
-    onLongPress: () => onHold(message),
+  const hold = theirs ? () => onHold(message) : undefined;
+  const holdable = hold && {
+    onLongPress: hold,
     accessibilityActions: [{name: 'longpress', label: t('messageMenu.open')}],
-    onAccessibilityAction: () => onHold(message),
+    onAccessibilityAction: hold,
   };
 
   function status(): string {
@@ -94,7 +96,7 @@ export function MessageRow({
                 mine ? 'rounded-br-md bg-accent' : 'rounded-bl-md bg-card',
               )}>
               <Typography selectable={mine} tone={mine ? 'on-tile' : 'ink'}>
-                {message.text}
+                <LinkedText text={message.text} onLongPress={hold} />
               </Typography>
             </Bubble>
           ) : null}

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FieldCover} from '../../../../components/art/FieldCover';
 import {Gallery} from '../../../../components/images/Gallery';
+import {LinkedText} from '../../../../components/LinkedText';
 import {Screen} from '../../../../components/Screen';
 import {ScrollBody} from '../../../../components/ScrollBody';
 import {Banner} from '../../../../components/states/Banner';
@@ -65,7 +66,7 @@ export function EventPage({event, query}: Props): ReactNode {
             <PlacesCard event={event} />
             <HostCard event={event} />
             <Typography selectable tone="soft">
-              {event.description}
+              <LinkedText text={event.description} />
             </Typography>
           </View>
         </View>

@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking, Text} from 'react-native';
+import {popToast} from '../utils/toast';
+import {splitAtLinks} from '../utils/webLinks';
+
+interface Props {
+  text: string;
+  /** A link takes the touch, so what is around it never hears a long press. */
+  onLongPress?: () => void;
+}
+
+/** For the inside of a `Typography`: someone's text, with its web addresses tappable. */
+export function LinkedText({text, onLongPress}: Props): ReactNode {
+  const {t} = useTranslation();
+  const open = (url: string): void =>
+    void Linking.openURL(url).catch(() =>
+      popToast(t('states.failed'), 'error'),
+    );
+  return splitAtLinks(text).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text
+        key={index}
+        role="link"
+        className="underline"
+        onPress={() => open(part)}
+        onLongPress={onLongPress}>
+        {part}
+      </Text>
+    ),
+  );
+}
