@@ -73,6 +73,8 @@ export interface EventSummary
   isTournament: boolean;
   tournamentId: string | null;
   tournamentFormat: TournamentFormat | null;
+  /** Its tournament has fixtures, and so takes no more entries. */
+  isDrawn: boolean;
   myEntry: Entry | null;
 }
 

@@ -96,6 +96,7 @@ test('the linked event follows the tournament and never the clock', async ({
     title: 'Cup',
     feeYen: 0,
     joinedCount: 3,
+    isDrawn: false,
     endsAt: daysAhead(6, '00:00'),
   });
   expect(await codeOf(aki.call(eventRoutes.join, {id: eventId}))).toBe(
@@ -105,7 +106,7 @@ test('the linked event follows the tournament and never the clock', async ({
   await call('draw');
   world.clock.advance({days: 9});
   await world.sweep();
-  expect((await event()).status).toBe('full');
+  expect(await event()).toMatchObject({status: 'full', isDrawn: true});
   expect(await live()).toMatchObject([{id}]);
 
   await play('B 1-0 C');

@@ -17,10 +17,33 @@ import {EventHours} from './EventHours';
 import {EventStatusTag} from './EventStatusTag';
 import {Fee} from './Fee';
 
+function Places({event}: {event: EventSummary}): ReactNode {
+  const {t} = useTranslation();
+  const {joinedCount, capacity} = event;
+  return event.isDrawn ? (
+    <Typography variant="tag" tone="soft">
+      {t('event.teams', {teams: joinedCount})}
+    </Typography>
+  ) : (
+    <View className="flex-row items-center gap-1.5">
+      <View className="pr-1.5">
+        <Fee yen={event.feeYen} />
+      </View>
+      <CapacityRing taken={joinedCount} capacity={capacity} />
+      <Typography variant="label">
+        {joinedCount}
+        <Typography variant="caption" tone="soft">
+          /{capacity}
+        </Typography>
+      </Typography>
+    </View>
+  );
+}
+
 export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {id, joinedCount, capacity, genderCondition, tournamentFormat} = event;
+  const {id, genderCondition, tournamentFormat} = event;
   const [cover] = event.photos;
   useLiveCounts(id);
 
@@ -75,18 +98,7 @@ export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
             <Tag label={t(`genderConditions.${genderCondition}`)} />
           )}
         </View>
-        <View className="flex-row items-center gap-1.5">
-          <View className="pr-1.5">
-            <Fee yen={event.feeYen} />
-          </View>
-          <CapacityRing taken={joinedCount} capacity={capacity} />
-          <Typography variant="label">
-            {joinedCount}
-            <Typography variant="caption" tone="soft">
-              /{capacity}
-            </Typography>
-          </Typography>
-        </View>
+        <Places event={event} />
       </View>
     </Card>
   );

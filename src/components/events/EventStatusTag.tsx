@@ -16,6 +16,9 @@ export function EventStatusTag({event}: {event: EventSummary}): ReactNode {
   if (standing) {
     return <Tag label={t(standing)} tone={standingTones[standing]} />;
   }
+  if (event.isDrawn) {
+    return <Tag label={t('running')} tone="success" />;
+  }
   return (
     event.status === 'full' &&
     !event.isTournament && <Tag label={t('full')} tone="info" />

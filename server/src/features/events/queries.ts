@@ -47,6 +47,7 @@ export const summaryColumns = (viewer: Viewer, now: Date): Sql => sql`
   e.joined_count, e.waitlist_count, ${statusAt(now)},
   e.tournament_id, e.tournament_id is not null as is_tournament,
   (select format from tournaments where id = e.tournament_id) as tournament_format,
+  (select draw_revision from tournaments where id = e.tournament_id) is not null as is_drawn,
   (select coalesce(json_agg(photo) filter (where photo is not null), '[]') from (
     select ${imageFor(viewer, sql`p.image_id`)} as photo
     from event_photos p where p.event_id = e.id order by p.position

@@ -48,7 +48,10 @@ async function storeDetails(tx: Transaction, steps: Step[]): Promise<void> {
   await detailsChanged.announceAll(
     tx,
     steps
-      .filter(({before, after}) => after.entries === before.entries)
+      .filter(
+        ({before, after}) =>
+          after.entries === before.entries || after.status !== before.status,
+      )
       .map(eventOf),
   );
 }

@@ -60,15 +60,16 @@ function MainAction({event}: {event: EventDetail}): ReactNode {
 
 export function EntryBar({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'event'});
+  const hosting = useMyId() === event.hostId;
   return (
     <BottomBar>
       <StandingBanner event={event} />
       <View className="flex-row items-center gap-3">
         <View className="flex-[2]">
           <Fee large yen={event.feeYen} />
-          {event.feeYen > 0 && (
+          {event.feeYen > 0 && isGoingAhead(event) && (
             <Typography variant="caption" tone="soft">
-              {t('payHost')}
+              {t(hosting ? 'paidToYou' : 'payHost')}
             </Typography>
           )}
         </View>

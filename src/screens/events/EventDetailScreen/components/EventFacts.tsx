@@ -1,5 +1,6 @@
 import type {EventDetail} from '@hitoase/contract/events';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {minutesInDay} from 'date-fns/constants';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -26,7 +27,10 @@ export function EventFacts({event}: {event: EventDetail}): ReactNode {
       <ListRow
         leading={<IconDisc icon={Clock} />}
         title={`${format(event.startsAt, 'day')} ${hours(event)}`}
-        caption={dotted(nearDay(event.startsAt), length)}
+        caption={dotted(
+          nearDay(event.startsAt),
+          minutes <= minutesInDay && length,
+        )}
       />
       <VenueFacts name={event.venueName} at={event} />
     </Card>
