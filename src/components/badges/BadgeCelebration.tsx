@@ -1,17 +1,20 @@
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
-import Animated, {FadeInUp, FadeOutUp} from 'react-native-reanimated';
+import Animated, {FadeInDown, FadeOutDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useCelebratedBadge} from '../../hooks/badges/useCelebratedBadge';
 import {Typography} from '../Typography';
 import {BadgeArt} from './BadgeArt';
 import {Confetti} from './Confetti';
 
+/** Above the dock, or a bottom bar with its banner. The top is for toasts. */
+const BOTTOM_OFFSET = 148;
+
 /** It takes no focus, and taps go through it to the screen below. */
 export function BadgeCelebration(): ReactNode {
   const {t} = useTranslation();
-  const {top} = useSafeAreaInsets();
+  const {bottom} = useSafeAreaInsets();
   const badge = useCelebratedBadge();
   const name = badge && t(`badgeTypes.${badge.code}.name`);
   const headline = name && `${t('badges.new')}: ${name}`;
@@ -25,10 +28,13 @@ export function BadgeCelebration(): ReactNode {
   return (
     <View
       aria-hidden
-      className="pointer-events-none absolute inset-x-16 mt-2 items-center"
-      style={{top}}>
+      className="pointer-events-none absolute inset-x-5 items-center"
+      style={{bottom: bottom + BOTTOM_OFFSET}}>
       {badge && (
-        <Animated.View key={badge.code} entering={FadeInUp} exiting={FadeOutUp}>
+        <Animated.View
+          key={badge.code}
+          entering={FadeInDown}
+          exiting={FadeOutDown}>
           <View className="flex-row items-center gap-2.5 rounded-full bg-ink py-1.5 pl-3 pr-5">
             <View>
               <Confetti />
