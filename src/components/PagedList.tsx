@@ -15,6 +15,8 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
   header?: ReactElement;
   skeleton: ReactElement;
   empty: ReactElement;
+  /** Set if the header leaves little room under it. */
+  compact?: boolean;
 }
 
 /** A list with all its states, which pulls to refresh and pages as it scrolls. */
@@ -23,6 +25,7 @@ export function PagedList<Item extends {id: string}>({
   header,
   skeleton,
   empty,
+  compact,
   renderItem,
 }: Props<Item>): ReactNode {
   const {t} = useTranslation();
@@ -32,7 +35,7 @@ export function PagedList<Item extends {id: string}>({
   return (
     <>
       <OfflineBanner className="mx-5 my-2" />
-      <StaleBanner query={query} />
+      {!query.isFetchNextPageError && <StaleBanner query={query} />}
       <FlashList
         data={query.data}
         renderItem={renderItem}
@@ -44,7 +47,7 @@ export function PagedList<Item extends {id: string}>({
         onEndReachedThreshold={1.5}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <Loaded query={query} skeleton={skeleton}>
+          <Loaded compact={compact} query={query} skeleton={skeleton}>
             {() => empty}
           </Loaded>
         }
@@ -54,7 +57,11 @@ export function PagedList<Item extends {id: string}>({
               variant="text"
               compact
               needsNetwork
-              label={t('actions.showMore')}
+              label={t(
+                query.isFetchNextPageError
+                  ? 'states.moreFailed'
+                  : 'actions.showMore',
+              )}
               pending={query.isFetchingNextPage}
               onPress={loadMore}
             />

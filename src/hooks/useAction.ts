@@ -53,9 +53,12 @@ export function useAction<Input, Result>(
     onSuccess,
   });
   const run: Action<Input, Result>['run'] = (input, onDone) => {
-    mutateAsync(input).then(onDone, ({message}: Error) =>
-      popToast(message, 'error'),
-    );
+    mutateAsync(input).then(onDone, (error: Error) => {
+      // The retry prompt has said it already.
+      if (!isTransient(error)) {
+        popToast(error.message, 'error');
+      }
+    });
   };
   return {
     run,

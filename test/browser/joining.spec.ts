@@ -69,7 +69,10 @@ test('acceptance 2: a cancellation promotes the waitlist', async ({
   await expect(button(waiting, 'Notifications')).toBeVisible();
 });
 
-test('a server error on Join offers a retry', async ({world, openApp}) => {
+test('a server error on Join or on a refresh offers a retry', async ({
+  world,
+  openApp,
+}) => {
   const {id} = await hostEvent(await world.signUp());
   const page = await openApp(await world.signUp(), {path: `/events/${id}`});
   await page.route('**/entry', route => route.fulfill({status: 502}), {
@@ -80,6 +83,17 @@ test('a server error on Join offers a retry', async ({world, openApp}) => {
   await confirm(page, 'Try again');
 
   await expect(shown(page, 'You have a place.')).toBeVisible();
+
+  // The pushed count arrives, but doesn't pass for a refresh.
+  await expect.poll(() => stored(page)).toContain('indoor shoes');
+  const read = `${world.url}/events/${id}`;
+  await page.route(read, route => route.fulfill({status: 500}));
+  await page.reload();
+  await expect(shown(page, "Couldn't refresh.")).toBeVisible();
+  await page.route(read, () => {});
+  await (await world.signUp()).call(eventRoutes.join, {id});
+  await expect(shown(page, '2 of 2 joined')).toBeVisible();
+  await expect(shown(page, "Couldn't refresh.")).toBeVisible();
 });
 
 test('opened offline, the app shows what it saved and disables Join', async ({

@@ -58,6 +58,7 @@ export function EventsByDay({
     <PagedList
       query={query}
       empty={empty}
+      compact={day !== undefined}
       skeleton={<EventListSkeleton headed={!day} />}
       header={
         <View className="gap-1 pb-1">

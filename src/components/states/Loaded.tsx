@@ -18,6 +18,8 @@ export interface QueryState<Data> {
 interface Props<Data> {
   query: QueryState<Data>;
   skeleton: ReactNode;
+  /** For part of a screen. */
+  compact?: boolean;
   /** Wraps every state but the data, for content that brings its own header. */
   frame?: (state: ReactNode) => ReactNode;
   children: (data: Data) => ReactNode;
@@ -27,6 +29,7 @@ interface Props<Data> {
 export function Loaded<Data>({
   query,
   skeleton,
+  compact,
   frame = state => state,
   children,
 }: Props<Data>): ReactNode {
@@ -36,6 +39,7 @@ export function Loaded<Data>({
   if (hasCode(query.error, 'not-found', 'invalid-input')) {
     return frame(
       <EmptyState
+        compact={compact}
         icon={SearchStatus}
         title={t('states.gone')}
         message={t('errors.not-found')}
@@ -49,6 +53,7 @@ export function Loaded<Data>({
   if (query.fetchStatus === 'paused') {
     return frame(
       <EmptyState
+        compact={compact}
         icon={CloudCross}
         title={t('states.notSaved')}
         message={t('states.notSavedMessage')}
@@ -62,6 +67,7 @@ export function Loaded<Data>({
     };
     return frame(
       <EmptyState
+        compact={compact}
         icon={Danger}
         title={t('states.failed')}
         message={query.error.message}

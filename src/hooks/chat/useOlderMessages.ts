@@ -23,7 +23,12 @@ async function loadOlder(id: string): Promise<void> {
 export function useOlderMessages(id: string): {
   load: () => void;
   loading: boolean;
+  failed: boolean;
 } {
-  const {mutate, isPending} = useMutation({mutationFn: loadOlder});
-  return {load: () => void (isPending || mutate(id)), loading: isPending};
+  const {mutate, isPending, isError} = useMutation({mutationFn: loadOlder});
+  return {
+    load: () => void (isPending || mutate(id)),
+    loading: isPending,
+    failed: isError,
+  };
 }

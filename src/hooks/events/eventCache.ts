@@ -1,10 +1,11 @@
-import type {
-  EventCounts,
-  EventDetail,
-  EventSummary,
-} from '@hitoase/contract/events';
+import type {EventCounts, EventSummary} from '@hitoase/contract/events';
 import type {Page} from '@hitoase/contract/route';
-import type {InfiniteData, QueryKey} from '@tanstack/react-query';
+import {
+  replaceEqualDeep,
+  type InfiniteData,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 import {queryClient} from '../../services/queryClient';
 
 export const eventKeys = {
@@ -17,27 +18,34 @@ export const eventKeys = {
 export const refetchEvents = (queryKey: QueryKey = eventKeys.all): void =>
   void queryClient.invalidateQueries({queryKey});
 
+/**
+ * Not `setQueriesData`, which would count as a refresh: it would take down a
+ * failed one's retry prompt, and keep old lists from ageing out of the cache.
+ */
+function patchCached<Data>(
+  filters: QueryFilters,
+  patch: (data: Data) => Data,
+): void {
+  for (const query of queryClient.getQueryCache().findAll(filters)) {
+    const before = query.state.data as Data | undefined;
+    const data = before && replaceEqualDeep(before, patch(before));
+    if (data !== before) {
+      query.setState({data});
+    }
+  }
+}
+
 /** Changes one event wherever it is cached. */
 export function patchEvent(id: string, changes: Partial<EventSummary>): void {
-  queryClient.setQueryData<EventDetail>(
-    eventKeys.detail(id),
-    event => event && {...event, ...changes},
-  );
-  queryClient.setQueriesData<InfiniteData<Page<EventSummary>>>(
+  const patch = (event: EventSummary): EventSummary =>
+    event.id === id ? {...event, ...changes} : event;
+  patchCached({queryKey: eventKeys.detail(id), exact: true}, patch);
+  patchCached<InfiniteData<Page<EventSummary>>>(
     {queryKey: eventKeys.lists},
-    list =>
-      // Other lists stay untouched, or they would never age out of the cache.
-      list?.pages.some(({items}) => items.some(event => event.id === id))
-        ? {
-            ...list,
-            pages: list.pages.map(page => ({
-              ...page,
-              items: page.items.map(event =>
-                event.id === id ? {...event, ...changes} : event,
-              ),
-            })),
-          }
-        : undefined,
+    list => ({
+      ...list,
+      pages: list.pages.map(page => ({...page, items: page.items.map(patch)})),
+    }),
   );
 }
 

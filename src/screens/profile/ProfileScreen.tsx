@@ -7,6 +7,7 @@ import {ScrollBody} from '../../components/ScrollBody';
 import {Loaded} from '../../components/states/Loaded';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {RowsSkeleton} from '../../components/states/Skeleton';
+import {StaleBanner} from '../../components/states/StaleBanner';
 import {useMe} from '../../hooks/account/useMe';
 import {BadgesTile} from './components/BadgesTile';
 import {InviteTile} from './components/InviteTile';
@@ -17,13 +18,15 @@ import {ProfileRows} from './components/ProfileRows';
 export function ProfileScreen(): ReactNode {
   const {top} = useSafeAreaInsets();
   const queryClient = useQueryClient();
-  const me = useMe();
+  const refetch = (): Promise<void> => queryClient.invalidateQueries();
+  const me = {...useMe(), refetch};
   return (
     <Screen>
       <View style={{height: top}} />
-      <ScrollBody onRefresh={() => queryClient.invalidateQueries()}>
+      <StaleBanner query={me} />
+      <ScrollBody onRefresh={refetch}>
         <View className="pt-6">
-          <Loaded query={me} skeleton={<RowsSkeleton rows={1} />}>
+          <Loaded compact query={me} skeleton={<RowsSkeleton rows={1} />}>
             {user => <ProfileHeader me={user} />}
           </Loaded>
         </View>

@@ -42,7 +42,7 @@ export function DeleteAccountScreen(): ReactNode {
             caption={t('keptCaption')}
           />
         </Card>
-        <Loaded query={consequences} skeleton={<RowsSkeleton />}>
+        <Loaded compact query={consequences} skeleton={<RowsSkeleton />}>
           {({items}) =>
             items.map(item => <ConsequenceList key={item.kind} {...item} />)
           }

@@ -14,6 +14,7 @@ import {ScrollBody} from '../../components/ScrollBody';
 import {Loaded} from '../../components/states/Loaded';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {RowsSkeleton} from '../../components/states/Skeleton';
+import {StaleBanner} from '../../components/states/StaleBanner';
 import {Typography} from '../../components/Typography';
 import {useFavourites} from '../../hooks/favourites/useFavourites';
 import {useNoticeSettings} from '../../hooks/notifications/useNoticeSettings';
@@ -39,7 +40,7 @@ function Switches({mutedKinds, mutedTeamIds}: NoticeSettings): ReactNode {
   const favourites = useFavourites();
   return (
     <>
-      <Loaded query={teams} skeleton={<RowsSkeleton rows={2} />}>
+      <Loaded compact query={teams} skeleton={<RowsSkeleton rows={2} />}>
         {items => (
           <RowGroup title={t('noticeSettings.teamChats')}>
             {items.map(team => (
@@ -52,7 +53,7 @@ function Switches({mutedKinds, mutedTeamIds}: NoticeSettings): ReactNode {
           </RowGroup>
         )}
       </Loaded>
-      <Loaded query={favourites} skeleton={<RowsSkeleton rows={2} />}>
+      <Loaded compact query={favourites} skeleton={<RowsSkeleton rows={2} />}>
         {items => (
           <RowGroup title={t('favourites.title')}>
             {items.map(favourite => (
@@ -83,6 +84,7 @@ export function NoticeSettingsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('title')} />
+      <StaleBanner query={query} />
       <ScrollBody onRefresh={() => queryClient.invalidateQueries()}>
         <OfflineBanner />
         <PermissionCard />

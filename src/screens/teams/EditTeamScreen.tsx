@@ -49,8 +49,9 @@ function EditForm({team: {id, name, photo}}: {team: Team}): ReactNode {
 export function EditTeamScreen({
   route,
 }: StaticScreenProps<{id: string}>): ReactNode {
+  const {t} = useTranslation();
   return (
-    <LoadedScreen query={useTeam(route.params.id)}>
+    <LoadedScreen title={t('teams.edit')} query={useTeam(route.params.id)}>
       {team => <EditForm team={team} />}
     </LoadedScreen>
   );

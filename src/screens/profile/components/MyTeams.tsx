@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ActionButton} from '../../../components/ActionButton';
 import {Card} from '../../../components/Card';
+import {FirstFew} from '../../../components/FirstFew';
 import {IconDisc} from '../../../components/IconDisc';
 import {ListRow} from '../../../components/ListRow';
 import {SectionHeader} from '../../../components/SectionHeader';
@@ -27,12 +28,14 @@ export function MyTeams(): ReactNode {
           onPress={() => navigation.navigate('CreateTeam')}
         />
       </SectionHeader>
-      <Loaded query={query} skeleton={<RowsSkeleton rows={2} />}>
+      <Loaded compact query={query} skeleton={<RowsSkeleton rows={2} />}>
         {teams => (
           <Card rows>
-            {teams.map(team => (
-              <TeamRow key={team.id} team={team} />
-            ))}
+            <FirstFew count={5}>
+              {teams.map(team => (
+                <TeamRow key={team.id} team={team} />
+              ))}
+            </FirstFew>
             {teams.length === 0 && (
               <ListRow
                 leading={<IconDisc icon={People} />}

@@ -10,6 +10,7 @@ import {SectionHeader} from '../../../components/SectionHeader';
 import {Loaded} from '../../../components/states/Loaded';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {RowsSkeleton} from '../../../components/states/Skeleton';
+import {StaleBanner} from '../../../components/states/StaleBanner';
 import {useOpenInvites} from '../../../hooks/teams/useInviting';
 import {Candidates} from './components/Candidates';
 import {LinkCard} from './components/LinkCard';
@@ -26,6 +27,7 @@ export function InviteScreen({
   return (
     <Screen>
       <ScreenHeader title={t('title')} />
+      <StaleBanner query={query} />
       <ScrollBody onRefresh={query.refetch}>
         <SearchBox label={t('search')} onSearch={setTyped} />
         <OfflineBanner />

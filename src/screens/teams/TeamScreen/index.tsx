@@ -11,6 +11,7 @@ import {BottomBar} from '../../../components/BottomBar';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {Loaded} from '../../../components/states/Loaded';
+import {StaleBanner} from '../../../components/states/StaleBanner';
 import {InviteAnswer} from '../../../components/teams/InviteAnswer';
 import {useReceivedInvites} from '../../../hooks/teams/useJoining';
 import {useTeam} from '../../../hooks/teams/useTeam';
@@ -51,6 +52,7 @@ export function TeamScreen({
       <Loaded query={{...query, error}} skeleton={<TeamPageSkeleton />}>
         {team => (
           <>
+            <StaleBanner query={query} />
             <TeamPage team={team} onRefresh={query.refetch}>
               <Members team={team} />
               <TeamTournaments teamId={id} />

@@ -112,7 +112,7 @@ export function MessageList({
                 variant="text"
                 compact
                 needsNetwork
-                label={t('showOlder')}
+                label={t(older.failed ? 'olderFailed' : 'showOlder')}
                 pending={older.loading}
                 onPress={older.load}
               />

@@ -1,11 +1,12 @@
 import type {Member, TeamDetail} from '@hitoase/contract/teams';
 import {useNavigation} from '@react-navigation/native';
 import UserMinus from 'iconsax-react-nativejs/dist/esm/UserMinus';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ActionButton} from '../../../../components/ActionButton';
 import {Card} from '../../../../components/Card';
+import {FirstFew} from '../../../../components/FirstFew';
 import {IconButton} from '../../../../components/IconButton';
 import {PersonRow} from '../../../../components/PersonRow';
 import {SectionHeader} from '../../../../components/SectionHeader';
@@ -14,15 +15,12 @@ import {useRemoveMember} from '../../../../hooks/teams/useTeamActions';
 import {useOnline} from '../../../../store/connection';
 import {useMyId} from '../../../../store/session';
 
-const SHOWN_AT_FIRST = 12;
-
 export function Members({team}: {team: TeamDetail}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
   const myId = useMyId();
   const remove = useRemoveMember();
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const {id, members} = team;
   const mine = team.ownerId === myId;
 
@@ -50,41 +48,35 @@ export function Members({team}: {team: TeamDetail}): ReactNode {
         )}
       </SectionHeader>
       <Card rows>
-        {members.slice(0, shown).map(member => (
-          <PersonRow
-            key={member.id}
-            person={member}
-            note={
-              member.role === 'owner' ? (
-                <Tag tone="price" label={t('teams.owner')} />
-              ) : (
-                member.id === myId && (
-                  <Tag tone="accent-text" label={t('teams.you')} />
+        <FirstFew count={12}>
+          {members.map(member => (
+            <PersonRow
+              key={member.id}
+              person={member}
+              note={
+                member.role === 'owner' ? (
+                  <Tag tone="price" label={t('teams.owner')} />
+                ) : (
+                  member.id === myId && (
+                    <Tag tone="accent-text" label={t('teams.you')} />
+                  )
                 )
-              )
-            }
-            control={
-              mine &&
-              member.id !== myId && (
-                <IconButton
-                  variant="page"
-                  icon={UserMinus}
-                  label={t('teams.remove.label', {name: member.nickname})}
-                  disabled={!online || remove.pending}
-                  onPress={() => askToRemove(member)}
-                />
-              )
-            }
-          />
-        ))}
-        {members.length > shown && (
-          <ActionButton
-            variant="text"
-            compact
-            label={t('actions.showMore')}
-            onPress={() => setShown(Infinity)}
-          />
-        )}
+              }
+              control={
+                mine &&
+                member.id !== myId && (
+                  <IconButton
+                    variant="page"
+                    icon={UserMinus}
+                    label={t('teams.remove.label', {name: member.nickname})}
+                    disabled={!online || remove.pending}
+                    onPress={() => askToRemove(member)}
+                  />
+                )
+              }
+            />
+          ))}
+        </FirstFew>
       </Card>
     </View>
   );

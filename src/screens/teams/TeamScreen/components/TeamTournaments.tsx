@@ -53,7 +53,7 @@ export function TeamTournaments({teamId}: {teamId: string}): ReactNode {
   return (
     <View>
       <SectionHeader title={t('tournament.ofTeam.title')} />
-      <Loaded query={query} skeleton={<RowsSkeleton rows={1} />}>
+      <Loaded compact query={query} skeleton={<RowsSkeleton rows={1} />}>
         {tournaments => (
           <Card rows>
             {tournaments.map(tournament => (

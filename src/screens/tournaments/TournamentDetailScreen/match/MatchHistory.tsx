@@ -54,7 +54,7 @@ export function MatchHistory({match}: {match: Match}): ReactNode {
   const {t} = useTranslation();
   const query = useMatchHistory(match);
   return (
-    <Loaded query={query} skeleton={<RowsSkeleton rows={1} />}>
+    <Loaded compact query={query} skeleton={<RowsSkeleton rows={1} />}>
       {changes => (
         <View>
           {changes.map(change => (
