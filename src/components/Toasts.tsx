@@ -20,7 +20,7 @@ const toastWith =
         role="alert"
         className="max-w-[90%] flex-row items-center gap-2 rounded-3xl bg-ink px-4 py-3">
         <Icon glyph={icon} tone="on-ink" bold />
-        <Typography tone="on-ink" className="min-w-0 shrink">
+        <Typography tone="on-ink" className="shrink">
           {text1}
         </Typography>
       </View>

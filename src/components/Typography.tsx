@@ -39,7 +39,12 @@ export const Typography = memo(
   ({variant = 'body', tone = 'ink', className, ...props}: Props): ReactNode => (
     <Text
       maxFontSizeMultiplier={1.6}
-      className={clsx('font-sans', variants[variant], tones[tone], className)}
+      className={clsx(
+        'min-w-0 font-sans',
+        variants[variant],
+        tones[tone],
+        className,
+      )}
       {...props}
     />
   ),

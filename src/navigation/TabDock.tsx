@@ -47,7 +47,7 @@ function DockTab({name, active, count, onPress}: TabProps): ReactNode {
           'h-12 flex-row items-center justify-center gap-1.5 rounded-full',
           active && 'bg-ink',
         )}>
-        {/* Where the pill is short of room, its icon gives way. */}
+        {/* Where the pill is short of room, its icon and then its count give way. */}
         {!(active && (count || narrow)) && (
           <Icon
             glyph={icons[name]}
@@ -56,10 +56,12 @@ function DockTab({name, active, count, onPress}: TabProps): ReactNode {
             bold
           />
         )}
-        <CountBadge
-          count={count}
-          className={clsx(!active && 'absolute left-1/2 top-0.5')}
-        />
+        {!(active && narrow) && (
+          <CountBadge
+            count={count}
+            className={clsx(!active && 'absolute right-0 top-0')}
+          />
+        )}
         {active && (
           <Typography
             variant="tag"

@@ -106,6 +106,7 @@ th {
 }
 td {
   width: 7.2%;
+  padding-inline: 0.2rem;
 }
 .team {
   text-align: left;
@@ -223,7 +224,7 @@ article small {
 @media (max-width: 26rem) {
   .league tr {
     display: grid;
-    grid-template-columns: 2rem repeat(8, 1fr);
+    grid-template-columns: 2rem repeat(4, 3fr) repeat(3, 5fr) 4fr;
     align-items: center;
     padding-block: 0.3rem;
   }

@@ -28,7 +28,7 @@ export interface FieldProps<
 
 interface Props extends Labelled {
   /** Stands at the end of the label's line. */
-  note?: string;
+  note?: ReactNode;
   error?: FieldError;
   children: ReactNode;
 }

@@ -31,8 +31,19 @@ export function TextField<Values extends FieldValues, Parsed>({
   const [focused, setFocused] = useState(false);
   const text = String(field.value ?? '');
   const length = countCharacters(text);
+  const counter = max !== undefined && length > 0 && (
+    <Typography variant="caption" tone={length > max ? 'error' : 'soft'}>
+      {length}/{max}
+    </Typography>
+  );
   return (
-    <FieldFrame label={label} hint={hint} optional={optional} error={error}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      optional={optional}
+      // Beside the text, it would narrow every line.
+      note={input.multiline && counter}
+      error={error}>
       <View className={fieldBox(error, focused)}>
         <PlainInput
           ref={field.ref}
@@ -50,14 +61,7 @@ export function TextField<Values extends FieldValues, Parsed>({
           )}
           {...input}
         />
-        {max !== undefined && length > 0 && (
-          <Typography
-            variant="caption"
-            tone={length > max ? 'error' : 'soft'}
-            className={clsx(input.multiline && 'self-end pb-2')}>
-            {length}/{max}
-          </Typography>
-        )}
+        {!input.multiline && counter}
         {trailing}
       </View>
     </FieldFrame>

@@ -113,11 +113,11 @@ export function Sheet({
             className="gap-3 px-5"
             style={{paddingBottom: bottom + GUTTER}}>
             <View>
-              <View className="flex-row items-center">
+              <View className="flex-row items-start">
                 <Typography
                   role="heading"
                   variant="heading"
-                  className="min-w-0 flex-1">
+                  className="flex-1 py-2">
                   {title}
                 </Typography>
                 <IconButton

@@ -28,10 +28,16 @@ export const Scoreline = memo(({match, ...names}: Props): ReactNode => {
   return (
     <View className="flex-row items-center gap-2">
       {team('home')}
-      <View className="min-w-14 items-center overflow-hidden rounded-full bg-raised px-2.5 py-0.5">
+      <View className="min-w-14 items-center overflow-hidden rounded-xl bg-raised px-2.5 py-0.5">
         <Flash match={match} />
-        <Typography variant="label" tone={match.outcome ? 'ink' : 'soft'}>
-          {match.homeScore === null ? noScore : scoreText(match)}
+        <Typography
+          variant="label"
+          tone={match.outcome ? 'ink' : 'soft'}
+          className="text-center">
+          {/* A shoot-out goes under the score, to leave the names their room. */}
+          {match.homeScore === null
+            ? noScore
+            : scoreText(match).replace(' ', '\n')}
         </Typography>
       </View>
       {team('away')}

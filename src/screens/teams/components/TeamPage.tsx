@@ -62,7 +62,10 @@ export function TeamPage({team, onRefresh, children}: Props): ReactNode {
           <View className="rounded-full bg-card p-1">
             <Crest team={team} />
           </View>
-          <Typography role="heading" variant="title" className="text-center">
+          <Typography
+            role="heading"
+            variant="title"
+            className="self-stretch text-center">
             {team.name}
           </Typography>
           <View className="flex-row flex-wrap justify-center gap-2">

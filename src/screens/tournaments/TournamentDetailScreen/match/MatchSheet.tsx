@@ -36,7 +36,7 @@ export function MatchSheet({match, ...sheet}: Props): ReactNode {
         <>
           <TeamPanels match={match}>
             {side => (
-              <Typography variant="display">
+              <Typography variant="display" className="text-center">
                 {sideScore(match, side) ||
                   (hasWon(match, side) ? t('won') : '–')}
               </Typography>
