@@ -25,6 +25,8 @@ export const blockRefusals = {'block-self': 400} as const;
 export interface VisibilityChange {
   /** The person, event or image that it concerns. Without one, it may be any. */
   subjectId?: string;
+  /** What an app that holds no copy of the subject refetches. By default, everything. */
+  otherwise?: 'nothing' | 'overviews';
 }
 
 export interface VisibilityServerEvents {

@@ -1,6 +1,8 @@
 import {persistQueryClientSave} from '@tanstack/react-query-persist-client';
 import {subDays} from 'date-fns';
 import {eventKeys, patchEvent} from '../../src/hooks/events/eventCache';
+import {refreshVisible} from '../../src/hooks/safety/refreshVisible';
+import {tournamentKeys} from '../../src/hooks/tournaments/tournamentCache';
 import {queryClient} from '../../src/services/queryClient';
 import {cacheOptions} from '../../src/services/savedCache';
 
@@ -27,4 +29,22 @@ test('the phone keeps the past week of lists, newest first, as far as they fit',
     'latest',
     'small',
   ]);
+});
+
+test('only an app that holds what was withdrawn refetches everything', async () => {
+  load('held', 0, 1);
+  queryClient.setQueryData(['unread'], 1);
+  queryClient.setQueryData([...tournamentKeys.lists, 'live'], []);
+  const untouchedAfter = async (subjectId, otherwise) => {
+    await refreshVisible({subjectId, otherwise});
+    const fresh = queryClient.getQueriesData({stale: false});
+    return fresh.map(([queryKey]) => queryKey.at(-1));
+  };
+
+  expect(await untouchedAfter('other', 'nothing')).toHaveLength(3);
+  expect(await untouchedAfter('other', 'overviews')).toEqual([
+    'held',
+    'unread',
+  ]);
+  expect(await untouchedAfter('held', 'nothing')).toEqual([]);
 });

@@ -137,7 +137,10 @@ test('approval shows an image everywhere, until it is taken down', async ({
 
   await expect
     .poll(() => socket.heard('visibility:changed'))
-    .toEqual([{subjectId: image.id}]);
+    .toEqual([
+      {subjectId: image.id},
+      {subjectId: image.id, otherwise: 'nothing'},
+    ]);
   expect(String(await look())).not.toContain(image.id);
   for (const url of urls) {
     expect(await statusOf(url, null, cached)).toBe(404);

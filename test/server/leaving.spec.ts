@@ -86,7 +86,10 @@ test('deleting an account leaves nothing of the person', async ({world}) => {
   await expect.poll(() => socket.connected).toBe(false);
   await expect
     .poll(() => friends.heard('visibility:changed'))
-    .toEqual([{subjectId: leaver.id}]);
+    .toEqual([
+      {subjectId: leaver.id},
+      {subjectId: leaver.id, otherwise: 'nothing'},
+    ]);
   // The call tries the access token and then the refresh token.
   expect((await refusalOf(leaver.call(accountRoutes.me))).status).toBe(401);
   const returned = await world.signUp('Kotaro', {email: leaver.email});

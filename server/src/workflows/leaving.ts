@@ -8,7 +8,7 @@ import {
   cancelUnfinished,
   forfeitRunning,
 } from '../features/tournaments/departures';
-import {refreshEveryone} from '../features/visibility/changes';
+import {refreshHolders} from '../features/visibility/changes';
 import {idsOf} from '../platform/database/among';
 import type {Transaction} from '../platform/database/database';
 import {onlyPage} from '../platform/database/pages';
@@ -43,8 +43,8 @@ async function deleteAccount(tx: Transaction, userId: string): Promise<void> {
   await callOffFutureEvents(tx, userId);
   await freeFuturePlaces(tx, userId);
   await leaveTeams(tx, userId);
+  await refreshHolders(tx, userId);
   await queries.eraseUser(tx, userId);
-  await refreshEveryone(tx, userId);
 }
 
 export function mountLeaving({context, api}: Platform): void {

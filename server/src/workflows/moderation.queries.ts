@@ -72,10 +72,3 @@ export const deleteFavouriteAlerts = (
   tx.run(sql`
     delete from notifications
     where kind = 'favourite-match' and once_key = ${eventId}`);
-
-/** The members of the chats that hold this message, image or sender. */
-export const selectReaders = (tx: Transaction, id: string): Promise<string[]> =>
-  tx.column(sql`
-    select distinct user_id from conversation_members where conversation_id in (
-      select m.conversation_id from messages m
-      where ${id} in (m.id, m.image_id, m.sender_id))`);

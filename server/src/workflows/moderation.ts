@@ -5,7 +5,12 @@ import {settlePlaces} from '../features/events/entries';
 import {freeFuturePlaces} from '../features/events/future';
 import {lockEvent} from '../features/events/queries';
 import {notify, notifyAll} from '../features/notifications/service';
-import {refreshEveryone, refreshViewers} from '../features/visibility/changes';
+import {
+  refreshEveryone,
+  refreshHolders,
+  refreshViewers,
+} from '../features/visibility/changes';
+import {selectReaders} from '../features/visibility/changes.queries';
 import type {Transaction} from '../platform/database/database';
 import type {Platform} from '../platform/platform';
 import {accessChanged} from '../platform/realtime/rooms';
@@ -72,15 +77,15 @@ async function impose(tx: Transaction, measure: Measure): Promise<boolean> {
     'event-hidden',
     events.filter(({goingAhead}) => goingAhead || type === 'event'),
   );
+  await (type === 'message'
+    ? refreshViewers(tx, await selectReaders(tx, id))
+    : refreshHolders(tx, id, events.length > 0 ? 'overviews' : 'nothing'));
   if (type === 'event') {
     await queries.deleteFavouriteAlerts(tx, id);
   } else if (type === 'user') {
     await accessChanged.announce(tx, {type, id});
     await freeFuturePlaces(tx, id);
   }
-  await (type === 'message'
-    ? refreshViewers(tx, await queries.selectReaders(tx, id))
-    : refreshEveryone(tx, id));
   return true;
 }
 
@@ -99,7 +104,7 @@ async function undo(tx: Transaction, measure: Measure): Promise<boolean> {
     await settlePlaces(tx, [await lockEvent(tx, id)]);
   }
   // A chat's catch-up brings no earlier message back, so its readers reload.
-  await refreshViewers(tx, await queries.selectReaders(tx, id));
+  await refreshViewers(tx, await selectReaders(tx, id));
   if (type !== 'message') {
     await refreshEveryone(tx, id);
   }

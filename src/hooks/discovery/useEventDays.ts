@@ -9,5 +9,6 @@ export function useEventDays(month: string): UseQueryResult<string[]> {
   return useQuery({
     queryKey: [...eventKeys.all, 'days', search],
     queryFn: async () => (await discoveryApi.calendar(search)).items,
+    meta: {overview: true},
   });
 }

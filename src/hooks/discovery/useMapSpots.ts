@@ -39,7 +39,7 @@ export function useMapSpots(view: Area): {
       return items.length;
     },
     gcTime: 0,
-    meta: {fleeting: true},
+    meta: {fleeting: true, overview: true},
   });
   // A map has no pull to refresh.
   useFocusEffect(refetch);

@@ -4,7 +4,7 @@ import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {defineJob} from '../../platform/jobs';
 import {notify} from '../notifications/service';
-import {refreshEveryone} from '../visibility/changes';
+import {refreshHolders} from '../visibility/changes';
 import {deleteFilesJob} from './files';
 import {imageSettled} from './live';
 import {rememberRejected} from './nearCopies';
@@ -45,7 +45,7 @@ export async function settleImage(
       subject: subjectOf(uses),
     });
     if (from === 'approved' && uses.some(({type}) => type !== 'conversation')) {
-      await refreshEveryone(tx, id);
+      await refreshHolders(tx, id);
     }
   } else {
     await promoteIfApproved(tx, id);

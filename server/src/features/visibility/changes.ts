@@ -1,10 +1,14 @@
+import type {VisibilityChange} from '@hitoase/contract/blocks';
 import type {Transaction} from '../../platform/database/database';
 import type {Platform} from '../../platform/platform';
 import {accessChanged} from '../../platform/realtime/rooms';
 import {defineTopic} from '../../platform/realtime/topics';
+import {selectReaders, selectTeamPhotosBy} from './changes.queries';
 
-const viewerChanged = defineTopic('visibility-for-viewer');
-const subjectChanged = defineTopic('visibility-of-subject');
+type Change = VisibilityChange & {id: string};
+
+const viewerChanged = defineTopic<Change>('visibility-for-viewer');
+const subjectChanged = defineTopic<Change>('visibility-of-subject');
 
 /** These users' sockets leave closed rooms, and their apps load all afresh. */
 export async function refreshViewers(
@@ -16,17 +20,36 @@ export async function refreshViewers(
   await viewerChanged.announceAll(tx, users);
 }
 
-/** Every open app refetches, and drops its copies of a person, event or image. */
+/** Apps that hold this person, event or image drop it and refetch. Call it before erasing. */
+export async function refreshHolders(
+  tx: Transaction,
+  subjectId: string,
+  otherwise: VisibilityChange['otherwise'] = 'nothing',
+): Promise<void> {
+  // Unread counts, notifications and team photos don't carry the subject's id.
+  const readerIds = await selectReaders(tx, subjectId);
+  const photoIds = await selectTeamPhotosBy(tx, subjectId);
+  await viewerChanged.announceAll(
+    tx,
+    readerIds.map(id => ({id, subjectId})),
+  );
+  await subjectChanged.announceAll(
+    tx,
+    [subjectId, ...photoIds].map(id => ({id, otherwise})),
+  );
+}
+
+/** For what comes back, which no app holds. */
 export const refreshEveryone = (
   tx: Transaction,
   subjectId: string,
 ): Promise<unknown> => subjectChanged.announce(tx, {id: subjectId});
 
 export function mountVisibility({topics, sockets}: Platform): void {
-  topics.on(viewerChanged, ({id}) =>
-    sockets.emitToUsers([id], 'visibility:changed', {}),
+  topics.on(viewerChanged, ({id, subjectId}) =>
+    sockets.emitToUsers([id], 'visibility:changed', {subjectId}),
   );
-  topics.on(subjectChanged, ({id}) => {
-    sockets.io.emit('visibility:changed', {subjectId: id});
+  topics.on(subjectChanged, ({id, otherwise}) => {
+    sockets.io.emit('visibility:changed', {subjectId: id, otherwise});
   });
 }
