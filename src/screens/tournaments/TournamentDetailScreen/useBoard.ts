@@ -4,7 +4,7 @@ import {createContext, useContext} from 'react';
 import type {TournamentWords} from '../../../../translations/tournamentWords';
 
 /** The tournament on screen, as every part of the screen needs it. */
-interface Board {
+export interface Board {
   tournament: Tournament;
   words: TournamentWords;
   /** The user organises it, and it is not cancelled. */

@@ -1,10 +1,12 @@
+import {keysOf} from '@hitoase/contract/keysOf';
 import {clsx} from 'clsx';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {goalDifference} from '../../../../../translations/tournamentWords';
 import {Card} from '../../../../components/Card';
 import {Typography} from '../../../../components/Typography';
+import {useNarrow} from '../../../../hooks/useNarrow';
 import {useBoard} from '../useBoard';
 import {SlidingRows} from './SlidingRows';
 import {StandingRow, type TeamStanding} from './StandingRow';
@@ -21,7 +23,7 @@ const widths = {
 };
 type Column = keyof typeof widths;
 type Values = Partial<Record<Column, string | number>>;
-const columns = Object.keys(widths) as Column[];
+const columns = keysOf(widths);
 
 const perColumn = (valueOf: (column: Column) => string | number): Values =>
   Object.fromEntries(columns.map(column => [column, valueOf(column)]));
@@ -50,14 +52,9 @@ const Figures = memo(
   ),
 );
 
-function useStacked(): boolean {
-  const {width, fontScale} = useWindowDimensions();
-  return width / fontScale < ONE_LINE_WIDTH;
-}
-
 function LeagueRow(team: TeamStanding): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'standings'});
-  const stacked = useStacked();
+  const stacked = useNarrow(ONE_LINE_WIDTH);
   const {standing, entry} = team;
   const figures = (
     <Figures
@@ -87,7 +84,7 @@ function LeagueRow(team: TeamStanding): ReactNode {
 export function LeagueTable(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'standings'});
   const {tournament} = useBoard();
-  const stacked = useStacked();
+  const stacked = useNarrow(ONE_LINE_WIDTH);
   return (
     <>
       <Card rows>
