@@ -24,5 +24,7 @@ module.exports = {
       ],
     },
   ],
+  // Jest would leave one of two cores idle.
+  maxWorkers: 2,
   testTimeout: 60_000,
 };

@@ -68,7 +68,9 @@ test('a late location leaves a map that the user has moved', async ({
 
   await page.evaluate(() => window.giveFix());
 
-  await page.getByRole('checkbox', {name: 'Tournaments'}).check();
+  const filter = page.getByRole('checkbox', {name: 'Tournaments'});
+  await filter.click();
+  await expect(filter).toBeChecked();
   await expect(map(page)).toHaveAttribute('data-centre', centre);
 });
 

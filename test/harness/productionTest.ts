@@ -1,14 +1,11 @@
 import {spawn} from 'node:child_process';
-import {randomBytes, randomUUID} from 'node:crypto';
+import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {test as base} from '@playwright/test';
-import {
-  dropDatabase,
-  ensureDatabase,
-  siblingUrl,
-} from '../../dev/server/database';
+import {dropDatabase, ensureDatabase} from '../../dev/server/database';
 import {startMailbox} from '../../dev/server/mailbox';
+import {newDatabaseUrl} from './world';
 
 export {expect} from '@playwright/test';
 
@@ -23,7 +20,7 @@ export const test = base.extend({
     const mailbox = await startMailbox();
 
     async function newDatabase() {
-      const url = siblingUrl(`hitoase_test_${randomUUID().slice(0, 8)}`);
+      const url = newDatabaseUrl();
       await ensureDatabase(url);
       cleanups.unshift(() => dropDatabase(url));
       return url;

@@ -1,15 +1,30 @@
 import {test as base} from '@playwright/test';
-import {startWorld} from './world';
+import {databaseName, dropDatabase} from '../../dev/server/database';
+import {startDevServer} from '../../dev/server/startDevServer';
+import {newDatabaseUrl, startWorld} from './world';
 
 export {expect} from '@playwright/test';
 
-export const test = base.extend<{
-  serverParts: object;
-  world: Awaited<ReturnType<typeof startWorld>>;
-}>({
+export const test = base.extend<
+  {
+    serverParts: object;
+    world: Awaited<ReturnType<typeof startWorld>>;
+  },
+  {template: string}
+>({
+  /** A migrated database, which is quicker to copy than to make again. */
+  template: [
+    async ({}, provide) => {
+      const databaseUrl = newDatabaseUrl();
+      await (await startDevServer({databaseUrl})).close();
+      await provide(databaseName(databaseUrl));
+      await dropDatabase(databaseUrl);
+    },
+    {scope: 'worker'},
+  ],
   serverParts: [{}, {option: true}],
-  world: async ({serverParts}, provide) => {
-    const world = await startWorld(serverParts);
+  world: async ({serverParts, template}, provide) => {
+    const world = await startWorld({...serverParts, template});
     await provide(world);
     await world.close();
   },

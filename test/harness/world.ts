@@ -5,13 +5,21 @@ import {createInterface} from 'node:readline';
 import {pino} from 'pino';
 import {actorAt, callerAt} from '../../dev/apiClient';
 import {connectSocket} from '../../dev/connectSocket';
-import {dropDatabase, siblingUrl} from '../../dev/server/database';
+import {
+  dropDatabase,
+  ensureDatabase,
+  siblingUrl,
+} from '../../dev/server/database';
 import {startDevServer} from '../../dev/server/startDevServer';
 import {signUpAt} from '../../dev/signUpAt';
 
+export const newDatabaseUrl = () =>
+  siblingUrl(`hitoase_test_${randomUUID().slice(0, 8)}`);
+
 /** A server on a database of its own, and the means to act as its users. */
-export async function startWorld(options = {}) {
-  const databaseUrl = siblingUrl(`hitoase_test_${randomUUID().slice(0, 8)}`);
+export async function startWorld({template, ...options}) {
+  const databaseUrl = newDatabaseUrl();
+  await ensureDatabase(databaseUrl, template);
   const server = await startDevServer({
     databaseUrl,
     log: pino({level: 'error'}),
