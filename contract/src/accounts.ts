@@ -89,9 +89,10 @@ export const accountRoutes = {
       password: password(PASSWORD_MIN),
     }),
   },
-  signOut: {
+  signOut: {method: 'post', path: '/auth/logout'},
+  revoke: {
     method: 'post',
-    path: '/auth/logout',
+    path: '/auth/revoke',
     open: true,
     input: byRefreshToken,
   },

@@ -10,7 +10,7 @@ const UNTOLD = 'signed-out:';
 async function tellServer(): Promise<void> {
   for (const key of await AsyncStorage.getAllKeys()) {
     if (key.startsWith(UNTOLD)) {
-      await accountsApi.signOut({refreshToken: key.slice(UNTOLD.length)});
+      await accountsApi.revoke({refreshToken: key.slice(UNTOLD.length)});
       await AsyncStorage.removeItem(key);
     }
   }

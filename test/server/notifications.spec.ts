@@ -58,6 +58,6 @@ test('a device belongs to its latest sign-in, until that ends', async ({
   await after.call(notificationRoutes.registerDevice, device);
   expect(await owners()).toEqual([{user_id: after.id}]);
 
-  await after.call(accountRoutes.signOut, after.tokens);
+  await after.call(accountRoutes.signOut);
   expect(await owners()).toEqual([]);
 });

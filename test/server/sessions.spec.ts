@@ -46,7 +46,7 @@ test('signing out ends that device alone, socket included', async ({world}) => {
   const phoneSocket = await world.connect(phone);
   const tabletSocket = await world.connect(tablet);
 
-  await world.call(accountRoutes.signOut, phone.tokens);
+  await world.call(accountRoutes.revoke, phone.tokens);
 
   await expect.poll(() => phoneSocket.connected).toBe(false);
   expect((await refusalOf(refresh(world, phone.tokens))).status).toBe(401);

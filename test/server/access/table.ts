@@ -73,7 +73,7 @@ export function callsOn(scene) {
       alike(401),
       {refreshToken: owner.tokens.accessToken},
     ],
-    ['POST /auth/logout', PUBLIC, {refreshToken: owner.tokens.accessToken}],
+    ['POST /auth/revoke', PUBLIC, {refreshToken: owner.tokens.accessToken}],
     ['POST /auth/reset', PUBLIC, stranger],
     ['POST /auth/reset/confirm', alike(400), stranger],
     ['GET /me', ANY_USER],
@@ -257,8 +257,9 @@ export function callsOn(scene) {
     ['POST /console/audit/undo', TO_SIGN_IN],
     ['POST /console/{*form}', alike(404), {form: 'other'}],
 
-    // Last, since it changes the caller's standing.
+    // Last, since they change the caller's standing.
     ['POST /teams/join', signedIn(OK, 404, 403), {token}],
+    ['POST /auth/logout', ANY_USER],
   ];
 }
 

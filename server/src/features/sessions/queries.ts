@@ -64,12 +64,16 @@ export const selectValidSessionIds = (
     select s.id from sessions s join users u on u.id = s.user_id
     where s.id = any(${ids}) and u.status = 'active'`);
 
+export type SessionKey = {sessionId: string} | {familyHash: Buffer};
+
 export const deleteSession = (
   tx: Transaction,
-  familyHash: Buffer,
+  key: SessionKey,
 ): Promise<{userId: string} | undefined> =>
   tx.first(sql`
-    delete from sessions where family_hash = ${familyHash} returning user_id`);
+    delete from sessions
+    where ${'sessionId' in key ? sql`id = ${key.sessionId}` : sql`family_hash = ${key.familyHash}`}
+    returning user_id`);
 
 export const deleteUserSessions = (
   tx: Transaction,

@@ -57,8 +57,11 @@ export async function startSession(
   return tokens;
 }
 
-async function endSession(tx: Transaction, familyHash: Buffer): Promise<void> {
-  const ended = await queries.deleteSession(tx, familyHash);
+async function endSession(
+  tx: Transaction,
+  key: queries.SessionKey,
+): Promise<void> {
+  const ended = await queries.deleteSession(tx, key);
   if (ended) {
     await accessChanged.announce(tx, {type: 'user', id: ended.userId});
   }
@@ -74,12 +77,14 @@ export async function endAllSessions(
 }
 
 export const signOut = (
-  {db, vault}: Context,
-  refreshToken: string,
-): Promise<void> =>
-  db.transaction(tx =>
-    endSession(tx, hashToken(vault, familyOf(refreshToken))),
-  );
+  {db}: Context,
+  key: queries.SessionKey,
+): Promise<void> => db.transaction(tx => endSession(tx, key));
+
+export const revoke = (context: Context, refreshToken: string): Promise<void> =>
+  signOut(context, {
+    familyHash: hashToken(context.vault, familyOf(refreshToken)),
+  });
 
 export async function refreshSession(
   {db, vault}: Context,
@@ -106,7 +111,7 @@ export async function refreshSession(
       return true;
     }
     // Throwing here would roll the sign-out back.
-    await endSession(tx, hashes.familyHash);
+    await endSession(tx, hashes);
     return false;
   });
   if (!refreshed) {
