@@ -58,6 +58,7 @@ export function createFakeDevice() {
     },
     push: {
       identify: async () => ({token: 'device-1', platform: 'ios'}),
+      abandonToken: () => {},
       gateway: {
         registerToken: jest.fn(),
         onReceive(handler) {

@@ -40,7 +40,7 @@ const tournamentStops = ({openCup, cup, league}) => [
 ];
 
 const personalStops = ({team, chat, teamLink}) => [
-  ['Inbox', '/inbox'],
+  ['Inbox', '/inbox', 'vanished.title'],
   ['Chat', `/chats/${chat}`],
   ['Team', `/teams/${team}`, 'teams.leave.action'],
   ['EditTeam', `/teams/${team}/edit`],
