@@ -206,3 +206,47 @@ test('results stay, and a team that closes forfeits the rest', async ({
     running.teams.C.teamId,
   );
 });
+
+test('each of several events, teams and cups gets its own outcome', async ({
+  world,
+}) => {
+  const [leaver, host, ...friends] = await signUpMany(world, 4);
+  const shared = [];
+  for (const friend of friends) {
+    const event = await hostEvent(host);
+    for (const player of [host, leaver, friend]) {
+      await player.call(eventRoutes.join, event);
+    }
+    const team = await formTeam(leaver, friend);
+    const cup = await hostTournament(host, {
+      accepted: 'AB',
+      owners: {A: leaver, B: friend},
+      drawn: true,
+    });
+    shared.push({
+      friend,
+      event,
+      team,
+      cup,
+      told: (await noticesOf(friend)).length,
+    });
+  }
+
+  await deleteAccount(leaver);
+
+  for (const {friend, event, team, cup, told} of shared) {
+    const subjects = (await noticesOf(friend))
+      .slice(0, -told)
+      .map(notice => notice.eventId ?? notice.teamId ?? notice.tournamentId);
+    expect(subjects.sort()).toEqual([event.id, team.id, cup.id].sort());
+    expect(await friend.call(eventRoutes.read, {id: event.id})).toMatchObject({
+      waitlistCount: 0,
+      myEntry: {status: 'joined'},
+    });
+    expect(await friend.call(teamRoutes.read, {id: team.id})).toMatchObject({
+      ownerId: friend.id,
+      memberCount: 1,
+    });
+    expect((await cup.call('read')).championTeamId).toBe(cup.teams.B.teamId);
+  }
+});

@@ -1,3 +1,4 @@
+import type {Match} from '@hitoase/contract/matches';
 import {mergeMatches} from '@hitoase/contract/tournamentFeed';
 import type {TournamentState} from '@hitoase/contract/tournaments';
 import type {Queryable} from '../../platform/database/database';
@@ -35,3 +36,15 @@ export const readState = (
   id: string,
 ): Promise<TournamentState> =>
   withKnownMatches(id, since => selectState(db, id, since));
+
+const texts = new WeakMap<Match, string>();
+
+function textOf(match: Match): string {
+  const text = texts.get(match) ?? JSON.stringify(match);
+  texts.set(match, text);
+  return text;
+}
+
+/** Matches are nearly all of a league's JSON, so each is written once per change. */
+export const stateToJson = ({matches, ...rest}: TournamentState): string =>
+  `${JSON.stringify(rest).slice(0, -1)},"matches":[${matches.map(textOf).join()}]}`;

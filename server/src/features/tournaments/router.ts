@@ -2,6 +2,7 @@ import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import {onlyPage, pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import {serveFeed} from './feed';
+import {stateToJson} from './matchCache';
 import {
   lockTournamentOfMatch as byMatch,
   selectHistory,
@@ -23,8 +24,10 @@ export function mountTournaments(platform: Platform): void {
   api.serve(routes.create, ({viewer, input}) =>
     createTournament(context, viewer, input),
   );
-  api.serve(routes.read, ({viewer, input}) =>
-    readTournament(context, viewer, input.id),
+  api.serve(
+    routes.read,
+    ({viewer, input}) => readTournament(context, viewer, input.id),
+    stateToJson,
   );
   api.serve(routes.live, async ({viewer, input}) =>
     onlyPage(await selectLive(db, viewer.id, input)),

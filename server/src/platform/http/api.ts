@@ -24,6 +24,7 @@ export interface Api {
   serve<R extends Route>(
     route: R,
     handler: (call: Call<R>) => Promise<Output<R>> | Output<R>,
+    toJson?: (output: Output<R>) => string,
   ): void;
   /** For what is not JSON: pages, uploads and files. */
   router: Router;
@@ -49,7 +50,7 @@ export function createApi({limiter}: Context, auth: Authenticator): Api {
   return {
     router,
     identify,
-    serve(route, handler) {
+    serve(route, handler, toJson = JSON.stringify) {
       router[route.method](route.path, parseJson, async (request, response) => {
         const viewer = route.open ? undefined : await identify(request);
         const sent: unknown =
@@ -62,7 +63,10 @@ export function createApi({limiter}: Context, auth: Authenticator): Api {
           ip: request.ip,
         } as Call<typeof route>);
         if (route.output) {
-          response.status(route.status ?? 200).json(output);
+          response
+            .status(route.status ?? 200)
+            .type('json')
+            .send(toJson(output));
         } else {
           response.status(route.status ?? 204).end();
         }
