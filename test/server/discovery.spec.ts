@@ -181,15 +181,18 @@ test('at 100,000 events the map answers briefly and counts them all', async ({
 }) => {
   test.slow();
   const host = await world.signUp();
-  await world.pool.query(
-    `insert into events (host_id, title, sport, starts_at, ends_at, venue_name,
+  // In parts, as the pool gives up on a statement that takes ten seconds.
+  for (let first = 0; first < 6250; first += 625) {
+    await world.pool.query(
+      `insert into events (host_id, title, sport, starts_at, ends_at, venue_name,
       lat, lng, region, fee_yen, capacity, gender_condition, description, created_at)
     select $1, 'Game', 'futsal', '2040-06-01T01:00Z', '2040-06-01T02:00Z', 'Court',
       31 + town % 79 * 0.16 + n % 4 * 0.001, 130 + town / 79 * 0.16 + n / 4 * 0.001,
       'tokyo', 0, 10, 'any', '', now()
-    from generate_series(1, 6250) town, generate_series(0, 15) n`,
-    [host.id],
-  );
+    from generate_series($2::int, $2 + 624) town, generate_series(0, 15) n`,
+      [host.id, first],
+    );
+  }
 
   const country = await spots(host);
   const [spot] = await spots(host, {area: '134,34,138,38'});
