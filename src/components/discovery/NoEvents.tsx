@@ -3,16 +3,16 @@ import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import FilterSearch from 'iconsax-react-nativejs/dist/esm/FilterSearch';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {clearFilters, isFiltered, useFilters} from '../../store/filters';
+import {clearFilters, useFilters} from '../../store/filters';
 import {sportGlyphs} from '../art/sportGlyphs';
 import {EmptyState} from '../states/EmptyState';
 
-/** Under a calendar the day is the subject, and no filter to be cleared. */
+/** An empty prefecture, or a calendar's empty day, calls for a host and not for fewer filters. */
 export function NoEvents({ofDay}: {ofDay?: boolean}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {date, ...others} = useFilters();
-  return isFiltered(ofDay ? others : {date, ...others}) ? (
+  const {date, sport, tournamentsOnly} = useFilters();
+  return sport || tournamentsOnly || (date && !ofDay) ? (
     <EmptyState
       compact={ofDay}
       icon={FilterSearch}
