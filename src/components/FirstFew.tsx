@@ -10,7 +10,10 @@ interface Props {
 /** Keeps the rest of its rows behind a button, so that what follows stays in reach. */
 export function FirstFew({count, children}: Props): ReactNode {
   const {t} = useTranslation();
-  const [shown, setShown] = useState(count);
+  const [asked, setAsked] = useState(false);
+  const [lengthAtFirst] = useState(children.length);
+  // A row that was just added must not land out of sight.
+  const shown = asked || children.length > lengthAtFirst ? Infinity : count;
   return (
     <>
       {children.slice(0, shown)}
@@ -19,7 +22,7 @@ export function FirstFew({count, children}: Props): ReactNode {
           variant="text"
           compact
           label={t('actions.showMore')}
-          onPress={() => setShown(Infinity)}
+          onPress={() => setAsked(true)}
         />
       )}
     </>
