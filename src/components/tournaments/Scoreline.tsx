@@ -21,14 +21,14 @@ export const Scoreline = memo(({match, ...names}: Props): ReactNode => {
     <Typography
       {...sideLook(match, side)}
       numberOfLines={2}
-      className={clsx('flex-1', side === 'home' && 'text-right')}>
+      className={clsx('my-1 flex-1', side === 'home' && 'text-right')}>
       {names[side]}
     </Typography>
   );
   return (
     <View className="flex-row items-center gap-2">
       {team('home')}
-      <View className="min-w-14 items-center overflow-hidden rounded-xl bg-raised px-2.5 py-0.5">
+      <View className="my-0.5 min-w-14 items-center overflow-hidden rounded-xl bg-raised px-2.5 py-0.5">
         <Flash match={match} />
         <Typography
           variant="label"
