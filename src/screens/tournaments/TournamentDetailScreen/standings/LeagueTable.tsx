@@ -25,6 +25,10 @@ type Column = keyof typeof widths;
 type Values = Partial<Record<Column, string | number>>;
 const columns = keysOf(widths);
 
+/** Under the name, a season's goals need more room than its wins. */
+const shareOf = (column: Column): string =>
+  widths[column] === 'w-5' ? 'flex-[3]' : 'flex-[5]';
+
 const perColumn = (valueOf: (column: Column) => string | number): Values =>
   Object.fromEntries(columns.map(column => [column, valueOf(column)]));
 
@@ -44,7 +48,10 @@ const Figures = memo(
           key={column}
           variant={column === strong ? 'label' : 'caption'}
           tone={column === strong ? 'ink' : 'soft'}
-          className={clsx('text-center', stacked ? 'flex-1' : widths[column])}>
+          className={clsx(
+            'text-center',
+            stacked ? shareOf(column) : widths[column],
+          )}>
           {values[column]}
         </Typography>
       ))}

@@ -5,19 +5,21 @@ import {dotted} from '../../../../../translations/formats';
 import {Card} from '../../../../components/Card';
 import {Tag} from '../../../../components/Tag';
 import {Typography} from '../../../../components/Typography';
+import {useNarrow} from '../../../../hooks/useNarrow';
 import {SlidingRows} from './SlidingRows';
 import {StandingRow, type TeamStanding} from './StandingRow';
 
 function PlacingRow(team: TeamStanding): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'standings'});
+  const narrow = useNarrow();
   const {standing, entry, placing = ''} = team;
   return (
     <StandingRow
       {...team}
       label={dotted(entry?.teamName, placing)}
-      withAvatar
+      withAvatar={!narrow}
       underName={
-        <Typography variant="caption" tone="soft">
+        <Typography variant="caption" tone="soft" numberOfLines={1}>
           {t('record', {...standing})}
         </Typography>
       }
