@@ -54,6 +54,7 @@ export function callsOn(scene) {
   });
 
   return [
+    ['GET /', alike(302)],
     ['GET /health', PUBLIC],
     ['GET /assets/theme.css', PUBLIC],
     ['GET /about/rules', PUBLIC],
