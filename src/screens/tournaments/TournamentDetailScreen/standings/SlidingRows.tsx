@@ -6,6 +6,7 @@ import {
 } from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {shallow} from 'zustand/shallow';
 import {MOTION_MS} from '../../../../constants/layout';
 import {useBoard} from '../useBoard';
 import type {TeamStanding} from './StandingRow';
@@ -20,22 +21,35 @@ interface Props {
   Row: ComponentType<TeamStanding>;
 }
 
-interface RowProps extends Props, TeamStanding {
+type ContentProps = Props & TeamStanding;
+
+interface RowProps extends ContentProps {
   top: number;
   height: number;
 }
 
-const SlidingRow = memo(({Row, top, height, ...team}: RowProps): ReactNode => {
+// A standing that changes place is a new object, even with the same figures.
+const unchanged = (
+  {standing: before, ...restBefore}: ContentProps,
+  {standing, ...rest}: ContentProps,
+): boolean => shallow(before, standing) && shallow(restBefore, rest);
+
+const Content = memo(
+  ({Row, ...team}: ContentProps): ReactNode => <Row {...team} />,
+  unchanged,
+);
+
+const SlidingRow = memo(({top, height, ...content}: RowProps): ReactNode => {
   const slide = useAnimatedStyle(
     () => ({transform: [{translateY: withTiming(top, {duration: MOTION_MS})}]}),
     [top],
   );
   return (
     <Animated.View style={[styles.row, {height}, slide]}>
-      <Row {...team} />
+      <Content {...content} />
     </Animated.View>
   );
-});
+}, unchanged);
 
 /** The standings, a row each, which slide to their new places. */
 export function SlidingRows({Row}: Props): ReactNode {
