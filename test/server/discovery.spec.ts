@@ -176,6 +176,31 @@ test("the map's tallies match a count of the events after every change", async (
   expect(total(await spots(viewer))).toBe(10);
 });
 
+test('two events can swap squares of the map at once, with no deadlock', async ({
+  world,
+}) => {
+  const host = await world.signUp();
+  const north = await hostEvent(host, {lat: 36.5});
+  const south = await hostEvent(host, {lat: 35.5});
+  const move = (db, {id}, lat) =>
+    db.query('update events set lat = $2 where id = $1', [id, lat]);
+  const waiting = () =>
+    world.pool.query(`select from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`);
+
+  const first = await world.pool.connect();
+  await first.query('begin');
+  await move(first, north, 36.6);
+  const second = move(world.pool, south, 36.5);
+  await expect.poll(waiting).toMatchObject({rowCount: 1});
+  await move(first, north, 35.5);
+  await first.query('commit');
+  first.release();
+  await second;
+
+  expect(total(await spots(host))).toBe(2);
+});
+
 test('at 100,000 events the map answers briefly and counts them all', async ({
   world,
 }) => {
