@@ -55,7 +55,13 @@ export interface TournamentSummary {
   venue: string;
 }
 
-export interface TeamTournament extends TournamentSummary {
+/** By these ids an app finds its copies of one that a moderator withdraws. */
+export interface ListedTournament extends TournamentSummary {
+  eventId: string;
+  organiserId: string | null;
+}
+
+export interface TeamTournament extends ListedTournament {
   entryStatus: 'pending' | 'accepted';
   isChampion: boolean;
 }
@@ -191,7 +197,7 @@ export const tournamentRoutes = {
     method: 'get',
     path: '/live-tournaments',
     input: z.object({region, sport}).partial(),
-    output: returns<Page<TournamentSummary>>(),
+    output: returns<Page<ListedTournament>>(),
   },
   ofTeam: {
     method: 'get',

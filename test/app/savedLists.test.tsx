@@ -2,7 +2,6 @@ import {persistQueryClientSave} from '@tanstack/react-query-persist-client';
 import {subDays} from 'date-fns';
 import {eventKeys, patchEvent} from '../../src/hooks/events/eventCache';
 import {refreshVisible} from '../../src/hooks/safety/refreshVisible';
-import {tournamentKeys} from '../../src/hooks/tournaments/tournamentCache';
 import {queryClient} from '../../src/services/queryClient';
 import {cacheOptions} from '../../src/services/savedCache';
 
@@ -34,7 +33,8 @@ test('the phone keeps the past week of lists, newest first, as far as they fit',
 test('only an app that holds what was withdrawn refetches everything', async () => {
   load('held', 0, 1);
   queryClient.setQueryData(['unread'], 1);
-  queryClient.setQueryData([...tournamentKeys.lists, 'live'], []);
+  queryClient.setQueryDefaults(['days'], {meta: {overview: true}});
+  queryClient.setQueryData(['days'], []);
   const untouchedAfter = async (subjectId, otherwise) => {
     await refreshVisible({subjectId, otherwise});
     const fresh = queryClient.getQueriesData({stale: false});

@@ -153,7 +153,7 @@ test('a renamed team moves in the table, and a playing one can’t be deleted', 
   world,
 }) => {
   const aki = await world.signUp();
-  const {teams, call} = await hostTournament(aki, {
+  const {eventId, teams, call} = await hostTournament(aki, {
     format: 'league',
     accepted: 'ABCD',
   });
@@ -166,7 +166,7 @@ test('a renamed team moves in the table, and a playing one can’t be deleted', 
   const {standings} = await call('read');
   expect(standings.map(({teamId}) => teamId)).toEqual([b, c, a]);
   expect((await aki.call(routes.ofTeam, {id: a})).items).toMatchObject([
-    {name: 'Winter Cup', status: 'running'},
+    {name: 'Winter Cup', status: 'running', eventId, organiserId: aki.id},
   ]);
   expect(await codeOf(aki.call(teamRoutes.delete, {id: a}))).toBe(
     'team-in-tournament',

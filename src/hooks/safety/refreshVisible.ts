@@ -1,14 +1,7 @@
 import type {VisibilityChange} from '@hitoase/contract/blocks';
-import {matchQuery, type Query} from '@tanstack/react-query';
 import {holding, queryClient} from '../../services/queryClient';
 import type {Thread} from '../../utils/thread';
 import {chatKeys} from '../chat/chatCache';
-import {tournamentKeys} from '../tournaments/tournamentCache';
-
-/** These show events without their ids or their hosts'. */
-const isOverview = (query: Query): boolean =>
-  query.meta?.overview === true ||
-  matchQuery({queryKey: tournamentKeys.lists}, query);
 
 /** Refetches what is on screen, and forgets saved copies that may be affected. */
 export function refreshVisible({
@@ -18,10 +11,10 @@ export function refreshVisible({
   const affected = holding(subjectId);
   if (otherwise && !queryClient.getQueryCache().getAll().some(affected)) {
     return queryClient.invalidateQueries({
-      // An answer that is on its way may still hold the subject.
-      predicate: query =>
-        query.state.fetchStatus === 'fetching' ||
-        (otherwise === 'overviews' && isOverview(query)),
+      // An answer on its way may hold the subject, and an overview may count it.
+      predicate: ({state, meta}) =>
+        state.fetchStatus === 'fetching' ||
+        (otherwise === 'overviews' && meta?.overview === true),
     });
   }
   queryClient.removeQueries({

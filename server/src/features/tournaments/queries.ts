@@ -2,9 +2,9 @@ import type {TournamentFormat} from '@hitoase/contract/events';
 import type {MatchChange} from '@hitoase/contract/matches';
 import type {Input} from '@hitoase/contract/route';
 import type {
+  ListedTournament,
   TeamTournament,
   tournamentRoutes,
-  TournamentSummary,
 } from '@hitoase/contract/tournaments';
 import sql, {empty, type Sql} from 'sql-template-tag';
 import {among} from '../../platform/database/among';
@@ -98,12 +98,15 @@ export const insertTournament = (
 ): Promise<number> =>
   tx.run(sql`insert into tournaments (id, format) values (${id}, ${format})`);
 
+const listedColumns = sql`
+  ${summaryColumns}, e.id as event_id, e.host_id as organiser_id`;
+
 /** The user's own come first, from any region; then the most recently active. */
 export function selectLive(
   db: Queryable,
   userId: string,
   {region, sport}: Input<typeof tournamentRoutes.live>,
-): Promise<TournamentSummary[]> {
+): Promise<ListedTournament[]> {
   // These always hold. They let a rare filter use its index, but without a
   // filter they lead PostgreSQL away from the index of running tournaments.
   const indexed = sql`and e.state = 'open' and e.for_teams and e.nights in (0, 1, 2)`;
@@ -120,7 +123,7 @@ export function selectLive(
       union all
       select tournament_id from team_entries join memberships using (team_id)
       where user_id = ${userId} and seed is not null)
-    select ${summaryColumns} from ${withEvent}
+    select ${listedColumns} from ${withEvent}
     where t.id = any(array(${latest(mine)}
       union all ${latest(region ? sql`e.region = ${region}` : sql`true`)}))
     order by ${mine} desc, t.changed_at desc
@@ -133,7 +136,7 @@ export const selectOfTeam = (
   {id, cursor}: Input<typeof tournamentRoutes.ofTeam>,
 ): Promise<TeamTournament[]> =>
   db.all(sql`
-    select ${summaryColumns}, n.status as entry_status,
+    select ${listedColumns}, n.status as entry_status,
       t.champion_team_id is not distinct from n.team_id as is_champion
     from ${withEvent} join team_entries n on n.tournament_id = t.id
     where n.team_id = ${id} and n.status <> 'rejected' and ${seesEvent(userId)}
