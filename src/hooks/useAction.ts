@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {translator} from '../../translations/translator';
 import {isTransient} from '../services/apiError';
+import {currentSession} from '../services/session';
 import {askToConfirm, type Question} from '../store/confirmation';
 import {popToast} from '../utils/toast';
 
@@ -26,11 +27,14 @@ export type ActionOf<Send extends (input: never) => Promise<unknown>> = Action<
 async function withRetryPrompt<Result>(
   send: () => Promise<Result>,
 ): Promise<Result> {
+  const senderId = currentSession()?.userId;
   try {
     return await send();
   } catch (error) {
     const again =
       isTransient(error) &&
+      // After a sign-out, it would be sent as nobody, or as the next user.
+      currentSession()?.userId === senderId &&
       (await askToConfirm({
         title: translator.t('states.failed'),
         message: error.message,
