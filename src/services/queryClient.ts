@@ -1,6 +1,9 @@
-import {QueryClient, type Query} from '@tanstack/react-query';
+import {notifyManager, QueryClient, type Query} from '@tanstack/react-query';
 
 export const KEPT_MS = 7 * 24 * 60 * 60 * 1000;
+
+// The default, a timer, would leave a tap's spinner out of the next frame.
+notifyManager.setScheduler(notify => void Promise.resolve().then(notify));
 
 export const queryClient = new QueryClient({
   defaultOptions: {
