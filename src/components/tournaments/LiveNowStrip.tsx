@@ -10,7 +10,7 @@ import type {
 } from '@hitoase/contract/tournaments';
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {sideScore} from '../../../translations/tournamentWords';
@@ -93,7 +93,7 @@ function LiveCard({id, name, sport, venue}: TournamentSummary): ReactNode {
 }
 
 /** The running tournaments, if any. It reaches past its list's gutter. */
-export function LiveNowStrip(filters: LiveFilters): ReactNode {
+export const LiveNowStrip = memo((filters: LiveFilters): ReactNode => {
   const {t} = useTranslation();
   const {data: running = []} = useLiveTournaments(filters);
   return (
@@ -114,4 +114,4 @@ export function LiveNowStrip(filters: LiveFilters): ReactNode {
       </View>
     )
   );
-}
+});

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Mark} from '../../../components/art/Mark';
 import {IconButton} from '../../../components/IconButton';
@@ -9,7 +9,7 @@ import {Typography} from '../../../components/Typography';
 import {useUnreadNotifications} from '../../../hooks/notifications/useUnreadNotifications';
 import {HostButton} from './HostButton';
 
-export function HomeHeader(): ReactNode {
+export const HomeHeader = memo((): ReactNode => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const count = useUnreadNotifications();
@@ -31,4 +31,4 @@ export function HomeHeader(): ReactNode {
       <HostButton />
     </TopBar>
   );
-}
+});
