@@ -1,7 +1,7 @@
 import type {Image} from '@hitoase/contract/images';
 import type {Standing, TeamEntry} from '@hitoase/contract/tournaments';
 import {clsx} from 'clsx';
-import {useMemo, type ReactNode} from 'react';
+import {memo, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar} from '../../../../components/Avatar';
@@ -24,6 +24,22 @@ interface Props extends TeamStanding {
   trailing: ReactNode;
 }
 
+const TeamName = memo(
+  ({name, withdrawn}: {name: string; withdrawn?: boolean}): ReactNode => {
+    const {t} = useTranslation();
+    return (
+      <Typography tone={withdrawn ? 'soft' : 'ink'} numberOfLines={1}>
+        {withdrawn && (
+          <Typography variant="tag" tone="error">
+            {t('standings.withdrawn')}{' '}
+          </Typography>
+        )}
+        {name}
+      </Typography>
+    );
+  },
+);
+
 export function StandingRow({
   standing: {teamId, rank, byName},
   entry,
@@ -34,7 +50,6 @@ export function StandingRow({
   underName,
   trailing,
 }: Props): ReactNode {
-  const {t} = useTranslation();
   const {teamName: name = '', withdrawn} = entry ?? {};
   const avatar = useMemo(
     () => <Avatar of={{id: teamId, name, photo}} size={26} />,
@@ -55,14 +70,7 @@ export function StandingRow({
       </Typography>
       {withAvatar && avatar}
       <View className="flex-1">
-        <Typography tone={withdrawn ? 'soft' : 'ink'} numberOfLines={1}>
-          {withdrawn && (
-            <Typography variant="tag" tone="error">
-              {t('standings.withdrawn')}{' '}
-            </Typography>
-          )}
-          {name}
-        </Typography>
+        <TeamName name={name} withdrawn={withdrawn} />
         {underName}
       </View>
       {trailing}
