@@ -14,6 +14,8 @@ jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 
 const PATIENCE = {timeout: 20_000, interval: 100};
 const LAYOUT = {nativeEvent: {layout: {width: 390, height: 844}}};
+/** A sheet's warning when its views are not native ones. */
+const NO_HANDLE = "Couldn't find the scrollable node handle id!";
 let server, baseURL, session, ids, css;
 
 beforeAll(async () => {
@@ -92,6 +94,7 @@ test.each([
   ['tournaments/:knockout', ['Standings', 'Meguro Jets']],
 ])('a phone can draw /%s', async (path, texts) => {
   const errors = jest.spyOn(console, 'error').mockClear();
+  const warnings = jest.spyOn(console, 'warn').mockClear().mockReturnValue();
   registerCSS(css, {inlineRem: 16});
   Linking.getInitialURL.mockResolvedValueOnce(
     `hitoase://${path.replace(/:(\w+)/, (_, name) => ids[name])}`,
@@ -110,4 +113,7 @@ test.each([
     }
   }
   expect(errors).not.toHaveBeenCalled();
+  expect(warnings.mock.calls.filter(([text]) => text !== NO_HANDLE)).toEqual(
+    [],
+  );
 });

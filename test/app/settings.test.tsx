@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {focusManager} from '@tanstack/react-query';
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {reportCrash} from '../../src/services/crashReports';
 import {forgetSession} from '../../src/services/session';
 import {keepDraft} from '../../src/store/outbox';
@@ -13,15 +18,17 @@ const answer = ({url}) =>
     : undefined;
 
 async function openFromProfile(row) {
-  fireEvent.press(await screen.findByLabelText('Profile'));
-  fireEvent.press(await screen.findByText(row));
+  await fireEventAsync.press(await screen.findByLabelText('Profile'));
+  await fireEventAsync.press(await screen.findByText(row));
 }
 
 test('a withdrawn tracking choice takes effect at once', async () => {
   const {crashReporter} = await renderApp({tracking: 'allowed'});
   await openFromProfile('Settings');
 
-  fireEvent.press(await screen.findByLabelText('Send crash reports'));
+  await fireEventAsync.press(
+    await screen.findByLabelText('Send crash reports'),
+  );
   reportCrash(new Error('after withdrawing'));
 
   expect(crashReporter.setEnabled.mock.calls).toEqual([[true], [false]]);
@@ -33,7 +40,7 @@ test("a refused permission leads to the phone's settings", async () => {
   notifier.isAllowed.mockResolvedValueOnce(false);
   await openFromProfile('Notification settings');
 
-  fireEvent.press(await screen.findByText('Open phone settings'));
+  await fireEventAsync.press(await screen.findByText('Open phone settings'));
   expect(notifier.openSettings).toHaveBeenCalled();
   await act(async () =>
     [false, true].forEach(inFront => focusManager.setFocused(inFront)),
