@@ -5,10 +5,16 @@ import {accessChanged} from '../../platform/realtime/rooms';
 import {defineTopic} from '../../platform/realtime/topics';
 import {selectReaders, selectTeamPhotosBy} from './changes.queries';
 
-type Change = VisibilityChange & {id: string};
+const viewerChanged = defineTopic('visibility-for-viewer');
+const readersChanged = defineTopic<{id: string; readerIds: string[]}>(
+  'visibility-for-readers',
+);
+const subjectChanged = defineTopic<VisibilityChange & {id: string}>(
+  'visibility-of-subject',
+);
 
-const viewerChanged = defineTopic<Change>('visibility-for-viewer');
-const subjectChanged = defineTopic<Change>('visibility-of-subject');
+/** As many as fit in one announcement. */
+const READERS_AT_ONCE = 150;
 
 /** These users' sockets leave closed rooms, and their apps load all afresh. */
 export async function refreshViewers(
@@ -29,10 +35,14 @@ export async function refreshHolders(
   // Unread counts, notifications and team photos don't carry the subject's id.
   const readerIds = await selectReaders(tx, subjectId);
   const photoIds = await selectTeamPhotosBy(tx, subjectId);
-  await viewerChanged.announceAll(
-    tx,
-    readerIds.map(id => ({id, subjectId})),
-  );
+  const batches = [];
+  while (readerIds.length > 0) {
+    batches.push({
+      id: subjectId,
+      readerIds: readerIds.splice(-READERS_AT_ONCE),
+    });
+  }
+  await readersChanged.announceAll(tx, batches);
   await subjectChanged.announceAll(
     tx,
     [subjectId, ...photoIds].map(id => ({id, otherwise})),
@@ -46,8 +56,11 @@ export const refreshEveryone = (
 ): Promise<unknown> => subjectChanged.announce(tx, {id: subjectId});
 
 export function mountVisibility({topics, sockets}: Platform): void {
-  topics.on(viewerChanged, ({id, subjectId}) =>
-    sockets.emitToUsers([id], 'visibility:changed', {subjectId}),
+  topics.on(viewerChanged, ({id}) =>
+    sockets.emitToUsers([id], 'visibility:changed', {}),
+  );
+  topics.on(readersChanged, ({id, readerIds}) =>
+    sockets.emitToUsers(readerIds, 'visibility:changed', {subjectId: id}),
   );
   topics.on(subjectChanged, ({id, otherwise}) => {
     sockets.io.emit('visibility:changed', {subjectId: id, otherwise});
