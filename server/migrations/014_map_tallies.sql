@@ -94,6 +94,9 @@ begin
     perform add_to_map(array(select id from inserted));
     return null;
   end if;
+  -- A move, or a change to many events, locks several squares in no set order, so
+  -- such changes take turns. A new event locks one square, and needs no turn.
+  perform pg_advisory_xact_lock(hashtext('map_tallies'));
   if old.state = 'open' then
     perform take_off_map(old);
   end if;

@@ -64,6 +64,13 @@ test('an event is on each day that it touches, and midnight touches none', async
   ]);
   expect(await titles(host, {date: '2040-06-02'})).toEqual(['To one']);
   expect(await titles(host, {date: '2040-07-03'})).toEqual([]);
+  const onMap = async day => total(await spots(host, {date: `2040-${day}`}));
+  expect(
+    await Promise.all(['06-01', '06-02', '07-02', '07-03'].map(onMap)),
+  ).toEqual([2, 1, 1, 0]);
+  expect(
+    await spots(host, {date: '2040-06-01', area: '135,34,136,35'}),
+  ).toEqual([]);
 });
 
 test('an event is found until it ends', async ({world}) => {

@@ -5,24 +5,46 @@ import {
   type MapSpot,
 } from '@hitoase/contract/discovery';
 import {sports} from '@hitoase/contract/sports';
-import sql, {type Sql} from 'sql-template-tag';
+import sql, {join, type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
 import {mayBeUnseen, seesEvent} from '../visibility/queries';
-import {restOfDay} from './periods';
-import {byChips, matches, touches} from './queries';
+import {restOfDay, type Period} from './periods';
+import {byChips, inArea, matches, startRanges, touches} from './queries';
 
 type MapSearch = EventSearch & {area: Area};
 
 /** The sides of the squares in `map_tallies`, in degrees. */
 const TALLIED = {smallest: 2 ** -5, largest: 1};
 
-const countedSquares = (shown: Sql, side: number): Sql => sql`
+const countedSquares = (
+  shown: Sql,
+  side: number,
+  events = sql`events`,
+): Sql => sql`
   select count(*), sum(e.lat) as lat_sum, sum(e.lng) as lng_sum,
     min(e.lng) as west, min(e.lat) as south, max(e.lng) as east, max(e.lat) as north,
     case when min(e.sport collate "C") = max(e.sport collate "C")
       then min(e.sport collate "C") end as sport
-  from events e where ${shown}
+  from ${events} e where ${shown}
   group by floor(e.lat / ${side}), floor(e.lng / ${side})`;
+
+function daySquares(
+  viewerId: string,
+  {area, ...chips}: MapSearch,
+  day: Period,
+): Sql {
+  // The offset keeps PostgreSQL off the index of places, which holds every day.
+  const parts = startRanges(chips, day).map(
+    range => sql`(
+      select * from events e where ${range} and ${matches(chips)} and ${touches(day)}
+      offset 0)`,
+  );
+  return countedSquares(
+    sql`${inArea(area)} and ${seesEvent(viewerId)}`,
+    squareSize(area),
+    sql`(${join(parts, ' union all ')})`,
+  );
+}
 
 /** The tallied events that this viewer might not be shown. Each part has an index. */
 function doubtfulEvents(viewerId: string, now: Date): Sql {
@@ -91,10 +113,11 @@ export function selectSpots(
   now: Date,
 ): Promise<MapSpot[]> {
   const side = squareSize(search.area);
-  const shown = sql`${matches(search)} and ${touches(restOfDay(search.date, now))}
-    and ${seesEvent(viewerId)}`;
-  const squares =
-    search.date || side < TALLIED.smallest
+  const period = restOfDay(search.date, now);
+  const shown = sql`${matches(search)} and ${touches(period)} and ${seesEvent(viewerId)}`;
+  const squares = search.date
+    ? daySquares(viewerId, search, period)
+    : side < TALLIED.smallest
       ? countedSquares(shown, side)
       : talliedSquares(shown, side, search, doubtfulEvents(viewerId, now));
   return db.all(sql`

@@ -9,7 +9,7 @@ import {summaryColumns} from '../events/queries';
 import {seesEvent} from '../visibility/queries';
 import {restOfDay, restOfMonth, type Period} from './periods';
 
-const inArea = ([west, south, east, north]: Area): Sql =>
+export const inArea = ([west, south, east, north]: Area): Sql =>
   sql`e.lat between ${south} and ${north} and e.lng between ${west} and ${east}`;
 
 /** PostgreSQL can't see this value when it plans, so it keeps one plan for all. */
@@ -37,26 +37,31 @@ export const touches = ({from, until}: Period): Sql =>
 const kinds = ({tournamentsOnly}: EventSearch): Sql[] =>
   (tournamentsOnly ? ['true'] : ['not e.for_teams', 'e.for_teams']).map(raw);
 
-/** Each part is read in index order, and only as far as the page needs. */
-function fromStartIndex(
-  wanted: Sql,
+/** Where in the index of starts the events that touch a period are. */
+export function startRanges(
   search: EventSearch,
   {midnight, midnightBefore}: Period,
-): Sql {
+): Sql[] {
   const lengths = [
     sql`e.nights = 0 and e.starts_at >= ${midnight}`,
     sql`e.nights = 1 and e.starts_at >= ${midnightBefore}`,
     sql`e.nights = 2`,
   ];
-  const parts = kinds(search).flatMap(kind =>
-    lengths.map(
-      length => sql`(
-        select * from events e where ${length} and ${kind} and ${wanted}
+  return kinds(search).flatMap(kind =>
+    lengths.map(length => sql`${length} and ${kind}`),
+  );
+}
+
+/** Each range is read in index order, and only as far as the page needs. */
+const fromStartIndex = (wanted: Sql, ranges: Sql[]): Sql =>
+  join(
+    ranges.map(
+      range => sql`(
+        select * from events e where ${range} and ${wanted}
         order by e.starts_at, e.id ${PAGE_LIMIT})`,
     ),
+    ' union all ',
   );
-  return join(parts, ' union all ');
-}
 
 const fromPlaceIndex = (wanted: Sql): Sql => sql`
   select * from events where id in (
@@ -75,7 +80,7 @@ export function selectUpcoming(
     ${pastCursor(cursor, sql`e.starts_at`, sql`e.id`, 'asc')}`;
   const found = search.area
     ? fromPlaceIndex(wanted)
-    : fromStartIndex(wanted, search, period);
+    : fromStartIndex(wanted, startRanges(search, period));
   return db.all(sql`
     select ${summaryColumns(viewer, now)} from (${found}) e
     order by e.starts_at, e.id
