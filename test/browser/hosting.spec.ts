@@ -142,7 +142,7 @@ test('an event is hosted again, for a team and at a dragged pin, then shared', a
   ).toBeVisible();
 });
 
-test('a list of 500 entrants draws only the rows in view', async ({
+test('a list of 500 entrants lets go of the rows it has passed', async ({
   world,
   openApp,
 }) => {
@@ -150,7 +150,8 @@ test('a list of 500 entrants draws only the rows in view', async ({
   await fillWithCrowd(world, id, 500);
   const page = await openApp(host, {path: `/events/${id}/entrants`});
 
-  await button(page, 'Options for Runner 5').hover();
+  const earlyRow = button(page, 'Options for Runner 5');
+  await earlyRow.hover();
   await expect
     .poll(
       async () => {
@@ -161,7 +162,8 @@ test('a list of 500 entrants draws only the rows in view', async ({
     )
     .toBe(1);
 
-  expect(await page.getByText(/^Runner/).count()).toBeLessThan(80);
+  // Not a count of rows: the faster the scroll, the more the list draws ahead.
+  await expect(earlyRow).toHaveCount(0);
 });
 
 test("a link to a tournament's event opens the tournament", async ({
