@@ -37,14 +37,18 @@ export const readState = (
 ): Promise<TournamentState> =>
   withKnownMatches(id, since => selectState(db, id, since));
 
-const texts = new WeakMap<Match, string>();
+const encoded = new WeakMap<Match, Buffer>();
 
-function textOf(match: Match): string {
-  const text = texts.get(match) ?? JSON.stringify(match);
-  texts.set(match, text);
-  return text;
+function listItemOf(match: Match, index: number): Buffer {
+  const bytes = encoded.get(match) ?? Buffer.from(`,${JSON.stringify(match)}`);
+  encoded.set(match, bytes);
+  return index ? bytes : bytes.subarray(','.length);
 }
 
-/** Matches are nearly all of a league's JSON, so each is written once per change. */
-export const stateToJson = ({matches, ...rest}: TournamentState): string =>
-  `${JSON.stringify(rest).slice(0, -1)},"matches":[${matches.map(textOf).join()}]}`;
+/** Matches are nearly all of a league's JSON, so each is encoded once per change. */
+export const stateToJson = ({matches, ...rest}: TournamentState): Buffer =>
+  Buffer.concat([
+    Buffer.from(`${JSON.stringify(rest).slice(0, -1)},"matches":[`),
+    ...matches.map(listItemOf),
+    Buffer.from(']}'),
+  ]);

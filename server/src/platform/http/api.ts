@@ -24,7 +24,7 @@ export interface Api {
   serve<R extends Route>(
     route: R,
     handler: (call: Call<R>) => Promise<Output<R>> | Output<R>,
-    toJson?: (output: Output<R>) => string,
+    toJson?: (output: Output<R>) => string | Buffer,
   ): void;
   /** For what is not JSON: pages, uploads and files. */
   router: Router;
