@@ -1,8 +1,12 @@
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useNarrow} from '../../hooks/useNarrow';
 import {ActionButton} from '../ActionButton';
 import {Icon, type Glyph} from '../Icon';
+import {IconDisc} from '../IconDisc';
+import {ListRow} from '../ListRow';
 import {Typography} from '../Typography';
 
 interface Props {
@@ -14,8 +18,8 @@ interface Props {
   compact?: boolean;
 }
 
-/** On a shorter screen, a compact state's icon would push its words out of sight. */
-const ROOM_FOR_ICON = 700;
+/** On a shorter screen, a compact state is one row, which keeps its button in sight. */
+const ROOM_TO_STACK = 800;
 
 export function EmptyState({
   icon,
@@ -25,28 +29,39 @@ export function EmptyState({
   compact,
 }: Props): ReactNode {
   const {height} = useWindowDimensions();
+  const {top, bottom} = useSafeAreaInsets();
+  const narrow = useNarrow();
+
+  if (compact && height - top - bottom < ROOM_TO_STACK) {
+    return (
+      <ListRow
+        leading={!narrow && <IconDisc icon={icon} />}
+        title={title}
+        caption={action ? undefined : message}
+        control={action && <ActionButton {...action} compact />}
+      />
+    );
+  }
   return (
     <View
       className={clsx(
         'items-center px-4',
         compact ? 'gap-2 py-4' : 'gap-3 py-16',
       )}>
-      {(!compact || height >= ROOM_FOR_ICON) && (
-        <View
-          className={clsx(
-            'rounded-full bg-accent-soft',
-            compact ? 'p-5' : 'p-[34px]',
-          )}>
-          <Icon glyph={icon} tone="accent-text" size={compact ? 32 : 52} />
-        </View>
-      )}
+      <View
+        className={clsx(
+          'rounded-full bg-accent-soft',
+          compact ? 'p-5' : 'p-[34px]',
+        )}>
+        <Icon glyph={icon} tone="accent-text" size={compact ? 32 : 52} />
+      </View>
       <Typography
         role="heading"
         variant={compact ? 'subheading' : 'heading'}
         className="text-center">
         {title}
       </Typography>
-      <Typography tone="soft" className="text-center">
+      <Typography tone="soft" className="max-w-72 text-center">
         {message}
       </Typography>
       {action && (
