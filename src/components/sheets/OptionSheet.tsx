@@ -1,7 +1,9 @@
 import {clsx} from 'clsx';
+import Ring from 'iconsax-react-nativejs/dist/esm/Record';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useNarrow} from '../../hooks/useNarrow';
 import {Icon, type Glyph} from '../Icon';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
@@ -19,41 +21,56 @@ interface Props<Value> extends SheetProps {
   onPick: (value: Value) => void;
 }
 
-/** More than this go in two columns. */
+/** More than this go in two columns, if every label fits. */
 const SHORT_LIST = 8;
 
-export const OptionSheet = <Value,>({
+/** In Latin letters; a Japanese character is as wide as two. */
+const widthOf = (label: string): number =>
+  label.replace(/[^ -~]/g, '..').length;
+
+export function OptionSheet<Value>({
   options,
   value,
   onPick,
   ...sheet
-}: Props<Value>): ReactNode => (
-  <Sheet {...sheet}>
-    <View
-      role="radiogroup"
-      aria-label={sheet.title}
-      className="flex-row flex-wrap">
-      {options.map(option => (
-        <Touchable
-          key={String(option.value)}
-          role="radio"
-          aria-checked={option.value === value}
-          className={clsx(
-            'min-h-12 flex-row items-center gap-2 rounded-3xl px-3',
-            options.length > SHORT_LIST ? 'w-1/2' : 'w-full',
-            option.value === value && 'bg-accent-soft',
-          )}
-          onPress={() => {
-            sheet.onClose();
-            onPick(option.value);
-          }}>
-          {option.icon && <Icon glyph={option.icon} />}
-          <Typography className="flex-1">{option.label}</Typography>
-          {option.value === value && (
-            <Icon glyph={TickCircle} tone="accent-text" size={18} bold />
-          )}
-        </Touchable>
-      ))}
-    </View>
-  </Sheet>
-);
+}: Props<Value>): ReactNode {
+  const columnWidth = useNarrow(375) ? 12 : 16;
+  const paired =
+    options.length > SHORT_LIST &&
+    options.every(({label}) => widthOf(label) <= columnWidth);
+
+  return (
+    <Sheet {...sheet}>
+      <View
+        role="radiogroup"
+        aria-label={sheet.title}
+        className="flex-row flex-wrap">
+        {options.map(option => (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={option.value === value}
+            className={clsx(
+              'min-h-12 flex-row items-center gap-2 rounded-3xl px-3',
+              paired ? 'w-1/2' : 'w-full',
+              option.value === value && 'bg-accent-soft',
+            )}
+            onPress={() => {
+              sheet.onClose();
+              onPick(option.value);
+            }}>
+            {option.value === value ? (
+              <Icon glyph={TickCircle} tone="accent-text" bold />
+            ) : (
+              <Icon
+                glyph={option.icon ?? Ring}
+                tone={option.icon ? 'ink' : 'outline'}
+              />
+            )}
+            <Typography className="flex-1">{option.label}</Typography>
+          </Touchable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
