@@ -30,8 +30,6 @@ import {Flash} from './Flash';
 import {RoundProgress} from './RoundProgress';
 import {sideLook} from './sideLook';
 
-const CARD_WIDTH = 280;
-
 /** The latest result, or else the first match. Each name has a line to itself. */
 function Happening({tournament}: {tournament: Tournament}): ReactNode {
   const {t} = useTranslation();
@@ -69,8 +67,7 @@ function LiveCard({id, name, sport, venue}: TournamentSummary): ReactNode {
   const {data: tournament} = useTournament(id).query;
   return (
     <Card
-      className="mr-3 grow gap-2"
-      style={{width: CARD_WIDTH}}
+      className="grow gap-2"
       onPress={() => navigation.navigate('TournamentDetail', {id})}>
       <View className="flex-row items-center gap-3">
         <SportTile sport={sport} size={40} />
@@ -96,21 +93,30 @@ function LiveCard({id, name, sport, venue}: TournamentSummary): ReactNode {
 export const LiveNowStrip = memo((filters: LiveFilters): ReactNode => {
   const {t} = useTranslation();
   const {data: running = []} = useLiveTournaments(filters);
+  const [first, second] = running;
   return (
-    running.length > 0 && (
+    first && (
       <View className="pt-1">
         <SectionHeader title={t('tournament.liveNow')} />
-        <View className="-mx-5">
-          <FlashList
-            horizontal
-            data={running}
-            keyExtractor={({id}) => id}
-            renderItem={({item}) => <LiveCard {...item} />}
-            showsHorizontalScrollIndicator={false}
-            maintainVisibleContentPosition={{disabled: true}}
-            contentContainerStyle={{paddingHorizontal: GUTTER}}
-          />
-        </View>
+        {second ? (
+          <View className="-mx-5">
+            <FlashList
+              horizontal
+              data={running}
+              keyExtractor={({id}) => id}
+              renderItem={({item}) => (
+                <View className="mr-3 w-[280px] grow">
+                  <LiveCard {...item} />
+                </View>
+              )}
+              showsHorizontalScrollIndicator={false}
+              maintainVisibleContentPosition={{disabled: true}}
+              contentContainerStyle={{paddingHorizontal: GUTTER}}
+            />
+          </View>
+        ) : (
+          <LiveCard {...first} />
+        )}
       </View>
     )
   );
