@@ -17,6 +17,8 @@ interface Props {
   /** Buttons beside the first day's name. */
   actions?: ReactNode;
   empty: ReactElement;
+  /** For part of a screen. */
+  compact?: boolean;
 }
 
 /** An event that is under way stands under today, whenever it began. */
@@ -51,6 +53,7 @@ export function EventsByDay({
   header,
   actions,
   empty,
+  compact = day !== undefined,
 }: Props): ReactNode {
   const events = query.data ?? [];
   const firstDay = day ?? (events[0] && dayOf(events[0]));
@@ -58,10 +61,10 @@ export function EventsByDay({
     <PagedList
       query={query}
       empty={empty}
-      compact={day !== undefined}
+      compact={compact}
       skeleton={<EventListSkeleton headed={!day} />}
       header={
-        <View className="gap-1 pb-1">
+        <View className={day ? 'gap-1 pb-2' : 'gap-1 pb-1'}>
           {header}
           {firstDay ? <DayHeader day={firstDay} actions={actions} /> : null}
         </View>

@@ -93,7 +93,7 @@ export function EventMap({home, size}: Props): ReactNode {
       <View
         className="absolute max-w-[90%] self-center"
         style={{top: top + UNDER_CHIPS}}>
-        <MapStatus request={request} pins={pins} />
+        {!open && <MapStatus request={request} pins={pins} />}
       </View>
       <IconButton
         icon={Gps}

@@ -11,13 +11,14 @@ import {usePinEvents} from '../../../hooks/discovery/usePinEvents';
 import {useAndroidBack} from '../../../hooks/useAndroidBack';
 import {useBottomClearance} from '../../../hooks/useBottomClearance';
 import {useColours} from '../../../hooks/useTheme';
+import {useOnline} from '../../../store/connection';
 
 interface Props {
   pin: MapSpot;
   onClose: () => void;
 }
 
-const ONE_CARD_HEIGHT = 240;
+const ONE_CARD_HEIGHT = 264;
 /** The second card shows in part, which says that the list scrolls. */
 const LIST_HEIGHT = 380;
 
@@ -27,12 +28,14 @@ export function PinEvents({pin: {area, count}, onClose}: Props): ReactNode {
   const {shadow} = useColours();
   const clearance = useBottomClearance();
   const events = usePinEvents(area);
+  const bannered = !useOnline() || events.error;
   useAndroidBack(useIsFocused(), onClose);
   return (
     <View
       className="absolute inset-x-0 bottom-0 max-h-[64%] rounded-t-3xl bg-page"
       style={{
-        height: clearance + (count > 1 ? LIST_HEIGHT : ONE_CARD_HEIGHT),
+        height:
+          clearance + (count > 1 || bannered ? LIST_HEIGHT : ONE_CARD_HEIGHT),
         boxShadow: `0 -4px 24px ${shadow}`,
       }}>
       <View className="flex-row items-center pl-5 pr-2.5 pt-2">
@@ -47,6 +50,7 @@ export function PinEvents({pin: {area, count}, onClose}: Props): ReactNode {
         />
       </View>
       <EventsByDay
+        compact
         query={events}
         empty={<Typography tone="soft">{t('map.gone')}</Typography>}
       />
