@@ -80,9 +80,10 @@ export function VenueSearchScreen(): ReactNode {
         )}
         ListEmptyComponent={
           <View className="pt-1">
-            <Loaded query={venues} skeleton={<RowsSkeleton />}>
+            <Loaded compact query={venues} skeleton={<RowsSkeleton />}>
               {() => (
                 <EmptyState
+                  compact
                   icon={SearchStatus}
                   title={t('venue.none')}
                   message={t('venue.noneMessage')}
