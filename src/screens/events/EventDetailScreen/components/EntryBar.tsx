@@ -15,6 +15,9 @@ import {CancelEntryButton} from './CancelEntryButton';
 import {JoinButton} from './JoinButton';
 import {StandingBanner} from './StandingBanner';
 
+const isAvailable = (event: EventDetail): boolean =>
+  isGoingAhead(event) && event.myEntry?.status !== 'removed';
+
 function AppealButton(): ReactNode {
   const {t} = useTranslation();
   return (
@@ -32,7 +35,7 @@ function MainAction({event}: {event: EventDetail}): ReactNode {
   const hosting = useMyId() === event.hostId;
   const findGame = useFindGame();
   const {id, myEntry} = event;
-  const available = isGoingAhead(event) && myEntry?.status !== 'removed';
+  const available = isAvailable(event);
   if (available && !isPast(event.startsAt)) {
     return myEntry ? (
       <CancelEntryButton eventId={id} />
@@ -67,7 +70,7 @@ export function EntryBar({event}: {event: EventDetail}): ReactNode {
       <View className="flex-row items-center gap-3">
         <View className="flex-[2]">
           <Fee large yen={event.feeYen} />
-          {event.feeYen > 0 && isGoingAhead(event) && (
+          {event.feeYen > 0 && isAvailable(event) && (
             <Typography variant="caption" tone="soft">
               {t(hosting ? 'paidToYou' : 'payHost')}
             </Typography>

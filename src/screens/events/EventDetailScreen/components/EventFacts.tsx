@@ -15,12 +15,11 @@ export function EventFacts({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation();
   const {format, hours, nearDay} = useDates();
   const minutes = differenceInMinutes(event.endsAt, event.startsAt);
-  const length = [
-    minutes >= 60 && t('event.hours', {count: Math.floor(minutes / 60)}),
-    minutes % 60 > 0 && t('event.minutes', {count: minutes % 60}),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const length = t('event.length', {
+    hours:
+      minutes >= 60 ? t('event.hours', {count: Math.floor(minutes / 60)}) : '',
+    minutes: minutes % 60 ? t('event.minutes', {count: minutes % 60}) : '',
+  }).trim();
 
   return (
     <Card rows>
