@@ -152,12 +152,14 @@ test('a shoot-out typed offline waits until its save gets through', async ({
   const aki = await world.signUp('Aki');
   const {id} = await hostTournament(aki, {accepted: 'ABCD', drawn: true});
   const page = await openApp(aki, {path: `/tournaments/${id}`});
+  await page.setViewportSize({width: 320, height: 568});
   const reminder = shown(page, "1 score isn't saved yet");
   await button(page, /^A – D/).click();
 
   await page.context().setOffline(true);
   await button(page, 'Add a shoot-out').click();
   await button(page, 'Raise D shoot-out').click();
+  await expect(button(page, 'Save result')).toBeInViewport({ratio: 0.9});
   await confirm(page, 'Close');
   await expect(reminder).toBeVisible();
   await page.context().setOffline(false);

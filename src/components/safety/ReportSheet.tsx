@@ -14,7 +14,6 @@ import {ChoiceField} from '../form/ChoiceField';
 import {SubmitButton} from '../form/SubmitButton';
 import {TextField} from '../form/TextField';
 import {Sheet} from '../sheets/Sheet';
-import {OfflineBanner} from '../states/OfflineBanner';
 
 const answers = reportRoutes.create.input.pick({reason: true, note: true});
 
@@ -51,7 +50,8 @@ export function ReportSheet({
     <Sheet
       {...sheet}
       title={t(`reporting.${kind}`)}
-      message={t('reporting.promise')}>
+      message={t('reporting.promise')}
+      actions={<SubmitButton form={form} label={t('reporting.send')} />}>
       <ChoiceField
         control={form.control}
         name="reason"
@@ -70,8 +70,6 @@ export function ReportSheet({
         multiline
         optional
       />
-      <OfflineBanner />
-      <SubmitButton form={form} label={t('reporting.send')} />
     </Sheet>
   );
 }

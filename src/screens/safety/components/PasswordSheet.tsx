@@ -26,18 +26,22 @@ export function PasswordSheet(sheet: SheetState): ReactNode {
     <Sheet
       {...sheet}
       title={t('leaving.question')}
-      message={t('leaving.password')}>
+      message={t('leaving.password')}
+      actions={
+        <>
+          <SubmitButton destructive form={form} label={t('leaving.action')} />
+          <ActionButton
+            variant="outline"
+            label={t('leaving.stay')}
+            onPress={sheet.onClose}
+          />
+        </>
+      }>
       <PasswordField
         control={form.control}
         name="password"
         label={t('account.password')}
         autoComplete="current-password"
-      />
-      <SubmitButton destructive form={form} label={t('leaving.action')} />
-      <ActionButton
-        variant="outline"
-        label={t('leaving.stay')}
-        onPress={sheet.onClose}
       />
     </Sheet>
   );

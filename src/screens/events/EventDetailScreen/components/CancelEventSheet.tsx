@@ -24,7 +24,20 @@ export function CancelEventSheet({
     },
   );
   return (
-    <Sheet {...sheet} title={t('title')} message={t('message')}>
+    <Sheet
+      {...sheet}
+      title={t('title')}
+      message={t('message')}
+      actions={
+        <>
+          <SubmitButton destructive form={form} label={t('action')} />
+          <ActionButton
+            variant="outline"
+            label={t('keep')}
+            onPress={sheet.onClose}
+          />
+        </>
+      }>
       <TextField
         control={form.control}
         name="reason"
@@ -32,12 +45,6 @@ export function CancelEventSheet({
         placeholder={t('reasonExample')}
         max={CANCEL_REASON_MAX}
         optional
-      />
-      <SubmitButton destructive form={form} label={t('action')} />
-      <ActionButton
-        variant="outline"
-        label={t('keep')}
-        onPress={sheet.onClose}
       />
     </Sheet>
   );

@@ -1,16 +1,17 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {Sheet, type SheetProps} from '../../../../components/sheets/Sheet';
+import {SheetFrame} from '../../../../components/sheets/SheetFrame';
+import type {SheetState} from '../../../../hooks/useSheet';
 import {BoardContext, useBoard} from '../useBoard';
 
-/** A sheet's content is drawn outside the screen, so the board goes with it. */
+/** A sheet's body is drawn outside the screen, so the board goes with it. */
 export function BoardSheet({
   children,
   ...sheet
-}: PropsWithChildren<SheetProps>): ReactNode {
+}: PropsWithChildren<SheetState>): ReactNode {
   const board = useBoard();
   return (
-    <Sheet {...sheet}>
+    <SheetFrame {...sheet}>
       <BoardContext value={board}>{children}</BoardContext>
-    </Sheet>
+    </SheetFrame>
   );
 }

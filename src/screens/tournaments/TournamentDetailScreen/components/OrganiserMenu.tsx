@@ -75,11 +75,8 @@ export function OrganiserMenu(): ReactNode {
     <>
       <MenuButton label={t('manage')} title={t('manage')} items={items} />
       <SpectatorSheet {...spectators} />
-      <BoardSheet
-        {...timetable}
-        title={t('timetable.title')}
-        message={t('timetable.message')}>
-        <TimetableForm onSaved={timetable.onClose} />
+      <BoardSheet {...timetable}>
+        <TimetableForm onClose={timetable.onClose} />
       </BoardSheet>
     </>
   );

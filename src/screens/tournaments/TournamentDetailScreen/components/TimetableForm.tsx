@@ -5,14 +5,14 @@ import {DateTimeField} from '../../../../components/form/DateTimeField';
 import {FieldPair} from '../../../../components/form/FieldPair';
 import {SubmitButton} from '../../../../components/form/SubmitButton';
 import {TextField} from '../../../../components/form/TextField';
-import {OfflineBanner} from '../../../../components/states/OfflineBanner';
+import {SheetBody} from '../../../../components/sheets/SheetBody';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
 import {useSchemaForm} from '../../../../hooks/useSchemaForm';
 import {useBoard} from '../useBoard';
 
 const USUAL_MINUTES = 20;
 
-export function TimetableForm({onSaved}: {onSaved: () => void}): ReactNode {
+export function TimetableForm({onClose}: {onClose: () => void}): ReactNode {
   const {t} = useTranslation('translation', {
     keyPrefix: 'tournament.timetable',
   });
@@ -25,11 +25,15 @@ export function TimetableForm({onSaved}: {onSaved: () => void}): ReactNode {
       matchMinutes: matchMinutes ?? USUAL_MINUTES,
       courts: Math.max(...matches.map(({court}) => court ?? 1)),
     },
-    fields => fill.attempt({...fields, id}).then(onSaved),
+    fields => fill.attempt({...fields, id}).then(onClose),
   );
 
   return (
-    <>
+    <SheetBody
+      title={t('title')}
+      message={t('message')}
+      onClose={onClose}
+      actions={<SubmitButton form={form} label={t('action')} />}>
       <DateTimeField
         control={form.control}
         name="startsAt"
@@ -49,8 +53,6 @@ export function TimetableForm({onSaved}: {onSaved: () => void}): ReactNode {
           inputMode="numeric"
         />
       </FieldPair>
-      <OfflineBanner />
-      <SubmitButton form={form} label={t('action')} />
-    </>
+    </SheetBody>
   );
 }

@@ -1,9 +1,9 @@
 import {hasWon, takesResult, type Match} from '@hitoase/contract/matches';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {dotted} from '../../../../../translations/formats';
 import {sideScore} from '../../../../../translations/tournamentWords';
 import {SectionHeader} from '../../../../components/SectionHeader';
+import {SheetBody} from '../../../../components/sheets/SheetBody';
 import {Typography} from '../../../../components/Typography';
 import type {SheetState} from '../../../../hooks/useSheet';
 import {BoardSheet} from '../components/BoardSheet';
@@ -22,18 +22,16 @@ export function MatchSheet({match, ...sheet}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'match'});
   const {words, inCharge} = useBoard();
   const toPlay = match.status === 'scheduled';
-  const scoring = inCharge && takesResult(match);
-  const round = words.round(match.round);
 
   return (
-    <BoardSheet
-      {...sheet}
-      title={scoring ? t(toPlay ? 'enterResult' : 'correctResult') : round}
-      message={dotted(scoring && round, words.caption(match))}>
-      {scoring ? (
-        <ResultForm match={match} onSaved={sheet.onClose} />
+    <BoardSheet {...sheet}>
+      {inCharge && takesResult(match) ? (
+        <ResultForm match={match} onClose={sheet.onClose} />
       ) : (
-        <>
+        <SheetBody
+          title={words.round(match.round)}
+          message={words.caption(match)}
+          onClose={sheet.onClose}>
           <TeamPanels match={match}>
             {side => (
               <Typography variant="display" className="text-center">
@@ -46,7 +44,7 @@ export function MatchSheet({match, ...sheet}: Props): ReactNode {
             {inCharge && toPlay && <MoveButton match={match} />}
           </SectionHeader>
           <MatchHistory match={match} />
-        </>
+        </SheetBody>
       )}
     </BoardSheet>
   );

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {teamName} from '../../../../../translations/tournamentWords';
 import {ActionButton} from '../../../../components/ActionButton';
 import {MenuSheet} from '../../../../components/sheets/MenuSheet';
+import {SheetBody} from '../../../../components/sheets/SheetBody';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
 import {useSheet} from '../../../../hooks/useSheet';
 import {BoardSheet} from '../components/BoardSheet';
@@ -72,8 +73,10 @@ export function MatchTools({match, discard, onSaved}: Props): ReactNode {
           onPress: () => walkover.run({...seen, winnerTeamId}, finish),
         }))}
       />
-      <BoardSheet {...history} title={t('history.title')}>
-        <MatchHistory match={match} />
+      <BoardSheet {...history}>
+        <SheetBody title={t('history.title')} onClose={history.onClose}>
+          <MatchHistory match={match} />
+        </SheetBody>
       </BoardSheet>
     </View>
   );

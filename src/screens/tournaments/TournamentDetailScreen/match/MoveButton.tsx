@@ -5,7 +5,7 @@ import {ActionButton} from '../../../../components/ActionButton';
 import {DateTimeField} from '../../../../components/form/DateTimeField';
 import {SubmitButton} from '../../../../components/form/SubmitButton';
 import {TextField} from '../../../../components/form/TextField';
-import {OfflineBanner} from '../../../../components/states/OfflineBanner';
+import {SheetBody} from '../../../../components/sheets/SheetBody';
 import {useMoveMatch} from '../../../../hooks/tournaments/useMoveMatch';
 import {useSchemaForm} from '../../../../hooks/useSchemaForm';
 import {useSheet} from '../../../../hooks/useSheet';
@@ -14,10 +14,10 @@ import {useBoard} from '../useBoard';
 
 interface FormProps {
   match: Match;
-  onSaved: () => void;
+  onClose: () => void;
 }
 
-function MoveForm({match, onSaved}: FormProps): ReactNode {
+function MoveForm({match, onClose}: FormProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'match.move'});
   const {tournament} = useBoard();
   const move = useMoveMatch();
@@ -28,10 +28,13 @@ function MoveForm({match, onSaved}: FormProps): ReactNode {
       startsAt: match.startsAt ?? tournament.startsAt,
       court: match.court ?? '',
     },
-    fields => move(fields).then(onSaved),
+    fields => move(fields).then(onClose),
   );
   return (
-    <>
+    <SheetBody
+      title={t('title')}
+      onClose={onClose}
+      actions={<SubmitButton form={form} label={t('action')} />}>
       <DateTimeField control={form.control} name="startsAt" label={t('time')} />
       <TextField
         optional
@@ -40,9 +43,7 @@ function MoveForm({match, onSaved}: FormProps): ReactNode {
         label={t('court')}
         inputMode="numeric"
       />
-      <OfflineBanner />
-      <SubmitButton form={form} label={t('action')} />
-    </>
+    </SheetBody>
   );
 }
 
@@ -57,8 +58,8 @@ export function MoveButton({match}: {match: Match}): ReactNode {
         label={t('title')}
         onPress={openSheet}
       />
-      <BoardSheet {...sheet} title={t('title')}>
-        <MoveForm match={match} onSaved={sheet.onClose} />
+      <BoardSheet {...sheet}>
+        <MoveForm match={match} onClose={sheet.onClose} />
       </BoardSheet>
     </>
   );

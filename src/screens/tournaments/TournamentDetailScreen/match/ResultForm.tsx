@@ -4,9 +4,10 @@ import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {dotted} from '../../../../../translations/formats';
 import {ActionButton} from '../../../../components/ActionButton';
+import {SheetBody} from '../../../../components/sheets/SheetBody';
 import {Banner} from '../../../../components/states/Banner';
-import {OfflineBanner} from '../../../../components/states/OfflineBanner';
 import {Typography} from '../../../../components/Typography';
 import {useScoreEntry} from '../../../../hooks/tournaments/useScoreEntry';
 import {useBoard} from '../useBoard';
@@ -16,17 +17,47 @@ import {TeamPanels} from './TeamPanels';
 
 interface Props {
   match: Match;
-  onSaved: () => void;
+  onClose: () => void;
 }
 
-export function ResultForm({match, onSaved}: Props): ReactNode {
+export function ResultForm({match, onClose}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'match'});
-  const {format} = useBoard().tournament;
+  const {tournament, words} = useBoard();
   const entry = useScoreEntry(match);
   const {score, shootout} = entry;
 
-  return (
+  const actions = (
     <>
+      {entry.refusal && (
+        <Banner icon={Danger} tone="error" text={entry.refusal} />
+      )}
+      <View className="flex-row gap-2">
+        <ActionButton
+          needsNetwork
+          label={t('save')}
+          disabled={!entry.valid}
+          pending={entry.pending}
+          className="flex-1"
+          onPress={() => entry.save(onClose)}
+        />
+        {entry.discard && (
+          <ActionButton
+            compact
+            variant="outline"
+            label={t('discard')}
+            onPress={entry.discard}
+          />
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <SheetBody
+      title={t(match.status === 'scheduled' ? 'enterResult' : 'correctResult')}
+      message={dotted(words.round(match.round), words.caption(match))}
+      onClose={onClose}
+      actions={actions}>
       <TeamPanels match={match}>
         {(side, team) => (
           <>
@@ -53,7 +84,7 @@ export function ResultForm({match, onSaved}: Props): ReactNode {
           </>
         )}
       </TeamPanels>
-      {format === 'knockout' && !shootout && (
+      {tournament.format === 'knockout' && !shootout && (
         <ActionButton
           compact
           variant="text"
@@ -64,29 +95,7 @@ export function ResultForm({match, onSaved}: Props): ReactNode {
           onPress={entry.addShootout}
         />
       )}
-      {entry.refusal && (
-        <Banner icon={Danger} tone="error" text={entry.refusal} />
-      )}
-      <MatchTools match={match} discard={entry.discard} onSaved={onSaved} />
-      <OfflineBanner />
-      <View className="flex-row gap-2">
-        <ActionButton
-          needsNetwork
-          label={t('save')}
-          disabled={!entry.valid}
-          pending={entry.pending}
-          className="flex-1"
-          onPress={() => entry.save(onSaved)}
-        />
-        {entry.discard && (
-          <ActionButton
-            compact
-            variant="outline"
-            label={t('discard')}
-            onPress={entry.discard}
-          />
-        )}
-      </View>
-    </>
+      <MatchTools match={match} discard={entry.discard} onSaved={onClose} />
+    </SheetBody>
   );
 }
