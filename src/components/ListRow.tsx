@@ -11,7 +11,7 @@ interface Props {
   caption?: string;
   tone?: Tone;
   leading?: ReactNode;
-  /** Shown at the end, as part of the row. */
+  /** Shown at the end, or under the caption if the row is crowded. */
   note?: ReactNode;
   /** A button or switch of its own, in place of the arrow. */
   control?: ReactNode;
@@ -31,7 +31,7 @@ export function ListRow({
   arrow = !control,
   onPress,
 }: Props): ReactNode {
-  const crowded = useNarrow() && caption && note;
+  const crowded = useNarrow() && caption && note && arrow;
   const content = (
     <>
       {leading}
@@ -44,8 +44,9 @@ export function ListRow({
             {caption}
           </Typography>
         ) : null}
+        {crowded ? <View className="items-start pt-1">{note}</View> : null}
       </View>
-      {note}
+      {!crowded && note}
     </>
   );
   return (
@@ -53,9 +54,7 @@ export function ListRow({
       {onPress ? (
         <Touchable onPress={onPress} className={ROW}>
           {content}
-          {arrow && !crowded && (
-            <Icon glyph={ArrowRight2} tone="soft" size={16} />
-          )}
+          {arrow && <Icon glyph={ArrowRight2} tone="soft" size={16} />}
         </Touchable>
       ) : (
         <View className={ROW}>{content}</View>

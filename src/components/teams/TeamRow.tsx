@@ -3,7 +3,6 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {dotted} from '../../../translations/formats';
-import {useNarrow} from '../../hooks/useNarrow';
 import {useMyId} from '../../store/session';
 import {Avatar} from '../Avatar';
 import {ListRow} from '../ListRow';
@@ -12,8 +11,7 @@ import {Tag} from '../Tag';
 export function TeamRow({team}: {team: Team}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const narrow = useNarrow();
-  const role = team.ownerId === useMyId() && t('teams.owner');
+  const mine = team.ownerId === useMyId();
   return (
     <ListRow
       leading={<Avatar of={team} />}
@@ -21,9 +19,8 @@ export function TeamRow({team}: {team: Team}): ReactNode {
       caption={dotted(
         t(`sports.${team.sport}`),
         t('teams.members', {count: team.memberCount}),
-        narrow && role,
       )}
-      note={!narrow && role && <Tag tone="price" label={role} />}
+      note={mine && <Tag tone="price" label={t('teams.owner')} />}
       onPress={() => navigation.navigate('Team', {id: team.id})}
     />
   );
