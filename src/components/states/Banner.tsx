@@ -27,7 +27,7 @@ export const Banner = ({
       tone === 'accent-text' ? 'bg-accent-soft' : 'bg-raised',
       className,
     )}>
-    <Icon glyph={icon} tone={tone} size={18} bold />
+    <Icon glyph={icon} tone={tone} size={18} />
     <Typography tone={tone} className="flex-1 py-2.5">
       {text}
     </Typography>
