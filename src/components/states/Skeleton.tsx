@@ -32,19 +32,47 @@ export function Skeleton({children}: PropsWithChildren): ReactNode {
   );
 }
 
+const rowBones = (
+  <>
+    <Bone className="h-10 w-10" />
+    <View className="flex-1 gap-2">
+      <Bone className="h-3.5 w-1/2" />
+      <Bone className="h-3 w-3/4" />
+    </View>
+  </>
+);
+
 /** Stands for a card of `ListRow`s. */
 export const RowsSkeleton = ({rows = 4}: {rows?: number}): ReactNode => (
   <Skeleton>
     <Card className="gap-4">
       {Array.from({length: rows}, (_, row) => (
         <View key={row} className="flex-row items-center gap-3">
-          <Bone className="h-10 w-10" />
-          <View className="flex-1 gap-2">
-            <Bone className="h-3.5 w-1/2" />
-            <Bone className="h-3 w-3/4" />
-          </View>
+          {rowBones}
         </View>
       ))}
     </Card>
+  </Skeleton>
+);
+
+/** Stands for a list whose rows are each a card. */
+export const CardsSkeleton = (): ReactNode => (
+  <Skeleton>
+    {Array.from({length: 4}, (_, row) => (
+      <Card key={row} className="flex-row items-center gap-3">
+        {rowBones}
+      </Card>
+    ))}
+  </Skeleton>
+);
+
+export const FormSkeleton = (): ReactNode => (
+  <Skeleton>
+    {Array.from({length: 3}, (_, field) => (
+      <View key={field} className="gap-2 pt-1">
+        <Bone className="h-3.5 w-24" />
+        <Bone className="h-12" />
+      </View>
+    ))}
   </Skeleton>
 );

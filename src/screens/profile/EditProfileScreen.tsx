@@ -10,6 +10,7 @@ import {
 } from '../../components/form/accountFields';
 import {FormScreen} from '../../components/form/FormScreen';
 import {LoadedScreen} from '../../components/states/LoadedScreen';
+import {FormSkeleton} from '../../components/states/Skeleton';
 import {Typography} from '../../components/Typography';
 import {useMe} from '../../hooks/account/useMe';
 import {useUpdateMe} from '../../hooks/account/useUpdateMe';
@@ -50,7 +51,10 @@ function ProfileForm({me}: {me: User}): ReactNode {
 export function EditProfileScreen(): ReactNode {
   const {t} = useTranslation();
   return (
-    <LoadedScreen query={useMe()} title={t('profile.edit')}>
+    <LoadedScreen
+      query={useMe()}
+      title={t('profile.edit')}
+      skeleton={<FormSkeleton />}>
       {me => <ProfileForm me={me} />}
     </LoadedScreen>
   );

@@ -6,7 +6,7 @@ import {Screen} from '../../components/Screen';
 import {ScrollBody} from '../../components/ScrollBody';
 import {Loaded} from '../../components/states/Loaded';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
-import {RowsSkeleton} from '../../components/states/Skeleton';
+import {Bone, Skeleton} from '../../components/states/Skeleton';
 import {StaleBanner} from '../../components/states/StaleBanner';
 import {useMe} from '../../hooks/account/useMe';
 import {BadgesTile} from './components/BadgesTile';
@@ -14,6 +14,21 @@ import {InviteTile} from './components/InviteTile';
 import {MyTeams} from './components/MyTeams';
 import {ProfileHeader} from './components/ProfileHeader';
 import {ProfileRows} from './components/ProfileRows';
+
+const skeleton = (
+  <Skeleton>
+    <View className="flex-row items-center gap-3.5">
+      <View className="h-[72px] w-[72px] rounded-full bg-raised" />
+      <Bone className="h-6 w-32" />
+    </View>
+    <View className="h-[118px] flex-row gap-3">
+      <Bone className="flex-1" />
+      <Bone className="flex-1" />
+    </View>
+    <Bone className="my-1 h-6 w-24" />
+    <Bone className="h-[122px]" />
+  </Skeleton>
+);
 
 export function ProfileScreen(): ReactNode {
   const {top} = useSafeAreaInsets();
@@ -25,17 +40,21 @@ export function ProfileScreen(): ReactNode {
       <View style={{height: top}} />
       <StaleBanner query={me} />
       <ScrollBody onRefresh={refetch}>
-        <View className="pt-6">
-          <Loaded compact query={me} skeleton={<RowsSkeleton rows={1} />}>
-            {user => <ProfileHeader me={user} />}
+        <View className="gap-3 pt-6">
+          <Loaded compact query={me} skeleton={skeleton}>
+            {user => (
+              <>
+                <ProfileHeader me={user} />
+                <OfflineBanner />
+                <View className="flex-row flex-wrap gap-3">
+                  <BadgesTile />
+                  <InviteTile code={user.inviteCode} />
+                </View>
+                <MyTeams />
+              </>
+            )}
           </Loaded>
         </View>
-        <OfflineBanner />
-        <View className="flex-row flex-wrap gap-3">
-          <BadgesTile />
-          {me.data && <InviteTile code={me.data.inviteCode} />}
-        </View>
-        <MyTeams />
         <ProfileRows />
       </ScrollBody>
     </Screen>

@@ -5,7 +5,7 @@ import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {EmptyState} from '../../components/states/EmptyState';
-import {RowsSkeleton} from '../../components/states/Skeleton';
+import {CardsSkeleton} from '../../components/states/Skeleton';
 import {Typography} from '../../components/Typography';
 import {useBlockedUsers} from '../../hooks/safety/useBlocking';
 import {useFindGame} from '../../hooks/useFindGame';
@@ -26,7 +26,7 @@ export function BlockedUsersScreen(): ReactNode {
       <PagedList
         query={blocked}
         header={blocked.data?.length ? intro : undefined}
-        skeleton={<RowsSkeleton />}
+        skeleton={<CardsSkeleton />}
         empty={
           <EmptyState
             icon={ShieldTick}

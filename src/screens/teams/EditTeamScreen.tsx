@@ -10,6 +10,7 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {PhotoField} from '../../components/form/PhotoField';
 import {TextField} from '../../components/form/TextField';
 import {LoadedScreen} from '../../components/states/LoadedScreen';
+import {FormSkeleton} from '../../components/states/Skeleton';
 import {useTeam} from '../../hooks/teams/useTeam';
 import {useUpdateTeam} from '../../hooks/teams/useTeamActions';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
@@ -51,7 +52,10 @@ export function EditTeamScreen({
 }: StaticScreenProps<{id: string}>): ReactNode {
   const {t} = useTranslation();
   return (
-    <LoadedScreen title={t('teams.edit')} query={useTeam(route.params.id)}>
+    <LoadedScreen
+      title={t('teams.edit')}
+      query={useTeam(route.params.id)}
+      skeleton={<FormSkeleton />}>
       {team => <EditForm team={team} />}
     </LoadedScreen>
   );

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {PagedList} from '../../../components/PagedList';
 import {Screen} from '../../../components/Screen';
 import {EmptyState} from '../../../components/states/EmptyState';
-import {RowsSkeleton} from '../../../components/states/Skeleton';
+import {CardsSkeleton} from '../../../components/states/Skeleton';
 import {TopBar} from '../../../components/TopBar';
 import {Typography} from '../../../components/Typography';
 import {useInbox} from '../../../hooks/chat/useInbox';
@@ -37,7 +37,7 @@ export function InboxScreen(): ReactNode {
             ))}
           </>
         }
-        skeleton={<RowsSkeleton />}
+        skeleton={<CardsSkeleton />}
         empty={
           <EmptyState
             icon={Messages2}
