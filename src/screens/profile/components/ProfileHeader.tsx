@@ -24,7 +24,7 @@ export function ProfileHeader({me}: {me: User}): ReactNode {
         </Typography>
         {me.avatar?.status === 'pending' && (
           <Typography variant="tag" tone="warning">
-            {t('photos.status.pendingExplained')}
+            {t('photos.checking')}
           </Typography>
         )}
       </View>

@@ -1,4 +1,5 @@
 import type {Team} from '@hitoase/contract/teams';
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -71,6 +72,9 @@ export function TeamPage({team, onRefresh, children}: Props): ReactNode {
           <View className="flex-row flex-wrap justify-center gap-2">
             <Tag icon={sportGlyphs[sport]} label={t(`sports.${sport}`)} />
             <Tag icon={People} label={t('teams.members', {count})} />
+            {team.photo?.status === 'pending' && (
+              <Tag tone="warning" icon={Clock} label={t('photos.checking')} />
+            )}
           </View>
         </View>
       </View>
