@@ -23,6 +23,9 @@ export function InviteScreen({
   const {t} = useTranslation('translation', {keyPrefix: 'invites'});
   const [typed, setTyped] = useState('');
   const query = useOpenInvites(id);
+  const linkCard = (
+    <LinkCard teamId={id} linksExpireAt={query.data?.linksExpireAt ?? null} />
+  );
 
   return (
     <Screen>
@@ -32,12 +35,14 @@ export function InviteScreen({
         <SearchBox label={t('search')} onSearch={setTyped} />
         <OfflineBanner />
         {typed ? (
-          <SearchResults teamId={id} typed={typed} />
+          <SearchResults teamId={id} typed={typed}>
+            {linkCard}
+          </SearchResults>
         ) : (
           <Loaded query={query} skeleton={<RowsSkeleton rows={2} />}>
-            {({people, linksExpireAt}) => (
+            {({people}) => (
               <>
-                <LinkCard teamId={id} linksExpireAt={linksExpireAt} />
+                {linkCard}
                 {people.length > 0 && (
                   <View>
                     <SectionHeader title={t('waiting')} />

@@ -10,9 +10,11 @@ import {Candidates} from './Candidates';
 interface Props {
   teamId: string;
   typed: string;
+  /** Offered when nobody matches. */
+  children: ReactNode;
 }
 
-export function SearchResults({teamId, typed}: Props): ReactNode {
+export function SearchResults({teamId, typed, children}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'invites'});
   const query = useCandidates(teamId, typed);
   return (
@@ -21,11 +23,15 @@ export function SearchResults({teamId, typed}: Props): ReactNode {
         people.length > 0 ? (
           <Candidates teamId={teamId} people={people} />
         ) : (
-          <EmptyState
-            icon={UserSearch}
-            title={t('noMatch')}
-            message={t('noMatchMessage')}
-          />
+          <>
+            <EmptyState
+              compact
+              icon={UserSearch}
+              title={t('noMatch')}
+              message={t('noMatchMessage')}
+            />
+            {children}
+          </>
         )
       }
     </Loaded>
