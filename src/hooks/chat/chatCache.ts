@@ -39,6 +39,12 @@ export const patchThread = (
 export const refetchThread = (id: string): Promise<void> =>
   queryClient.invalidateQueries({queryKey: chatKeys.thread(id)});
 
+export const refetchChat = (id: string): Promise<unknown> =>
+  Promise.all([
+    queryClient.invalidateQueries({queryKey: chatKeys.detail(id)}),
+    refetchThread(id),
+  ]);
+
 /** Waits for a first page that is on its way, since it may already be behind. */
 async function awaitFirstPage(id: string): Promise<void> {
   if (!heldThread(id)) {

@@ -4,7 +4,7 @@ import {hasCode} from '../../services/apiError';
 import {chatApi} from '../../services/chatApi';
 import {useRoom} from '../live/useRoom';
 import {cachedItems} from '../usePagedQuery';
-import {catchUpTo, chatKeys, refetchThread} from './chatCache';
+import {catchUpTo, chatKeys, refetchChat} from './chatCache';
 
 export const conversationQuery = (
   id: string,
@@ -23,7 +23,7 @@ function listedChat(id: string): ConversationDetail | undefined {
 
 /** A chat's details while the user may see it. */
 export function useConversation(id: string): ConversationDetail | undefined {
-  const {data, error, refetch} = useQuery({
+  const {data, error} = useQuery({
     ...conversationQuery(id),
     placeholderData: () => listedChat(id),
   });
@@ -31,7 +31,7 @@ export function useConversation(id: string): ConversationDetail | undefined {
     {type: 'conversation', id},
     {
       onJoined: ({revision = 0}) => catchUpTo(id, revision),
-      onClosed: () => Promise.all([refetch(), refetchThread(id)]),
+      onClosed: () => refetchChat(id),
     },
   );
   return hasCode(error, 'not-found') ? undefined : data;

@@ -5,6 +5,7 @@ import {Screen} from '../../../components/Screen';
 import {Loaded} from '../../../components/states/Loaded';
 import {Bone, Skeleton} from '../../../components/states/Skeleton';
 import {StaleBanner} from '../../../components/states/StaleBanner';
+import {refetchChat} from '../../../hooks/chat/chatCache';
 import {useConversation} from '../../../hooks/chat/useConversation';
 import {useReading} from '../../../hooks/chat/useReading';
 import {useThread} from '../../../hooks/chat/useThread';
@@ -30,8 +31,9 @@ export function ChatScreen({
   const chat = useConversation(id);
   // Messages reach any connected socket, even before it has joined the room.
   const live = useConnected();
-  const query = useThread(id);
-  useReading(id, query.data?.syncedSeq);
+  const {data, error, fetchStatus} = useThread(id);
+  const query = {data, error, fetchStatus, refetch: () => refetchChat(id)};
+  useReading(id, data?.syncedSeq);
 
   return (
     <Screen>
