@@ -25,7 +25,7 @@ function Sender({person}: {person: Someone}): ReactNode {
   return (
     <Touchable
       aria-label={t('person.open', {name: person.nickname})}
-      hitSlop={7}
+      className="h-11 justify-end pl-3"
       onPress={() => showPerson(person)}>
       <Avatar size={30} of={{avatar: null, ...person}} />
     </Touchable>
@@ -66,7 +66,7 @@ export function MessageRow({
           mine ? 'flex-row-reverse' : 'flex-row',
         )}>
         {theirs && (
-          <View className="w-8">
+          <View className="-ml-3 w-11">
             {endsRun && (
               <Sender
                 person={
@@ -92,7 +92,7 @@ export function MessageRow({
             <Bubble
               {...holdable}
               className={clsx(
-                'rounded-[20px] px-3.5 py-2.5',
+                'rounded-[20px] px-3.5 py-3',
                 mine ? 'rounded-br-md bg-accent' : 'rounded-bl-md bg-card',
               )}>
               <Typography selectable={mine} tone={mine ? 'on-tile' : 'ink'}>
