@@ -84,9 +84,9 @@ export function NoticeSettingsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('title')} />
+      <OfflineBanner className="mx-5 my-2" />
       <StaleBanner query={query} />
       <ScrollBody onRefresh={() => queryClient.invalidateQueries()}>
-        <OfflineBanner />
         <PermissionCard />
         <Typography tone="soft">{t('intro')}</Typography>
         <Loaded query={query} skeleton={<RowsSkeleton rows={8} />}>

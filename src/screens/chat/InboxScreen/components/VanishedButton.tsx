@@ -17,7 +17,10 @@ import {askToReport} from '../../../../store/safety';
 function VanishedList({onChosen}: {onChosen: () => void}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'vanished'});
   return (
-    <Loaded query={useVanishedMessages()} skeleton={<RowsSkeleton rows={1} />}>
+    <Loaded
+      compact
+      query={useVanishedMessages()}
+      skeleton={<RowsSkeleton rows={1} />}>
       {vanished => (
         <View className="gap-1">
           {vanished.map(({id, teamName, count, lastAt}) => (
