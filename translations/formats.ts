@@ -13,6 +13,7 @@ export const datePatterns = {
   day: {en: 'EEE d MMM', ja: 'M月d日(E)'},
   dayTime: {en: 'EEE d MMM HH:mm', ja: 'M月d日(E) HH:mm'},
   date: {en: 'd MMM yyyy', ja: 'yyyy年M月d日'},
+  shortDate: {en: 'd MMM yy', ja: 'yyyy/M/d'},
   month: {en: 'MMMM yyyy', ja: 'yyyy年M月'},
   weekdayInitial: {en: 'EEEEE', ja: 'EEEEE'},
 };

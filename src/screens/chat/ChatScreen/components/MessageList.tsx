@@ -48,7 +48,7 @@ export function MessageList({
   thread: {messages, olderCursor, syncedSeq},
 }: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'chat'});
-  const pastDay = usePastDay('day');
+  const pastDay = usePastDay('day', 'date');
   const online = useOnline();
   const older = useOlderMessages(id);
   const hasOlder = olderCursor !== null;

@@ -32,7 +32,7 @@ export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {format} = useDates();
-  const pastDay = usePastDay('monthDay');
+  const pastDay = usePastDay('monthDay', 'shortDate');
   const preview = usePreview(chat);
   const {id, subject, muted, activeAt, unreadCount: count} = chat;
   const when =
@@ -66,7 +66,6 @@ export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
           {chat.type === 'team' && (
             <Icon glyph={People} tone="soft" size={14} />
           )}
-          {muted && <Icon glyph={VolumeSlash} tone="soft" size={14} bold />}
           <Typography
             variant={count > 0 ? 'tag' : 'caption'}
             tone={count > 0 ? 'accent-text' : 'soft'}
@@ -82,6 +81,7 @@ export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
             className="flex-1">
             {failed ? t('chat.failed') : preview}
           </Typography>
+          {muted && <Icon glyph={VolumeSlash} tone="soft" size={14} bold />}
           <CountBadge count={count} />
         </View>
       </View>
