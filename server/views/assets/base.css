@@ -55,6 +55,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  line-break: strict;
 }
 
 h1,

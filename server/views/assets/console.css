@@ -102,6 +102,7 @@ nav a[aria-current='page'] {
   min-height: 3rem;
   padding: 0.75rem 0.875rem;
   resize: vertical;
+  outline-offset: -1px;
   border: 1px solid var(--outline);
   border-radius: 1rem;
   background: none;
