@@ -10,12 +10,15 @@ import {useColours} from '../../hooks/useTheme';
 interface Props {
   sport: Sport;
   ground?: keyof typeof grounds;
+  /** For a cover with words on it. */
+  faint?: boolean;
 }
 
 /** Fills its parent with a drawn court, pitch or track. */
 export function FieldCover({
   sport,
   ground = sportLooks[sport].ground,
+  faint,
 }: Props): ReactNode {
   const id = useId();
   const colours = useColours();
@@ -39,7 +42,7 @@ export function FieldCover({
           transform="translate(24 4) rotate(-14 200 120)"
           fill="none"
           stroke={colours['on-cover']}
-          strokeOpacity={0.45}
+          strokeOpacity={faint ? 0.2 : 0.45}
           strokeWidth={2.2}
         />
       </Svg>

@@ -13,6 +13,7 @@ import {Screen} from '../../components/Screen';
 import {Banner} from '../../components/states/Banner';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {Typography} from '../../components/Typography';
+import {openAboutPage} from '../../device/openAboutPage';
 import {useSignIn} from '../../hooks/account/useSignIn';
 import {useBottomClearance} from '../../hooks/useBottomClearance';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
@@ -57,13 +58,20 @@ export function SignInScreen(): ReactNode {
             enterKeyHint="go"
             onSubmitEditing={form.submit}
           />
-          <ActionButton
-            variant="text"
-            compact
-            label={t('signIn.forgot')}
-            className="-mt-2 self-end"
-            onPress={() => navigation.navigate('ForgotPassword')}
-          />
+          <View className="-mt-2 flex-row flex-wrap justify-between">
+            <ActionButton
+              variant="text"
+              compact
+              label={t('about.contact.title')}
+              onPress={() => openAboutPage('contact')}
+            />
+            <ActionButton
+              variant="text"
+              compact
+              label={t('signIn.forgot')}
+              onPress={() => navigation.navigate('ForgotPassword')}
+            />
+          </View>
         </View>
       </FormBody>
       <View className="gap-2.5 px-5 pt-2" style={{paddingBottom}}>

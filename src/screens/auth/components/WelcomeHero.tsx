@@ -20,7 +20,7 @@ export function WelcomeHero(): ReactNode {
     <View
       className="justify-end px-6 pb-12"
       style={{minHeight: Math.min(room, 340), paddingTop: top}}>
-      <FieldCover sport="futsal" ground="dusk" />
+      <FieldCover sport="futsal" ground="dusk" faint />
       <View
         className={clsx(
           room - top < ROOM_TO_STACK && '-ml-2 flex-row items-center gap-1',
