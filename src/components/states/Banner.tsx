@@ -28,7 +28,7 @@ export const Banner = ({
       className,
     )}>
     <Icon glyph={icon} tone={tone} size={18} />
-    <Typography tone={tone} className="flex-1 py-2.5">
+    <Typography tone={tone} className="shrink grow py-2.5">
       {text}
     </Typography>
     {children}

@@ -37,7 +37,7 @@ export function MapStatus({request, pins}: Props): ReactNode {
   const filters = useFilters();
   const count = pins.reduce((sum, pin) => sum + pin.count, 0);
   if (!online) {
-    return <OfflineBanner className="w-52" />;
+    return <OfflineBanner />;
   }
   if (request.error) {
     const onPress = (): void => void request.refetch();

@@ -32,7 +32,7 @@ export function PinEvents({pin: {area, count}, onClose}: Props): ReactNode {
   useAndroidBack(useIsFocused(), onClose);
   return (
     <View
-      className="absolute inset-x-0 bottom-0 max-h-[64%] rounded-t-3xl bg-page"
+      className="absolute inset-x-0 bottom-0 max-h-[64%] rounded-t-3xl border-t border-rim bg-page"
       style={{
         height:
           clearance + (count > 1 || bannered ? LIST_HEIGHT : ONE_CARD_HEIGHT),
