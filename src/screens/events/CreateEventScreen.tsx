@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FormSkeleton} from '../../components/states/Skeleton';
 import {useCreateEvent} from '../../hooks/events/useHosting';
 import {popToast} from '../../utils/toast';
 import {blankDraft, repeatOf} from './components/eventDraft';
@@ -27,7 +28,10 @@ export function CreateEventScreen({route}: Props): ReactNode {
   }
 
   return route.params?.repeatId ? (
-    <WithEvent id={route.params.repeatId} title={title}>
+    <WithEvent
+      id={route.params.repeatId}
+      title={title}
+      skeleton={<FormSkeleton />}>
       {event => (
         <EventForm
           title={title}

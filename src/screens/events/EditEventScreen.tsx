@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FormSkeleton} from '../../components/states/Skeleton';
 import {useEditEvent} from '../../hooks/events/useHosting';
 import {useMyId} from '../../store/session';
 import {popToast} from '../../utils/toast';
@@ -33,7 +34,7 @@ export function EditEventScreen({
   }
 
   return (
-    <WithEvent id={id} title={title}>
+    <WithEvent id={id} title={title} skeleton={<FormSkeleton />}>
       {event =>
         event.hostId === myId && isGoingAhead(event) && !event.isTournament ? (
           <EventForm

@@ -5,7 +5,7 @@ import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {EmptyState} from '../../components/states/EmptyState';
-import {RowsSkeleton} from '../../components/states/Skeleton';
+import {CardsSkeleton} from '../../components/states/Skeleton';
 import {useMarkRead} from '../../hooks/notifications/useMarkRead';
 import {useNotifications} from '../../hooks/notifications/useNotifications';
 import {useFindGame} from '../../hooks/useFindGame';
@@ -22,7 +22,7 @@ export function NotificationsScreen(): ReactNode {
       <ScreenHeader title={t('title')} />
       <PagedList
         query={notifications}
-        skeleton={<RowsSkeleton />}
+        skeleton={<CardsSkeleton />}
         empty={
           <EmptyState
             icon={NotificationBing}
