@@ -8,7 +8,8 @@ const locales = {en: enGB, ja};
 
 export const datePatterns = {
   time: {en: 'HH:mm', ja: 'HH:mm'},
-  weekday: {en: 'EEEE', ja: 'EEEE'},
+  dayTitle: {en: 'EEEE', ja: 'M月d日'},
+  dayNote: {en: 'd MMM', ja: 'EEEE'},
   monthDay: {en: 'd MMM', ja: 'M月d日'},
   day: {en: 'EEE d MMM', ja: 'M月d日(E)'},
   dayTime: {en: 'EEE d MMM HH:mm', ja: 'M月d日(E) HH:mm'},

@@ -40,8 +40,8 @@ function DayHeader({
   const near = nearDay(moment);
   return (
     <SectionHeader
-      title={near ?? format(moment, 'weekday')}
-      note={format(moment, near ? 'day' : 'monthDay')}>
+      title={near ?? format(moment, 'dayTitle')}
+      note={format(moment, near ? 'day' : 'dayNote')}>
       {actions}
     </SectionHeader>
   );
