@@ -31,11 +31,12 @@ export function EmptyState({
   const {height} = useWindowDimensions();
   const {top, bottom} = useSafeAreaInsets();
   const narrow = useNarrow();
+  const short = height - top - bottom < ROOM_TO_STACK;
 
-  if (compact && height - top - bottom < ROOM_TO_STACK) {
+  if (compact && short) {
     return (
       <ListRow
-        leading={!narrow && <IconDisc icon={icon} />}
+        leading={!(narrow && action) && <IconDisc icon={icon} />}
         title={title}
         caption={action ? undefined : message}
         control={action && <ActionButton {...action} compact />}
@@ -45,8 +46,8 @@ export function EmptyState({
   return (
     <View
       className={clsx(
-        'items-center px-4',
-        compact ? 'gap-2 py-4' : 'gap-3 py-16',
+        'items-center px-2',
+        compact ? 'gap-2 py-4' : ['gap-3', short ? 'py-8' : 'py-16'],
       )}>
       <View
         className={clsx(
