@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, Text} from 'react-native';
 import {popToast} from '../utils/toast';
-import {splitAtLinks} from '../utils/webLinks';
+import {splitAtLinks, toUrl} from '../utils/webLinks';
 
 interface Props {
   text: string;
@@ -13,8 +13,8 @@ interface Props {
 /** For the inside of a `Typography`: someone's text, with its web addresses tappable. */
 export function LinkedText({text, onLongPress}: Props): ReactNode {
   const {t} = useTranslation();
-  const open = (url: string): void =>
-    void Linking.openURL(url).catch(() =>
+  const open = (link: string): void =>
+    void Linking.openURL(toUrl(link)).catch(() =>
       popToast(t('states.failed'), 'error'),
     );
   return splitAtLinks(text).map((part, index) =>

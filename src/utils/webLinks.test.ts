@@ -1,4 +1,6 @@
-import {splitAtLinks} from './webLinks';
+import {splitAtLinks, toUrl} from './webLinks';
+
+const WIKI = 'https://ja.wikipedia.org/wiki/';
 
 test.each([
   [['集合は', 'https://maps.example/@35.6,139.6,17z?q=a%20b', 'です。']],
@@ -6,4 +8,26 @@ test.each([
   [['tel:110 javascript:go() hitoase://events example.com https://']],
 ])('only web addresses are cut out of %j', parts => {
   expect(splitAtLinks(parts.join(''))).toEqual(parts);
+});
+
+test.each([
+  [`${WIKI}フットサル`, ''],
+  [`${WIKI}フットサル`, 'を見て'],
+  [`${WIKI}綱引き#日本の競技`, 'が詳しいです'],
+  [`${WIKI}FC東京_(バレーボール)`, '。'],
+  [`${WIKI}セントラル・リーグ`, '・・・'],
+  ['https://maps.example/?q=駒沢公園+体育館&z=17', 'に集合'],
+  ['https://example.com/a', 'を見て'],
+  ['https://example.com/a', '参照'],
+  ['https://example.com/a/', 'よろしく'],
+  ['https://example.com/', '集合は9時'],
+  ['https://example.com', '日本.jp/a/大会'],
+  ['https://bank.example', '@other.example/'],
+  ['https://bank.example', '。other.example/'],
+])('%s ends before "%s"', (link, rest) => {
+  expect(splitAtLinks(link + rest)).toEqual(['', link, rest]);
+});
+
+test('a link is encoded once', () => {
+  expect(toUrl(`${WIKI}a%20柔`)).toBe(`${WIKI}a%20%E6%9F%94`);
 });
