@@ -1,6 +1,7 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {act, renderHook} from '@testing-library/react-native';
 import {useAction} from '../../src/hooks/useAction';
+import {useRepeatable} from '../../src/hooks/useRepeatable';
 import {ApiError} from '../../src/services/apiError';
 import {queryClient} from '../../src/services/queryClient';
 import {useConfirmation} from '../../src/store/confirmation';
@@ -27,4 +28,23 @@ test.each([
   await act(() => Promise.allSettled([result.current.attempt()]));
 
   expect(send).toHaveBeenCalledTimes(sends);
+});
+
+const fail = code => Promise.reject(new ApiError({error: {code}}));
+
+test.each([
+  ['after a lost answer', 'unavailable', 'aki', undefined, 'done'],
+  ['after a refusal', 'email-taken', 'aki', undefined, 'email-taken'],
+  ['of other input', 'unavailable', 'ren', undefined, 'email-taken'],
+  ['that fails its check', 'unavailable', 'aki', 'forbidden', 'email-taken'],
+  ['whose check is lost', 'unavailable', 'aki', 'unavailable', 'unavailable'],
+])('a refused repeat %s', async (_, first, input, check, outcome) => {
+  const send = jest.fn(() => fail('email-taken'));
+  send.mockImplementationOnce(() => fail(first));
+  const verify = async () => (check ? fail(check) : 'done');
+  const {result} = renderHook(() => useRepeatable(send, 'email-taken', verify));
+
+  await expect(result.current('aki')).rejects.toThrow();
+
+  expect(await result.current(input).catch(({code}) => code)).toBe(outcome);
 });

@@ -5,6 +5,7 @@ import {
   confirm,
   expect,
   input,
+  loseAnswer,
   shown,
   stored,
   test,
@@ -31,7 +32,9 @@ test('a refused sign-up keeps the form, and tracking is asked once', async ({
   await expect(input(page, 'Nickname')).toHaveValue('たろう');
 
   await input(page, 'Invite code').fill('');
+  await loseAnswer(page, '**/auth/signup');
   await button(page, 'Sign up').click();
+  await button(page, 'Try again').click();
   await button(page, 'Allow').click();
   await expect(shown(page, 'No events yet – host one')).toBeVisible();
 
@@ -55,7 +58,9 @@ test('a password is reset through the mailbox', async ({world, openApp}) => {
 
   await input(page, 'Code').fill(code);
   await input(page, 'New password').fill('a new long password');
+  await loseAnswer(page, '**/auth/reset/confirm');
   await button(page, 'Save and sign in').click();
+  await confirm(page, 'Try again');
   await button(page, "Don't allow").click();
   await expect(shown(page, 'No events yet – host one')).toBeVisible();
 });

@@ -6,8 +6,10 @@ import {badgesOf} from '../harness/badges';
 import {
   button,
   choose,
+  confirm,
   expect,
   input,
+  loseAnswer,
   shown,
   test,
 } from '../harness/browserTest';
@@ -122,7 +124,9 @@ test('Settings changes the password, the theme and the language', async ({
   await button(page, 'Save').click();
   await expect(shown(page, "isn't your current password")).toBeVisible();
   await input(page, 'Current password').fill(PASSWORD);
+  await loseAnswer(page, '**/me/password');
   await button(page, 'Save').click();
+  await confirm(page, 'Try again');
   await expect(shown(page, 'Your password has been changed')).toBeVisible();
 
   await button(page, /^Theme/).click();

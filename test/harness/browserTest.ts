@@ -30,6 +30,10 @@ export async function confirm(page, action) {
   await button(page.getByRole('dialog').last(), action).click();
 }
 
+/** The next such request reaches the server, but its answer never comes back. */
+export const loseAnswer = (page, url) =>
+  page.route(url, route => route.fetch().then(() => route.abort()), {times: 1});
+
 /** Picks an option of a `SelectField`. */
 export async function choose(page, label, option) {
   await button(page, new RegExp(`^${label}:`)).click();

@@ -3,6 +3,7 @@ import {accountsApi} from '../../services/accountsApi';
 import {queryClient} from '../../services/queryClient';
 import {keepSession} from '../../services/session';
 import {useAction, type ActionOf} from '../useAction';
+import {useRepeatable} from '../useRepeatable';
 import {meKey} from './useMe';
 
 function enter({user, ...tokens}: SignedIn): Promise<void> {
@@ -14,4 +15,7 @@ export const useSignIn = (): ActionOf<typeof accountsApi.signIn> =>
   useAction(accountsApi.signIn, enter);
 
 export const useSignUp = (): ActionOf<typeof accountsApi.signUp> =>
-  useAction(accountsApi.signUp, enter);
+  useAction(
+    useRepeatable(accountsApi.signUp, 'email-taken', accountsApi.signIn),
+    enter,
+  );

@@ -3,6 +3,7 @@ import {eventsApi} from '../../services/eventsApi';
 import {queryClient} from '../../services/queryClient';
 import {useAction, type ActionOf} from '../useAction';
 import {useCreation} from '../useCreation';
+import {useRepeatable} from '../useRepeatable';
 import {eventKeys, refetchEvents} from './eventCache';
 
 function keepEvent(event: EventDetail): void {
@@ -17,7 +18,12 @@ export const useEditEvent = (): ActionOf<typeof eventsApi.edit> =>
   useAction(eventsApi.edit, keepEvent);
 
 export const useCancelEvent = (): ActionOf<typeof eventsApi.cancel> =>
-  useAction(eventsApi.cancel, keepEvent);
+  useAction(
+    useRepeatable(eventsApi.cancel, 'event-closed', ({id}) =>
+      eventsApi.read({id}),
+    ),
+    keepEvent,
+  );
 
 export const useRemoveEntrant = (): ActionOf<typeof eventsApi.removeEntrant> =>
   useAction(eventsApi.removeEntrant, () => refetchEvents());

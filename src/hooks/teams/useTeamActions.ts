@@ -1,6 +1,7 @@
 import {teamsApi} from '../../services/teamsApi';
 import {useAction, type ActionOf} from '../useAction';
 import {useCreation} from '../useCreation';
+import {useRepeatable} from '../useRepeatable';
 import {keepTeam, refetchTeams} from './teamCache';
 
 export const useCreateTeam = (): ActionOf<typeof teamsApi.create> =>
@@ -10,13 +11,13 @@ export const useUpdateTeam = (): ActionOf<typeof teamsApi.update> =>
   useAction(teamsApi.update, keepTeam);
 
 export const useDeleteTeam = (): ActionOf<typeof teamsApi.delete> =>
-  useAction(teamsApi.delete);
+  useAction(useRepeatable(teamsApi.delete, 'not-found'));
 
 export const useLeaveTeam = (): ActionOf<typeof teamsApi.removeMember> =>
-  useAction(teamsApi.removeMember);
+  useAction(useRepeatable(teamsApi.removeMember, 'not-found'));
 
 export const useRemoveMember = (): ActionOf<typeof teamsApi.removeMember> =>
-  useAction(teamsApi.removeMember, refetchTeams);
+  useAction(useRepeatable(teamsApi.removeMember, 'not-found'), refetchTeams);
 
 export const useTransferTeam = (): ActionOf<typeof teamsApi.transfer> =>
-  useAction(teamsApi.transfer, refetchTeams);
+  useAction(useRepeatable(teamsApi.transfer, 'owner-only'), refetchTeams);

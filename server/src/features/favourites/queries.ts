@@ -1,5 +1,5 @@
 import type {EventSummary} from '@hitoase/contract/events';
-import type {Favourite, FavouriteFields} from '@hitoase/contract/favourites';
+import type {Favourite} from '@hitoase/contract/favourites';
 import sql, {empty} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 
@@ -34,13 +34,11 @@ export async function lockFavourites(
 
 export const insertFavourite = (
   tx: Transaction,
-  userId: string,
-  {region, sport, gender, notify = true}: FavouriteFields,
-): Promise<Favourite> =>
-  tx.one(sql`
-    insert into favourites (user_id, region, sport, gender, notify)
-    values (${userId}, ${region}, ${sport}, ${gender}, ${notify})
-    returning ${columns}`);
+  {id, userId, region, sport, gender, notify}: Favourite,
+): Promise<number> =>
+  tx.run(sql`
+    insert into favourites (${columns})
+    values (${id}, ${userId}, ${region}, ${sport}, ${gender}, ${notify})`);
 
 export const updateFavourite = (
   tx: Transaction,

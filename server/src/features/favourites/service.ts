@@ -2,8 +2,12 @@ import {
   FAVOURITES_MAX,
   type Favourite,
   type FavouriteFields,
+  type favouriteRoutes,
 } from '@hitoase/contract/favourites';
+import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
+import {createOnce} from '../../platform/createOnce';
+import {idsOf} from '../../platform/database/among';
 import {Refusal} from '../../platform/refusal';
 import {grantBadges} from '../badges/service';
 import {insertFavourite, lockFavourites, updateFavourite} from './queries';
@@ -18,20 +22,27 @@ function assertUnlike(others: Favourite[], wanted: FavouriteFields): void {
   }
 }
 
-export const createFavourite = (
-  {db}: Context,
+export async function createFavourite(
+  context: Context,
   userId: string,
-  fields: FavouriteFields,
-): Promise<Favourite> =>
-  db.transaction(async tx => {
+  form: Input<typeof favouriteRoutes.create>,
+): Promise<Favourite> {
+  const {region, sport, gender, notify = true} = form;
+  const fields = {userId, region, sport, gender, notify};
+  const id = await createOnce(context, userId, form, async (tx, newId) => {
     const saved = await lockFavourites(tx, userId);
+    if (idsOf(saved).includes(newId)) {
+      return;
+    }
     if (saved.length >= FAVOURITES_MAX) {
       throw new Refusal('favourite-limit', {words: {limit: FAVOURITES_MAX}});
     }
     assertUnlike(saved, fields);
     await grantBadges(tx, [userId], 'favourite-saved');
-    return insertFavourite(tx, userId, fields);
+    await insertFavourite(tx, {id: newId, ...fields});
   });
+  return {id, ...fields};
+}
 
 export const changeFavourite = (
   {db}: Context,

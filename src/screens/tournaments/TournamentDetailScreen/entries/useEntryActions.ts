@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import type {MenuItem} from '../../../../components/sheets/MenuSheet';
 import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
 import {useOwnedTeams} from '../../../../hooks/teams/useMyTeams';
+import {usePullOut} from '../../../../hooks/tournaments/useEnterTeam';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
 import type {Question} from '../../../../store/confirmation';
 import {useBoard} from '../useBoard';
@@ -26,7 +27,11 @@ export function useEntryActions(entry: TeamEntry): EntryActions {
   const reinstate = useTournamentWrite('reinstate');
   const beforeDraw = tournament.status === 'entry';
   const leaving = beforeDraw ? 'pullOut' : 'withdraw';
-  const leave = useTournamentWrite(leaving);
+  const ways = {
+    pullOut: usePullOut(),
+    withdraw: useTournamentWrite('withdraw'),
+  };
+  const leave = ways[leaving];
 
   const {status, withdrawn, teamId, teamName: team} = entry;
   const ids = {id: tournament.id, entryId: entry.id};

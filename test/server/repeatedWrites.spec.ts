@@ -1,0 +1,218 @@
+import {randomUUID} from 'node:crypto';
+import {accountRoutes} from '@hitoase/contract/accounts';
+import {eventRoutes} from '@hitoase/contract/events';
+import {favouriteRoutes} from '@hitoase/contract/favourites';
+import {teamRoutes} from '@hitoase/contract/teams';
+import {tournamentRoutes} from '@hitoase/contract/tournaments';
+import {PASSWORD} from '../../dev/seed/people';
+import {everyCall} from '../../dev/surface';
+import {daysAhead, eventForm, signUpMany} from '../harness/events';
+import {codeOf, expect, test} from '../harness/serverTest';
+import {hostTournament} from '../harness/tournaments';
+
+const form = eventForm({
+  clientId: randomUUID(),
+  name: 'Winter',
+  venue: 'Komazawa',
+  format: 'league',
+  maxTeams: 4,
+  gender: 'any',
+});
+
+test('a form sent again with its client id makes no second record', async ({
+  world,
+}) => {
+  const [aki, ren] = await signUpMany(world, 2);
+
+  for (const {create} of [
+    eventRoutes,
+    teamRoutes,
+    tournamentRoutes,
+    favouriteRoutes,
+  ]) {
+    const [first, again, rens] = await Promise.all(
+      [aki, aki, ren].map(user => user.call(create, form)),
+    );
+
+    expect(again).toEqual(first);
+    expect(rens.id).not.toBe(first.id);
+  }
+
+  const save = changes =>
+    aki.call(favouriteRoutes.create, {...form, ...changes});
+  expect(await codeOf(save({clientId: randomUUID()}))).toBe('favourite-exists');
+  await save({sport: 'golf'});
+  expect(await save({sport: 'yoga'})).toEqual(await save({sport: 'yoga'}));
+  expect(await codeOf(save({sport: 'rugby'}))).toBe('favourite-limit');
+});
+
+/** The app passes each refusal here to `useRepeatable`. */
+const repeatsThatDiffer = {
+  'POST /auth/signup': 'email-taken',
+  'POST /auth/reset/confirm': 'reset-code-wrong',
+  'POST /me/password': 'wrong-password',
+  'DELETE /me': 'unauthenticated',
+  'DELETE /me/favourites/:id': 'not-found',
+  'POST /events/:id/cancel': 'event-closed',
+  'POST /reports': 'already-reported',
+  'POST /tournaments/:id/entries': 'already-entered',
+  'DELETE /tournaments/:id/entries/:entryId': 'not-found',
+  'PUT /teams/:id/owner': 'owner-only',
+  'DELETE /teams/:id/members/:userId': 'not-found',
+  'DELETE /teams/:id': 'not-found',
+  // Nobody holds the token that was lost, and it expires.
+  'POST /auth/login': 'more sessions',
+  'POST /teams/:id/invite-link': 'more team_links',
+  // The app signs out by /auth/revoke.
+  'POST /auth/logout': 'unauthenticated',
+};
+
+async function rowCounts({pool}) {
+  const {rows} = await pool.query(`
+    select tablename, query_to_xml(format('select count(*) from %I', tablename), false, false, '')::text as count
+    from pg_tables where schemaname = 'public'
+      and tablename not in ('rate_limits', 'password_resets') order by 1`);
+  return rows;
+}
+
+test('a write that is sent twice is done once', async ({world}) => {
+  world.clock.set(daysAhead(0, '12:00'));
+  const [aki, ren, yui] = await signUpMany(world, 3);
+  const untried = new Set(
+    everyCall(world.app).filter(call => !/^(GET|EMIT)|console/.test(call)),
+  );
+  const differences = {};
+
+  async function twice(actor, call, input = {}) {
+    const [verb, path] = call.split(' ');
+    const send = () => actor.call({method: verb.toLowerCase(), path}, input);
+    untried.delete(call);
+    const answer = await send();
+    const before = await rowCounts(world);
+    await send().catch(({code}) => (differences[call] = code));
+    for (const [index, {tablename, count}] of (
+      await rowCounts(world)
+    ).entries()) {
+      if (count !== before[index].count) {
+        differences[call] = `more ${tablename}`;
+      }
+    }
+    return answer;
+  }
+
+  const {startsAt} = form;
+  await twice(aki, 'PATCH /me', {nickname: 'Aki'});
+  await twice(aki, 'POST /me/visits');
+  await twice(aki, 'POST /me/badges/:code/seen', {code: 'pioneer'});
+  await twice(aki, 'POST /me/devices', {token: 'a', platform: 'ios'});
+  await twice(aki, 'POST /me/notifications/read', {until: startsAt});
+  await twice(aki, 'PUT /me/notification-settings/:kind', {
+    kind: 'message',
+    muted: true,
+  });
+  await twice(aki, 'PUT /me/blocks/:userId', {userId: yui.id});
+  await twice(aki, 'DELETE /me/blocks/:userId', {userId: yui.id});
+  const favourite = await twice(aki, 'POST /me/favourites', form);
+  await twice(aki, 'PATCH /me/favourites/:id', {...favourite, sport: 'golf'});
+  await twice(aki, 'DELETE /me/favourites/:id', favourite);
+
+  const {id: eventId} = await twice(aki, 'POST /events', form);
+  const event = {id: eventId, userId: yui.id};
+  await twice(ren, 'PUT /events/:id/entry', event);
+  await twice(yui, 'PUT /events/:id/entry', event);
+  await twice(aki, 'PUT /events/:id/entry', event);
+  await twice(aki, 'PATCH /events/:id', {...event, feeYen: 0});
+  await twice(aki, 'DELETE /events/:id/entrants/:userId', event);
+  await twice(aki, 'DELETE /events/:id/entry', event);
+  const chat = await twice(ren, 'POST /conversations', {eventId});
+  await twice(ren, 'PATCH /conversations/:id', {id: chat.id, muted: true});
+  await twice(ren, 'POST /conversations/:id/read', {id: chat.id, seq: 1});
+  await twice(ren, 'POST /reports', {
+    targetType: 'event',
+    targetId: eventId,
+    reason: 'spam',
+  });
+  await twice(aki, 'POST /events/:id/cancel', event);
+
+  const {id: teamId} = await twice(ren, 'POST /teams', form);
+  const team = {id: teamId, userId: yui.id};
+  await twice(ren, 'PATCH /teams/:id', {...team, name: 'Owls'});
+  await twice(
+    aki,
+    'POST /teams/join',
+    await twice(ren, 'POST /teams/:id/invite-link', team),
+  );
+  await twice(ren, 'DELETE /teams/:id/invite-link', team);
+  await twice(ren, 'PUT /teams/:id/invites/:userId', team);
+  await twice(yui, 'DELETE /teams/:id/invites/:userId', team);
+  await twice(ren, 'PUT /teams/:id/invites/:userId', team);
+  await twice(yui, 'POST /teams/:id/members', team);
+
+  await twice(aki, 'POST /tournaments', form);
+  const {id, teams, matchOf} = await hostTournament(aki, {
+    format: 'league',
+    accepted: 'AB',
+    pending: 'C',
+    owners: {A: ren},
+  });
+  const entry = await twice(ren, 'POST /tournaments/:id/entries', {id, teamId});
+  await twice(ren, 'DELETE /tournaments/:id/entries/:entryId', {
+    id,
+    entryId: entry.id,
+  });
+  for (const [call, input] of [
+    ['PATCH /tournaments/:id', {venue: 'Yoyogi'}],
+    ['PATCH /tournaments/:id/entries/:entryId', {status: 'accepted'}],
+    ['POST /tournaments/:id/fixtures'],
+    ['DELETE /tournaments/:id/fixtures'],
+    ['POST /tournaments/:id/fixtures'],
+    ['PUT /tournaments/:id/timetable', {startsAt, matchMinutes: 20, courts: 1}],
+    ['PUT /tournaments/:id/entries/:entryId/withdrawal'],
+    ['DELETE /tournaments/:id/entries/:entryId/withdrawal'],
+    ['PUT /tournaments/:id/spectator-link'],
+    ['DELETE /tournaments/:id/spectator-link'],
+  ]) {
+    await twice(aki, call, {...teams.C, ...input});
+  }
+  for (const [call, input] of [
+    ['PUT /matches/:id/slot', {court: 2}],
+    ['PUT /matches/:id/result', {homeScore: 2, awayScore: 1}],
+    ['PUT /matches/:id/walkover', {winnerTeamId: teams.A.teamId}],
+    ['DELETE /matches/:id/result'],
+  ]) {
+    await twice(aki, call, {...(await matchOf('A', 'B')), ...input});
+  }
+  await twice(aki, 'POST /tournaments/:id/cancel', {id});
+
+  await twice(ren, 'DELETE /teams/:id/members/:userId', {
+    ...team,
+    userId: aki.id,
+  });
+  await twice(ren, 'PUT /teams/:id/owner', team);
+  await twice(ren, 'DELETE /teams/:id/members/:userId', {
+    ...team,
+    userId: ren.id,
+  });
+  await twice(yui, 'DELETE /teams/:id', team);
+
+  const taro = {email: 'taro@example.jp', password: 'a new long password'};
+  await twice(world, 'POST /auth/signup', {
+    ...taro,
+    nickname: 'Taro',
+    region: 'tokyo',
+  });
+  const tokens = await twice(world, 'POST /auth/login', taro);
+  await twice(world, 'POST /auth/refresh', tokens);
+  await twice(world, 'POST /auth/revoke', tokens);
+  await world.call(accountRoutes.requestReset, taro);
+  await expect.poll(() => world.mails).toHaveLength(1);
+  const [code] = world.mails[0].text.match(/\d{8}/);
+  await twice(world, 'POST /auth/reset/confirm', {...taro, code});
+  await twice(aki, 'POST /me/password', {...taro, currentPassword: PASSWORD});
+  await twice(aki, 'DELETE /me', taro);
+  await twice(ren, 'POST /auth/logout');
+
+  expect(differences).toEqual(repeatsThatDiffer);
+  // Each request is meant to mail a new code, and each upload is a new image.
+  expect([...untried].sort()).toEqual(['POST /auth/reset', 'POST /media']);
+});
