@@ -3,6 +3,8 @@ import {formatDate} from '../../translations/formats';
 import {button, choose, expect, shown, tab, test} from '../harness/browserTest';
 import {daysAhead, hostEvent} from '../harness/events';
 
+/** Keeps the phone on the day that `daysAhead` counts from. */
+const now = daysAhead(0, '12:00');
 const dayName = days => formatDate(daysAhead(days), 'day', 'en');
 const cell = (page, days) =>
   page.getByRole('radio', {name: new RegExp(`^${dayName(days)}`)});
@@ -21,7 +23,7 @@ test('one set of filters serves the tabs, and the region is remembered', async (
   await hostEvent(host);
   await hostEvent(host, {title: 'Later golf', sport: 'golf', ...inDays(30)});
   await hostEvent(host, {title: 'Osaka game', region: 'osaka', ...inDays(4)});
-  const page = await openApp(await world.signUp());
+  const page = await openApp(await world.signUp(), {now});
   await expect(cards(page)).toHaveCount(3);
 
   await button(page, '+30 days').click();
@@ -68,7 +70,7 @@ for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles']) {
       startsAt,
       endsAt: daysAhead(friday + 1, '01:00'),
     });
-    const page = await openApp(host, {path: '/calendar', timezoneId});
+    const page = await openApp(host, {path: '/calendar', timezoneId, now});
     const dotted = page.getByRole('radio', {name: /has events/});
     const numbers = [friday, friday + 1].map(
       days => `${dateIn(days).getDate()}`,

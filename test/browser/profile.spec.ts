@@ -13,6 +13,7 @@ import {
   shown,
   test,
 } from '../harness/browserTest';
+import {daysAhead} from '../harness/events';
 import {formTeam} from '../harness/teams';
 
 test("acceptance 9: signing up with Aki's code earns her Inviter", async ({
@@ -66,6 +67,7 @@ test('opening the app keeps the streak, and the profile can be edited', async ({
   world,
   openApp,
 }) => {
+  world.clock.set(daysAhead(0, '12:00'));
   const aki = await world.signUp('Aki', {gender: 'female'});
   world.clock.advance({days: 1});
   const page = await openApp(aki, {path: '/profile'});

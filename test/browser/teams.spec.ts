@@ -41,12 +41,12 @@ test('a founder invites by nickname, hands the team on and leaves', async ({
   await confirm(founder, 'Choose a new owner');
   await button(founder.getByRole('dialog'), /^Ren/).click();
   await button(founder.getByRole('dialog'), 'Transfer ownership').click();
+  await button(invited, /You're the owner now/).click();
   await expect(button(founder, 'Delete team')).toBeHidden();
   await button(founder, 'Leave team').click();
   await confirm(founder, 'Leave team');
   await expect(shown(founder, 'No teams yet')).toBeVisible();
 
-  await button(invited, /You're the owner now/).click();
   await button(invited, 'Edit team').click();
   await input(invited, 'Team name').fill('Namba FC');
   await button(invited, 'Save').click();

@@ -54,15 +54,15 @@ export const test = serverTest.extend({
   launchOptions: [chromiumOptions(), {scope: 'worker'}],
 
   /**
-   * `openApp(actor?, {path, ...})` gives each user a phone of their own, signed
-   * in if an actor is given. An error in any page's console fails the test.
+   * `openApp(actor?, {path, now, ...})` gives each user a phone of their own,
+   * signed in if an actor is given. An error in any page's console fails the test.
    */
   openApp: async ({browser, world}, provide) => {
     const preview = await listenOnLoopback(previewApp('production', world.url));
     const phones = [];
     const errors = [];
 
-    await provide(async (actor, {path = '/', ...options} = {}) => {
+    await provide(async (actor, {path = '/', now, ...options} = {}) => {
       const session = JSON.stringify({...actor?.tokens, userId: actor?.id});
       const phone = await browser.newContext({
         baseURL: preview.url,
@@ -71,6 +71,16 @@ export const test = serverTest.extend({
         ...options,
       });
       phones.push(phone);
+      if (now) {
+        // Playwright's own clock breaks the Date subclass that tells Japan time.
+        await phone.addInitScript(
+          shift => {
+            const realNow = Date.now;
+            Date.now = () => realNow() + shift;
+          },
+          Date.parse(now) - Date.now(),
+        );
+      }
       const page = await phone.newPage();
       page.on('pageerror', error => errors.push(error.stack));
       page.on('console', message => {

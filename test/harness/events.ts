@@ -3,9 +3,12 @@ import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {tournamentRoutes} from '@hitoase/contract/tournaments';
 
+// Read once, as Japan's midnight may come in the middle of a test.
+const today = japanDay(Date.now());
+
 /** A time of day in Japan, some days from today. */
 export const daysAhead = (days, time) =>
-  atJapanTime(shiftDay(japanDay(Date.now()), days), time).toISOString();
+  atJapanTime(shiftDay(today, days), time).toISOString();
 
 export const eventForm = (changes = {}) => ({
   title: 'Friday night futsal',

@@ -92,6 +92,8 @@ export async function storedFiles({context: {site}}) {
 export function holdScans(world) {
   const held = [];
   world.context.scanner = {
+    // Longer than any test, so that a slow one doesn't see its scans time out.
+    deadlineMs: 600_000,
     scan: () =>
       new Promise(resolve => held.push(verdict => resolve({verdict}))),
   };

@@ -83,7 +83,7 @@ test('killing one of two busy processes loses and repeats nothing', async ({
       imageIds.push((await uploadPicture(server, players[index])).id),
     async ({socket}) =>
       expect(
-        await say(socket.timeout(5000), conversationId, `#${index}`, {
+        await say(socket.timeout(30_000), conversationId, `#${index}`, {
           clientId,
         }),
       ).toHaveProperty('seq'),

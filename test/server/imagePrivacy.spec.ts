@@ -100,6 +100,7 @@ test('pending, flagged or rejected, an image reaches nobody else', async ({
     'no-store',
   ]);
 
+  await expect.poll(() => held).toHaveLength(1);
   held[0]('unsure');
   await expectFlag(world, image, 'unsure');
   await expectHidden();

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {ImageCheck} from '@hitoase/contract/images';
-import {addDays} from 'date-fns/addDays';
+import {addHours} from 'date-fns/addHours';
 import {addMinutes} from 'date-fns/addMinutes';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
@@ -23,7 +23,7 @@ async function recordUpload(
     id,
     uploaderId: viewer.id,
     sealedFileName: fileNameColumn.seal(vault, id, fileName),
-    keptUntil: addDays(clock.now(), 1),
+    keptUntil: addHours(clock.now(), 24),
     createdAt: clock.now(),
   });
   return selectImage(db, viewer, id);
