@@ -55,7 +55,7 @@ export function tournamentWords(
   now: Date,
 ): TournamentWords {
   const t = translator.getFixedT(language, 'translation', 'fixtures');
-  const {format, matches, entries} = state;
+  const {format, status, matches, entries} = state;
   const rounds = roundCount(matches);
   const today = japanDay(now);
 
@@ -65,7 +65,7 @@ export function tournamentWords(
       const teams = 2 ** (rounds - round + 1);
       return format === 'league'
         ? t('round', {round})
-        : t('stage', {teams, context: String(teams) as '2'});
+        : t('stage', {round, teams, context: String(teams) as '2'});
     },
     side(match, side) {
       const teamId = match[`${side}TeamId`];
@@ -83,13 +83,15 @@ export function tournamentWords(
         language,
       ),
     court: ({court}) => (court ? t('court', {court}) : null),
-    caption: match =>
-      dotted(
+    caption(match) {
+      const ending = match.outcome ?? (status === 'cancelled' && status);
+      return dotted(
         words.title(match),
-        ...(match.outcome
-          ? [t(`outcomes.${match.outcome}`)]
+        ...(ending
+          ? [t(`outcomes.${ending}`)]
           : [words.time(match), words.court(match)]),
-      ),
+      );
+    },
     resting(round) {
       const playing = round.flatMap(teamsOf);
       const idle = entries.find(

@@ -11,7 +11,7 @@ interface Props {
 
 export const SectionHeader = ({title, note, children}: Props): ReactNode => (
   <View className="min-h-11 flex-row items-center gap-2">
-    <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
+    <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5 py-2">
       <Typography role="heading" variant="subheading">
         {title}
       </Typography>

@@ -51,7 +51,7 @@ export function OptionSheet<Value>({
             role="radio"
             aria-checked={option.value === value}
             className={clsx(
-              'min-h-12 flex-row items-center gap-2 rounded-3xl px-3',
+              'min-h-12 flex-row items-center gap-2 rounded-3xl px-3 py-2',
               paired ? 'w-1/2' : 'w-full',
               option.value === value && 'bg-accent-soft',
             )}

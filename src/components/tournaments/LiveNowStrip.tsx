@@ -64,7 +64,8 @@ function Happening({tournament}: {tournament: Tournament}): ReactNode {
 
 function LiveCard({id, name, sport, venue}: TournamentSummary): ReactNode {
   const navigation = useNavigation();
-  const {data: tournament} = useTournament(id).query;
+  const {t} = useTranslation();
+  const {data: tournament, fetchStatus} = useTournament(id).query;
   return (
     <Card
       className="grow gap-2"
@@ -82,8 +83,14 @@ function LiveCard({id, name, sport, venue}: TournamentSummary): ReactNode {
       </View>
       {tournament ? (
         <Happening tournament={tournament} />
-      ) : (
+      ) : fetchStatus === 'fetching' ? (
         <Bone className="h-[100px]" />
+      ) : (
+        <View className="min-h-[100px] justify-center rounded-2xl bg-page p-3">
+          <Typography tone="soft" className="text-center">
+            {t('tournament.scoresFailed')}
+          </Typography>
+        </View>
       )}
     </Card>
   );

@@ -20,7 +20,8 @@ interface ScoreEntry extends ScoreDraft {
   /** Set while the score is level. */
   addShootout?: () => void;
   save: (onSaved: () => void) => void;
-  valid: boolean;
+  /** What is wrong with a typed number, for `describeIssue`. */
+  issue?: string;
   pending: boolean;
   refusal?: string;
 }
@@ -69,9 +70,10 @@ export function useScoreEntry(match: Match): ScoreEntry {
     refusal,
     discard: unsaved && (() => keep()),
     addShootout: home === away ? addShootout : undefined,
-    valid: ![home, away, ...numbers(shootout ?? typedScore())].includes(
-      undefined,
-    ),
+    issue: [draft.score, shootout ?? {}]
+      .flatMap(Object.values)
+      .map(text => score.safeParse(text).error?.issues[0]?.message)
+      .find(Boolean),
     save: onSaved => {
       setSentVersion(match.version);
       void attempt({

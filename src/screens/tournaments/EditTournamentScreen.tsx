@@ -7,10 +7,11 @@ import {
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {LoadedScreen} from '../../components/states/LoadedScreen';
+import {FormSkeleton} from '../../components/states/Skeleton';
 import {useTournament} from '../../hooks/tournaments/useTournament';
 import {useTournamentWrite} from '../../hooks/tournaments/useTournamentWrite';
 import {TournamentForm} from './components/TournamentForm';
-import {WithTournament} from './components/WithTournament';
 
 const fieldsOf = (tournament: Tournament): TournamentFields => ({
   ...tournamentRoutes.create.input.parse(tournament),
@@ -25,7 +26,10 @@ export function EditTournamentScreen({
   const {query} = useTournament(params.id);
   const edit = useTournamentWrite('edit');
   return (
-    <WithTournament query={query}>
+    <LoadedScreen
+      query={query}
+      title={t('tournament.edit')}
+      skeleton={<FormSkeleton />}>
       {tournament => (
         <TournamentForm
           title={t('tournament.edit')}
@@ -36,6 +40,6 @@ export function EditTournamentScreen({
           }}
         />
       )}
-    </WithTournament>
+    </LoadedScreen>
   );
 }

@@ -11,6 +11,7 @@ import {Screen} from '../../../components/Screen';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {Banner} from '../../../components/states/Banner';
 import {EmptyState} from '../../../components/states/EmptyState';
+import {LoadedScreen} from '../../../components/states/LoadedScreen';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {StaleBanner} from '../../../components/states/StaleBanner';
 import {useMyTeams} from '../../../hooks/teams/useMyTeams';
@@ -18,8 +19,8 @@ import {useTournament} from '../../../hooks/tournaments/useTournament';
 import {useTournamentWords} from '../../../hooks/tournaments/useTournamentWords';
 import {useSheet} from '../../../hooks/useSheet';
 import {useMyId} from '../../../store/session';
-import {WithTournament} from '../components/WithTournament';
 import {BoardHeader} from './components/BoardHeader';
+import {BoardSkeleton} from './components/BoardSkeleton';
 import {TabStrip, type Tab} from './components/TabStrip';
 import {EntriesTab} from './entries/EntriesTab';
 import {Bracket} from './fixtures/Bracket';
@@ -45,7 +46,8 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
   const {data: myTeams = []} = useMyTeams();
   const {id, name, organiser, status, format, matches} = tournament;
   const organising = useMyId() === tournament.organiserId;
-  const inCharge = organising && status !== 'cancelled';
+  const cancelled = status === 'cancelled';
+  const inCharge = organising && !cancelled;
   const [tab, setTab] = useState<Tab>(firstTabs[status]);
   const [matchId, setMatchId] = useState<string>();
   const [matchSheet, openMatchSheet] = useSheet();
@@ -75,6 +77,7 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
           id={id}
           name={name}
           organiser={organiser}
+          status={status}
           live={live}
           organising={organising}
           inCharge={inCharge}
@@ -89,7 +92,7 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
             className="mx-5 mt-3"
           />
         )}
-        {status === 'cancelled' && (
+        {cancelled && (
           <Banner
             icon={CloseCircle}
             tone="error"
@@ -108,8 +111,8 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
           <ScrollBody onRefresh={query.refetch}>
             <EmptyState
               icon={tab === 'fixtures' ? Hierarchy : Ranking}
-              title={t('fixtures.none')}
-              message={t('fixtures.noneMessage')}
+              title={t(cancelled ? 'fixtures.never' : `${tab}.none`)}
+              message={t(`fixtures.${cancelled ? 'never' : 'none'}Message`)}
               action={{
                 label: t('entries.see'),
                 onPress: () => setTab('entries'),
@@ -130,7 +133,7 @@ export function TournamentDetailScreen({
 }: StaticScreenProps<{id: string}>): ReactNode {
   const followed = useTournament(route.params.id);
   return (
-    <WithTournament query={followed.query}>
+    <LoadedScreen query={followed.query} skeleton={<BoardSkeleton />}>
       {tournament => (
         <TournamentBoard
           key={tournament.id}
@@ -138,6 +141,6 @@ export function TournamentDetailScreen({
           tournament={tournament}
         />
       )}
-    </WithTournament>
+    </LoadedScreen>
   );
 }

@@ -66,7 +66,7 @@ export function TournamentForm({title, defaults, save}: Props): ReactNode {
           control={control}
           name="endsAt"
           label={t('tournament.form.ends')}
-          hint={t('tournament.form.endsHint')}
+          hint={endsAt ? undefined : t('tournament.form.endsHint')}
         />
       </FieldPair>
       {endsAt ? (

@@ -9,15 +9,27 @@ import {ShareButton} from '../../../../components/ShareButton';
 import {shareLink} from '../../../../device/shareLink';
 import {OrganiserMenu} from './OrganiserMenu';
 
-interface Props extends Pick<Tournament, 'id' | 'name' | 'organiser'> {
+interface Props extends Pick<
+  Tournament,
+  'id' | 'name' | 'organiser' | 'status'
+> {
   live: boolean;
   organising: boolean;
   inCharge: boolean;
 }
 
 export const BoardHeader = memo(
-  ({id, name, organiser, live, organising, inCharge}: Props): ReactNode => {
+  ({
+    id,
+    name,
+    organiser,
+    status,
+    live,
+    organising,
+    inCharge,
+  }: Props): ReactNode => {
     const {t} = useTranslation();
+    const over = status === 'finished' || status === 'cancelled';
     const path = `tournaments/${id}`;
     const share = {
       icon: Share,
@@ -25,7 +37,11 @@ export const BoardHeader = memo(
       onPress: () => shareLink(path, name),
     };
     return (
-      <ScreenHeader title={name} subtitle={<LiveStatus live={live} />}>
+      <ScreenHeader
+        title={name}
+        subtitle={
+          over ? t(`tournament.tags.${status}`) : <LiveStatus live={live} />
+        }>
         {inCharge ? (
           <OrganiserMenu />
         ) : organising ? (

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {ActionButton} from '../../../../components/ActionButton';
 import {Sheet} from '../../../../components/sheets/Sheet';
+import {OfflineBanner} from '../../../../components/states/OfflineBanner';
 import {Typography} from '../../../../components/Typography';
 import {getDevice} from '../../../../device/device';
 import {useSpectatorLink} from '../../../../hooks/tournaments/useSpectatorLink';
@@ -44,6 +45,7 @@ export function SpectatorSheet(sheet: SheetState): ReactNode {
           />
         </>
       )}
+      <OfflineBanner />
       <ActionButton
         needsNetwork
         variant={url ? 'outline' : 'fill'}

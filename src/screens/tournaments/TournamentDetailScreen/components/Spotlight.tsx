@@ -9,6 +9,7 @@ import {Icon} from '../../../../components/Icon';
 import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 import {useDates} from '../../../../hooks/useDates';
+import {useNarrow} from '../../../../hooks/useNarrow';
 import {useBoard} from '../useBoard';
 
 const LIME_CARD =
@@ -19,12 +20,13 @@ function NextMatchCard({match}: {match: Match}): ReactNode {
   const {format, nearDay} = useDates();
   const {words, isMine, openMatch} = useBoard();
   const {startsAt, homeTeamId, round} = match;
+  const crowded = useNarrow(375) && startsAt;
   const opponent = words.side(match, isMine(homeTeamId) ? 'away' : 'home');
   return (
     <Touchable className={LIME_CARD} onPress={() => openMatch(match)}>
       <View className="flex-1">
         <Typography variant="caption" tone="on-tile">
-          {dotted(t('yourNext'), words.round(round))}
+          {dotted(t('yourNext'), !crowded && words.round(round))}
         </Typography>
         <Typography variant="subheading" tone="on-tile" numberOfLines={2}>
           {t('against', {opponent})}
@@ -50,6 +52,7 @@ function NextMatchCard({match}: {match: Match}): ReactNode {
 function ChampionCard({teamId}: {teamId: string}): ReactNode {
   const {t} = useTranslation();
   const {tournament} = useBoard();
+  const narrow = useNarrow();
   return (
     <View aria-live="polite" className={LIME_CARD}>
       <Icon glyph={Cup} tone="on-tile" size={40} bold />
@@ -57,7 +60,7 @@ function ChampionCard({teamId}: {teamId: string}): ReactNode {
         <Typography variant="tag" tone="on-tile">
           {t('tournament.tags.champion')}
         </Typography>
-        <Typography variant="heading" tone="on-tile">
+        <Typography variant={narrow ? 'subheading' : 'heading'} tone="on-tile">
           {teamName(tournament, teamId)}
         </Typography>
       </View>

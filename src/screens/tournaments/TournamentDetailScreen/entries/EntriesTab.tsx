@@ -50,7 +50,7 @@ export function EntriesTab({onDrawn}: {onDrawn: () => void}): ReactNode {
             </Card>
           </View>
         ))}
-        {groups.length === 0 && (
+        {status === 'entry' && groups.length === 0 && (
           <Card rows>
             <ListRow
               leading={<IconDisc icon={People} accent />}

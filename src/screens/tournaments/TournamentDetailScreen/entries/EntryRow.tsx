@@ -6,6 +6,7 @@ import {dotted} from '../../../../../translations/formats';
 import {IconButton} from '../../../../components/IconButton';
 import {ListRow} from '../../../../components/ListRow';
 import {MenuSheet} from '../../../../components/sheets/MenuSheet';
+import {useNarrow} from '../../../../hooks/useNarrow';
 import {useSheet} from '../../../../hooks/useSheet';
 import {useOnline} from '../../../../store/connection';
 import {TeamAvatar} from '../components/TeamAvatar';
@@ -14,42 +15,45 @@ import {useEntryActions} from './useEntryActions';
 
 export function EntryRow({entry}: {entry: TeamEntry}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'entries'});
-  const {inCharge, isMine} = useBoard();
+  const {tournament, inCharge, isMine} = useBoard();
   const {items, pending} = useEntryActions(entry);
   const [menu, openMenu] = useSheet();
   const disabled = !useOnline() || pending;
   const {teamId, teamName: team, seed, status, withdrawn} = entry;
+  const deciding = inCharge && status === 'pending';
+  const crowded = useNarrow() && deciding;
 
-  const controls =
-    inCharge && status === 'pending'
-      ? items.map(({label, icon, destructive, onPress}) => (
-          <IconButton
-            key={label}
-            icon={icon}
-            variant={destructive ? 'page' : 'accent'}
-            label={t('actionOn', {action: label, team})}
-            disabled={disabled}
-            onPress={onPress}
-          />
-        ))
-      : items.length > 0 && (
-          <IconButton
-            icon={More}
-            variant="plain"
-            label={t('optionsFor', {team})}
-            disabled={disabled}
-            onPress={openMenu}
-          />
-        );
+  const controls = deciding
+    ? items.map(({label, icon, destructive, onPress}) => (
+        <IconButton
+          key={label}
+          icon={icon}
+          variant={destructive ? 'page' : 'accent'}
+          label={t('actionOn', {action: label, team})}
+          disabled={disabled}
+          onPress={onPress}
+        />
+      ))
+    : items.length > 0 && (
+        <IconButton
+          icon={More}
+          variant="plain"
+          label={t('optionsFor', {team})}
+          disabled={disabled}
+          onPress={openMenu}
+        />
+      );
 
   return (
     <>
       <ListRow
-        leading={<TeamAvatar teamId={teamId} />}
+        leading={!crowded && <TeamAvatar teamId={teamId} />}
         title={team}
         tone={isMine(teamId) ? 'accent-text' : 'ink'}
         caption={dotted(
-          seed !== null && t('seed', {seed}),
+          tournament.format === 'knockout' &&
+            seed !== null &&
+            t('seed', {seed}),
           isMine(teamId) && t('yours'),
           withdrawn && t('withdrawn'),
         )}

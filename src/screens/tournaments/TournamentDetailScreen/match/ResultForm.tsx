@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {dotted} from '../../../../../translations/formats';
+import {describeIssue} from '../../../../../translations/translator';
 import {ActionButton} from '../../../../components/ActionButton';
 import {SheetBody} from '../../../../components/sheets/SheetBody';
 import {Banner} from '../../../../components/states/Banner';
@@ -21,7 +22,7 @@ interface Props {
 }
 
 export function ResultForm({match, onClose}: Props): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'match'});
+  const {t, i18n} = useTranslation('translation', {keyPrefix: 'match'});
   const {tournament, words} = useBoard();
   const entry = useScoreEntry(match);
   const {score, shootout} = entry;
@@ -35,7 +36,7 @@ export function ResultForm({match, onClose}: Props): ReactNode {
         <ActionButton
           needsNetwork
           label={t('save')}
-          disabled={!entry.valid}
+          disabled={Boolean(entry.issue)}
           pending={entry.pending}
           className="flex-1"
           onPress={() => entry.save(onClose)}
@@ -84,6 +85,15 @@ export function ResultForm({match, onClose}: Props): ReactNode {
           </>
         )}
       </TeamPanels>
+      {entry.issue && (
+        <Typography
+          role="alert"
+          variant="caption"
+          tone="error"
+          className="text-center">
+          {describeIssue(i18n.t, entry.issue)}
+        </Typography>
+      )}
       {tournament.format === 'knockout' && !shootout && (
         <ActionButton
           compact

@@ -5,10 +5,8 @@ import Minus from 'iconsax-react-nativejs/dist/esm/Minus';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {describeIssue} from '../../../../../translations/translator';
 import {PlainInput} from '../../../../components/form/PlainInput';
 import {IconButton} from '../../../../components/IconButton';
-import {Typography} from '../../../../components/Typography';
 
 interface Props {
   label: string;
@@ -28,7 +26,7 @@ export function ScoreStepper({label, text, small, onChange}: Props): ReactNode {
   }
 
   return (
-    <View className="items-center self-stretch">
+    <View className="items-center gap-0.5 self-stretch">
       <PlainInput
         key={input.key}
         aria-label={label}
@@ -39,6 +37,7 @@ export function ScoreStepper({label, text, small, onChange}: Props): ReactNode {
         className={clsx(
           'w-full p-0 text-center font-bold',
           small ? 'h-11 text-[28px]' : 'h-[72px] text-[52px]',
+          error && 'rounded-2xl border border-error',
         )}
         onChangeText={typed => {
           setInput({...input, text: typed});
@@ -59,16 +58,6 @@ export function ScoreStepper({label, text, small, onChange}: Props): ReactNode {
           onPress={() => onChange(String(value + 1))}
         />
       </View>
-      {error?.issues.map(({message}) => (
-        <Typography
-          key={message}
-          role="alert"
-          variant="caption"
-          tone="error"
-          className="pt-1 text-center">
-          {describeIssue(t, message)}
-        </Typography>
-      ))}
     </View>
   );
 }

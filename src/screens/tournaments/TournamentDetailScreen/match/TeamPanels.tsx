@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {IconDisc} from '../../../../components/IconDisc';
 import {Typography} from '../../../../components/Typography';
+import {useNarrow} from '../../../../hooks/useNarrow';
 import {TeamAvatar} from '../components/TeamAvatar';
 import {useBoard} from '../useBoard';
 
@@ -15,6 +16,7 @@ interface Props {
 
 export function TeamPanels({match, children}: Props): ReactNode {
   const {words} = useBoard();
+  const narrow = useNarrow();
   return (
     <View className="flex-row gap-3">
       {sides.map(side => {
@@ -24,15 +26,14 @@ export function TeamPanels({match, children}: Props): ReactNode {
           <View
             key={side}
             className="flex-1 items-center gap-1 rounded-3xl border border-line bg-page px-2 py-4">
-            {teamId ? (
+            {narrow ? null : teamId ? (
               <TeamAvatar teamId={teamId} />
             ) : (
               <IconDisc icon={People} />
             )}
             <Typography
               variant="label"
-              numberOfLines={3}
-              className="grow text-center">
+              className="grow self-stretch text-center">
               {team}
             </Typography>
             {children(side, team)}
