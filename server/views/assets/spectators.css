@@ -25,11 +25,18 @@ header .tag::before {
 .live {
   color: var(--success);
 }
+body:has(.champion, .cancelled) .live {
+  visibility: hidden;
+}
 .reconnecting {
   color: var(--warning);
 }
-.cancelled {
+.cancelled,
+.withdrawn {
   color: var(--error);
+}
+hgroup .tag {
+  margin-top: 0.5rem;
 }
 
 h2 {
@@ -87,6 +94,7 @@ progress {
 }
 
 #standings .card {
+  margin-bottom: 0.375rem;
   padding: 0.5rem 0.75rem;
 }
 table {
@@ -161,7 +169,7 @@ article small {
 
 .knockout .rounds {
   display: grid;
-  grid-auto-columns: minmax(12.5rem, 1fr);
+  grid-auto-columns: minmax(15rem, 1fr);
   grid-auto-flow: column;
   grid-row: 3;
   gap: 2rem;
@@ -183,9 +191,8 @@ article small {
   margin: 0;
 }
 .knockout .rounds small {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  padding-block: 0.125rem;
+  line-height: 1.2;
 }
 .knockout .rounds section + section article::before,
 .knockout .rounds section:not(:last-child) article::after {
@@ -220,8 +227,8 @@ article small {
   }
 }
 
-/* On a narrow phone the figures go under the name, as in the app. */
-@media (max-width: 26rem) {
+/* On a phone the figures go under the name. */
+@media (max-width: 30rem) {
   .league tr {
     display: grid;
     grid-template-columns: 2rem repeat(4, 3fr) repeat(3, 5fr) 4fr;
@@ -302,7 +309,7 @@ article small {
     padding-block: 0.05rem;
   }
   .knockout.crowded .rounds {
-    grid-template-columns: minmax(0, 3fr) repeat(4, minmax(0, 1fr));
+    grid-template-columns: minmax(0, 3fr) 15rem repeat(3, minmax(0, 1fr));
   }
   .knockout.crowded #round-1 article {
     flex-basis: 2.15rem;
