@@ -62,6 +62,8 @@ export function MessageList({
     openMenu();
   }
 
+  const showNewest = (): void => ref.current?.scrollToEnd({animated: false});
+
   function renderRow({item: row}: {item: Row}): ReactElement {
     switch (row.type) {
       case 'day':
@@ -86,7 +88,12 @@ export function MessageList({
   }
 
   return (
-    <View role="log" aria-label={t('messages')} className="flex-1">
+    <View
+      role="log"
+      aria-label={t('messages')}
+      // The list does not always follow its end when it gets shorter.
+      onLayout={() => leftAt === null && showNewest()}
+      className="flex-1">
       <FlashList
         ref={ref}
         data={rows}
@@ -129,7 +136,7 @@ export function MessageList({
           icon={ArrowDown2}
           label={t('showNewest')}
           count={messages.filter(({seq}) => seq && seq > leftAt).length}
-          onPress={() => ref.current?.scrollToEnd({animated: false})}
+          onPress={showNewest}
           className="absolute bottom-3 right-5"
         />
       )}
