@@ -59,11 +59,16 @@ test('a photo waits for its check, then appears and goes live', async ({
   await shown(desk, 'Reveal').click();
   await expect(flagged.locator('img')).toHaveCSS('filter', 'none');
   await expectAccessible(desk);
+  await viewer.route('**/media/**', route => route.abort());
   await button(desk, 'Approve').click();
 
   await expect(shown(host, /Checking/)).toBeHidden();
   await button(viewer, 'Open photo 1').click();
   const fullScreen = viewer.getByRole('dialog', {name: 'Full-screen photo'});
+  await expect(button(fullScreen, 'Try again')).toBeVisible();
+  await button(fullScreen, 'Close').click();
+  await viewer.unrouteAll();
+  await button(viewer, 'Open photo 1').click();
   await expect.poll(() => loadedPictures(fullScreen)).toHaveLength(1);
 
   await desk.getByRole('link', {name: 'Approved'}).click();

@@ -2,7 +2,7 @@ import type {Image, ImageSize} from '@hitoase/contract/images';
 import {clsx} from 'clsx';
 import GallerySlash from 'iconsax-react-nativejs/dist/esm/GallerySlash';
 import type {ReactNode} from 'react';
-import {Image as Picture, View} from 'react-native';
+import {Image as Picture, View, type ImageProps} from 'react-native';
 import {useImage} from '../../hooks/images/useImage';
 import {Icon} from '../Icon';
 import {CheckBadge, type BadgeStyle} from './CheckBadge';
@@ -14,6 +14,7 @@ interface Props {
   badge?: BadgeStyle;
   /** Says Approved too, and not only Checking and Removed. */
   showsApproval?: boolean;
+  progress?: Pick<ImageProps, 'onLoadStart' | 'onLoad' | 'onLoadEnd'>;
   /** Gives its size and corners. */
   className: string;
 }
@@ -25,6 +26,7 @@ export function Photo({
   fit = 'cover',
   badge = 'short',
   showsApproval,
+  progress,
   className,
 }: Props): ReactNode {
   const {status, uri, onError} = useImage(image, size);
@@ -37,6 +39,7 @@ export function Photo({
           source={{uri}}
           resizeMode={fit}
           onError={onError}
+          {...progress}
           accessibilityIgnoresInvertColors
           className="absolute inset-0"
         />

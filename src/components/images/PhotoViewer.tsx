@@ -13,9 +13,8 @@ import {askToReport} from '../../store/safety';
 import {IconButton} from '../IconButton';
 import {ThemeScope} from '../ThemeScope';
 import {TopBar} from '../TopBar';
-import {Photo} from './Photo';
 import {PhotoPager} from './PhotoPager';
-import {PinchToZoom} from './PinchToZoom';
+import {WholePhoto} from './WholePhoto';
 
 interface Props extends SheetState {
   images: Image[];
@@ -72,17 +71,7 @@ export function PhotoViewer({
           <ThemeScope className="flex-1 bg-page">
             <View className="flex-1" style={{marginBottom: bottom}}>
               <PhotoPager images={images} startAt={startAt} overlay={buttons}>
-                {image => (
-                  <PinchToZoom>
-                    <Photo
-                      image={image}
-                      size="full"
-                      fit="contain"
-                      badge="cover"
-                      className="flex-1"
-                    />
-                  </PinchToZoom>
-                )}
+                {image => <WholePhoto image={image} />}
               </PhotoPager>
             </View>
           </ThemeScope>
