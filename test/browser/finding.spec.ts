@@ -87,8 +87,16 @@ for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles']) {
   });
 }
 
-test('an empty Home leads to hosting', async ({world, openApp}) => {
-  const page = await openApp(await world.signUp());
+test('an empty day and an empty Home lead to hosting', async ({
+  world,
+  openApp,
+}) => {
+  const page = await openApp(await world.signUp(), {
+    path: '/calendar',
+    viewport: {width: 320, height: 640},
+  });
+  await expect(button(page, 'Create')).toBeInViewport({ratio: 1});
+  await tab(page, 'Home').click();
   await expect(shown(page, 'No events yet – host one')).toBeVisible();
 
   await button(page, 'Create').click();

@@ -44,7 +44,12 @@ test('two people sign up; one hosts and watches the other take a place', async (
   await choose(aki, 'Sport', 'Futsal');
   await pickTime(aki, 'Starts', '2020-01-01T19:00');
   await button(aki, /^Venue:/).click();
+  await expect(button(aki, /Yoyogi Park/)).toBeVisible();
+  await aki.context().setOffline(true);
+  await expect(shown(aki, /^You're offline$/)).toBeVisible();
   await input(aki, 'Search by name or city').fill('ｺﾏｻﾞﾜ');
+  await expect(shown(aki, 'Not on this phone yet')).toBeVisible();
+  await aki.context().setOffline(false);
   await button(aki, /Komazawa Olympic Park/).click();
   await button(aki, 'Use this place').click();
   await input(aki, 'Fee (¥)').fill('１，５００');
