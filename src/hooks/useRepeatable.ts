@@ -4,7 +4,8 @@ import {hasCode, isTransient} from '../services/apiError';
 
 /**
  * For a write whose repeat the server refuses. When the same input got no answer
- * before, that refusal means that it worked, unless `verify` is refused too.
+ * before, that refusal counts as success. Unless the refusal itself proves that
+ * things stand as the user asked, give a `verify` that fails if they don't.
  */
 export function useRepeatable<Input, Result, Verified = void>(
   send: (input: Input) => Promise<Result>,
@@ -15,7 +16,7 @@ export function useRepeatable<Input, Result, Verified = void>(
   return input =>
     send(input).catch((error: unknown) => {
       const sent = JSON.stringify(input);
-      if (isTransient(error)) {
+      if (hasCode(error, 'unavailable')) {
         unanswered.current = sent;
       }
       if (unanswered.current !== sent || !hasCode(error, refusal)) {

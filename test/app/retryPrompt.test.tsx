@@ -35,6 +35,7 @@ const fail = code => Promise.reject(new ApiError({error: {code}}));
 test.each([
   ['after a lost answer', 'unavailable', 'aki', undefined, 'done'],
   ['after a refusal', 'email-taken', 'aki', undefined, 'email-taken'],
+  ['after a server error', 'server-error', 'aki', undefined, 'email-taken'],
   ['of other input', 'unavailable', 'ren', undefined, 'email-taken'],
   ['that fails its check', 'unavailable', 'aki', 'forbidden', 'email-taken'],
   ['whose check is lost', 'unavailable', 'aki', 'unavailable', 'unavailable'],

@@ -1,3 +1,4 @@
+import {accountRoutes} from '@hitoase/contract/accounts';
 import {chatRoutes} from '@hitoase/contract/chat';
 import {eventRoutes} from '@hitoase/contract/events';
 import {PASSWORD} from '../../dev/seed/people';
@@ -146,4 +147,22 @@ test('deleting the account lists what follows, then asks for the password', asyn
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain(aki.id);
+});
+
+test('a sign-in ended elsewhere is not taken for a deleted account', async ({
+  world,
+  openApp,
+}) => {
+  const aki = await world.signUp('Aki');
+  const page = await openApp(aki, {path: '/delete-account'});
+  await button(page, 'Continue').click();
+  await input(page, 'Password').fill(PASSWORD);
+  await page.route('**/me', route => route.abort());
+  await confirm(page, 'Delete my account');
+  await expect(button(page.getByRole('dialog'), 'Try again')).toBeVisible();
+
+  await world.call(accountRoutes.revoke, aki.tokens);
+
+  await expect(shown(page, "We couldn't confirm the deletion")).toBeVisible();
+  await expect(shown(page, 'Your account has been deleted')).toBeHidden();
 });

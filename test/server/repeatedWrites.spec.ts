@@ -46,7 +46,7 @@ test('a form sent again with its client id makes no second record', async ({
   expect(await codeOf(save({sport: 'rugby'}))).toBe('favourite-limit');
 });
 
-/** The app passes each refusal here to `useRepeatable`. */
+/** docs/api.md says what the app makes of each refusal. */
 const repeatsThatDiffer = {
   'POST /auth/signup': 'email-taken',
   'POST /auth/reset/confirm': 'reset-code-wrong',

@@ -17,11 +17,18 @@ export const useCreateEvent = (): ActionOf<typeof eventsApi.create> =>
 export const useEditEvent = (): ActionOf<typeof eventsApi.edit> =>
   useAction(eventsApi.edit, keepEvent);
 
+/** An event also closes by finishing. */
+async function readCancelled({id}: {id: string}): Promise<EventDetail> {
+  const event = await eventsApi.read({id});
+  if (event.status !== 'cancelled') {
+    throw new Error('The event was not cancelled');
+  }
+  return event;
+}
+
 export const useCancelEvent = (): ActionOf<typeof eventsApi.cancel> =>
   useAction(
-    useRepeatable(eventsApi.cancel, 'event-closed', ({id}) =>
-      eventsApi.read({id}),
-    ),
+    useRepeatable(eventsApi.cancel, 'event-closed', readCancelled),
     keepEvent,
   );
 

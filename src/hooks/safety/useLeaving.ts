@@ -1,11 +1,11 @@
 import type {Consequence} from '@hitoase/contract/leaving';
 import type {Page} from '@hitoase/contract/route';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {isTransient} from '../../services/apiError';
+import {translator} from '../../../translations/translator';
+import {hasCode} from '../../services/apiError';
 import {leavingApi} from '../../services/safetyApi';
 import {currentSession, forgetSession} from '../../services/session';
 import {useAction} from '../useAction';
-import {useRepeatable} from '../useRepeatable';
 
 /** Never from a saved copy: the user decides on what it says. */
 export const useConsequences = (): UseQueryResult<Page<Consequence>> =>
@@ -16,19 +16,15 @@ export const useConsequences = (): UseQueryResult<Page<Consequence>> =>
     meta: {fleeting: true},
   });
 
-export function useDeleteAccount(): {attempt: typeof leavingApi.deleteAccount} {
-  const deletion = useAction(
-    useRepeatable(leavingApi.deleteAccount, 'unauthenticated'),
-  );
-  return {
-    async attempt(form) {
-      await deletion.attempt(form).catch((error: unknown) => {
-        // With the answer lost, the socket may be first to find the sign-in ended.
-        if (currentSession() || !isTransient(error)) {
-          throw error;
-        }
-      });
-      await forgetSession();
-    },
-  };
+/** A deletion whose answer was lost ends the sign-in, but so does a new password. */
+async function admitDoubt(error: unknown): Promise<never> {
+  if (!currentSession() && !hasCode(error, 'account-suspended')) {
+    await forgetSession(translator.t('leaving.unconfirmed'));
+  }
+  throw error;
+}
+
+export function useDeleteAccount(): typeof leavingApi.deleteAccount {
+  const {attempt} = useAction(leavingApi.deleteAccount, () => forgetSession());
+  return form => attempt(form).catch(admitDoubt);
 }

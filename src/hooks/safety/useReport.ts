@@ -1,12 +1,10 @@
-import type {reportRoutes, VanishedMessages} from '@hitoase/contract/reports';
-import type {RawInput} from '@hitoase/contract/route';
+import type {VanishedMessages} from '@hitoase/contract/reports';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {reportsApi} from '../../services/safetyApi';
-import {useAction, type Action} from '../useAction';
-import {useRepeatable} from '../useRepeatable';
+import {useAction, type ActionOf} from '../useAction';
 
-export const useReport = (): Action<RawInput<typeof reportRoutes.create>> =>
-  useAction(useRepeatable(reportsApi.create, 'already-reported'));
+export const useReport = (): ActionOf<typeof reportsApi.create> =>
+  useAction(reportsApi.create);
 
 export const useVanishedMessages = (): UseQueryResult<VanishedMessages[]> =>
   useQuery({

@@ -19,5 +19,15 @@ export const useLeaveTeam = (): ActionOf<typeof teamsApi.removeMember> =>
 export const useRemoveMember = (): ActionOf<typeof teamsApi.removeMember> =>
   useAction(useRepeatable(teamsApi.removeMember, 'not-found'), refetchTeams);
 
+async function assertOwner(heir: {id: string; userId: string}): Promise<void> {
+  const {ownerId} = await teamsApi.read({id: heir.id});
+  if (ownerId !== heir.userId) {
+    throw new Error('The team went to someone else');
+  }
+}
+
 export const useTransferTeam = (): ActionOf<typeof teamsApi.transfer> =>
-  useAction(useRepeatable(teamsApi.transfer, 'owner-only'), refetchTeams);
+  useAction(
+    useRepeatable(teamsApi.transfer, 'owner-only', assertOwner),
+    refetchTeams,
+  );

@@ -13,12 +13,12 @@ import {popToast} from '../../../utils/toast';
 /** The last step of deleting the account. */
 export function PasswordSheet(sheet: SheetState): ReactNode {
   const {t} = useTranslation();
-  const deletion = useDeleteAccount();
+  const deleteAccount = useDeleteAccount();
   const form = useSchemaForm(
     leavingRoutes.deleteAccount.input,
     {password: ''},
     async values => {
-      await deletion.attempt(values);
+      await deleteAccount(values);
       popToast(t('leaving.done'));
     },
   );
