@@ -2,7 +2,7 @@ import type {Image, ImageSize} from '@hitoase/contract/images';
 import {clsx} from 'clsx';
 import GallerySlash from 'iconsax-react-nativejs/dist/esm/GallerySlash';
 import type {ReactNode} from 'react';
-import {Image as Picture, View, type ImageProps} from 'react-native';
+import {Image as Picture, View} from 'react-native';
 import {useImage} from '../../hooks/images/useImage';
 import {Icon} from '../Icon';
 import {CheckBadge, type BadgeStyle} from './CheckBadge';
@@ -14,7 +14,9 @@ interface Props {
   badge?: BadgeStyle;
   /** Says Approved too, and not only Checking and Removed. */
   showsApproval?: boolean;
-  progress?: Pick<ImageProps, 'onLoadStart' | 'onLoad' | 'onLoadEnd'>;
+  /** Drawn over the picture, unless that was rejected. */
+  overlay?: (broken: boolean) => ReactNode;
+  onLoad?: () => void;
   /** Gives its size and corners. */
   className: string;
 }
@@ -26,10 +28,11 @@ export function Photo({
   fit = 'cover',
   badge = 'short',
   showsApproval,
-  progress,
+  overlay,
+  onLoad,
   className,
 }: Props): ReactNode {
-  const {status, uri, onError} = useImage(image, size);
+  const {status, uri, broken, onError} = useImage(image, size);
   return (
     <View className={clsx('overflow-hidden', className)}>
       {uri ? (
@@ -39,7 +42,7 @@ export function Photo({
           source={{uri}}
           resizeMode={fit}
           onError={onError}
-          {...progress}
+          onLoad={onLoad}
           accessibilityIgnoresInvertColors
           className="absolute inset-0"
         />
@@ -52,6 +55,7 @@ export function Photo({
       {(status !== 'approved' || showsApproval) && (
         <CheckBadge status={status} variant={badge} />
       )}
+      {status !== 'rejected' && overlay?.(broken)}
     </View>
   );
 }

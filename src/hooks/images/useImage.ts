@@ -8,14 +8,16 @@ interface LiveImage {
   status: ImageStatus;
   /** None while there is nothing to draw. */
   uri?: string;
+  /** Whether loading from `uri` has failed. */
+  broken: boolean;
   /** Asks for a fresh URL, since the one in a restored list may have expired. */
   onError: () => void;
 }
 
 /** An image's present status, and where to load it from. */
 export function useImage(given: Image, size: ImageSize): LiveImage {
-  const [failedUrl, setFailedUrl] = useState<string>();
-  const failed = failedUrl === given.url;
+  const [failure, setFailure] = useState<{url: string; uri?: string}>();
+  const failed = failure?.url === given.url;
   const inDoubt = failed || given.status === 'pending';
 
   const latest = useQuery({...latestImageQuery(given), enabled: inDoubt});
@@ -33,9 +35,14 @@ export function useImage(given: Image, size: ImageSize): LiveImage {
     image.status === 'approved' && !(failed && latest.isFetching)
       ? image[size === 'full' ? 'url' : 'thumbnailUrl']
       : undefined;
+  const uri = image.status === 'rejected' ? undefined : (ownCopy ?? url);
   return {
     status: image.status,
-    uri: image.status === 'rejected' ? undefined : (ownCopy ?? url),
-    onError: useCallback(() => setFailedUrl(given.url), [given.url]),
+    uri,
+    broken: failed && failure.uri === uri,
+    onError: useCallback(
+      () => setFailure({url: given.url, uri}),
+      [given.url, uri],
+    ),
   };
 }
