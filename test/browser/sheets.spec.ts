@@ -1,6 +1,6 @@
 import {button, expect, test} from '../harness/browserTest';
 
-test('a sheet opens again after a tap outside it, and leaves with its screen', async ({
+test('a sheet opens again however it was closed, and leaves with its screen', async ({
   world,
   openApp,
 }) => {
@@ -8,6 +8,19 @@ test('a sheet opens again after a tap outside it, and leaves with its screen', a
   const sheet = page.getByRole('dialog', {name: 'Language'});
   await button(page, 'Change password').click();
   await page.goBack();
+
+  // Closes it before it has been laid out, as the server's news can.
+  await page.evaluate(`new MutationObserver((_, observer) => {
+    const close = document.querySelector('[role=dialog] [aria-label=Close]');
+    if (close) {
+      observer.disconnect();
+      close.click();
+      window.closedEarly = true;
+    }
+  }).observe(document.body, {childList: true, subtree: true})`);
+  await button(page, /^Language/).click();
+  await expect.poll(() => page.evaluate('window.closedEarly')).toBe(true);
+  await expect(sheet).toHaveCount(0);
 
   await button(page, /^Language/).click();
   await expect(sheet).toBeInViewport({ratio: 0.9});

@@ -3,7 +3,7 @@ import {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
-import {useRef, useState, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, TextInput, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -26,6 +26,8 @@ interface Props extends SheetHeading {
 }
 
 const GAP = 14;
+/** Under an input, for its error. */
+const ERROR_ROOM = 32;
 
 export function SheetBody({
   title,
@@ -46,22 +48,31 @@ export function SheetBody({
 
   // The bar or the keyboard could hide the field in use, or a refused one.
   function revealField(): void {
-    const field = Keyboard.isVisible()
-      ? TextInput.State.currentlyFocusedInput()
-      : [...refused][0];
+    const input =
+      Keyboard.isVisible() && TextInput.State.currentlyFocusedInput();
+    const field = input || [...refused][0];
+    const clearance = paddingBottom + (input ? ERROR_ROOM : 0);
     if (field && content.current) {
       field.measureLayout(content.current, (_left, top, _width, height) => {
-        const hidden = top + height + paddingBottom - sheetHeight.current;
-        scroller.current?.scrollTo({y: Math.max(0, hidden), animated: false});
+        const hidden = top + height + clearance - sheetHeight.current;
+        const y = Math.max(0, Math.min(hidden, top));
+        scroller.current?.scrollTo({y, animated: false});
       });
     }
   }
+
+  // On iOS the sheet has shrunk before the keyboard counts as visible.
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', revealField);
+    return () => listener.remove();
+  });
 
   return (
     <View
       role="dialog"
       aria-modal
       aria-label={title}
+      onAccessibilityEscape={onClose}
       className="shrink grow"
       onLayout={({nativeEvent}) => {
         sheetHeight.current = nativeEvent.layout.height;

@@ -61,12 +61,18 @@ export function SheetFrame({
   useAndroidBack(open, onClose);
   useEffect(() => {
     const sheet = modal.current;
+    // Dismissing a modal that was swiped away keeps it from opening again.
+    const dismiss = (): void => void (presented.current && sheet?.dismiss());
     if (open) {
       Keyboard.dismiss();
       sheet?.present();
       presented.current = true;
-      // Dismissing a modal that was swiped away keeps it from opening again.
-      return () => void (presented.current && sheet?.dismiss());
+      return dismiss;
+    }
+    if (presented.current) {
+      // A modal ignores a dismissal that comes before it has been laid out.
+      const again = setTimeout(dismiss, 2 * MOTION_MS);
+      return () => clearTimeout(again);
     }
   }, [open]);
 
