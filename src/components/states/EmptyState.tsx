@@ -6,7 +6,6 @@ import {useNarrow} from '../../hooks/useNarrow';
 import {ActionButton} from '../ActionButton';
 import {Icon, type Glyph} from '../Icon';
 import {IconDisc} from '../IconDisc';
-import {ListRow} from '../ListRow';
 import {Typography} from '../Typography';
 
 interface Props {
@@ -18,7 +17,7 @@ interface Props {
   compact?: boolean;
 }
 
-/** On a shorter screen, a compact state is one row, which keeps its button in sight. */
+/** On a shorter screen, a compact state has its button beside its title, to keep it in sight. */
 const ROOM_TO_STACK = 800;
 
 export function EmptyState({
@@ -35,12 +34,18 @@ export function EmptyState({
 
   if (compact && short) {
     return (
-      <ListRow
-        leading={!(narrow && action) && <IconDisc icon={icon} />}
-        title={title}
-        caption={action ? undefined : message}
-        control={action && <ActionButton {...action} compact />}
-      />
+      <View className="gap-1 py-1">
+        <View className="min-h-11 flex-row items-center gap-3">
+          {!(narrow && action) && <IconDisc icon={icon} />}
+          <Typography role="heading" variant="label" className="flex-1">
+            {title}
+          </Typography>
+          {action && <ActionButton {...action} compact />}
+        </View>
+        <Typography variant="caption" tone="soft">
+          {message}
+        </Typography>
+      </View>
     );
   }
   return (
