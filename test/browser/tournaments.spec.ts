@@ -80,6 +80,7 @@ test('acceptance 6: a result reaches every table without a refresh', async ({
 }) => {
   const aki = await world.signUp('Aki');
   const {id} = await hostTournament(aki, leagueOfThree);
+  world.clock.advance({days: 3});
   const organiser = await openApp(aki, {path: `/tournaments/${id}`});
   const viewer = await openApp(await world.signUp('Ren'));
   await button(viewer, /Winter Cup.*0 of 3 played/).click();
@@ -103,6 +104,7 @@ test('acceptance 6: a result reaches every table without a refresh', async ({
 test('a viewer who misses an event catches up', async ({world, openApp}) => {
   const {id, play} = await hostTournament(await world.signUp(), leagueOfThree);
   const page = await openApp(await world.signUp());
+  await expect(button(page, /Winter Cup.*Closed/)).toBeVisible();
   await page.routeWebSocket(/socket\.io/, socket =>
     socket.connectToServer().onMessage(message => {
       if (!message.includes('standings:updated')) {

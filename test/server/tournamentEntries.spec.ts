@@ -77,7 +77,7 @@ test('the linked event follows the tournament and never the clock', async ({
   world,
 }) => {
   const aki = await world.signUp();
-  const {id, eventId, call, play} = await hostTournament(aki, {
+  const {id, eventId, call, matchOf, play} = await hostTournament(aki, {
     accepted: 'ABC',
   });
   const event = () => aki.call(eventRoutes.read, {id: eventId});
@@ -104,7 +104,15 @@ test('the linked event follows the tournament and never the clock', async ({
   );
 
   await call('draw');
-  world.clock.advance({days: 9});
+  await play('B 1-0 C');
+  expect(await live()).toMatchObject([{id}]);
+  await call('clearResult', await matchOf('B', 'C'));
+  world.clock.set(daysAhead(4, '23:00'));
+  expect(await live()).toEqual([]);
+  world.clock.set(daysAhead(5, '00:00'));
+  expect(await live()).toMatchObject([{id}]);
+
+  world.clock.advance({days: 4});
   await world.sweep();
   expect(await event()).toMatchObject({status: 'full', isDrawn: true});
   expect(await live()).toMatchObject([{id}]);

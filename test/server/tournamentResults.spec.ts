@@ -132,6 +132,8 @@ test('a blocked user finds no tournament', async ({world}) => {
   const {id, call, matchOf} = await hostTournament(aki, cupOfFour);
   await call('openSpectatorLink');
   expect((await ren.call(routes.read, {id})).spectatorUrl).toBeNull();
+  world.clock.advance({days: 3});
+  expect((await ren.call(routes.live, {})).items).toHaveLength(1);
 
   await world.pool.query('insert into blocks values ($1, $2, now())', [
     aki.id,

@@ -1,4 +1,5 @@
 import {isGoingAhead, type EventSummary} from '@hitoase/contract/events';
+import {isAfterToday} from '@hitoase/contract/japanTime';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMyId} from '../../store/session';
@@ -17,7 +18,11 @@ export function EventStatusTag({event}: {event: EventSummary}): ReactNode {
     return <Tag label={t(standing)} tone={standingTones[standing]} />;
   }
   if (event.isDrawn) {
-    return <Tag label={t('running')} tone="success" />;
+    return isAfterToday(event.startsAt) ? (
+      <Tag label={t('drawn')} tone="soft" />
+    ) : (
+      <Tag label={t('running')} tone="success" />
+    );
   }
   return (
     event.status === 'full' &&

@@ -1,4 +1,5 @@
 import type {TournamentFormat} from '@hitoase/contract/events';
+import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import type {MatchChange} from '@hitoase/contract/matches';
 import type {Input} from '@hitoase/contract/route';
 import type {
@@ -101,22 +102,32 @@ export const insertTournament = (
 const listedColumns = sql`
   ${summaryColumns}, e.id as event_id, e.host_id as organiser_id`;
 
-/** The user's own come first, from any region; then the most recently active. */
+/**
+ * Those whose day has come or that have a result. The user's own come first,
+ * from any region; then the most recently active.
+ */
 export function selectLive(
   db: Queryable,
   userId: string,
   {region, sport}: Input<typeof tournamentRoutes.live>,
+  now: Date,
 ): Promise<ListedTournament[]> {
+  const tomorrow = atJapanTime(shiftDay(japanDay(now), 1));
+  // Not `exists`, which PostgreSQL may answer by reading every match.
+  const hasResult = sql`(select true from matches
+    where tournament_id = t.id and entered_at is not null limit 1)`;
   // These always hold. They let a rare filter use its index, but without a
   // filter they lead PostgreSQL away from the index of running tournaments.
   const indexed = sql`and e.state = 'open' and e.for_teams and e.nights in (0, 1, 2)`;
   const latest = (wanted: Sql): Sql => sql`(
     select t.id from ${withEvent}
     where t.status = 'running' and ${seesEvent(userId)} and ${wanted}
-      ${region || sport ? indexed : empty}
+      and (e.starts_at < ${tomorrow} or ${hasResult})
       ${sport ? sql`and e.sport = ${sport}` : empty}
     order by t.changed_at desc limit 10)`;
   const mine = sql`t.id = any(array(table mine))`;
+  const others = sql`${region ? sql`e.region = ${region}` : sql`true`}
+    ${region || sport ? indexed : empty}`;
   return db.all(sql`
     with mine as (
       select tournament_id from events where host_id = ${userId} and for_teams
@@ -124,8 +135,7 @@ export function selectLive(
       select tournament_id from team_entries join memberships using (team_id)
       where user_id = ${userId} and seed is not null)
     select ${listedColumns} from ${withEvent}
-    where t.id = any(array(${latest(mine)}
-      union all ${latest(region ? sql`e.region = ${region}` : sql`true`)}))
+    where t.id = any(array(${latest(mine)} union all ${latest(others)}))
     order by ${mine} desc, t.changed_at desc
     limit 10`);
 }

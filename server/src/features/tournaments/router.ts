@@ -19,7 +19,7 @@ import {enterTeam, takeTeamOut} from './teams';
 
 export function mountTournaments(platform: Platform): void {
   const {context, api} = platform;
-  const {db} = context;
+  const {db, clock} = context;
 
   api.serve(routes.create, ({viewer, input}) =>
     createTournament(context, viewer, input),
@@ -30,7 +30,7 @@ export function mountTournaments(platform: Platform): void {
     stateToJson,
   );
   api.serve(routes.live, async ({viewer, input}) =>
-    onlyPage(await selectLive(db, viewer.id, input)),
+    onlyPage(await selectLive(db, viewer.id, input, clock.now())),
   );
   api.serve(routes.ofTeam, async ({viewer, input}) =>
     pageByTime(

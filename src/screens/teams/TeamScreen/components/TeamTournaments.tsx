@@ -1,3 +1,4 @@
+import {isAfterToday} from '@hitoase/contract/japanTime';
 import type {TeamTournament} from '@hitoase/contract/tournaments';
 import {useNavigation} from '@react-navigation/native';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
@@ -29,7 +30,8 @@ function TournamentRow(tournament: TeamTournament): ReactNode {
   const {format} = useDates();
   const navigation = useNavigation();
   const {id, status, entryStatus, isChampion} = tournament;
-  const stage = status === 'entry' ? entryStatus : status;
+  const drawnEarly = status === 'running' && isAfterToday(tournament.startsAt);
+  const stage = status === 'entry' || drawnEarly ? entryStatus : status;
   const standing = isChampion ? 'champion' : stage;
   return (
     <ListRow
