@@ -39,6 +39,7 @@ async function withRetryPrompt<Result>(
         title: translator.t('states.failed'),
         message: error.message,
         action: translator.t('actions.retry'),
+        needsNetwork: true,
       }));
     if (!again) {
       throw error;
@@ -67,7 +68,9 @@ export function useAction<Input, Result>(
   return {
     run,
     confirmThenRun: (question, input, onDone) =>
-      void askToConfirm(question).then(yes => yes && run(input, onDone)),
+      void askToConfirm({needsNetwork: true, ...question}).then(
+        yes => yes && run(input, onDone),
+      ),
     attempt: input => mutateAsync(input),
     pending: isPending,
   };

@@ -7,6 +7,8 @@ export interface Question {
   /** Replaces "Not now". */
   dismissal?: string;
   destructive?: boolean;
+  /** Disables the action while offline, and says why. */
+  needsNetwork?: boolean;
 }
 
 interface Confirmation {

@@ -37,6 +37,7 @@ test('a founder invites by nickname, hands the team on and leaves', async ({
 
   await button(founder, 'Back').click();
   await button(founder, /^Setagaya FC.*2 members/).click();
+  await expect(shown(founder, /^2 members$/)).toBeVisible();
   await button(founder, 'Leave team').click();
   await confirm(founder, 'Choose a new owner');
   await button(founder.getByRole('dialog'), /^Ren/).click();
@@ -50,6 +51,10 @@ test('a founder invites by nickname, hands the team on and leaves', async ({
   await button(invited, 'Edit team').click();
   await input(invited, 'Team name').fill('Namba FC');
   await button(invited, 'Save').click();
+  await expect(shown(invited, /^1 member$/)).toBeVisible();
+  await button(invited, 'Leave team').click();
+  await expect(shown(invited, "You're the only member.")).toBeVisible();
+  await confirm(invited, 'Close');
   await button(invited, 'Delete team').click();
   await expect(shown(invited, 'Delete Namba FC?')).toBeVisible();
   await confirm(invited, 'Delete team');
@@ -81,7 +86,9 @@ test('an invite link survives sign-up, and a removal while away closes the chat'
   await expect(shown(page, 'Leave Ueno Pandas?')).toBeVisible();
 
   await page.context().setOffline(true);
-  await expect(shown(page, "You're offline")).toBeVisible();
+  const question = page.getByRole('dialog');
+  await expect(shown(question, "You're offline")).toBeVisible();
+  await expect(button(question, 'Leave team')).toBeDisabled();
   const {members} = await aki.call(teamRoutes.read, {id});
   await aki.call(teamRoutes.removeMember, {id, userId: members[1].id});
   await page.context().setOffline(false);

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useConfirmation} from '../../store/confirmation';
 import {ActionButton} from '../ActionButton';
+import {OfflineBanner} from '../states/OfflineBanner';
 import {Sheet} from './Sheet';
 
 /** Shows what `askToConfirm` asks. */
@@ -16,7 +17,9 @@ export function ConfirmSheet(): ReactNode {
         onClose={decline}
         title={question.title}
         message={question.message}>
+        {question.needsNetwork && <OfflineBanner />}
         <ActionButton
+          needsNetwork={question.needsNetwork}
           variant={question.destructive ? 'danger' : 'fill'}
           label={question.action}
           onPress={() => answer?.(true)}

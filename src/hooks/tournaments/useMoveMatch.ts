@@ -17,6 +17,7 @@ export function useMoveMatch(): (move: MoveFields) => Promise<unknown> {
           message: error.message,
           action: t('action'),
           dismissal: t('dismissal'),
+          needsNetwork: true,
         }));
       if (!despiteClash) {
         throw error;

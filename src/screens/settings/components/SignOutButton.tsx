@@ -11,6 +11,7 @@ export function SignOutButton(): ReactNode {
     title: t('title'),
     message: t('message'),
     action: t('action'),
+    needsNetwork: false,
   };
   return (
     <ActionButton

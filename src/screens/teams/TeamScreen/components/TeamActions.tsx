@@ -41,9 +41,11 @@ export function TeamActions({team}: {team: TeamDetail}): ReactNode {
       popToast(t(`${way}.done`, {name}));
     });
   const handOverFirst = (): void =>
-    void askToConfirm(question('handOverFirst')).then(
-      yes => yes && openTransfer(),
-    );
+    team.members.length === 1
+      ? openTransfer()
+      : void askToConfirm(question('handOverFirst')).then(
+          yes => yes && openTransfer(),
+        );
 
   return (
     <Card rows>
