@@ -1,5 +1,6 @@
 import type {Notice, NoticeSettings} from '@hitoase/contract/notifications';
 import {getDevice} from '../device/device';
+import {popToast} from '../utils/toast';
 import {queryClient} from './queryClient';
 
 export const noticeSettingsKey = ['notice-settings'];
@@ -14,10 +15,24 @@ function isSilenced({kind, conversationId}: Notice): boolean {
   return onScreen || mutedKinds.includes(kind);
 }
 
+async function present(notice: Notice): Promise<void> {
+  const {notifier} = getDevice();
+  const silenced = isSilenced(notice);
+  if (
+    notice.kind === 'image-rejected' &&
+    (silenced || !(await notifier.isAllowed()))
+  ) {
+    // Or the photo would just vanish from the screen.
+    popToast(`${notice.title}\n${notice.body}`, 'error');
+  } else if (!silenced) {
+    await notifier.show(notice);
+  }
+}
+
 /** Shows a notice once, though both the socket and a push may bring it. */
 export function showNotice(notice: Notice): void {
-  if (!seenIds.has(notice.id) && !isSilenced(notice)) {
-    void getDevice().notifier.show(notice);
+  if (!seenIds.has(notice.id)) {
+    void present(notice);
   }
   seenIds.add(notice.id);
 }

@@ -1,4 +1,5 @@
 import {chatRoutes} from '@hitoase/contract/chat';
+import {notificationRoutes} from '@hitoase/contract/notifications';
 import {
   button,
   confirm,
@@ -249,4 +250,18 @@ test('a photo reaches the others only once it is approved', async ({
 
   await expect(log(other).locator('img')).toHaveJSProperty('complete', true);
   await expect(shown(sender, 'Checking')).toBeHidden();
+
+  await ren.call(notificationRoutes.muteKind, {
+    kind: 'image-rejected',
+    muted: true,
+  });
+  const settings = other.waitForResponse(/notification-settings$/);
+  await other.reload();
+  await settings;
+  await expect(shown(other, /^Live$/)).toBeVisible();
+  await pickPictures(button(other, 'Send a photo'), 'reject.jpg');
+  await expect(
+    shown(other.getByRole('alert'), 'Your photo was removed'),
+  ).toBeVisible();
+  await expect(banners(other)).toHaveCount(0);
 });
