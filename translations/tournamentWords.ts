@@ -45,7 +45,8 @@ export interface TournamentWords {
   caption(match: Match): string;
   /** Names the team that has no match in this round of a league. */
   resting(round: Match[]): string | null;
-  placing(standing: Standing): string;
+  /** None for a team that was still in when the tournament was cancelled. */
+  placing(standing: Standing): string | undefined;
   progress(): {stage: string; played: string; share: number};
 }
 
@@ -102,7 +103,9 @@ export function tournamentWords(
     placing: ({rank}) =>
       rank
         ? t('placing', {last: (rank - 1) * 2, context: String(rank) as '1'})
-        : t('stillIn'),
+        : status === 'cancelled'
+          ? undefined
+          : t('stillIn'),
     progress() {
       const {round, played, total} = progressOf(matches);
       return {

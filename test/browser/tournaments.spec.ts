@@ -152,7 +152,7 @@ test('a shoot-out typed offline waits until its save gets through', async ({
   openApp,
 }) => {
   const aki = await world.signUp('Aki');
-  const {id} = await hostTournament(aki, {accepted: 'ABCD', drawn: true});
+  const {id, call} = await hostTournament(aki, {accepted: 'ABCD', drawn: true});
   const page = await openApp(aki, {path: `/tournaments/${id}`});
   await page.setViewportSize({width: 320, height: 568});
   const reminder = shown(page, "1 score isn't saved yet");
@@ -175,6 +175,12 @@ test('a shoot-out typed offline waits until its save gets through', async ({
   await confirm(page, 'Not now');
   await expect(button(page, /^A 0–0 \(0–1\) D/)).toBeVisible();
   await expect(reminder).toBeHidden();
+
+  await page.reload();
+  await tab(page, 'Standings').click();
+  await expect(shown(page, 'Still in')).toHaveCount(3);
+  await call('cancel');
+  await expect(shown(page, 'Still in')).toHaveCount(0);
 });
 
 test('a second tap on Save sends nothing, however busy the phone', async ({

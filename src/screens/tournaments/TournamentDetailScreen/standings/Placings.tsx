@@ -12,7 +12,7 @@ import {StandingRow, type TeamStanding} from './StandingRow';
 function PlacingRow(team: TeamStanding): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'standings'});
   const narrow = useNarrow();
-  const {standing, entry, placing = ''} = team;
+  const {standing, entry, placing} = team;
   return (
     <StandingRow
       {...team}
@@ -24,11 +24,13 @@ function PlacingRow(team: TeamStanding): ReactNode {
         </Typography>
       }
       trailing={
-        <Tag
-          icon={standing.rank === 1 ? Cup : undefined}
-          tone={(standing.rank ?? 1) === 1 ? 'success' : 'soft'}
-          label={placing}
-        />
+        placing ? (
+          <Tag
+            icon={standing.rank === 1 ? Cup : undefined}
+            tone={(standing.rank ?? 1) === 1 ? 'success' : 'soft'}
+            label={placing}
+          />
+        ) : null
       }
     />
   );
