@@ -22,7 +22,7 @@ import {TimetableForm} from './TimetableForm';
 export function OrganiserMenu(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'tournament'});
   const navigation = useNavigation();
-  const {id, name, status, matches} = useBoard().tournament;
+  const {id, name, status, hidden, matches} = useBoard().tournament;
   const [spectators, openSpectators] = useSheet();
   const [timetable, openTimetable] = useSheet();
   const undoDraw = useTournamentWrite('undoDraw');
@@ -49,13 +49,13 @@ export function OrganiserMenu(): ReactNode {
       label: t('timetable.title'),
       onPress: openTimetable,
     },
-    {
+    !hidden && {
       icon: Monitor,
       label: t('spectators.title'),
       caption: t('spectators.caption'),
       onPress: openSpectators,
     },
-    {
+    !hidden && {
       icon: Share,
       label: t('share'),
       onPress: () => shareLink(`tournaments/${id}`, name),
