@@ -41,9 +41,12 @@ export const runsPastMidnight = ({startsAt, endsAt}: Span): boolean =>
 export function formatHours(
   {startsAt, endsAt}: Span,
   language: Language,
+  beforeEndDay = ' ',
 ): string {
-  const endStyle = runsPastMidnight({startsAt, endsAt}) ? 'dayTime' : 'time';
-  return `${formatDate(startsAt, 'time', language)} – ${formatDate(endsAt, endStyle, language)}`;
+  const end = runsPastMidnight({startsAt, endsAt})
+    ? beforeEndDay + formatDate(endsAt, 'dayTime', language)
+    : ` ${formatDate(endsAt, 'time', language)}`;
+  return `${formatDate(startsAt, 'time', language)} –${end}`;
 }
 
 const thousands = new Intl.NumberFormat('ja-JP');

@@ -1,5 +1,6 @@
 import {en} from './en';
 import {ja} from './ja';
+import {describeIssue, translator} from './translator';
 
 const keysOf = (messages, prefix = '') =>
   Object.entries(messages).flatMap(([key, value]) =>
@@ -16,4 +17,10 @@ test('Japanese has every message, less the singulars it has no use for', () => {
 
 test('no two areas define the same message', () => {
   expect(allKeys(en)).toEqual([...new Set(allKeys(en))]);
+});
+
+test('a limit has its thousands marked', () => {
+  expect(describeIssue(translator.t, 'tooLarge:100000')).toBe(
+    'Enter 100,000 or less.',
+  );
 });

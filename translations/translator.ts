@@ -54,5 +54,5 @@ for (const style of keysOf(datePatterns)) {
 /** Words a field schema's issue, such as `tooLong:60`. */
 export function describeIssue(t: TFunction, issue: string): string {
   const [key, limit] = issue.split(':');
-  return t(`issues.${key as keyof Messages['issues']}`, {limit});
+  return t(`issues.${key as keyof Messages['issues']}`, {limit: Number(limit)});
 }

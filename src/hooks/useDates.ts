@@ -10,6 +10,7 @@ import {
 
 interface Dates {
   format: (moment: Moment, style: DateStyle) => string;
+  /** An end on another day gets its own line, so that it never wraps mid-date. */
   hours: (span: Span) => string;
   /** "Today", "Tomorrow" or "Yesterday", if it is one of those. */
   nearDay: (moment: Moment) => string | undefined;
@@ -21,7 +22,7 @@ export function useDates(): Dates {
   const language = toLanguage(i18n.language);
   return {
     format: (moment, style) => formatDate(moment, style, language),
-    hours: span => formatHours(span, language),
+    hours: span => formatHours(span, language, '\n'),
     nearDay(moment) {
       const today = japanDay(Date.now());
       return {

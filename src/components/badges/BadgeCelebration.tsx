@@ -28,7 +28,8 @@ export function BadgeCelebration(): ReactNode {
   return (
     <View
       aria-hidden
-      className="pointer-events-none absolute inset-x-5 items-center"
+      // Its own height keeps a leaving badge from jumping as the next one comes.
+      className="pointer-events-none absolute inset-x-5 min-h-14 items-center"
       style={{bottom: bottom + BOTTOM_OFFSET}}>
       {badge && (
         <Animated.View

@@ -28,7 +28,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, State> {
       return this.props.children;
     }
     return (
-      <View className="flex-1 justify-center">
+      <View className="flex-1 justify-center px-5">
         <EmptyState
           icon={Danger}
           title={translator.t('states.failed')}

@@ -10,6 +10,7 @@ import {LiveStatus} from '../../../../components/LiveStatus';
 import {TopBar} from '../../../../components/TopBar';
 import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
+import {useNarrow} from '../../../../hooks/useNarrow';
 import {showPerson} from '../../../../store/safety';
 import {useMyId} from '../../../../store/session';
 import {MuteButton} from './MuteButton';
@@ -23,6 +24,8 @@ function Details({chat, live}: Required<Props>): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const mine = chat.ownerId === useMyId();
+  // The owner's Invite button takes the room that the count needs.
+  const crowded = useNarrow() && mine;
   const {teamId: id, memberCount: count} = chat;
   const partner = chat.members.find(member => member.id === chat.subject.id);
   const openSubject = (): void =>
@@ -36,7 +39,7 @@ function Details({chat, live}: Required<Props>): ReactNode {
       </Typography>
       <View className="flex-row items-center gap-1">
         <LiveStatus live={live} />
-        {id && live ? (
+        {id && live && !crowded ? (
           <Typography
             variant="caption"
             tone="soft"
