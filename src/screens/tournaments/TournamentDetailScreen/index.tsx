@@ -78,6 +78,7 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
           name={name}
           organiser={organiser}
           status={status}
+          hidden={tournament.hidden}
           live={live}
           organising={organising}
           inCharge={inCharge}

@@ -32,7 +32,7 @@ export function EventHeader({event, overCover}: Props): ReactNode {
         <View className="flex-1 border-b border-line bg-page" />
       </Animated.View>
       <ScreenHeader title={overCover ? undefined : event.title}>
-        <ShareButton {...link} />
+        {event.status !== 'hidden' && <ShareButton {...link} />}
         {hosting ? (
           <EventMenu event={event} />
         ) : (

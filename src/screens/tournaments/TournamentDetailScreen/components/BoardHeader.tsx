@@ -11,7 +11,7 @@ import {OrganiserMenu} from './OrganiserMenu';
 
 interface Props extends Pick<
   Tournament,
-  'id' | 'name' | 'organiser' | 'status'
+  'id' | 'name' | 'organiser' | 'status' | 'hidden'
 > {
   live: boolean;
   organising: boolean;
@@ -24,6 +24,7 @@ export const BoardHeader = memo(
     name,
     organiser,
     status,
+    hidden,
     live,
     organising,
     inCharge,
@@ -45,7 +46,7 @@ export const BoardHeader = memo(
         {inCharge ? (
           <OrganiserMenu />
         ) : organising ? (
-          <ShareButton path={path} message={name} />
+          !hidden && <ShareButton path={path} message={name} />
         ) : (
           <VisitorMenu
             kind="tournament"
