@@ -54,7 +54,7 @@ export const test = serverTest.extend({
   launchOptions: [chromiumOptions(), {scope: 'worker'}],
 
   /**
-   * `openApp(actor?, {path, now, ...})` gives each user a phone of their own,
+   * `openApp(actor?, {path, now, line, ...})` gives each user a phone of their own,
    * signed in if an actor is given. An error in any page's console fails the test.
    */
   openApp: async ({browser, world}, provide) => {
@@ -62,7 +62,7 @@ export const test = serverTest.extend({
     const phones = [];
     const errors = [];
 
-    await provide(async (actor, {path = '/', now, ...options} = {}) => {
+    await provide(async (actor, {path = '/', now, line, ...options} = {}) => {
       const session = JSON.stringify({...actor?.tokens, userId: actor?.id});
       const phone = await browser.newContext({
         baseURL: preview.url,
@@ -71,6 +71,14 @@ export const test = serverTest.extend({
         ...options,
       });
       phones.push(phone);
+      if (line) {
+        await phone.route('/settings.js', route =>
+          route.fulfill({
+            contentType: 'text/javascript',
+            body: `SERVER_URL = '${line.url}';`,
+          }),
+        );
+      }
       if (now) {
         // Playwright's own clock breaks the Date subclass that tells Japan time.
         await phone.addInitScript(

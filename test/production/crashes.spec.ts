@@ -9,7 +9,7 @@ import pg from 'pg';
 import {callerAt} from '../../dev/apiClient';
 import {connectSocket} from '../../dev/connectSocket';
 import {signUpAt} from '../../dev/signUpAt';
-import {startDatabaseLine} from '../harness/databaseLine';
+import {startLine} from '../harness/line';
 import {hostEvent} from '../harness/events';
 import {approvedPicture, uploadPicture} from '../harness/images';
 import {expect, test} from '../harness/productionTest';
@@ -49,7 +49,7 @@ test('killing one of two busy processes loses and repeats nothing', async ({
   site,
 }) => {
   const steady = await site.start();
-  const line = await startDatabaseLine(site.settings.DATABASE_URL);
+  const line = await startLine(site.settings.DATABASE_URL);
   const [host, fan, ...players] = await Promise.all(
     Array.from({length: WRITES + 2}, () => signUpAt(steady.url)),
   );
@@ -151,7 +151,7 @@ test('killing one of two busy processes loses and repeats nothing', async ({
 test('losing the database in the middle of a job stops neither server nor jobs', async ({
   site,
 }) => {
-  const line = await startDatabaseLine(site.settings.DATABASE_URL);
+  const line = await startLine(site.settings.DATABASE_URL);
   const smtp = createServer().listen(0, '127.0.0.1').unref();
   await once(smtp, 'listening');
   const server = await site.start({

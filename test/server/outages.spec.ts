@@ -6,7 +6,7 @@ import {pino} from 'pino';
 import {callerAt} from '../../dev/apiClient';
 import {startDevServer} from '../../dev/server/startDevServer';
 import {createPool} from '../../server/src/platform/database/pool';
-import {startDatabaseLine} from '../harness/databaseLine';
+import {startLine} from '../harness/line';
 import {hostEvent} from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
 
@@ -17,7 +17,7 @@ test('without its database the server says 503, and then recovers', async ({
 }) => {
   const host = await world.signUp();
   const {id} = await hostEvent(host);
-  const line = await startDatabaseLine(world.databaseUrl);
+  const line = await startLine(world.databaseUrl);
   const server = await startDevServer({databaseUrl: line.url, log});
   const call = callerAt(server.url, host.tokens.accessToken);
   const health = async () => (await fetch(`${server.url}/health`)).status;
