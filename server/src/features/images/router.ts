@@ -5,7 +5,7 @@ import {deleteFiles, deleteFilesJob} from './files';
 import {relayImageChanges} from './live';
 import {withUpload} from './multipart';
 import {selectImage} from './queries';
-import {SCAN_LANE, scanImage, scanJob} from './scanning';
+import {scanImage, scanJob, scanLane} from './scanning';
 import {pruneImages, storeUpload} from './service';
 import {serveCopy} from './serving';
 
@@ -33,7 +33,7 @@ export function mountImages(platform: Platform): void {
   jobs.work(
     scanJob,
     ({id}, attempt) => scanImage(context, id, attempt),
-    SCAN_LANE,
+    scanLane(context),
   );
   jobs.work(deleteFilesJob, ({ids}) => deleteFiles(context, ids));
   jobs.everyMinute(() => pruneImages(context));

@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {z} from 'zod';
 import type {Context} from '../../platform/context';
 import {
+  causes,
   verdicts,
   type ImageScanner,
   type Scan,
@@ -13,22 +14,34 @@ import {resemblesRejected} from './nearCopies';
 import {findUnscanned, updateScan, type Flag} from './queries';
 import {settleImage} from './verdicts';
 
-type Finding =
+type Outcome =
   {scan: Scan; decision: 'approve' | 'reject'} | {scan?: Scan; flag: Flag};
 
 const DEADLINE_MS = 20_000;
 const TRIES = 3;
 
-export const SCAN_LANE: Lane = {concurrency: 2};
+export const scanLane = ({scanner}: Context): Lane => ({
+  concurrency: scanner?.concurrency ?? 2,
+});
 export const scanJob = defineJob<{id: string}>('scan-image');
 
 export const fileNameColumn = sealedColumn('images.file_name');
+
+const fraction = z.number().min(0).max(1);
+const finding = z.object({
+  cause: z.enum(causes),
+  match: z.string().optional(),
+  area: z
+    .object({left: fraction, top: fraction, width: fraction, height: fraction})
+    .optional(),
+});
 
 // A scanner is someone else's module: any other answer is a failure.
 const answer = z.object({
   verdict: z.enum(verdicts),
   model: z.string().optional(),
   scores: z.record(z.string(), z.number()).optional(),
+  findings: z.array(finding).optional(),
 });
 
 async function scanInTime(
@@ -49,7 +62,7 @@ async function examine(
   context: Context,
   id: string,
   sealedFileName: Buffer,
-): Promise<Finding> {
+): Promise<Outcome> {
   const {scanner, vault} = context;
   const fileName = fileNameColumn.open(vault, id, sealedFileName);
   const [scan, isNearCopy] = await Promise.all([
@@ -77,7 +90,7 @@ export async function scanImage(
   if (!image) {
     return;
   }
-  function retryOrFlag(err: unknown): Finding {
+  function retryOrFlag(err: unknown): Outcome {
     if (attempt < TRIES) {
       throw err;
     }
@@ -85,14 +98,14 @@ export async function scanImage(
     return {flag: 'scan-failed'};
   }
   // A try that takes the process down counts too, or it would do so for ever.
-  const finding =
+  const outcome =
     attempt > TRIES
       ? retryOrFlag(new Error('The last try was cut off.'))
       : await examine(context, id, image.sealedFileName).catch(retryOrFlag);
 
   await context.db.transaction(async tx => {
-    if ((await updateScan(tx, id, finding)) && 'decision' in finding) {
-      await settleImage(tx, id, finding.decision);
+    if ((await updateScan(tx, id, outcome)) && 'decision' in outcome) {
+      await settleImage(tx, id, outcome.decision);
     }
   });
 }
