@@ -1,5 +1,6 @@
 import {countGraphemes} from 'unicode-segmenter/grapheme';
 import {z} from 'zod';
+import {cleanText} from './cleanText';
 
 // An issue's message is a key under `issues` in translations/, with its limit
 // after a colon, so that forms and the server word it the same way.
@@ -13,9 +14,7 @@ z.config({
 /** The longest emoji takes 15 UTF-16 units; stacked accents have no end. */
 const UNITS_PER_CHARACTER = 16;
 const NUL_OR_HALF_CHARACTER = /[\0\ud800-\udfff]/u;
-const INVISIBLE_MARKS =
-  // eslint-disable-next-line no-control-regex -- control characters are what it removes
-  /[\x01-\x08\x0e-\x1f\x7f-\x9f\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\u2800\u3164\ufeff\uffa0]/g;
+const TYPED_NUMBER_MAX = 64;
 const PLAIN_OR_GROUPED_DIGITS = /^-?(\d+|\d{1,3}(,\d{3})+)$/;
 // Looser than RFC 5322: old Japanese carrier addresses hold ".." and ".@".
 const EMAIL_ADDRESS = /^[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d-]+(\.[a-z\d-]+)+$/;
@@ -41,8 +40,7 @@ const sized = (schema: z.ZodString, min: number, max: number): z.ZodString =>
     }
   });
 
-const halfWidth = (value: string): string =>
-  value.normalize('NFKC').replace(INVISIBLE_MARKS, '').trim();
+const halfWidth = (value: string): string => cleanText(value, 'NFKC');
 
 interface TextRules {
   min?: number;
@@ -53,11 +51,9 @@ interface TextRules {
 export const text = ({min = 1, max, multiline}: TextRules): z.ZodString =>
   sized(
     storable(max).overwrite(value =>
-      value
-        .replace(INVISIBLE_MARKS, '')
-        .normalize('NFC')
-        .replace(/\r\n?|\n/g, multiline ? '\n' : ' ')
-        .trim(),
+      multiline
+        ? cleanText(value, 'NFC')
+        : cleanText(value, 'NFC').replace(/[\t\n]/g, ' '),
     ),
     min,
     max,
@@ -77,6 +73,10 @@ export const wholeNumber = (
   max: number,
 ): z.ZodType<number, number | string> =>
   z.union([z.number(), z.string()]).transform((value, context) => {
+    if (String(value).length > TYPED_NUMBER_MAX) {
+      context.addIssue('notWholeNumber');
+      return z.NEVER;
+    }
     const digits = halfWidth(String(value))
       .replace(/^[¥\\]|[円人名]$/g, '')
       .trim();
@@ -104,6 +104,19 @@ export const email = sized(
 
 export const password = (min: number): z.ZodString =>
   sized(storable(128).normalize('NFKC'), min, 128);
+
+/** Counts before it reads, so that a huge list costs no error for each item. */
+export const listOf = <Item extends z.ZodType>(
+  item: Item,
+  max: number,
+): z.ZodType<Array<z.output<Item>>, Array<z.input<Item>>> =>
+  z
+    .custom<Array<z.input<Item>>>()
+    .refine(list => !Array.isArray(list) || list.length <= max, {
+      error: `tooManyItems:${max}`,
+      abort: true,
+    })
+    .pipe(z.array(item));
 
 export const id = z.guid('notId').toLowerCase();
 export const byId = z.object({id});
