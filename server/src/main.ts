@@ -13,6 +13,9 @@ import {readSettings} from './settings';
 
 const log = pino();
 
+/** Longer than proxies keep an idle connection, so they never reuse a closed one. */
+const KEEP_ALIVE_MS = 125_000;
+
 const prepareMediaDir = (folder: string): Promise<void> =>
   mkdir(folder, {recursive: true})
     .then(() => access(folder, constants.W_OK))
@@ -52,6 +55,7 @@ async function main(): Promise<void> {
   });
   server.app.set('trust proxy', settings.PROXY_HOPS);
   const http = server.app.listen(settings.PORT, settings.HOST);
+  http.keepAliveTimeout = KEEP_ALIVE_MS;
   server.io.attach(http);
   await once(http, 'listening');
   log.info(http.address(), 'listening');
@@ -61,6 +65,8 @@ async function main(): Promise<void> {
   http.prependListener('request', (_, response) =>
     response.setHeader('Connection', 'close'),
   );
+  // Those with a request under way fall idle only later.
+  setInterval(() => http.closeIdleConnections(), 1000);
   await server.close();
   // A scanner or a push sender may hold threads open.
   process.exit();

@@ -11,18 +11,20 @@ import {runLane} from './runLane';
  */
 export interface Job<Payload> {
   name: string;
-  enqueue(tx: Queryable, payload: Payload): Promise<unknown>;
+  /** Among a lane's waiting jobs, the lowest `priority` runs first. */
+  enqueue(tx: Queryable, payload: Payload, priority?: number): Promise<unknown>;
   /** For a write that is a single statement. */
   enqueuing(payload: Payload): Effect;
 }
 
 export function defineJob<Payload>(name: string): Job<Payload> {
-  const enqueuing = (payload: Payload): Effect =>
-    addJob(name, JSON.stringify(payload));
+  const enqueuing = (payload: Payload, priority = 0): Effect =>
+    addJob(name, JSON.stringify(payload), priority);
   return {
     name,
     enqueuing,
-    enqueue: (tx, payload) => perform(tx, enqueuing(payload)),
+    enqueue: (tx, payload, priority) =>
+      perform(tx, enqueuing(payload, priority)),
   };
 }
 
@@ -45,6 +47,9 @@ export interface Jobs {
 }
 
 const MAIN_LANE: Lane = {concurrency: 4};
+// A job that calls an outside service goes in that service's lane.
+export const MAIL_LANE: Lane = {concurrency: 4};
+export const PUSH_LANE: Lane = {concurrency: 4};
 
 export function createJobs(pgPool: pg.Pool, {db, log}: Context): Jobs {
   const lanes = new Map<Lane, TaskList>();

@@ -33,8 +33,8 @@ export const notifyChannelOfAll = (
 ): Promise<number> =>
   db.run(sql`select pg_notify(${CHANNEL}, unnest(${jsons}::text[]))`);
 
-export const addJob = (name: string, json: string): Effect =>
-  sql`graphile_worker.add_job(${name}, ${json}::json)`;
+export const addJob = (name: string, json: string, priority: number): Effect =>
+  sql`graphile_worker.add_job(${name}, ${json}::json, priority => ${priority})`;
 
 export const perform = (db: Queryable, effect: Effect): Promise<number> =>
   db.run(sql`select from ${effect}`);

@@ -1,4 +1,5 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
+import {MAIL_LANE} from '../../platform/jobs';
 import type {Platform} from '../../platform/platform';
 import {changePassword} from './ownPassword';
 import {
@@ -33,6 +34,10 @@ export function mountAccounts({context, api, jobs}: Platform): void {
     changePassword(context, viewer, input),
   );
 
-  jobs.work(resetMailJob, ({emailIndex}) => mailResetCode(context, emailIndex));
+  jobs.work(
+    resetMailJob,
+    ({emailIndex}) => mailResetCode(context, emailIndex),
+    MAIL_LANE,
+  );
   jobs.everyMinute(() => deleteExpiredResets(context.db, context.clock.now()));
 }

@@ -1,4 +1,5 @@
 import {chatCommands, chatRoutes} from '@hitoase/contract/chat';
+import {PUSH_LANE} from '../../platform/jobs';
 import type {Platform} from '../../platform/platform';
 import {imageSettledJob} from '../images/verdicts';
 import {
@@ -58,5 +59,5 @@ export function mountChat(platform: Platform): void {
     sockets.emitToUsers(userIds, 'conversation:changed', {conversationId: id});
   });
   jobs.work(imageSettledJob, ({id}) => settleImageMessages(context, id));
-  jobs.work(pushMessageJob, push => pushMessage(context, push));
+  jobs.work(pushMessageJob, push => pushMessage(context, push), PUSH_LANE);
 }

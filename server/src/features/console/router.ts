@@ -8,6 +8,7 @@ import {
 import helmet from 'helmet';
 import {languageOf} from '../../platform/http/api';
 import {sendPage} from '../../platform/http/pages';
+import {MAIL_LANE} from '../../platform/jobs';
 import type {Platform} from '../../platform/platform';
 import {explain, Refusal} from '../../platform/refusal';
 import {auditLog} from './auditLog';
@@ -93,7 +94,11 @@ export function mountConsole(
     .use(showProblem);
 
   api.router.use('/console', pages);
-  jobs.work(reminderJob, reminder => mailReminder(context, reminder));
+  jobs.work(
+    reminderJob,
+    reminder => mailReminder(context, reminder),
+    MAIL_LANE,
+  );
   jobs.everyMinute(() => remindModerators(context));
   jobs.everyMinute(() => deleteExpiredSessions(db, clock.now()));
 }

@@ -1,4 +1,5 @@
 import {notificationRoutes} from '@hitoase/contract/notifications';
+import {PUSH_LANE} from '../../platform/jobs';
 import type {Platform} from '../../platform/platform';
 import {registerDevice} from './push';
 import {countUnread, updateRead} from './queries';
@@ -35,6 +36,6 @@ export function mountNotifications(platform: Platform): void {
   );
 
   topics.on(batchStored, ({id}) => emitBatch(context, sockets, id));
-  jobs.work(pushBatchJob, ({id}) => pushBatch(context, id));
+  jobs.work(pushBatchJob, ({id}) => pushBatch(context, id), PUSH_LANE);
   jobs.everyMinute(() => pruneNotifications(context));
 }

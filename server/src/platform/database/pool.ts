@@ -26,7 +26,8 @@ export function closeWhenSilent(client: pg.Client): void {
 export function createPool(connectionString: string, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
-    max: 16,
+    // Each job lane keeps one to listen on.
+    max: 18,
     connectionTimeoutMillis: 5000,
   });
   // An error event that nobody hears ends the process, and the pool hears
