@@ -3,6 +3,7 @@ import {
   byId,
   id,
   instant,
+  listOf,
   optionalText,
   text,
   timeCursor,
@@ -112,10 +113,9 @@ const eventFields = z.object({
   ageNote: optionalText({max: CONDITION_NOTE_MAX}),
   description: text({min: 0, max: DESCRIPTION_MAX, multiline: true}),
   hostTeamId: id.nullish(),
-  photoIds: z
-    .array(id)
-    .overwrite(ids => [...new Set(ids)])
-    .max(PHOTOS_MAX, `tooManyPhotos:${PHOTOS_MAX}`)
+  photoIds: listOf(id, 100)
+    .transform(ids => [...new Set(ids)])
+    .refine(ids => ids.length <= PHOTOS_MAX, `tooManyPhotos:${PHOTOS_MAX}`)
     .optional(),
 });
 export type EventFields = z.output<typeof eventFields>;
@@ -194,6 +194,9 @@ export const eventRoutes = {
 
 export const eventRefusals = {
   'starts-in-past': 400,
+  'starts-too-late': 400,
+  'lasts-too-long': 400,
+  'outside-japan': 400,
   'event-started': 409,
   'event-closed': 409,
   'event-is-tournament': 409,

@@ -60,3 +60,18 @@ export const regionCentres = {
 export type Region = keyof typeof regionCentres;
 export const regions = keysOf(regionCentres);
 export const region = z.enum(regions);
+
+/** Bands from south to north that hold every island and no neighbour's coast. */
+const JAPAN = [
+  {south: 20, north: 28, west: 122.7, east: 154.2},
+  {south: 28, north: 34, west: 128, east: 143},
+  {south: 34, north: 34.9, west: 129.1, east: 142},
+  {south: 34.9, north: 41, west: 131.5, east: 143},
+  {south: 41, north: 45.7, west: 139, east: 149},
+];
+
+export const isInJapan = ({lat, lng}: Coordinates): boolean =>
+  JAPAN.some(
+    ({south, north, west, east}) =>
+      south <= lat && lat <= north && west <= lng && lng <= east,
+  );

@@ -1,5 +1,5 @@
 import {discoveryRoutes} from '@hitoase/contract/discovery';
-import {daysAhead, hostEvent} from '../harness/events';
+import {hostEvent} from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
 
 const JAPAN = '122,24,146,46';
@@ -22,12 +22,12 @@ const hold = (host, title, start, end, changes = {}) =>
     ...changes,
   });
 
+test.beforeEach(({world}) => world.clock.set('2040-05-01T10:00:00+09:00'));
+
 test('the list pages by start time, with each event once', async ({world}) => {
   const host = await world.signUp();
   for (let index = 0; index < 25; index++) {
-    await hostEvent(host, {
-      startsAt: daysAhead(3 - (index % 3), '19:00'),
-    });
+    await hold(host, 'Game', `06-0${3 - (index % 3)}T19:00`, '06-03T21:00');
   }
 
   const first = await host.call(discoveryRoutes.list, {});
@@ -187,8 +187,12 @@ test('two events can swap squares of the map at once, with no deadlock', async (
   world,
 }) => {
   const host = await world.signUp();
-  const north = await hostEvent(host, {lat: 36.5});
-  const south = await hostEvent(host, {lat: 35.5});
+  const north = await hold(host, 'N', '06-01T10:00', '06-01T12:00', {
+    lat: 36.5,
+  });
+  const south = await hold(host, 'S', '06-01T10:00', '06-01T12:00', {
+    lat: 35.5,
+  });
   const move = (db, {id}, lat) =>
     db.query('update events set lat = $2 where id = $1', [id, lat]);
   const waiting = () =>

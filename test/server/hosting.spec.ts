@@ -40,12 +40,18 @@ test('capacity 2 to 4 with three waiting promotes and tells the first two', asyn
 });
 
 test('one save sends one notice that says what changed', async ({world}) => {
+  world.clock.set('2099-03-01T10:00:00+09:00');
+  const time = {startsAt: '2099-03-05T10:00Z', endsAt: '2099-03-05T12:00Z'};
   const {id, host, players} = await eventWithEntrants(world, 3, {
+    ...time,
     levelNote: 'Easy',
   });
   await host.call(eventRoutes.join, {id});
 
-  await host.call(edit, eventForm({id, description: 'Nothing noteworthy.'}));
+  await host.call(
+    edit,
+    eventForm({id, ...time, description: 'Nothing noteworthy.'}),
+  );
   await host.call(edit, {id, lat: 35.7});
   const event = await host.call(edit, {
     id,

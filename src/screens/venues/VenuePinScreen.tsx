@@ -1,4 +1,4 @@
-import type {Coordinates} from '@hitoase/contract/regions';
+import {isInJapan, type Coordinates} from '@hitoase/contract/regions';
 import {place, VENUE_NAME_MAX, type Place} from '@hitoase/contract/venues';
 import type {StaticScreenProps} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
@@ -24,6 +24,7 @@ export function VenuePinScreen({
   const {answer} = useVenueRequest();
   const regions = useRegionOptions();
   const [{lat, lng}, setPin] = useState<Coordinates>(start);
+  const inJapan = isInJapan({lat, lng});
   const suggested = useSuggestedRegion(start, {lat, lng});
   const {control, setValue, submit} = useSchemaForm(
     naming,
@@ -62,7 +63,8 @@ export function VenuePinScreen({
           options={regions}
         />
         <ActionButton
-          label={t('use')}
+          label={t(inJapan ? 'use' : 'outsideJapan')}
+          disabled={!inJapan}
           pending={suggested.pending}
           onPress={submit}
         />

@@ -20,6 +20,7 @@ import {ownsTeam} from '../teams/queries';
 import {grantVarietyBadges} from './badges';
 import {countsChanged, settlePlaces} from './entries';
 import {selectEntrantIds} from './entries.queries';
+import {assertWithinLimits} from './limits';
 import {changeEvent} from './lock';
 import * as queries from './queries';
 import * as rules from './rules';
@@ -78,6 +79,11 @@ export async function publishEvent(
   event: queries.NewEvent,
 ): Promise<string> {
   rules.assertFutureStart(event.startsAt, tx.now);
+  assertWithinLimits(
+    event.tournamentId ? 'tournament' : 'event',
+    event,
+    tx.now,
+  );
   await assertOwnsTeam(tx, hostId, event);
   const {id} = await queries.insertEvent(tx, hostId, event);
   await setPhotos(tx, hostId, id, event);
@@ -106,6 +112,7 @@ export const editEvent = (
     rules.assertHost(before, viewer.id);
     rules.assertChangeable(before);
     rules.assertEditAllowed(before, after, tx.now);
+    assertWithinLimits('event', after, tx.now, before);
     await assertOwnsTeam(tx, viewer.id, changes);
     await queries.updateEvent(tx, after);
     await setPhotos(tx, viewer.id, id, changes);
