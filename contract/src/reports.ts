@@ -15,9 +15,18 @@ export const reportReasons = [
 ] as const;
 export type ReportReason = (typeof reportReasons)[number];
 
+/** Their words are `about.rules.sections.<rule>`. */
+export const communityRules = [
+  'respect',
+  'sport',
+  'honest',
+  'privacy',
+] as const;
+export type CommunityRule = (typeof communityRules)[number];
+
 const reportTarget = z.object({
   /** A tournament is reported as an `event`, by its own id or its event's. */
-  targetType: z.enum(['event', 'message', 'user', 'image']),
+  targetType: z.enum(['event', 'message', 'user', 'image', 'team']),
   targetId: id,
 });
 export type ReportTarget = z.output<typeof reportTarget>;

@@ -23,6 +23,7 @@ const targetTypes = {
   message: 'message',
   vanished: 'message',
   user: 'user',
+  team: 'team',
   image: 'image',
 } as const;
 
@@ -50,7 +51,7 @@ export function ReportSheet({
     <Sheet
       {...sheet}
       title={t(`reporting.${kind}`)}
-      message={t('reporting.promise')}
+      message={t('reporting.promise', {context: kind})}
       actions={<SubmitButton form={form} label={t('reporting.send')} />}>
       <ChoiceField
         control={form.control}

@@ -9,6 +9,7 @@ import {useSafetyItems} from './useSafetyItems';
 interface Props extends Reportable {
   title: string;
   host: Person | null;
+  hostTeamId?: string | null;
   /** Offered before Report and Block. */
   first?: MenuItem[];
 }
@@ -17,6 +18,7 @@ interface Props extends Reportable {
 export function VisitorMenu({
   title,
   host,
+  hostTeamId,
   first = [],
   ...reported
 }: Props): ReactNode {
@@ -25,6 +27,7 @@ export function VisitorMenu({
   const items = [
     ...first,
     report(reported),
+    ...(hostTeamId ? [report({kind: 'team', id: hostTeamId})] : []),
     ...(host ? [block(host, goBack)] : []),
   ];
   return <MenuButton title={title} items={items} />;

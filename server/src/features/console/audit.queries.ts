@@ -8,7 +8,7 @@ import type {Decision} from '../images/verdicts';
 
 /** Something hidden, or a user suspended. */
 export interface Measure {
-  type: ReportTarget['targetType'];
+  type: Exclude<ReportTarget['targetType'], 'team'>;
   id: string;
 }
 

@@ -3,6 +3,7 @@ import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
 import {lockOpenReports, type OpenReport} from '../reports/queries';
 import {resolveReports} from '../reports/service';
+import {isProfile} from '../reports/targets';
 import {endMeasure, type Measure} from './audit.queries';
 import {recordWithNote} from './auditNotes';
 import type {Moderator} from './queries';
@@ -42,7 +43,7 @@ export function measuresFor(
   const measures = new Map<string, Measure>();
   for (const {targetType, authorId, contentId} of reports) {
     if (ruling === 'hide' && contentId) {
-      const type = targetType === 'user' ? 'image' : targetType;
+      const type = isProfile(targetType) ? 'image' : targetType;
       measures.set(contentId, {type, id: contentId});
     } else if (ruling === 'suspend' && authorId && authorId !== moderatorId) {
       measures.set(authorId, {type: 'user', id: authorId});

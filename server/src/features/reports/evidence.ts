@@ -4,7 +4,14 @@ import {sealedColumn, type Vault} from '../../platform/vault';
 export interface Evidence {
   /** A message is `direct` or `team`, after its chat. */
   kind:
-    'event' | 'tournament' | 'direct' | 'team' | 'vanished' | 'user' | 'image';
+    | 'event'
+    | 'tournament'
+    | 'direct'
+    | 'team'
+    | 'vanished'
+    | 'user'
+    | 'team-profile'
+    | 'image';
   title?: string;
   text?: string | null;
   messages?: Array<{text: string | null; createdAt: string}>;

@@ -37,6 +37,11 @@ const targets = {
     select u.id, u.id as author_id, u.nickname as title, 'user' as kind,
       ${seenImages(viewerId, sql`u.avatar_id`)}
     from users u where u.id = ${id} and ${seesUser(viewerId, sql`u.id`)}`,
+  // Anyone may meet a team. Results show its name despite a block or its deletion.
+  team: (viewerId, id) => sql`
+    select t.id, t.owner_id as author_id, t.name as title, 'team-profile' as kind,
+      ${seenImages(viewerId, sql`t.photo_id`)}
+    from teams t where t.id = ${id}`,
   image: (viewerId, id) => sql`
     select image.id, image.uploader_id as author_id, 'image' as kind,
       array[image.id] as image_ids

@@ -14,6 +14,11 @@ interface Target {
   evidence: Evidence;
 }
 
+/** A user or a team: its name can be reset, and only its photo can be hidden. */
+export const isProfile = (
+  type: ReportTarget['targetType'],
+): type is 'user' | 'team' => type === 'user' || type === 'team';
+
 async function findVanished(
   tx: Transaction,
   vault: Vault,
@@ -56,6 +61,8 @@ export async function readTarget(
   if (sealedText) {
     evidence.text = openText(vault, targetId, sealedText);
   }
-  const contentId = evidence.kind === 'user' ? evidence.imageIds[0] : targetId;
+  const contentId = isProfile(target.targetType)
+    ? evidence.imageIds[0]
+    : targetId;
   return {targetId, authorId, contentId, evidence};
 }

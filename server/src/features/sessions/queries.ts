@@ -1,4 +1,5 @@
 import type {User} from '@hitoase/contract/accounts';
+import type {CommunityRule} from '@hitoase/contract/reports';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 
@@ -8,10 +9,14 @@ export interface TokenHashes {
   refreshHash: Buffer;
 }
 
-export interface Session {
+export interface AccountStatus {
+  status: User['status'];
+  suspendedFor?: CommunityRule | null;
+}
+
+export interface Session extends AccountStatus {
   id: string;
   userId: string;
-  status: User['status'];
 }
 
 export const insertSession = (
@@ -30,7 +35,7 @@ export const selectSessionsByAccess = (
   refreshedAfter: Date,
 ): Promise<Array<Session & {accessHash: Buffer}>> =>
   db.all(sql`
-    select s.id, s.user_id, s.access_hash, u.status
+    select s.id, s.user_id, s.access_hash, u.status, u.suspended_for
     from sessions s join users u on u.id = s.user_id
     where s.access_hash = any(${accessHashes})
       and s.refreshed_at > ${refreshedAfter}`);
@@ -41,7 +46,7 @@ export const lockSessionByFamily = (
   refreshedAfter: Date,
 ): Promise<(Session & {refreshHash: Buffer}) | undefined> =>
   tx.first(sql`
-    select s.id, s.user_id, s.refresh_hash, u.status
+    select s.id, s.user_id, s.refresh_hash, u.status, u.suspended_for
     from sessions s join users u on u.id = s.user_id
     where s.family_hash = ${familyHash} and s.refreshed_at > ${refreshedAfter}
     for update of s`);

@@ -1,4 +1,4 @@
-import {familyOf, type Tokens, type User} from '@hitoase/contract/accounts';
+import {familyOf, type Tokens} from '@hitoase/contract/accounts';
 import DataLoader from 'dataloader';
 import {subDays} from 'date-fns/subDays';
 import {subMinutes} from 'date-fns/subMinutes';
@@ -14,9 +14,14 @@ import {firstTokens, hashToken, hashTokens, nextTokens} from './tokens';
 const ACCESS_MINUTES = 15;
 const IDLE_DAYS = 30;
 
-export function assertActive({status}: Pick<User, 'status'>): void {
+export function assertActive({
+  status,
+  suspendedFor,
+}: queries.AccountStatus): void {
   if (status === 'suspended') {
-    throw new Refusal('account-suspended');
+    throw new Refusal('account-suspended', {
+      words: {rule: suspendedFor ?? 'unnamed'},
+    });
   }
 }
 

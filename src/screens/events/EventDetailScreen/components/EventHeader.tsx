@@ -41,6 +41,7 @@ export function EventHeader({event, overCover}: Props): ReactNode {
             id={event.id}
             title={event.title}
             host={event.host}
+            hostTeamId={event.hostTeamId}
           />
         )}
       </ScreenHeader>
