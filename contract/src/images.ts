@@ -16,12 +16,15 @@ export interface ImageCheck {
 }
 
 export interface Image extends ImageCheck {
+  /** Whether it waits for a moderator. Only `/media` gives it. */
+  inReview?: boolean;
   url: string;
   thumbnailUrl: string;
 }
 
 export interface RejectedImage extends ImageCheck {
   status: 'rejected';
+  inReview: false;
   url: null;
   thumbnailUrl: null;
 }
@@ -52,6 +55,8 @@ export const imageNoticeKinds = ['image-rejected'] as const;
 export interface ImageServerEvents {
   /** To the uploader. */
   'image:checked': (check: ImageCheck) => void;
+  /** To the uploader: a moderator has to decide. */
+  'image:flagged': (image: {id: string}) => void;
   /** The event, team or user with this id has another photo to show. */
   'photos:changed': (change: {subjectId: string}) => void;
 }

@@ -38,7 +38,8 @@ test('a photo waits for its check, then appears and goes live', async ({
 
   await expect(shown(host, /^Removed$/)).toBeVisible();
   await expect(button(host, /Your photo was removed/)).toBeVisible();
-  await expect(shown(host, /^Checking$/)).toBeVisible();
+  await expect(shown(host, /^In review$/)).toBeVisible();
+  await expect(shown(host, /within 24 hours/)).toBeVisible();
   await expect.poll(() => loadedPictures(host)).toHaveLength(1);
   await button(host, 'Save').click();
   await expect(button(host, 'Save')).toBeHidden();
@@ -62,7 +63,7 @@ test('a photo waits for its check, then appears and goes live', async ({
   await viewer.route('**/media/**', route => route.abort());
   await button(desk, 'Approve').click();
 
-  await expect(shown(host, /Checking/)).toBeHidden();
+  await expect(shown(host, /only you see this/)).toBeHidden();
   await button(viewer, 'Open photo 1').click();
   const fullScreen = viewer.getByRole('dialog', {name: 'Full-screen photo'});
   await expect(button(fullScreen, 'Try again')).toBeVisible();

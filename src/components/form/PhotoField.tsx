@@ -5,6 +5,7 @@ import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useInReview} from '../../hooks/images/useInReview';
 import {useUnrejected} from '../../hooks/images/useUnrejected';
 import {useUploads} from '../../hooks/images/useUploads';
 import type {SchemaForm} from '../../hooks/useSchemaForm';
@@ -47,6 +48,7 @@ export function PhotoField<Values extends FieldValues, Parsed>({
     setImages(others => [...others, image]),
   );
   const usable = useUnrejected(images);
+  const inReview = useInReview(images);
   const ids = [...usable.map(({id}) => id), ...uploads.map(() => UNFINISHED)];
   const room = (max ?? 1) - ids.length;
   const uploading = uploads.some(({error}) => !error);
@@ -70,7 +72,7 @@ export function PhotoField<Values extends FieldValues, Parsed>({
 
   return (
     <FieldFrame
-      hint={t('private')}
+      hint={t(inReview ? 'inReviewHint' : 'private')}
       note={max ? t('count', {taken: ids.length, max}) : undefined}
       error={
         reason

@@ -2,6 +2,7 @@ import type {ImageStatus} from '@hitoase/contract/images';
 import {clsx} from 'clsx';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +10,12 @@ import {View} from 'react-native';
 import {Icon} from '../Icon';
 import {Typography} from '../Typography';
 
-const icons = {pending: Clock, approved: TickCircle, rejected: CloseCircle};
+const icons = {
+  pending: Clock,
+  inReview: Eye,
+  approved: TickCircle,
+  rejected: CloseCircle,
+};
 
 const placements = {
   short: 'items-center justify-end px-0.5 pb-1.5',
@@ -22,14 +28,15 @@ const placements = {
 export type BadgeStyle = keyof typeof placements;
 
 interface Props {
-  status: ImageStatus;
+  status: ImageStatus | 'inReview';
   variant: BadgeStyle;
 }
 
 /** Lies over a photo, and tells its uploader how its check stands. */
 export function CheckBadge({status, variant}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'photos.status'});
-  const explained = status === 'pending' && variant !== 'short';
+  const explained =
+    (status === 'pending' || status === 'inReview') && variant !== 'short';
   return (
     <View className={clsx('absolute inset-0', placements[variant])}>
       <View
@@ -45,7 +52,7 @@ export function CheckBadge({status, variant}: Props): ReactNode {
             tone="on-cover"
             maxFontSizeMultiplier={1.1}
             className="shrink">
-            {t(explained ? 'pendingExplained' : status)}
+            {t(explained ? `${status}Explained` : status)}
           </Typography>
         )}
       </View>

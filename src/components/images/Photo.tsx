@@ -32,7 +32,7 @@ export function Photo({
   onLoad,
   className,
 }: Props): ReactNode {
-  const {status, uri, broken, onError} = useImage(image, size);
+  const {status, inReview, uri, broken, onError} = useImage(image, size);
   return (
     <View className={clsx('overflow-hidden', className)}>
       {uri ? (
@@ -53,7 +53,7 @@ export function Photo({
         </View>
       )}
       {(status !== 'approved' || showsApproval) && (
-        <CheckBadge status={status} variant={badge} />
+        <CheckBadge status={inReview ? 'inReview' : status} variant={badge} />
       )}
       {status !== 'rejected' && overlay?.(broken)}
     </View>

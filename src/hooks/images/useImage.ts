@@ -6,6 +6,7 @@ import {imageKeys, latestImageQuery} from './imageCache';
 
 interface LiveImage {
   status: ImageStatus;
+  inReview?: boolean;
   /** None while there is nothing to draw. */
   uri?: string;
   /** Whether loading from `uri` has failed. */
@@ -38,6 +39,7 @@ export function useImage(given: Image, size: ImageSize): LiveImage {
   const uri = image.status === 'rejected' ? undefined : (ownCopy ?? url);
   return {
     status: image.status,
+    inReview: image.inReview,
     uri,
     broken: failed && failure.uri === uri,
     onError: useCallback(

@@ -110,6 +110,7 @@ test('every server event reaches only the outsiders who may hear it', async ({
     id: event.id,
     photoIds: [photo.id, late.id],
   });
+  await untilHeard('image:flagged');
   await decide(world, late, 'approve');
   await decide(world, chatPhoto, 'take-down');
   await world.signUp('Friend', {inviteCode: owner.inviteCode});

@@ -281,6 +281,7 @@ export const hearers = {
   'membership:removed': [],
   'room:closed': [],
   'image:checked': [],
+  'image:flagged': [],
   'notification:new': [],
   'badge:earned': [],
   'visibility:changed': [],

@@ -10,7 +10,7 @@ import {
 } from '../../platform/database/pages';
 import type {Scan} from '../../platform/imageScanner';
 import {nicknameHolds, placeInNickname} from '../accounts/nicknames.queries';
-import type {Flag} from '../images/queries';
+import {FLAGGED, type Flag} from '../images/queries';
 import {
   AWAITS_RULING,
   REPORTED,
@@ -28,8 +28,6 @@ interface ImageUnderReview {
   uses: ImageUse[];
   createdAt: string;
 }
-
-export const FLAGGED = sql`image.status = 'pending' and image.flag is not null`;
 
 /** For `images image`. One in a chat stays private unless flagged or reported. */
 const APPROVED_FOR_REVIEW = sql`image.status = 'approved' and (

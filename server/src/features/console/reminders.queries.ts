@@ -1,8 +1,8 @@
 import type {Language} from '@hitoase/contract/languages';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
+import {FLAGGED} from '../images/queries';
 import {dueSoonSince} from './deadlines';
-import {FLAGGED} from './images.queries';
 import {ACTIVE_MODERATORS} from './queries';
 
 export const claimDueReports = (tx: Transaction): Promise<number> =>

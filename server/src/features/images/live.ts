@@ -13,6 +13,10 @@ export const imageSettled = defineTopic<ImageCheck & {uploaderId: string}>(
   'image-settled',
 );
 
+export const imageFlagged = defineTopic<{id: string; uploaderId: string}>(
+  'image-flagged',
+);
+
 /** Takes the team's id. */
 export const teamPhotoChanged = defineTopic('team-photo-changed');
 
@@ -57,6 +61,9 @@ export function relayImageChanges({
   }
 
   topics.on(teamPhotoChanged, ({id}) => tellTournaments(id));
+  topics.on(imageFlagged, ({id, uploaderId}) =>
+    sockets.emitToUsers([uploaderId], 'image:flagged', {id}),
+  );
   topics.on(imageSettled, async ({id, status, uploaderId}) => {
     sockets.emitToUsers([uploaderId], 'image:checked', {id, status});
     if (status === 'approved') {

@@ -22,6 +22,9 @@ interface NewImage {
   createdAt: Date;
 }
 
+/** For `images image`: it waits for a moderator. */
+export const FLAGGED = sql`image.status = 'pending' and image.flag is not null`;
+
 const UNSCANNED = sql`status = 'pending' and flag is null`;
 
 export const insertImage = (db: Queryable, image: NewImage): Promise<number> =>
@@ -36,7 +39,7 @@ export const selectImage = (
   id: string,
 ): Promise<Image | RejectedImage> =>
   db.one(sql`
-    select image.id, image.status,
+    select image.id, image.status, (${FLAGGED}) as in_review,
       shown->>'url' as url, shown->>'thumbnailUrl' as thumbnail_url
     from images image, (select ${imageFor(viewer, id)} as shown) signed
     where image.id = ${id} and (${opensImage(viewer.id)}
@@ -69,9 +72,9 @@ export const updateKeptUntil = (
 export const findUnscanned = (
   db: Queryable,
   id: string,
-): Promise<{sealedFileName: Buffer} | undefined> =>
+): Promise<Pick<NewImage, 'uploaderId' | 'sealedFileName'> | undefined> =>
   db.first(sql`
-    select sealed_file_name from images where id = ${id} and ${UNSCANNED}`);
+    select uploader_id, sealed_file_name from images where id = ${id} and ${UNSCANNED}`);
 
 /** 0 if a moderator, or another run of the scan, came first. */
 export const updateScan = (
@@ -88,25 +91,8 @@ export const updateStatus = (
   id: string,
   from: ImageStatus,
   to: ImageStatus,
-): Promise<{uploaderId: string} | undefined> =>
+): Promise<{uploaderId: string; createdAt: string} | undefined> =>
   tx.first(sql`
     update images set status = ${to}
     where id = ${id} and status = ${from} and uploader_id is not null
-    returning uploader_id`);
-
-export const insertFingerprints = (
-  tx: Transaction,
-  fingerprints: string[],
-): Promise<number> =>
-  tx.run(sql`
-    insert into rejected_fingerprints select unnest(${fingerprints}::bit(64)[])
-    on conflict do nothing`);
-
-export const hasFingerprintNear = (
-  db: Queryable,
-  fingerprint: string,
-  bits: number,
-): Promise<boolean> =>
-  db.exists(sql`
-    select from rejected_fingerprints
-    where bit_count(fingerprint # ${fingerprint}::bit(64)) <= ${bits}`);
+    returning uploader_id, created_at`);

@@ -10,12 +10,13 @@ import {
 import {defineJob, type Lane} from '../../platform/jobs';
 import {sealedColumn} from '../../platform/vault';
 import {readCopy} from './files';
-import {resemblesRejected} from './nearCopies';
+import {imageFlagged} from './live';
+import {resemblesRejected, wasApproved} from './nearCopies';
 import {findUnscanned, updateScan, type Flag} from './queries';
 import {settleImage} from './verdicts';
 
 type Outcome =
-  {scan: Scan; decision: 'approve' | 'reject'} | {scan?: Scan; flag: Flag};
+  {scan?: Scan; decision: 'approve' | 'reject'} | {scan?: Scan; flag: Flag};
 
 const DEADLINE_MS = 20_000;
 const TRIES = 3;
@@ -63,6 +64,9 @@ async function examine(
   id: string,
   sealedFileName: Buffer,
 ): Promise<Outcome> {
+  if (await wasApproved(context, id)) {
+    return {decision: 'approve'};
+  }
   const {scanner, vault} = context;
   const fileName = fileNameColumn.open(vault, id, sealedFileName);
   const [scan, isNearCopy] = await Promise.all([
@@ -104,8 +108,10 @@ export async function scanImage(
       : await examine(context, id, image.sealedFileName).catch(retryOrFlag);
 
   await context.db.transaction(async tx => {
-    if ((await updateScan(tx, id, outcome)) && 'decision' in outcome) {
-      await settleImage(tx, id, outcome.decision);
+    if (await updateScan(tx, id, outcome)) {
+      await ('decision' in outcome
+        ? settleImage(tx, id, outcome.decision)
+        : imageFlagged.announce(tx, {id, uploaderId: image.uploaderId}));
     }
   });
 }

@@ -1,33 +1,36 @@
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 
-/** A place that shows an image. An avatar's id and name are its user's. */
+/** A place that shows an image. An avatar is named for its user, a chat for its team. */
 export interface ImageUse {
   type: 'event' | 'team' | 'conversation' | 'avatar';
   id: string;
   name: string | null;
+  /** A moderator has hidden the place itself. */
+  hidden: boolean;
 }
 
 // A place that is missing here loses its images to the sweep. One without
 // the `release_image` trigger keeps them for ever.
 const USES = sql`(
-  select p.image_id, 'event' as type, e.id, e.title as name
+  select p.image_id, 'event' as type, e.id, e.title as name, e.hidden
   from event_photos p join events e on e.id = p.event_id
   union all
-  select photo_id, 'team', id, name from teams where owner_id is not null
+  select photo_id, 'team', id, name, false from teams where owner_id is not null
   union all
-  select next_photo_id, 'team', id, name from teams
+  select next_photo_id, 'team', id, name, false from teams
   union all
-  select image_id, 'conversation', conversation_id, null from messages
-  where image_id is not null
+  select image_id, 'conversation', conversation_id,
+    (select t.name from conversations c join teams t on t.id = c.team_id
+      where c.id = conversation_id), hidden
+  from messages where image_id is not null
   union all
-  select avatar_id, 'avatar', id, nickname from users where avatar_id is not null
+  select avatar_id, 'avatar', id, nickname, false from users where avatar_id is not null
   union all
-  select next_avatar_id, 'avatar', id, nickname from users)`;
+  select next_avatar_id, 'avatar', id, nickname, false from users)`;
 
 /** For `images image`: it is a report's evidence. */
-export const REPORTED = sql`exists (select from reports r
-  where r.author_id = image.uploader_id and image.id = any(r.image_ids))`;
+export const REPORTED = sql`exists (select from reports where image_ids @> array[image.id])`;
 
 /** For `images image`. Such an image outlasts its uploader's account. */
 export const AWAITS_RULING = sql`image.id in (
@@ -35,7 +38,7 @@ export const AWAITS_RULING = sql`image.id in (
 
 /** A query for the first few `ImageUse`s of an image. */
 export const usesOf = (imageId: Sql | string): Sql => sql`
-  select place.type, place.id, place.name from ${USES} place
+  select place.type, place.id, place.name, place.hidden from ${USES} place
   where place.image_id = ${imageId} limit 100`;
 
 export const selectUses = (db: Queryable, id: string): Promise<ImageUse[]> =>

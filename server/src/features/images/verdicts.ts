@@ -7,7 +7,7 @@ import {notify} from '../notifications/service';
 import {refreshHolders} from '../visibility/changes';
 import {deleteFilesJob} from './files';
 import {imageSettled} from './live';
-import {rememberRejected} from './nearCopies';
+import {rememberApproved, rememberRejected} from './nearCopies';
 import {updateStatus} from './queries';
 import {promoteIfApproved, selectUses, type ImageUse} from './uses.queries';
 
@@ -26,6 +26,18 @@ export const imageSettledJob = defineJob<{id: string}>('image-settled');
 const subjectOf = ([use]: ImageUse[]): NoticeSubject =>
   use && use.type !== 'avatar' ? {[`${use.type}Id`]: use.id} : {};
 
+/** Picks the words that say where a photo was. */
+const placeOf = ([use]: ImageUse[]): {
+  context: string;
+  name?: string | null;
+} => ({
+  context:
+    use?.type === 'conversation' && use.name
+      ? 'team-chat'
+      : (use?.type ?? 'unposted'),
+  name: use?.name,
+});
+
 /** The one way that a status changes. False if another decision came first. */
 export async function settleImage(
   tx: Transaction,
@@ -37,12 +49,14 @@ export async function settleImage(
   if (!image) {
     return false;
   }
+  const {uploaderId, createdAt} = image;
   if (to === 'rejected') {
     const uses = await selectUses(tx, id);
     await deleteFilesJob.enqueue(tx, {ids: [id]});
-    await notify(tx, [image.uploaderId], {
+    await notify(tx, [uploaderId], {
       kind: 'image-rejected',
       subject: subjectOf(uses),
+      words: {...placeOf(uses), createdAt},
     });
     if (from === 'approved' && uses.some(({type}) => type !== 'conversation')) {
       await refreshHolders(tx, id);
@@ -50,12 +64,12 @@ export async function settleImage(
   } else {
     await promoteIfApproved(tx, id);
   }
-  await imageSettled.announce(tx, {id, status: to, ...image});
+  await imageSettled.announce(tx, {id, status: to, uploaderId});
   await imageSettledJob.enqueue(tx, {id});
   return true;
 }
 
-/** A moderator's removal also flags later copies of the picture. */
+/** A moderator's decision also counts for later copies of the picture. */
 export async function settleAsModerator(
   context: Context,
   tx: Transaction,
@@ -63,8 +77,10 @@ export async function settleAsModerator(
   decision: Decision,
 ): Promise<boolean> {
   const settled = await settleImage(tx, id, decision);
-  if (settled && decision !== 'approve') {
-    await rememberRejected(context, tx, id);
+  if (settled) {
+    const remember =
+      decision === 'approve' ? rememberApproved : rememberRejected;
+    await remember(context, tx, id);
   }
   return settled;
 }

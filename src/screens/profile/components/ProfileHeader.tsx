@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
+import {CheckNote} from '../../../components/images/CheckNote';
 import {Typography} from '../../../components/Typography';
 import {AvatarPicker} from './AvatarPicker';
 
@@ -22,11 +23,7 @@ export function ProfileHeader({me}: {me: User}): ReactNode {
           {t(`regions.${me.region}`)} ·{' '}
           {t('profile.streak', {days: me.loginStreak})}
         </Typography>
-        {me.avatar?.status === 'pending' && (
-          <Typography variant="tag" tone="warning">
-            {t('photos.checking')}
-          </Typography>
-        )}
+        {me.avatar?.status === 'pending' && <CheckNote image={me.avatar} />}
       </View>
       <IconButton
         icon={Edit2}

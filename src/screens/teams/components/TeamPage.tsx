@@ -1,5 +1,4 @@
 import type {Team} from '@hitoase/contract/teams';
-import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,7 +6,9 @@ import {View} from 'react-native';
 import {FieldCover} from '../../../components/art/FieldCover';
 import {sportGlyphs} from '../../../components/art/sportGlyphs';
 import {Avatar} from '../../../components/Avatar';
+import {CheckNote} from '../../../components/images/CheckNote';
 import {PhotoViewer} from '../../../components/images/PhotoViewer';
+import {ReportTeamButton} from '../../../components/safety/ReportTeamButton';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {Bone, Skeleton} from '../../../components/states/Skeleton';
 import {Tag} from '../../../components/Tag';
@@ -58,6 +59,7 @@ export function TeamPage({team, onRefresh, children}: Props): ReactNode {
       <View className="overflow-hidden rounded-3xl bg-card">
         <View className="h-32">
           <FieldCover sport={sport} />
+          <ReportTeamButton team={team} />
         </View>
         <View className="-mt-12 items-center gap-2 px-4 pb-5">
           <View className="rounded-full bg-card p-1">
@@ -72,10 +74,10 @@ export function TeamPage({team, onRefresh, children}: Props): ReactNode {
           <View className="flex-row flex-wrap justify-center gap-2">
             <Tag icon={sportGlyphs[sport]} label={t(`sports.${sport}`)} />
             <Tag icon={People} label={t('teams.members', {count})} />
-            {team.photo?.status === 'pending' && (
-              <Tag tone="warning" icon={Clock} label={t('photos.checking')} />
-            )}
           </View>
+          {team.photo?.status === 'pending' && (
+            <CheckNote image={team.photo} className="text-center" />
+          )}
         </View>
       </View>
       {children}

@@ -1,0 +1,50 @@
+import sql from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+
+/** A picture that was removed twice stays known, even if one copy is restored. */
+export const insertFingerprints = (
+  tx: Transaction,
+  fingerprints: string[],
+  imageId: string,
+): Promise<number> =>
+  tx.run(sql`
+    insert into rejected_fingerprints (fingerprint, hidden_image_id)
+    select distinct unnest(${fingerprints}::bit(64)[]),
+      (select id from images where id = ${imageId} and status <> 'rejected')
+    on conflict (fingerprint) do update set hidden_image_id = null`);
+
+export const deleteFingerprints = (
+  tx: Transaction,
+  restoredImageIds: string[],
+): Promise<number> =>
+  tx.run(sql`
+    delete from rejected_fingerprints where hidden_image_id = any(${restoredImageIds})`);
+
+export const hasFingerprintNear = (
+  db: Queryable,
+  fingerprint: string,
+  bits: number,
+): Promise<boolean> =>
+  db.exists(sql`
+    select from rejected_fingerprints
+    where bit_count(fingerprint # ${fingerprint}::bit(64)) <= ${bits}`);
+
+export const insertApprovedFile = (
+  tx: Transaction,
+  digest: Buffer,
+): Promise<number> =>
+  tx.run(
+    sql`insert into approved_files values (${digest}) on conflict do nothing`,
+  );
+
+export const deleteApprovedFile = (
+  tx: Transaction,
+  digest: Buffer,
+): Promise<number> =>
+  tx.run(sql`delete from approved_files where digest = ${digest}`);
+
+export const hasApprovedFile = (
+  db: Queryable,
+  digest: Buffer,
+): Promise<boolean> =>
+  db.exists(sql`select from approved_files where digest = ${digest}`);
