@@ -3,6 +3,7 @@ import {IMAGE_MEGABYTES_MAX} from '@hitoase/contract/images';
 import type {Request, Response} from 'express';
 import multer, {MulterError} from 'multer';
 import pLimit from 'p-limit';
+import {limitPerKey} from '../../platform/limitPerKey';
 import {Refusal} from '../../platform/refusal';
 
 export interface Upload {
@@ -13,6 +14,8 @@ export interface Upload {
 const MEGABYTE = 2 ** 20;
 /** The app compresses photos to well under this. */
 const SMALL_BYTES = 2 * MEGABYTE;
+/** A sender that is silent for this long loses its place. */
+const SILENCE_MS = 30_000;
 
 // In memory: the original never reaches the disk.
 const parseForm = promisify(
@@ -26,9 +29,12 @@ const parseForm = promisify(
   }).single('file'),
 );
 
-// Large uploads wait unread, so a burst of them can't fill the memory. Small
-// ones never wait, so a slow sender can't hold up the app's users.
-const largeUploads = pLimit(4);
+// Past these numbers an upload waits unread, so a burst can't fill the memory.
+// One account gets only a few of the places, so others don't wait behind it.
+const places = {
+  small: {ofAccount: limitPerKey(3), ofServer: pLimit(48)},
+  large: {ofAccount: limitPerKey(1), ofServer: pLimit(4)},
+};
 
 function nameFault(error: unknown): never {
   throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
@@ -40,12 +46,15 @@ function nameFault(error: unknown): never {
 export function withUpload<Result>(
   request: Request,
   response: Response,
+  userId: string,
   keep: (upload: Upload) => Promise<Result>,
 ): Promise<Result> {
   async function receive(): Promise<Result> {
     // The sender may have given up while it waited.
     if (!request.destroyed) {
+      request.setTimeout(SILENCE_MS);
       await parseForm(request, response).catch(nameFault);
+      request.setTimeout(0);
     }
     if (!request.file?.size) {
       throw new Refusal('image-missing');
@@ -54,7 +63,7 @@ export function withUpload<Result>(
     return keep({bytes, fileName});
   }
 
-  return Number(request.headers['content-length']) <= SMALL_BYTES
-    ? receive()
-    : largeUploads(receive);
+  const isSmall = Number(request.headers['content-length']) <= SMALL_BYTES;
+  const {ofAccount, ofServer} = places[isSmall ? 'small' : 'large'];
+  return ofAccount(userId, () => ofServer(receive));
 }

@@ -17,7 +17,7 @@ export function mountImages(platform: Platform): void {
   api.router.post(UPLOAD_PATH, async (request, response) => {
     const viewer = await api.identify(request);
     await context.limiter.spend(UPLOAD_LIMIT, viewer.id);
-    const image = await withUpload(request, response, upload =>
+    const image = await withUpload(request, response, viewer.id, upload =>
       storeUpload(context, viewer, upload),
     );
     response.status(201).json(image);

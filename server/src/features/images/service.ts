@@ -4,6 +4,7 @@ import {addHours} from 'date-fns/addHours';
 import {addMinutes} from 'date-fns/addMinutes';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
+import {limitPerKey} from '../../platform/limitPerKey';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
 import {encodeFull, encodeThumbnail} from './encoding';
@@ -12,6 +13,9 @@ import type {Upload} from './multipart';
 import {insertImage, selectImage, updateKeptUntil} from './queries';
 import {fileNameColumn, scanJob} from './scanning';
 import {deleteUnused} from './uses.queries';
+
+// An account never takes every encoder, however many pictures it sends.
+const oneEncodingEach = limitPerKey(1);
 
 async function recordUpload(
   {db, vault, clock}: Context,
@@ -34,7 +38,7 @@ export async function storeUpload(
   viewer: Viewer,
   {bytes, fileName}: Upload,
 ): Promise<ImageCheck> {
-  const full = await encodeFull(bytes);
+  const full = await oneEncodingEach(viewer.id, () => encodeFull(bytes));
   const [thumbnail, image] = await Promise.all([
     encodeThumbnail(full),
     // The row comes first, so that the sweep finds the files of a crashed upload.
