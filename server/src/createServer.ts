@@ -30,6 +30,7 @@ import {mountAbout} from './features/about/router';
 import {mountBadges} from './features/badges/router';
 import {mountReports} from './features/reports/router';
 import {mountBlocking} from './workflows/blocking';
+import {checkKeys} from './workflows/keyCheck';
 import {mountLeaving} from './workflows/leaving';
 import {mountModeration} from './workflows/moderation';
 import {mountTeamWorkflows} from './workflows/teams';
@@ -85,7 +86,7 @@ export async function createServer({
   const context: Context = {
     ...parts,
     db: createDatabase(pool, parts.clock),
-    vault: createVault(keys),
+    vault: createVault(keys, parts.log),
   };
   const auth = createAuthenticator(context);
   const api = createApi(context, auth);
@@ -98,6 +99,7 @@ export async function createServer({
   }
 
   await migrate(pool, context.log);
+  await checkKeys(context, keys);
   await topics.start();
   await jobs.start();
 

@@ -19,9 +19,13 @@ async function main(): Promise<void> {
   }
   const [change, address] = data;
   const {DATABASE_URL, ENCRYPTION_KEYS, INDEX_KEY} = readSettings(process.env);
-  const pool = createPool(DATABASE_URL, pino());
+  const log = pino();
+  const pool = createPool(DATABASE_URL, log);
   const db = createDatabase(pool, systemClock);
-  const vault = createVault({encryption: ENCRYPTION_KEYS, index: INDEX_KEY});
+  const vault = createVault(
+    {encryption: ENCRYPTION_KEYS, index: INDEX_KEY},
+    log,
+  );
   await changeRole({db, vault}, address, change).finally(() => pool.end());
   console.log(`${address} is ${change === 'grant' ? 'a' : 'not a'} moderator.`);
 }

@@ -4,6 +4,7 @@ import {
   createHmac,
   randomBytes,
 } from 'node:crypto';
+import type {Logger} from 'pino';
 
 export interface Keys {
   /** 32-byte keys by id (1-255). The highest id writes; all of them read. */
@@ -16,6 +17,8 @@ export interface Vault {
   /** `owner` names the row and column; the result opens nowhere else. */
   seal(plain: string | Buffer, owner: string): Buffer;
   open(sealed: Buffer, owner: string): Buffer;
+  /** Logs what can't be read and gives null, so that it spoils nothing else. */
+  tryOpen(sealed: Buffer, owner: string): Buffer | null;
   /** Finds or checks a value without storing it. */
   digest(purpose: string, value: string): Buffer;
 }
@@ -23,6 +26,7 @@ export interface Vault {
 interface SealedColumn {
   seal: (vault: Vault, rowId: string, text: string) => Buffer;
   open: (vault: Vault, rowId: string, sealed: Buffer) => string;
+  tryOpen: (vault: Vault, rowId: string, sealed: Buffer) => string | null;
 }
 
 /** A column of encrypted text. What is stored opens only under this name. */
@@ -30,6 +34,8 @@ export const sealedColumn = (name: string): SealedColumn => ({
   seal: (vault, rowId, text) => vault.seal(text, `${name}:${rowId}`),
   open: (vault, rowId, sealed) =>
     vault.open(sealed, `${name}:${rowId}`).toString(),
+  tryOpen: (vault, rowId, sealed) =>
+    vault.tryOpen(sealed, `${name}:${rowId}`)?.toString() ?? null,
 });
 
 // A sealed value is: key id (1 byte), IV, ciphertext, tag.
@@ -37,7 +43,7 @@ const CIPHER = 'aes-256-gcm';
 const IV_LENGTH = 12;
 const authTagLength = 16;
 
-export function createVault(keys: Keys): Vault {
+export function createVault(keys: Keys, log: Logger): Vault {
   const newestId = Math.max(...keys.encryption.keys());
 
   function keyWithId(id: number): Buffer {
@@ -72,6 +78,14 @@ export function createVault(keys: Keys): Vault {
         decipher.update(sealed.subarray(1 + IV_LENGTH, -authTagLength)),
         decipher.final(),
       ]);
+    },
+    tryOpen(sealed, owner) {
+      try {
+        return this.open(sealed, owner);
+      } catch {
+        log.error({record: owner}, 'unreadable record');
+        return null;
+      }
     },
     digest: (purpose, value) =>
       createHmac('sha256', keys.index).update(`${purpose}:${value}`).digest(),

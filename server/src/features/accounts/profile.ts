@@ -5,7 +5,7 @@ import type {Viewer} from '../../platform/viewer';
 import {attachImages} from '../images/service';
 import {promoteIfApproved} from '../images/uses.queries';
 import * as queries from './queries';
-import {openEmail, openGender, sealGender} from './sealedFields';
+import {openGender, sealGender, tryOpenEmail} from './sealedFields';
 
 export async function readUser(
   {db, vault}: Context,
@@ -17,7 +17,7 @@ export async function readUser(
   );
   return {
     ...user,
-    email: openEmail(vault, user.id, sealedEmail),
+    email: tryOpenEmail(vault, user.id, sealedEmail) ?? '',
     gender: openGender(vault, user.id, sealedGender),
   };
 }

@@ -7,7 +7,11 @@ const GENDER_LENGTH = 8;
 export const indexEmail = (vault: Vault, email: string): Buffer =>
   vault.digest('email', email);
 
-export const {seal: sealEmail, open: openEmail} = sealedColumn('users.email');
+export const {
+  seal: sealEmail,
+  open: openEmail,
+  tryOpen: tryOpenEmail,
+} = sealedColumn('users.email');
 
 const genderColumn = sealedColumn('users.gender');
 
@@ -24,4 +28,4 @@ export const openGender = (
   sealed: Buffer | null,
 ): Gender | null =>
   sealed && // Only `sealGender` writes this column.
-  (genderColumn.open(vault, id, sealed).trim() as Gender);
+  ((genderColumn.tryOpen(vault, id, sealed)?.trim() ?? null) as Gender | null);

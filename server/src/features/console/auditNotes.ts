@@ -24,5 +24,5 @@ export const withNotes = (
   entries.map(entry => ({
     ...entry,
     note:
-      entry.sealedNote && noteColumn.open(vault, entry.id, entry.sealedNote),
+      entry.sealedNote && noteColumn.tryOpen(vault, entry.id, entry.sealedNote),
   }));

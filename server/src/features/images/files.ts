@@ -6,6 +6,7 @@ import {keysOf} from '@hitoase/contract/keysOf';
 import {z} from 'zod';
 import type {Context} from '../../platform/context';
 import {defineJob} from '../../platform/jobs';
+import {Refusal} from '../../platform/refusal';
 
 const sizes = keysOf(imageSides);
 
@@ -29,19 +30,28 @@ export async function writeCopy(
   bytes: Buffer,
 ): Promise<void> {
   const sealed = context.vault.seal(bytes, ownerOf(id, size));
-  await mkdir(folderOf(context, id), {recursive: true});
-  await writeFile(fileOf(context, id, size), sealed, {flush: true});
+  try {
+    await mkdir(folderOf(context, id), {recursive: true});
+    await writeFile(fileOf(context, id, size), sealed, {flush: true});
+  } catch (cause) {
+    throw new Refusal('storage-unavailable', {cause});
+  }
 }
 
-export const readCopy = async (
+/** A missing or damaged file is logged, and is a 404. */
+export async function readCopy(
   context: Context,
   id: string,
   size: ImageSize,
-): Promise<Buffer> =>
-  context.vault.open(
-    await readFile(fileOf(context, id, size)),
-    ownerOf(id, size),
-  );
+): Promise<Buffer> {
+  try {
+    const sealed = await readFile(fileOf(context, id, size));
+    return context.vault.open(sealed, ownerOf(id, size));
+  } catch (err) {
+    context.log.error({err, record: ownerOf(id, size)}, 'unreadable record');
+    throw new Refusal('not-found');
+  }
+}
 
 export async function deleteFiles(
   context: Context,

@@ -36,7 +36,10 @@ export async function pushToUsers(
   await Promise.all(
     devices.map(
       async ({userId, sessionId, sealedToken, platform, mutedKinds}) => {
-        const token = tokenColumn.open(vault, sessionId, sealedToken);
+        const token = tokenColumn.tryOpen(vault, sessionId, sealedToken);
+        if (!token) {
+          return;
+        }
         try {
           for (const notice of noticesOf.get(userId) ?? []) {
             if (!mutedKinds.includes(notice.kind)) {

@@ -13,9 +13,9 @@ import helmet from 'helmet';
 import {pinoHttp} from 'pino-http';
 import type {Context} from '../context';
 import type {Limit} from '../limiter';
-import {ping} from '../queries';
 import {explain, Refusal} from '../refusal';
 import {languageOf} from './api';
+import {createHealthCheck} from './health';
 import {pageAssets, sendPage} from './pages';
 
 // Loose, because a whole venue shares one address.
@@ -86,10 +86,8 @@ interface Timed {
   responseTime: number;
 }
 
-export function createApp(
-  {db, limiter, log}: Context,
-  routes: Router,
-): Express {
+export function createApp(context: Context, routes: Router): Express {
+  const {limiter, log} = context;
   return express()
     .disable('etag')
     .use(
@@ -111,10 +109,7 @@ export function createApp(
       await limiter.spend(ADDRESS_LIMIT, String(request.ip));
       next();
     })
-    .get('/health', async (_, response) => {
-      await ping(db);
-      response.json({status: 'ok'});
-    })
+    .get('/health', createHealthCheck(context))
     .use('/assets', pageAssets)
     .use(routes)
     .use(() => {
