@@ -17,8 +17,11 @@ export const newDatabaseUrl = () =>
   siblingUrl(`hitoase_test_${randomUUID().slice(0, 8)}`);
 
 /** A server on a database of its own, and the means to act as its users. */
-export async function startWorld({template, ...options}) {
-  const databaseUrl = newDatabaseUrl();
+export async function startWorld({
+  template,
+  databaseUrl = newDatabaseUrl(),
+  ...options
+}) {
   await ensureDatabase(databaseUrl, template);
   const server = await startDevServer({
     databaseUrl,
