@@ -12,6 +12,8 @@ export const genders = ['male', 'female', 'other'] as const;
 export type Gender = (typeof genders)[number];
 
 export interface User extends Person {
+  /** What `avatar` goes back to if a new one that awaits its check is withdrawn. */
+  currentAvatar: Person['avatar'];
   email: string;
   gender: Gender | null;
   language: Language;

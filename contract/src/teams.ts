@@ -27,6 +27,8 @@ export interface Member extends Person {
 export interface TeamDetail extends Team {
   /** The owner first, then in order of joining. */
   members: Member[];
+  /** What `photo` goes back to if a new one that awaits its check is withdrawn. */
+  currentPhoto: Image | null;
 }
 
 /** What an invite or a link shows of a team before joining. */
@@ -147,6 +149,7 @@ export const teamRefusals = {
   'owner-only': 403,
   'owner-cannot-leave': 409,
   'team-full': 409,
+  'team-sport-fixed': 409,
   'too-many-teams': 409,
   'too-many-invites': 409,
   'already-member': 409,

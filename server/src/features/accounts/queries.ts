@@ -11,7 +11,12 @@ interface UserRow extends Omit<User, 'email' | 'gender'> {
 
 interface NewUser extends Omit<
   UserRow,
-  'avatar' | 'loginStreak' | 'lastLoginDate' | 'status' | 'createdAt'
+  | 'avatar'
+  | 'currentAvatar'
+  | 'loginStreak'
+  | 'lastLoginDate'
+  | 'status'
+  | 'createdAt'
 > {
   emailIndex: Buffer;
   passwordHash: string;
@@ -42,7 +47,8 @@ export const selectUser = (db: Queryable, viewer: Viewer): Promise<UserRow> =>
     select id, nickname, region, sealed_email, sealed_gender, language,
       invite_code, invited_by, login_streak, last_login_date, status, created_at,
       coalesce(${imageFor(viewer, sql`next_avatar_id`)},
-        ${imageFor(viewer, sql`avatar_id`)}) as avatar
+        ${imageFor(viewer, sql`avatar_id`)}) as avatar,
+      ${imageFor(viewer, sql`avatar_id`)} as current_avatar
     from users where id = ${viewer.id}`);
 
 export const findAccount = (

@@ -6,7 +6,7 @@ import {
 } from '@hitoase/contract/events';
 import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
-import {createOnce} from '../../platform/createOnce';
+import {createOrEdit} from '../../platform/createOrEdit';
 import {idsOf} from '../../platform/database/among';
 import type {Transaction} from '../../platform/database/database';
 import {defineTopic} from '../../platform/realtime/topics';
@@ -91,15 +91,26 @@ export async function publishEvent(
   return id;
 }
 
+/** What an edit must be told of the fields that a new event may leave out. */
+const BLANKS = {levelNote: null, ageNote: null, hostTeamId: null, photoIds: []};
+
 export async function createEvent(
   context: Context,
   viewer: Viewer,
   event: Input<typeof eventRoutes.create>,
 ): Promise<EventDetail> {
-  const id = await createOnce(context, viewer.id, event, (tx, newId) =>
-    publishEvent(tx, viewer.id, {...event, id: newId}),
-  );
-  return readEvent(context, viewer, id);
+  const eventId = await createOrEdit(context, {
+    kind: 'event',
+    userId: viewer.id,
+    form: event,
+    create: (tx, id) => publishEvent(tx, viewer.id, {...event, id}),
+    async edit(id) {
+      await editEvent(context, viewer, {...BLANKS, ...event, id});
+      // A mended sport or place matches other favourites.
+      await context.db.transaction(tx => alertFavourites(tx, id));
+    },
+  });
+  return readEvent(context, viewer, eventId);
 }
 
 export const editEvent = (

@@ -23,6 +23,12 @@ export const selectFavourites = (
   db.all(sql`
     select ${columns} from favourites where user_id = ${userId} order by turn`);
 
+export const selectFavourite = (
+  db: Queryable,
+  id: string,
+): Promise<Favourite> =>
+  db.one(sql`select ${columns} from favourites where id = ${id}`);
+
 /** The user's favourites, which no other save can change until the commit. */
 export async function lockFavourites(
   tx: Transaction,

@@ -6,11 +6,16 @@ import {
 } from '@hitoase/contract/favourites';
 import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
-import {createOnce} from '../../platform/createOnce';
-import {idsOf} from '../../platform/database/among';
+import {createOrEdit} from '../../platform/createOrEdit';
+import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
 import {grantBadges} from '../badges/service';
-import {insertFavourite, lockFavourites, updateFavourite} from './queries';
+import {
+  insertFavourite,
+  lockFavourites,
+  selectFavourite,
+  updateFavourite,
+} from './queries';
 
 function assertUnlike(others: Favourite[], wanted: FavouriteFields): void {
   const isSame = ({region, sport, gender}: Favourite): boolean =>
@@ -22,6 +27,19 @@ function assertUnlike(others: Favourite[], wanted: FavouriteFields): void {
   }
 }
 
+async function addFavourite(
+  tx: Transaction,
+  favourite: Favourite,
+): Promise<void> {
+  const saved = await lockFavourites(tx, favourite.userId);
+  if (saved.length >= FAVOURITES_MAX) {
+    throw new Refusal('favourite-limit', {words: {limit: FAVOURITES_MAX}});
+  }
+  assertUnlike(saved, favourite);
+  await grantBadges(tx, [favourite.userId], 'favourite-saved');
+  await insertFavourite(tx, favourite);
+}
+
 export async function createFavourite(
   context: Context,
   userId: string,
@@ -29,19 +47,14 @@ export async function createFavourite(
 ): Promise<Favourite> {
   const {region, sport, gender, notify = true} = form;
   const fields = {userId, region, sport, gender, notify};
-  const id = await createOnce(context, userId, form, async (tx, newId) => {
-    const saved = await lockFavourites(tx, userId);
-    if (idsOf(saved).includes(newId)) {
-      return;
-    }
-    if (saved.length >= FAVOURITES_MAX) {
-      throw new Refusal('favourite-limit', {words: {limit: FAVOURITES_MAX}});
-    }
-    assertUnlike(saved, fields);
-    await grantBadges(tx, [userId], 'favourite-saved');
-    await insertFavourite(tx, {id: newId, ...fields});
+  const favouriteId = await createOrEdit(context, {
+    kind: 'favourite',
+    userId,
+    form,
+    create: (tx, id) => addFavourite(tx, {id, ...fields}),
+    edit: id => changeFavourite(context, userId, {id, ...fields}),
   });
-  return {id, ...fields};
+  return selectFavourite(context.db, favouriteId);
 }
 
 export const changeFavourite = (

@@ -51,6 +51,17 @@ export const updateName = (
 ): Promise<number> =>
   tx.run(sql`update teams set name = ${name} where id = ${id}`);
 
+/** Touches no row if a tournament entry relies on another sport. */
+export const updateSportUnlessEntered = (
+  tx: Transaction,
+  id: string,
+  sport: Team['sport'],
+): Promise<number> =>
+  tx.run(sql`
+    update teams set sport = ${sport}
+    where id = ${id} and (sport = ${sport}
+      or not exists (select from team_entries where team_id = ${id}))`);
+
 export const updatePhoto = (
   tx: Transaction,
   id: string,
@@ -98,7 +109,8 @@ export const selectTeam = (
       from memberships join users person on person.id = user_id
       where team_id = t.id and ${seesUser(viewer.id, sql`person.id`)}
       order by person.id <> t.owner_id, joined_at, person.id
-    ) member) as members
+    ) member) as members,
+      ${imageFor(viewer, sql`t.photo_id`)} as current_photo
     from teams t where t.id = ${id} and ${hasMember(viewer.id)}`);
 
 export const selectTeams = (db: Queryable, viewer: Viewer): Promise<Team[]> =>

@@ -12,7 +12,6 @@ import {
 import * as members from './members';
 import {selectMemberIds} from './members.queries';
 import {selectTeam, selectTeams} from './queries';
-import {createTeam} from './service';
 
 function mountInvites({context, api, jobs}: Platform): void {
   const {db, clock} = context;
@@ -54,13 +53,10 @@ function mountInvites({context, api, jobs}: Platform): void {
   jobs.everyMinute(() => deleteExpiredLinks(db, clock.now()));
 }
 
-/** Editing and deleting also touch tournaments, so they are workflows. */
+/** Saving and deleting also touch tournaments, so they are workflows. */
 export function mountTeams(platform: Platform): void {
   const {context, api, sockets, topics} = platform;
 
-  api.serve(teamRoutes.create, ({viewer, input}) =>
-    createTeam(context, viewer, input),
-  );
   api.serve(teamRoutes.mine, async ({viewer}) =>
     onlyPage(await selectTeams(context.db, viewer)),
   );

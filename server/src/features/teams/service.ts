@@ -1,10 +1,7 @@
-import type {Input} from '@hitoase/contract/route';
-import type {TeamDetail, TeamFields, teamRoutes} from '@hitoase/contract/teams';
-import type {Context} from '../../platform/context';
-import {createOnce} from '../../platform/createOnce';
+import type {TeamFields} from '@hitoase/contract/teams';
 import {idsOf} from '../../platform/database/among';
 import type {Transaction} from '../../platform/database/database';
-import type {Viewer} from '../../platform/viewer';
+import {Refusal} from '../../platform/refusal';
 import {deleteTeamChats, insertTeamChat} from '../chat/members.queries';
 import {attachImages} from '../images/service';
 import {promoteIfApproved} from '../images/uses.queries';
@@ -15,29 +12,32 @@ import {selectMemberIds} from './members.queries';
 import * as queries from './queries';
 
 export async function createTeam(
-  context: Context,
-  viewer: Viewer,
-  team: Input<typeof teamRoutes.create>,
-): Promise<TeamDetail> {
-  const id = await createOnce(context, viewer.id, team, async (tx, newId) => {
-    await attachImages(tx, viewer.id, team.photoId ? [team.photoId] : []);
-    await queries.insertTeam(tx, newId, viewer.id, team);
-    await insertTeamChat(tx, newId);
-    await addMember(tx, newId, viewer.id, 'team-created');
-  });
-  return queries.selectTeam(context.db, viewer, id);
+  tx: Transaction,
+  id: string,
+  ownerId: string,
+  team: TeamFields,
+): Promise<void> {
+  await attachImages(tx, ownerId, team.photoId ? [team.photoId] : []);
+  await queries.insertTeam(tx, id, ownerId, team);
+  await insertTeamChat(tx, id);
+  await addMember(tx, id, ownerId, 'team-created');
 }
 
 export async function editTeam(
   tx: Transaction,
   {id, ...team}: queries.LockedTeam,
-  {name, photoId}: Partial<TeamFields>,
+  {name, sport, photoId}: Partial<TeamFields>,
 ): Promise<void> {
   if (name) {
     await queries.updateName(tx, id, name);
   }
-  if (photoId === null || (photoId && photoId !== team.photoId)) {
-    await attachImages(tx, team.ownerId, photoId ? [photoId] : []);
+  if (sport && !(await queries.updateSportUnlessEntered(tx, id, sport))) {
+    throw new Refusal('team-sport-fixed', {field: 'sport'});
+  }
+  if (photoId !== undefined) {
+    // The present photo may be an earlier owner's.
+    const isNew = photoId && photoId !== team.photoId;
+    await attachImages(tx, team.ownerId, isNew ? [photoId] : []);
     await queries.updatePhoto(tx, id, photoId);
     await promoteIfApproved(tx, photoId);
   }

@@ -1,0 +1,45 @@
+import {randomUUID} from 'node:crypto';
+import type {Context} from './context';
+import {upsertCreation} from './creations.queries';
+import type {Transaction} from './database/database';
+
+interface Request {
+  kind: 'event' | 'tournament' | 'team' | 'favourite';
+  userId: string;
+  form: {clientId?: string};
+  create: (tx: Transaction, id: string) => Promise<unknown>;
+  /** Makes the existing record match the whole form. */
+  edit: (id: string) => Promise<unknown>;
+}
+
+/**
+ * Makes one record for each `clientId`, and gives its id. After a lost answer,
+ * the same form changes nothing, and a mended form edits the record.
+ */
+export async function createOrEdit(
+  {db, vault}: Context,
+  {kind, userId, form: {clientId, ...fields}, create, edit}: Request,
+): Promise<string> {
+  const newId = randomUUID();
+  if (!clientId) {
+    await db.transaction(tx => create(tx, newId));
+    return newId;
+  }
+  const {recordId, changed} = await db.transaction(async tx => {
+    const first = await upsertCreation(tx, {
+      userId,
+      kind,
+      clientId,
+      recordId: newId,
+      formDigest: vault.digest('created-form', JSON.stringify(fields)),
+    });
+    if (first.recordId === newId) {
+      await create(tx, newId);
+    }
+    return first;
+  });
+  if (changed) {
+    await edit(recordId);
+  }
+  return recordId;
+}
