@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {translator} from '../../translations/translator';
-import {isTransient} from '../services/apiError';
+import {hasCode, isTransient} from '../services/apiError';
+import {queryClient} from '../services/queryClient';
 import {currentSession} from '../services/session';
 import {askToConfirm, type Question} from '../store/confirmation';
 import {popToast} from '../utils/toast';
@@ -56,6 +57,12 @@ export function useAction<Input, Result>(
   const {mutateAsync, isPending} = useMutation({
     mutationFn: (input: Input) => withRetryPrompt(() => send(input)),
     onSuccess,
+    onError(error) {
+      // With no answer, the write may have happened all the same.
+      if (hasCode(error, 'unavailable')) {
+        void queryClient.invalidateQueries();
+      }
+    },
   });
   const run: Action<Input, Result>['run'] = (input, onDone) => {
     mutateAsync(input).then(onDone, (error: Error) => {

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -7,8 +7,11 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
-import {ApiError} from '../services/apiError';
+import {ApiError, isTransient} from '../services/apiError';
+import {trackChanges} from '../utils/trackChanges';
+import {popToast} from '../utils/toast';
 
 export type SchemaForm<Typed extends FieldValues, Parsed> = UseFormReturn<
   Typed,
@@ -20,15 +23,20 @@ export type SchemaForm<Typed extends FieldValues, Parsed> = UseFormReturn<
   waitFor: (work: Promise<unknown>) => void;
 };
 
-/** A form checked by the contract's schema, with refusals shown at their fields. */
+/**
+ * A form checked by the contract's schema, with refusals shown at their fields.
+ * A form that edits sends `changes`, which undo nothing that another device saved.
+ */
 export function useSchemaForm<
   Typed extends FieldValues,
   Parsed extends FieldValues,
 >(
   schema: z.ZodType<Parsed, Typed>,
   defaultValues: DefaultValues<NoInfer<Typed>>,
-  save: (values: Parsed) => Promise<unknown>,
+  save: (values: Parsed, changes: Partial<Parsed>) => Promise<unknown>,
 ): SchemaForm<Typed, Parsed> {
+  const {t} = useTranslation();
+  const [changesOf] = useState(() => trackChanges<Parsed>(defaultValues));
   const unfinished = useRef<Array<Promise<unknown>>>([]);
   const form: UseFormReturn<Typed, unknown, Parsed> = useForm<
     Typed,
@@ -44,6 +52,12 @@ export function useSchemaForm<
     },
   });
 
+  const open = useRef(true);
+  useEffect(() => {
+    open.current = true;
+    return () => void (open.current = false);
+  }, []);
+
   function showRefusal(error: Error): void {
     const problems = Object.entries(
       error instanceof ApiError ? error.fields : {},
@@ -54,10 +68,17 @@ export function useSchemaForm<
     if (problems.length === 0) {
       form.setError('root', {message: error.message});
     }
+    // The user left during the save. The retry prompt reports the other failures.
+    if (!open.current && !isTransient(error)) {
+      const reason = problems[0]?.[1] ?? error.message;
+      popToast(t('form.notSaved', {reason}), 'error');
+    }
   }
 
   const {isSubmitting} = form.formState;
-  const submit = form.handleSubmit(values => save(values).catch(showRefusal));
+  const submit = form.handleSubmit(values =>
+    save(values, changesOf(values)).catch(showRefusal),
+  );
   return {
     ...form,
     waitFor: work => void unfinished.current.push(work),

@@ -4,6 +4,7 @@ import {useMemo, type ReactNode} from 'react';
 import {getDevice} from '../device/device';
 import {useColours} from '../hooks/useTheme';
 import {withdrawQuestion} from '../store/confirmation';
+import {navigationRef} from './navigationRef';
 import {rootStack} from './rootStack';
 
 const Navigation = createStaticNavigation(rootStack);
@@ -23,6 +24,7 @@ export function AppNavigation(): ReactNode {
   );
   return (
     <Navigation
+      ref={navigationRef}
       theme={theme}
       linking={linking}
       // A question is about its screen, which the server's news can close.

@@ -2,11 +2,13 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ConfirmSheet} from '../components/sheets/ConfirmSheet';
+import {TapShield} from '../components/TapShield';
 import {ForgotPasswordScreen} from '../screens/auth/ForgotPasswordScreen';
 import {NewPasswordScreen} from '../screens/auth/NewPasswordScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {SignUpScreen} from '../screens/auth/SignUpScreen';
 import {useMyId} from '../store/session';
+import {frontScreenOnly} from './frontScreenOnly';
 import {signedInScreens} from './signedInScreens';
 import {SignedInShell} from './SignedInShell';
 
@@ -16,12 +18,16 @@ const useSignedOut = (): boolean => !useMyId();
 export const rootStack = createNativeStackNavigator({
   screenOptions: {headerShown: false},
   // Sheets stand inside the navigator, so that their content can navigate.
-  layout: ({children}) => (
-    <BottomSheetModalProvider>
-      <SignedInShell>{children}</SignedInShell>
-      <ConfirmSheet />
-    </BottomSheetModalProvider>
+  layout: ({children, state}) => (
+    <>
+      <BottomSheetModalProvider>
+        <SignedInShell>{children}</SignedInShell>
+        <ConfirmSheet />
+      </BottomSheetModalProvider>
+      <TapShield screenKey={state.routes[state.index]?.key} />
+    </>
   ),
+  UNSTABLE_router: frontScreenOnly,
   // A link that needs a sign-in opens once the user has signed in.
   UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
   groups: {

@@ -12,12 +12,21 @@ import {Sheet} from '../sheets/Sheet';
 import {FieldFrame, type FieldProps} from './FieldFrame';
 import {PickerBox} from './PickerBox';
 
+interface Props<Values extends FieldValues, Parsed> extends FieldProps<
+  Values,
+  Parsed
+> {
+  /** Hears of a new value just before the form takes it. */
+  onPick?: (moment: string) => void;
+}
+
 /** A day and time in Japan, held as an ISO 8601 string. */
 export function DateTimeField<Values extends FieldValues, Parsed>({
   control,
   name,
+  onPick,
   ...frame
-}: FieldProps<Values, Parsed>): ReactNode {
+}: Props<Values, Parsed>): ReactNode {
   const {t, i18n} = useTranslation();
   const {format} = useDates();
   const scheme = useContext(SchemeContext);
@@ -27,7 +36,14 @@ export function DateTimeField<Values extends FieldValues, Parsed>({
   const value = field.value
     ? new Date(field.value)
     : roundToNearestHours(new Date(), {roundingMethod: 'ceil'});
-  const pick = (picked: Date): void => field.onChange(picked.toISOString());
+
+  function pick(picked: Date): void {
+    const moment = picked.toISOString();
+    if (moment !== field.value) {
+      onPick?.(moment);
+      field.onChange(moment);
+    }
+  }
 
   return (
     <FieldFrame {...frame} error={fieldState.error}>

@@ -10,6 +10,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MOTION_MS} from '../../constants/layout';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
 import type {SheetState} from '../../hooks/useSheet';
+import {shieldTap} from '../../store/tapShield';
 
 const TOP_GAP = 48;
 const MOTION = {duration: MOTION_MS};
@@ -65,6 +66,7 @@ export function SheetFrame({
     const dismiss = (): void => void (presented.current && sheet?.dismiss());
     if (open) {
       Keyboard.dismiss();
+      shieldTap();
       sheet?.present();
       presented.current = true;
       return dismiss;

@@ -1,5 +1,5 @@
 import {place, type Place} from '@hitoase/contract/venues';
-import {StackActions, useNavigation, useRoute} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import type {ReactNode} from 'react';
 import {useController, type FieldValues, type Path} from 'react-hook-form';
@@ -43,11 +43,10 @@ export function VenueField<Values extends Omit<Place, 'name'>, Parsed>({
     lng.onChange(picked.lng);
     region.onChange(picked.region);
     venue.onChange(picked.name);
-    navigation.dispatch(StackActions.popTo(route.name, route.params));
   }
 
   function openPicker(atPin?: Place): void {
-    useVenueRequest.setState({current, answer});
+    useVenueRequest.setState({current, answer, from: route});
     if (atPin) {
       navigation.navigate('VenuePin', atPin);
     } else {

@@ -34,8 +34,8 @@ export function EditFavouriteScreen({
   const form = useSchemaForm(
     favouriteRoutes.create.input,
     saved ?? {region: home, gender: 'any'},
-    async fields => {
-      await (id ? update.attempt({...fields, id}) : create.attempt(fields));
+    async (fields, changes) => {
+      await (id ? update.attempt({...changes, id}) : create.attempt(fields));
       navigation.navigate('Favourites', undefined, {pop: true});
     },
   );

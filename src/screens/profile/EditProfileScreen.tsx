@@ -25,7 +25,7 @@ function ProfileForm({me}: {me: User}): ReactNode {
   const form = useSchemaForm(
     accountRoutes.update.input,
     {nickname, region, gender},
-    async changes => {
+    async (_, changes) => {
       await update.attempt(changes);
       navigation.navigate('Tabs', {screen: 'Profile'}, {pop: true});
     },

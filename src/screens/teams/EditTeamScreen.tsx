@@ -22,8 +22,8 @@ function EditForm({team: {id, name, photo}}: {team: Team}): ReactNode {
   const form = useSchemaForm(
     teamRoutes.update.input,
     {id, name, photoId: photo?.id},
-    async changes => {
-      await update.attempt(changes);
+    async (_, changes) => {
+      await update.attempt({...changes, id});
       navigation.dispatch(StackActions.popTo('Team', {id}));
     },
   );

@@ -1,6 +1,10 @@
 import {isInJapan, type Coordinates} from '@hitoase/contract/regions';
 import {place, VENUE_NAME_MAX, type Place} from '@hitoase/contract/venues';
-import type {StaticScreenProps} from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../../components/ActionButton';
@@ -21,7 +25,8 @@ export function VenuePinScreen({
   route: {params: start},
 }: StaticScreenProps<Place & {zoom?: number}>): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'venue'});
-  const {answer} = useVenueRequest();
+  const navigation = useNavigation();
+  const {answer, from} = useVenueRequest();
   const regions = useRegionOptions();
   const [{lat, lng}, setPin] = useState<Coordinates>(start);
   const inJapan = isInJapan({lat, lng});
@@ -29,7 +34,12 @@ export function VenuePinScreen({
   const {control, setValue, submit} = useSchemaForm(
     naming,
     start,
-    async named => answer?.({...named, lat, lng}),
+    async named => {
+      answer?.({...named, lat, lng});
+      if (from) {
+        navigation.dispatch(StackActions.popTo(from.name, from.params));
+      }
+    },
   );
 
   useEffect(() => {

@@ -38,7 +38,7 @@ export function VenueSearchScreen(): ReactNode {
   const dropPin = (): void =>
     navigation.navigate('VenuePin', {
       ...(current ?? {region, ...regionCentres[region]}),
-      name: sought,
+      name: sought || (current?.name ?? ''),
       zoom: CITY_ZOOM,
     });
 

@@ -1,5 +1,6 @@
 import {
   StackActions,
+  useIsFocused,
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
@@ -20,9 +21,12 @@ const skeleton = (
 
 function OpenTournament({id}: {id: string}): null {
   const navigation = useNavigation();
+  const inFront = useIsFocused();
   useEffect(() => {
-    navigation.dispatch(StackActions.replace('TournamentDetail', {id}));
-  }, [navigation, id]);
+    if (inFront) {
+      navigation.dispatch(StackActions.replace('TournamentDetail', {id}));
+    }
+  }, [navigation, inFront, id]);
   return null;
 }
 

@@ -6,7 +6,7 @@ import {
   type EventFields,
 } from '@hitoase/contract/events';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FieldPair} from '../../../components/form/FieldPair';
 import {FormScreen} from '../../../components/form/FormScreen';
@@ -17,7 +17,7 @@ import {Banner} from '../../../components/states/Banner';
 import {VenueField} from '../../../components/venues/VenueField';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {ConditionFields} from './ConditionFields';
-import {changesFrom, type EventDraft} from './eventDraft';
+import type {EventDraft} from './eventDraft';
 import {HostTeamField} from './HostTeamField';
 import {TimeSpanFields} from './TimeSpanFields';
 
@@ -30,12 +30,10 @@ interface Props {
 
 export function EventForm({title, draft, warning, save}: Props): ReactNode {
   const {t} = useTranslation();
-  const [initial] = useState({
-    ...draft,
-    photoIds: draft.photos.map(({id}) => id),
-  });
-  const form = useSchemaForm(eventRoutes.create.input, initial, event =>
-    save(event, changesFrom(initial, event)),
+  const form = useSchemaForm(
+    eventRoutes.create.input,
+    {...draft, photoIds: draft.photos.map(({id}) => id)},
+    save,
   );
   const {control} = form;
 

@@ -3,8 +3,10 @@ import type {
   EventFields,
   eventRoutes,
 } from '@hitoase/contract/events';
+import {atJapanTime, japanDay} from '@hitoase/contract/japanTime';
 import type {RawInput} from '@hitoase/contract/route';
-import {millisecondsInWeek} from 'date-fns/constants';
+import {millisecondsInHour, millisecondsInWeek} from 'date-fns/constants';
+import type {Span} from '../../../../translations/formats';
 import type {SchemaForm} from '../../../hooks/useSchemaForm';
 
 type Typed = RawInput<typeof eventRoutes.create>;
@@ -28,26 +30,40 @@ export const blankDraft: EventDraft = {
   photos: [],
 };
 
+const later = (moment: string, ms: number): string =>
+  new Date(Date.parse(moment) + ms).toISOString();
+
+const midnightOf = (moment: string): number =>
+  atJapanTime(japanDay(moment)).getTime();
+
 /** The same event a week later, or in the first week after that still ahead. */
 export function repeatOf(event: EventDetail, now: number): EventDraft {
   const weeksAgo = (now - Date.parse(event.startsAt)) / millisecondsInWeek;
   const shift = Math.max(1, Math.floor(weeksAgo) + 1) * millisecondsInWeek;
-  const later = (moment: string): string =>
-    new Date(Date.parse(moment) + shift).toISOString();
   return {
     ...event,
-    startsAt: later(event.startsAt),
-    endsAt: later(event.endsAt),
+    startsAt: later(event.startsAt, shift),
+    endsAt: later(event.endsAt, shift),
   };
 }
 
-/** Saving these alone undoes nothing that another of the host's phones saved. */
-export const changesFrom = (
-  draft: Record<string, unknown>,
-  event: EventFields,
-): Partial<EventFields> =>
-  Object.fromEntries(
-    Object.entries(event).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(draft[name]),
-    ),
-  );
+const USUAL_LENGTH_MS = 2 * millisecondsInHour;
+
+/**
+ * Where the end goes when the start moves. One that the host has not chosen
+ * keeps the event's length. A chosen one keeps its time, and at most follows
+ * the start to another day.
+ */
+export function endAfterMove(
+  {startsAt, endsAt}: Span,
+  newStart: string,
+  endChosen: boolean,
+): string {
+  if (!endChosen) {
+    const length = Date.parse(endsAt) - Date.parse(startsAt);
+    return later(newStart, length > 0 ? length : USUAL_LENGTH_MS);
+  }
+  return startsAt && japanDay(startsAt) === japanDay(endsAt)
+    ? later(endsAt, midnightOf(newStart) - midnightOf(startsAt))
+    : endsAt;
+}

@@ -29,6 +29,8 @@ function CandidateRow({
           <Tag tone="accent-text" label={t('invites.member')} />
         ) : (
           <ActionButton
+            // Another button, so that a double tap on Invite doesn't withdraw it.
+            key={next}
             variant={next === 'invite' ? 'fill' : 'tonal'}
             compact
             needsNetwork
