@@ -4,9 +4,28 @@ import {returns, type Route} from './route';
 export const IMAGE_MEGABYTES_MAX = 15;
 export const IMAGE_MEGAPIXELS_MAX = 50;
 
-/** The longer side of each stored copy, in pixels. */
+/** The longer side of each stored copy of an ordinary photo, in pixels. */
 export const imageSides = {full: 1600, thumbnail: 480};
 export type ImageSize = keyof typeof imageSides;
+
+export interface Dimensions {
+  width: number;
+  height: number;
+}
+
+// As multiples of `imageSides`: 720 and 12,000 px for the full copy.
+const READABLE_BREADTH = 0.45;
+const LONGEST = 7.5;
+
+/** A panorama or a long screenshot is kept longer, so that it stays readable. */
+export function storedLength(
+  {width, height}: Dimensions,
+  size: ImageSize,
+): number {
+  const shape = Math.max(width / height, height / width);
+  const stretch = Math.min(Math.max(1, shape * READABLE_BREADTH), LONGEST);
+  return Math.round(imageSides[size] * stretch);
+}
 
 export type ImageStatus = 'pending' | 'approved' | 'rejected';
 

@@ -119,6 +119,37 @@ test('a picture drawn only in alpha is scanned as it is shown', async ({
   expect(await difference(full, onWhite)).toBeLessThan(3);
 });
 
+test('a long picture stays readable', async ({world}) => {
+  const upload = await uploader(world);
+
+  for (const [sent, stored] of [
+    [
+      [1170, 2532],
+      [739, 1600],
+    ],
+    [
+      [1170, 8000],
+      [720, 4923],
+    ],
+    [
+      [6000, 1000],
+      [4320, 720],
+    ],
+    [
+      [600, 24_000],
+      [300, 12_000],
+    ],
+  ]) {
+    const {full} = await upload(
+      drawPicture()
+        .resize(...sent, {fit: 'fill'})
+        .toBuffer(),
+    );
+    const {width, height} = await sharp(full).metadata();
+    expect([width, height]).toEqual(stored);
+  }
+});
+
 test('only two encrypted copies reach the disk', async ({world}) => {
   const upload = await uploader(world);
 

@@ -1,4 +1,4 @@
-import {imageSides} from '@hitoase/contract/images';
+import {storedLength} from '@hitoase/contract/images';
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import type {PhotoFile} from '../photos';
 
@@ -17,9 +17,10 @@ export async function compressPhoto(uri: string): Promise<PhotoFile> {
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
   const longer = image.width > image.height ? 'width' : 'height';
-  if (image[longer] > imageSides.full) {
+  const length = storedLength(image, 'full');
+  if (image[longer] > length) {
     const original = image;
-    image = await context.resize({[longer]: imageSides.full}).renderAsync();
+    image = await context.resize({[longer]: length}).renderAsync();
     original.release();
   }
   const saved = await image.saveAsync({format, compress: 0.85});

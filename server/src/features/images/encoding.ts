@@ -1,6 +1,6 @@
 import {
   IMAGE_MEGAPIXELS_MAX,
-  imageSides,
+  storedLength,
   type ImageSize,
 } from '@hitoase/contract/images';
 import pLimit from 'p-limit';
@@ -20,21 +20,23 @@ sharp.cache(false);
 // Bounds memory, and leaves threads for passwords and file access.
 const twoAtATime = pLimit(2);
 
-const toJpeg = (bytes: Buffer, size: ImageSize): Promise<Buffer> =>
-  sharp(bytes, {
+async function toJpeg(bytes: Buffer, size: ImageSize): Promise<Buffer> {
+  const picture = sharp(bytes, {
     autoOrient: true,
     // Some phones write headers that only earn a warning.
     failOn: 'error',
     limitInputPixels: IMAGE_MEGAPIXELS_MAX * 1e6,
-  })
-    .resize(imageSides[size], imageSides[size], {
-      fit: 'inside',
-      withoutEnlargement: true,
-    })
-    .flatten({background: 'white'})
-    // A second pass saves a tenth of the bytes, but nearly doubles the wait.
-    .jpeg({optimiseCoding: size === 'thumbnail'})
-    .toBuffer();
+  });
+  const length = storedLength(await picture.metadata(), size);
+  return (
+    picture
+      .resize(length, length, {fit: 'inside', withoutEnlargement: true})
+      .flatten({background: 'white'})
+      // A second pass saves a tenth of the bytes, but nearly doubles the wait.
+      .jpeg({optimiseCoding: size === 'thumbnail'})
+      .toBuffer()
+  );
+}
 
 // sharp's errors differ only in their words.
 function nameFault(cause: Error): never {
