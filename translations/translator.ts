@@ -51,8 +51,11 @@ for (const style of keysOf(datePatterns)) {
   );
 }
 
-/** Words a field schema's issue, such as `tooLong:60`. */
+/** Words a field schema's issue, such as `tooLong:60` or `listedHost:bad.example`. */
 export function describeIssue(t: TFunction, issue: string): string {
-  const [key, limit] = issue.split(':');
-  return t(`issues.${key as keyof Messages['issues']}`, {limit: Number(limit)});
+  const [key, detail] = issue.split(/:(.*)/);
+  return t(`issues.${key as keyof Messages['issues']}`, {
+    limit: Number(detail),
+    match: detail,
+  });
 }

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {latitude, longitude, text} from './fields';
+import {publicText} from './publicText';
 import {region, type Region} from './regions';
 import {returns, type Page, type Route} from './route';
 
@@ -7,7 +8,7 @@ export const VENUE_NAME_MAX = 80;
 
 /** Where an event or a tournament is held. */
 export const place = z.object({
-  name: text({max: VENUE_NAME_MAX}),
+  name: publicText(text({max: VENUE_NAME_MAX})),
   lat: latitude,
   lng: longitude,
   region,

@@ -12,6 +12,7 @@ import {
 import {createPool} from '../../server/src/platform/database/pool';
 import {createLimiter, type Limiter} from '../../server/src/platform/limiter';
 import {createSmtpMailer, type Mail} from '../../server/src/platform/mailer';
+import {loadWordCheck} from '../../server/src/platform/words/wordCheck';
 import {listenOnLoopback} from '../listenOnLoopback';
 import {databaseName, ensureDatabase} from './database';
 import {createLocalPushSender, type LocalPushSender} from './localPushSender';
@@ -72,6 +73,7 @@ export async function startDevServer({
     clock,
     pushSender: pushes,
     scanner: localScanner,
+    wordCheck: loadWordCheck(process.env.WORD_LIST_FILE),
     limiter: rateLimits ? createLimiter(pool) : noLimits,
     mailer: createSmtpMailer(mailbox.smtpUrl, 'hello@hitoase.example'),
     keys: {encryption: new Map([[1, devKey('data')]]), index: devKey('index')},

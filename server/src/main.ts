@@ -9,6 +9,7 @@ import {createLimiter} from './platform/limiter';
 import {loadModule} from './platform/loadModule';
 import {createSmtpMailer} from './platform/mailer';
 import type {PushSender} from './platform/pushSender';
+import {loadWordCheck} from './platform/words/wordCheck';
 import {readSettings} from './settings';
 
 const log = pino();
@@ -26,6 +27,7 @@ const prepareMediaDir = (folder: string): Promise<void> =>
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
   await prepareMediaDir(settings.MEDIA_DIR);
+  const wordCheck = loadWordCheck(settings.WORD_LIST_FILE);
   const scanner = await loadModule<ImageScanner>(settings.IMAGE_SCANNER_MODULE);
   const pushSender = await loadModule<PushSender>(settings.PUSH_SENDER_MODULE);
   if (!scanner) {
@@ -39,6 +41,7 @@ async function main(): Promise<void> {
   const server = await createServer({
     pool,
     log,
+    wordCheck,
     scanner,
     pushSender,
     clock: systemClock,

@@ -52,6 +52,7 @@ const settings = z.object({
     .optional()
     .transform(list => list?.match(/[^\s,]+/g) ?? undefined),
   IMAGE_SCANNER_MODULE: z.string().optional(),
+  WORD_LIST_FILE: z.string().optional(),
   PUSH_SENDER_MODULE: z.string().optional(),
 });
 

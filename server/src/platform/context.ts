@@ -6,6 +6,7 @@ import type {Limiter} from './limiter';
 import type {Mailer} from './mailer';
 import type {PushSender} from './pushSender';
 import type {Vault} from './vault';
+import type {WordCheck} from './words/wordCheck';
 
 /** What an operator tells the features about this installation. */
 export interface Site {
@@ -26,6 +27,7 @@ export interface Context {
   limiter: Limiter;
   mailer: Mailer;
   log: Logger;
+  wordCheck: WordCheck;
   pushSender?: PushSender;
   scanner?: ImageScanner;
 }

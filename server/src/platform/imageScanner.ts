@@ -1,3 +1,5 @@
+import type {WordCheck} from './words/wordCheck';
+
 export const verdicts = ['approve', 'reject', 'unsure'] as const;
 
 /**
@@ -35,6 +37,8 @@ export interface ImageToScan {
   /** The JPEG that will be served. */
   bytes: Buffer;
   fileName: string;
+  /** For what the picture says. It knows the operator's words too. */
+  wordCheck: WordCheck;
   /** Aborts at the deadline; an answer after that is ignored. */
   signal: AbortSignal;
 }

@@ -5,6 +5,7 @@ import {
   causes,
   verdicts,
   type ImageScanner,
+  type ImageToScan,
   type Scan,
 } from '../../platform/imageScanner';
 import {defineJob, type Lane} from '../../platform/jobs';
@@ -47,12 +48,11 @@ const answer = z.object({
 
 async function scanInTime(
   scanner: ImageScanner,
-  bytes: Buffer,
-  fileName: string,
+  image: Omit<ImageToScan, 'signal'>,
 ): Promise<Scan> {
   const signal = AbortSignal.timeout(scanner.deadlineMs ?? DEADLINE_MS);
   const answered = await Promise.race([
-    scanner.scan({bytes, fileName, signal}),
+    scanner.scan({...image, signal}),
     once(signal, 'abort'),
   ]);
   signal.throwIfAborted();
@@ -67,11 +67,15 @@ async function examine(
   if (await wasApproved(context, id)) {
     return {decision: 'approve'};
   }
-  const {scanner, vault} = context;
+  const {scanner, vault, wordCheck} = context;
   const fileName = fileNameColumn.open(vault, id, sealedFileName);
   const [scan, isNearCopy] = await Promise.all([
     scanner &&
-      scanInTime(scanner, await readCopy(context, id, 'full'), fileName),
+      scanInTime(scanner, {
+        bytes: await readCopy(context, id, 'full'),
+        fileName,
+        wordCheck,
+      }),
     resemblesRejected(context, id),
   ]);
   if (isNearCopy) {

@@ -3,6 +3,7 @@ import {
   toLanguage,
   type Language,
 } from '@hitoase/contract/languages';
+import {parseWithWordCheck} from '@hitoase/contract/publicText';
 import type {Input, Output, Route} from '@hitoase/contract/route';
 import {json, Router, type Request} from 'express';
 import type {Context} from '../context';
@@ -37,7 +38,10 @@ const parseJson = json({limit: '256kb'});
 export const languageOf = (request: Request): Language =>
   toLanguage(request.acceptsLanguages(...languages));
 
-export function createApi({limiter}: Context, auth: Authenticator): Api {
+export function createApi(
+  {limiter, wordCheck}: Context,
+  auth: Authenticator,
+): Api {
   const router = Router();
 
   async function identify(request: Request): Promise<Caller> {
@@ -58,7 +62,13 @@ export function createApi({limiter}: Context, auth: Authenticator): Api {
         // TypeScript can't follow a generic route to its viewer and input.
         const output = await handler({
           viewer,
-          input: route.input?.parse({...(sent as object), ...request.params}),
+          input:
+            route.input &&
+            parseWithWordCheck(
+              route.input,
+              {...(sent as object), ...request.params},
+              wordCheck.findTyped,
+            ),
           language: languageOf(request),
           ip: request.ip,
         } as Call<typeof route>);
