@@ -1,0 +1,55 @@
+import {readFile} from 'node:fs/promises';
+import {discoveryRoutes} from '@hitoase/contract/discovery';
+import {eventRoutes} from '@hitoase/contract/events';
+import {daysAhead, hostEvent} from '../harness/events';
+import {expect, refusalOf, test} from '../harness/serverTest';
+
+const paris = {lat: 48.86, lng: 2.35};
+const days = (first, last) => ({
+  startsAt: daysAhead(first, '19:00'),
+  endsAt: daysAhead(last, '19:00'),
+});
+
+test('an event is in Japan, starts within two years and lasts 14 days at most', async ({
+  world,
+}) => {
+  const host = await world.signUp();
+  const {id} = await hostEvent(host, {
+    ...days(725, 739),
+    lat: 24.45,
+    lng: 122.93,
+  });
+
+  for (const [changes, fields] of [
+    [days(3, 18), {endsAt: 'The end must be within 14 days of the start.'}],
+    [days(733, 734), {startsAt: 'The start must be within 2 years.'}],
+    [paris, {venueName: 'Choose a place in Japan.'}],
+    [{lat: 5e-324}, {venueName: 'Choose a place in Japan.'}],
+  ]) {
+    const refusal = {status: 400, fields};
+    expect(await refusalOf(hostEvent(host, changes))).toMatchObject(refusal);
+    expect(
+      await refusalOf(host.call(eventRoutes.edit, {id, ...changes})),
+    ).toMatchObject(refusal);
+  }
+});
+
+test('a stored event past those limits opens, takes edits and breaks no map', async ({
+  world,
+}) => {
+  const host = await world.signUp();
+  const {id} = await hostEvent(host);
+  await world.pool.query(
+    `update events set lat = 5e-324, lng = 5e-324, ends_at = '2999-01-01Z'`,
+  );
+  await world.pool.query(
+    await readFile('server/migrations/045_tiny_coordinates.sql', 'utf8'),
+  );
+
+  const event = await host.call(eventRoutes.read, {id});
+  expect(
+    await host.call(eventRoutes.edit, {...event, title: 'Renamed'}),
+  ).toMatchObject({title: 'Renamed', endsAt: '2999-01-01T00:00:00.000Z'});
+  const map = await host.call(discoveryRoutes.map, {area: '-180,-90,180,90'});
+  expect(map.items).toMatchObject([{count: 1}]);
+});
