@@ -6,7 +6,7 @@ import {UPLOAD_PATH} from '@hitoase/contract/images';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {uploadImage} from '../../dev/uploadImage';
 import {hostEvent, signUpMany} from '../harness/events';
-import {drawPicture} from '../harness/images';
+import {drawPicture, uploadPicture} from '../harness/images';
 import {expect, test} from '../harness/serverTest';
 
 /** More jobs than any lane runs at once. */
@@ -100,3 +100,29 @@ for (const megabytes of [1, 10]) {
     expect(served).toEqual([other.id, other.id, other.id, hog.id]);
   });
 }
+
+test("one account's waiting pictures are scanned after another's", async ({
+  world,
+}) => {
+  const [hog, other] = await signUpMany(world, 2);
+  const scanned = [];
+  const gate = new AbortController();
+  const opened = once(gate.signal, 'abort');
+  world.context.scanner = {
+    async scan({fileName}) {
+      scanned.push(fileName);
+      await opened;
+      return {verdict: 'approve'};
+    },
+  };
+  for (let count = 0; count < 16; count++) {
+    await uploadPicture(world, hog, 'hog.jpg');
+  }
+
+  await uploadPicture(world, other, 'other.jpg');
+  const underWay = scanned.length;
+  gate.abort();
+
+  await expect.poll(() => scanned).toHaveLength(17);
+  expect(scanned.slice(0, 2 * underWay + 1)).toContain('other.jpg');
+});

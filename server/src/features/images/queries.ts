@@ -69,6 +69,13 @@ export const updateKeptUntil = (
     where id = any(${ids}) and uploader_id = ${uploaderId}
     returning id, status`);
 
+export const countUnscanned = (
+  db: Queryable,
+  uploaderId: string,
+): Promise<{count: number}> =>
+  db.one(sql`
+    select count(*) from images where uploader_id = ${uploaderId} and ${UNSCANNED}`);
+
 export const findUnscanned = (
   db: Queryable,
   id: string,

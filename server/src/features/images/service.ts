@@ -10,7 +10,12 @@ import type {Viewer} from '../../platform/viewer';
 import {encodeFull, encodeThumbnail} from './encoding';
 import {deleteFilesJob, writeCopy} from './files';
 import type {Upload} from './multipart';
-import {insertImage, selectImage, updateKeptUntil} from './queries';
+import {
+  countUnscanned,
+  insertImage,
+  selectImage,
+  updateKeptUntil,
+} from './queries';
 import {fileNameColumn, scanJob} from './scanning';
 import {deleteUnused} from './uses.queries';
 
@@ -39,7 +44,8 @@ export async function storeUpload(
   {bytes, fileName}: Upload,
 ): Promise<ImageCheck> {
   const full = await oneEncodingEach(viewer.id, () => encodeFull(bytes));
-  const [thumbnail, image] = await Promise.all([
+  const [backlog, thumbnail, image] = await Promise.all([
+    countUnscanned(context.db, viewer.id),
     encodeThumbnail(full),
     // The row comes first, so that the sweep finds the files of a crashed upload.
     recordUpload(context, viewer, fileName).then(async recorded => {
@@ -48,7 +54,8 @@ export async function storeUpload(
     }),
   ]);
   await writeCopy(context, image.id, 'thumbnail', thumbnail);
-  await scanJob.enqueue(context.db, {id: image.id});
+  // Everyone's first waiting picture is scanned before anyone's second.
+  await scanJob.enqueue(context.db, {id: image.id}, backlog.count);
   return image;
 }
 
