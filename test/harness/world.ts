@@ -38,6 +38,9 @@ export async function startWorld({
 
     signUp: (nickname?, form?) => signUpAt(server.url, nickname, form),
 
+    jobsLeft: async () =>
+      (await server.pool.query('select from graphile_worker.jobs')).rowCount,
+
     /** A socket whose `heard(name)` lists the payloads of that event so far. */
     async connect(actor, url = server.url) {
       const events = [];

@@ -42,9 +42,7 @@ test("an unreadable device token stops nobody else's push", async ({world}) => {
 
   await say(await world.connect(aki), conversationId, 'Hello');
 
-  const jobsLeft = async () =>
-    (await world.pool.query('select from graphile_worker.jobs')).rowCount;
-  await expect.poll(jobsLeft).toBe(0);
+  await expect.poll(world.jobsLeft).toBe(0);
   expect(tokens).toEqual(['kept']);
 });
 

@@ -38,19 +38,19 @@ export const sealReport = (
   sealedEvidence: evidenceColumn.seal(vault, id, JSON.stringify(evidence)),
 });
 
-/** Both are null once they have been erased. */
-export const openReport = <Row extends Sealed>(
+/** Each is null once it has been erased, or if it can't be read. */
+export function openReport<Row extends Sealed>(
   vault: Vault,
   {sealedNote, sealedEvidence, ...row}: Row,
 ): Omit<Row, 'sealedNote' | 'sealedEvidence'> & {
   note: string | null;
   evidence: Evidence | null;
-} => ({
-  ...row,
-  note: sealedNote && noteColumn.open(vault, row.id, sealedNote),
-  evidence:
-    sealedEvidence &&
-    (JSON.parse(
-      evidenceColumn.open(vault, row.id, sealedEvidence),
-    ) as Evidence),
-});
+} {
+  const json =
+    sealedEvidence && evidenceColumn.tryOpen(vault, row.id, sealedEvidence);
+  return {
+    ...row,
+    note: sealedNote && noteColumn.tryOpen(vault, row.id, sealedNote),
+    evidence: json ? (JSON.parse(json) as Evidence) : null,
+  };
+}
