@@ -15,7 +15,7 @@ import type {
 } from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {ACTIVE_ENTRY} from '../visibility/entrants.queries';
-import {personColumns, seesUser} from '../visibility/queries';
+import {personColumns, seesParticipant} from '../visibility/queries';
 
 /** The columns of an `Entry`, for `entries entry`, named for use in JSON too. */
 export const entryColumns = sql`
@@ -27,6 +27,9 @@ export const entryColumns = sql`
       and ahead.turn <= entry.turn
   ) end as "waitlistPosition"`;
 
+const hostOf = (eventId: string): Sql =>
+  sql`(select host_id from events where id = ${eventId})`;
+
 /** `entries entry` with `users person`, less those hidden from the viewer. */
 export const entrantsOf = (
   viewer: Viewer,
@@ -35,7 +38,7 @@ export const entrantsOf = (
 ): Sql => sql`
   entries entry join users person on person.id = entry.user_id
     and entry.event_id = ${eventId} and entry.status = ${status}
-    and ${seesUser(viewer.id, sql`person.id`)}`;
+    and ${seesParticipant(viewer.id, sql`person.id`, hostOf(eventId))}`;
 
 export const selectEntrants = (
   db: Queryable,

@@ -2,6 +2,7 @@ import type {ReportTarget} from '@hitoase/contract/reports';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
 import {conversationsOf, seesMessage} from '../visibility/chat.queries';
+import {ENTRANTS} from '../visibility/entrants.queries';
 import {opensImage} from '../visibility/images.queries';
 import {seesEvent, seesImage, seesUser} from '../visibility/queries';
 import type {Evidence} from './evidence';
@@ -16,6 +17,12 @@ const seenImages = (viewerId: string, ids: Sql): Sql => sql`
   array(select image.id from images image
     where image.id in (${ids}) and ${seesImage(viewerId)}
     order by image.created_at) as image_ids`;
+
+const isInChargeOf = (viewerId: string, userId: string): Sql => sql`
+  exists (select from teams t join memberships on team_id = t.id
+    where t.owner_id = ${viewerId} and user_id = ${userId})
+  or exists (select from events e join ${ENTRANTS} on event_id = e.id
+    where e.host_id = ${viewerId} and user_id = ${userId})`;
 
 const targets = {
   event: (viewerId, id) => sql`
@@ -36,7 +43,8 @@ const targets = {
   user: (viewerId, id) => sql`
     select u.id, u.id as author_id, u.nickname as title, 'user' as kind,
       ${seenImages(viewerId, sql`u.avatar_id`)}
-    from users u where u.id = ${id} and ${seesUser(viewerId, sql`u.id`)}`,
+    from users u where u.id = ${id}
+      and (${seesUser(viewerId, sql`u.id`)} or ${isInChargeOf(viewerId, id)})`,
   // Anyone may meet a team. Results show its name despite a block or its deletion.
   team: (viewerId, id) => sql`
     select t.id, t.owner_id as author_id, t.name as title, 'team-profile' as kind,

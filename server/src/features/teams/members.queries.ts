@@ -32,12 +32,14 @@ export const selectStanding = (
       and ${seesUser(userId, sql`t.owner_id`)}`);
 
 /** Uses up their invite. The counts are those from before they joined. */
-export const insertMembership = (
+export async function insertMembership(
   tx: Transaction,
   teamId: string,
   userId: string,
-): Promise<{memberCount: number; teamCount: number}> =>
-  tx.one(sql`
+): Promise<{memberCount: number; teamCount: number}> {
+  // A statement of its own, so that the next one counts what it waited for.
+  await tx.run(sql`select from users where id = ${userId} for no key update`);
+  return tx.one(sql`
     with invite as (
       delete from team_invites where team_id = ${teamId} and user_id = ${userId}
     ), removal as (
@@ -48,6 +50,7 @@ export const insertMembership = (
     returning
       (select count(*) from memberships where team_id = ${teamId}) as member_count,
       (select count(*) from memberships where user_id = ${userId}) as team_count`);
+}
 
 /** Gives those who were members, by team. */
 export const deleteMemberships = (

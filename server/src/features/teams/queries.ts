@@ -3,7 +3,7 @@ import sql, {type Sql} from 'sql-template-tag';
 import {among, idsOf} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
-import {imageFor, personColumns, seesUser} from '../visibility/queries';
+import {imageFor, personColumns, seesParticipant} from '../visibility/queries';
 
 export interface LockedTeam extends Pick<
   Team,
@@ -107,7 +107,8 @@ export const selectTeam = (
       select ${personColumns(viewer)}, joined_at as "joinedAt",
         case person.id when t.owner_id then 'owner' else 'member' end as role
       from memberships join users person on person.id = user_id
-      where team_id = t.id and ${seesUser(viewer.id, sql`person.id`)}
+      where team_id = t.id
+        and ${seesParticipant(viewer.id, sql`person.id`, sql`t.owner_id`)}
       order by person.id <> t.owner_id, joined_at, person.id
     ) member) as members,
       ${imageFor(viewer, sql`t.photo_id`)} as current_photo

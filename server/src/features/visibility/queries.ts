@@ -33,6 +33,13 @@ export const seesUser = (viewerId: Id, userId: Id): Sql => sql`(
   and not exists (select from users suspended
     where suspended.id = ${userId} and suspended.status = 'suspended'))`;
 
+/** Whoever is in charge of a team, event or tournament sees everyone in it. */
+export const seesParticipant = (
+  viewerId: Id,
+  userId: Id,
+  inChargeId: Sql,
+): Sql => sql`(${inChargeId} = ${viewerId} or ${seesUser(viewerId, userId)})`;
+
 /** For `events e`; a tournament is seen by those who see its event. */
 export const seesEvent = (viewerId: Id): Sql => sql`(
   (not e.hidden or e.host_id = ${viewerId})

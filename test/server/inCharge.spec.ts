@@ -1,0 +1,59 @@
+import {eventRoutes} from '@hitoase/contract/events';
+import {teamRoutes} from '@hitoase/contract/teams';
+import {eventWithEntrants, signUpMany} from '../harness/events';
+import {report} from '../harness/reports';
+import {block} from '../harness/safety';
+import {codeOf, expect, test} from '../harness/serverTest';
+import {formTeam, say} from '../harness/teams';
+
+const idsOf = people => people.map(({id}) => id);
+
+const suspend = ({pool}, {id}) =>
+  pool.query(`update users set status = 'suspended' where id = $1`, [id]);
+
+test("a team's owner sees, reports and removes members despite a block", async ({
+  world,
+}) => {
+  const everyone = await signUpMany(world, 4);
+  const [owner, blocker, blocked, suspended] = everyone;
+  const {id, conversationId} = await formTeam(...everyone);
+  await block(blocker, owner);
+  await block(owner, blocked);
+  await suspend(world, suspended);
+  const seenBy = async user =>
+    idsOf((await user.call(teamRoutes.read, {id})).members);
+
+  expect(await seenBy(owner)).toEqual(idsOf(everyone));
+  expect(await seenBy(blocker)).toEqual([blocker.id, blocked.id]);
+  await report(owner, 'user', blocker);
+  expect(await codeOf(report(blocked, 'user', owner))).toBe('not-found');
+
+  for (const userId of idsOf([blocker, blocked, suspended])) {
+    await owner.call(teamRoutes.removeMember, {id, userId});
+  }
+  expect(await seenBy(owner)).toEqual([owner.id]);
+  const sent = await say(await world.connect(blocker), conversationId, 'Hi');
+  expect(sent.error.code).toBe('not-found');
+});
+
+test("an event's host sees and removes entrants despite a block", async ({
+  world,
+}) => {
+  const {id, host, players, startsAt} = await eventWithEntrants(world, 3, {
+    capacity: 3,
+  });
+  // Before the start, a block ends the entry.
+  world.clock.set(startsAt);
+  await block(players[0], host);
+  await block(host, players[1]);
+  await suspend(world, players[2]);
+  const listed = async () =>
+    idsOf((await host.call(eventRoutes.entrants, {id})).items);
+
+  expect(await listed()).toEqual(idsOf(players));
+  await report(host, 'user', players[0]);
+  for (const userId of idsOf(players)) {
+    await host.call(eventRoutes.removeEntrant, {id, userId});
+  }
+  expect(await listed()).toEqual([]);
+});
