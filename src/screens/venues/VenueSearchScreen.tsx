@@ -1,10 +1,11 @@
 import {regionCentres} from '@hitoase/contract/regions';
+import type {Venue} from '@hitoase/contract/venues';
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import SearchStatus from 'iconsax-react-nativejs/dist/esm/SearchStatus';
-import {useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
@@ -12,6 +13,7 @@ import {CardSlice} from '../../components/CardSlice';
 import {SearchBox} from '../../components/form/SearchBox';
 import {IconDisc} from '../../components/IconDisc';
 import {ListRow} from '../../components/ListRow';
+import {RecycledList} from '../../components/RecycledList';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {EmptyState} from '../../components/states/EmptyState';
@@ -34,6 +36,12 @@ export function VenueSearchScreen(): ReactNode {
   const region = useMe().data?.region ?? 'tokyo';
   const [sought, setSought] = useState('');
   const venues = useVenueSearch(sought);
+  const list = useRef<FlashListRef<Venue>>(null);
+
+  function search(query: string): void {
+    setSought(query);
+    list.current?.scrollToTop({animated: false});
+  }
 
   const dropPin = (): void =>
     navigation.navigate('VenuePin', {
@@ -46,7 +54,7 @@ export function VenueSearchScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={t('venue.label')} />
       <View className="gap-3 px-5 pb-2">
-        <SearchBox label={t('venue.search')} onSearch={setSought} />
+        <SearchBox label={t('venue.search')} onSearch={search} />
         <OfflineBanner />
         <Card rows>
           <ListRow
@@ -57,9 +65,8 @@ export function VenueSearchScreen(): ReactNode {
           />
         </Card>
       </View>
-      <FlashList
-        // Each search starts at its first result.
-        key={sought}
+      <RecycledList
+        ref={list}
         data={venues.data}
         keyExtractor={({id}) => id}
         keyboardShouldPersistTaps="handled"
