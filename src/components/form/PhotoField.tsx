@@ -6,7 +6,7 @@ import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useInReview} from '../../hooks/images/useInReview';
-import {useUnrejected} from '../../hooks/images/useUnrejected';
+import {useCurrentImages} from '../../hooks/images/useCurrentImages';
 import {useUploads} from '../../hooks/images/useUploads';
 import type {SchemaForm} from '../../hooks/useSchemaForm';
 import {useOnline} from '../../store/connection';
@@ -26,6 +26,8 @@ interface Props<Values extends FieldValues, Parsed> extends Omit<
   max?: number;
   /** The images whose ids the form starts with. */
   initial?: Image[] | Image | null;
+  /** The one photo in use. It comes back when its replacement is removed. */
+  current?: Image | null;
 }
 
 const TILE = 'h-24 w-[48%] min-[360px]:w-[31%]';
@@ -38,6 +40,7 @@ export function PhotoField<Values extends FieldValues, Parsed>({
   name,
   max,
   initial,
+  current,
   ...frame
 }: Props<Values, Parsed>): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'photos'});
@@ -45,17 +48,24 @@ export function PhotoField<Values extends FieldValues, Parsed>({
   const {field, fieldState} = useController({control, name});
   const [images, setImages] = useState([initial ?? []].flat());
   const {uploads, pick, retry, remove} = useUploads(image =>
-    setImages(others => [...others, image]),
+    setImages(others => (max ? [...others, image] : [image])),
   );
-  const usable = useUnrejected(images);
+  const {visible, usable} = useCurrentImages(images);
   const inReview = useInReview(images);
   const ids = [...usable.map(({id}) => id), ...uploads.map(() => UNFINISHED)];
   const room = (max ?? 1) - ids.length;
   const uploading = uploads.some(({error}) => !error);
   const reason = uploads.find(({error}) => error)?.error;
 
+  const removeImage = ({id}: Image): void =>
+    setImages(
+      current && current.id !== id
+        ? [current]
+        : images.filter(kept => kept.id !== id),
+    );
+
   useEffect(() => {
-    // Null would remove the old photo; a rejected replacement leaves it be.
+    // Null would remove the old photo; a hidden or rejected one leaves it be.
     const value = max ? ids : (ids[0] ?? images[0]?.id ?? null);
     if (String(value ?? '') !== String(field.value ?? '')) {
       field.onChange(value);
@@ -81,16 +91,14 @@ export function PhotoField<Values extends FieldValues, Parsed>({
       }
       {...frame}>
       <View className="flex-row flex-wrap gap-2.5">
-        {images.map(image => (
+        {visible.map(image => (
           <View key={image.id} className={TILE}>
             <Photo
               image={image}
               showsApproval
               className="flex-1 rounded-2xl bg-raised"
             />
-            <RemovePhotoButton
-              onPress={() => setImages(images.filter(kept => kept !== image))}
-            />
+            <RemovePhotoButton onPress={() => removeImage(image)} />
           </View>
         ))}
         {uploads.map(upload => (
@@ -112,7 +120,9 @@ export function PhotoField<Values extends FieldValues, Parsed>({
               !online && 'opacity-40',
             )}
             onPress={() => {
-              setImages(usable);
+              if (max) {
+                setImages(usable);
+              }
               pick(room);
             }}>
             <Icon glyph={GalleryAdd} size={26} />

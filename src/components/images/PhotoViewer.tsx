@@ -1,12 +1,18 @@
 import type {Image} from '@hitoase/contract/images';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
-import type {ReactNode} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useCurrentImages} from '../../hooks/images/useCurrentImages';
 import type {SheetState} from '../../hooks/useSheet';
 import {SchemeContext} from '../../hooks/useTheme';
 import {askToReport} from '../../store/safety';
@@ -21,6 +27,29 @@ interface Props extends SheetState {
   startAt?: number;
   /** The photos are someone else's. */
   reportable?: boolean;
+}
+
+/** Drops a photo that is hidden or removed while the viewer is open. */
+function Pages({
+  images,
+  onEmpty,
+  ...pager
+}: Omit<ComponentProps<typeof PhotoPager>, 'children'> & {
+  onEmpty: () => void;
+}): ReactNode {
+  const {usable} = useCurrentImages(images);
+  const empty = usable.length === 0;
+  const reportEmpty = useEffectEvent(onEmpty);
+  useEffect(() => {
+    if (empty) {
+      reportEmpty();
+    }
+  }, [empty]);
+  return (
+    <PhotoPager images={usable} {...pager}>
+      {image => <WholePhoto image={image} />}
+    </PhotoPager>
+  );
 }
 
 /** Whole photos on a dark, full screen. */
@@ -70,9 +99,12 @@ export function PhotoViewer({
         <SchemeContext value="dark">
           <ThemeScope className="flex-1 bg-page">
             <View className="flex-1" style={{marginBottom: bottom}}>
-              <PhotoPager images={images} startAt={startAt} overlay={buttons}>
-                {image => <WholePhoto image={image} />}
-              </PhotoPager>
+              <Pages
+                images={images}
+                startAt={startAt}
+                overlay={buttons}
+                onEmpty={onClose}
+              />
             </View>
           </ThemeScope>
         </SchemeContext>

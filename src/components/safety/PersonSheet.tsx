@@ -2,6 +2,7 @@ import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useCurrentImages} from '../../hooks/images/useCurrentImages';
 import type {SheetState} from '../../hooks/useSheet';
 import type {Someone} from '../../store/safety';
 import {useMyId} from '../../store/session';
@@ -19,7 +20,10 @@ export function PersonSheet({
 }: SheetState & {person: Someone}): ReactNode {
   const {t} = useTranslation();
   const {report, block} = useSafetyItems();
-  const {id, nickname, region, avatar = null} = person;
+  const {id, nickname, region} = person;
+  const [avatar = null] = useCurrentImages(
+    sheet.open && person.avatar ? [person.avatar] : [],
+  ).usable;
   const isMe = useMyId() === id;
   const items = [
     report({kind: 'user', id}),

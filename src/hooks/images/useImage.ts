@@ -22,7 +22,8 @@ export function useImage(given: Image, size: ImageSize): LiveImage {
   const inDoubt = failed || given.status === 'pending';
 
   const latest = useQuery({...latestImageQuery(given), enabled: inDoubt});
-  const image = inDoubt ? latest.data : given;
+  const image =
+    inDoubt || latest.data.status === 'rejected' ? latest.data : given;
 
   const {data: ownCopy} = useQuery({
     queryKey: imageKeys.ownCopy(given.id),

@@ -1,4 +1,8 @@
-import {TEAM_NAME_MAX, teamRoutes, type Team} from '@hitoase/contract/teams';
+import {
+  TEAM_NAME_MAX,
+  teamRoutes,
+  type TeamDetail,
+} from '@hitoase/contract/teams';
 import {
   StackActions,
   useNavigation,
@@ -15,7 +19,11 @@ import {useTeam} from '../../hooks/teams/useTeam';
 import {useUpdateTeam} from '../../hooks/teams/useTeamActions';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 
-function EditForm({team: {id, name, photo}}: {team: Team}): ReactNode {
+function EditForm({
+  team: {id, name, photo, currentPhoto},
+}: {
+  team: TeamDetail;
+}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const update = useUpdateTeam();
@@ -42,6 +50,7 @@ function EditForm({team: {id, name, photo}}: {team: Team}): ReactNode {
         label={t('teams.photo')}
         optional
         initial={photo}
+        current={currentPhoto}
       />
     </FormScreen>
   );

@@ -1,6 +1,7 @@
 import type {User} from '@hitoase/contract/accounts';
 import Camera from 'iconsax-react-nativejs/dist/esm/Camera';
 import GalleryAdd from 'iconsax-react-nativejs/dist/esm/GalleryAdd';
+import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +9,7 @@ import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {Icon} from '../../../components/Icon';
 import {UploadTile} from '../../../components/images/UploadTile';
-import {MenuSheet} from '../../../components/sheets/MenuSheet';
+import {MenuSheet, type MenuItem} from '../../../components/sheets/MenuSheet';
 import {Touchable} from '../../../components/Touchable';
 import {useUpdateMe} from '../../../hooks/account/useUpdateMe';
 import {useUploads} from '../../../hooks/images/useUploads';
@@ -33,6 +34,16 @@ export function AvatarPicker({me}: {me: User}): ReactNode {
       },
       {avatarId: null},
     );
+  const {avatar, currentAvatar} = me;
+  const removal: MenuItem =
+    currentAvatar && currentAvatar.id !== avatar?.id
+      ? {
+          label: t('avatar.withdraw'),
+          caption: t('avatar.withdrawCaption'),
+          icon: RotateLeft,
+          onPress: () => update.run({avatarId: currentAvatar.id}),
+        }
+      : {label: t('remove'), icon: Trash, destructive: true, onPress: clear};
 
   return (
     <View>
@@ -63,7 +74,7 @@ export function AvatarPicker({me}: {me: User}): ReactNode {
         message={t('private')}
         items={[
           {label: t('avatar.choose'), icon: GalleryAdd, onPress: choose},
-          {label: t('remove'), icon: Trash, destructive: true, onPress: clear},
+          removal,
         ]}
       />
     </View>

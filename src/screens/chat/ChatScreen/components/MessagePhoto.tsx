@@ -1,5 +1,5 @@
 import type {Image} from '@hitoase/contract/images';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Photo} from '../../../../components/images/Photo';
 import {PhotoViewer} from '../../../../components/images/PhotoViewer';
@@ -13,6 +13,12 @@ export function MessagePhoto({
 }: TouchableProps & {image: Image; reportable: boolean}): ReactNode {
   const {t} = useTranslation();
   const [viewer, openViewer] = useSheet();
+  // A recycled row must not show its next photo in the open viewer.
+  const [shownId, setShownId] = useState(image.id);
+  if (shownId !== image.id) {
+    setShownId(image.id);
+    viewer.onClose();
+  }
   return (
     <>
       <Touchable aria-label={t('chat.photo')} onPress={openViewer} {...touch}>
