@@ -1,6 +1,7 @@
 import {inJapan, japanDay, type Moment} from '@hitoase/contract/japanTime';
 import type {Language} from '@hitoase/contract/languages';
 import {format} from 'date-fns/format';
+import {isSameYear} from 'date-fns/isSameYear';
 import {enGB} from 'date-fns/locale/en-GB';
 import {ja} from 'date-fns/locale/ja';
 
@@ -11,6 +12,8 @@ export const datePatterns = {
   dayTitle: {en: 'EEEE', ja: 'M月d日'},
   dayNote: {en: 'd MMM', ja: 'EEEE'},
   monthDay: {en: 'd MMM', ja: 'M月d日'},
+  /** For use under a heading that names the year. */
+  monthDayOnly: {en: 'd MMM', ja: 'M月d日'},
   day: {en: 'EEE d MMM', ja: 'M月d日(E)'},
   dayTime: {en: 'EEE d MMM HH:mm', ja: 'M月d日(E) HH:mm'},
   date: {en: 'd MMM yyyy', ja: 'yyyy年M月d日'},
@@ -20,14 +23,27 @@ export const datePatterns = {
 };
 export type DateStyle = keyof typeof datePatterns;
 
-export const formatDate = (
+const otherYearPatterns: typeof datePatterns = {
+  ...datePatterns,
+  dayTitle: {en: 'EEEE', ja: 'yyyy年M月d日'},
+  dayNote: {en: 'd MMM yyyy', ja: 'EEEE'},
+  monthDay: datePatterns.date,
+  day: {en: 'EEE d MMM yyyy', ja: 'yyyy年M月d日(E)'},
+  dayTime: {en: 'EEE d MMM yyyy HH:mm', ja: 'yyyy年M月d日(E) HH:mm'},
+};
+
+/** In Japan time. A date in another year than this one names its year. */
+export function formatDate(
   moment: Moment,
   style: DateStyle,
   language: Language,
-): string =>
-  format(inJapan(moment), datePatterns[style][language], {
-    locale: locales[language],
-  });
+): string {
+  const date = inJapan(moment);
+  const patterns = isSameYear(date, inJapan(Date.now()))
+    ? datePatterns
+    : otherYearPatterns;
+  return format(date, patterns[style][language], {locale: locales[language]});
+}
 
 export interface Span {
   startsAt: string;

@@ -7,6 +7,7 @@ import {
   type DateStyle,
   type Span,
 } from '../../translations/formats';
+import {useToday} from '../store/clock';
 
 interface Dates {
   format: (moment: Moment, style: DateStyle) => string;
@@ -20,11 +21,11 @@ interface Dates {
 export function useDates(): Dates {
   const {t, i18n} = useTranslation('translation', {keyPrefix: 'days'});
   const language = toLanguage(i18n.language);
+  const today = useToday();
   return {
     format: (moment, style) => formatDate(moment, style, language),
     hours: span => formatHours(span, language, '\n'),
     nearDay(moment) {
-      const today = japanDay(Date.now());
       return {
         [today]: t('today'),
         [shiftDay(today, 1)]: t('tomorrow'),

@@ -1,6 +1,6 @@
 import type {EventFilters} from '@hitoase/contract/discovery';
-import {japanDay} from '@hitoase/contract/japanTime';
 import {create} from 'zustand';
+import {useToday} from './clock';
 import {usePreferences} from './preferences';
 
 // The region is a preference, so it alone outlasts a restart.
@@ -10,7 +10,8 @@ const useChoices = create<Omit<EventFilters, 'region'>>(() => ({}));
 export function useFilters(): EventFilters {
   const {date, ...choices} = useChoices();
   const region = usePreferences(preferences => preferences.region);
-  const passed = date && date < japanDay(Date.now());
+  const today = useToday();
+  const passed = date && date < today;
   return {...choices, region, date: passed ? undefined : date};
 }
 

@@ -1,7 +1,13 @@
 import {squareSize, type Area, type MapSpot} from '@hitoase/contract/discovery';
 import type {Coordinates} from '@hitoase/contract/regions';
 import Supercluster from 'supercluster';
-import {coordinatesAt, MAX_ZOOM, project, type Camera} from './mercator';
+import {
+  coordinatesAt,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  project,
+  type Camera,
+} from './mercator';
 
 export interface Size {
   width: number;
@@ -10,7 +16,7 @@ export interface Size {
 
 /** Spots closer than this, in points, share a pin. */
 const PIN_SPACING = 60;
-/** How much of the screen an opened cluster spreads over. */
+/** How much of the screen a fitted area spreads over. */
 const SPREAD = 0.6;
 
 export const contains = (
@@ -37,15 +43,17 @@ export function snapArea(area: Area): Area {
   }) as Area;
 }
 
+export const areaAround = (a: Area, b: Area): Area => [
+  Math.min(a[0], b[0]),
+  Math.min(a[1], b[1]),
+  Math.max(a[2], b[2]),
+  Math.max(a[3], b[3]),
+];
+
 function absorb(pin: MapSpot, {count, sport, area}: MapSpot): void {
   pin.count += count;
   pin.sport = pin.sport === sport ? sport : null;
-  pin.area = [
-    Math.min(pin.area[0], area[0]),
-    Math.min(pin.area[1], area[1]),
-    Math.max(pin.area[2], area[2]),
-    Math.max(pin.area[3], area[3]),
-  ];
+  pin.area = areaAround(pin.area, area);
 }
 
 /** Merges the spots whose pins would overlap at this zoom. */
@@ -75,25 +83,36 @@ export function clusterSpots(spots: MapSpot[], zoom: number): MapSpot[] {
     }));
 }
 
-/** The closer view that takes a pin apart, unless its events are at one place. */
-export function cameraToOpen(
-  {area: [west, south, east, north]}: MapSpot,
-  zoom: number,
-  {width, height}: Size,
-): Camera | undefined {
+function sizeAtMaxZoom([west, south, east, north]: Area): Size {
   const low = project({lat: south, lng: west}, MAX_ZOOM);
   const high = project({lat: north, lng: east}, MAX_ZOOM);
-  const [across, down] = [high.x - low.x, low.y - high.y];
-  if (zoom >= MAX_ZOOM || Math.hypot(across, down) <= PIN_SPACING) {
-    return undefined;
-  }
-  const fitting =
-    MAX_ZOOM + Math.log2(SPREAD * Math.min(width / across, height / down));
+  return {width: high.x - low.x, height: low.y - high.y};
+}
+
+/** The closest view that has all of the area clear of the map's controls. */
+export function cameraToFit(area: Area, screen: Size): Camera {
+  const [west, south, east, north] = area;
+  const {width, height} = sizeAtMaxZoom(area);
+  const scale = SPREAD * Math.min(screen.width / width, screen.height / height);
   return {
     lat: (south + north) / 2,
     lng: (west + east) / 2,
-    zoom: Math.min(MAX_ZOOM, Math.max(zoom + 1, fitting)),
+    zoom: Math.max(MIN_ZOOM, MAX_ZOOM + Math.min(0, Math.log2(scale))),
   };
+}
+
+/** The closer view that takes a pin apart, unless its events are at one place. */
+export function cameraToOpen(
+  {area}: MapSpot,
+  zoom: number,
+  screen: Size,
+): Camera | undefined {
+  const {width, height} = sizeAtMaxZoom(area);
+  if (zoom >= MAX_ZOOM || Math.hypot(width, height) <= PIN_SPACING) {
+    return undefined;
+  }
+  const fitted = cameraToFit(area, screen);
+  return {...fitted, zoom: Math.min(MAX_ZOOM, Math.max(zoom + 1, fitted.zoom))};
 }
 
 export function successorOf(

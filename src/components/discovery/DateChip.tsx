@@ -1,9 +1,10 @@
-import {atJapanTime, japanDay} from '@hitoase/contract/japanTime';
+import {atJapanTime} from '@hitoase/contract/japanTime';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useShownMonth} from '../../hooks/discovery/useShownMonth';
+import {useToday} from '../../store/clock';
 import {useDates} from '../../hooks/useDates';
 import {useSheet} from '../../hooks/useSheet';
 import {setFilters, useFilters} from '../../store/filters';
@@ -18,7 +19,8 @@ export function DateChip(): ReactNode {
   const {format} = useDates();
   const {date} = useFilters();
   const [sheet, openSheet] = useSheet();
-  const [month, turnTo] = useShownMonth(date ?? japanDay(Date.now()));
+  const today = useToday();
+  const [month, turnTo] = useShownMonth(date ?? today);
   const picked = date && format(atJapanTime(date), 'monthDay');
 
   function pick(day?: string): void {

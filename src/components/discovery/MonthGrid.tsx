@@ -1,13 +1,15 @@
-import {atJapanTime, japanDay} from '@hitoase/contract/japanTime';
+import {atJapanTime} from '@hitoase/contract/japanTime';
 import {monthOf, weeksOf} from '@hitoase/contract/months';
 import {clsx} from 'clsx';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useEventDays} from '../../hooks/discovery/useEventDays';
+import {useToday} from '../../store/clock';
 import {useDates} from '../../hooks/useDates';
 import {Touchable} from '../Touchable';
 import {Typography, type Tone} from '../Typography';
+import {MissingDots} from './MissingDots';
 
 interface Props {
   month: string;
@@ -20,6 +22,7 @@ interface DayProps extends Omit<Props, 'month'> {
   today: string;
   weekday: number;
   hasEvents?: boolean;
+  loading: boolean;
 }
 
 // Japanese calendars print Sunday in red and Saturday in blue.
@@ -30,6 +33,7 @@ function Day({
   today,
   weekday,
   hasEvents,
+  loading,
   selected,
   onPick,
 }: DayProps): ReactNode {
@@ -59,6 +63,9 @@ function Day({
           maxFontSizeMultiplier={1.2}>
           {Number(day.slice(-2))}
         </Typography>
+        {loading && day >= today && (
+          <View className="absolute bottom-[5px] h-[5px] w-4 rounded-full bg-raised" />
+        )}
         {hasEvents && (
           <View
             className={clsx(
@@ -75,44 +82,49 @@ function Day({
 /** A month with a dot on each day on which the filters leave an event. */
 export function MonthGrid({month, ...picking}: Props): ReactNode {
   const {format} = useDates();
-  const {data: busyDays} = useEventDays(month);
+  const busyDays = useEventDays(month);
   const weeks = useMemo(() => weeksOf(month), [month]);
-  const today = japanDay(Date.now());
+  const today = useToday();
   return (
-    <View
-      role="radiogroup"
-      // Seven days a thumb wide: on a small phone they take up the gutter.
-      className="w-full min-w-[308px] self-center"
-      aria-label={format(atJapanTime(`${month}-01`), 'month')}>
-      <View aria-hidden className="flex-row py-1.5">
-        {weeks[0]?.map(day => (
-          <Typography
-            key={day}
-            variant="caption"
-            tone="soft"
-            className="flex-1 text-center">
-            {format(atJapanTime(day), 'weekdayInitial')}
-          </Typography>
+    <>
+      <MissingDots query={busyDays} />
+      <View
+        aria-busy={busyDays.isLoading}
+        role="radiogroup"
+        // Seven days a thumb wide: on a small phone they take up the gutter.
+        className="w-full min-w-[308px] self-center"
+        aria-label={format(atJapanTime(`${month}-01`), 'month')}>
+        <View aria-hidden className="flex-row py-1.5">
+          {weeks[0]?.map(day => (
+            <Typography
+              key={day}
+              variant="caption"
+              tone="soft"
+              className="flex-1 text-center">
+              {format(atJapanTime(day), 'weekdayInitial')}
+            </Typography>
+          ))}
+        </View>
+        {weeks.map(days => (
+          <View key={days[0]} className="flex-row">
+            {days.map((day, weekday) =>
+              monthOf(day) === month ? (
+                <Day
+                  key={day}
+                  day={day}
+                  today={today}
+                  weekday={weekday}
+                  hasEvents={busyDays.data?.includes(day)}
+                  loading={busyDays.isLoading}
+                  {...picking}
+                />
+              ) : (
+                <View key={day} className="flex-1" />
+              ),
+            )}
+          </View>
         ))}
       </View>
-      {weeks.map(days => (
-        <View key={days[0]} className="flex-row">
-          {days.map((day, weekday) =>
-            monthOf(day) === month ? (
-              <Day
-                key={day}
-                day={day}
-                today={today}
-                weekday={weekday}
-                hasEvents={busyDays?.includes(day)}
-                {...picking}
-              />
-            ) : (
-              <View key={day} className="flex-1" />
-            ),
-          )}
-        </View>
-      ))}
-    </View>
+    </>
   );
 }

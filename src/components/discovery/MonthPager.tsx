@@ -1,9 +1,10 @@
-import {atJapanTime, japanDay} from '@hitoase/contract/japanTime';
+import {atJapanTime} from '@hitoase/contract/japanTime';
 import {monthOf, nextMonth, previousMonth} from '@hitoase/contract/months';
 import ArrowLeft2 from 'iconsax-react-nativejs/dist/esm/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useToday} from '../../store/clock';
 import {useDates} from '../../hooks/useDates';
 import {IconButton} from '../IconButton';
 import {Typography} from '../Typography';
@@ -18,6 +19,7 @@ interface Props {
 export function MonthPager({month, size, onTurn}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'calendar'});
   const {format} = useDates();
+  const today = useToday();
   return (
     <>
       <Typography role="heading" variant={size} className="flex-1">
@@ -26,7 +28,7 @@ export function MonthPager({month, size, onTurn}: Props): ReactNode {
       <IconButton
         icon={ArrowLeft2}
         label={t('previous')}
-        disabled={month <= monthOf(japanDay(Date.now()))}
+        disabled={month <= monthOf(today)}
         onPress={() => onTurn(previousMonth(month))}
       />
       <IconButton

@@ -14,7 +14,7 @@ export function EventHours({
   const {format} = useDates();
   const overnight = runsPastMidnight({startsAt, endsAt});
   const word = (moment: string): string =>
-    (overnight ? `${format(moment, 'monthDay')} ` : '') +
+    (overnight ? `${format(moment, 'monthDayOnly')} ` : '') +
     format(moment, 'time');
   const openEnded = isTournament && !chosenEnd({startsAt, endsAt});
   return (

@@ -1,7 +1,8 @@
 import {isGoingAhead, type EventSummary} from '@hitoase/contract/events';
-import {isAfterToday} from '@hitoase/contract/japanTime';
+import {japanDay} from '@hitoase/contract/japanTime';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsPast, useToday} from '../../store/clock';
 import {useMyId} from '../../store/session';
 import {Tag} from '../Tag';
 import {standingOf, standingTones} from './standing';
@@ -10,6 +11,8 @@ import {standingOf, standingTones} from './standing';
 export function EventStatusTag({event}: {event: EventSummary}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'event.standing'});
   const hosting = useMyId() === event.hostId;
+  const today = useToday();
+  const started = useIsPast(event.startsAt);
   const standing = standingOf(event);
   if (hosting && isGoingAhead(event)) {
     return <Tag label={t('hosting')} tone="accent-text" />;
@@ -18,7 +21,7 @@ export function EventStatusTag({event}: {event: EventSummary}): ReactNode {
     return <Tag label={t(standing)} tone={standingTones[standing]} />;
   }
   if (event.isDrawn) {
-    return isAfterToday(event.startsAt) ? (
+    return japanDay(event.startsAt) > today ? (
       <Tag label={t('drawn')} tone="soft" />
     ) : (
       <Tag label={t('running')} tone="success" />
@@ -26,6 +29,7 @@ export function EventStatusTag({event}: {event: EventSummary}): ReactNode {
   }
   return (
     event.status === 'full' &&
+    !started &&
     !event.isTournament && <Tag label={t('full')} tone="info" />
   );
 }

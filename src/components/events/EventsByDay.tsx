@@ -4,6 +4,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useDates} from '../../hooks/useDates';
 import type {PagedQuery} from '../../hooks/usePagedQuery';
+import {useToday} from '../../store/clock';
 import {PagedList} from '../PagedList';
 import {SectionHeader} from '../SectionHeader';
 import {EventCard} from './EventCard';
@@ -21,12 +22,8 @@ interface Props {
   compact?: boolean;
 }
 
-/** An event that is under way stands under today, whenever it began. */
-function dayOf({startsAt, endsAt}: EventSummary): string {
-  const now = Date.now();
-  const underWay = Date.parse(startsAt) < now && now < Date.parse(endsAt);
-  return japanDay(underWay ? now : startsAt);
-}
+const isUnderWay = ({startsAt, endsAt}: EventSummary): boolean =>
+  Date.parse(startsAt) < Date.now() && Date.now() < Date.parse(endsAt);
 
 function DayHeader({
   day,
@@ -55,6 +52,10 @@ export function EventsByDay({
   empty,
   compact = day !== undefined,
 }: Props): ReactNode {
+  const today = useToday();
+  // An event that is under way stands under today, whenever it began.
+  const dayOf = (event: EventSummary): string =>
+    isUnderWay(event) ? today : japanDay(event.startsAt);
   const events = query.data ?? [];
   const firstDay = day ?? (events[0] && dayOf(events[0]));
   return (

@@ -8,31 +8,45 @@ import {badgesKey, useBadges} from './useBadges';
 
 const SHOWN_MS = 4000;
 
-const refetch = (): Promise<void> =>
-  queryClient.invalidateQueries({queryKey: badgesKey});
+/** Kept with the saved lists, so that it outlasts a restart but not a sign-out. */
+const celebratedKey = ['celebrated-badges'];
 
-/** Each new badge in turn, also those earned while the app was closed. */
+const celebrated = (): BadgeCode[] =>
+  queryClient.getQueryData(celebratedKey) ?? [];
+
+/** Each new badge in turn and once, also those earned while the app was closed. */
 export function useCelebratedBadge(): Badge | undefined {
-  const [over, setOver] = useState<BadgeCode[]>([]);
-  const {mutate: markSeen} = useMutation({
-    mutationFn: badgesApi.markSeen,
-    onSuccess: refetch,
-  });
-  const badge = useBadges().data?.find(
-    ({code, isNew}) => isNew && !over.includes(code),
-  );
-  const code = badge?.code;
+  const [shown, setShown] = useState<Badge>();
+  const {mutate: markSeen} = useMutation({mutationFn: badgesApi.markSeen});
+  const {data, isSuccess, fetchStatus} = useBadges();
+  // A saved list may call a badge new that another device has shown since.
+  const badges = isSuccess && fetchStatus === 'idle' ? data : undefined;
 
-  useServerEvent('badge:earned', refetch);
+  useServerEvent('badge:earned', () =>
+    queryClient.invalidateQueries({queryKey: badgesKey}),
+  );
   useEffect(() => {
-    if (code) {
-      const timer = setTimeout(() => {
-        setOver(codes => [...codes, code]);
-        markSeen({code});
-      }, SHOWN_MS);
+    // The server has not heard that these were shown.
+    badges
+      ?.filter(({code, isNew}) => isNew && celebrated().includes(code))
+      .forEach(({code}) => markSeen({code}));
+  }, [badges, markSeen]);
+  useEffect(() => {
+    const next = badges?.find(
+      ({code, isNew}) => isNew && !celebrated().includes(code),
+    );
+    if (next && !shown) {
+      queryClient.setQueryData(celebratedKey, [...celebrated(), next.code]);
+      markSeen({code: next.code});
+      setShown(next);
+    }
+  }, [badges, shown, markSeen]);
+  useEffect(() => {
+    if (shown) {
+      const timer = setTimeout(() => setShown(undefined), SHOWN_MS);
       return () => clearTimeout(timer);
     }
-  }, [code, markSeen]);
+  }, [shown]);
 
-  return badge;
+  return shown;
 }

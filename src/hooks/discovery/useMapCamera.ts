@@ -1,5 +1,5 @@
 import type {Area} from '@hitoase/contract/discovery';
-import {regionCentres, type Region} from '@hitoase/contract/regions';
+import {isInJapan, regionCentres, type Region} from '@hitoase/contract/regions';
 import {
   useEffect,
   useEffectEvent,
@@ -10,9 +10,10 @@ import {
 import {useTranslation} from 'react-i18next';
 import {getDevice} from '../../device/device';
 import type {MapHandle} from '../../device/map';
+import {discoveryApi} from '../../services/discoveryApi';
 import {useFilters} from '../../store/filters';
 import type {Camera} from '../../utils/mercator';
-import {contains} from '../../utils/pins';
+import {areaAround, cameraToFit, type Size} from '../../utils/pins';
 import {popToast} from '../../utils/toast';
 
 interface MapCamera {
@@ -24,7 +25,7 @@ interface MapCamera {
   goToUser: () => Promise<void>;
 }
 
-const JAPAN: Area = [122, 24, 146, 46];
+const ALL_JAPAN: Area = [122, 20, 155, 46];
 const REGION_ZOOM = 10.5;
 const NEARBY_ZOOM = 11.5;
 
@@ -37,8 +38,20 @@ const over = (region: Region): Camera => ({
 const isSameView = (a: Camera, b: Camera): boolean =>
   Math.hypot(a.lat - b.lat, a.lng - b.lng, a.zoom - b.zoom) < 0.005;
 
-/** Looks at the filter's region, or else the user, or else their home region. */
-export function useMapCamera(home: Region): MapCamera {
+async function overEventsOf(region: Region, size: Size): Promise<Camera> {
+  const {items} = await discoveryApi.map({region, area: ALL_JAPAN.join()});
+  if (items.length === 0) {
+    return over(region);
+  }
+  const fitted = cameraToFit(
+    items.map(({area}) => area).reduce(areaAround),
+    size,
+  );
+  return {...fitted, zoom: Math.min(REGION_ZOOM, fitted.zoom)};
+}
+
+/** Looks at the filtered region's events, or else the user, or else their home region. */
+export function useMapCamera(home: Region, size: Size): MapCamera {
   const {t} = useTranslation();
   const {region} = useFilters();
   const map = useRef<MapHandle>(null);
@@ -54,12 +67,38 @@ export function useMapCamera(home: Region): MapCamera {
   const startAt = useEffectEvent((user: Camera | null) => {
     // A fix can take seconds, and by then the user may be looking elsewhere.
     const untouched = !region && isSameView(camera, over(home));
-    if (user && untouched && contains(JAPAN, user)) {
+    if (user && untouched && isInJapan(user)) {
       map.current?.moveTo(user);
     }
   });
   useEffect(() => void findUser().then(user => startAt(user)), []);
-  useEffect(() => region && map.current?.moveTo(over(region)), [region]);
+
+  const fitUnlessMoved = useEffectEvent(
+    (asked: Region, before: Camera, fitted: Camera) => {
+      const untouched = [before, over(asked)].some(view =>
+        isSameView(camera, view),
+      );
+      if (asked === region && untouched) {
+        map.current?.moveTo(fitted);
+      }
+    },
+  );
+  const showRegion = useEffectEvent((asked: Region) => {
+    // The capital shows at once, and stays if the server can't be reached.
+    map.current?.moveTo(over(asked));
+    overEventsOf(asked, size).then(
+      fitted => fitUnlessMoved(asked, camera, fitted),
+      () => {},
+    );
+  });
+  useEffect(() => region && showRegion(region), [region]);
+
+  const showHome = useEffectEvent(() => {
+    if (!region) {
+      map.current?.moveTo(over(home));
+    }
+  });
+  useEffect(() => showHome(), [home]);
 
   async function goToUser(): Promise<void> {
     const user = await findUser();

@@ -1,16 +1,16 @@
 import type {Area, MapSpot} from '@hitoase/contract/discovery';
-import {useFocusEffect} from '@react-navigation/native';
 import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {discoveryApi} from '../../services/discoveryApi';
 import {queryClient} from '../../services/queryClient';
 import {useFilters} from '../../store/filters';
 import {overlaps, snapArea} from '../../utils/pins';
 import {eventKeys, refetchEvents} from '../events/eventCache';
+import {useRefetchOnReturn} from '../useRefetchOnReturn';
 
 const SPOTS_KEPT = 600;
 
 const requestsKey = [...eventKeys.all, 'spots'];
-const refetch = (): void => refetchEvents(requestsKey);
+export const refetchSpots = (): void => refetchEvents(requestsKey);
 
 /**
  * Each answer replaces its own area in one saved list, so pins stay up while
@@ -41,7 +41,6 @@ export function useMapSpots(view: Area): {
     gcTime: 0,
     meta: {fleeting: true, overview: true},
   });
-  // A map has no pull to refresh.
-  useFocusEffect(refetch);
+  useRefetchOnReturn(refetchSpots);
   return {spots: saved.data, request};
 }

@@ -1,8 +1,22 @@
+import {useEffect, useRef} from 'react';
 import {refetchSoon} from '../live/refetchSoon';
 import {useServerEvent} from '../live/useServerEvent';
+import {useToday} from '../../store/clock';
 import {eventKeys, patchCounts, refetchEvents} from './eventCache';
 
+/** Yesterday's events leave the lists. */
+function useRefetchAtMidnight(): void {
+  const today = useToday();
+  const firstDay = useRef(today);
+  useEffect(() => {
+    if (today !== firstDay.current) {
+      refetchEvents();
+    }
+  }, [today]);
+}
+
 export function useEventUpdates(): void {
+  useRefetchAtMidnight();
   useServerEvent('event:counts', counts => {
     patchCounts(counts);
     // The payload names nobody, so the entrants come over REST.

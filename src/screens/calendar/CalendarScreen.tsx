@@ -1,4 +1,3 @@
-import {japanDay} from '@hitoase/contract/japanTime';
 import {monthOf} from '@hitoase/contract/months';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
@@ -14,7 +13,9 @@ import {TopBar} from '../../components/TopBar';
 import {useEventDays} from '../../hooks/discovery/useEventDays';
 import {useEventList} from '../../hooks/discovery/useEventList';
 import {useShownMonth} from '../../hooks/discovery/useShownMonth';
+import {useToday} from '../../store/clock';
 import {useNarrow} from '../../hooks/useNarrow';
+import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
 import {setFilters, useFilters} from '../../store/filters';
 
 /** The width at which two pills still fit beside "Wednesday". */
@@ -22,7 +23,7 @@ const ROOM_FOR_PILLS = 350;
 
 export function CalendarScreen(): ReactNode {
   const narrow = useNarrow(ROOM_FOR_PILLS);
-  const today = japanDay(Date.now());
+  const today = useToday();
   const {date = today, ...filters} = useFilters();
   const [month, turnTo] = useShownMonth(date);
   const events = useEventList({...filters, date});
@@ -31,6 +32,7 @@ export function CalendarScreen(): ReactNode {
     void days.refetch();
     return events.refetch();
   };
+  useRefetchOnReturn(refetch);
   return (
     <Screen>
       <TopBar>
@@ -39,8 +41,7 @@ export function CalendarScreen(): ReactNode {
       <View className="-mt-1 pb-3">
         <FilterChips withoutDate />
       </View>
-      {/* A grid whose dots failed to load would pass for an empty month. */}
-      {!events.error && <StaleBanner query={{...days, data: []}} />}
+      {!events.error && <StaleBanner query={days} />}
       <EventsByDay
         query={{...events, refetch}}
         day={date}

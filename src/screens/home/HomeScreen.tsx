@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {LiveNowStrip} from '../../components/tournaments/LiveNowStrip';
 import {useEventList} from '../../hooks/discovery/useEventList';
 import {tournamentKeys} from '../../hooks/tournaments/tournamentCache';
+import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
 import {useFilters} from '../../store/filters';
 import {HomeHeader} from './components/HomeHeader';
 
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactNode {
     void queryClient.invalidateQueries({queryKey: tournamentKeys.lists});
     return events.refetch();
   };
+  useRefetchOnReturn(refetch);
   return (
     <Screen>
       <HomeHeader />

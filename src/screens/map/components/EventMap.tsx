@@ -40,7 +40,7 @@ export function EventMap({home, size}: Props): ReactNode {
   const {top} = useSafeAreaInsets();
   const {shadow} = useColours();
   const bottom = useBottomClearance();
-  const {map, camera, setCamera, located, goToUser} = useMapCamera(home);
+  const {map, camera, setCamera, located, goToUser} = useMapCamera(home, size);
   const [tapped, setTapped] = useState<MapSpot>();
   const {zoom} = camera;
   const view = areaInView(camera, size);

@@ -12,6 +12,7 @@ import {useAndroidBack} from '../../../hooks/useAndroidBack';
 import {useBottomClearance} from '../../../hooks/useBottomClearance';
 import {useColours} from '../../../hooks/useTheme';
 import {useOnline} from '../../../store/connection';
+import {useFilters} from '../../../store/filters';
 
 interface Props {
   pin: MapSpot;
@@ -23,11 +24,12 @@ const ONE_CARD_HEIGHT = 264;
 const LIST_HEIGHT = 380;
 
 /** A pin's events, over the foot of the map, which stays usable. */
-export function PinEvents({pin: {area, count}, onClose}: Props): ReactNode {
+export function PinEvents({pin, onClose}: Props): ReactNode {
   const {t} = useTranslation();
   const {shadow} = useColours();
   const clearance = useBottomClearance();
-  const events = usePinEvents(area);
+  const {date} = useFilters();
+  const {events, count} = usePinEvents(pin);
   const bannered = !useOnline() || events.error;
   useAndroidBack(useIsFocused(), onClose);
   return (
@@ -52,6 +54,7 @@ export function PinEvents({pin: {area, count}, onClose}: Props): ReactNode {
       <EventsByDay
         compact
         query={events}
+        day={date}
         empty={<Typography tone="soft">{t('map.gone')}</Typography>}
       />
     </View>

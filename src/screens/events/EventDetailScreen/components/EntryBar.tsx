@@ -1,6 +1,5 @@
 import {isGoingAhead, type EventDetail} from '@hitoase/contract/events';
 import {useNavigation} from '@react-navigation/native';
-import {isPast} from 'date-fns/isPast';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,6 +8,7 @@ import {BottomBar} from '../../../../components/BottomBar';
 import {Fee} from '../../../../components/events/Fee';
 import {Typography} from '../../../../components/Typography';
 import {openAboutPage} from '../../../../device/openAboutPage';
+import {useIsPast} from '../../../../store/clock';
 import {useFindGame} from '../../../../hooks/useFindGame';
 import {useMyId} from '../../../../store/session';
 import {CancelEntryButton} from './CancelEntryButton';
@@ -36,7 +36,8 @@ function MainAction({event}: {event: EventDetail}): ReactNode {
   const findGame = useFindGame();
   const {id, myEntry} = event;
   const available = isAvailable(event);
-  if (available && !isPast(event.startsAt)) {
+  const started = useIsPast(event.startsAt);
+  if (available && !started) {
     return myEntry ? (
       <CancelEntryButton eventId={id} />
     ) : (

@@ -1,4 +1,5 @@
 import {INVITE_LINK_DAYS} from '@hitoase/contract/teams';
+import {useNavigation} from '@react-navigation/native';
 import Link21 from 'iconsax-react-nativejs/dist/esm/Link21';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -24,6 +25,7 @@ export function LinkCard({teamId: id, linksExpireAt}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'invites.link'});
   const {format} = useDates();
   const name = useTeam(id).data?.name;
+  const navigation = useNavigation();
   const create = useCreateLink();
   const revoke = useRevokeLinks();
   const question = {
@@ -51,8 +53,12 @@ export function LinkCard({teamId: id, linksExpireAt}: Props): ReactNode {
         disabled={!name}
         pending={create.pending}
         onPress={() =>
-          create.run({id}, ({token}) =>
-            shareLink(`team-invites/${token}`, t('message', {name})),
+          create.run(
+            {id},
+            ({token}) =>
+              // A slow answer must not open the share sheet over another screen.
+              navigation.isFocused() &&
+              shareLink(`team-invites/${token}`, t('message', {name})),
           )
         }
       />

@@ -1,0 +1,31 @@
+import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../ActionButton';
+import {Banner} from '../states/Banner';
+import type {QueryState} from '../states/Loaded';
+
+/** A month whose dots did not load would pass for one without events. */
+export function MissingDots({
+  query: {data, error, fetchStatus, refetch},
+}: {
+  query: QueryState<unknown>;
+}): ReactNode {
+  const {t} = useTranslation();
+  const offline = fetchStatus === 'paused';
+  return (
+    data === undefined &&
+    (error || offline) && (
+      <Banner icon={Danger} tone="warning" text={t('calendar.dotsMissing')}>
+        {!offline && (
+          <ActionButton
+            variant="text"
+            compact
+            label={t('actions.retry')}
+            onPress={() => void refetch()}
+          />
+        )}
+      </Banner>
+    )
+  );
+}

@@ -1,0 +1,29 @@
+import {japanDay} from '@hitoase/contract/japanTime';
+import {useSyncExternalStore} from 'react';
+
+const TICK_MS = 1000;
+
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval>;
+
+/** One timer serves all, and a tick renders only those whose answer has changed. */
+function subscribe(listener: () => void): () => void {
+  if (listeners.size === 0) {
+    timer = setInterval(() => listeners.forEach(tick => tick()), TICK_MS);
+  }
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) {
+      clearInterval(timer);
+    }
+  };
+}
+
+/** The day in Japan, which turns at midnight. */
+export const useToday = (): string =>
+  useSyncExternalStore(subscribe, () => japanDay(Date.now()));
+
+/** Turns true when the moment comes. */
+export const useIsPast = (moment: string): boolean =>
+  useSyncExternalStore(subscribe, () => Date.parse(moment) <= Date.now());
