@@ -5,6 +5,15 @@ const WIKI = 'https://ja.wikipedia.org/wiki/';
 test.each([
   [['集合は', 'https://maps.example/@35.6,139.6,17z?q=a%20b', 'です。']],
   [['See (', 'http://a.example/x', '), ', 'https://b.example/y_(z)', '.']],
+  [
+    [
+      '',
+      'https://a.example/x',
+      'と',
+      'https://b.example/?u=https://c.example',
+      '',
+    ],
+  ],
   [['tel:110 javascript:go() hitoase://events example.com https://']],
 ])('only web addresses are cut out of %j', parts => {
   expect(splitAtLinks(parts.join(''))).toEqual(parts);
@@ -18,7 +27,16 @@ test.each([
   [`${WIKI}セントラル・リーグ`, '・・・'],
   ['https://maps.example/?q=駒沢公園+体育館&z=17', 'に集合'],
   ['https://maps.example/place/駒沢公園/@35.6,139.6', 'です'],
-  ['https://example.com/a', 'を見て'],
+  ['https://example.jp/tag/フットサル', ''],
+  ['https://example.jp/tag/フットサル', 'です！'],
+  ['https://example.jp/my-site/競技上の注意', ''],
+  ['https://example.jp/my-site/競技上の注意', 'を読んでください'],
+  ['https://example.jp/お知らせ', '😀'],
+  ['https://example.jp/2027年度/第3回大会のご案内.pdf', 'です'],
+  ['https://example.jp/place/緑が丘公園/', 'に1/10集合'],
+  ['https://example.fr/wiki/Équipe', ', merci'],
+  ['https://example.jp/abc', 'を見て'],
+  ['https://example.jp/abc', 'に1/10集合'],
   ['https://example.com/owls/', 'フォローお願いします'],
   ['https://example.com/a?t=YQ==', '参照'],
   ['https://example.com/a', '参照'],

@@ -1,46 +1,72 @@
-const anyOf = (...patterns: string[]): string => `(?:${patterns.join('|')})`;
+import {LinkifyIt, REBuilder} from 'linkify-it';
 
-/** ASCII with no "@" or "%", so that the host a reader sees is the one that opens. */
-const HOST = '[-\\w.:]*\\w';
-const ASCII = "[-\\w.,:;!?'*~/#@$&+=%]";
-const LAST_ASCII = '[-\\w/=]';
-const KANJI_OR_KATAKANA = '[々ァ-ヺー一-鿿]';
-/** Without を, which is always a particle. */
-const HIRAGANA = '[ぁ-ゑん]';
-const PARTICLE = '[はがでにへともやだ]|から|まで|より|って';
-const PARTICLE_AFTER_WORD = `(?<!${HIRAGANA})(?:${PARTICLE})`;
-/** A word may hold hiragana, as 綱引き does, but ends at a particle. */
-const JAPANESE = anyOf(
-  KANJI_OR_KATAKANA,
-  `(?!${PARTICLE_AFTER_WORD})${HIRAGANA}`,
-);
-/** As in 東京 or FC東京. */
-const WORD_START = `[A-Z]{0,4}${KANJI_OR_KATAKANA}`;
+/** The host is ASCII with no "@" or "%", so that the one a reader sees is the one that opens. */
+const CANDIDATE =
+  /https?:\/\/[-\w.:]{1,255}(?:[/?#][!-~\p{L}\p{M}・]{0,2000})?/gu;
 
-// Japanese runs on from an address with no space between, even after a "/".
-// So a path takes it in only where the address can't have ended.
-const SIGN_OF_JAPANESE = anyOf(
-  `/wiki/${WORD_START}`, // /wiki/フットサル
-  `${ASCII}*[?&]\\w+=${WORD_START}`, // ?q=駒沢公園
-  `${ASCII}*#${WORD_START}`, // #アクセス
-  `${ASCII}*/${WORD_START}${JAPANESE}*/`, // /place/駒沢公園/
-);
-
-/** Up to, but not with, a full stop or a bracket that belongs to the sentence. */
-function pathOf(character: string, last: string): string {
-  const bracketed = `\\(${character}*\\)`;
-  return `${anyOf(character, bracketed)}*${anyOf(last, bracketed)}`;
+class WithMiddleDots extends REBuilder {
+  override get_path_extra(): RegExp {
+    return /・(?=[^・])|/;
+  }
 }
 
-const PATH = anyOf(
-  `(?=${SIGN_OF_JAPANESE})` +
-    pathOf(anyOf(ASCII, JAPANESE, '・'), anyOf(LAST_ASCII, JAPANESE)),
-  pathOf(ASCII, LAST_ASCII),
-);
-const WEB_LINK = new RegExp(`(https?://${HOST}(?:(?=[/?#])${PATH})?)`);
+const linkify = new LinkifyIt({rebuilder: new WithMiddleDots()});
+
+const JAPANESE = /[々ぁ-んァ-ヺー一-鿿][々ぁ-んァ-ー一-鿿\dA-Z]*/g;
+/** Where a name can begin in an address, as in /東京, ?q=東京 or /FC東京. */
+const NAME_START = /(?:[-/#+_(]|\w=)[A-Z]{0,4}$/;
+const DATE_UNIT = /^\d[年月日]/;
+/** The address goes on with a folder, a file type or a parameter. */
+const ADDRESS_GOES_ON = /^(?:\/\D|\/$|\.[a-z]|&\w)/;
+/** を is always a particle; the others only after a word, unlike the も of 子ども. */
+const PARTICLE = /を|(?<![ぁ-ん])(?:[はがでにへともやだ]|から|まで|より|って)/;
+const SET_PHRASE = /よろしく|どうぞ|ます|ください/;
+
+/** Japanese runs on from an address with no space between. This cuts it off. */
+function withoutSentence(address: string): string {
+  for (const {0: words, index} of address.matchAll(JAPANESE)) {
+    const before = address.slice(0, index);
+    const after = address.slice(index + words.length);
+    if (
+      !NAME_START.test(before.slice(-6)) &&
+      !DATE_UNIT.test(address.slice(index - 1))
+    ) {
+      return before;
+    }
+    if (ADDRESS_GOES_ON.test(after) && !words.includes('を')) {
+      continue;
+    }
+    const [name = '', ...sentence] = words.split(PARTICLE);
+    const afterHost = before.split('/').length === 4 && before.endsWith('/');
+    if (SET_PHRASE.test(name) || (afterHost && sentence.length > 0)) {
+      return before;
+    }
+    if (sentence.length > 0) {
+      return before + name;
+    }
+  }
+  return address;
+}
 
 /** Text and web addresses by turns, beginning with text. */
-export const splitAtLinks = (text: string): string[] => text.split(WEB_LINK);
+export function splitAtLinks(text: string): string[] {
+  const parts: string[] = [];
+  // linkify-it's own search misses an address that follows a Japanese word.
+  const candidates = new RegExp(CANDIDATE);
+  let end = 0;
+  for (
+    let found = candidates.exec(text);
+    found;
+    found = candidates.exec(text)
+  ) {
+    const link = linkify.matchAtStart(withoutSentence(found[0]))?.raw;
+    if (link) {
+      parts.push(text.slice(end, found.index), link);
+      end = candidates.lastIndex = found.index + link.length;
+    }
+  }
+  return [...parts, text.slice(end)];
+}
 
 /** Encodes the Japanese alone, as the rest may be encoded already. */
 export const toUrl = (link: string): string =>
