@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {eventNoticeKinds} from './events';
 import {favouriteNoticeKinds} from './favourites';
-import {instant, text, timeCursor} from './fields';
+import {byId, instant, text, timeCursor} from './fields';
 import {imageNoticeKinds} from './images';
 import {reportNoticeKinds} from './reports';
 import {returns, type Page, type Route} from './route';
@@ -39,9 +39,22 @@ export interface Notice extends NoticeSubject {
   body: string;
 }
 
+/** Why a notification's subject no longer opens. An event gives no cause, which may be a block. */
+export type GoneReason =
+  | 'event-unavailable'
+  | 'tournament-unavailable'
+  | 'chat-unavailable'
+  | 'team-deleted'
+  | 'team-left'
+  | 'team-removed'
+  | 'invite-declined'
+  | 'invite-withdrawn'
+  | 'invite-closed';
+
 export interface Notification extends Notice {
   kind: NotificationKind;
   read: boolean;
+  gone: GoneReason | null;
   createdAt: string;
 }
 
@@ -74,6 +87,17 @@ export const notificationRoutes = {
     path: '/me/notifications/read',
     input: z.object({until: instant}),
   },
+  read: {
+    method: 'get',
+    path: '/me/notifications/:id',
+    input: byId,
+    output: returns<Notification>(),
+  },
+  markOneRead: {
+    method: 'post',
+    path: '/me/notifications/:id/read',
+    input: byId,
+  },
   settings: {
     method: 'get',
     path: '/me/notification-settings',
@@ -89,4 +113,6 @@ export const notificationRoutes = {
 
 export interface NotificationServerEvents {
   'notification:new': (notification: Notification) => void;
+  /** Some have been read, perhaps on another device. */
+  'notification:read': () => void;
 }

@@ -37,6 +37,16 @@ export interface TeamPreview extends Team {
   joined: boolean;
 }
 
+export interface ReceivedInvite extends TeamPreview {
+  /** Who sent it, unless the viewer no longer sees them. */
+  inviter: Person | null;
+}
+
+export interface LinkedTeam extends TeamPreview {
+  /** The viewer was removed from it, so a link alone won't let them in. */
+  needsInvite: boolean;
+}
+
 export interface Candidate extends Person {
   standing: 'member' | 'invited' | null;
 }
@@ -115,7 +125,7 @@ export const inviteRoutes = {
   received: {
     method: 'get',
     path: '/me/team-invites',
-    output: returns<Page<TeamPreview>>(),
+    output: returns<Page<ReceivedInvite>>(),
   },
   accept: {
     method: 'post',
@@ -135,7 +145,7 @@ export const inviteRoutes = {
     method: 'get',
     path: '/team-invites',
     input: byToken,
-    output: returns<TeamPreview>(),
+    output: returns<LinkedTeam>(),
   },
   joinByLink: {
     method: 'post',

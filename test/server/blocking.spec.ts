@@ -64,7 +64,7 @@ for (const blocker of ['host', 'player']) {
   });
 }
 
-test('a block cancels future entries both ways, and tells only the waitlist', async ({
+test('a block cancels future entries both ways, and gives no cause', async ({
   world,
 }) => {
   const {id, host, players} = await eventWithEntrants(world, 3);
@@ -73,7 +73,6 @@ test('a block cancels future entries both ways, and tells only the waitlist', as
   await host.call(eventRoutes.join, own);
   const socket = await world.connect(player);
   await socket.emitWithAck('room:join', {type: 'event', id});
-  const before = await noticesOf(player);
 
   await block(host, player);
 
@@ -85,7 +84,15 @@ test('a block cancels future entries both ways, and tells only the waitlist', as
   expect((await player.call(eventRoutes.read, {id: own.id})).joinedCount).toBe(
     0,
   );
-  expect(await noticesOf(player)).toEqual(before);
+  const [told, ...others] = await noticesOf(player);
+  expect(told).toMatchObject({
+    title: 'Your entry has ended',
+    body: expect.stringMatching(
+      /^You're no longer entered in Friday night futsal on .*19:00\.$/,
+    ),
+  });
+  expect(told.eventId).toBeUndefined();
+  expect([...others, ...(await noticesOf(host))]).toEqual([]);
   expect(await refusalOf(player.call(eventRoutes.join, {id}))).toEqual(
     await refusalOf(player.call(eventRoutes.join, {id: randomUUID()})),
   );

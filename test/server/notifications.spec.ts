@@ -1,10 +1,22 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {eventRoutes} from '@hitoase/contract/events';
 import {notificationRoutes} from '@hitoase/contract/notifications';
-import {hostEvent} from '../harness/events';
-import {expect, test} from '../harness/serverTest';
+import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
+import {
+  eventWithEntrants,
+  hostEvent,
+  noticesOf,
+  signUpMany,
+} from '../harness/events';
+import {block} from '../harness/safety';
+import {codeOf, expect, test} from '../harness/serverTest';
+import {formTeam} from '../harness/teams';
+import {hostTournament} from '../harness/tournaments';
 
 const device = {token: 'device-1', platform: 'ios'};
+
+const bellOf = async user =>
+  (await user.call(notificationRoutes.countUnread)).count;
 
 async function promote(world, waiting) {
   const [host, guest] = [await world.signUp(), await world.signUp()];
@@ -60,4 +72,102 @@ test('a device belongs to its latest sign-in, until that ends', async ({
 
   await after.call(accountRoutes.signOut);
   expect(await owners()).toEqual([]);
+});
+
+test('one notification is read by its owner alone, on all their devices', async ({
+  world,
+}) => {
+  const [yui, other] = await signUpMany(world, 2);
+  await promote(world, yui);
+  await promote(world, yui);
+  const [{id}] = await noticesOf(yui);
+  const socket = await world.connect(yui);
+
+  await other.call(notificationRoutes.markOneRead, {id});
+  expect(await codeOf(other.call(notificationRoutes.read, {id}))).toBe(
+    'not-found',
+  );
+  expect(await bellOf(yui)).toBe(2);
+
+  await yui.call(notificationRoutes.markOneRead, {id});
+  expect(await noticesOf(yui)).toMatchObject([{read: true}, {read: false}]);
+  await expect.poll(() => socket.heard('notification:read')).toHaveLength(1);
+});
+
+test('an invite that has ended leaves the count, and says how it ended', async ({
+  world,
+}) => {
+  const [owner, yui] = await signUpMany(world, 2);
+  const accept = [yui, inviteRoutes.accept];
+  const endings = [
+    [null, accept],
+    ['invite-declined', [yui, inviteRoutes.withdraw]],
+    ['invite-withdrawn', [owner, inviteRoutes.withdraw]],
+    ['team-deleted', [owner, teamRoutes.delete]],
+    ['team-left', accept, [yui, teamRoutes.removeMember]],
+    ['team-removed', accept, [owner, teamRoutes.removeMember]],
+  ];
+
+  for (const [gone, ...steps] of endings) {
+    const invite = {id: (await formTeam(owner)).id, userId: yui.id};
+    await owner.call(inviteRoutes.invite, invite);
+    const [invited] = await noticesOf(yui);
+    expect(invited).toMatchObject({teamId: invite.id, read: false, gone: null});
+
+    for (const [user, route] of steps) {
+      await user.call(route, invite);
+    }
+
+    expect(
+      await yui.call(notificationRoutes.read, {id: invited.id}),
+    ).toMatchObject({read: true, gone});
+  }
+});
+
+test('a notification says that its event has gone', async ({world}) => {
+  const {id, host, players} = await eventWithEntrants(world, 2);
+  await host.call(eventRoutes.cancel, {id});
+
+  await block(host, players[0]);
+
+  expect(await noticesOf(players[0])).toMatchObject([
+    {gone: 'event-unavailable'},
+  ]);
+  expect(await noticesOf(players[1])).toMatchObject([{gone: null}]);
+});
+
+test('entrants hear of a new sport or gender condition', async ({world}) => {
+  const {id, host, players} = await eventWithEntrants(world, 1);
+
+  await host.call(eventRoutes.edit, {
+    id,
+    sport: 'table-tennis',
+    genderCondition: 'mixed',
+    feeYen: 500,
+  });
+
+  expect(await noticesOf(players[0])).toMatchObject([
+    {body: 'New fee: ¥500\nNew sport: Table tennis\nWho can join now: Mixed'},
+  ]);
+});
+
+test('a whole team hears that a block has ended its entry', async ({world}) => {
+  const [organiser, owner, member] = await signUpMany(world, 3);
+  const {teams} = await hostTournament(organiser, {
+    accepted: 'A',
+    owners: {A: owner},
+  });
+  await owner.call(inviteRoutes.invite, {
+    id: teams.A.teamId,
+    userId: member.id,
+  });
+  await member.call(inviteRoutes.accept, {id: teams.A.teamId});
+
+  await block(organiser, owner);
+
+  for (const user of [owner, member]) {
+    expect((await noticesOf(user))[0].body).toContain(
+      'no longer entered in Winter Cup',
+    );
+  }
 });

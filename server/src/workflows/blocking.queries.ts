@@ -1,8 +1,16 @@
 import type {BlockedUser} from '@hitoase/contract/blocks';
 import type {TimeCursor} from '@hitoase/contract/fields';
 import sql from 'sql-template-tag';
+import {ENTRANTS} from '../features/visibility/entrants.queries';
 import type {Queryable, Transaction} from '../platform/database/database';
 import {timePage} from '../platform/database/pages';
+
+export interface Place {
+  eventId: string;
+  userId: string;
+  title: string;
+  startsAt: string;
+}
 
 /** Ends in a 404 if there is no such user. A block from their side is no bar. */
 export const insertBlock = (
@@ -37,3 +45,17 @@ export const selectBlocked = (
     from blocks b join users u on u.id = b.blocked_id
     where b.blocker_id = ${blockerId}
     ${timePage(cursor, sql`b.created_at`, sql`u.id`, 'desc')}`);
+
+/** What this person, and the members of their teams, have entered of a host's. */
+export const selectPlaces = (
+  tx: Transaction,
+  hostId: string,
+  entrantId: string,
+): Promise<Place[]> =>
+  tx.all(sql`
+    select distinct entrant.event_id, entrant.user_id, e.title, e.starts_at
+    from ${ENTRANTS} join events e on e.id = entrant.event_id
+    where e.host_id = ${hostId} and e.state = 'open' and entrant.user_id <> ${hostId}
+      and entrant.user_id = any(${entrantId}::uuid || array(
+        select m.user_id from teams t join memberships m on m.team_id = t.id
+        where t.owner_id = ${entrantId}))`);

@@ -1,5 +1,6 @@
 import {blockRoutes} from '@hitoase/contract/blocks';
 import {freeFuturePlaces} from '../features/events/future';
+import {notifyAll} from '../features/notifications/service';
 import {dropUndrawnEntries} from '../features/tournaments/departures';
 import {refreshViewers} from '../features/visibility/changes';
 import type {Transaction} from '../platform/database/database';
@@ -12,6 +13,27 @@ import * as queries from './blocking.queries';
 // By pair: each change makes the other person's app load everything again.
 const UNBLOCK_LIMIT: Limit = {name: 'unblocks', uses: 20, minutes: 60};
 
+const placeKey = ({eventId, userId}: queries.Place): string => eventId + userId;
+
+/** So that nobody turns up in vain. The words name neither the host nor a cause. */
+function tellOfLostPlaces(
+  tx: Transaction,
+  before: queries.Place[],
+  after: queries.Place[],
+): Promise<void> {
+  const kept = new Set(after.map(placeKey));
+  return notifyAll(
+    tx,
+    before
+      .filter(place => !kept.has(placeKey(place)))
+      .map(({userId, title, startsAt}) => ({
+        kind: 'entrant-removed',
+        words: {context: 'ended', title, startsAt},
+        userIds: [userId],
+      })),
+  );
+}
+
 async function block(
   tx: Transaction,
   blockerId: string,
@@ -22,6 +44,7 @@ async function block(
   }
   const {added} = await queries.insertBlock(tx, blockerId, blockedId);
   if (added) {
+    const before = await queries.selectPlaces(tx, blockerId, blockedId);
     for (const [entrantId, hostId] of [
       [blockerId, blockedId],
       [blockedId, blockerId],
@@ -29,6 +52,8 @@ async function block(
       await dropUndrawnEntries(tx, entrantId, hostId);
       await freeFuturePlaces(tx, entrantId, hostId);
     }
+    const after = await queries.selectPlaces(tx, blockerId, blockedId);
+    await tellOfLostPlaces(tx, before, after);
     await refreshViewers(tx, [blockerId, blockedId]);
   }
 }

@@ -1,6 +1,7 @@
 import {chatRoutes} from '@hitoase/contract/chat';
 import {errorStatuses} from '@hitoase/contract/errors';
 import {eventRoutes} from '@hitoase/contract/events';
+import {notificationRoutes} from '@hitoase/contract/notifications';
 import {toRequest} from '@hitoase/contract/route';
 import {teamRoutes} from '@hitoase/contract/teams';
 import axios from 'axios';
@@ -105,6 +106,7 @@ test('every server event reaches only the outsiders who may hear it', async ({
   await cup.play('A 2-1 B');
   await say(owner.socket, team.conversationId, 'Private words');
   await owner.call(chatRoutes.update, {id: team.conversationId, muted: true});
+  await owner.call(notificationRoutes.markRead, {until: event.startsAt});
   const late = await pendingPicture(world, owner);
   await owner.call(eventRoutes.edit, {
     id: event.id,

@@ -2,7 +2,7 @@ import {chatRoutes} from '@hitoase/contract/chat';
 import {eventRoutes} from '@hitoase/contract/events';
 import {favouriteRoutes} from '@hitoase/contract/favourites';
 import {teamRoutes} from '@hitoase/contract/teams';
-import {hostEvent, signUpMany} from '../../harness/events';
+import {hostEvent, noticesOf, signUpMany} from '../../harness/events';
 import {approvedPicture} from '../../harness/images';
 import {openDesk, report} from '../../harness/reports';
 import {block} from '../../harness/safety';
@@ -94,6 +94,12 @@ export async function setScene(world) {
     chatPhoto.id,
   ];
   const everything = [...personal, owner.nickname, 'Owned', photo.id];
+  // A notification's sentence names the event where the block ended their entry.
+  const allButLostPlace = everything.flatMap(secret =>
+    secret === 'Owned'
+      ? ['"Owned event"', 'Owned cup', 'Owned league']
+      : secret,
+  );
   return {
     desk,
     owner,
@@ -108,12 +114,13 @@ export async function setScene(world) {
     photo,
     chatPhoto,
     match: await cup.matchOf('A', 'B'),
+    notification: (await noticesOf(owner))[0],
     favourite: await owner.call(favouriteRoutes.create, FAVOURITE),
     /** Nothing that is sent to an outsider may hold one of their `secrets`. */
     outsiders: {
       signedOut: {tokens: {}, ownTeam: team, secrets: everything},
       unrelated: {...unrelated, secrets: personal},
-      blocked: {...blocked, secrets: everything},
+      blocked: {...blocked, secrets: allButLostPlace},
       removed: {...removed, secrets: personal},
       suspended: {...suspended, secrets: everything},
     },

@@ -93,6 +93,8 @@ export function callsOn(scene) {
     ['GET /me/notifications', ANY_USER],
     ['GET /me/notifications/unread', ANY_USER],
     ['POST /me/notifications/read', ANY_USER, {until: startsAt}],
+    ['GET /me/notifications/:id', UNSEEN, scene.notification],
+    ['POST /me/notifications/:id/read', ANY_USER, scene.notification],
     ['GET /me/notification-settings', ANY_USER],
     [
       'PUT /me/notification-settings/:kind',
@@ -283,6 +285,7 @@ export const hearers = {
   'image:checked': [],
   'image:flagged': [],
   'notification:new': [],
+  'notification:read': [],
   'badge:earned': [],
   'visibility:changed': [],
   resync: ['unrelated', 'blocked', 'removed'],

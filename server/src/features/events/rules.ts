@@ -85,9 +85,11 @@ const noteworthy = {
   time: ['startsAt', 'endsAt'],
   venue: ['venueName', 'lat', 'lng', 'region'],
   fee: ['feeYen'],
+  sport: ['sport'],
+  gender: ['genderCondition'],
 } as const;
 
-/** Which of time, venue and fee an edit changes, in that order. */
+/** Those of an edit's changes that entrants are told of. */
 export const noteworthyChanges = (
   before: LockedEvent,
   after: LockedEvent,

@@ -140,6 +140,8 @@ export const editEvent = (
           span: {startsAt, endsAt},
           venueName,
           feeYen,
+          sport: after.sport,
+          genderCondition: after.genderCondition,
         },
       }));
     }

@@ -1,6 +1,7 @@
 import type {TimeCursor} from '@hitoase/contract/fields';
 import type {Language} from '@hitoase/contract/languages';
 import type {
+  GoneReason,
   NoticeKind,
   NoticeSubject,
   NotificationKind,
@@ -9,6 +10,7 @@ import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
 import {seesUser} from '../visibility/queries';
+import {GONE_REASON} from './gone.queries';
 
 export interface NewNotification {
   /** Its words are `notices.<kind>.title` and `.body`. */
@@ -31,6 +33,7 @@ export interface NotificationRow extends Required<
 > {
   id: string;
   read: boolean;
+  gone: GoneReason | null;
   createdAt: string;
 }
 
@@ -46,7 +49,10 @@ export interface DeviceRow {
   platform: string;
 }
 
-const columns = sql`n.id, n.kind, n.subject, n.words, n.read, n.created_at`;
+export type InviteOutcome = 'accepted' | 'declined' | 'withdrawn';
+
+const columns = sql`n.id, n.kind, n.subject, n.words, n.read, n.created_at,
+  ${GONE_REASON} as gone`;
 
 const seesItsCause = seesUser(sql`n.user_id`, sql`n.from_user_id`);
 
@@ -90,6 +96,15 @@ export const selectPage = (
     where n.user_id = ${userId} and ${seesItsCause}
     ${timePage(cursor, sql`n.created_at`, sql`n.id`, 'desc')}`);
 
+export const selectNotification = (
+  db: Queryable,
+  userId: string,
+  id: string,
+): Promise<NotificationRow> =>
+  db.one(sql`
+    select ${columns} from notifications n
+    where n.id = ${id} and n.user_id = ${userId} and ${seesItsCause}`);
+
 export const countUnread = (
   db: Queryable,
   userId: string,
@@ -106,6 +121,28 @@ export const updateRead = (
   db.run(sql`
     update notifications set read = true
     where user_id = ${userId} and not read and created_at <= ${until}`);
+
+export const updateOneRead = (
+  db: Queryable,
+  userId: string,
+  id: string,
+): Promise<number> =>
+  db.run(sql`
+    update notifications set read = true
+    where id = ${id} and user_id = ${userId} and not read`);
+
+/** Gives the users who had been notified of these invites. */
+export const updateInviteOutcome = (
+  tx: Transaction,
+  teamIds: string[],
+  userIds: string[],
+  outcome: InviteOutcome,
+): Promise<string[]> =>
+  tx.column(sql`
+    update notifications set read = true, outcome = ${outcome}
+    where user_id = any(${userIds}) and kind = 'team-invited'
+      and subject ->> 'teamId' = any(${teamIds})
+    returning user_id`);
 
 export const deleteOlderThan = (db: Queryable, moment: Date): Promise<number> =>
   db.run(sql`delete from notifications where created_at < ${moment}`);

@@ -2,7 +2,8 @@ import {notificationRoutes} from '@hitoase/contract/notifications';
 import {PUSH_LANE} from '../../platform/jobs';
 import type {Platform} from '../../platform/platform';
 import {registerDevice} from './push';
-import {countUnread, updateRead} from './queries';
+import {countUnread} from './queries';
+import {markRead, notificationsRead} from './reading';
 import {
   batchStored,
   emitBatch,
@@ -10,6 +11,7 @@ import {
   pruneNotifications,
   pushBatch,
   pushBatchJob,
+  readNotification,
 } from './service';
 import {selectSettings, updateMutedKind} from './settings.queries';
 
@@ -22,9 +24,15 @@ export function mountNotifications(platform: Platform): void {
   api.serve(notificationRoutes.countUnread, ({viewer}) =>
     countUnread(context.db, viewer.id),
   );
-  api.serve(notificationRoutes.markRead, async ({viewer, input}) => {
-    await updateRead(context.db, viewer.id, input.until);
-  });
+  api.serve(notificationRoutes.markRead, ({viewer, input}) =>
+    markRead(context, viewer.id, input),
+  );
+  api.serve(notificationRoutes.read, ({viewer, input, language}) =>
+    readNotification(context, viewer.id, input.id, language),
+  );
+  api.serve(notificationRoutes.markOneRead, ({viewer, input}) =>
+    markRead(context, viewer.id, input),
+  );
   api.serve(notificationRoutes.settings, ({viewer}) =>
     selectSettings(context.db, viewer.id),
   );
@@ -36,6 +44,9 @@ export function mountNotifications(platform: Platform): void {
   );
 
   topics.on(batchStored, ({id}) => emitBatch(context, sockets, id));
+  topics.on(notificationsRead, ({id}) =>
+    sockets.emitToUsers([id], 'notification:read'),
+  );
   jobs.work(pushBatchJob, ({id}) => pushBatch(context, id), PUSH_LANE);
   jobs.everyMinute(() => pruneNotifications(context));
 }

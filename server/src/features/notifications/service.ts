@@ -41,14 +41,29 @@ export const notify = (
 ): Promise<void> => notifyAll(tx, [{...notification, userIds}]);
 
 function inWords(
-  {id, kind, subject, words, read, createdAt}: queries.NotificationRow,
+  {id, kind, subject, words, read, gone, createdAt}: queries.NotificationRow,
   language: Language,
 ): Notification {
   const t = translator.getFixedT(language);
   const title = t(`notices.${kind}.title`, words);
-  const body = t(`notices.${kind}.body`, words);
-  return {id, kind, ...subject, title, body, read, createdAt};
+  // A changed event's context, such as "time-fee", gives a line for each change.
+  const lines =
+    kind === 'event-changed'
+      ? String(words.context)
+          .split('-')
+          .map(context => ({...words, context}))
+      : [words];
+  const body = lines.map(line => t(`notices.${kind}.body`, line)).join('\n');
+  return {id, kind, ...subject, title, body, read, gone, createdAt};
 }
+
+export const readNotification = async (
+  {db}: Context,
+  userId: string,
+  id: string,
+  language: Language,
+): Promise<Notification> =>
+  inWords(await queries.selectNotification(db, userId, id), language);
 
 export async function listNotifications(
   {db}: Context,

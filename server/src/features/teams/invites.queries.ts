@@ -1,7 +1,8 @@
 import type {
   Candidate,
+  LinkedTeam,
   OpenInvites,
-  TeamPreview,
+  ReceivedInvite,
 } from '@hitoase/contract/teams';
 import sql, {type Sql} from 'sql-template-tag';
 import {among} from '../../platform/database/among';
@@ -15,11 +16,10 @@ import {likelyNamesakes} from '../accounts/nicknames.queries';
 import {personColumns, personFor, seesUser} from '../visibility/queries';
 import {hasMember, teamColumns} from './queries';
 
-const previewsFor = (viewer: Viewer, source: Sql): Sql => sql`
-  select ${teamColumns(viewer)}, ${hasMember(viewer.id)} as joined,
-    ${personFor(viewer, sql`t.owner_id`)} as owner
-  from ${source} join teams t on t.id = team_id
-  where ${seesUser(viewer.id, sql`t.owner_id`)}`;
+/** The columns of a `TeamPreview`, for `teams t`. */
+const previewColumns = (viewer: Viewer): Sql => sql`
+  ${teamColumns(viewer)}, ${hasMember(viewer.id)} as joined,
+    ${personFor(viewer, sql`t.owner_id`)} as owner`;
 
 /** The closest nicknames first, and among equals those who live nearby. */
 export const selectCandidates = (
@@ -64,10 +64,12 @@ export const selectOpenInvites = (
 export const selectReceived = (
   db: Queryable,
   viewer: Viewer,
-): Promise<TeamPreview[]> =>
+): Promise<ReceivedInvite[]> =>
   db.all(sql`
-    ${previewsFor(viewer, sql`team_invites invite`)}
-      and invite.user_id = ${viewer.id}
+    select ${previewColumns(viewer)},
+      ${personFor(viewer, sql`invite.inviter_id`)} as inviter
+    from team_invites invite join teams t on t.id = invite.team_id
+    where invite.user_id = ${viewer.id} and ${seesUser(viewer.id, sql`t.owner_id`)}
     order by invite.created_at desc limit 20`);
 
 /** Gives how many invites were waiting before, or nothing for a repeat. */
@@ -75,12 +77,20 @@ export const insertInvite = (
   tx: Transaction,
   teamId: string,
   userId: string,
+  inviterId: string,
 ): Promise<{waiting: number} | undefined> =>
   tx.first(sql`
-    insert into team_invites (team_id, user_id, created_at)
-    values (${teamId}, ${userId}, ${tx.now})
+    insert into team_invites (team_id, user_id, inviter_id, created_at)
+    values (${teamId}, ${userId}, ${inviterId}, ${tx.now})
     on conflict do nothing
     returning (select count(*) from team_invites where team_id = ${teamId}) as waiting`);
+
+export const selectInviteeIds = (
+  db: Queryable,
+  teamIds: string[],
+): Promise<Lookup> =>
+  db.lookup(sql`
+    select team_id, user_id from team_invites where team_id ${among(teamIds)}`);
 
 export const deleteInvite = (
   tx: Transaction,
@@ -113,10 +123,15 @@ export const findLinkedTeam = (
   viewer: Viewer,
   tokenHash: Buffer,
   now: Date,
-): Promise<TeamPreview | undefined> =>
+): Promise<LinkedTeam | undefined> =>
   db.first(sql`
-    ${previewsFor(viewer, sql`team_links link`)}
-      and link.token_hash = ${tokenHash} and link.expires_at > ${now}`);
+    select ${previewColumns(viewer)},
+      exists (select from team_removals where team_id = t.id and user_id = ${viewer.id})
+        and not exists (select from team_invites where team_id = t.id and user_id = ${viewer.id})
+        as needs_invite
+    from team_links link join teams t on t.id = link.team_id
+    where link.token_hash = ${tokenHash} and link.expires_at > ${now}
+      and ${seesUser(viewer.id, sql`t.owner_id`)}`);
 
 export const deleteLinks = (
   tx: Transaction,

@@ -5,15 +5,16 @@ import type {Output} from '@hitoase/contract/route';
 import {
   INVITE_LINK_DAYS,
   type inviteRoutes,
+  type LinkedTeam,
   type TeamAndUser,
   type TeamDetail,
-  type TeamPreview,
 } from '@hitoase/contract/teams';
 import {addDays} from 'date-fns/addDays';
 import type {Context} from '../../platform/context';
 import {Refusal} from '../../platform/refusal';
 import type {Vault} from '../../platform/vault';
 import type {Viewer} from '../../platform/viewer';
+import {closeInviteNotifications} from '../notifications/reading';
 import {notify} from '../notifications/service';
 import * as queries from './invites.queries';
 import {addMember, asOwner, assertOwner, teamChanged} from './members';
@@ -34,7 +35,7 @@ export const invitePerson = (
     if ((await selectStanding(tx, id, userId)).member) {
       throw new Refusal('already-member');
     }
-    const before = await queries.insertInvite(tx, id, userId);
+    const before = await queries.insertInvite(tx, id, userId, ownerId);
     if (before && before.waiting >= WAITING_INVITES_MAX) {
       throw new Refusal('too-many-invites', {
         words: {limit: WAITING_INVITES_MAX},
@@ -63,6 +64,8 @@ export const withdrawInvite = (
       await assertOwner(tx, callerId, id);
     }
     if (await queries.deleteInvite(tx, id, userId)) {
+      const outcome = callerId === userId ? 'declined' : 'withdrawn';
+      await closeInviteNotifications(tx, [id], [userId], outcome);
       await teamChanged.announce(tx, {id, inviteeIds: [userId]});
     }
   });
@@ -84,6 +87,7 @@ export const joinTeam = (
         throw new Refusal('personal-invite-needed');
       }
       await addMember(tx, id, viewer.id);
+      await closeInviteNotifications(tx, [id], [viewer.id], 'accepted');
       await notify(tx, [team.ownerId], {
         kind: 'team-joined',
         fromUserId: viewer.id,
@@ -125,7 +129,7 @@ export async function previewLink(
   {db, vault, clock}: Context,
   viewer: Viewer,
   token: string,
-): Promise<TeamPreview> {
+): Promise<LinkedTeam> {
   const hash = hashToken(vault, token);
   const team = await queries.findLinkedTeam(db, viewer, hash, clock.now());
   if (!team) {

@@ -8,6 +8,7 @@ import {Refusal} from '../../platform/refusal';
 import {grantBadges} from '../badges/service';
 import {deleteChatMembers, insertTeamChatMember} from '../chat/members.queries';
 import {notify, notifyAll} from '../notifications/service';
+import {selectInviteeIds} from './invites.queries';
 import * as queries from './members.queries';
 import {
   lockTeam,
@@ -137,9 +138,10 @@ export async function handOver(
   teams: Handover[],
 ): Promise<void> {
   await updateOwners(tx, teams);
+  const inviteesOf = await selectInviteeIds(tx, idsOf(teams));
   await teamChanged.announceAll(
     tx,
-    teams.map(({id}) => ({id})),
+    teams.map(({id}) => ({id, inviteeIds: inviteesOf(id)})),
   );
   await notifyAll(
     tx,

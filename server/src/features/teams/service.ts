@@ -5,6 +5,7 @@ import {Refusal} from '../../platform/refusal';
 import {deleteTeamChats, insertTeamChat} from '../chat/members.queries';
 import {attachImages} from '../images/service';
 import {promoteIfApproved} from '../images/uses.queries';
+import {closeInviteNotifications} from '../notifications/reading';
 import {notifyAll} from '../notifications/service';
 import {deleteInvites, deleteLinks} from './invites.queries';
 import {addMember, dropMembers, teamChanged} from './members';
@@ -53,6 +54,7 @@ export async function closeTeams(
   const membersOf = await selectMemberIds(tx, ids);
   await dropMembers(tx, teams, ids.flatMap(membersOf));
   const inviteesOf = await deleteInvites(tx, ids);
+  await closeInviteNotifications(tx, ids, ids.flatMap(inviteesOf), 'withdrawn');
   await teamChanged.announceAll(
     tx,
     ids.map(id => ({id, inviteeIds: inviteesOf(id)})),

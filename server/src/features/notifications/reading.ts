@@ -1,0 +1,41 @@
+import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
+import {defineTopic} from '../../platform/realtime/topics';
+import * as queries from './queries';
+
+/** Keeps the bell alike on all the devices of the user with this id. */
+export const notificationsRead = defineTopic('notifications-read');
+
+export const markRead = (
+  {db}: Context,
+  userId: string,
+  which: {until: string} | {id: string},
+): Promise<void> =>
+  db.transaction(async tx => {
+    const marked =
+      'id' in which
+        ? await queries.updateOneRead(tx, userId, which.id)
+        : await queries.updateRead(tx, userId, which.until);
+    if (marked) {
+      await notificationsRead.announce(tx, {id: userId});
+    }
+  });
+
+/** An invite that has ended leaves the bell's count, and its notification says how. */
+export async function closeInviteNotifications(
+  tx: Transaction,
+  teamIds: string[],
+  inviteeIds: string[],
+  outcome: queries.InviteOutcome,
+): Promise<void> {
+  const userIds = await queries.updateInviteOutcome(
+    tx,
+    teamIds,
+    inviteeIds,
+    outcome,
+  );
+  await notificationsRead.announceAll(
+    tx,
+    userIds.map(id => ({id})),
+  );
+}
