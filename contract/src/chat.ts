@@ -3,8 +3,12 @@ import {byId, id, optionalText, timeCursor, wholeNumber} from './fields';
 import type {Image} from './images';
 import type {Person} from './people';
 import {returns, type Command, type Page, type Route} from './route';
+import type {Sport} from './sports';
 
 export const MESSAGE_MAX = 1000;
+
+const MESSAGES_PER_PAGE = 50;
+export const MESSAGES_PER_PAGE_MAX = 200;
 
 /** How far back from `after` a catch-up looks for messages that have gone. */
 export const CATCH_UP_REACH = 1000;
@@ -28,6 +32,17 @@ export interface MessagePage extends Page<Message> {
   lastSeq: number;
   /** With `after`: messages up to it that were hidden or erased. */
   removedIds: string[];
+  /** Their seqs. Any other seq that an app lacks is a message that came back. */
+  removedSeqs: number[];
+  /** The viewer has read the conversation up to here. */
+  readSeq: number;
+}
+
+export interface ChatEvent {
+  id: string;
+  title: string;
+  sport: Sport;
+  startsAt: string;
 }
 
 export interface Conversation {
@@ -36,6 +51,8 @@ export interface Conversation {
   teamId: string | null;
   /** The team, or the other person. */
   subject: {id: string; name: string; photo: Image | null};
+  /** The event from which a direct chat was last opened. */
+  event: ChatEvent | null;
   memberCount: number;
   muted: boolean;
   /** Stops counting at 999. */
@@ -91,7 +108,11 @@ export const chatRoutes = {
   messages: {
     method: 'get',
     path: '/conversations/:id/messages',
-    input: byId.extend({cursor: seq.optional(), after: seq.optional()}),
+    input: byId.extend({
+      cursor: seq.optional(),
+      after: seq.optional(),
+      limit: wholeNumber(1, MESSAGES_PER_PAGE_MAX).default(MESSAGES_PER_PAGE),
+    }),
     output: returns<MessagePage>(),
   },
 } satisfies Record<string, Route>;
@@ -124,5 +145,9 @@ export interface ChatServerEvents {
   /** Messages have gone from it: catch up. */
   'conversation:changed': (change: {conversationId: string}) => void;
   /** The user opened, read or muted it, perhaps on another device. */
-  'inbox:changed': (change: {conversationId: string; muted?: boolean}) => void;
+  'inbox:changed': (change: {
+    conversationId: string;
+    muted?: boolean;
+    readSeq?: number;
+  }) => void;
 }

@@ -6,11 +6,13 @@ import {DateTimeInput} from './DateTimeInput';
 import {DrawnMap} from './map/DrawnMap';
 import {notifier} from './notifier';
 import {photos} from './photos';
+import {photoStore} from './photoStore';
 
 export const createBrowserDevice = (serverUrl: string): Device => ({
   serverUrl,
   notifier,
   photos,
+  photoStore,
   MapView: DrawnMap,
   openSocket: io,
   push: createLocalPush(serverUrl, 'web'),

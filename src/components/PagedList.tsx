@@ -1,5 +1,5 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {GUTTER} from '../constants/layout';
 import {useBottomClearance} from '../hooks/useBottomClearance';
@@ -31,19 +31,33 @@ export function PagedList<Item extends {id: string}>({
   const {t} = useTranslation();
   const paddingBottom = useBottomClearance();
   const refreshControl = usePullToRefresh(query.refetch);
-  const loadMore = (): void => void query.fetchNextPage({cancelRefetch: false});
+  const {data, hasNextPage, isError, fetchStatus, fetchNextPage} = query;
+  // The list reports its end once, and a refresh would swallow or cancel the
+  // next page. So the length at which it did is remembered until more has come.
+  const [endReachedAt, setEndReachedAt] = useState<number>();
+  const pageDue =
+    hasNextPage &&
+    endReachedAt === data?.length &&
+    fetchStatus === 'idle' &&
+    !isError;
+  useEffect(() => {
+    if (pageDue) {
+      void fetchNextPage();
+    }
+  }, [pageDue, fetchNextPage]);
+
   return (
     <>
       <OfflineBanner className="mx-5 my-2" />
       {!query.isFetchNextPageError && <StaleBanner query={query} />}
       <FlashList
-        data={query.data}
+        data={data}
         renderItem={renderItem}
         keyExtractor={({id}) => id}
         contentContainerStyle={{paddingHorizontal: GUTTER, paddingBottom}}
         maintainVisibleContentPosition={{disabled: true}}
         refreshControl={refreshControl}
-        onEndReached={query.hasNextPage ? loadMore : undefined}
+        onEndReached={() => setEndReachedAt(data?.length)}
         onEndReachedThreshold={1.5}
         ListHeaderComponent={header}
         ListEmptyComponent={
@@ -52,7 +66,7 @@ export function PagedList<Item extends {id: string}>({
           </Loaded>
         }
         ListFooterComponent={
-          query.hasNextPage ? (
+          hasNextPage ? (
             <ActionButton
               variant="text"
               compact
@@ -63,7 +77,7 @@ export function PagedList<Item extends {id: string}>({
                   : 'actions.showMore',
               )}
               pending={query.isFetchingNextPage}
-              onPress={loadMore}
+              onPress={() => void fetchNextPage()}
             />
           ) : null
         }

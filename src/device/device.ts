@@ -5,6 +5,7 @@ import type {DateTimePicker} from './dateTimePicker';
 import type {MapSurfaceProps} from './map';
 import type {Notifier, Push} from './notices';
 import type {Photos} from './photos';
+import type {PhotoStore} from './photoStore';
 
 export interface TokenStorage {
   read(): Promise<string | null>;
@@ -26,6 +27,7 @@ export interface Device {
   MapView: ComponentType<MapSurfaceProps>;
   notifier: Notifier;
   photos: Photos;
+  photoStore: PhotoStore;
   /** Without it, notices reach only an open app. */
   push?: Push;
   openSocket(

@@ -18,6 +18,22 @@ export function cachedItems<Item>(queryKey: QueryKey): Item[] {
   return list ? allItems(list) : [];
 }
 
+export const patchItems = <Item>(
+  queryKey: QueryKey,
+  change: (item: Item) => Item,
+): unknown =>
+  queryClient.setQueryData<InfiniteData<Page<Item>>>(
+    queryKey,
+    list =>
+      list && {
+        ...list,
+        pages: list.pages.map(page => ({
+          ...page,
+          items: page.items.map(change),
+        })),
+      },
+  );
+
 export const usePagedQuery = <Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,

@@ -7,6 +7,8 @@ import {useEventUpdates} from '../hooks/events/useEventUpdates';
 import {useSocketConnection} from '../hooks/live/useSocketConnection';
 import {useNoticeDelivery} from '../hooks/notifications/useNoticeDelivery';
 import {useChatUpdates} from '../hooks/chat/useChatUpdates';
+import {useOutboxDelivery} from '../hooks/chat/useOutboxDelivery';
+import {useReceiptDelivery} from '../hooks/live/useReceiptDelivery';
 import {useImageUpdates} from '../hooks/images/useImageUpdates';
 import {useTeamUpdates} from '../hooks/teams/useTeamUpdates';
 import {TrackingChoiceScreen} from '../screens/auth/TrackingChoiceScreen';
@@ -17,6 +19,8 @@ import {useMyId} from '../store/session';
 function LiveUpdates(): null {
   useEventUpdates();
   useChatUpdates();
+  useOutboxDelivery();
+  useReceiptDelivery();
   useImageUpdates();
   useTeamUpdates();
   useNoticeDelivery();

@@ -15,6 +15,7 @@ import {Touchable} from '../components/Touchable';
 import {Typography} from '../components/Typography';
 import {MOTION_MS} from '../constants/layout';
 import {useUnreadMessages} from '../hooks/chat/useInbox';
+import {useReceivedInvites} from '../hooks/teams/useJoining';
 import {useNarrow} from '../hooks/useNarrow';
 import {useColours} from '../hooks/useTheme';
 
@@ -83,7 +84,8 @@ export function TabDock({
   insets,
 }: BottomTabBarProps): ReactNode {
   const {shadow} = useColours();
-  const unread = useUnreadMessages();
+  const unread = useUnreadMessages() ?? 0;
+  const invites = useReceivedInvites().data ?? [];
   return (
     <View
       role="tablist"
@@ -98,7 +100,7 @@ export function TabDock({
           // A tab bar is told its routes' names only as strings.
           name={name as TabProps['name']}
           active={index === state.index}
-          count={name === 'Inbox' ? unread : undefined}
+          count={name === 'Inbox' ? unread + invites.length : undefined}
           onPress={() => navigation.navigate(name)}
         />
       ))}

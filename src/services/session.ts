@@ -1,6 +1,7 @@
 import type {StoreApi} from 'zustand';
 import {getDevice} from '../device/device';
 import {useOutbox} from '../store/outbox';
+import {useReadReceipts} from '../store/readReceipts';
 import {useSafetySheets} from '../store/safety';
 import {useScoreDrafts} from '../store/scoreDrafts';
 import {useSession, type Session} from '../store/session';
@@ -8,7 +9,12 @@ import {queryClient} from './queryClient';
 import {cacheOptions} from './savedCache';
 
 // Metro loads a module at its first use, so a store can't see to this itself.
-const personalStores = [useOutbox, useSafetySheets, useScoreDrafts];
+const personalStores = [
+  useOutbox,
+  useReadReceipts,
+  useSafetySheets,
+  useScoreDrafts,
+];
 
 const empty = (store: StoreApi<object>): void =>
   store.setState(store.getInitialState(), true);

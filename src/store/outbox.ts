@@ -2,48 +2,129 @@ import type {Message} from '@hitoase/contract/chat';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
+import {getDevice} from '../device/device';
 
-/** A message that the server has not acknowledged. */
+/** A photo in the device's `photoStore`. */
+export interface StoredPhoto {
+  id: string;
+  fileName: string;
+}
+
+/** A message that has not yet taken its place in its chat. */
 export interface Unsent extends Pick<
   Message,
   'conversationId' | 'clientId' | 'text' | 'image' | 'createdAt'
 > {
+  /** Its `image` is set once this has been uploaded. */
+  photo?: StoredPhoto;
+  /** It was refused, and is out of the queue until the user tries again. */
   failed: boolean;
+  /** Why it was refused, in words to show. */
+  error?: string;
+  /** It has waited so long that the user is asked whether it should still go. */
+  overdue?: boolean;
 }
 
 interface Outbox {
-  /** By conversation. */
+  /** By conversation, as are `draftPhotos`. */
   drafts: Partial<Record<string, string>>;
+  draftPhotos: Partial<Record<string, StoredPhoto[]>>;
+  /** In the order in which they are to be sent. */
   unsent: Unsent[];
 }
 
+type Matcher = (message: Unsent) => boolean;
+
 /** What the user has written and not yet sent. It outlasts a restart. */
 export const useOutbox = create(
-  persist<Outbox>(() => ({drafts: {}, unsent: []}), {
+  persist<Outbox>(() => ({drafts: {}, draftPhotos: {}, unsent: []}), {
     name: 'outbox',
     storage: createJSONStorage(() => AsyncStorage),
-    // Whatever is read back was cut off on its way.
-    partialize: ({drafts, unsent}) => ({
-      drafts,
-      unsent: unsent.map(message => ({...message, failed: true})),
-    }),
   }),
 );
+
+const photoIdsIn = ({draftPhotos, unsent}: Outbox): string[] =>
+  [
+    ...Object.values(draftPhotos).flat(),
+    ...unsent.map(({photo}) => photo),
+  ].flatMap(photo => photo?.id ?? []);
+
+// A photo's file goes with its draft or message, also at a sign-out.
+useOutbox.subscribe((outbox, before) => {
+  const keptIds = photoIdsIn(outbox);
+  photoIdsIn(before)
+    .filter(id => !keptIds.includes(id))
+    .forEach(id => getDevice().photoStore.remove(id));
+});
 
 export const keepDraft = (conversationId: string, text: string): void =>
   void useOutbox.setState(({drafts}) => ({
     drafts: {...drafts, [conversationId]: text || undefined},
   }));
 
-/** Adds the message, or replaces it where it stands. */
-export const keepUnsent = (message: Unsent): void =>
+export const changeDraftPhotos = (
+  conversationId: string,
+  change: (photos: StoredPhoto[]) => StoredPhoto[],
+): void =>
+  void useOutbox.setState(({draftPhotos}) => ({
+    draftPhotos: {
+      ...draftPhotos,
+      [conversationId]: change(draftPhotos[conversationId] ?? []),
+    },
+  }));
+
+/** Turns the draft into messages: one for each photo, with the text under the last. */
+export const queueDraft = (conversationId: string, text: string | null): void =>
+  void useOutbox.setState(({drafts, draftPhotos, unsent}) => {
+    const photos = draftPhotos[conversationId] ?? [];
+    const length = Math.max(photos.length, 1);
+    const messages = Array.from({length}, (_, index) => ({
+      conversationId,
+      clientId: getDevice().createUuid().toLowerCase(),
+      text: index === length - 1 ? text : null,
+      photo: photos[index],
+      image: null,
+      createdAt: new Date(Date.now()).toISOString(),
+      failed: false,
+    }));
+    return {
+      drafts: {...drafts, [conversationId]: undefined},
+      draftPhotos: {...draftPhotos, [conversationId]: undefined},
+      unsent: [...unsent, ...messages],
+    };
+  });
+
+export const patchUnsent = (matches: Matcher, changes: Partial<Unsent>): void =>
+  void useOutbox.setState(({unsent}) => ({
+    unsent: unsent.map(one => (matches(one) ? {...one, ...changes} : one)),
+  }));
+
+/** Puts these messages at the end of the queue, as if they had just been written. */
+export const requeue = (matches: Matcher): void =>
   void useOutbox.setState(({unsent}) => ({
     unsent: [
-      ...new Map([...unsent, message].map(one => [one.clientId, one])).values(),
+      ...unsent.filter(message => !matches(message)),
+      ...unsent.filter(matches).map(message => ({
+        ...message,
+        // The server deletes an upload that stays unused for a day.
+        image: message.photo ? null : message.image,
+        createdAt: new Date(Date.now()).toISOString(),
+        failed: false,
+        overdue: false,
+      })),
     ],
   }));
 
-export const dropUnsent = (matches: (message: Unsent) => boolean): void =>
+export const dropUnsent = (matches: Matcher): void =>
   void useOutbox.setState(({unsent}) => ({
     unsent: unsent.filter(message => !matches(message)),
   }));
+
+/** Drops those that are in their chat, though their acknowledgement may never have come. */
+export function dropArrived(messages: Message[]): void {
+  const arrived: Matcher = ({clientId}) =>
+    messages.some(message => message.seq && message.clientId === clientId);
+  if (useOutbox.getState().unsent.some(arrived)) {
+    dropUnsent(arrived);
+  }
+}

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {withCatchUp, withLiveMessage} from './thread';
+import {lacksMessages, withCatchUp, withLiveMessage} from './thread';
 
 const empty = {messages: [], olderCursor: null, syncedSeq: 0, loadedAt: 0};
 const messageAt = seq => ({id: `m${seq}`, seq});
@@ -41,4 +41,17 @@ test('a late word that an image is waiting leaves its message in place', () => {
   expect(withLiveMessage(approved, waiting).messages).toEqual([messageAt(1)]);
   expect(withCatchUp(approved, asked, stale).messages).toEqual([messageAt(1)]);
   expect(withCatchUp(asked, asked, page({lastSeq: 0})).messages).toEqual([]);
+});
+
+test('a gap that the server no longer explains is a message that came back', () => {
+  const thread = {
+    messages: [6, 8].map(messageAt),
+    olderCursor: '6',
+    syncedSeq: 9,
+  };
+
+  expect(lacksMessages(thread, [7, 9])).toBe(false);
+  expect(lacksMessages(thread, [7])).toBe(true);
+  expect(lacksMessages(thread, [9])).toBe(true);
+  expect(lacksMessages(empty, [])).toBe(false);
 });

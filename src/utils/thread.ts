@@ -7,8 +7,24 @@ export interface Thread {
   olderCursor: string | null;
   /** Nothing up to this seq was missed, so a catch-up starts here. */
   syncedSeq: number;
+  /** The user has read up to this seq, here or on another device. */
+  readSeq?: number;
   loadedAt: number;
 }
+
+/** The seq from which the thread is held. */
+export const startOf = ({olderCursor}: Thread): number =>
+  Number(olderCursor ?? 1);
+
+export const holds = (
+  messages: Message[],
+  {clientId}: Pick<Message, 'clientId'>,
+): boolean => messages.some(message => message.clientId === clientId);
+
+export const withReadSeq = (thread: Thread, seq = 0): Thread => ({
+  ...thread,
+  readSeq: Math.max(thread.readSeq ?? 0, seq),
+});
 
 const placeOf = ({seq}: Message): number => seq ?? Number.MAX_SAFE_INTEGER;
 
@@ -34,7 +50,7 @@ export const withLiveMessage = (thread: Thread, message: Message): Thread => ({
 export function withCatchUp(
   thread: Thread,
   asked: Thread,
-  {items, removedIds, lastSeq: syncedSeq}: MessagePage,
+  {items, removedIds, readSeq, lastSeq: syncedSeq}: MessagePage,
 ): Thread {
   // The page brings back those of its stretch, and those waiting, that remain.
   const isOutdated = ({id, seq}: Message): boolean =>
@@ -42,5 +58,19 @@ export function withCatchUp(
       ? removedIds.includes(id) || (seq > asked.syncedSeq && seq <= syncedSeq)
       : asked.messages.some(message => message.id === id);
   const kept = thread.messages.filter(message => !isOutdated(message));
-  return {...thread, syncedSeq, messages: mergeMessages(kept, items)};
+  const messages = mergeMessages(kept, items);
+  return withReadSeq({...thread, syncedSeq, messages}, readSeq);
+}
+
+/** Whether a message that was hidden when the thread was loaded has come back. */
+export function lacksMessages(thread: Thread, removedSeqs: number[]): boolean {
+  const start = startOf(thread);
+  const known = new Set([
+    ...thread.messages.map(({seq}) => seq),
+    ...removedSeqs,
+  ]);
+  const length = thread.syncedSeq - start + 1;
+  return Array.from({length}, (_, index) => start + index).some(
+    seq => !known.has(seq),
+  );
 }

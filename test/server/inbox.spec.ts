@@ -56,7 +56,7 @@ test('reading only moves forward, and reaches the other devices', async ({
   expect([await unreadOf(aki), await unreadOf(ren)]).toEqual([0, 1]);
   await expect
     .poll(() => rens.heard('inbox:changed'))
-    .toEqual([{conversationId: id}]);
+    .toEqual([{conversationId: id, readSeq: 2}]);
 });
 
 test('a muted member gets no push, and a failed push is repeated alone', async ({

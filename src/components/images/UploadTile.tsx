@@ -8,6 +8,7 @@ import {Icon} from '../Icon';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 import {RemovePhotoButton} from './RemovePhotoButton';
+import {UploadProgress, VEIL} from './UploadProgress';
 
 interface Props {
   upload: Upload;
@@ -17,8 +18,6 @@ interface Props {
   className: string;
 }
 
-const VEIL = 'flex-1 items-center justify-center gap-1.5 bg-scrim pt-3';
-
 /** A photo on its way to the server: its progress, or a way to try again. */
 export function UploadTile({
   upload,
@@ -27,7 +26,6 @@ export function UploadTile({
   className,
 }: Props): ReactNode {
   const {t} = useTranslation();
-  const percent = Math.round(upload.progress * 100);
   return (
     <View className={clsx('overflow-hidden rounded-2xl bg-outline', className)}>
       <Picture source={{uri: upload.uri}} className="absolute inset-0" />
@@ -39,19 +37,7 @@ export function UploadTile({
           </Typography>
         </Touchable>
       ) : (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('photos.uploading')}
-          aria-valuenow={percent}
-          className={VEIL}>
-          <Typography variant="tag" tone="on-cover">
-            {percent}%
-          </Typography>
-          <View className="h-1 w-3/5 overflow-hidden rounded-full bg-outline">
-            <View className="h-1 bg-accent" style={{width: `${percent}%`}} />
-          </View>
-        </View>
+        <UploadProgress progress={upload.progress} />
       )}
       <RemovePhotoButton onPress={() => onRemove(upload)} />
     </View>

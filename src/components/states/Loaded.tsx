@@ -1,12 +1,11 @@
 import type {FetchStatus} from '@tanstack/react-query';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
-import SearchStatus from 'iconsax-react-nativejs/dist/esm/SearchStatus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFindGame} from '../../hooks/useFindGame';
 import {hasCode} from '../../services/apiError';
 import {EmptyState} from './EmptyState';
+import {Gone} from './Gone';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -34,18 +33,9 @@ export function Loaded<Data>({
   children,
 }: Props<Data>): ReactNode {
   const {t} = useTranslation();
-  const findGame = useFindGame();
   // Before the data: a cached copy must not outlive the right to see it.
   if (hasCode(query.error, 'not-found', 'invalid-input')) {
-    return frame(
-      <EmptyState
-        compact={compact}
-        icon={SearchStatus}
-        title={t('states.gone')}
-        message={t('errors.not-found')}
-        action={findGame}
-      />,
-    );
+    return frame(<Gone compact={compact} />);
   }
   if (query.data !== undefined) {
     return children(query.data);

@@ -10,6 +10,7 @@ import {locate} from './locate';
 import {watchNetwork} from './network';
 import {notifier} from './notifier';
 import {photos} from './photos';
+import {photoStore} from './photoStore';
 
 export const createNativeDevice = (serverUrl: string): Device => ({
   serverUrl,
@@ -18,6 +19,7 @@ export const createNativeDevice = (serverUrl: string): Device => ({
   dateTimePicker,
   notifier,
   photos,
+  photoStore,
   locate,
   MapView: GoogleMap,
   openSocket: io,

@@ -1,9 +1,20 @@
-import type {ConversationDetail, Message} from '@hitoase/contract/chat';
-import type {QueryKey} from '@tanstack/react-query';
+import type {
+  Conversation,
+  ConversationDetail,
+  Message,
+} from '@hitoase/contract/chat';
+import {notifyManager, type QueryKey} from '@tanstack/react-query';
 import {queryClient} from '../../services/queryClient';
-import {dropUnsent, keepDraft} from '../../store/outbox';
-import {withLiveMessage, type Thread} from '../../utils/thread';
+import {
+  changeDraftPhotos,
+  dropArrived,
+  dropUnsent,
+  keepDraft,
+} from '../../store/outbox';
+import {withLiveMessage, withReadSeq, type Thread} from '../../utils/thread';
+import {lowerCount} from '../live/lowerCount';
 import {refetchSoon} from '../live/refetchSoon';
+import {cachedItems, patchItems} from '../usePagedQuery';
 
 export const chatKeys = {
   inbox: ['inbox'],
@@ -35,6 +46,20 @@ export const patchThread = (
     thread => thread && change(thread),
   );
 
+export function patchRead(id: string, seq: number): void {
+  patchThread(id, thread => withReadSeq(thread, seq));
+  const listed = cachedItems<Conversation>(chatKeys.list).find(
+    chat => chat.id === id,
+  );
+  if (!listed?.unreadCount || (listed.lastMessage?.seq ?? 0) > seq) {
+    return;
+  }
+  patchItems<Conversation>(chatKeys.list, chat =>
+    chat === listed ? {...chat, unreadCount: 0} : chat,
+  );
+  lowerCount(chatKeys.unread, listed.unreadCount);
+}
+
 /** Catches up now if the chat is open; opening it does so anyway. */
 export const refetchThread = (id: string): Promise<void> =>
   queryClient.invalidateQueries({queryKey: chatKeys.thread(id)});
@@ -63,6 +88,8 @@ export async function receiveMessage(message: Message): Promise<void> {
   const {conversationId: id, seq} = message;
   await awaitFirstPage(id);
   patchThread(id, thread => withLiveMessage(thread, message));
+  // After the screen has the stored message, or its bubble would blink.
+  notifyManager.schedule(() => dropArrived([message]));
   await catchUpTo(id, seq ?? 0);
 }
 
@@ -70,5 +97,6 @@ export function forgetChat(id: string): void {
   queryClient.removeQueries({queryKey: chatKeys.thread(id)});
   queryClient.removeQueries({queryKey: chatKeys.detail(id)});
   keepDraft(id, '');
+  changeDraftPhotos(id, () => []);
   dropUnsent(({conversationId}) => conversationId === id);
 }

@@ -7,6 +7,7 @@ import {useMyId} from '../../store/session';
 import {useServerEvent} from '../live/useServerEvent';
 import {
   patchMuted,
+  patchRead,
   receiveMessage,
   refetchInbox,
   refetchThread,
@@ -38,9 +39,12 @@ export function useChatUpdates(): void {
     void refetchThread(conversationId);
     refetchInbox();
   });
-  useServerEvent('inbox:changed', ({conversationId, muted}) => {
+  useServerEvent('inbox:changed', ({conversationId, muted, readSeq}) => {
     if (muted !== undefined) {
       patchMuted(conversationId, muted);
+    }
+    if (readSeq) {
+      patchRead(conversationId, readSeq);
     }
     refetchInbox();
   });

@@ -3,11 +3,8 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getDevice} from '../../device/device';
 import type {PickedPhoto} from '../../device/photos';
-import {ApiError} from '../../services/apiError';
-import {imagesApi} from '../../services/imagesApi';
-import {queryClient} from '../../services/queryClient';
 import {popToast} from '../../utils/toast';
-import {imageKeys} from './imageCache';
+import {uploadPhoto} from './uploadPhoto';
 
 export interface Upload extends PickedPhoto {
   key: string;
@@ -48,20 +45,14 @@ export function useUploads(onUploaded: (image: Image) => unknown): Uploads {
   async function send(upload: Upload): Promise<void> {
     const {signal} = upload.cancellation;
     try {
-      const {uri, type, form} = await photos.compress(upload);
-      const image = await imagesApi.upload(form, signal, progress =>
+      const image = await uploadPhoto(upload, signal, progress =>
         change(upload, {progress}),
       );
-      // Anything else may be transparent, and so unlike the server's copy.
-      if (type === 'image/jpeg') {
-        queryClient.setQueryData(imageKeys.ownCopy(image.id), uri);
-      }
       await onUploaded(image);
       remove(upload);
     } catch (cause) {
       if (!signal.aborted) {
-        const error =
-          cause instanceof ApiError ? cause.message : t('unreadable');
+        const error = (cause as Error).message;
         change(upload, {error});
         popToast(error, 'error');
       }

@@ -7,6 +7,7 @@ import type {Push} from '../../device/notices';
 import {showNotice} from '../../services/notices';
 import {notificationsApi} from '../../services/notificationsApi';
 import {queryClient} from '../../services/queryClient';
+import {queueReceipt} from '../../store/readReceipts';
 import {noticePath} from '../../utils/noticePath';
 import {useServerEvent} from '../live/useServerEvent';
 import {useNoticeSettings} from './useNoticeSettings';
@@ -17,6 +18,9 @@ async function register(push: Push): Promise<void> {
   await push.gateway.registerToken(token, platform);
   await notificationsApi.registerDevice({token, platform});
 }
+
+const refetchNotifications = (): Promise<void> =>
+  queryClient.invalidateQueries({queryKey: notificationKeys.all});
 
 /** Shows the notices that come over the socket or as pushes, and opens them on a tap. */
 export function useNoticeDelivery(): void {
@@ -36,6 +40,9 @@ export function useNoticeDelivery(): void {
   useEffect(() => {
     if (tapped) {
       setTapped(undefined);
+      if (tapped.kind !== 'message') {
+        queueReceipt({type: 'notification', id: tapped.id});
+      }
       linkTo(noticePath(tapped) ?? '/notifications');
     }
   }, [tapped, linkTo]);
@@ -43,6 +50,7 @@ export function useNoticeDelivery(): void {
   useServerEvent('connect', () => push && registration.mutate(push));
   useServerEvent('notification:new', notification => {
     showNotice(notification);
-    return queryClient.invalidateQueries({queryKey: notificationKeys.all});
+    return refetchNotifications();
   });
+  useServerEvent('notification:read', refetchNotifications);
 }

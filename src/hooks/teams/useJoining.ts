@@ -1,11 +1,11 @@
-import type {TeamPreview} from '@hitoase/contract/teams';
+import type {LinkedTeam, ReceivedInvite} from '@hitoase/contract/teams';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {hasCode} from '../../services/apiError';
 import {invitesApi} from '../../services/teamsApi';
 import {useAction, type ActionOf} from '../useAction';
 import {keepTeam, teamKeys} from './teamCache';
 
-export const useReceivedInvites = (): UseQueryResult<TeamPreview[]> =>
+export const useReceivedInvites = (): UseQueryResult<ReceivedInvite[]> =>
   useQuery({
     queryKey: teamKeys.received,
     queryFn: async () => (await invitesApi.received()).items,
@@ -14,7 +14,7 @@ export const useReceivedInvites = (): UseQueryResult<TeamPreview[]> =>
 /** The team behind a link, or null if the link no longer works. */
 export const useLinkedTeam = (
   token: string,
-): UseQueryResult<TeamPreview | null> =>
+): UseQueryResult<LinkedTeam | null> =>
   useQuery({
     queryKey: teamKeys.link(token),
     queryFn: () =>

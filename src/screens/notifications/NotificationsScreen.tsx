@@ -6,7 +6,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {EmptyState} from '../../components/states/EmptyState';
 import {CardsSkeleton} from '../../components/states/Skeleton';
-import {useMarkRead} from '../../hooks/notifications/useMarkRead';
+import {useClearBell} from '../../hooks/notifications/useClearBell';
 import {useNotifications} from '../../hooks/notifications/useNotifications';
 import {useFindGame} from '../../hooks/useFindGame';
 import {NotificationCard} from './components/NotificationCard';
@@ -14,7 +14,7 @@ import {NotificationCard} from './components/NotificationCard';
 export function NotificationsScreen(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'notifications'});
   const notifications = useNotifications();
-  useMarkRead(notifications.data?.find(({read}) => !read)?.createdAt);
+  const newIds = useClearBell(notifications.data);
   const findGame = useFindGame();
 
   return (
@@ -31,7 +31,12 @@ export function NotificationsScreen(): ReactNode {
             action={findGame}
           />
         }
-        renderItem={({item}) => <NotificationCard notification={item} />}
+        renderItem={({item}) => (
+          <NotificationCard
+            notification={item}
+            isNew={newIds.includes(item.id)}
+          />
+        )}
       />
     </Screen>
   );

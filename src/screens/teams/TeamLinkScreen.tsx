@@ -34,7 +34,7 @@ export function TeamLinkScreen({
       <ScreenHeader title={t('invites.received')} />
       <Loaded query={query} skeleton={<TeamPageSkeleton />}>
         {team =>
-          team ? (
+          team && !team.needsInvite ? (
             <Invitation team={team}>
               <ActionButton
                 needsNetwork
@@ -46,8 +46,16 @@ export function TeamLinkScreen({
           ) : (
             <EmptyState
               icon={Link21}
-              title={t('invites.link.dead')}
-              message={t('errors.invite-link-dead')}
+              title={
+                team
+                  ? t('invites.link.removed', {name: team.name})
+                  : t('invites.link.dead')
+              }
+              message={t(
+                team
+                  ? 'errors.personal-invite-needed'
+                  : 'errors.invite-link-dead',
+              )}
               action={findGame}
             />
           )

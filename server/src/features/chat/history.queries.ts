@@ -1,6 +1,10 @@
-import {CATCH_UP_REACH, type Message} from '@hitoase/contract/chat';
+import {
+  CATCH_UP_REACH,
+  type Message,
+  type MessagePage,
+} from '@hitoase/contract/chat';
 import type {RoomGreeting} from '@hitoase/contract/socket';
-import sql, {raw, type Sql} from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {conversationsOf, seesMessage} from '../visibility/chat.queries';
@@ -9,9 +13,6 @@ import {imageFor} from '../visibility/queries';
 export interface MessageRow extends Omit<Message, 'text'> {
   sealedText: Buffer | null;
 }
-
-export const MESSAGES_PER_PAGE = 50;
-const PAGE_AND_ONE = raw(`limit ${MESSAGES_PER_PAGE + 1}`);
 
 /** For `messages m`: all of a `MessageRow` that is the same for every viewer. */
 export const sharedColumns = sql`
@@ -27,13 +28,14 @@ const messagesIn = (viewer: Viewer, id: string): Sql => sql`
   where m.conversation_id = ${id} and ${seesMessage(viewer.id)}`;
 
 /** Ends in a 404 unless the conversation is one of the user's. */
-export const selectLastSeq = (
+export const selectSeqs = (
   db: Queryable,
   userId: string,
   id: string,
-): Promise<{lastSeq: number}> =>
+): Promise<Pick<MessagePage, 'lastSeq' | 'readSeq'>> =>
   db.one(sql`
-    select c.last_seq from ${conversationsOf(userId)} where c.id = ${id}`);
+    select c.last_seq, mine.read_seq from ${conversationsOf(userId)}
+    where c.id = ${id}`);
 
 export const selectGreeting = (
   db: Queryable,
@@ -46,19 +48,21 @@ export const selectUpTo = (
   viewer: Viewer,
   id: string,
   seq: number,
+  limit: number,
 ): Promise<MessageRow[]> =>
   db.all(sql`
     ${messagesIn(viewer, id)} and m.seq <= ${seq}
-    order by m.seq desc ${PAGE_AND_ONE}`);
+    order by m.seq desc limit ${limit}`);
 
 export const selectAfter = (
   db: Queryable,
   viewer: Viewer,
   id: string,
   seq: number,
+  limit: number,
 ): Promise<MessageRow[]> =>
   db.all(sql`
-    ${messagesIn(viewer, id)} and m.seq > ${seq} order by m.seq ${PAGE_AND_ONE}`);
+    ${messagesIn(viewer, id)} and m.seq > ${seq} order by m.seq limit ${limit}`);
 
 export const selectWaiting = (
   db: Queryable,
@@ -67,15 +71,15 @@ export const selectWaiting = (
 ): Promise<MessageRow[]> =>
   db.all(sql`
     ${messagesIn(viewer, id)} and m.seq is null
-    order by m.created_at ${PAGE_AND_ONE}`);
+    order by m.created_at limit 50`);
 
-export const selectRemovedIds = (
+export const selectRemoved = (
   db: Queryable,
   userId: string,
   id: string,
   seq: number,
-): Promise<string[]> =>
-  db.column(sql`
-    select m.id from messages m
+): Promise<Array<{id: string; seq: number}>> =>
+  db.all(sql`
+    select m.id, m.seq from messages m
     where m.conversation_id = ${id} and not ${seesMessage(userId)}
       and m.seq between ${seq - CATCH_UP_REACH} and ${seq}`);

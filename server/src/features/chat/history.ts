@@ -9,26 +9,35 @@ import {openMessage} from './sealedText';
 export async function listMessages(
   {db, vault}: Context,
   viewer: Viewer,
-  {id, cursor, after}: Input<typeof chatRoutes.messages>,
+  {id, cursor, after, limit}: Input<typeof chatRoutes.messages>,
 ): Promise<MessagePage> {
   // Read first: every message up to it has been committed by then.
-  const {lastSeq} = await queries.selectLastSeq(db, viewer.id, id);
+  const {lastSeq, readSeq} = await queries.selectSeqs(db, viewer.id, id);
   const catchingUp = after !== undefined;
+  // One more than a page tells whether another follows.
   const rows = catchingUp
-    ? await queries.selectAfter(db, viewer, id, cursor ?? after)
-    : await queries.selectUpTo(db, viewer, id, (cursor ?? lastSeq + 1) - 1);
-  const [waiting, removedIds] = await Promise.all([
+    ? await queries.selectAfter(db, viewer, id, cursor ?? after, limit + 1)
+    : await queries.selectUpTo(
+        db,
+        viewer,
+        id,
+        (cursor ?? lastSeq + 1) - 1,
+        limit + 1,
+      );
+  const [waiting, removed] = await Promise.all([
     cursor === undefined ? queries.selectWaiting(db, viewer, id) : [],
-    catchingUp ? queries.selectRemovedIds(db, viewer.id, id, after) : [],
+    catchingUp ? queries.selectRemoved(db, viewer.id, id, after) : [],
   ]);
 
-  const page = rows.slice(0, queries.MESSAGES_PER_PAGE);
+  const page = rows.slice(0, limit);
   return {
     items: [...(catchingUp ? page : page.toReversed()), ...waiting].map(row =>
       openMessage(vault, row),
     ),
     nextCursor: rows.length > page.length ? String(page.at(-1)?.seq) : null,
     lastSeq,
-    removedIds,
+    readSeq,
+    removedIds: removed.map(message => message.id),
+    removedSeqs: removed.map(({seq}) => seq),
   };
 }

@@ -9,7 +9,12 @@ import {
   partnerOf,
   seesMessage,
 } from '../visibility/chat.queries';
-import {imageFor, personColumns, seesUser} from '../visibility/queries';
+import {
+  imageFor,
+  personColumns,
+  seesEvent,
+  seesUser,
+} from '../visibility/queries';
 import {messageColumns, type MessageRow} from './history.queries';
 
 /** A chat beside the columns of its last message, which are null without one. */
@@ -34,6 +39,10 @@ const inboxOf = (viewer: Viewer): Sql => sql`
       'id', c.id,
       'type', case when c.team_id is null then 'direct' else 'team' end,
       'teamId', c.team_id,
+      'event', (
+        select json_build_object('id', e.id, 'title', e.title, 'sport', e.sport,
+          'startsAt', e.starts_at)
+        from events e where e.id = c.event_id and ${seesEvent(viewer.id)}),
       'memberCount', (
         select count(*) from conversation_members where conversation_id = c.id),
       'muted', mine.muted,

@@ -11,7 +11,7 @@ import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
 import type {Vault} from '../../platform/vault';
 import type {Viewer} from '../../platform/viewer';
-import {selectLastSeq} from './history.queries';
+import {selectSeqs} from './history.queries';
 import * as queries from './inbox.queries';
 import * as members from './members.queries';
 import {openMessage} from './sealedText';
@@ -21,6 +21,7 @@ export const inboxChanged = defineTopic<{
   id: string;
   userId: string;
   muted?: boolean;
+  readSeq?: number;
 }>('inbox-changed');
 
 const toConversation = (
@@ -64,7 +65,12 @@ export async function openDirectChat(
     if (partner.id === viewer.id) {
       throw new Refusal('chat-with-self');
     }
-    const chat = await members.upsertDirectChat(tx, viewer.id, partner.id);
+    const chat = await members.upsertDirectChat(
+      tx,
+      viewer.id,
+      partner.id,
+      eventId,
+    );
     await inboxChanged.announce(tx, {id: chat.id, userId: viewer.id});
     return chat;
   });
@@ -90,8 +96,9 @@ export const markRead = (
   {id, seq}: Input<typeof chatRoutes.markRead>,
 ): Promise<void> =>
   db.transaction(async tx => {
-    const {lastSeq} = await selectLastSeq(tx, userId, id);
-    if (await members.updateReadSeq(tx, userId, id, Math.min(seq, lastSeq))) {
-      await inboxChanged.announce(tx, {id, userId});
+    const {lastSeq} = await selectSeqs(tx, userId, id);
+    const readSeq = Math.min(seq, lastSeq);
+    if (await members.updateReadSeq(tx, userId, id, readSeq)) {
+      await inboxChanged.announce(tx, {id, userId, readSeq});
     }
   });

@@ -70,14 +70,15 @@ export const upsertDirectChat = (
   tx: Transaction,
   userId: string,
   partnerId: string,
+  eventId: string,
 ): Promise<{id: string}> =>
   tx.one(sql`
     with chat as (
-      insert into conversations (first_user_id, second_user_id)
+      insert into conversations (first_user_id, second_user_id, event_id)
       values (least(${userId}::uuid, ${partnerId}::uuid),
-        greatest(${userId}::uuid, ${partnerId}::uuid))
+        greatest(${userId}::uuid, ${partnerId}::uuid), ${eventId})
       on conflict (first_user_id, second_user_id)
-        do update set last_seq = conversations.last_seq
+        do update set event_id = excluded.event_id
       returning id)
     insert into conversation_members as member (conversation_id, user_id, opened_at)
     values ((table chat), ${userId}, ${tx.now}), ((table chat), ${partnerId}, null)

@@ -51,8 +51,11 @@ export function mountChat(platform: Platform): void {
   topics.on(messagePosted, ({messageId}) =>
     emitMessage(context, sockets, messageId),
   );
-  topics.on(inbox.inboxChanged, ({id, userId, muted}) =>
-    sockets.emitToUsers([userId], 'inbox:changed', {conversationId: id, muted}),
+  topics.on(inbox.inboxChanged, ({id, userId, ...change}) =>
+    sockets.emitToUsers([userId], 'inbox:changed', {
+      conversationId: id,
+      ...change,
+    }),
   );
   topics.on(messagesRemoved, async ({id}) => {
     const userIds = await selectMemberIds(context.db, id);

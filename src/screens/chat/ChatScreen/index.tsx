@@ -1,4 +1,5 @@
 import type {StaticScreenProps} from '@react-navigation/native';
+import {useIsRestoring} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Screen} from '../../../components/Screen';
@@ -7,11 +8,12 @@ import {Bone, Skeleton} from '../../../components/states/Skeleton';
 import {StaleBanner} from '../../../components/states/StaleBanner';
 import {refetchChat} from '../../../hooks/chat/chatCache';
 import {useConversation} from '../../../hooks/chat/useConversation';
-import {useReading} from '../../../hooks/chat/useReading';
+import {useMarkChatRead} from '../../../hooks/chat/useMarkChatRead';
 import {useThread} from '../../../hooks/chat/useThread';
 import {useConnected} from '../../../hooks/live/useConnected';
 import {ChatBody} from './components/ChatBody';
 import {ChatHeader} from './components/ChatHeader';
+import {EventLink} from './components/EventLink';
 
 const skeleton = (
   <View className="flex-1 justify-end px-5 pb-28">
@@ -33,16 +35,24 @@ export function ChatScreen({
   const live = useConnected();
   const {data, error, fetchStatus} = useThread(id);
   const query = {data, error, fetchStatus, refetch: () => refetchChat(id)};
-  useReading(id, data?.syncedSeq);
+  const refreshing = useIsRestoring() || fetchStatus === 'fetching';
+  useMarkChatRead(id, data?.syncedSeq);
 
   return (
     <Screen>
       <ChatHeader chat={chat} live={live} />
+      {chat?.event && <EventLink event={chat.event} />}
       <Loaded query={query} skeleton={skeleton}>
         {thread => (
           <>
             <StaleBanner query={query} />
-            <ChatBody key={id} id={id} chat={chat} thread={thread} />
+            <ChatBody
+              key={id}
+              id={id}
+              chat={chat}
+              thread={thread}
+              refreshing={refreshing}
+            />
           </>
         )}
       </Loaded>

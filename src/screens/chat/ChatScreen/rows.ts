@@ -12,20 +12,24 @@ export interface BubbleRow {
 
 /** Days and names are rows of their own, so older pages resize no bubble. */
 export type Row = {key: string} & (
-  BubbleRow | {type: 'day'; at: string} | {type: 'name'; nickname: string}
+  | BubbleRow
+  | {type: 'unread'}
+  | {type: 'day'; at: string}
+  | {type: 'name'; nickname: string}
 );
 
 interface Setting {
   myId?: string;
   showsNames: boolean;
   hasOlder: boolean;
+  firstUnreadId?: string;
 }
 
 const minuteOf = (at: string): number => Math.floor(Date.parse(at) / 60_000);
 
 export function toRows(
   messages: Array<Message | Unsent>,
-  {myId, showsNames, hasOlder}: Setting,
+  {myId, showsNames, hasOlder, firstUnreadId}: Setting,
 ): Row[] {
   const days = messages.map(({createdAt}) => japanDay(createdAt));
   const runs = messages.map(message =>
@@ -45,7 +49,11 @@ export function toRows(
     if (opens(days)) {
       rows.push({type: 'day', key: `day ${key}`, at: message.createdAt});
     }
-    if (theirs && showsNames && opens(runs)) {
+    const firstUnread = key === firstUnreadId;
+    if (firstUnread) {
+      rows.push({type: 'unread', key: 'unread'});
+    }
+    if (theirs && showsNames && (firstUnread || opens(runs))) {
       const nickname = message.senderNickname;
       rows.push({type: 'name', key: `name ${key}`, nickname});
     }

@@ -15,33 +15,39 @@ import {Typography} from '../../../components/Typography';
 import {useDates} from '../../../hooks/useDates';
 import {noticePath} from '../../../utils/noticePath';
 
+interface Props {
+  notification: Notification;
+  isNew: boolean;
+}
+
 const iconOf = ({tournamentId, eventId, teamId}: Notification): Glyph =>
   (tournamentId && Cup) || (eventId && Calendar) || (teamId && People) || Bell;
 
-export function NotificationCard({
-  notification,
-}: {
-  notification: Notification;
-}): ReactNode {
+export function NotificationCard({notification, isNew}: Props): ReactNode {
   const {t} = useTranslation();
   const {format, nearDay} = useDates();
   const linkTo = useLinkTo();
-  const {title, body, read, createdAt} = notification;
-  const path = noticePath(notification);
+  const {title, body, gone, createdAt} = notification;
+  const path = !gone && noticePath(notification);
   return (
     <Card
       className="mb-3 flex-row items-start gap-3"
       onPress={path ? () => linkTo(path) : undefined}>
-      <IconDisc icon={iconOf(notification)} accent={!read} />
+      <IconDisc icon={iconOf(notification)} accent={isNew} />
       <View className="flex-1 gap-0.5">
         <Typography variant="label">{title}</Typography>
         <Typography tone="soft">{body}</Typography>
+        {gone && (
+          <Typography variant="tag" tone="warning" className="py-0.5">
+            {t(`notifications.gone.${gone}`)}
+          </Typography>
+        )}
         <View className="flex-row items-center justify-between">
           <Typography variant="caption" tone="soft">
             {nearDay(createdAt) ?? format(createdAt, 'day')}{' '}
             {format(createdAt, 'time')}
           </Typography>
-          {!read && <Tag tone="accent-text" label={t('notifications.new')} />}
+          {isNew && <Tag tone="accent-text" label={t('notifications.new')} />}
         </View>
       </View>
     </Card>

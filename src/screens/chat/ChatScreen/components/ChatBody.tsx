@@ -1,34 +1,46 @@
 import type {ConversationDetail} from '@hitoase/contract/chat';
 import type {FlashListRef} from '@shopify/flash-list';
 import Messages2 from 'iconsax-react-nativejs/dist/esm/Messages2';
-import {useMemo, useRef, type ReactNode} from 'react';
+import {useEffect, useMemo, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollBody} from '../../../../components/ScrollBody';
 import {EmptyState} from '../../../../components/states/EmptyState';
-import {sendMessage, useUnsent} from '../../../../hooks/chat/sending';
+import {useUnsent} from '../../../../hooks/chat/useUnsent';
+import {dropArrived} from '../../../../store/outbox';
 import {useMyId} from '../../../../store/session';
 import type {Thread} from '../../../../utils/thread';
 import {toRows, type Row} from '../rows';
+import {useFirstUnread} from '../useFirstUnread';
 import {Composer} from './Composer';
 import {MessageList} from './MessageList';
+import {OverduePrompt} from './OverduePrompt';
 
 interface Props {
   id: string;
   chat?: ConversationDetail;
   thread: Thread;
+  refreshing: boolean;
 }
 
-export function ChatBody({id, chat, thread}: Props): ReactNode {
+export function ChatBody({id, chat, thread, refreshing}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'chat.empty'});
   const myId = useMyId();
   const list = useRef<FlashListRef<Row>>(null);
   const unsent = useUnsent(id, thread.messages);
+  const firstUnreadId = useFirstUnread(thread, refreshing);
   const hasOlder = thread.olderCursor !== null;
   const showsNames = chat?.type === 'team';
   const rows = useMemo(
-    () => toRows([...thread.messages, ...unsent], {myId, showsNames, hasOlder}),
-    [thread.messages, unsent, myId, showsNames, hasOlder],
+    () =>
+      toRows([...thread.messages, ...unsent], {
+        myId,
+        showsNames,
+        hasOlder,
+        firstUnreadId,
+      }),
+    [thread.messages, unsent, myId, showsNames, hasOlder, firstUnreadId],
   );
+  useEffect(() => dropArrived(thread.messages), [thread.messages]);
 
   return (
     <>
@@ -39,6 +51,7 @@ export function ChatBody({id, chat, thread}: Props): ReactNode {
           rows={rows}
           members={chat?.members}
           thread={thread}
+          firstUnreadId={firstUnreadId}
         />
       ) : (
         <ScrollBody>
@@ -49,12 +62,10 @@ export function ChatBody({id, chat, thread}: Props): ReactNode {
           />
         </ScrollBody>
       )}
+      <OverduePrompt unsent={unsent} />
       <Composer
         id={id}
-        onSend={content => {
-          sendMessage(id, content);
-          list.current?.scrollToEnd({animated: false});
-        }}
+        onSent={() => list.current?.scrollToEnd({animated: false})}
       />
     </>
   );

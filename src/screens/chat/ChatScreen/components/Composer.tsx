@@ -5,21 +5,20 @@ import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View, type TextInput} from 'react-native';
+import {View, type TextInput} from 'react-native';
 import {describeIssue} from '../../../../../translations/translator';
 import {BottomBar} from '../../../../components/BottomBar';
 import {PlainInput} from '../../../../components/form/PlainInput';
 import {IconButton} from '../../../../components/IconButton';
-import {UploadTile} from '../../../../components/images/UploadTile';
 import {Typography} from '../../../../components/Typography';
-import type {MessageContent} from '../../../../hooks/chat/sending';
-import {useUploads} from '../../../../hooks/images/useUploads';
 import {useOnline} from '../../../../store/connection';
-import {keepDraft, useOutbox} from '../../../../store/outbox';
+import {keepDraft, queueDraft, useOutbox} from '../../../../store/outbox';
+import {attachPhotos} from '../attachPhotos';
+import {DraftPhotos} from './DraftPhotos';
 
 interface Props {
   id: string;
-  onSend: (content: MessageContent) => void;
+  onSent: () => void;
 }
 
 interface KeyPress {
@@ -43,39 +42,29 @@ const sends = ({key, keyCode, shiftKey, isComposing}: KeyPress): boolean =>
   isComposing === false &&
   keyCode !== IME_KEY_CODE;
 
-export function Composer({id, onSend}: Props): ReactNode {
+export function Composer({id, onSent}: Props): ReactNode {
   const {t} = useTranslation();
   const online = useOnline();
   const input = useRef<TextInput>(null);
-  const photos = useUploads(image => onSend({image}));
+  const photos = useOutbox(({draftPhotos}) => draftPhotos[id]) ?? [];
+  const hasPhotos = photos.length > 0;
   const draft = useOutbox(({drafts}) => drafts[id] ?? '');
   const length = countCharacters(draft);
   const {data: text, error} = messageText.safeParse(draft);
   const issue = error?.issues[0];
+  const canSend = online && !issue && (hasPhotos || Boolean(text));
 
   function send(): void {
-    if (online && text) {
-      onSend({text});
-      keepDraft(id, '');
+    if (canSend) {
+      queueDraft(id, text ?? null);
       input.current?.clear();
+      onSent();
     }
   }
 
   return (
     <BottomBar>
-      {photos.uploads.length > 0 && (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled">
-          {photos.uploads.map(upload => (
-            <UploadTile
-              key={upload.key}
-              upload={upload}
-              onRetry={photos.retry}
-              onRemove={photos.remove}
-              className="mr-2 h-24 w-[108px]"
-            />
-          ))}
-        </ScrollView>
-      )}
+      {hasPhotos && <DraftPhotos conversationId={id} photos={photos} />}
       {(issue || length >= COUNTER_FROM) && (
         <Typography
           variant="caption"
@@ -90,14 +79,14 @@ export function Composer({id, onSend}: Props): ReactNode {
           variant="page"
           icon={Gallery}
           label={t('chat.sendPhoto')}
-          disabled={!online}
-          onPress={() => photos.pick(PHOTOS_AT_ONCE)}
+          disabled={!online || photos.length >= PHOTOS_AT_ONCE}
+          onPress={() => attachPhotos(id, PHOTOS_AT_ONCE - photos.length)}
         />
         <PlainInput
           ref={input}
           multiline
           aria-label={t('chat.message')}
-          placeholder={t('chat.message')}
+          placeholder={t(hasPhotos ? 'chat.caption' : 'chat.message')}
           defaultValue={draft}
           onChangeText={typed => keepDraft(id, typed)}
           onKeyPress={event => {
@@ -115,7 +104,7 @@ export function Composer({id, onSend}: Props): ReactNode {
           variant="fill"
           icon={Send2}
           label={t('chat.send')}
-          disabled={!online || !text}
+          disabled={!canSend}
           onPress={send}
         />
       </View>

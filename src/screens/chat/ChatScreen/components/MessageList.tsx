@@ -3,6 +3,7 @@ import type {Person} from '@hitoase/contract/people';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import {
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
@@ -16,6 +17,7 @@ import {Tag} from '../../../../components/Tag';
 import {Typography} from '../../../../components/Typography';
 import {GUTTER} from '../../../../constants/layout';
 import {useOlderMessages} from '../../../../hooks/chat/useOlderMessages';
+import {useKeepOlderPages} from '../../../../hooks/chat/useThread';
 import {useSheet} from '../../../../hooks/useSheet';
 import {useOnline} from '../../../../store/connection';
 import type {Thread} from '../../../../utils/thread';
@@ -23,6 +25,7 @@ import {usePastDay} from '../../usePastDay';
 import type {Row} from '../rows';
 import {MessageMenu} from './MessageMenu';
 import {MessageRow} from './MessageRow';
+import {UnreadDivider} from './UnreadDivider';
 
 interface Props {
   ref: RefObject<FlashListRef<Row> | null>;
@@ -30,6 +33,7 @@ interface Props {
   rows: Row[];
   members?: Person[];
   thread: Thread;
+  firstUnreadId?: string;
 }
 
 /** Within this share of a screen from the end, the list follows new messages. */
@@ -40,20 +44,33 @@ const ANCHORING = {
   animateAutoScrollToBottom: false,
 };
 
+const seqOf = (row: Row): number =>
+  ('message' in row && 'seq' in row.message && row.message.seq) || 0;
+
 export function MessageList({
   ref,
   id,
   rows,
   members,
-  thread: {messages, olderCursor, syncedSeq},
+  thread: {messages, olderCursor},
+  firstUnreadId,
 }: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'chat'});
   const pastDay = usePastDay('day', 'date');
   const online = useOnline();
   const older = useOlderMessages(id);
   const hasOlder = olderCursor !== null;
-  // While the reader is scrolled back: the newest seq when they left the end.
-  const [leftAt, setLeftAt] = useState<number | null>(null);
+  const [scrolledBack, setScrolledBack] = useState(false);
+  useKeepOlderPages(id, scrolledBack);
+  // The newest message that has been on the screen.
+  const [seenSeq, setSeenSeq] = useState(0);
+  const height = useRef(0);
+  // Unread messages that a saved copy lacked reopen the list, unless it was scrolled.
+  const [openedAtId, setOpenedAtId] = useState(firstUnreadId);
+  if (openedAtId !== firstUnreadId && !scrolledBack) {
+    setOpenedAtId(firstUnreadId);
+  }
+  const unreadIndex = rows.findIndex(({type}) => type === 'unread');
   const [held, setHeld] = useState<Message>();
   const [menu, openMenu] = useSheet();
 
@@ -72,6 +89,8 @@ export function MessageList({
             <Tag label={pastDay(row.at)} />
           </View>
         );
+      case 'unread':
+        return <UnreadDivider />;
       case 'name':
         return (
           <Typography
@@ -92,10 +111,17 @@ export function MessageList({
       role="log"
       aria-label={t('messages')}
       // The list does not always follow its end when it gets shorter.
-      onLayout={() => leftAt === null && showNewest()}
+      onLayout={({nativeEvent: {layout}}) => {
+        if (layout.height < height.current && !scrolledBack) {
+          showNewest();
+        }
+        height.current = layout.height;
+      }}
       className="flex-1">
       <FlashList
+        key={openedAtId}
         ref={ref}
+        initialScrollIndex={unreadIndex < 0 ? undefined : unreadIndex}
         data={rows}
         renderItem={renderRow}
         keyExtractor={({key}) => key}
@@ -105,11 +131,16 @@ export function MessageList({
         keyboardShouldPersistTaps="handled"
         onStartReached={hasOlder && online ? older.load : undefined}
         onStartReachedThreshold={1}
+        onViewableItemsChanged={({viewableItems}) =>
+          setSeenSeq(seq =>
+            Math.max(seq, ...viewableItems.map(({item}) => seqOf(item))),
+          )
+        }
         onScroll={({nativeEvent}) => {
           const {contentSize, contentOffset, layoutMeasurement} = nativeEvent;
           const below = contentSize.height - contentOffset.y;
           const away = below > layoutMeasurement.height * (1 + FOLLOW_WITHIN);
-          setLeftAt(seq => (away ? (seq ?? syncedSeq) : null));
+          setScrolledBack(away);
         }}
         ListHeaderComponent={
           // Of one height with or without its button, so that nothing jumps.
@@ -130,12 +161,12 @@ export function MessageList({
       {held && rows.some(({key}) => key === held.id) && (
         <MessageMenu {...menu} held={held} />
       )}
-      {leftAt !== null && (
+      {scrolledBack && (
         <IconButton
           variant="fill"
           icon={ArrowDown2}
           label={t('showNewest')}
-          count={messages.filter(({seq}) => seq && seq > leftAt).length}
+          count={messages.filter(({seq}) => seq && seq > seenSeq).length}
           onPress={showNewest}
           className="absolute bottom-3 right-5"
         />

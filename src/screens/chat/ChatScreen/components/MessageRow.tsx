@@ -13,6 +13,8 @@ import {showPerson, type Someone} from '../../../../store/safety';
 import type {BubbleRow} from '../rows';
 import {FailedActions} from './FailedActions';
 import {MessagePhoto} from './MessagePhoto';
+import {QueuedStatus} from './QueuedStatus';
+import {UnsentPhoto} from './UnsentPhoto';
 
 interface Props {
   row: BubbleRow;
@@ -50,13 +52,9 @@ export function MessageRow({
     onAccessibilityAction: hold,
   };
 
-  function status(): string {
-    if (!stored) {
-      return message.failed ? '' : t('chat.sending');
-    }
-    const time = format(message.createdAt, 'time');
-    return mine && newest && message.seq ? `${t('chat.sent')}\n${time}` : time;
-  }
+  const time = format(message.createdAt, 'time');
+  const justSent = stored && mine && newest && message.seq;
+  const photo = stored ? undefined : message.photo;
 
   return (
     <View className={endsRun ? 'pb-3' : 'pb-1'}>
@@ -79,8 +77,16 @@ export function MessageRow({
             )}
           </View>
         )}
-        <View className={clsx('shrink gap-1', message.image && 'w-56')}>
-          {message.image && (
+        <View
+          className={clsx('shrink gap-1', (photo ?? message.image) && 'w-56')}>
+          {photo && (
+            <UnsentPhoto
+              key={photo.id}
+              id={photo.id}
+              conversationId={message.conversationId}
+            />
+          )}
+          {!photo && message.image && (
             <MessagePhoto
               key={message.image.id}
               image={message.image}
@@ -101,15 +107,17 @@ export function MessageRow({
             </Bubble>
           ) : null}
         </View>
-        <Typography
-          variant="caption"
-          tone="soft"
-          className={clsx(
-            'shrink-0',
-            mine ? 'min-w-14 text-right' : 'min-w-9',
-          )}>
-          {endsRun && status()}
-        </Typography>
+        <View className={mine ? 'min-w-14 items-end' : 'min-w-9'}>
+          {stored && endsRun && (
+            <Typography
+              variant="caption"
+              tone="soft"
+              className={clsx(mine && 'text-right')}>
+              {justSent ? `${t('chat.sent')}\n${time}` : time}
+            </Typography>
+          )}
+          {!stored && !message.failed && <QueuedStatus message={message} />}
+        </View>
       </View>
       {!stored && message.failed && <FailedActions message={message} />}
     </View>

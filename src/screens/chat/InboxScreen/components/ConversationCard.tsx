@@ -1,6 +1,7 @@
 import type {Conversation} from '@hitoase/contract/chat';
 import {japanDay} from '@hitoase/contract/japanTime';
 import {useNavigation} from '@react-navigation/native';
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import VolumeSlash from 'iconsax-react-nativejs/dist/esm/VolumeSlash';
@@ -12,8 +13,8 @@ import {Card} from '../../../../components/Card';
 import {CountBadge} from '../../../../components/CountBadge';
 import {Icon} from '../../../../components/Icon';
 import {Typography} from '../../../../components/Typography';
+import {useUnsent} from '../../../../hooks/chat/useUnsent';
 import {useDates} from '../../../../hooks/useDates';
-import {useOutbox} from '../../../../store/outbox';
 import {useMyId} from '../../../../store/session';
 import {usePastDay} from '../../usePastDay';
 
@@ -28,23 +29,38 @@ function usePreview({type, lastMessage}: Conversation): string {
   return mine || type === 'team' ? t('chat.said', {name, text}) : text;
 }
 
+const outboxMarks = {
+  failed: {glyph: Danger, tone: 'error', label: 'chat.failed'},
+  queued: {glyph: Clock, tone: 'warning', label: 'inbox.queued'},
+} as const;
+
+/** What the card says in place of its preview while the chat has unsent messages. */
+function useOutboxMark({
+  id,
+  lastMessage,
+}: Conversation): (typeof outboxMarks)[keyof typeof outboxMarks] | undefined {
+  const unsent = useUnsent(id, lastMessage ? [lastMessage] : []);
+  if (unsent.length > 0) {
+    const needsAnswer = unsent.some(({failed, overdue}) => failed || overdue);
+    return outboxMarks[needsAnswer ? 'failed' : 'queued'];
+  }
+}
+
 export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {format} = useDates();
   const pastDay = usePastDay('monthDay', 'shortDate');
   const preview = usePreview(chat);
-  const {id, subject, muted, activeAt, unreadCount: count} = chat;
+  const {id, subject, event, muted, activeAt, unreadCount: count} = chat;
   const when =
     japanDay(activeAt) === japanDay(Date.now())
       ? format(activeAt, 'time')
       : pastDay(activeAt);
-  const failed = useOutbox(({unsent}) =>
-    unsent.some(message => message.conversationId === id && message.failed),
-  );
+  const outbox = useOutboxMark(chat);
   const previewTone = count > 0 ? 'ink' : 'soft';
   const marks = [
-    failed && t('chat.failed'),
+    outbox && t(outbox.label),
     count > 0 && t('inbox.unread', {count}),
     muted && t('inbox.muted'),
   ];
@@ -52,7 +68,7 @@ export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
   return (
     <Card
       rows
-      aria-label={[subject.name, ...marks, preview, when]
+      aria-label={[subject.name, ...marks, preview, event?.title, when]
         .filter(Boolean)
         .join(', ')}
       className="mb-2 min-h-[76px] flex-row items-center gap-3"
@@ -73,13 +89,20 @@ export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
             {when}
           </Typography>
         </View>
+        {event && (
+          <Typography variant="caption" tone="accent-text" numberOfLines={1}>
+            {event.title}
+          </Typography>
+        )}
         <View className="flex-row items-center gap-2">
-          {failed && <Icon glyph={Danger} tone="error" size={16} bold />}
+          {outbox && (
+            <Icon glyph={outbox.glyph} tone={outbox.tone} size={16} bold />
+          )}
           <Typography
-            tone={failed ? 'error' : previewTone}
+            tone={outbox?.tone ?? previewTone}
             numberOfLines={1}
             className="flex-1">
-            {failed ? t('chat.failed') : preview}
+            {outbox ? t(outbox.label) : preview}
           </Typography>
           {muted && <Icon glyph={VolumeSlash} tone="soft" size={14} bold />}
           <CountBadge count={count} />

@@ -1,0 +1,130 @@
+import {chatCommands, type Message} from '@hitoase/contract/chat';
+import type {Image} from '@hitoase/contract/images';
+import {translator} from '../../../translations/translator';
+import {getDevice} from '../../device/device';
+import {ApiError, hasCode} from '../../services/apiError';
+import {isWorthRetrying} from '../../services/drainQueue';
+import {imagesApi} from '../../services/imagesApi';
+import {getSocket, sendCommand} from '../../services/socket';
+import {patchDelivery} from '../../store/deliveries';
+import {
+  dropUnsent,
+  patchUnsent,
+  useOutbox,
+  type StoredPhoto,
+  type Unsent,
+} from '../../store/outbox';
+import {popToast} from '../../utils/toast';
+import {uploadPhoto} from '../images/uploadPhoto';
+import {receiveMessage} from './chatCache';
+
+const CHECK_WAIT_MS = 10_000;
+const CHECK_POLL_MS = 400;
+
+const sameAs =
+  ({clientId}: Unsent) =>
+  (other: Unsent): boolean =>
+    other.clientId === clientId;
+
+async function upload(
+  message: Unsent,
+  {id, fileName}: StoredPhoto,
+  signal: AbortSignal,
+): Promise<Image> {
+  const uri = await getDevice().photoStore.uriOf(id);
+  const image = await uploadPhoto({uri, fileName}, signal, progress =>
+    patchDelivery(message.conversationId, {upload: {photoId: id, progress}}),
+  );
+  patchUnsent(sameAs(message), {image});
+  return image;
+}
+
+/** Safe to repeat: the server knows the message by its client id. */
+async function send(message: Unsent, signal: AbortSignal): Promise<Message> {
+  const {conversationId, clientId, text, photo} = message;
+  const image =
+    message.image ?? (photo && (await upload(message, photo, signal)));
+  // A socket that is down would keep the message, and send it even if it is deleted.
+  if (!getSocket().connected) {
+    throw new ApiError();
+  }
+  const imageId = image?.id;
+  return sendCommand(chatCommands.send, {
+    conversationId,
+    clientId,
+    text,
+    imageId,
+  });
+}
+
+/**
+ * A photo takes its place only once it is approved, so what follows it waits
+ * for the automatic check. It never waits for a moderator.
+ */
+async function awaitCheck({id}: Image, signal: AbortSignal): Promise<void> {
+  const deadline = Date.now() + CHECK_WAIT_MS;
+  while (!signal.aborted && Date.now() < deadline) {
+    const image = await imagesApi.read({id});
+    if (image.status === 'rejected') {
+      const code = 'photo-not-allowed';
+      throw new ApiError({
+        error: {code, message: translator.t(`errors.${code}`)},
+      });
+    }
+    if (image.inReview) {
+      return;
+    }
+    await new Promise<void>(resolve => setTimeout(resolve, CHECK_POLL_MS));
+  }
+}
+
+function setAside(message: Unsent, error: Error): void {
+  const refusal = {failed: true, error: error.message};
+  if (!hasCode(error, 'photo-not-allowed')) {
+    patchUnsent(sameAs(message), refusal);
+    popToast(error.message, 'error');
+  } else if (message.text) {
+    // A notification tells of the photo. Its caption stays, as a new message.
+    const clientId = getDevice().createUuid().toLowerCase();
+    patchUnsent(sameAs(message), {
+      ...refusal,
+      clientId,
+      image: null,
+      photo: undefined,
+    });
+  } else {
+    dropUnsent(sameAs(message));
+  }
+}
+
+/** Takes the message out of the queue, sent or refused, or throws if that may change. */
+export async function deliverMessage(message: Unsent): Promise<void> {
+  // It leaves the outbox when it is deleted, when it arrives, and at a sign-out.
+  const left = new AbortController();
+  const stopWatching = useOutbox.subscribe(({unsent}) => {
+    if (!unsent.some(sameAs(message))) {
+      left.abort();
+    }
+  });
+  let stalled = false;
+  try {
+    const sent = await send(message, left.signal);
+    await receiveMessage(sent);
+    if (sent.image && !sent.seq) {
+      await awaitCheck(sent.image, left.signal);
+    }
+    dropUnsent(sameAs(message));
+  } catch (error) {
+    if (left.signal.aborted) {
+      return;
+    }
+    stalled = isWorthRetrying(error);
+    if (stalled) {
+      throw error;
+    }
+    setAside(message, error as Error);
+  } finally {
+    stopWatching();
+    patchDelivery(message.conversationId, {stalled, upload: undefined});
+  }
+}

@@ -1,0 +1,60 @@
+import {useEffect} from 'react';
+import {translator} from '../../../translations/translator';
+import {drainQueue} from '../../services/drainQueue';
+import {queryClient} from '../../services/queryClient';
+import {
+  dropUnsent,
+  patchUnsent,
+  useOutbox,
+  type Unsent,
+} from '../../store/outbox';
+import {holds} from '../../utils/thread';
+import {popToast} from '../../utils/toast';
+import {useConnected} from '../live/useConnected';
+import {heldThread} from './chatCache';
+import {deliverMessage} from './deliverMessage';
+import {threadQuery} from './useThread';
+
+/** After this long, "I'm nearly there" may no longer be true. */
+const OVERDUE_MS = 10 * 60 * 1000;
+
+const firstIn = (id: string): Unsent | undefined =>
+  useOutbox
+    .getState()
+    .unsent.find(
+      ({conversationId, failed}) => conversationId === id && !failed,
+    );
+
+const hasWaitedLong = ({createdAt}: Unsent): boolean =>
+  Date.now() - Date.parse(createdAt) > OVERDUE_MS;
+
+async function markOverdue(id: string): Promise<void> {
+  // Nobody is asked about a message of which only the acknowledgement was lost.
+  await queryClient.prefetchQuery(threadQuery(id));
+  dropUnsent(message => holds(heldThread(id)?.messages ?? [], message));
+  patchUnsent(
+    one => one.conversationId === id && !one.failed && hasWaitedLong(one),
+    {overdue: true},
+  );
+  if (firstIn(id)?.overdue) {
+    popToast(translator.t('chat.overdue.toast'), 'info');
+  }
+}
+
+const drainChat = (id: string): Promise<void> =>
+  drainQueue({
+    name: id,
+    // An overdue message holds up the rest, or it would arrive after them.
+    first: () => (firstIn(id)?.overdue ? undefined : firstIn(id)),
+    send: message =>
+      hasWaitedLong(message) ? markOverdue(id) : deliverMessage(message),
+  });
+
+/** Sends each chat's unsent messages in order, whichever screen is open. */
+export function useOutboxDelivery(): void {
+  const connected = useConnected();
+  const unsent = useOutbox(outbox => outbox.unsent);
+  useEffect(() => {
+    unsent.forEach(({conversationId}) => void drainChat(conversationId));
+  }, [connected, unsent]);
+}

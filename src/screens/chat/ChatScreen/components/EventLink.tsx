@@ -1,0 +1,36 @@
+import type {ChatEvent} from '@hitoase/contract/chat';
+import {useNavigation} from '@react-navigation/native';
+import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {SportTile} from '../../../../components/art/SportTile';
+import {Icon} from '../../../../components/Icon';
+import {Touchable} from '../../../../components/Touchable';
+import {Typography} from '../../../../components/Typography';
+
+/** Says which event a direct chat was opened from, and leads back to it. */
+export function EventLink({
+  event: {id, title, sport, startsAt},
+}: {
+  event: ChatEvent;
+}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      className="flex-row items-center gap-3 border-b border-line bg-card px-5 py-2"
+      onPress={() => navigation.navigate('EventDetail', {id}, {pop: true})}>
+      <SportTile sport={sport} size={36} />
+      <View className="flex-1">
+        <Typography variant="caption" tone="soft" numberOfLines={1}>
+          {t('chat.aboutEvent', {startsAt})}
+        </Typography>
+        <Typography variant="label" numberOfLines={1}>
+          {title}
+        </Typography>
+      </View>
+      <Icon glyph={ArrowRight2} tone="soft" size={16} />
+    </Touchable>
+  );
+}
