@@ -1,7 +1,10 @@
+import {stringify} from 'node:querystring';
 import {PASSWORD} from './seed/people';
 
 interface Visit {
+  /** Where the redirects ended, and the query there. */
   path: string;
+  search: string;
   status: number;
   headers: Headers;
   text: string;
@@ -11,7 +14,7 @@ interface Visit {
 
 export interface ConsoleClient {
   get(path: string): Promise<Visit>;
-  post(path: string, form?: Record<string, string>): Promise<Visit>;
+  post(path: string, form?: Record<string, string | string[]>): Promise<Visit>;
   landing: Visit;
 }
 
@@ -34,14 +37,15 @@ export async function openConsole(
     const next = headers.get('location');
     setCookie = headers.get('set-cookie') ?? setCookie;
     csrfToken = text.match(/"csrfToken" value="(\w+)"/)?.[1] ?? csrfToken;
+    const {pathname, search} = new URL(response.url);
     return next
       ? get(next)
-      : {path, status, headers, text, setCookie, csrfToken};
+      : {path: pathname, search, status, headers, text, setCookie, csrfToken};
   }
   const post: ConsoleClient['post'] = (path, form) =>
     get(path, {
       method: 'POST',
-      body: new URLSearchParams({csrfToken, ...form}),
+      body: new URLSearchParams(stringify({csrfToken, ...form})),
     });
 
   await get('/console');

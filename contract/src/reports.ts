@@ -81,4 +81,7 @@ export const reportNoticeKinds = [
   'content-restored',
   'event-hidden',
   'event-restored',
+  'name-reset',
+  'account-warned',
+  'account-restored',
 ] as const;

@@ -104,3 +104,38 @@ test('a suspension reaches open apps, and so does lifting it', async ({
   await button(suspended, 'Sign in').click();
   await expect(shown(suspended, 'Friday night futsal')).toBeVisible();
 });
+
+test('a team is reported from its page, and a moderator decides on a phone', async ({
+  world,
+  openApp,
+  page: desk,
+}) => {
+  const [aki, ren] = await signUpMany(world, 2);
+  const {id} = await formTeam(aki, ren);
+  const phone = await openApp(ren, {path: `/teams/${id}`});
+
+  await button(phone, 'Report team').click();
+  await phone.getByRole('radio', {name: 'Harassment or hate'}).click();
+  await button(phone, 'Send report').click();
+  await expect(shown(phone, /Report sent/)).toBeVisible();
+
+  await desk.setViewportSize({width: 390, height: 844});
+  await signInAsModerator(world, desk);
+  await desk.getByRole('link', {name: 'Ueno Pandas'}).click();
+  await expect(button(desk, 'Choose what to do')).toBeDisabled();
+  await desk.getByRole('checkbox', {name: 'Reset team name'}).check();
+  await desk.getByRole('checkbox', {name: 'Warn the owner'}).check();
+  await button(desk, 'Continue').click();
+  await expect(
+    desk.getByRole('radio', {name: 'Treat people with respect'}),
+  ).toBeChecked();
+  await expectAccessible(desk);
+  await confirm(desk, 'Confirm');
+
+  await expect(desk.getByRole('status')).toContainText(
+    /has been reset.+warning has been sent/s,
+  );
+  await expect(
+    phone.getByRole('heading', {name: /^Team \d{4}$/}),
+  ).toBeVisible();
+});

@@ -24,7 +24,7 @@ export const test = base.extend<
   ],
   serverParts: [{}, {option: true}],
   world: async ({serverParts, template}, provide) => {
-    const world = await startWorld({...serverParts, template});
+    const world = await startWorld({template, ...serverParts});
     await provide(world);
     await world.close();
   },

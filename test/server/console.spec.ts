@@ -4,6 +4,7 @@ import {rm} from 'node:fs/promises';
 import {promisify} from 'node:util';
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {reportRoutes} from '@hitoase/contract/reports';
+import {PASSWORD} from '../../dev/seed/people';
 import {appointModerator, openConsole} from '../harness/console';
 import {
   approvedPicture,
@@ -142,10 +143,45 @@ test('a session ends on sign-out, expiry, a new password or suspension', async (
   }
 });
 
+test('sign-in and decisions go back to the page, and only within the console', async ({
+  world,
+}) => {
+  const mio = await appointModerator(world);
+  const {id} = await approvedPicture(world, await world.signUp('Aki'));
+  const desk = await openConsole(world, mio);
+  const asked = {path: '/console/approved', search: '?nickname=Aki'};
+  const backOn = ({text}) => text.match(/name="back" value="(.*?)"/)[1];
+  const signIn = back =>
+    desk.post(SIGN_IN, {email: mio.email, password: PASSWORD, back});
+  await desk.post('/console/sign-out');
+
+  const door = await desk.get(asked.path + asked.search);
+  const mistyped = await desk.post(SIGN_IN, {back: backOn(door)});
+  const page = await signIn(backOn(mistyped));
+
+  expect(page).toMatchObject(asked);
+  expect(
+    await desk.post(DECISION, {id, decision: 'take-down', back: backOn(page)}),
+  ).toMatchObject({
+    ...asked,
+    search: '?nickname=Aki&outcome=take-down',
+  });
+  for (const elsewhere of [
+    `${world.url}/console/audit`,
+    '/console/../about/rules',
+  ]) {
+    expect((await signIn(elsewhere)).path).toBe('/console/reports');
+  }
+});
+
 test.describe(() => {
   const key = randomBytes(32);
   test.use({
-    serverParts: {keys: {encryption: new Map([[1, key]]), index: key}},
+    // The template was written with other keys.
+    serverParts: {
+      template: undefined,
+      keys: {encryption: new Map([[1, key]]), index: key},
+    },
   });
 
   test('a command grants and revokes the role', async ({world}) => {

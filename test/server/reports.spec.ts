@@ -7,7 +7,9 @@ import {codeOf, expect, test} from '../harness/serverTest';
 import {say, startChat} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
 
-test('you can report what you can see, once', async ({world}) => {
+test('you can report what you can see, once while the report is open', async ({
+  world,
+}) => {
   const {id, aki, ren, akis} = await startChat(world);
   const stranger = await world.signUp();
   const [shown, unused] = [

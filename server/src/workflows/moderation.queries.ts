@@ -1,6 +1,8 @@
+import type {CommunityRule} from '@hitoase/contract/reports';
 import sql, {type Sql} from 'sql-template-tag';
-import type {Measure} from '../features/console/audit.queries';
-import {usesOf} from '../features/images/uses.queries';
+import type {Changed, Content} from '../features/console/enforcer';
+import {shownToOthers, usesOf} from '../features/images/uses.queries';
+import {seesMessage} from '../features/visibility/chat.queries';
 import {ENTRANTS} from '../features/visibility/entrants.queries';
 import {seesEvent} from '../features/visibility/queries';
 import type {Transaction} from '../platform/database/database';
@@ -14,8 +16,7 @@ export interface PublicEvent {
   entrantIds: string[];
 }
 
-export interface Changed {
-  authorId: string | null;
+export interface ChangedContent extends Changed {
   title?: string;
   tournamentId?: string | null;
 }
@@ -25,25 +26,56 @@ const updates = {
     update events set hidden = ${hidden} where id = ${id} and hidden <> ${hidden}
     returning host_id as author_id, title, tournament_id`,
   message: (id, hidden) => sql`
-    update messages set hidden = ${hidden} where id = ${id} and hidden <> ${hidden}
+    update messages set hidden = ${hidden}
+    where id = ${id} and hidden <> ${hidden} and sender_id is not null
     returning sender_id as author_id`,
   // One that has been replaced has no place to come back to.
   image: (id, hidden) => sql`
     update images set hidden = ${hidden} where id = ${id} and hidden <> ${hidden}
       and status = 'approved' and (${hidden} or exists (${usesOf(id)}))
-    returning uploader_id as author_id`,
-  user: (id, hidden) => sql`
-    update users set status = ${hidden ? 'suspended' : 'active'}
-    where id = ${id} and (status = 'suspended') <> ${hidden}
-    returning id as author_id`,
+    returning uploader_id as author_id, not exists (${usesOf(id)}) as replaced`,
 } satisfies Record<string, (id: string, hidden: boolean) => Sql>;
 
 /** Gives nothing back if it was so already, or is gone. */
 export const updateHidden = (
   tx: Transaction,
-  {type, id}: Measure,
+  {type, id}: Content,
   hidden: boolean,
-): Promise<Changed | undefined> => tx.first(updates[type](id, hidden));
+): Promise<ChangedContent | undefined> => tx.first(updates[type](id, hidden));
+
+const shown = {
+  event: id =>
+    sql`select from events e where id = ${id} and ${seesEvent(null)}`,
+  message: id =>
+    sql`select from messages m where id = ${id} and ${seesMessage(sql`null`)}`,
+  image: shownToOthers,
+} satisfies Record<string, (id: string) => Sql>;
+
+export const isShown = (
+  tx: Transaction,
+  {type, id}: Content,
+): Promise<boolean> => tx.exists(shown[type](id));
+
+/** The image itself, or the approved photos of this event or message. */
+export const selectImagesIn = (
+  tx: Transaction,
+  {id}: Content,
+): Promise<string[]> =>
+  tx.column(sql`
+    select id from images where status = 'approved' and id in (
+      select ${id}::uuid
+      union all select image_id from event_photos where event_id = ${id}
+      union all select image_id from messages where id = ${id})`);
+
+/** A null rule lifts the suspension. 0 if it was so already. */
+export const updateSuspension = (
+  tx: Transaction,
+  userId: string,
+  rule: CommunityRule | null,
+): Promise<number> =>
+  tx.run(sql`
+    update users set status = ${rule ? 'suspended' : 'active'}, suspended_for = ${rule}
+    where id = ${userId} and status = ${rule ? 'active' : 'suspended'}`);
 
 /** This event, or this host's, as far as the public can see them now. */
 export async function lockPublicEvents(

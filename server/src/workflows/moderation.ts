@@ -1,9 +1,15 @@
 // What follows when a moderator hides or suspends, and when they undo it.
-import type {Measure} from '../features/console/audit.queries';
+import type {Changed, Content, Enforcer} from '../features/console/enforcer';
 import {mountConsole} from '../features/console/router';
+import {suspensionMailJob} from '../features/console/suspensionMail';
 import {settlePlaces} from '../features/events/entries';
 import {freeFuturePlaces} from '../features/events/future';
 import {lockEvent} from '../features/events/queries';
+import {
+  rememberEarlierHidden,
+  rememberRejected,
+} from '../features/images/nearCopies';
+import {deleteFingerprints} from '../features/images/nearCopies.queries';
 import {notify, notifyAll} from '../features/notifications/service';
 import {
   refreshEveryone,
@@ -11,10 +17,12 @@ import {
   refreshViewers,
 } from '../features/visibility/changes';
 import {selectReaders} from '../features/visibility/changes.queries';
+import type {Context} from '../platform/context';
 import type {Transaction} from '../platform/database/database';
 import type {Platform} from '../platform/platform';
 import {accessChanged} from '../platform/realtime/rooms';
 import * as queries from './moderation.queries';
+import {resetName} from './nameReset';
 
 /** In words that don't say whether the event or its host was the cause. */
 const tellEntrants = (
@@ -32,14 +40,13 @@ const tellEntrants = (
     })),
   );
 
-/** A suspended user learns it from the refusal instead. */
 const tellAuthor = (
   tx: Transaction,
   kind: 'content-hidden' | 'content-restored',
-  {type, id}: Measure,
-  {authorId, title, tournamentId}: queries.Changed,
+  {type, id}: Content,
+  {authorId, title, tournamentId}: queries.ChangedContent,
 ): Promise<void> =>
-  notify(tx, authorId && type !== 'user' ? [authorId] : [], {
+  notify(tx, authorId ? [authorId] : [], {
     kind,
     subject:
       type === 'event'
@@ -63,53 +70,101 @@ const closeRooms = (
     ]),
   );
 
-async function impose(tx: Transaction, measure: Measure): Promise<boolean> {
-  const {type, id} = measure;
+async function hide(
+  context: Context,
+  tx: Transaction,
+  content: Content,
+): Promise<Changed | undefined> {
+  const {type, id} = content;
   const events = await queries.lockPublicEvents(tx, id);
-  const changed = await queries.updateHidden(tx, measure, true);
+  const changed = await queries.updateHidden(tx, content, true);
   if (!changed) {
-    return false;
+    return undefined;
+  }
+  for (const imageId of await queries.selectImagesIn(tx, content)) {
+    await rememberRejected(context, tx, imageId);
+  }
+  if (!changed.replaced) {
+    await tellAuthor(tx, 'content-hidden', content, changed);
   }
   await closeRooms(tx, events);
-  await tellAuthor(tx, 'content-hidden', measure, changed);
-  await tellEntrants(
-    tx,
-    'event-hidden',
-    events.filter(({goingAhead}) => goingAhead || type === 'event'),
-  );
+  await tellEntrants(tx, 'event-hidden', events);
   await (type === 'message'
     ? refreshViewers(tx, await selectReaders(tx, id))
     : refreshHolders(tx, id, events.length > 0 ? 'overviews' : 'nothing'));
   if (type === 'event') {
     await queries.deleteFavouriteAlerts(tx, id);
-  } else if (type === 'user') {
-    await accessChanged.announce(tx, {type, id});
-    await freeFuturePlaces(tx, id);
   }
-  return true;
+  return changed;
 }
 
-async function undo(tx: Transaction, measure: Measure): Promise<boolean> {
-  const {type, id} = measure;
-  const changed = await queries.updateHidden(tx, measure, false);
-  if (!changed) {
-    return false;
-  }
+/** Takes the id of the content or the user that has come back. */
+async function announceReturn(tx: Transaction, id: string): Promise<void> {
   const events = await queries.lockPublicEvents(tx, id);
-  const ahead = events.filter(({goingAhead}) => goingAhead);
-  await tellAuthor(tx, 'content-restored', measure, changed);
-  await tellEntrants(tx, 'event-restored', ahead);
+  await tellEntrants(
+    tx,
+    'event-restored',
+    events.filter(({goingAhead}) => goingAhead),
+  );
+  // A chat's catch-up brings no earlier message back, so its readers reload.
+  await refreshViewers(tx, await selectReaders(tx, id));
+}
+
+const restore: Enforcer['restore'] = async (tx, content) => {
+  const {type, id} = content;
+  const changed = await queries.updateHidden(tx, content, false);
+  if (!changed) {
+    return undefined;
+  }
+  await deleteFingerprints(tx, await queries.selectImagesIn(tx, content));
+  await tellAuthor(tx, 'content-restored', content, changed);
+  await announceReturn(tx, id);
   // The waitlist stood still while the event was hidden.
   if (type === 'event' && !changed.tournamentId) {
     await settlePlaces(tx, [await lockEvent(tx, id)]);
   }
-  // A chat's catch-up brings no earlier message back, so its readers reload.
-  await refreshViewers(tx, await selectReaders(tx, id));
   if (type !== 'message') {
     await refreshEveryone(tx, id);
   }
-  return true;
-}
+  return {shown: await queries.isShown(tx, content)};
+};
 
-export const mountModeration = (platform: Platform): void =>
-  mountConsole(platform, {impose, undo});
+const suspend: Enforcer['suspend'] = async (tx, id, rule) => {
+  const events = await queries.lockPublicEvents(tx, id);
+  if (!(await queries.updateSuspension(tx, id, rule))) {
+    return false;
+  }
+  await closeRooms(tx, events);
+  await tellEntrants(
+    tx,
+    'event-hidden',
+    events.filter(({goingAhead}) => goingAhead),
+  );
+  await refreshHolders(tx, id, events.length > 0 ? 'overviews' : 'nothing');
+  await accessChanged.announce(tx, {type: 'user', id});
+  await freeFuturePlaces(tx, id);
+  await suspensionMailJob.enqueue(tx, {userId: id, rule});
+  return true;
+};
+
+const lift: Enforcer['lift'] = async (tx, id) => {
+  if (!(await queries.updateSuspension(tx, id, null))) {
+    return false;
+  }
+  await notify(tx, [id], {kind: 'account-restored'});
+  await suspensionMailJob.enqueue(tx, {userId: id, rule: null});
+  await announceReturn(tx, id);
+  await refreshEveryone(tx, id);
+  return true;
+};
+
+export function mountModeration(platform: Platform): void {
+  mountConsole(platform, {
+    hide: (tx, content) => hide(platform.context, tx, content),
+    restore,
+    resetName,
+    suspend,
+    lift,
+  });
+  platform.jobs.everyMinute(() => rememberEarlierHidden(platform.context));
+}

@@ -10,11 +10,13 @@
   gap: 0.5rem;
   padding: 1rem;
 }
-.review .headline a {
-  flex: none;
-  font-weight: 600;
-  line-height: 2.75rem;
-  text-decoration: none;
+.review .headline {
+  min-height: 2.75rem;
+}
+.review:has([form='selected']:checked) {
+  border-color: var(--accent);
+  box-shadow: 0 0 0 2px var(--accent);
+  counter-increment: selected;
 }
 .review dl {
   display: grid;
@@ -36,6 +38,48 @@
 }
 .review form > .button {
   flex: 1;
+  padding: 0 0.5rem;
+}
+.review .check {
+  min-height: 2.75rem;
+  padding-left: 0;
+  white-space: nowrap;
+}
+
+.finding {
+  padding: 0.625rem 0.875rem;
+  border-radius: 1rem;
+  background: var(--page);
+}
+mark {
+  display: inline-block;
+  padding: 0 0.375rem;
+  border-radius: 0.375rem;
+  background: var(--orange);
+  color: var(--on-tile);
+  font-weight: 600;
+}
+
+main {
+  counter-reset: selected;
+}
+main:not(:has([form='selected']:checked)) #selected {
+  display: none;
+}
+#selected {
+  position: sticky;
+  bottom: 1rem;
+  justify-self: center;
+  width: min(24rem, 100%);
+}
+#selected .button {
+  gap: 0.5rem;
+  width: 100%;
+  min-height: 3.25rem;
+  box-shadow: 0 0 0 0.375rem var(--page);
+}
+#selected .count::after {
+  content: counter(selected);
 }
 
 .score {
@@ -49,7 +93,7 @@
   position: relative;
   display: grid;
   place-items: center;
-  aspect-ratio: 4 / 3;
+  min-height: 5rem;
   overflow: hidden;
   border-radius: 1rem;
   background: var(--raised);
@@ -63,18 +107,44 @@
   position: absolute;
   opacity: 0;
 }
-.veil img {
-  position: absolute;
-  width: 100%;
-  height: 100%;
-  object-fit: contain;
+.veil > span {
+  grid-area: 1 / 1;
 }
-.veil input:not(:checked) + img {
+.veil img {
+  display: block;
+  width: 100%;
+}
+.veil:not(:has(:checked)) {
+  aspect-ratio: 4 / 3;
+}
+.veil:not(:has(:checked)) img {
+  position: absolute;
+  inset: 0;
+  height: 100%;
   object-fit: cover;
   filter: blur(1.75rem);
   scale: 1.3;
 }
-.veil span {
+.veil:not(:has(:checked)) svg {
+  display: none;
+}
+/* Revealed, it takes the picture's own shape, which the marks are measured in. */
+.veil :checked + .picture {
+  position: relative;
+  width: 100%;
+}
+.veil svg {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  fill: none;
+  stroke: var(--ring-high);
+  stroke-width: 3;
+  filter: drop-shadow(0 0 1px var(--on-tile))
+    drop-shadow(0 0 1px var(--on-tile));
+}
+.veil :is(.reveal, .conceal) {
   position: relative;
   padding: 0.5rem 1rem;
   border-radius: 2rem;

@@ -66,16 +66,18 @@
   grid-template-columns: minmax(0, 1fr) 13rem;
   align-items: center;
   gap: 0.75rem 2rem;
+}
+a.card {
   color: inherit;
   text-decoration: none;
 }
-.queued:hover {
+a.card:hover {
   border-color: var(--outline);
 }
-.queued:active {
+a.card:active {
   opacity: 0.7;
 }
-.queued.overdue {
+.card.queued.overdue {
   border-color: var(--error);
   box-shadow: 0 0 0 1px var(--error);
 }
@@ -109,6 +111,21 @@
   display: grid;
   gap: 0.375rem;
   text-align: center;
+}
+
+/* The ticked boxes choose the button and fill the confirmation, with no script. */
+form:has([name='ruling']:checked) .if-none,
+form:not(:has([value='hide']:checked)) :is(.if-hide, .if-only-hide),
+form:has([name='ruling']:not([value='hide']):checked) .if-only-hide,
+form:not(:has([name='ruling']:not([value='hide']):checked)) .if-more,
+form:not(:has([value='reset-name']:checked)) .if-reset-name,
+form:not(:has([value='warn']:checked)) .if-warn,
+form:not(:has([value='suspend']:checked)) .if-suspend {
+  display: none;
+}
+.button:disabled {
+  opacity: 0.4;
+  cursor: default;
 }
 
 figure,

@@ -121,10 +121,35 @@ nav a[aria-current='page'] {
   min-height: 3rem;
   padding: 0 0.5rem;
 }
-.check input {
+:is(.check, .option) input {
+  flex: none;
   width: 1.25rem;
   height: 1.25rem;
   accent-color: var(--accent);
+}
+.options {
+  display: grid;
+  gap: 0.5rem;
+  padding: 0;
+  border: 0;
+}
+.options legend {
+  padding: 0 0 0.5rem;
+  font-weight: 600;
+}
+.option {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+  min-height: 2.75rem;
+  padding: 0.625rem 0.875rem;
+  border-radius: 1rem;
+  background: var(--page);
+  font-weight: 600;
+  cursor: pointer;
+}
+.option:has(:checked) {
+  background: var(--accent-soft);
 }
 [role='search'] {
   display: flex;
@@ -153,12 +178,15 @@ nav a[aria-current='page'] {
   background: var(--accent-soft);
   color: var(--accent-text);
 }
-.banner:is(.late, .decided, .not-in-force, .problem),
+.banner span {
+  display: block;
+}
+.banner.problem,
 .tag:is(.reject, .take-down, .revoke, .hide, .suspend, .suspended) {
   background: var(--raised);
   color: var(--error);
 }
-.tag.warning {
+.tag:is(.warning, .warn, .reset-name, .block) {
   color: var(--warning);
 }
 .tag:is(.approve, .restore, .lift, .active) {
@@ -180,6 +208,7 @@ dialog:popover-open {
   display: grid;
   gap: 0.75rem;
   width: min(24rem, 100% - 2.5rem);
+  max-height: calc(100dvh - 2rem);
   margin: auto;
   color: inherit;
 }
@@ -214,8 +243,21 @@ dialog::backdrop {
   justify-content: space-between;
   gap: 0.5rem;
 }
-.headline > .tag {
+.headline > :is(.tag, a) {
   flex: none;
+}
+/* The padding makes room for a thumb without moving the text. */
+:is(.headline, .subject, dd) > a {
+  position: relative;
+  display: inline-block;
+  margin: -0.75rem 0;
+  padding: 0.75rem 0;
+  font-weight: 600;
+  text-decoration: none;
+}
+.name {
+  font-size: 1rem;
+  font-weight: 600;
 }
 
 small {
@@ -255,5 +297,11 @@ progress {
     top: -0.3125rem;
     right: -0.25rem;
     scale: 0.85;
+  }
+}
+
+@media (max-width: 22rem) {
+  nav {
+    margin-inline: -0.75rem;
   }
 }

@@ -247,6 +247,8 @@ export function callsOn(scene) {
     ['GET /console/reports/:id', TO_SIGN_IN, event],
     ['GET /console/flagged', TO_SIGN_IN],
     ['GET /console/approved', TO_SIGN_IN],
+    ['GET /console/users', TO_SIGN_IN],
+    ['GET /console/users/:id', TO_SIGN_IN, event],
     ['GET /console/audit', TO_SIGN_IN],
     ['GET /console/images/:id/:size', alike(404), {id: photo.id, size: 'full'}],
     [
@@ -257,6 +259,7 @@ export function callsOn(scene) {
     ['POST /console/sign-out', TO_SIGN_IN],
     ['POST /console/reports/decision', TO_SIGN_IN],
     ['POST /console/images/decision', TO_SIGN_IN],
+    ['POST /console/users/decision', TO_SIGN_IN],
     ['POST /console/audit/undo', TO_SIGN_IN],
     ['POST /console/{*form}', alike(404), {form: 'other'}],
 

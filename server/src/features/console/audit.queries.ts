@@ -1,24 +1,26 @@
 import type {TimeCursor} from '@hitoase/contract/fields';
-import type {ReportTarget} from '@hitoase/contract/reports';
 import sql, {empty} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
 import {nicknameHolds} from '../accounts/nicknames.queries';
 import type {Decision} from '../images/verdicts';
+import type {Content, Profile} from './enforcer';
 
 /** Something hidden, or a user suspended. */
 export interface Measure {
-  type: Exclude<ReportTarget['targetType'], 'team'>;
+  type: Content['type'] | 'user';
   id: string;
+  userId: string | null;
 }
 
 /** Its words are `console.actions.<action>`. */
 type Action =
-  | `image.${Decision}`
-  | `${'event' | 'message' | 'image'}.${'hide' | 'restore'}`
-  | `user.${'suspend' | 'lift'}`
+  | `image.${Decision | 'block'}`
+  | `${Content['type']}.${'hide' | 'restore'}`
+  | `${Profile['type']}.reset-name`
+  | `user.${'warn' | 'suspend' | 'lift'}`
   | `role.${'grant' | 'revoke'}`
-  | 'report.dismiss';
+  | `report.${'dismiss' | 'close'}`;
 
 export interface NewEntry {
   id?: string;
@@ -31,23 +33,27 @@ export interface NewEntry {
   sealedNote?: Buffer;
   /** It records a measure that can still be undone. */
   inForce?: boolean;
+  /** Of the decision that this entry is a later part of. */
+  firstEntryId?: string;
 }
 
 export interface Entry extends Pick<
   NewEntry,
-  'action' | 'targetId' | 'inForce'
+  'action' | 'targetId' | 'userId' | 'inForce'
 > {
   id: string;
   moderator: string | null;
   user: string | null;
   sealedNote: Buffer | null;
+  /** The first entry of its decision, which may be itself. */
+  decisionId: string;
   /** One of the reports that it resolved. */
   reportId: string | null;
   createdAt: string;
 }
 
 interface Search {
-  id?: string;
+  decisionId?: string;
   userId?: string;
   nickname?: string;
   inForce?: boolean;
@@ -64,35 +70,38 @@ export const insertAuditEntry = (
     userId,
     sealedNote,
     inForce = false,
+    firstEntryId,
   }: NewEntry,
 ): Promise<number> =>
   tx.run(sql`
     insert into audit_log (id, moderator_id, action, target_id, user_id,
-      sealed_note, in_force, created_at)
+      sealed_note, in_force, first_entry_id, created_at)
     values (coalesce(${id}, gen_random_uuid()), ${moderatorId}, ${action},
-      ${targetId}, ${userId}, ${sealedNote}, ${inForce}, ${tx.now})`);
+      ${targetId}, ${userId}, ${sealedNote}, ${inForce}, ${firstEntryId}, ${tx.now})`);
 
 /** Gives the entry's measure to the first who asks. */
 export const endMeasure = (
   tx: Transaction,
   id: string,
-): Promise<(Measure & Pick<NewEntry, 'userId'>) | undefined> =>
+): Promise<Measure | undefined> =>
   tx.first(sql`
     update audit_log set in_force = false where id = ${id} and in_force
     returning split_part(action, '.', 1) as type, target_id as id, user_id`);
 
 export const selectAuditEntries = (
   db: Queryable,
-  {id, userId, nickname, inForce, cursor}: Search,
+  {decisionId, userId, nickname, inForce, cursor}: Search,
 ): Promise<Entry[]> =>
   db.all(sql`
-    select a.id, action, target_id, sealed_note, a.created_at, u.nickname as user,
+    select a.id, action, target_id, a.user_id, sealed_note, a.created_at,
+      u.nickname as user, coalesce(first_entry_id, a.id) as decision_id,
       in_force and u.id is not null as in_force,
       (select nickname from users where id = moderator_id) as moderator,
-      (select id from reports where decision_id = a.id limit 1) as report_id
+      (select id from reports
+        where decision_id = coalesce(first_entry_id, a.id) limit 1) as report_id
     from audit_log a left join users u on u.id = a.user_id
     where true
-      ${id ? sql`and a.id = ${id}` : empty}
+      ${decisionId ? sql`and ${decisionId} in (a.id, first_entry_id)` : empty}
       ${userId ? sql`and u.id = ${userId}` : empty}
       ${nickname ? sql`and ${nicknameHolds(nickname)}` : empty}
       ${inForce ? sql`and in_force and u.id is not null` : empty}

@@ -3,9 +3,10 @@ import type {Context} from '../../platform/context';
 import {pageByTime} from '../../platform/database/pages';
 import {selectAuditEntries} from './audit.queries';
 import {withNotes} from './auditNotes';
-import type {Desk} from './desk';
-import {listQuery, notedForm} from './forms';
-import {undoMeasure, type Enforcer} from './measures';
+import {undoEntry} from './decisions';
+import {withOutcomes, type Desk} from './desk';
+import type {Enforcer} from './enforcer';
+import {backOf, listQuery, notedForm} from './forms';
 
 export function auditLog(
   context: Context,
@@ -21,7 +22,8 @@ export function auditLog(
   });
   const undo = desk.form(async ({body}, moderator) => {
     const order = {...notedForm.parse(body), moderator};
-    return `/console/audit?outcome=${await undoMeasure(context, enforcer, order)}`;
+    const outcome = await undoEntry(context, enforcer, order);
+    return withOutcomes(backOf(body) ?? '/console/audit', [outcome]);
   });
 
   return Router().get('/audit', list).post('/audit/undo', undo);

@@ -1,9 +1,11 @@
-import type {Request, RequestHandler, Response} from 'express';
+import type {Request, RequestHandler} from 'express';
+import {z} from 'zod';
 import type {Context} from '../../platform/context';
 import {sendPage} from '../../platform/http/pages';
 import {deadlineOf} from './deadlines';
-import {NOTE_MAX} from './forms';
+import {backOf, NOTE_MAX, repeated} from './forms';
 import {countFlagged} from './images.queries';
+import {outcomes, type Outcome} from './outcomes';
 import type {Moderator} from './queries';
 import {countReports} from './reports.queries';
 import {csrfTokenFor, moderatorOf} from './sessions';
@@ -18,18 +20,23 @@ export interface Desk {
   form(act: Work<string>): RequestHandler;
 }
 
-export function createDesk(context: Context): Desk {
-  const guarded =
-    (
-      answer: (response: Response, moderator: Moderator) => Promise<void>,
-    ): RequestHandler =>
-    async (request, response) => {
-      const moderator = await moderatorOf(context, request);
-      return moderator
-        ? answer(response, moderator)
-        : response.redirect(303, '/console/sign-in');
-    };
+const outcomeList = repeated(z.enum(outcomes));
 
+/** The same page with its search, saying these outcomes in place of any others. */
+export function withOutcomes(address: string, said: Outcome[]): string {
+  const [path = '', search] = address.split('?');
+  const query = new URLSearchParams(search);
+  query.delete('outcome');
+  said.forEach(outcome => query.append('outcome', outcome));
+  return query.size > 0 ? `${path}?${query.toString()}` : path;
+}
+
+const signInPath = (back?: string): string =>
+  back
+    ? `/console/sign-in?back=${encodeURIComponent(back)}`
+    : '/console/sign-in';
+
+export function createDesk(context: Context): Desk {
   async function loadWaiting(moderator: Moderator): Promise<object> {
     const now = context.clock.now();
     const tallies = await countReports(context.db, moderator, now);
@@ -42,20 +49,31 @@ export function createDesk(context: Context): Desk {
   }
 
   return {
-    page: (view, load) =>
-      guarded(async (response, moderator) =>
-        sendPage(response, `console/${view}`, {
-          view,
-          moderator,
-          csrfToken: csrfTokenFor(context, response),
-          noteMax: NOTE_MAX,
-          ...(await loadWaiting(moderator)),
-          ...(await load(response.req, moderator)),
-        }),
-      ),
-    form: act =>
-      guarded(async (response, moderator) =>
-        response.redirect(303, await act(response.req, moderator)),
-      ),
+    page: (view, load) => async (request, response) => {
+      const moderator = await moderatorOf(context, request);
+      const back = withOutcomes(request.originalUrl, []);
+      if (!moderator) {
+        return response.redirect(303, signInPath(back));
+      }
+      sendPage(response, `console/${view}`, {
+        view,
+        moderator,
+        back,
+        outcomes: outcomeList.parse(request.query.outcome),
+        csrfToken: csrfTokenFor(context, response),
+        noteMax: NOTE_MAX,
+        ...(await loadWaiting(moderator)),
+        ...(await load(request, moderator)),
+      });
+    },
+    form: act => async (request, response) => {
+      const moderator = await moderatorOf(context, request);
+      response.redirect(
+        303,
+        moderator
+          ? await act(request, moderator)
+          : signInPath(backOf(request.body)),
+      );
+    },
   };
 }

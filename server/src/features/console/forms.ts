@@ -7,26 +7,31 @@ import {
   timeCursor,
 } from '@hitoase/contract/fields';
 import {z} from 'zod';
-import {decisions} from '../images/verdicts';
-import {rulings} from './measures';
 
 export const NOTE_MAX = 1000;
+
+/** A field that a form or an address may give any number of times. */
+export const repeated = <Item>(
+  item: z.ZodType<Item>,
+  {min = 0, max = 100} = {},
+): z.ZodType<Item[]> =>
+  z.preprocess(
+    (value = []) => [value].flat(),
+    z.array(item).min(min, 'required').max(max),
+  );
+
+const withBack = z.object({
+  back: z.string().regex(/^\/console(\/[\w-]+)+(\?\S*)?$/),
+});
+
+/** The page that a form or a query asks to go back to, if it is one of the console's. */
+export const backOf = (fields: unknown): string | undefined =>
+  withBack.safeParse(fields).data?.back;
 
 export const listQuery = z.object({
   cursor: timeCursor,
   nickname: text({min: 0, max: NICKNAME_MAX}).default(''),
   inForce: flag.default(false),
-  /** What came of the decision that led to this page. */
-  outcome: z
-    .enum([
-      ...decisions,
-      ...rulings,
-      'undone',
-      'late',
-      'decided',
-      'not-in-force',
-    ])
-    .optional(),
 });
 
 export const notedForm = byId.extend({

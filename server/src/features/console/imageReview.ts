@@ -1,61 +1,67 @@
-import {byId} from '@hitoase/contract/fields';
+import * as fields from '@hitoase/contract/fields';
 import {Router} from 'express';
 import {z} from 'zod';
 import type {Context} from '../../platform/context';
-import {pageByTime} from '../../platform/database/pages';
+import {PAGE_SIZE, pageByTime} from '../../platform/database/pages';
 import {Refusal} from '../../platform/refusal';
 import {copyAddress, readCopy} from '../images/files';
 import {decisions, settleAsModerator, type Decision} from '../images/verdicts';
 import {insertAuditEntry} from './audit.queries';
-import type {Desk} from './desk';
-import {listQuery} from './forms';
+import {assertImpartial} from './decisions';
+import {withOutcomes, type Desk} from './desk';
+import {backOf, listQuery, repeated} from './forms';
 import * as queries from './images.queries';
-import {assertImpartial} from './measures';
+import type {Outcome} from './outcomes';
 import type {Moderator} from './queries';
 import {moderatorOf} from './sessions';
 
-const decisionForm = byId.extend({decision: z.enum(decisions)});
+const decisionForm = z.object({
+  id: repeated(fields.id, {min: 1, max: PAGE_SIZE}),
+  decision: z.enum(decisions),
+});
 
-/** False if another decision came first. */
 export const decideImage = (
   context: Context,
   moderator: Moderator,
   id: string,
   decision: Decision,
-): Promise<boolean> =>
+): Promise<Outcome> =>
   context.db.transaction(async tx => {
-    const settled = await settleAsModerator(context, tx, id, decision);
-    if (settled) {
-      const {userId} = await queries.selectUploader(tx, id);
-      assertImpartial(moderator, userId);
-      await insertAuditEntry(tx, {
-        moderatorId: moderator.id,
-        action: `image.${decision}`,
-        targetId: id,
-        userId,
-      });
+    if (!(await settleAsModerator(context, tx, id, decision))) {
+      return 'late';
     }
-    return settled;
+    const {userId, shown} = await queries.selectDecided(tx, id);
+    assertImpartial(moderator, userId);
+    await insertAuditEntry(tx, {
+      moderatorId: moderator.id,
+      action: `image.${decision}`,
+      targetId: id,
+      userId,
+    });
+    return decision === 'approve' && !shown ? 'approve-unseen' : decision;
   });
 
 export function imageReview(context: Context, desk: Desk): Router {
   const {db} = context;
 
   const flagged = desk.page('flagged', async ({query}) => {
-    const {cursor, outcome} = listQuery.parse(query);
+    const {cursor} = listQuery.parse(query);
     const rows = await queries.selectFlagged(db, cursor);
-    return {outcome, ...pageByTime(rows, ({createdAt}) => createdAt)};
+    return {cursor, ...pageByTime(rows, ({createdAt}) => createdAt)};
   });
   const approved = desk.page('approved', async ({query}) => {
-    const {cursor, nickname, outcome} = listQuery.parse(query);
+    const {cursor, nickname} = listQuery.parse(query);
     const rows = await queries.selectApproved(db, nickname, cursor);
-    return {nickname, outcome, ...pageByTime(rows, ({createdAt}) => createdAt)};
+    return {nickname, cursor, ...pageByTime(rows, ({createdAt}) => createdAt)};
   });
-  const decide = desk.form(async (request, moderator) => {
-    const {id, decision} = decisionForm.parse(request.body);
-    const settled = await decideImage(context, moderator, id, decision);
+  const decide = desk.form(async ({body}, moderator) => {
+    const {id: ids, decision} = decisionForm.parse(body);
+    const outcomes: Outcome[] = [];
+    for (const id of ids) {
+      outcomes.push(await decideImage(context, moderator, id, decision));
+    }
     const list = decision === 'take-down' ? 'approved' : 'flagged';
-    return `/console/${list}?outcome=${settled ? decision : 'late'}`;
+    return withOutcomes(backOf(body) ?? `/console/${list}`, outcomes);
   });
 
   return Router()

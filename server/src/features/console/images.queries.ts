@@ -14,6 +14,7 @@ import {FLAGGED, type Flag} from '../images/queries';
 import {
   AWAITS_RULING,
   REPORTED,
+  shownToOthers,
   usesOf,
   type ImageUse,
 } from '../images/uses.queries';
@@ -24,6 +25,7 @@ interface ImageUnderReview {
   flag: Flag | null;
   hidden: boolean;
   scan: Scan | null;
+  uploaderId: string;
   uploader: string;
   uses: ImageUse[];
   createdAt: string;
@@ -42,7 +44,7 @@ export const REVIEWABLE = sql`case when image.uploader_id is null
 
 const underReview = (images: Sql): Sql => sql`
   select image.id, image.status, image.flag, image.scan, image.hidden, image.created_at,
-    uploader.nickname as uploader,
+    image.uploader_id, uploader.nickname as uploader,
     (select coalesce(json_agg(used), '[]')
       from (${usesOf(sql`image.id`)}) used) as uses
   from ${images} image join users uploader on uploader.id = image.uploader_id`;
@@ -93,8 +95,10 @@ export const countFlagged = (db: Queryable): Promise<{count: number}> =>
 export const selectReviewable = (db: Queryable, id: string): Promise<unknown> =>
   db.one(sql`select from images image where id = ${id} and ${REVIEWABLE}`);
 
-export const selectUploader = (
+export const selectDecided = (
   db: Queryable,
   id: string,
-): Promise<{userId: string}> =>
-  db.one(sql`select uploader_id as user_id from images where id = ${id}`);
+): Promise<{userId: string; shown: boolean}> =>
+  db.one(sql`
+    select uploader_id as user_id, exists (${shownToOthers(id)}) as shown
+    from images where id = ${id}`);

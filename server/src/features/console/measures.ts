@@ -1,115 +1,95 @@
-import type {Context} from '../../platform/context';
+import type {CommunityRule} from '@hitoase/contract/reports';
 import type {Transaction} from '../../platform/database/database';
-import {Refusal} from '../../platform/refusal';
-import {lockOpenReports, type OpenReport} from '../reports/queries';
-import {resolveReports} from '../reports/service';
-import {isProfile} from '../reports/targets';
-import {endMeasure, type Measure} from './audit.queries';
-import {recordWithNote} from './auditNotes';
-import type {Moderator} from './queries';
+import {notify} from '../notifications/service';
+import type {Measure, NewEntry} from './audit.queries';
+import type {Case, Ruling} from './cases';
+import type {Content, Enforcer} from './enforcer';
+import type {Outcome} from './outcomes';
 
-/** Each carries out all that follows, and is false if nothing changed. */
-export type Enforcer = Record<
-  'impose' | 'undo',
-  (tx: Transaction, measure: Measure) => Promise<boolean>
->;
-
-export const rulings = ['hide', 'suspend', 'dismiss'] as const;
-export type Ruling = (typeof rulings)[number];
-
-interface Order {
-  moderator: Moderator;
-  id: string;
-  note?: string | null;
+/** What a measure came to. Only one that changed something has an audit entry. */
+export interface Result {
+  outcome: Outcome;
+  entry?: Pick<NewEntry, 'action' | 'targetId' | 'userId' | 'inForce'>;
 }
 
-type Reported = Pick<OpenReport, 'targetType' | 'authorId' | 'contentId'>;
-
-export function assertImpartial(
-  {recusedId}: Moderator,
-  userId: string | null,
-): void {
-  if (userId && userId === recusedId) {
-    throw new Refusal('own-case');
-  }
-}
-
-/** Without any, the ruling is not open to this moderator. */
-export function measuresFor(
-  ruling: 'hide' | 'suspend',
-  reports: Reported[],
-  moderatorId: string,
-): Measure[] {
-  const measures = new Map<string, Measure>();
-  for (const {targetType, authorId, contentId} of reports) {
-    if (ruling === 'hide' && contentId) {
-      const type = isProfile(targetType) ? 'image' : targetType;
-      measures.set(contentId, {type, id: contentId});
-    } else if (ruling === 'suspend' && authorId && authorId !== moderatorId) {
-      measures.set(authorId, {type: 'user', id: authorId});
-    }
-  }
-  return [...measures.values()];
-}
-
-/** Resolves a report, and the others on its target that were made by `until`. */
-export const decideReport = (
-  {db, vault}: Context,
+async function hide(
+  tx: Transaction,
   enforcer: Enforcer,
-  {id, ruling, until, moderator, note}: Order & {ruling: Ruling; until: string},
-): Promise<Ruling | 'decided'> =>
-  db.transaction(async tx => {
-    const reports = await lockOpenReports(tx, id, until);
-    const report = reports.find(open => open.id === id);
-    if (!report) {
-      return 'decided';
-    }
-    assertImpartial(moderator, report.authorId);
-    const entry = {moderatorId: moderator.id, note, userId: report.authorId};
-    let entryId: string | undefined;
-    if (ruling === 'dismiss') {
-      entryId = await recordWithNote(tx, vault, {
-        ...entry,
-        action: 'report.dismiss',
-        targetId: report.targetId,
-      });
-    } else {
-      for (const measure of measuresFor(ruling, reports, moderator.id)) {
-        entryId = await recordWithNote(tx, vault, {
-          ...entry,
-          action:
-            measure.type === 'user' ? 'user.suspend' : `${measure.type}.hide`,
-          targetId: measure.id,
-          inForce: await enforcer.impose(tx, measure),
-        });
-      }
-    }
-    if (!entryId) {
-      throw new Refusal('form-expired');
-    }
-    const status = ruling === 'dismiss' ? 'dismissed' : 'actioned';
-    await resolveReports(tx, reports, status, entryId);
-    return ruling;
-  });
+  content: Content,
+): Promise<Result> {
+  const changed = await enforcer.hide(tx, content);
+  if (!changed) {
+    return {outcome: 'hide-late'};
+  }
+  const entry = {targetId: content.id, userId: changed.authorId};
+  return changed.replaced
+    ? {outcome: 'hide-replaced', entry: {...entry, action: 'image.block'}}
+    : {
+        outcome: 'hide',
+        entry: {...entry, action: `${content.type}.hide`, inForce: true},
+      };
+}
 
-/** Undoes the hiding or suspension that an audit entry records. */
-export const undoMeasure = (
-  {db, vault}: Context,
+export async function takeMeasures(
+  tx: Transaction,
   enforcer: Enforcer,
-  {id, moderator, note}: Order,
-): Promise<'undone' | 'not-in-force'> =>
-  db.transaction(async tx => {
-    const measure = await endMeasure(tx, id);
-    assertImpartial(moderator, measure?.userId ?? null);
-    if (!measure || !(await enforcer.undo(tx, measure))) {
-      return 'not-in-force';
-    }
-    await recordWithNote(tx, vault, {
-      moderatorId: moderator.id,
-      note,
-      action: measure.type === 'user' ? 'user.lift' : `${measure.type}.restore`,
-      targetId: measure.id,
-      userId: measure.userId,
+  {userId, contents, profile, about}: Case,
+  rulings: Ruling[],
+  rule: CommunityRule,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const content of rulings.includes('hide') ? contents : []) {
+    results.push(await hide(tx, enforcer, content));
+  }
+  if (profile && rulings.includes('reset-name')) {
+    const changed = await enforcer.resetName(tx, profile, rule);
+    const action = `${profile.type}.reset-name` as const;
+    results.push(
+      changed
+        ? {
+            outcome: 'reset-name',
+            entry: {action, targetId: profile.id, userId: changed.authorId},
+          }
+        : {outcome: 'reset-name-late'},
+    );
+  }
+  if (userId && rulings.includes('warn')) {
+    await notify(tx, [userId], {
+      kind: 'account-warned',
+      words: {...about, rule},
     });
-    return 'undone';
-  });
+    results.push({
+      outcome: 'warn',
+      entry: {action: 'user.warn', targetId: userId, userId},
+    });
+  }
+  if (userId && rulings.includes('suspend')) {
+    const entry = {targetId: userId, userId, inForce: true};
+    results.push(
+      (await enforcer.suspend(tx, userId, rule))
+        ? {outcome: 'suspend', entry: {...entry, action: 'user.suspend'}}
+        : {outcome: 'suspend-late'},
+    );
+  }
+  return results;
+}
+
+export async function undoMeasure(
+  tx: Transaction,
+  enforcer: Enforcer,
+  {type, id, userId}: Measure,
+): Promise<Result> {
+  const entry = {targetId: id, userId};
+  if (type === 'user') {
+    return (await enforcer.lift(tx, id))
+      ? {outcome: 'lifted', entry: {...entry, action: 'user.lift'}}
+      : {outcome: 'not-in-force'};
+  }
+  const restored = await enforcer.restore(tx, {type, id});
+  return restored
+    ? {
+        outcome: restored.shown ? 'undone' : 'undone-unseen',
+        entry: {...entry, action: `${type}.restore`},
+      }
+    : {outcome: 'not-in-force'};
+}

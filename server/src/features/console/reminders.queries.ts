@@ -2,19 +2,43 @@ import type {Language} from '@hitoase/contract/languages';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {FLAGGED} from '../images/queries';
-import {dueSoonSince} from './deadlines';
 import {ACTIVE_MODERATORS} from './queries';
 
-export const claimDueReports = (tx: Transaction): Promise<number> =>
-  tx.run(sql`
-    update reports set reminded = true
-    where status = 'open' and not reminded
-      and created_at <= ${dueSoonSince(tx.now)}`);
+/** The stages whose last mail is at least this old. */
+export const lockStages = (
+  tx: Transaction,
+  mailedBy: Date,
+): Promise<number[]> =>
+  tx.column(sql`
+    select stage from reminder_stages where mailed_at <= ${mailedBy}
+    order by stage for update`);
 
-export const claimDueImages = (tx: Transaction): Promise<number> =>
-  tx.run(sql`
-    update images image set reminded = true
-    where ${FLAGGED} and not reminded and created_at <= ${dueSoonSince(tx.now)}`);
+export const updateMailed = (tx: Transaction, stage: number): Promise<number> =>
+  tx.run(
+    sql`update reminder_stages set mailed_at = ${tx.now} where stage = ${stage}`,
+  );
+
+export interface Waiting {
+  queue: 'reports' | 'flagged';
+  authorId: string | null;
+}
+
+/** What has waited since that moment, and has had no mail of this stage yet. */
+export const claimWaiting = (
+  tx: Transaction,
+  stage: number,
+  since: Date,
+): Promise<Waiting[]> =>
+  tx.all(sql`
+    with reported as (
+      update reports set mailed_stage = ${stage}
+      where status = 'open' and mailed_stage < ${stage} and created_at <= ${since}
+      returning 'reports' as queue, author_id),
+    flagged as (
+      update images image set mailed_stage = ${stage}
+      where ${FLAGGED} and mailed_stage < ${stage} and created_at <= ${since}
+      returning 'flagged', uploader_id)
+    table reported union all table flagged`);
 
 export const selectModeratorIds = (db: Queryable): Promise<string[]> =>
   db.column(sql`select u.id from ${ACTIVE_MODERATORS}`);

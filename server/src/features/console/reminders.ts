@@ -1,19 +1,54 @@
+import {subMinutes} from 'date-fns/subMinutes';
 import {translator} from '../../../../translations/translator';
 import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database/database';
 import {defineJob} from '../../platform/jobs';
 import {openEmail} from '../accounts/sealedFields';
+import {dueSoonSince, overdueSince} from './deadlines';
 import * as queries from './reminders.queries';
+
+/** Between two mails of one stage. */
+const QUIET_MINUTES = 15;
+
+// The most urgent comes first, so that nothing is counted under two.
+const stages = [
+  {name: 'overdue', stage: 3, since: overdueSince},
+  {name: 'due-soon', stage: 2, since: dueSoonSince},
+  {name: 'new', stage: 1, since: (now: Date) => now},
+] as const;
 
 const queues = ['reports', 'flagged'] as const;
 
 interface Reminder {
   moderatorId: string;
-  due: Record<(typeof queues)[number], number>;
+  /** Jobs that version 1.0 left in the queue have none. */
+  stage?: (typeof stages)[number]['name'];
+  due: Record<queries.Waiting['queue'], number>;
 }
 
 export const reminderJob = defineJob<Reminder>('remind-moderator');
 
-/** All that became due soon since the last sweep shares one mail. */
+async function enqueueReminders(
+  tx: Transaction,
+  moderatorIds: string[],
+  stage: Reminder['stage'],
+  waiting: queries.Waiting[],
+): Promise<void> {
+  for (const moderatorId of moderatorIds) {
+    const due = {reports: 0, flagged: 0};
+    for (const {queue, authorId} of waiting) {
+      // What is about a moderator is left to their colleagues, if they have any.
+      if (authorId !== moderatorId || moderatorIds.length === 1) {
+        due[queue]++;
+      }
+    }
+    if (due.reports + due.flagged > 0) {
+      await reminderJob.enqueue(tx, {moderatorId, stage, due});
+    }
+  }
+}
+
+/** All that has reached a stage since that stage's last mail shares one mail. */
 export const remindModerators = ({db}: Context): Promise<void> =>
   db.transaction(async tx => {
     const moderatorIds = await queries.selectModeratorIds(tx);
@@ -21,13 +56,17 @@ export const remindModerators = ({db}: Context): Promise<void> =>
     if (moderatorIds.length === 0) {
       return;
     }
-    const due = {
-      reports: await queries.claimDueReports(tx),
-      flagged: await queries.claimDueImages(tx),
-    };
-    if (due.reports + due.flagged > 0) {
-      for (const moderatorId of moderatorIds) {
-        await reminderJob.enqueue(tx, {moderatorId, due});
+    const ready = await queries.lockStages(
+      tx,
+      subMinutes(tx.now, QUIET_MINUTES),
+    );
+    for (const {name, stage, since} of stages) {
+      const waiting = ready.includes(stage)
+        ? await queries.claimWaiting(tx, stage, since(tx.now))
+        : [];
+      if (waiting.length > 0) {
+        await queries.updateMailed(tx, stage);
+        await enqueueReminders(tx, moderatorIds, name, waiting);
       }
     }
   });
@@ -35,7 +74,7 @@ export const remindModerators = ({db}: Context): Promise<void> =>
 /** Mail is not encrypted, so it quotes nothing of what was reported. */
 export async function mailReminder(
   {db, vault, mailer, site}: Context,
-  {moderatorId, due}: Reminder,
+  {moderatorId, stage = 'due-soon', due}: Reminder,
 ): Promise<void> {
   const moderator = await queries.findAddressee(db, moderatorId);
   if (!moderator) {
@@ -50,9 +89,10 @@ export async function mailReminder(
     );
   await mailer.send({
     to: openEmail(vault, moderatorId, moderator.sealedEmail),
-    subject: t('subject'),
+    subject: t(`subject.${stage}`),
     text: [
       t('greeting', {name: moderator.nickname}),
+      t(`intro.${stage}`),
       ...paragraphs,
       t('promise'),
     ].join('\n\n'),

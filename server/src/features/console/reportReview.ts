@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {byId, instant} from '@hitoase/contract/fields';
+import {communityRules} from '@hitoase/contract/reports';
 import {Router} from 'express';
 import {z} from 'zod';
 import type {Context} from '../../platform/context';
@@ -8,19 +9,23 @@ import {Refusal} from '../../platform/refusal';
 import {openReport} from '../reports/evidence';
 import {selectAuditEntries} from './audit.queries';
 import {withNotes} from './auditNotes';
-import type {Desk} from './desk';
-import {listQuery, notedForm} from './forms';
-import {
-  assertImpartial,
-  decideReport,
-  measuresFor,
-  rulings,
-  type Enforcer,
-} from './measures';
+import {caseOfReports, likelyRules, rulings, rulingsFor} from './cases';
+import {assertImpartial, decideReport} from './decisions';
+import {withOutcomes, type Desk} from './desk';
+import type {Enforcer} from './enforcer';
+import {listQuery, notedForm, repeated} from './forms';
 import type {Moderator} from './queries';
 import * as queries from './reports.queries';
+import {findAuthor} from './users.queries';
 
-const rulingForm = notedForm.extend({ruling: z.enum(rulings), until: instant});
+/** On a phone, more of the author's record would bury the form below it. */
+const RECORD_SHOWN = 3;
+
+const rulingForm = notedForm.extend({
+  ruling: repeated(z.enum([...rulings, 'dismiss']), {min: 1}),
+  rule: z.enum(communityRules).optional(),
+  until: instant,
+});
 
 async function loadCase(
   {db, vault}: Context,
@@ -42,10 +47,10 @@ async function loadCase(
   );
   const imageIds = versions.flatMap(({evidence}) => evidence?.imageIds ?? []);
   const [author, storedImages, record, decisions] = await Promise.all([
-    queries.findAuthor(db, authorId),
+    findAuthor(db, authorId),
     queries.selectStoredImages(db, imageIds),
     authorId ? selectAuditEntries(db, {userId: authorId}) : [],
-    decisionId ? selectAuditEntries(db, {id: decisionId}) : [],
+    decisionId ? selectAuditEntries(db, {decisionId}) : [],
   ]);
   return {
     first,
@@ -55,16 +60,16 @@ async function loadCase(
     versions,
     record: withNotes(
       vault,
-      record.filter(entry => entry.id !== decisionId),
+      record
+        .filter(entry => entry.decisionId !== decisionId)
+        .slice(0, RECORD_SHOWN),
     ),
     decisions: withNotes(vault, decisions),
     // The reported never learn who it was, even as the only moderator.
     anonymous: authorId === moderator.id,
-    rulings: rulings.filter(
-      ruling =>
-        ruling === 'dismiss' ||
-        measuresFor(ruling, reports, moderator.id).length > 0,
-    ),
+    rulings: rulingsFor(caseOfReports(first, reports), moderator.id),
+    communityRules,
+    likelyRule: likelyRules[first.reason],
   };
 }
 
@@ -74,20 +79,21 @@ export function reportReview(
   enforcer: Enforcer,
 ): Router {
   const queue = desk.page('reports', async ({query}, moderator) => {
-    const {cursor, outcome} = listQuery.parse(query);
+    const {cursor} = listQuery.parse(query);
     const rows = await queries.selectQueue(context.db, moderator, cursor);
     const items = rows.map(row => openReport(context.vault, row));
-    return {outcome, ...pageByTime(items, ({createdAt}) => createdAt)};
+    return pageByTime(items, ({createdAt}) => createdAt);
   });
-  const report = desk.page('report', async ({params, query}, moderator) => ({
-    ...listQuery.parse(query),
-    ...(await loadCase(context, moderator, byId.parse(params).id)),
-  }));
+  const report = desk.page('report', ({params}, moderator) =>
+    loadCase(context, moderator, byId.parse(params).id),
+  );
   const decide = desk.form(async ({body}, moderator) => {
     const order = {...rulingForm.parse(body), moderator};
-    const outcome = await decideReport(context, enforcer, order);
-    const page = outcome === 'decided' ? `reports/${order.id}` : 'reports';
-    return `/console/${page}?outcome=${outcome}`;
+    const outcomes = await decideReport(context, enforcer, order);
+    const page = outcomes.includes('decided')
+      ? `reports/${order.id}`
+      : 'reports';
+    return withOutcomes(`/console/${page}`, outcomes);
   });
 
   return Router()

@@ -1,9 +1,9 @@
-import type {User} from '@hitoase/contract/accounts';
 import type {TimeCursor} from '@hitoase/contract/fields';
 import type {Report, ReportReason} from '@hitoase/contract/reports';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
+import {usesOf} from '../images/uses.queries';
 import type {Sealed} from '../reports/evidence';
 import type {OpenReport} from '../reports/queries';
 import {dueSoonSince, overdueSince} from './deadlines';
@@ -18,16 +18,13 @@ interface Queued extends Sealed {
   author: string | null;
 }
 
-interface Filed extends Sealed, OpenReport, Pick<Report, 'reason' | 'status'> {
+interface Filed extends Sealed, OpenReport, Pick<Report, 'status'> {
   reporter: string | null;
   decisionId: string | null;
   /** Of all the reports in its case, also those beyond the limit. */
   total: number;
   lastAt: string;
 }
-
-type Author = Pick<User, 'id' | 'nickname' | 'status' | 'createdAt'> &
-  Record<Report['status'], number>;
 
 // Even a message's text could tell a reported moderator who reported it.
 const openTo = ({recusedId}: Moderator): Sql =>
@@ -74,22 +71,10 @@ export const selectCase = (db: Queryable, id: string): Promise<Filed[]> =>
         select target_id from reports where id = ${id} and status = 'open')
     order by created_at, id limit 100`);
 
-export const findAuthor = (
-  db: Queryable,
-  id: string | null,
-): Promise<Author | undefined> =>
-  db.first(sql`
-    select u.id, u.nickname, u.status, u.created_at,
-      count(*) filter (where r.status = 'open') as open,
-      count(*) filter (where r.status = 'actioned') as actioned,
-      count(*) filter (where r.status = 'dismissed') as dismissed
-    from users u join reports r on r.author_id = u.id
-    where u.id = ${id} group by u.id`);
-
 export const selectStoredImages = (
   db: Queryable,
   ids: string[],
-): Promise<string[]> =>
-  db.column(sql`
-    select id from images image
-    where id = any(${ids}) and ${REVIEWABLE}`);
+): Promise<Array<{id: string; replaced: boolean}>> =>
+  db.all(sql`
+    select id, not exists (${usesOf(sql`image.id`)}) as replaced
+    from images image where id = any(${ids}) and ${REVIEWABLE}`);

@@ -13,12 +13,15 @@ import type {Platform} from '../../platform/platform';
 import {explain, Refusal} from '../../platform/refusal';
 import {auditLog} from './auditLog';
 import {createDesk} from './desk';
+import type {Enforcer} from './enforcer';
+import {backOf} from './forms';
 import {imageReview} from './imageReview';
-import type {Enforcer} from './measures';
 import {deleteExpiredSessions} from './queries';
 import {mailReminder, reminderJob, remindModerators} from './reminders';
 import {reportReview} from './reportReview';
 import {assertOwnForm, csrfTokenFor, signIn, signOut} from './sessions';
+import {mailSuspension, suspensionMailJob} from './suspensionMail';
+import {userRecords} from './userRecords';
 
 const noScripts = helmet.contentSecurityPolicy({
   useDefaults: false,
@@ -69,23 +72,26 @@ export function mountConsole(
       next();
     })
     .get('/', (_, response) => response.redirect('/console/reports'))
-    .get('/sign-in', (_, response) =>
+    .get('/sign-in', ({query}, response) =>
       sendPage(response, 'console/sign-in', {
+        back: backOf(query),
         csrfToken: csrfTokenFor(context, response),
       }),
     )
     .post('/sign-in', (request, response) =>
       signIn(context, request, response).then(
-        () => response.redirect(303, '/console'),
+        () => response.redirect(303, backOf(request.body) ?? '/console'),
         (error: unknown) =>
           sendRefusal(response, error, 'console/sign-in', {
             csrfToken: csrfTokenFor(context, response),
+            back: backOf(request.body),
             typed: request.body as unknown,
           }),
       ),
     )
     .post('/sign-out', leave)
     .use(reportReview(context, desk, enforcer))
+    .use(userRecords(context, desk, enforcer))
     .use(auditLog(context, desk, enforcer))
     .use(imageReview(context, desk))
     .use(() => {
@@ -97,6 +103,11 @@ export function mountConsole(
   jobs.work(
     reminderJob,
     reminder => mailReminder(context, reminder),
+    MAIL_LANE,
+  );
+  jobs.work(
+    suspensionMailJob,
+    suspension => mailSuspension(context, suspension),
     MAIL_LANE,
   );
   jobs.everyMinute(() => remindModerators(context));

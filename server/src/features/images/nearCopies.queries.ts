@@ -48,3 +48,8 @@ export const hasApprovedFile = (
   digest: Buffer,
 ): Promise<boolean> =>
   db.exists(sql`select from approved_files where digest = ${digest}`);
+
+export const claimUnfingerprinted = (tx: Transaction): Promise<string[]> =>
+  tx.column(sql`
+    delete from unfingerprinted_images
+    where id in (select id from unfingerprinted_images limit 100) returning id`);

@@ -57,6 +57,14 @@ export async function rememberRejected(
   await queries.deleteApprovedFile(tx, digest);
 }
 
+/** Takes up the hidden photos that a migration listed, since SQL can't read their files. */
+export const rememberEarlierHidden = (context: Context): Promise<void> =>
+  context.db.transaction(async tx => {
+    for (const id of await queries.claimUnfingerprinted(tx)) {
+      await rememberRejected(context, tx, id);
+    }
+  });
+
 export const wasApproved = async (
   context: Context,
   id: string,

@@ -1,5 +1,6 @@
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
+import {seesImage} from '../visibility/queries';
 
 /** A place that shows an image. An avatar is named for its user, a chat for its team. */
 export interface ImageUse {
@@ -43,6 +44,11 @@ export const usesOf = (imageId: Sql | string): Sql => sql`
 
 export const selectUses = (db: Queryable, id: string): Promise<ImageUse[]> =>
   db.all(usesOf(id));
+
+/** A query that has a row if anyone but its uploader can see the image. */
+export const shownToOthers = (id: string): Sql => sql`
+  select from images image where id = ${id} and ${seesImage(null)}
+    and exists (select from (${usesOf(id)}) place where not place.hidden)`;
 
 /** If the image is approved, it replaces the avatar or team photos that it waits behind. */
 export const promoteIfApproved = (

@@ -10,7 +10,7 @@ interface NewReport
   imageIds: string[];
 }
 
-/** Gives nothing back if this user has reported the target before. */
+/** Gives nothing back if this user has an open report on the target. */
 export const insertReport = (
   tx: Transaction,
   report: NewReport,
@@ -26,7 +26,7 @@ export const insertReport = (
     returning id, reporter_id, target_type, target_id, reason, status,
       created_at, resolved_at`);
 
-export interface OpenReport extends ReportTarget {
+export interface OpenReport extends ReportTarget, Pick<Report, 'reason'> {
   id: string;
   reporterId: string | null;
   authorId: string | null;
@@ -39,9 +39,10 @@ export const lockOpenReports = (
   tx: Transaction,
   id: string,
   until: string,
-): Promise<OpenReport[]> =>
+): Promise<Array<OpenReport & Sealed>> =>
   tx.all(sql`
-    select id, reporter_id, author_id, target_type, target_id, content_id, created_at
+    select id, reporter_id, author_id, target_type, target_id, content_id, reason,
+      sealed_note, sealed_evidence, created_at
     from reports
     where target_id = (select target_id from reports where id = ${id})
       and status = 'open' and created_at <= ${until}

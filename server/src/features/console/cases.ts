@@ -1,0 +1,69 @@
+import type {CommunityRule, ReportReason} from '@hitoase/contract/reports';
+import type {Evidence} from '../reports/evidence';
+import type {OpenReport} from '../reports/queries';
+import {isProfile} from '../reports/targets';
+import type {Content, Profile} from './enforcer';
+
+/** Any of these can go together. They are carried out in this order. */
+export const rulings = ['hide', 'reset-name', 'warn', 'suspend'] as const;
+export type Ruling = (typeof rulings)[number];
+
+/** What rulings can act on: a reported target, or a user's record. */
+export interface Case {
+  userId: string | null;
+  contents: Content[];
+  profile?: Profile;
+  /** Fills the gaps in a warning's title. */
+  about?: {context: string; title?: string};
+}
+
+/** The rule that the form suggests. */
+export const likelyRules: Record<ReportReason, CommunityRule> = {
+  spam: 'sport',
+  harassment: 'respect',
+  sexual: 'sport',
+  violence: 'sport',
+  fraud: 'sport',
+  privacy: 'privacy',
+  other: 'respect',
+};
+
+type Reported = OpenReport & {evidence: Evidence | null};
+
+/** Takes one report, and all of those on its target. */
+export function caseOfReports(
+  {targetType: type, targetId: id, authorId, evidence}: Reported,
+  reports: Reported[],
+): Case {
+  const contentIds = new Set(reports.flatMap(({contentId}) => contentId ?? []));
+  const names = reports.flatMap(report => report.evidence?.title ?? []);
+  return {
+    userId: authorId,
+    contents: [...contentIds].map(contentId => ({
+      type: isProfile(type) ? 'image' : type,
+      id: contentId,
+    })),
+    profile: isProfile(type) ? {type, id, names} : undefined,
+    about: {context: type, title: evidence?.title},
+  };
+}
+
+export const caseOfUser = (id: string, nickname: string): Case => ({
+  userId: id,
+  contents: [],
+  profile: {type: 'user', id, names: [nickname]},
+});
+
+export function rulingsFor(
+  {userId, contents, profile}: Case,
+  moderatorId: string,
+): Ruling[] {
+  const someoneElse = userId !== null && userId !== moderatorId;
+  const possible = {
+    hide: contents.length > 0,
+    'reset-name': profile && (profile.type === 'team' || userId),
+    warn: someoneElse,
+    suspend: someoneElse,
+  };
+  return rulings.filter(ruling => possible[ruling]);
+}

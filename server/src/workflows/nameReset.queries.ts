@@ -1,0 +1,52 @@
+import type {Language} from '@hitoase/contract/languages';
+import sql from 'sql-template-tag';
+import type {Changed, Profile} from '../features/console/enforcer';
+import type {Transaction} from '../platform/database/database';
+
+interface Named extends Changed {
+  name: string;
+  /** Its author's. A deleted team has none. */
+  language: Language | null;
+}
+
+export const lockNamed = (
+  tx: Transaction,
+  {type, id}: Profile,
+): Promise<Named | undefined> =>
+  tx.first(
+    type === 'user'
+      ? sql`select id as author_id, nickname as name, language
+          from users where id = ${id} for no key update`
+      : sql`select owner_id as author_id, name,
+            (select language from users where id = owner_id)
+          from teams where id = ${id} for no key update`,
+  );
+
+export const updateName = (
+  tx: Transaction,
+  {type, id}: Profile,
+  name: string,
+): Promise<number> =>
+  tx.run(
+    type === 'user'
+      ? sql`update users set nickname = ${name} where id = ${id}`
+      : sql`update teams set name = ${name} where id = ${id}`,
+  );
+
+/** Gives the users who had one. */
+export const deleteNotificationsNaming = (
+  tx: Transaction,
+  {type, id}: Profile,
+  name: string,
+): Promise<string[]> =>
+  tx.column(sql`
+    delete from notifications
+    where ${
+      type === 'user'
+        ? sql`from_user_id = ${id}`
+        : sql`(subject->>'teamId' = ${id} or subject->>'tournamentId' in (
+            select tournament_id::text from team_entries where team_id = ${id}))`
+    }
+      and exists (select from jsonb_each_text(words)
+        where value = ${name} or key = 'scoreline' and strpos(value, ${name}) > 0)
+    returning user_id`);

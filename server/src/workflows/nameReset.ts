@@ -1,0 +1,37 @@
+// What follows when a moderator resets a nickname or a team's name.
+import {randomInt} from 'node:crypto';
+import {translator} from '../../../translations/translator';
+import type {Enforcer} from '../features/console/enforcer';
+import {notify} from '../features/notifications/service';
+import {teamChanged} from '../features/teams/members';
+import {announceTeamName} from '../features/tournaments/teams';
+import {refreshHolders, refreshViewers} from '../features/visibility/changes';
+import * as queries from './nameReset.queries';
+
+export const resetName: Enforcer['resetName'] = async (tx, profile, rule) => {
+  const {type, id, names} = profile;
+  const named = await queries.lockNamed(tx, profile);
+  if (!named || !names.includes(named.name)) {
+    return undefined;
+  }
+  const t = translator.getFixedT(named.language ?? 'ja');
+  const name = t(`plainNames.${type}`, {digits: randomInt(1000, 10_000)});
+  await queries.updateName(tx, profile, name);
+  const readerIds = await queries.deleteNotificationsNaming(
+    tx,
+    profile,
+    named.name,
+  );
+  await refreshViewers(tx, [...new Set(readerIds)]);
+  await refreshHolders(tx, id);
+  if (type === 'team') {
+    await teamChanged.announce(tx, {id});
+    await announceTeamName(tx, id);
+  }
+  await notify(tx, named.authorId ? [named.authorId] : [], {
+    kind: 'name-reset',
+    subject: type === 'team' ? {teamId: id} : {},
+    words: {context: type, name, rule},
+  });
+  return named;
+};

@@ -1,0 +1,208 @@
+import {accountRoutes} from '@hitoase/contract/accounts';
+import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
+import {PASSWORD} from '../../dev/seed/people';
+import {hostEvent, noticesOf, signUpMany} from '../harness/events';
+import {approvedPicture} from '../harness/images';
+import {openDesk, report, watchMail, wordsOf} from '../harness/reports';
+import {codeOf, expect, refusalOf, test} from '../harness/serverTest';
+import {formTeam, say, startChat, textsOf} from '../harness/teams';
+import {hostTournament} from '../harness/tournaments';
+
+test('Hide and Suspend go together, and each is undone by itself', async ({
+  world,
+}) => {
+  const {id, ren, akis} = await startChat(world);
+  await say(akis, id, 'Hello');
+  const filed = await report(
+    ren,
+    'message',
+    await say(akis, id, 'Cheap shoes'),
+  );
+  const desk = await openDesk(world);
+
+  expect(wordsOf(await desk.rule(filed, ['suspend', 'hide']))).toMatch(
+    /Hidden,.+Suspended,/,
+  );
+
+  const page = await desk.read(`reports/${filed.id}`);
+  expect(page).toMatch(/Resolved.+Message hidden/);
+  expect(page).toMatch(/Resolved.+Account suspended/);
+  const {
+    rows: [hiding, suspension],
+  } = await world.pool.query(
+    'select id from audit_log where in_force order by action',
+  );
+  expect((await desk.undo(hiding)).text).toContain('nobody else sees it yet');
+  expect(await textsOf(ren, id)).toEqual([]);
+  expect((await desk.undo(suspension)).text).toContain('suspension is lifted');
+  expect(await textsOf(ren, id)).toEqual(['Hello', 'Cheap shoes']);
+});
+
+test('a suspension from the record names the rule, and its lifting is told', async ({
+  world,
+}) => {
+  const [aki, unconfirmed] = [
+    await world.signUp('Aki'),
+    await world.signUp('Ren'),
+  ];
+  await world.pool.query(
+    'update users set email_confirmed_at = case id when $1 then now() end',
+    [aki.id],
+  );
+  const desk = await openDesk(world);
+  const mailsAfter = watchMail(world);
+  const naming = expect.stringContaining('“Ask before you share”');
+  expect((await desk.get('/console/users?nickname=ａｋ')).text).toContain(
+    `/console/users/${aki.id}`,
+  );
+
+  await desk.ruleOnUser(aki, 'suspend', {rule: 'privacy'});
+  await desk.ruleOnUser(unconfirmed, 'suspend');
+
+  for (const call of [
+    () => aki.call(accountRoutes.me),
+    () =>
+      world.call(accountRoutes.signIn, {email: aki.email, password: PASSWORD}),
+  ]) {
+    expect((await refusalOf(call())).message).toEqual(naming);
+  }
+  expect(await mailsAfter()).toMatchObject([{to: aki.email, text: naming}]);
+  expect(await desk.read('users')).toEqual(naming);
+
+  await desk.undo();
+  await desk.undo();
+
+  expect(await mailsAfter()).toMatchObject([
+    {to: aki.email, subject: expect.stringContaining('lifted')},
+  ]);
+  expect(await noticesOf(aki)).toMatchObject([{kind: 'account-restored'}]);
+  expect((await desk.ruleOnUser(desk.moderator, 'suspend')).status).toBe(403);
+});
+
+test('a warning names the rule, and a form sent twice warns once', async ({
+  world,
+}) => {
+  const [aki, ren] = await signUpMany(world, 2);
+  const desk = await openDesk(world);
+  const seen = {until: aki.createdAt};
+
+  await desk.ruleOnUser(aki, 'warn', seen);
+  expect((await desk.ruleOnUser(aki, 'warn', seen)).text).toContain(
+    'Nothing changed',
+  );
+  await desk.rule(await report(ren, 'event', await hostEvent(aki)), 'warn');
+
+  expect(await noticesOf(aki)).toMatchObject([
+    {
+      title: 'A warning about Friday night futsal',
+      body: expect.stringContaining('“Keep it about sport”'),
+    },
+    {
+      kind: 'account-warned',
+      body: expect.stringContaining('“Treat people with respect”'),
+    },
+  ]);
+  expect(
+    (await desk.read(`users/${aki.id}`)).match(/Warning sent/g),
+  ).toHaveLength(2);
+});
+
+test('a reported nickname is reset, unless it has been changed since', async ({
+  world,
+}) => {
+  const [ren, aki] = [await world.signUp(), await world.signUp('Rude name')];
+  await formTeam(ren, aki);
+  const desk = await openDesk(world);
+  const nickname = async () => (await aki.call(accountRoutes.me)).nickname;
+  expect(JSON.stringify(await noticesOf(ren))).toContain('Rude');
+
+  await desk.rule(await report(ren, 'user', aki), 'reset-name');
+
+  expect(await nickname()).toMatch(/^Player \d{4}$/);
+  expect(await noticesOf(aki)).toMatchObject([
+    {title: `Your nickname was reset to ${await nickname()}`},
+  ]);
+  expect(JSON.stringify(await noticesOf(ren))).not.toContain('Rude');
+
+  const again = await report(ren, 'user', aki);
+  await aki.call(accountRoutes.update, {nickname: 'Aki'});
+  expect((await desk.rule(again, 'reset-name')).text).toContain(
+    'already been changed',
+  );
+  expect(await nickname()).toBe('Aki');
+});
+
+test("a team's report is about its owner, and its name and photo go everywhere", async ({
+  world,
+}) => {
+  const [organiser, fan] = await signUpMany(world, 2);
+  const owner = await world.signUp('Owner');
+  const name = 'Rude name';
+  const cup = await hostTournament(organiser, {
+    accepted: [name, 'B'],
+    owners: {[name]: owner},
+    drawn: true,
+  });
+  cup.teams.A = cup.teams[name];
+  await cup.play('A 2-1 B');
+  const team = {id: cup.teams.A.teamId};
+  await owner.call(teamRoutes.update, {
+    ...team,
+    photoId: (await approvedPicture(world, owner)).id,
+  });
+  await owner.call(inviteRoutes.invite, {...team, userId: fan.id});
+  const desk = await openDesk(world);
+
+  const filed = await report(fan, 'team', team);
+
+  expect(await codeOf(report(owner, 'team', team))).toBe('report-own');
+  expect(await desk.read(`reports/${filed.id}`)).toMatch(
+    /Team Rude name.+record Owner/,
+  );
+
+  await desk.rule(filed, ['hide', 'reset-name']);
+
+  const reset = await owner.call(teamRoutes.read, team);
+  expect(reset).toMatchObject({
+    name: expect.stringMatching(/^Team \d{4}$/),
+    photo: null,
+  });
+  const seen = JSON.stringify([
+    await cup.call('read'),
+    await noticesOf(fan),
+    await noticesOf(organiser),
+  ]);
+  expect(seen).toContain(reset.name);
+  expect(seen).not.toContain(name);
+});
+
+test('hiding says so only if it hid something', async ({world}) => {
+  const [aki, ren, yui] = await signUpMany(world, 3);
+  const [old, next] = [
+    await approvedPicture(world, aki),
+    await approvedPicture(world, aki),
+  ];
+  await aki.call(accountRoutes.update, {avatarId: old.id});
+  const reports = [
+    await report(ren, 'user', aki),
+    await report(yui, 'image', old),
+  ];
+  await aki.call(accountRoutes.update, {avatarId: next.id});
+  const desk = await openDesk(world);
+
+  expect(await desk.read(`reports/${reports[0].id}`)).toContain(
+    'since been replaced',
+  );
+  expect((await desk.rule(reports[0], 'hide')).text).toContain(
+    'already been replaced',
+  );
+  expect((await desk.rule(reports[1], 'hide')).text).toContain(
+    'already been hidden or deleted',
+  );
+
+  expect((await aki.call(accountRoutes.me)).avatar.id).toBe(next.id);
+  expect(await noticesOf(aki)).toEqual([]);
+  expect(await desk.read('audit')).toMatch(
+    /Already dealt with.+Replaced image blocked/,
+  );
+});
