@@ -1,10 +1,11 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {FlashListProps} from '@shopify/flash-list';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {GUTTER} from '../constants/layout';
 import {useBottomClearance} from '../hooks/useBottomClearance';
 import type {PagedQuery} from '../hooks/usePagedQuery';
 import {ActionButton} from './ActionButton';
+import {RecycledList} from './RecycledList';
 import {Loaded} from './states/Loaded';
 import {OfflineBanner} from './states/OfflineBanner';
 import {StaleBanner} from './states/StaleBanner';
@@ -50,7 +51,7 @@ export function PagedList<Item extends {id: string}>({
     <>
       <OfflineBanner className="mx-5 my-2" />
       {!query.isFetchNextPageError && <StaleBanner query={query} />}
-      <FlashList
+      <RecycledList
         data={data}
         renderItem={renderItem}
         keyExtractor={({id}) => id}

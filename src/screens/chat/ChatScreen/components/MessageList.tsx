@@ -1,6 +1,6 @@
 import type {Message} from '@hitoase/contract/chat';
 import type {Person} from '@hitoase/contract/people';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import {
   useRef,
@@ -13,6 +13,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ActionButton} from '../../../../components/ActionButton';
 import {IconButton} from '../../../../components/IconButton';
+import {RecycledList} from '../../../../components/RecycledList';
 import {Tag} from '../../../../components/Tag';
 import {Typography} from '../../../../components/Typography';
 import {GUTTER} from '../../../../constants/layout';
@@ -118,7 +119,7 @@ export function MessageList({
         height.current = layout.height;
       }}
       className="flex-1">
-      <FlashList
+      <RecycledList
         key={openedAtId}
         ref={ref}
         initialScrollIndex={unreadIndex < 0 ? undefined : unreadIndex}
