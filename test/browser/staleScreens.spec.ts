@@ -8,7 +8,7 @@ import {
   tab,
   test,
 } from '../harness/browserTest';
-import {daysAhead, hostEvent} from '../harness/events';
+import {daysAhead, eventWithEntrants, hostEvent} from '../harness/events';
 
 const heading = (page, name) => page.getByRole('heading', {name});
 const cards = page => button(page, /Gymnasium/);
@@ -71,6 +71,21 @@ test('open screens follow the clock past midnight and past a start', async ({
   await expect(button(page, 'Join')).toBeVisible();
   await setPhoneClock(page, startsAt);
   await expect(button(page, 'Join')).toBeHidden();
+});
+
+test('someone who only waited is not told that they took part', async ({
+  world,
+  openApp,
+}) => {
+  const {players, id} = await eventWithEntrants(world, 3);
+  await world.pool.query(`update events set state = 'finished' where id = $1`, [
+    id,
+  ]);
+  const page = await openApp(players[2], {path: '/schedule'});
+
+  await tab(page, 'Past').click();
+
+  await expect(cards(page)).toContainText('No place came free');
 });
 
 test('a month whose dots did not load says so', async ({world, openApp}) => {

@@ -5,13 +5,18 @@ export const standingTones = {
   hidden: 'error',
   removed: 'error',
   finished: 'soft',
+  missed: 'soft',
   joined: 'accent-text',
   waitlisted: 'warning',
 } as const;
 
 /** What became of an event, or else of the viewer's entry in it. */
-export const standingOf = ({
+export function standingOf({
   status,
   myEntry,
-}: EventSummary): keyof typeof standingTones | undefined =>
-  status === 'open' || status === 'full' ? myEntry?.status : status;
+}: EventSummary): keyof typeof standingTones | undefined {
+  if (status === 'finished' && myEntry?.status === 'waitlisted') {
+    return 'missed';
+  }
+  return status === 'open' || status === 'full' ? myEntry?.status : status;
+}

@@ -17,6 +17,7 @@ const icons = {
   hidden: EyeSlash,
   removed: CloseCircle,
   finished: Flag,
+  missed: Flag,
   joined: TickCircle,
   waitlisted: Timer1,
 };
