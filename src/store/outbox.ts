@@ -120,10 +120,16 @@ export const dropUnsent = (matches: Matcher): void =>
     unsent: unsent.filter(message => !matches(message)),
   }));
 
-/** Drops those that are in their chat, though their acknowledgement may never have come. */
+/**
+ * Drops those that the server has, though their acknowledgement may never have
+ * come. A photo that is being checked stays while the queue waits for it.
+ */
 export function dropArrived(messages: Message[]): void {
-  const arrived: Matcher = ({clientId}) =>
-    messages.some(message => message.seq && message.clientId === clientId);
+  const arrived: Matcher = ({clientId, failed, overdue}) =>
+    messages.some(
+      stored =>
+        stored.clientId === clientId && (stored.seq || failed || overdue),
+    );
   if (useOutbox.getState().unsent.some(arrived)) {
     dropUnsent(arrived);
   }

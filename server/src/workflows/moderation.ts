@@ -106,7 +106,6 @@ async function announceReturn(tx: Transaction, id: string): Promise<void> {
     'event-restored',
     events.filter(({goingAhead}) => goingAhead),
   );
-  // A chat's catch-up brings no earlier message back, so its readers reload.
   await refreshViewers(tx, await selectReaders(tx, id));
 }
 

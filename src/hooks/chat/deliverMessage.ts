@@ -31,10 +31,14 @@ async function upload(
   {id, fileName}: StoredPhoto,
   signal: AbortSignal,
 ): Promise<Image> {
+  const showProgress = (progress: number): void =>
+    patchDelivery(message.conversationId, {
+      stalled: false,
+      upload: {photoId: id, progress},
+    });
+  showProgress(0);
   const uri = await getDevice().photoStore.uriOf(id);
-  const image = await uploadPhoto({uri, fileName}, signal, progress =>
-    patchDelivery(message.conversationId, {upload: {photoId: id, progress}}),
-  );
+  const image = await uploadPhoto({uri, fileName}, signal, showProgress);
   patchUnsent(sameAs(message), {image});
   return image;
 }
@@ -79,18 +83,17 @@ async function awaitCheck({id}: Image, signal: AbortSignal): Promise<void> {
 }
 
 function setAside(message: Unsent, error: Error): void {
-  const refusal = {failed: true, error: error.message};
   if (!hasCode(error, 'photo-not-allowed')) {
-    patchUnsent(sameAs(message), refusal);
+    patchUnsent(sameAs(message), {failed: true, error: error.message});
     popToast(error.message, 'error');
   } else if (message.text) {
     // A notification tells of the photo. Its caption stays, as a new message.
-    const clientId = getDevice().createUuid().toLowerCase();
     patchUnsent(sameAs(message), {
-      ...refusal,
-      clientId,
+      clientId: getDevice().createUuid().toLowerCase(),
       image: null,
       photo: undefined,
+      failed: true,
+      error: translator.t('chat.captionKept'),
     });
   } else {
     dropUnsent(sameAs(message));

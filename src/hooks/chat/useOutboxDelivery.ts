@@ -3,15 +3,14 @@ import {translator} from '../../../translations/translator';
 import {drainQueue} from '../../services/drainQueue';
 import {queryClient} from '../../services/queryClient';
 import {
-  dropUnsent,
+  dropArrived,
   patchUnsent,
   useOutbox,
   type Unsent,
 } from '../../store/outbox';
-import {holds} from '../../utils/thread';
 import {popToast} from '../../utils/toast';
 import {useConnected} from '../live/useConnected';
-import {heldThread} from './chatCache';
+import {chatKeys, heldThread} from './chatCache';
 import {deliverMessage} from './deliverMessage';
 import {threadQuery} from './useThread';
 
@@ -31,12 +30,15 @@ const hasWaitedLong = ({createdAt}: Unsent): boolean =>
 async function markOverdue(id: string): Promise<void> {
   // Nobody is asked about a message of which only the acknowledgement was lost.
   await queryClient.prefetchQuery(threadQuery(id));
-  dropUnsent(message => holds(heldThread(id)?.messages ?? [], message));
   patchUnsent(
     one => one.conversationId === id && !one.failed && hasWaitedLong(one),
     {overdue: true},
   );
-  if (firstIn(id)?.overdue) {
+  dropArrived(heldThread(id)?.messages ?? []);
+  const open = queryClient
+    .getQueryCache()
+    .find({queryKey: chatKeys.thread(id), type: 'active'});
+  if (firstIn(id)?.overdue && !open) {
     popToast(translator.t('chat.overdue.toast'), 'info');
   }
 }

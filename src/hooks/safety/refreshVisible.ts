@@ -20,7 +20,7 @@ export function refreshVisible({
   queryClient.removeQueries({
     predicate: query => query.getObserversCount() === 0 && affected(query),
   });
-  // A catch-up brings no earlier message back, so these start over.
+  // A catch-up renews no name or photo in earlier messages, so these start over.
   queryClient.setQueriesData<Thread>(
     {queryKey: chatKeys.threads, predicate: affected},
     thread => thread && {...thread, loadedAt: 0},

@@ -5,8 +5,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {SportTile} from '../../../../components/art/SportTile';
+import {Card} from '../../../../components/Card';
 import {Icon} from '../../../../components/Icon';
-import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 
 /** Says which event a direct chat was opened from, and leads back to it. */
@@ -18,8 +18,9 @@ export function EventLink({
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <Touchable
-      className="flex-row items-center gap-3 border-b border-line bg-card px-5 py-2"
+    <Card
+      rows
+      className="mx-5 mb-1 mt-2 flex-row items-center gap-3"
       onPress={() => navigation.navigate('EventDetail', {id}, {pop: true})}>
       <SportTile sport={sport} size={36} />
       <View className="flex-1">
@@ -31,6 +32,6 @@ export function EventLink({
         </Typography>
       </View>
       <Icon glyph={ArrowRight2} tone="soft" size={16} />
-    </Touchable>
+    </Card>
   );
 }
