@@ -5,11 +5,11 @@ import {AppState} from 'react-native';
 import {translator} from '../../translations/translator';
 import {installDevice, type Device} from '../device/device';
 import {followTrackingChoice} from '../services/crashReports';
-import {restoreSession} from '../services/session';
+import {currentSession, restoreSession} from '../services/session';
 import {finishSignOuts} from '../services/signOut';
 import {prepareSocket} from '../services/socket';
 import {useConnection} from '../store/connection';
-import {usePreferences} from '../store/preferences';
+import {setChoicesAside, usePreferences} from '../store/preferences';
 
 function applyLanguage(): void {
   const {language} = usePreferences.getState();
@@ -46,7 +46,13 @@ export function useAppStart(device: Device): boolean {
     void Promise.allSettled([
       usePreferences.persist.rehydrate(),
       restoreSession(),
-    ]).then(() => setStarted(true));
+    ]).then(() => {
+      // A backup, for one, restores the choices without the sign-in.
+      if (!currentSession()) {
+        setChoicesAside();
+      }
+      setStarted(true);
+    });
     return () => stops.forEach(stop => stop());
   }, [device]);
 

@@ -4,6 +4,7 @@ import {useMemo, type ReactNode} from 'react';
 import {getDevice} from '../device/device';
 import {useColours} from '../hooks/useTheme';
 import {withdrawQuestion} from '../store/confirmation';
+import {getStateFromLink} from './links';
 import {navigationRef} from './navigationRef';
 import {rootStack} from './rootStack';
 
@@ -19,7 +20,10 @@ export function AppNavigation(): ReactNode {
     [page],
   );
   const linking = useMemo(
-    () => ({prefixes: [LINK_SCHEME, getDevice().serverUrl + LINK_PATH]}),
+    () => ({
+      prefixes: [LINK_SCHEME, getDevice().serverUrl + LINK_PATH],
+      getStateFromPath: getStateFromLink,
+    }),
     [],
   );
   return (

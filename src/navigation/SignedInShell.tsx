@@ -14,6 +14,7 @@ import {useTeamUpdates} from '../hooks/teams/useTeamUpdates';
 import {TrackingChoiceScreen} from '../screens/auth/TrackingChoiceScreen';
 import {usePreferences} from '../store/preferences';
 import {useMyId} from '../store/session';
+import {useWaitingLink} from './links';
 
 /** What runs behind every screen while someone is signed in. */
 function LiveUpdates(): null {
@@ -24,6 +25,7 @@ function LiveUpdates(): null {
   useImageUpdates();
   useTeamUpdates();
   useNoticeDelivery();
+  useWaitingLink();
   useLanguageSync();
   useVisits();
   useSocketConnection();

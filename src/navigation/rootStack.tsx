@@ -28,8 +28,6 @@ export const rootStack = createNativeStackNavigator({
     </>
   ),
   UNSTABLE_router: frontScreenOnly,
-  // A link that needs a sign-in opens once the user has signed in.
-  UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
   groups: {
     SignedIn: {if: useSignedIn, screens: signedInScreens},
     SignedOut: {

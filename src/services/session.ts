@@ -1,6 +1,8 @@
 import type {StoreApi} from 'zustand';
 import {getDevice} from '../device/device';
+import {clearFilters} from '../store/filters';
 import {useOutbox} from '../store/outbox';
+import {restoreChoices, setChoicesAside} from '../store/preferences';
 import {useReadReceipts} from '../store/readReceipts';
 import {useSafetySheets} from '../store/safety';
 import {useScoreDrafts} from '../store/scoreDrafts';
@@ -30,12 +32,18 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function keepSession(session: Session): Promise<void> {
+  if (!currentSession()) {
+    restoreChoices(session.userId);
+  }
   useSession.setState({session, endedBecause: undefined});
   await getDevice().tokenStorage.write(JSON.stringify(session));
 }
 
 export async function forgetSession(endedBecause?: string): Promise<void> {
+  const userId = currentSession()?.userId;
   useSession.setState({session: null, endedBecause});
+  setChoicesAside(userId);
+  clearFilters();
   personalStores.forEach(empty);
   await getDevice().tokenStorage.clear();
   queryClient.clear();

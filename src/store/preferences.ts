@@ -4,18 +4,26 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 
-interface Preferences {
-  language: Language | 'system';
-  theme: 'light' | 'dark' | 'system';
+/** What each person chooses for themselves. */
+interface PersonalChoices {
   tracking: 'unasked' | 'allowed' | 'declined';
   /** The region filter; without one, all of Japan. */
   region?: Region;
 }
 
-/** Choices that belong to this phone and outlast a sign-out. */
+interface Preferences extends PersonalChoices {
+  language: Language | 'system';
+  theme: 'light' | 'dark' | 'system';
+  /** The choices of those who have signed out, by user id. */
+  setAside: Partial<Record<string, PersonalChoices>>;
+}
+
+const noChoices: PersonalChoices = {tracking: 'unasked', region: undefined};
+
+/** The phone's language and theme, and the choices of whoever is signed in. */
 export const usePreferences = create(
   persist<Preferences>(
-    () => ({language: 'system', theme: 'system', tracking: 'unasked'}),
+    () => ({language: 'system', theme: 'system', setAside: {}, ...noChoices}),
     {
       name: 'preferences',
       storage: createJSONStorage(() => AsyncStorage),
@@ -23,3 +31,22 @@ export const usePreferences = create(
     },
   ),
 );
+
+/** Clears the personal choices, and keeps them for their owner if one is named. */
+export const setChoicesAside = (userId?: string): void =>
+  void usePreferences.setState(({tracking, region, setAside}) => ({
+    ...noChoices,
+    setAside: userId ? {...setAside, [userId]: {tracking, region}} : setAside,
+  }));
+
+export const discardChoices = (userId: string): void =>
+  void usePreferences.setState(({setAside}) => ({
+    setAside: {...setAside, [userId]: undefined},
+  }));
+
+export const restoreChoices = (userId: string): void =>
+  void usePreferences.setState(({setAside}) => ({
+    ...noChoices,
+    ...setAside[userId],
+    setAside: {...setAside, [userId]: undefined},
+  }));

@@ -5,6 +5,8 @@ import {translator} from '../../../translations/translator';
 import {hasCode} from '../../services/apiError';
 import {leavingApi} from '../../services/safetyApi';
 import {currentSession, forgetSession} from '../../services/session';
+import {discardChoices} from '../../store/preferences';
+import {useMyId} from '../../store/session';
 import {useAction} from '../useAction';
 
 /** Never from a saved copy: the user decides on what it says. */
@@ -25,6 +27,12 @@ async function admitDoubt(error: unknown): Promise<never> {
 }
 
 export function useDeleteAccount(): typeof leavingApi.deleteAccount {
-  const {attempt} = useAction(leavingApi.deleteAccount, () => forgetSession());
+  const myId = useMyId();
+  const {attempt} = useAction(leavingApi.deleteAccount, async () => {
+    await forgetSession();
+    if (myId) {
+      discardChoices(myId);
+    }
+  });
   return form => attempt(form).catch(admitDoubt);
 }
