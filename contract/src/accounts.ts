@@ -8,6 +8,10 @@ import {returns, type Route} from './route';
 export const NICKNAME_MAX = 20;
 export const PASSWORD_MIN = 8;
 
+/** How long each kind of mailed code works. */
+export const codeMinutes = {reset: 10, change: 10, confirm: 24 * 60};
+export type CodePurpose = keyof typeof codeMinutes;
+
 export const genders = ['male', 'female', 'other'] as const;
 export type Gender = (typeof genders)[number];
 
@@ -15,6 +19,7 @@ export interface User extends Person {
   /** What `avatar` goes back to if a new one that awaits its check is withdrawn. */
   currentAvatar: Person['avatar'];
   email: string;
+  emailConfirmed: boolean;
   gender: Gender | null;
   language: Language;
   inviteCode: string;
@@ -41,6 +46,9 @@ const profile = z.object({
   gender: z.enum(genders).nullish(),
 });
 
+const credentials = z.object({email, password: password(1)});
+const mailedCode = typedCode.regex(/^\d{8}$/, 'notMailedCode');
+
 const byRefreshToken = z.object({refreshToken: text({max: 200})});
 
 /** The part of a refresh token that is enough to end its sign-in, but not to use it. */
@@ -64,7 +72,7 @@ export const accountRoutes = {
     method: 'post',
     path: '/auth/login',
     open: true,
-    input: z.object({email, password: password(1)}),
+    input: credentials,
     output: returns<SignedIn>(),
   },
   refresh: {
@@ -87,7 +95,7 @@ export const accountRoutes = {
     open: true,
     input: z.object({
       email,
-      code: typedCode.regex(/^\d{8}$/, 'notResetCode'),
+      code: mailedCode,
       password: password(PASSWORD_MIN),
     }),
   },
@@ -116,6 +124,19 @@ export const accountRoutes = {
       password: password(PASSWORD_MIN),
     }),
   },
+  requestEmailCode: {method: 'post', path: '/me/email/code', status: 202},
+  requestEmailChange: {
+    method: 'post',
+    path: '/me/email/change',
+    status: 202,
+    input: credentials,
+  },
+  confirmEmail: {
+    method: 'put',
+    path: '/me/email',
+    input: z.object({email, code: mailedCode}),
+    output: returns<User>(),
+  },
 } satisfies Record<string, Route>;
 
 export const accountRefusals = {
@@ -124,7 +145,12 @@ export const accountRefusals = {
   'invite-code-unknown': 400,
   'wrong-credentials': 401,
   'wrong-password': 403,
+  'password-unchanged': 400,
   'reset-code-wrong': 400,
+  'email-code-wrong': 400,
+  'email-unchanged': 400,
+  'email-in-use': 409,
+  'email-already-confirmed': 409,
   'account-suspended': 403,
   'not-moderator': 403,
   'form-expired': 403,

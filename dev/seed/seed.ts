@@ -1,6 +1,7 @@
 import type {DevServer} from '../server/startDevServer';
 import {seedBadges} from './badges';
 import {seedChats} from './chats';
+import {confirmEmails} from './emails';
 import {seedEvents} from './events';
 import {seedFavourites} from './favourites';
 import {seedImages} from './images';
@@ -20,6 +21,7 @@ export async function seedIfEmpty(server: DevServer): Promise<void> {
   // From a week ago, so that some things are already under way today.
   clock.advance({weeks: -1});
   const people = await seedPeople(url);
+  await confirmEmails(server, people);
   const teams = await seedTeams(people);
   await seedEvents(people);
   await seedTournaments(people, teams, clock);

@@ -36,7 +36,11 @@ export interface DevServer extends HitoaseServer {
   pushes: LocalPushSender;
 }
 
-const noLimits: Limiter = {spend: async () => {}, forget: async () => {}};
+const noLimits: Limiter = {
+  spend: async () => {},
+  check: async () => {},
+  forget: async () => {},
+};
 
 const devKey = (name: string): Buffer =>
   createHash('sha256').update(`hitoase dev ${name}`).digest();

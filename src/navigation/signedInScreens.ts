@@ -11,7 +11,9 @@ import {NotificationsScreen} from '../screens/notifications/NotificationsScreen'
 import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
 import {BlockedUsersScreen} from '../screens/safety/BlockedUsersScreen';
 import {DeleteAccountScreen} from '../screens/safety/DeleteAccountScreen';
+import {ChangeEmailScreen} from '../screens/settings/ChangeEmailScreen';
 import {ChangePasswordScreen} from '../screens/settings/ChangePasswordScreen';
+import {ConfirmEmailScreen} from '../screens/settings/ConfirmEmailScreen';
 import {NoticeSettingsScreen} from '../screens/settings/NoticeSettingsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {CreateTeamScreen} from '../screens/teams/CreateTeamScreen';
@@ -77,6 +79,9 @@ export const signedInScreens = {
   },
   // No link: saving returns to the Settings screen beneath it.
   ChangePassword: {screen: ChangePasswordScreen, linking: null},
+  ChangeEmail: {screen: ChangeEmailScreen, linking: 'settings/email'},
+  // No link: Profile hands it the address.
+  ConfirmEmail: {screen: ConfirmEmailScreen, linking: null},
 
   BlockedUsers: {screen: BlockedUsersScreen, linking: 'blocked-users'},
   DeleteAccount: {screen: DeleteAccountScreen, linking: 'delete-account'},

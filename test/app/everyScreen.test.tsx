@@ -75,6 +75,7 @@ test.each([
   ['favourites', [/^Add/, 'Sport']],
   ['schedule', ['Friday night futsal']],
   ['settings', ['Change password', 'Current password']],
+  ['settings/email', ['New e-mail']],
   ['settings/notifications', ['Setagaya FC']],
   ['blocked-users', ['Blocked users']],
   ['delete-account', [/^Continue/, 'Password']],

@@ -1,3 +1,5 @@
+import {accountRoutes} from '@hitoase/contract/accounts';
+import {mailedCode} from '../../dev/mailedCode';
 import {PASSWORD} from '../../dev/seed/people';
 import {
   button,
@@ -8,11 +10,25 @@ import {
   loseAnswer,
   shown,
   stored,
+  tab,
   test,
 } from '../harness/browserTest';
 import {hostEvent} from '../harness/events';
 
 const email = 'taro@example.jp';
+
+async function signIn(page, address) {
+  await input(page, 'E-mail').fill(address);
+  await input(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+}
+
+async function signOut(page) {
+  await tab(page, 'Profile').click();
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await confirm(page, 'Sign out');
+}
 
 test('a refused sign-up keeps the form, and tracking is asked once', async ({
   openApp,
@@ -46,14 +62,16 @@ test('a refused sign-up keeps the form, and tracking is asked once', async ({
 test('a password is reset through the mailbox', async ({world, openApp}) => {
   await world.signUp('Taro', {email});
   const page = await openApp();
-  await button(page, 'Forgot your password?').click();
   await input(page, 'E-mail').fill(email);
+  await button(page, 'Forgot your password?').click();
   await button(page, 'Send code').click();
 
-  await expect.poll(() => world.mails).toHaveLength(1);
+  await expect.poll(() => world.mails).toHaveLength(2);
   const mailbox = await page.context().newPage();
   await mailbox.goto(`${world.url}/dev/mailbox`);
-  const [code] = (await mailbox.locator('pre').textContent()).match(/\d{8}/);
+  const [code] = (await mailbox.locator('pre').first().textContent()).match(
+    /\d{8}/,
+  );
   await mailbox.close();
 
   await input(page, 'Code').fill(code);
@@ -107,4 +125,87 @@ test('an expired token is renewed, and signing out offline leaves nothing', asyn
   await expect.poll(devices).toBe(0);
   await expect.poll(() => stored(page)).not.toMatch(/signed-out/);
   await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a link outlasts a sign-in that has ended, and opens only once', async ({
+  world,
+  openApp,
+}) => {
+  const taro = await world.signUp('Taro', {email});
+  const {id} = await hostEvent(taro);
+  const page = await openApp(taro);
+  await page.goto('about:blank');
+  await world.call(accountRoutes.revoke, taro.tokens);
+
+  await page.goto(`/events/${id}`);
+  await signIn(page, email);
+  await expect(shown(page, 'Bring indoor shoes.')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await signOut(page);
+  await signIn(page, email);
+  await expect(button(page, /Gymnasium/)).toBeVisible();
+  await expect(page).toHaveURL('/');
+});
+
+test('the next person inherits no invite link, filter or consent', async ({
+  world,
+  openApp,
+}) => {
+  const [taro, ren] = [await world.signUp('Taro'), await world.signUp('Ren')];
+  const page = await openApp(taro, {path: `/sign-up/${ren.inviteCode}`});
+  await choose(page, 'Prefecture', 'Osaka');
+  await choose(page, 'Sport', 'Golf');
+  await signOut(page);
+
+  await signIn(page, ren.email);
+  await button(page, 'Allow').click();
+  await expect(shown(page, 'No events yet – host one')).toBeVisible();
+  await expect(button(page, /Osaka|Golf/)).toHaveCount(0);
+  await signOut(page);
+
+  await signIn(page, taro.email);
+  await expect(button(page, 'Prefecture: Osaka')).toBeVisible();
+  await page.goto('/settings');
+  await expect(page.getByRole('switch', {name: /crash/})).not.toBeChecked();
+});
+
+test('a mistyped address is mended from the reminder on Profile', async ({
+  world,
+  openApp,
+}) => {
+  const taro = await world.signUp('Taro', {email: 'taro@exmaple.example'});
+  const page = await openApp(taro, {path: '/profile'});
+  await button(page, /^Confirm your e-mail/).click();
+  await button(page, 'Change').click();
+  await input(page, 'New e-mail').fill(email);
+  await input(page, 'Current password').fill(PASSWORD);
+  await button(page, 'Send code').click();
+
+  await input(page, 'Code').fill(await mailedCode(world, 'change', email));
+  await loseAnswer(page, '**/me/email');
+  await button(page, 'Confirm').click();
+  await confirm(page, 'Try again');
+
+  await expect(shown(page, 'Your address has been changed.')).toBeVisible();
+  await expect(button(page, 'Settings')).toBeVisible();
+  await expect(button(page, /^Confirm your e-mail/)).toBeHidden();
+  await button(page, 'Settings').click();
+  await expect(shown(page, email)).toBeVisible();
+});
+
+test('an address is confirmed long after sign-up', async ({world, openApp}) => {
+  world.clock.advance({days: -2});
+  const taro = await world.signUp('Taro', {email});
+  await mailedCode(world, 'confirm', email);
+  world.clock.advance({days: 2});
+  const page = await openApp(taro, {path: '/profile'});
+
+  await button(page, /^Confirm your e-mail/).click();
+  await button(page, 'Send code').click();
+  await input(page, 'Code').fill(await mailedCode(world, 'confirm', email));
+  await button(page, 'Confirm').click();
+
+  await expect(button(page, 'Settings')).toBeVisible();
+  await expect(button(page, /^Confirm your e-mail/)).toBeHidden();
 });

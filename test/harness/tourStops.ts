@@ -48,6 +48,8 @@ const personalStops = ({team, chat, teamLink}) => [
   ['TeamLink', `/team-invites/${teamLink}`],
   ['CreateTeam', '/new-team'],
   ['Profile', '/profile'],
+  ['ConfirmEmail', null, 'confirmEmail.reminder'],
+  ['ChangeEmail', '/settings/email'],
   ['EditProfile', '/profile/edit'],
   ['Badges', '/badges'],
   ['NoticeSettings', '/settings/notifications'],

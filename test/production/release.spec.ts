@@ -7,6 +7,7 @@ import {imageRoutes} from '@hitoase/contract/images';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {actorAt, callerAt} from '../../dev/apiClient';
 import {connectSocket} from '../../dev/connectSocket';
+import {mailedCode} from '../../dev/mailedCode';
 import {PASSWORD} from '../../dev/seed/people';
 import {signUpAt} from '../../dev/signUpAt';
 import {approvedPicture, storedFiles} from '../harness/images';
@@ -62,8 +63,7 @@ test('the build does sign-up, reset, a photo and a live result', async ({
   const password = 'a new long password';
   await signUpAt(server.url, 'Taro', {email});
   await call(accountRoutes.requestReset, {email});
-  await expect.poll(() => site.mails).toHaveLength(1);
-  const [code] = site.mails[0].text.match(/\d{8}/);
+  const code = await mailedCode(site, 'reset', email);
   await call(accountRoutes.confirmReset, {email, code, password});
   const taro = await signIn(server, password);
 

@@ -1,5 +1,6 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {callerAt} from '../../dev/apiClient';
+import {mailedCode} from '../../dev/mailedCode';
 import {PASSWORD} from '../../dev/seed/people';
 import {expect, refusalOf, test} from '../harness/serverTest';
 
@@ -105,10 +106,9 @@ test('the database holds no readable address, gender or token', async ({
 test.describe('password reset', () => {
   const password = 'a new long password';
 
-  async function mailedCode(world) {
+  async function resetCode(world) {
     await world.call(accountRoutes.requestReset, {email});
-    await expect.poll(() => world.mails).toHaveLength(1);
-    return world.mails[0].text.match(/\d{8}/)[0];
+    return mailedCode(world, 'reset', email);
   }
   const confirm = (world, code) =>
     world.call(accountRoutes.confirmReset, {email, code, password});
@@ -117,7 +117,7 @@ test.describe('password reset', () => {
     const taro = await world.signUp('Taro', {email});
     const socket = await world.connect(taro);
     await world.call(accountRoutes.requestReset, {email: 'nobody@example.jp'});
-    const code = await mailedCode(world);
+    const code = await resetCode(world);
 
     await confirm(world, code);
 
@@ -131,7 +131,7 @@ test.describe('password reset', () => {
 
   test('allows five tries', async ({world}) => {
     await world.signUp('Taro', {email});
-    const code = await mailedCode(world);
+    const code = await resetCode(world);
     const wrong = code.replace(/^./, digit => (Number(digit) + 1) % 10);
 
     for (let tries = 0; tries < 5; tries++) {
@@ -145,7 +145,7 @@ test.describe('password reset', () => {
 
   test('expires after ten minutes', async ({world}) => {
     await world.signUp('Taro', {email});
-    const code = await mailedCode(world);
+    const code = await resetCode(world);
 
     world.clock.advance({minutes: 10});
 

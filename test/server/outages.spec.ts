@@ -100,6 +100,9 @@ test.describe('with mail and push down at first', () => {
     await expect
       .poll(() => pushSender.sent)
       .toMatchObject([{token: 'device-1'}]);
-    await expect.poll(() => mailer.sent).toMatchObject([{to: host.email}]);
+    // A code for each sign-up, and one for the reset.
+    await expect
+      .poll(() => mailer.sent.map(({to}) => to).sort())
+      .toEqual([...players, host].map(({email}) => email).sort());
   });
 });

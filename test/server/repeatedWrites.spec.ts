@@ -4,6 +4,7 @@ import {eventRoutes} from '@hitoase/contract/events';
 import {favouriteRoutes} from '@hitoase/contract/favourites';
 import {teamRoutes} from '@hitoase/contract/teams';
 import {tournamentRoutes} from '@hitoase/contract/tournaments';
+import {mailedCode} from '../../dev/mailedCode';
 import {PASSWORD} from '../../dev/seed/people';
 import {everyCall} from '../../dev/surface';
 import {daysAhead, eventForm, signUpMany} from '../harness/events';
@@ -127,7 +128,7 @@ async function rowCounts({pool}) {
   const {rows} = await pool.query(`
     select tablename, query_to_xml(format('select count(*) from %I', tablename), false, false, '')::text as count
     from pg_tables where schemaname = 'public'
-      and tablename not in ('rate_limits', 'password_resets') order by 1`);
+      and tablename not in ('rate_limits', 'mailed_codes') order by 1`);
   return rows;
 }
 
@@ -162,6 +163,7 @@ test('a write that is sent twice is done once', async ({world}) => {
   await twice(aki, 'POST /me/badges/:code/seen', {code: 'pioneer'});
   await twice(aki, 'POST /me/devices', {token: 'a', platform: 'ios'});
   await twice(aki, 'POST /me/notifications/read', {until: startsAt});
+  await twice(aki, 'POST /me/notifications/:id/read', {id: randomUUID()});
   await twice(aki, 'PUT /me/notification-settings/:kind', {
     kind: 'message',
     muted: true,
@@ -261,9 +263,20 @@ test('a write that is sent twice is done once', async ({world}) => {
   await twice(world, 'POST /auth/refresh', tokens);
   await twice(world, 'POST /auth/revoke', tokens);
   await world.call(accountRoutes.requestReset, taro);
-  await expect.poll(() => world.mails).toHaveLength(1);
-  const [code] = world.mails[0].text.match(/\d{8}/);
-  await twice(world, 'POST /auth/reset/confirm', {...taro, code});
+  const code = await mailedCode(world, 'reset', taro.email);
+  await twice(world, 'POST /auth/reset/confirm', {
+    ...taro,
+    code,
+    password: PASSWORD,
+  });
+  const move = {email: 'aki@example.jp', password: PASSWORD};
+  await twice(ren, 'POST /me/email/code');
+  await twice(ren, 'POST /me/email/change', {...move, email: 'ren@example.jp'});
+  await aki.call(accountRoutes.requestEmailChange, move);
+  await twice(aki, 'PUT /me/email', {
+    ...move,
+    code: await mailedCode(world, 'change', move.email),
+  });
   await twice(aki, 'POST /me/password', {...taro, currentPassword: PASSWORD});
   await twice(aki, 'DELETE /me', taro);
   await twice(ren, 'POST /auth/logout');

@@ -7,7 +7,8 @@ import {runLane} from './runLane';
 
 /**
  * Work that follows a commit and is retried until it succeeds. It may run
- * twice, must end within a minute, and its payload holds ids only.
+ * twice, must end within a minute, and its payload holds nothing
+ * personal unless it is sealed.
  */
 export interface Job<Payload> {
   name: string;

@@ -18,7 +18,17 @@ export interface Limit {
 export interface Limiter {
   /** Counts one use, and refuses past the limit. */
   spend(limit: Limit, key: string): Promise<void>;
+  /** Refuses if no use is left, and counts nothing. */
+  check(limit: Limit, key: string): Promise<void>;
   forget(limit: Limit, key: string): Promise<void>;
+}
+
+function refuse(cause: unknown): never {
+  throw cause instanceof RateLimiterRes
+    ? new Refusal('too-many-requests', {
+        words: {minutes: Math.ceil(cause.msBeforeNext / 60_000)},
+      })
+    : new Refusal('unavailable', {cause});
 }
 
 export function createLimiter(pool: pg.Pool): Limiter {
@@ -49,14 +59,12 @@ export function createLimiter(pool: pg.Pool): Limiter {
 
   return {
     async spend(limit, key) {
-      try {
-        await counterOf(limit).consume(key);
-      } catch (cause) {
-        throw cause instanceof RateLimiterRes
-          ? new Refusal('too-many-requests', {
-              words: {minutes: Math.ceil(cause.msBeforeNext / 60_000)},
-            })
-          : new Refusal('unavailable', {cause});
+      await counterOf(limit).consume(key).catch(refuse);
+    },
+    async check(limit, key) {
+      const used = await counterOf(limit).get(key).catch(refuse);
+      if (used?.remainingPoints === 0) {
+        refuse(used);
       }
     },
     async forget(limit, key) {

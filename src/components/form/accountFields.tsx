@@ -1,5 +1,16 @@
+import {NICKNAME_MAX, PASSWORD_MIN} from '@hitoase/contract/accounts';
+import type {ReactNode} from 'react';
+import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {ChoiceField} from './ChoiceField';
+import type {FieldProps} from './FieldFrame';
+import {useGenderOptions, useRegionOptions} from './options';
+import {PasswordField} from './PasswordField';
+import {SelectField} from './SelectField';
+import {TextField, type TextFieldProps} from './TextField';
+
 export function EmailField<Values extends FieldValues, Parsed>(
-  props: Omit<TextFieldProps<Values, Parsed>, 'label'>,
+  props: Omit<TextFieldProps<Values, Parsed>, 'label'> & {label?: string},
 ): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'account'});
   return (
@@ -27,16 +38,6 @@ export function NewPasswordField<Values extends FieldValues, Parsed>(
     />
   );
 }
-import {NICKNAME_MAX, PASSWORD_MIN} from '@hitoase/contract/accounts';
-import type {ReactNode} from 'react';
-import type {FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
-import {ChoiceField} from './ChoiceField';
-import type {FieldProps} from './FieldFrame';
-import {useGenderOptions, useRegionOptions} from './options';
-import {PasswordField} from './PasswordField';
-import {SelectField} from './SelectField';
-import {TextField, type TextFieldProps} from './TextField';
 
 export function NicknameField<Values extends FieldValues, Parsed>(
   props: Omit<TextFieldProps<Values, Parsed>, 'label'>,

@@ -1,12 +1,25 @@
 import {accountsApi} from '../../services/accountsApi';
+import {hasCode} from '../../services/apiError';
 import {useAction, type ActionOf} from '../useAction';
 import {useRepeatable} from '../useRepeatable';
+
+/** Only the current password is refused as a change to itself. */
+const assertIsCurrent: typeof accountsApi.changePassword = ({password}) =>
+  accountsApi
+    .changePassword({currentPassword: password, password})
+    .catch((error: unknown) => {
+      if (!hasCode(error, 'password-unchanged')) {
+        throw error;
+      }
+    });
 
 export const useChangePassword = (): ActionOf<
   typeof accountsApi.changePassword
 > =>
   useAction(
-    useRepeatable(accountsApi.changePassword, 'wrong-password', ({password}) =>
-      accountsApi.changePassword({currentPassword: password, password}),
+    useRepeatable(
+      accountsApi.changePassword,
+      'wrong-password',
+      assertIsCurrent,
     ),
   );

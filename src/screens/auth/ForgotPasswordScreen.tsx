@@ -1,5 +1,9 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmailField} from '../../components/form/accountFields';
@@ -8,13 +12,15 @@ import {Typography} from '../../components/Typography';
 import {useRequestReset} from '../../hooks/account/usePasswordReset';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 
-export function ForgotPasswordScreen(): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'reset'});
+export function ForgotPasswordScreen({
+  route,
+}: StaticScreenProps<{email?: string} | undefined>): ReactNode {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const request = useRequestReset();
   const form = useSchemaForm(
     accountRoutes.requestReset.input,
-    {email: ''},
+    {email: route.params?.email ?? ''},
     async ({email}) => {
       await request.attempt({email});
       navigation.dispatch(StackActions.replace('NewPassword', {email}));
@@ -22,8 +28,11 @@ export function ForgotPasswordScreen(): ReactNode {
   );
 
   return (
-    <FormScreen form={form} title={t('title')} action={t('sendCode')}>
-      <Typography tone="soft">{t('intro')}</Typography>
+    <FormScreen
+      form={form}
+      title={t('reset.title')}
+      action={t('mailedCode.send')}>
+      <Typography tone="soft">{t('reset.intro')}</Typography>
       <EmailField
         control={form.control}
         name="email"

@@ -2,10 +2,9 @@ import {accountRoutes} from '@hitoase/contract/accounts';
 import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionButton} from '../../components/ActionButton';
 import {NewPasswordField} from '../../components/form/accountFields';
 import {FormScreen} from '../../components/form/FormScreen';
-import {TextField} from '../../components/form/TextField';
+import {MailedCodeField} from '../../components/form/MailedCodeField';
 import {Typography} from '../../components/Typography';
 import {
   useConfirmReset,
@@ -20,7 +19,7 @@ export function NewPasswordScreen({
 }: StaticScreenProps<{email: string}>): ReactNode {
   const {email} = route.params;
   const {t} = useTranslation();
-  const request = useRequestReset();
+  const {run, pending} = useRequestReset();
   const confirm = useConfirmReset();
   const signIn = useSignIn();
   const form = useSchemaForm(
@@ -36,27 +35,16 @@ export function NewPasswordScreen({
   return (
     <FormScreen form={form} title={t('reset.title')} action={t('reset.save')}>
       <Typography tone="soft">{t('reset.sent', {email})}</Typography>
-      <TextField
+      <MailedCodeField
         control={form.control}
         name="code"
-        label={t('reset.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
+        resend={{pending, run: onSent => run({email}, onSent)}}
       />
       <NewPasswordField
         control={form.control}
         name="password"
         label={t('reset.newPassword')}
         onSubmitEditing={form.submit}
-      />
-      <ActionButton
-        variant="text"
-        compact
-        needsNetwork
-        label={t('reset.resend')}
-        pending={request.pending}
-        className="self-start"
-        onPress={() => request.run({email}, () => popToast(t('reset.resent')))}
       />
     </FormScreen>
   );

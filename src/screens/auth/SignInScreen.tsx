@@ -69,7 +69,11 @@ export function SignInScreen(): ReactNode {
               variant="text"
               compact
               label={t('signIn.forgot')}
-              onPress={() => navigation.navigate('ForgotPassword')}
+              onPress={() =>
+                navigation.navigate('ForgotPassword', {
+                  email: form.getValues('email'),
+                })
+              }
             />
           </View>
         </View>

@@ -10,6 +10,7 @@ import {Bone, Skeleton} from '../../components/states/Skeleton';
 import {StaleBanner} from '../../components/states/StaleBanner';
 import {useMe} from '../../hooks/account/useMe';
 import {BadgesTile} from './components/BadgesTile';
+import {EmailReminder} from './components/EmailReminder';
 import {InviteTile} from './components/InviteTile';
 import {MyTeams} from './components/MyTeams';
 import {ProfileHeader} from './components/ProfileHeader';
@@ -50,6 +51,7 @@ export function ProfileScreen(): ReactNode {
                   <BadgesTile />
                   <InviteTile code={user.inviteCode} />
                 </View>
+                {!user.emailConfirmed && <EmailReminder me={user} />}
                 <MyTeams />
               </>
             )}

@@ -34,6 +34,7 @@ export function SettingsScreen(): ReactNode {
             leading={<Icon glyph={Sms} size={22} />}
             title={t('account.email')}
             caption={me?.email}
+            onPress={() => navigation.navigate('ChangeEmail')}
           />
           <LinkRow
             icon={Key}

@@ -4,7 +4,8 @@ import type {Context} from '../../platform/context';
 import {Refusal} from '../../platform/refusal';
 import type {Caller} from '../../platform/viewer';
 import {endAllSessions} from '../sessions/service';
-import {hashNewPassword, matchesPassword} from './passwords';
+import {revokeCodes} from './codes.queries';
+import {hashChangedPassword, matchesPassword} from './passwords';
 import * as queries from './queries';
 import {GUESS_LIMIT} from './signIn';
 
@@ -32,12 +33,13 @@ export async function changePassword(
 ): Promise<void> {
   const field = 'currentPassword';
   const secret = await confirmPassword(context, id, currentPassword, field);
-  const passwordHash = await hashNewPassword(password);
+  const passwordHash = await hashChangedPassword(secret.passwordHash, password);
   await context.db.transaction(async tx => {
     if (!(await queries.lockPassword(tx, secret))) {
       throw new Refusal('wrong-password', {field});
     }
     await queries.updatePassword(tx, id, passwordHash);
+    await revokeCodes(tx, id);
     await endAllSessions(tx, id, sessionId);
   });
 }

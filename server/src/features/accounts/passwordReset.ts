@@ -1,80 +1,58 @@
-import {randomInt} from 'node:crypto';
 import type {accountRoutes} from '@hitoase/contract/accounts';
 import type {Input} from '@hitoase/contract/route';
-import {addMinutes} from 'date-fns/addMinutes';
-import {translator} from '../../../../translations/translator';
 import type {Context} from '../../platform/context';
-import {defineJob} from '../../platform/jobs';
 import type {Limit} from '../../platform/limiter';
 import {Refusal} from '../../platform/refusal';
 import {endAllSessions} from '../sessions/service';
-import {assertHardToGuess, hashNewPassword} from './passwords';
-import * as queries from './queries';
-import {indexEmail, openEmail} from './sealedFields';
+import {countAttempt} from './attempts';
+import {checkCode, CODE_LIMIT, queueCode} from './codes';
+import {deleteCode, revokeCodes} from './codes.queries';
+import {markEmailConfirmed} from './email.queries';
+import {assertHardToGuess, hashChangedPassword} from './passwords';
+import {selectSecret, updatePassword} from './queries';
+import {emailKey} from './sealedFields';
 import {GUESS_LIMIT} from './signIn';
 
-const CODE_MINUTES = 10;
-const CODE_TRIES = 5;
-const MAIL_LIMIT: Limit = {name: 'reset', uses: 5, minutes: 60, shared: true};
-const ADDRESS_LIMIT: Limit = {...MAIL_LIMIT, name: 'reset-ip', uses: 300};
+const IP_LIMIT: Limit = {...CODE_LIMIT, name: 'reset-ip', uses: 300};
 
-export const resetMailJob = defineJob<{emailIndex: string}>('reset-mail');
-
-/** The job looks the address up, so known and unknown ones take equally long. */
 export async function requestReset(
-  {db, vault, limiter}: Context,
+  context: Context,
   email: string,
   ip: string,
 ): Promise<void> {
-  const emailIndex = indexEmail(vault, email).toString('hex');
-  await limiter.spend(ADDRESS_LIMIT, vault.digest('ip', ip).toString('hex'));
-  await limiter.spend(MAIL_LIMIT, emailIndex);
-  await resetMailJob.enqueue(db, {emailIndex});
-}
-
-export async function mailResetCode(
-  {db, vault, clock, mailer}: Context,
-  emailIndex: string,
-): Promise<void> {
-  const account = await queries.findAccount(db, Buffer.from(emailIndex, 'hex'));
-  if (!account) {
-    return;
-  }
-  const code = String(randomInt(1e8)).padStart(8, '0');
-  await queries.replaceReset(
-    db,
-    account.id,
-    vault.digest('reset-code', code),
-    addMinutes(clock.now(), CODE_MINUTES),
-  );
-  const t = translator.getFixedT(account.language, null, 'resetMail');
-  await mailer.send({
-    to: openEmail(vault, account.id, account.sealedEmail),
-    subject: t('subject'),
-    text: t('text', {code, minutes: CODE_MINUTES}),
+  const {db, vault} = context;
+  await countAttempt(context, {
+    ip,
+    ipLimit: IP_LIMIT,
+    key: `reset:${emailKey(vault, email)}`,
+    limits: [CODE_LIMIT],
   });
+  await queueCode(db, vault, {purpose: 'reset', email});
 }
 
 export async function confirmReset(
-  {db, vault, clock, limiter}: Context,
+  context: Context,
   {email, code, password}: Input<typeof accountRoutes.confirmReset>,
 ): Promise<void> {
+  const {db, vault, limiter} = context;
   const wrongCode = new Refusal('reset-code-wrong', {field: 'code'});
-  const emailIndex = indexEmail(vault, email);
-  const codeHash = vault.digest('reset-code', code);
   // First, so that a weak password costs none of the code's tries.
   assertHardToGuess(password);
-  const reset = await queries.countResetTry(db, emailIndex, clock.now());
-  if (!reset?.codeHash.equals(codeHash) || reset.tries > CODE_TRIES) {
+  const stored = await checkCode(context, {purpose: 'reset', email}, code);
+  if (!stored) {
     throw wrongCode;
   }
-  const passwordHash = await hashNewPassword(password);
+  const {id, passwordHash} = await selectSecret(db, stored.userId);
+  const newHash = await hashChangedPassword(passwordHash, password);
   await db.transaction(async tx => {
-    if (!(await queries.deleteReset(tx, reset.userId, codeHash))) {
+    // The user's row is always locked before their codes, so nothing deadlocks.
+    await updatePassword(tx, id, newHash);
+    if (!(await deleteCode(tx, stored))) {
       throw wrongCode;
     }
-    await queries.updatePassword(tx, reset.userId, passwordHash);
-    await endAllSessions(tx, reset.userId);
+    await revokeCodes(tx, id);
+    await markEmailConfirmed(tx, id);
+    await endAllSessions(tx, id);
   });
-  await limiter.forget(GUESS_LIMIT, emailIndex.toString('hex'));
+  await limiter.forget(GUESS_LIMIT, emailKey(vault, email));
 }

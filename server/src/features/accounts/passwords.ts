@@ -33,3 +33,13 @@ export const matchesPassword = (
       ? verify(passwordHash, password)
       : hash(password).then(() => false),
   );
+
+export async function hashChangedPassword(
+  currentHash: string,
+  password: string,
+): Promise<string> {
+  if (await matchesPassword(currentHash, password)) {
+    throw new Refusal('password-unchanged', {field: 'password'});
+  }
+  return hashNewPassword(password);
+}

@@ -13,6 +13,7 @@ interface NewUser extends Omit<
   UserRow,
   | 'avatar'
   | 'currentAvatar'
+  | 'emailConfirmed'
   | 'loginStreak'
   | 'lastLoginDate'
   | 'status'
@@ -46,6 +47,7 @@ export const selectUser = (db: Queryable, viewer: Viewer): Promise<UserRow> =>
   db.one(sql`
     select id, nickname, region, sealed_email, sealed_gender, language,
       invite_code, invited_by, login_streak, last_login_date, status, created_at,
+      email_confirmed_at is not null as email_confirmed,
       coalesce(${imageFor(viewer, sql`next_avatar_id`)},
         ${imageFor(viewer, sql`avatar_id`)}) as avatar,
       ${imageFor(viewer, sql`avatar_id`)} as current_avatar
@@ -127,42 +129,3 @@ export const updatePassword = (
   tx.run(
     sql`update users set password_hash = ${passwordHash} where id = ${id}`,
   );
-
-export const replaceReset = (
-  db: Queryable,
-  userId: string,
-  codeHash: Buffer,
-  expiresAt: Date,
-): Promise<number> =>
-  db.run(sql`
-    insert into password_resets (user_id, code_hash, expires_at)
-    values (${userId}, ${codeHash}, ${expiresAt})
-    on conflict (user_id) do update
-    set code_hash = excluded.code_hash, expires_at = excluded.expires_at,
-      tries = 0`);
-
-export const countResetTry = (
-  db: Queryable,
-  emailIndex: Buffer,
-  now: Date,
-): Promise<{userId: string; codeHash: Buffer; tries: number} | undefined> =>
-  db.first(sql`
-    update password_resets set tries = tries + 1
-    where user_id = (select id from users where email_index = ${emailIndex})
-      and expires_at > ${now}
-    returning user_id, code_hash, tries`);
-
-export const deleteReset = (
-  tx: Transaction,
-  userId: string,
-  codeHash: Buffer,
-): Promise<number> =>
-  tx.run(sql`
-    delete from password_resets
-    where user_id = ${userId} and code_hash = ${codeHash}`);
-
-export const deleteExpiredResets = (
-  db: Queryable,
-  now: Date,
-): Promise<number> =>
-  db.run(sql`delete from password_resets where expires_at <= ${now}`);

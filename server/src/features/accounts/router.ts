@@ -1,15 +1,18 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {MAIL_LANE} from '../../platform/jobs';
 import type {Platform} from '../../platform/platform';
-import {changePassword} from './ownPassword';
+import {codeMailJob, mailCode} from './codes';
+import {deleteExpiredCodes} from './codes.queries';
 import {
-  confirmReset,
-  mailResetCode,
-  requestReset,
-  resetMailJob,
-} from './passwordReset';
+  confirmEmail,
+  mailOldAddress,
+  oldAddressMailJob,
+  requestEmailChange,
+  requestEmailCode,
+} from './email';
+import {changePassword} from './ownPassword';
+import {confirmReset, requestReset} from './passwordReset';
 import {readUser, updateUser} from './profile';
-import {deleteExpiredResets} from './queries';
 import {signIn} from './signIn';
 import {signUp} from './signUp';
 import {countLogin} from './streak';
@@ -33,11 +36,21 @@ export function mountAccounts({context, api, jobs}: Platform): void {
   api.serve(accountRoutes.changePassword, ({viewer, input}) =>
     changePassword(context, viewer, input),
   );
+  api.serve(accountRoutes.requestEmailCode, ({viewer}) =>
+    requestEmailCode(context, viewer),
+  );
+  api.serve(accountRoutes.requestEmailChange, ({viewer, input}) =>
+    requestEmailChange(context, viewer, input),
+  );
+  api.serve(accountRoutes.confirmEmail, ({viewer, input}) =>
+    confirmEmail(context, viewer, input),
+  );
 
   jobs.work(
-    resetMailJob,
-    ({emailIndex}) => mailResetCode(context, emailIndex),
+    codeMailJob,
+    (mail, attempt) => mailCode(context, mail, attempt),
     MAIL_LANE,
   );
-  jobs.everyMinute(() => deleteExpiredResets(context.db, context.clock.now()));
+  jobs.work(oldAddressMailJob, old => mailOldAddress(context, old), MAIL_LANE);
+  jobs.everyMinute(() => deleteExpiredCodes(context.db, context.clock.now()));
 }

@@ -7,11 +7,22 @@ const GENDER_LENGTH = 8;
 export const indexEmail = (vault: Vault, email: string): Buffer =>
   vault.digest('email', email);
 
+/** Names an address in a rate limit. */
+export const emailKey = (vault: Vault, email: string): string =>
+  indexEmail(vault, email).toString('hex');
+
 export const {
   seal: sealEmail,
   open: openEmail,
   tryOpen: tryOpenEmail,
 } = sealedColumn('users.email');
+
+/** An address as it waits in the job queue. */
+export const sealQueuedEmail = (vault: Vault, email: string): string =>
+  vault.seal(email, 'jobs.email').toString('base64');
+
+export const openQueuedEmail = (vault: Vault, sealed: string): string =>
+  vault.open(Buffer.from(sealed, 'base64'), 'jobs.email').toString();
 
 const genderColumn = sealedColumn('users.gender');
 

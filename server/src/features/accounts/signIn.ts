@@ -5,10 +5,11 @@ import type {Limit} from '../../platform/limiter';
 import {Refusal} from '../../platform/refusal';
 import {viewerOf} from '../../platform/viewer';
 import {assertActive, startSession} from '../sessions/service';
+import {countAttempt} from './attempts';
 import {matchesPassword} from './passwords';
 import {readUser} from './profile';
 import {findAccount, lockPassword, type Account} from './queries';
-import {indexEmail} from './sealedFields';
+import {emailKey, indexEmail} from './sealedFields';
 import {countLogin} from './streak';
 
 type Credentials = Input<typeof accountRoutes.signIn>;
@@ -19,21 +20,28 @@ export const GUESS_LIMIT: Limit = {
   minutes: 15,
   shared: true,
 };
-const ADDRESS_LIMIT: Limit = {...GUESS_LIMIT, name: 'sign-in-ip', uses: 1000};
+/** Counts right passwords too, which would otherwise use up the IP's tries. */
+const ACCOUNT_LIMIT: Limit = {name: 'sign-in-account', uses: 100, minutes: 15};
+const IP_LIMIT: Limit = {...GUESS_LIMIT, name: 'sign-in-ip', uses: 1000};
 
 export async function checkCredentials(
-  {db, vault, limiter}: Context,
+  context: Context,
   {email, password}: Credentials,
   ip: string,
 ): Promise<Account> {
-  const emailIndex = indexEmail(vault, email);
-  await limiter.spend(ADDRESS_LIMIT, vault.digest('ip', ip).toString('hex'));
-  await limiter.spend(GUESS_LIMIT, emailIndex.toString('hex'));
-  const account = await findAccount(db, emailIndex);
+  const {db, vault, limiter} = context;
+  const key = emailKey(vault, email);
+  await countAttempt(context, {
+    ip,
+    ipLimit: IP_LIMIT,
+    key,
+    limits: [GUESS_LIMIT, ACCOUNT_LIMIT],
+  });
+  const account = await findAccount(db, indexEmail(vault, email));
   if (!(await matchesPassword(account?.passwordHash, password)) || !account) {
     throw new Refusal('wrong-credentials');
   }
-  await limiter.forget(GUESS_LIMIT, emailIndex.toString('hex'));
+  await limiter.forget(GUESS_LIMIT, key);
   assertActive(account);
   return account;
 }

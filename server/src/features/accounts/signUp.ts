@@ -8,22 +8,32 @@ import {Refusal} from '../../platform/refusal';
 import {viewerOf} from '../../platform/viewer';
 import {grantBadges, grantPioneer} from '../badges/service';
 import {startSession} from '../sessions/service';
+import {countAttempt} from './attempts';
+import {queueCode} from './codes';
 import {inviterOf, issueInviteCode} from './inviteCodes';
-import {hashNewPassword} from './passwords';
+import {assertHardToGuess, hashNewPassword} from './passwords';
 import {readUser} from './profile';
 import {insertUser} from './queries';
-import {indexEmail, sealEmail, sealGender} from './sealedFields';
+import {emailKey, indexEmail, sealEmail, sealGender} from './sealedFields';
 import {countLogin} from './streak';
 
-const ADDRESS_LIMIT: Limit = {name: 'sign-up', uses: 1000, minutes: 60};
+const EMAIL_LIMIT: Limit = {name: 'sign-up', uses: 20, minutes: 60};
+const IP_LIMIT: Limit = {name: 'sign-up-ip', uses: 1000, minutes: 60};
 
 export async function signUp(
   context: Context,
   form: Input<typeof accountRoutes.signUp>,
   {language, ip}: Origin,
 ): Promise<SignedIn> {
-  const {db, vault, limiter} = context;
-  await limiter.spend(ADDRESS_LIMIT, ip);
+  const {db, vault} = context;
+  // First, so that a weak password costs no try.
+  assertHardToGuess(form.password);
+  await countAttempt(context, {
+    ip,
+    ipLimit: IP_LIMIT,
+    key: emailKey(vault, form.email),
+    limits: [EMAIL_LIMIT],
+  });
   const id = randomUUID();
   const passwordHash = await hashNewPassword(form.password);
   const tokens = await db.transaction(async tx => {
@@ -45,6 +55,7 @@ export async function signUp(
     if (!inserted) {
       throw new Refusal('email-taken', {field: 'email'});
     }
+    await queueCode(tx, vault, {purpose: 'confirm', email: form.email});
     await countLogin(tx, id);
     await grantBadges(tx, [invitedBy], 'invites');
     await grantPioneer(tx, id);

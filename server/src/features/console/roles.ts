@@ -1,4 +1,5 @@
 import type {Context} from '../../platform/context';
+import {markEmailConfirmed} from '../accounts/email.queries';
 import {findAccount} from '../accounts/queries';
 import {indexEmail} from '../accounts/sealedFields';
 import {insertAuditEntry} from './audit.queries';
@@ -15,6 +16,10 @@ export const changeRole = (
     const account = await findAccount(tx, indexEmail(vault, email));
     if (!account) {
       throw new Error(`${email} has no account. Sign up in the app first.`);
+    }
+    // The operator vouches for the address, to which reminders are mailed.
+    if (change === 'grant') {
+      await markEmailConfirmed(tx, account.id);
     }
     const write = change === 'grant' ? insertModerator : deleteModerator;
     if (await write(tx, account.id)) {

@@ -1,0 +1,26 @@
+import type {Context} from '../../platform/context';
+import type {Limit} from '../../platform/limiter';
+
+interface Attempt {
+  ip: string;
+  ipLimit: Limit;
+  /** Names the account that is tried. */
+  key: string;
+  limits: Limit[];
+}
+
+/**
+ * A whole venue shares an IP address. So a try that the account's limits refuse
+ * costs the venue nothing, and one that the venue's refuses costs the account nothing.
+ */
+export async function countAttempt(
+  {limiter, vault}: Context,
+  {ip, ipLimit, key, limits}: Attempt,
+): Promise<void> {
+  const ipKey = vault.digest('ip', ip).toString('hex');
+  await limiter.check(ipLimit, ipKey);
+  for (const limit of limits) {
+    await limiter.spend(limit, key);
+  }
+  await limiter.spend(ipLimit, ipKey);
+}

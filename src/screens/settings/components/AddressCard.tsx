@@ -1,0 +1,33 @@
+import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionButton} from '../../../components/ActionButton';
+import {Card} from '../../../components/Card';
+import {IconDisc} from '../../../components/IconDisc';
+import {ListRow} from '../../../components/ListRow';
+
+interface Props {
+  email: string;
+  onChange: () => void;
+}
+
+/** Where a code goes, set apart so that a typo is seen and mended. */
+export function AddressCard({email, onChange}: Props): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <Card rows>
+      <ListRow
+        leading={<IconDisc accent icon={Sms} />}
+        title={email}
+        control={
+          <ActionButton
+            variant="text"
+            compact
+            label={t('changeEmail.action')}
+            onPress={onChange}
+          />
+        }
+      />
+    </Card>
+  );
+}
