@@ -66,10 +66,16 @@ export const signedInStops = scene => [
   ...personalStops(scene),
 ];
 
-export const serverPages = ({event, report, spectatorUrl}, language) => [
-  ...['reports', `reports/${report}`, 'flagged', 'approved', 'audit'].map(
-    page => `/console/${page}`,
-  ),
+export const serverPages = ({aki, event, report, spectatorUrl}, language) => [
+  ...[
+    'reports',
+    `reports/${report}`,
+    'flagged',
+    'approved',
+    'users',
+    `users/${aki.id}`,
+    'audit',
+  ].map(page => `/console/${page}`),
   ...aboutPages.map(page => aboutPath(page, language)),
   `${LINK_PATH}events/${event}`,
   spectatorUrl,

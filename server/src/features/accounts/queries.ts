@@ -2,6 +2,7 @@ import type {User} from '@hitoase/contract/accounts';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
+import type {AccountStatus} from '../sessions/queries';
 import {imageFor} from '../visibility/queries';
 
 interface UserRow extends Omit<User, 'email' | 'gender'> {
@@ -23,10 +24,8 @@ interface NewUser extends Omit<
   passwordHash: string;
 }
 
-export interface Account extends Pick<
-  UserRow,
-  'id' | 'sealedEmail' | 'language' | 'status'
-> {
+export interface Account
+  extends AccountStatus, Pick<UserRow, 'id' | 'sealedEmail' | 'language'> {
   passwordHash: string;
 }
 
@@ -58,7 +57,7 @@ export const findAccount = (
   emailIndex: Buffer,
 ): Promise<Account | undefined> =>
   db.first(sql`
-    select id, sealed_email, language, status, password_hash
+    select id, sealed_email, language, status, suspended_for, password_hash
     from users where email_index = ${emailIndex}`);
 
 export const selectSecret = (db: Queryable, id: string): Promise<Secret> =>

@@ -11,7 +11,7 @@ export interface TokenHashes {
 
 export interface AccountStatus {
   status: User['status'];
-  suspendedFor?: CommunityRule | null;
+  suspendedFor: CommunityRule | null;
 }
 
 export interface Session extends AccountStatus {
