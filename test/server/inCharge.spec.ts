@@ -1,3 +1,4 @@
+import {chatRoutes} from '@hitoase/contract/chat';
 import {eventRoutes} from '@hitoase/contract/events';
 import {teamRoutes} from '@hitoase/contract/teams';
 import {eventWithEntrants, signUpMany} from '../harness/events';
@@ -24,6 +25,8 @@ test("a team's owner sees, reports and removes members despite a block", async (
     idsOf((await user.call(teamRoutes.read, {id})).members);
 
   expect(await seenBy(owner)).toEqual(idsOf(everyone));
+  const chat = await owner.call(chatRoutes.read, {id: conversationId});
+  expect(chat.members).toHaveLength(4);
   expect(await seenBy(blocker)).toEqual([blocker.id, blocked.id]);
   await report(owner, 'user', blocker);
   expect(await codeOf(report(blocked, 'user', owner))).toBe('not-found');

@@ -13,7 +13,7 @@ import {
   imageFor,
   personColumns,
   seesEvent,
-  seesUser,
+  seesParticipant,
 } from '../visibility/queries';
 import {messageColumns, type MessageRow} from './history.queries';
 
@@ -87,13 +87,16 @@ export const selectRoster = (
   id: string,
 ): Promise<Omit<ConversationDetail, keyof Conversation>> =>
   db.one(sql`
+    with owner as (
+      select t.owner_id from conversations c join teams t on t.id = c.team_id
+      where c.id = ${id})
     select json_agg(card) as members, array_agg(card.id) as member_ids,
-      (select t.owner_id from conversations c join teams t on t.id = c.team_id
-        where c.id = ${id}) as owner_id
+      (table owner) as owner_id
     from (
       select ${personColumns(viewer)}
       from conversation_members member join users person on person.id = member.user_id
-      where member.conversation_id = ${id} and ${seesUser(viewer.id, sql`person.id`)}
+      where member.conversation_id = ${id}
+        and ${seesParticipant(viewer.id, sql`person.id`, sql`(table owner)`)}
     ) card`);
 
 export const countUnread = (

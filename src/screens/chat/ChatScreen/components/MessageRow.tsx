@@ -106,6 +106,11 @@ export function MessageRow({
               </Typography>
             </Bubble>
           ) : null}
+          {stored && !message.text && !message.image && (
+            <View className="rounded-[20px] border border-outline px-3.5 py-3">
+              <Typography tone="soft">{t('states.unreadable')}</Typography>
+            </View>
+          )}
         </View>
         <View className={mine ? 'min-w-14 items-end' : 'min-w-9'}>
           {stored && endsRun && (

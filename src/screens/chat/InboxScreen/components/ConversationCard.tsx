@@ -24,7 +24,9 @@ function usePreview({type, lastMessage}: Conversation): string {
   if (!lastMessage) {
     return t('inbox.noMessages');
   }
-  const text = lastMessage.text?.replace(/\s+/g, ' ') ?? t('chat.photo');
+  const text =
+    lastMessage.text?.replace(/\s+/g, ' ') ??
+    t(lastMessage.image ? 'chat.photo' : 'states.unreadable');
   const name = mine ? t('teams.you') : lastMessage.senderNickname;
   return mine || type === 'team' ? t('chat.said', {name, text}) : text;
 }
