@@ -40,6 +40,7 @@ const noLimits: Limiter = {
   spend: async () => {},
   check: async () => {},
   forget: async () => {},
+  spendQuota: async () => {},
 };
 
 const devKey = (name: string): Buffer =>

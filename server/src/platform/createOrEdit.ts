@@ -2,6 +2,9 @@ import {randomUUID} from 'node:crypto';
 import type {Context} from './context';
 import {upsertCreation} from './creations.queries';
 import type {Transaction} from './database/database';
+import type {Quota} from './quotas';
+
+const HOSTING_QUOTA: Quota = {name: 'hosting', unconfirmed: 50, confirmed: 150};
 
 interface Request {
   kind: 'event' | 'tournament' | 'team' | 'favourite';
@@ -17,12 +20,19 @@ interface Request {
  * the same form changes nothing, and a mended form edits the record.
  */
 export async function createOrEdit(
-  {db, vault}: Context,
+  {db, vault, limiter}: Context,
   {kind, userId, form: {clientId, ...fields}, create, edit}: Request,
 ): Promise<string> {
   const newId = randomUUID();
+  async function createNew(tx: Transaction): Promise<void> {
+    if (kind === 'event' || kind === 'tournament') {
+      await limiter.spendQuota(tx, HOSTING_QUOTA, userId, newId);
+    }
+    await create(tx, newId);
+  }
+
   if (!clientId) {
-    await db.transaction(tx => create(tx, newId));
+    await db.transaction(createNew);
     return newId;
   }
   const {recordId, changed} = await db.transaction(async tx => {
@@ -34,7 +44,7 @@ export async function createOrEdit(
       formDigest: vault.digest('created-form', JSON.stringify(fields)),
     });
     if (first.recordId === newId) {
-      await create(tx, newId);
+      await createNew(tx);
     }
     return first;
   });

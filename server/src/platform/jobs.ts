@@ -3,6 +3,7 @@ import type pg from 'pg';
 import type {Context} from './context';
 import type {Queryable} from './database/database';
 import {addJob, perform, unlockAbandonedJobs, type Effect} from './queries';
+import {deletePastUses} from './quotas.queries';
 import {runLane} from './runLane';
 
 /**
@@ -52,9 +53,12 @@ const MAIN_LANE: Lane = {concurrency: 4};
 export const MAIL_LANE: Lane = {concurrency: 4};
 export const PUSH_LANE: Lane = {concurrency: 4};
 
-export function createJobs(pgPool: pg.Pool, {db, log}: Context): Jobs {
+export function createJobs(pgPool: pg.Pool, {db, clock, log}: Context): Jobs {
   const lanes = new Map<Lane, TaskList>();
-  const sweeps: Array<() => Promise<unknown>> = [() => unlockAbandonedJobs(db)];
+  const sweeps: Array<() => Promise<unknown>> = [
+    () => unlockAbandonedJobs(db),
+    () => deletePastUses(db, clock.now()),
+  ];
   const stopping = new AbortController();
   const logger = new Logger(
     () => (level: string, message) =>

@@ -5,6 +5,7 @@ import {
   RateLimiterRes,
   type RateLimiterAbstract,
 } from 'rate-limiter-flexible';
+import {spendQuota} from './quotas';
 import {Refusal} from './refusal';
 
 export interface Limit {
@@ -21,6 +22,7 @@ export interface Limiter {
   /** Refuses if no use is left, and counts nothing. */
   check(limit: Limit, key: string): Promise<void>;
   forget(limit: Limit, key: string): Promise<void>;
+  spendQuota: typeof spendQuota;
 }
 
 function refuse(cause: unknown): never {
@@ -67,6 +69,7 @@ export function createLimiter(pool: pg.Pool): Limiter {
         refuse(used);
       }
     },
+    spendQuota,
     async forget(limit, key) {
       await counterOf(limit).delete(key);
     },

@@ -13,6 +13,8 @@ interface RefusalDetails {
   field?: string;
   /** Fills the gaps in the message. */
   words?: Record<string, string | number>;
+  /** Picks a variant of the message, if it has one. */
+  context?: string;
   cause?: unknown;
 }
 
@@ -50,7 +52,10 @@ export function explain(
   if (errorStatuses[code] >= 500) {
     log.error({err: error}, 'request failed');
   }
-  const message = t(`errors.${code}`, {replace: details.words});
+  const message = t(`errors.${code}`, {
+    context: details.context,
+    replace: details.words,
+  });
   const fields = details.field ? {[details.field]: message} : undefined;
   return {error: {code, message, fields}};
 }

@@ -57,9 +57,9 @@ export const selectPartner = (
   userId: string,
   eventId: string,
   partnerId: string | null,
-): Promise<{id: string}> =>
+): Promise<{id: string; isHost: boolean}> =>
   db.one(sql`
-    select partner.id
+    select partner.id, partner.id = e.host_id as is_host
     from events e join users partner on partner.id = coalesce(${partnerId}, e.host_id)
     where e.id = ${eventId} and ${seesEvent(userId)}
       and ${seesUser(userId, sql`partner.id`)}

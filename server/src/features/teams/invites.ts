@@ -11,6 +11,7 @@ import {
 } from '@hitoase/contract/teams';
 import {addDays} from 'date-fns/addDays';
 import type {Context} from '../../platform/context';
+import type {Quota} from '../../platform/quotas';
 import {Refusal} from '../../platform/refusal';
 import type {Vault} from '../../platform/vault';
 import type {Viewer} from '../../platform/viewer';
@@ -22,6 +23,13 @@ import {selectStanding} from './members.queries';
 import {lockTeam, selectTeam} from './queries';
 
 const WAITING_INVITES_MAX = 150;
+const INVITE_QUOTA: Quota = {name: 'invites', unconfirmed: 200, confirmed: 500};
+
+const quotaOfInvitesTo = (userId: string): Quota => ({
+  name: `invites-to:${userId}`,
+  unconfirmed: 10,
+  confirmed: 20,
+});
 
 const hashToken = (vault: Vault, token: string): Buffer =>
   vault.digest('team-link', token);
@@ -41,6 +49,9 @@ export const invitePerson = (
         words: {limit: WAITING_INVITES_MAX},
       });
     }
+    const {spendQuota} = context.limiter;
+    await spendQuota(tx, INVITE_QUOTA, ownerId, `${id}:${userId}`);
+    await spendQuota(tx, quotaOfInvitesTo(userId), ownerId, id);
     await teamChanged.announce(tx, {id, inviteeIds: [userId]});
     await notify(tx, [userId], {
       kind: 'team-invited',

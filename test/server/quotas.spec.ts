@@ -1,0 +1,154 @@
+import {randomUUID} from 'node:crypto';
+import {chatRoutes} from '@hitoase/contract/chat';
+import {favouriteRoutes} from '@hitoase/contract/favourites';
+import {notificationRoutes} from '@hitoase/contract/notifications';
+import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
+import {actorAt} from '../../dev/apiClient';
+import {startDevServer} from '../../dev/server/startDevServer';
+import {
+  daysAhead,
+  fillWithCrowd,
+  hostEvent,
+  signUpMany,
+} from '../harness/events';
+import {expect, refusalOf, test} from '../harness/serverTest';
+import {say} from '../harness/teams';
+
+const confirmAddress = ({pool}, {id}) =>
+  pool.query('update users set email_confirmed_at = now() where id = $1', [id]);
+
+const createTeam = owner =>
+  owner.call(teamRoutes.create, {name: 'Pandas', sport: 'futsal'});
+
+/** Makes the calls at once, and counts them by `ok` or their refusal's code. */
+async function tally(length, call) {
+  const counts = {};
+  const calls = Array.from({length}, (_, index) => call(index));
+  for (const {reason} of await Promise.allSettled(calls)) {
+    const outcome = reason?.code ?? 'ok';
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+}
+
+/** An event with this many entrants, and their ids. */
+async function hostCrowd(world, host, size) {
+  const {id} = await hostEvent(host, {capacity: 500});
+  await fillWithCrowd(world, id, size);
+  const {rows} = await world.pool.query('select user_id from entries');
+  return {eventId: id, userIds: rows.map(row => row.user_id)};
+}
+
+// Just after midnight, so that the day can't turn in the middle of a test.
+test.beforeEach(({world}) => world.clock.set(daysAhead(1, '00:10')));
+
+test('hosting stops at its quota across servers, until confirmation or midnight', async ({
+  world,
+}) => {
+  const [host, other] = await signUpMany(world, 2);
+  const {databaseUrl, clock} = world;
+  const second = await startDevServer({databaseUrl, clock});
+  const hosts = [host, actorAt(second.url, {...host.tokens, user: host})];
+  const retried = {clientId: randomUUID()};
+  const {id} = await hostEvent(host, retried);
+  await hostEvent(host, retried);
+  await refusalOf(hostEvent(host, {photoIds: [randomUUID()]}));
+
+  expect(await tally(60, index => hostEvent(hosts[index % 2]))).toEqual({
+    ok: 49,
+    'daily-quota': 11,
+  });
+  await second.close();
+  expect(await refusalOf(hostEvent(host))).toMatchObject({
+    status: 429,
+    message: expect.stringContaining('limit of 50. Confirm your e-mail'),
+  });
+  expect(await hostEvent(host, retried)).toMatchObject({id});
+  await hostEvent(other);
+
+  await confirmAddress(world, host);
+  expect(await tally(101, () => hostEvent(host))).toMatchObject({ok: 100});
+  world.clock.advance({days: 1});
+  await hostEvent(host);
+  await world.sweep();
+  expect((await world.pool.query('select from quota_uses')).rowCount).toBe(1);
+});
+
+test("only ten of a host's events a day alert favourites", async ({world}) => {
+  const [fan, host, other] = await signUpMany(world, 3);
+  const favourite = {region: 'tokyo', sport: 'futsal', gender: 'any'};
+  await fan.call(favouriteRoutes.create, favourite);
+
+  await hostEvent(host, {sport: 'golf'});
+  expect(await tally(15, () => hostEvent(host))).toEqual({ok: 15});
+  await hostEvent(other);
+
+  await expect.poll(world.jobsLeft).toBe(0);
+  expect(await fan.call(notificationRoutes.countUnread)).toEqual({count: 11});
+});
+
+test('invites have a quota for each person and one for all', async ({
+  world,
+}) => {
+  const owner = await world.signUp();
+  const {userIds} = await hostCrowd(world, owner, 196);
+  const pestered = userIds.pop();
+  const teams = await Promise.all(
+    Array.from({length: 12}, () => createTeam(owner)),
+  );
+  const invite = (index, userId) =>
+    owner.call(inviteRoutes.invite, {id: teams[index % 12].id, userId});
+
+  expect(await tally(24, index => invite(index, pestered))).toEqual({
+    ok: 20,
+    'daily-quota': 4,
+  });
+  expect(await tally(195, index => invite(index, userIds[index]))).toEqual({
+    ok: 190,
+    'daily-quota': 5,
+  });
+});
+
+test("new chats with hosts have a quota, and those with one's own entrants none", async ({
+  world,
+}) => {
+  const [writer, acquaintance] = await signUpMany(world, 2);
+  const open = (eventId, userId?, user = writer) =>
+    user.call(chatRoutes.openDirect, {eventId, userId});
+  const {eventId, userIds} = await hostCrowd(world, writer, 56);
+  const entrantId = userIds.pop();
+  const {rows: events} = await world.pool.query(
+    `insert into events (host_id, title, sport, starts_at, ends_at, venue_name, lat, lng,
+      region, fee_yen, capacity, gender_condition, description, created_at)
+    select unnest($1::uuid[]), title, sport, starts_at, ends_at, venue_name, lat, lng,
+      region, fee_yen, capacity, gender_condition, description, created_at
+    from events returning id`,
+    [userIds],
+  );
+  const {id} = await open(eventId, null, acquaintance);
+  await say(await world.connect(acquaintance), id, 'Hello');
+
+  expect(await tally(55, index => open(events[index].id))).toEqual({
+    ok: 50,
+    'daily-quota': 5,
+  });
+  await open(eventId, entrantId);
+  expect(await open((await hostEvent(acquaintance)).id)).toMatchObject({id});
+});
+
+test('parallel requests stop at 300 teams', async ({world}) => {
+  const owner = await world.signUp();
+  await world.pool.query(
+    `with team as (
+      insert into teams (id, owner_id, name, sport, created_at)
+      select gen_random_uuid(), $1, n, 'futsal', now() from generate_series(1, 297) n
+      returning id)
+    insert into memberships (team_id, user_id, joined_at) select id, $1, now() from team`,
+    [owner.id],
+  );
+
+  expect(await tally(12, () => createTeam(owner))).toEqual({
+    ok: 3,
+    'too-many-teams': 9,
+  });
+});
