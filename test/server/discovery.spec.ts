@@ -141,102 +141,39 @@ test('list, calendar and map agree under every filter', async ({world}) => {
   ]);
 });
 
-test("the map's tallies match a count of the events after every change", async ({
+test('a spot has the count, middle, sport and area of the events that the viewer sees', async ({
   world,
 }) => {
-  world.clock.set('2040-06-01T09:00:00+09:00');
-  const [viewer, other] = [await world.signUp(), await world.signUp()];
-  const some = (change, every) =>
-    `update events set ${change} where fee_yen % ${every} = 0`;
+  const [host, viewer] = [await world.signUp(), await world.signUp()];
+  const at = (lat, lng, sport) =>
+    hold(host, sport, '06-01T10:00', '06-01T12:00', {lat, lng, sport});
+  await at(35.25, 139.25, 'futsal');
+  await at(35.75, 139.5, 'futsal');
+  const golf = await at(35.5, 139.75, 'golf');
 
-  for (const change of [
-    `insert into events (host_id, title, sport, starts_at, ends_at, venue_name,
-      lat, lng, region, fee_yen, capacity, gender_condition, description, created_at)
-    select (case when n % 5 = 0 then '${other.id}' else '${viewer.id}' end)::uuid,
-      'Game', case when n % 10 = 0 then 'golf' else 'futsal' end,
-      '2040-05-31T22:00Z', '2040-06-01T02:00Z', 'Court', 34.875 + n * n % 67 / 256.0,
-      138.875 + n * 7 % 59 / 256.0, 'tokyo', n, 10, 'any', '', now()
-    from generate_series(1, 300) n`,
-    some('lat = lat + 3 / 256.0, lng = 278 - lng', 4),
-    some("sport = 'golf', region = 'osaka'", 9),
-    some("state = 'cancelled'", 3),
-    some('hidden = true', 7),
-    some("ends_at = '2040-05-31T23:00Z'", 11),
-    `update users set status = 'suspended' where id = '${other.id}'`,
-    `update users set status = 'active';
-    insert into blocks values ('${other.id}', '${viewer.id}', now())`,
-    'delete from events where fee_yen > 20',
-  ]) {
-    await world.pool.query(change);
-    for (const search of [
-      {area: '0,0,180,90'},
-      {area: '138.5,34.5,139.5,35.5'},
-      {area: '138.93,34.91,139.6,35.07'},
-      {area: '138,34,140,36', sport: 'golf'},
-      {area: '137,33,141,37', region: 'tokyo'},
-    ]) {
-      // One day's events are counted without the tallies.
-      const counted = await spots(viewer, {...search, date: '2040-06-01'});
-      expect(await spots(viewer, search), change).toEqual(counted);
-    }
-  }
-  expect(total(await spots(viewer))).toBe(10);
-});
-
-test('two events can swap squares of the map at once, with no deadlock', async ({
-  world,
-}) => {
-  const host = await world.signUp();
-  const north = await hold(host, 'N', '06-01T10:00', '06-01T12:00', {
-    lat: 36.5,
-  });
-  const south = await hold(host, 'S', '06-01T10:00', '06-01T12:00', {
+  const [spot] = await spots(viewer);
+  expect(spot).toEqual({
+    count: 3,
     lat: 35.5,
+    lng: 139.5,
+    sport: null,
+    area: [139.25, 35.25, 139.75, 35.75],
   });
-  const move = (db, {id}, lat) =>
-    db.query('update events set lat = $2 where id = $1', [id, lat]);
-  const waiting = () =>
-    world.pool.query(`select from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock'`);
+  expect(await titles(viewer, {area: spot.area.join()})).toHaveLength(3);
+  expect(await spots(viewer, {area: '139,35,140,36'})).toHaveLength(3);
 
-  const first = await world.pool.connect();
-  await first.query('begin');
-  await move(first, north, 36.6);
-  const second = move(world.pool, south, 36.5);
-  await expect.poll(waiting).toMatchObject({rowCount: 1});
-  await move(first, north, 35.5);
-  await first.query('commit');
-  first.release();
-  await second;
+  await world.pool.query('update events set hidden = true where id = $1', [
+    golf.id,
+  ]);
+  expect(await spots(viewer)).toMatchObject([
+    {count: 2, sport: 'futsal', area: [139.25, 35.25, 139.5, 35.75]},
+  ]);
 
-  expect(total(await spots(host))).toBe(2);
-});
-
-test('at 100,000 events the map answers briefly and counts them all', async ({
-  world,
-}) => {
-  test.slow();
-  const host = await world.signUp();
-  // In parts, as the pool gives up on a statement that takes ten seconds.
-  for (let first = 0; first < 6250; first += 625) {
-    await world.pool.query(
-      `insert into events (host_id, title, sport, starts_at, ends_at, venue_name,
-      lat, lng, region, fee_yen, capacity, gender_condition, description, created_at)
-    select $1, 'Game', 'futsal', '2040-06-01T01:00Z', '2040-06-01T02:00Z', 'Court',
-      31 + town % 79 * 0.16 + n % 4 * 0.001, 130 + town / 79 * 0.16 + n / 4 * 0.001,
-      'tokyo', 0, 10, 'any', '', now()
-    from generate_series($2::int, $2 + 624) town, generate_series(0, 15) n`,
-      [host.id, first],
-    );
-  }
-
-  const country = await spots(host);
-  const [spot] = await spots(host, {area: '134,34,138,38'});
-
-  expect(total(country)).toBe(100_000);
-  expect(country.length).toBeLessThan(300);
-  expect(spot.count).toBe(16);
-  expect(await titles(host, {area: spot.area.join()})).toHaveLength(16);
+  await world.pool.query(
+    `update users set status = 'suspended' where id = $1`,
+    [host.id],
+  );
+  expect(await spots(viewer)).toEqual([]);
 });
 
 test('a malformed month or area is refused by name', async ({world}) => {

@@ -1,8 +1,7 @@
 import {discoveryRoutes} from '@hitoase/contract/discovery';
 import {onlyPage, pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
-import {selectSpots} from './map.queries';
-import {selectDaysWithEvents, selectUpcoming} from './queries';
+import {selectDaysWithEvents, selectSpots, selectUpcoming} from './queries';
 
 export function mountDiscovery({context: {db, clock}, api}: Platform): void {
   api.serve(discoveryRoutes.list, async ({viewer, input}) =>

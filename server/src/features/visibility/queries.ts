@@ -45,11 +45,6 @@ export const seesEvent = (viewerId: Id): Sql => sql`(
   (not e.hidden or e.host_id = ${viewerId})
   and ${seesUser(viewerId, sql`e.host_id`)})`;
 
-/** Narrows `events e`, by index, to those that `seesEvent` might refuse. */
-export const mayBeUnseen = (viewerId: string): Sql => sql`(
-  e.hidden or e.host_id = any(array(${blockedWith(viewerId)}
-    union all select id from users where status = 'suspended')))`;
-
 export const visibleEvent: Admission = (viewerId, id) => sql`
   select from events e where e.id = ${id} and ${seesEvent(viewerId)}`;
 

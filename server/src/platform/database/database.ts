@@ -38,12 +38,8 @@ export interface Database extends Queryable {
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.DATE, String);
-// Events' times are like this, and a list of them is quicker without Date.
-const WHOLE_SECOND_IN_UTC = /:\d\d\+00$/;
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, value =>
-  WHOLE_SECOND_IN_UTC.test(value)
-    ? `${value.slice(0, 10)}T${value.slice(11, 19)}.000Z`
-    : new Date(value).toISOString(),
+  new Date(value).toISOString(),
 );
 
 // A named statement is parsed and planned once per connection.
