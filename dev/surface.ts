@@ -17,9 +17,11 @@ const MOUNTS = ['/assets', '/console'];
 const matchesOf = (text: string, pattern: RegExp): string[] =>
   [...text.matchAll(pattern)].map(([, part = '']) => part);
 const inContract = (pattern: RegExp): string[] =>
-  readdirSync(CONTRACT).flatMap(file =>
-    matchesOf(readFileSync(path.join(CONTRACT, file), 'utf8'), pattern),
-  );
+  readdirSync(CONTRACT)
+    .filter(file => file.endsWith('.ts'))
+    .flatMap(file =>
+      matchesOf(readFileSync(path.join(CONTRACT, file), 'utf8'), pattern),
+    );
 
 /** Express forgets where a router is mounted, so an unknown place reads "undefined". */
 const routesOf = ({stack = []}: Layer['handle'], prefix = ''): string[] =>

@@ -11,6 +11,7 @@ import {
   type Span,
 } from './formats';
 import {ja} from './ja';
+import {formatOrdinal} from './ordinal';
 
 type Merged<Parts> = Parts extends readonly [infer First, ...infer Rest]
   ? First & Merged<Rest>
@@ -42,6 +43,9 @@ for (const language of languages) {
 // Lets a message say {{fee, yen}} or {{startsAt, dayTime}}.
 const {formatter} = translator.services;
 formatter?.add('yen', formatYen);
+formatter?.add('ordinal', (place: number, language) =>
+  formatOrdinal(place, toLanguage(language)),
+);
 formatter?.add('hours', (span: Span, language) =>
   formatHours(span, toLanguage(language)),
 );

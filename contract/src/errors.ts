@@ -6,7 +6,7 @@ import {favouriteRefusals} from './favourites';
 import {imageRefusals} from './images';
 import {reportRefusals} from './reports';
 import {teamRefusals} from './teams';
-import {tournamentRefusals} from './tournaments';
+import {tournamentRefusals} from './tournamentRefusals';
 
 /** Each error code with its HTTP status. Its words are `errors.<code>`. */
 export const errorStatuses = {

@@ -67,7 +67,8 @@ export interface EventSummary
   endsAt: string;
   venueName: string;
   region: Region;
-  feeYen: number;
+  /** Null for a tournament whose organiser gave none. */
+  feeYen: number | null;
   capacity: number;
   genderCondition: GenderCondition;
   photos: Image[];
@@ -76,6 +77,8 @@ export interface EventSummary
   tournamentFormat: TournamentFormat | null;
   /** Its tournament has fixtures, and so takes no more entries. */
   isDrawn: boolean;
+  /** Its tournament's deadline for entries. */
+  entriesCloseAt: string | null;
   myEntry: Entry | null;
 }
 
@@ -99,7 +102,7 @@ export interface EventDetail extends EventSummary {
   entrants: Entrant[];
 }
 
-const eventFields = z.object({
+export const eventFields = z.object({
   title: text({max: TITLE_MAX}),
   sport,
   startsAt: instant,

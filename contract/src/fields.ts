@@ -91,6 +91,16 @@ export const wholeNumber = (
     return number;
   });
 
+/** A number that may be left out; blank becomes null. */
+export const optionalNumber = (
+  schema: z.ZodType<number, number | string>,
+): z.ZodOptional<z.ZodType<number | null, number | string | null>> =>
+  z
+    .union([z.number(), z.string().trim()])
+    .transform(typed => (typed === '' ? null : typed))
+    .pipe(schema.nullable())
+    .nullish();
+
 /** A code that people copy or read out: case, width and gaps don't matter. */
 export const typedCode = storable(32).overwrite(value =>
   halfWidth(value).replace(/[\s-]/g, '').toUpperCase(),

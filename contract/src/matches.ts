@@ -1,23 +1,38 @@
 import {z} from 'zod';
-import {byId, id, instant, wholeNumber} from './fields';
+import {byId, id, instant, listOf, optionalNumber, wholeNumber} from './fields';
 
 export const SCORE_MAX = 999;
+export const SETS_MAX = 9;
 
 export const sides = ['home', 'away'] as const;
 export type Side = (typeof sides)[number];
+export const opposite = {home: 'away', away: 'home'} as const;
+
+export type Score = Record<Side, number>;
+
+/** Besides a shoot-out, what can decide a level knockout match. */
+export const deciderMethods = ['lot', 'janken'] as const;
+const decider = z.object({
+  method: z.enum(deciderMethods),
+  winner: z.enum(sides),
+});
+export type Decider = z.output<typeof decider>;
 
 /**
  * The organiser enters the first two. The rest follow from the draw and from
- * withdrawals: a walkover over a team that withdrew, or a match left with no team.
+ * withdrawals: a walkover over a team that withdrew, or a match that won't be played.
  */
 type Outcome = 'played' | 'walkover' | 'withdrawal' | 'void' | 'bye';
 
 export interface MatchResult {
   status: 'scheduled' | 'done';
   outcome: Outcome | null;
+  /** With sets or rubbers, how many each side won. */
   homeScore: number | null;
   awayScore: number | null;
-  shootout: Record<Side, number> | null;
+  sets: Score[] | null;
+  shootout: Score | null;
+  decider: Decider | null;
   winnerTeamId: string | null;
 }
 
@@ -26,17 +41,51 @@ export interface Slot {
   court: number | null;
 }
 
-export interface Pairing {
+/** A place after the groups: one group's, or the `rank`th best across them. */
+export interface PlaceSource {
+  kind: 'place';
+  place: number;
+  group: number | null;
+  rank: number | null;
+  /** Its seed in the play-off. */
+  seed: number;
+}
+
+/** Where one side of a match comes from. */
+export type Source =
+  | {kind: 'seed'; seed: number}
+  | PlaceSource
+  | {
+      kind: 'winner' | 'loser';
+      matchId: string;
+      /** Nobody comes if the other side loses. */
+      onlySide?: Side;
+    };
+
+/** A match as the draw lays it out. */
+export interface Fixture {
+  id: string;
+  /** From 0; null in a knockout. */
+  group: number | null;
   round: number;
   position: number;
+  homeSource: Source | null;
+  /** Null for a bye. */
+  awaySource: Source | null;
+}
+
+export interface Pairing {
   homeTeamId: string | null;
   awayTeamId: string | null;
 }
 
-export interface Match extends Pairing, MatchResult, Slot {
-  id: string;
+export interface Match extends Fixture, Pairing, MatchResult, Slot {
   tournamentId: string;
-  /** As in "Winner of match 3". A bye has none. */
+  /** 0 for the first, then one for each play-off or for the consolation bracket. */
+  stage: number;
+  /** A withdrawal struck it out, so it counts for nobody. */
+  annulled: boolean;
+  /** As in "Winner of match 3". A bye in the draw has none. */
   number: number | null;
   /** Rises whenever the result or the teams change. */
   version: number;
@@ -57,22 +106,30 @@ const court = wholeNumber(1, 32);
 
 export const seenMatch = byId.extend({version: z.int().min(0)});
 
-export const scoreFields = seenMatch.extend({
-  homeScore: score,
-  awayScore: score,
-  shootout: z.object({home: score, away: score}).nullish(),
-});
+const bothScores = z.object({home: score, away: score});
+
+export const scoreFields = seenMatch
+  .extend({
+    homeScore: score.nullish(),
+    awayScore: score.nullish(),
+    sets: listOf(bothScores, SETS_MAX).nullish(),
+    shootout: bothScores.nullish(),
+    decider: decider.nullish(),
+  })
+  .superRefine((fields, context) => {
+    for (const name of ['homeScore', 'awayScore'] as const) {
+      if (!fields.sets && typeof fields[name] !== 'number') {
+        context.addIssue({code: 'custom', path: [name], message: 'required'});
+      }
+    }
+  });
 export type ScoreFields = z.output<typeof scoreFields>;
 
 export const walkoverFields = seenMatch.extend({winnerTeamId: id});
 
 export const moveFields = byId.extend({
   startsAt: instant,
-  court: z
-    .union([z.number(), z.string().trim()])
-    .nullish()
-    .transform(typed => (typed === '' ? null : (typed ?? null)))
-    .pipe(court.nullable()),
+  court: optionalNumber(court),
   despiteClash: z.boolean().optional(),
 });
 export type MoveFields = z.output<typeof moveFields>;
@@ -90,6 +147,7 @@ export const teamsOf = ({homeTeamId, awayTeamId}: Pairing): string[] =>
 /** Its teams are known, and neither a bye nor a withdrawal has settled it. */
 export const takesResult = (match: Match): boolean =>
   teamsOf(match).length === 2 &&
+  !match.annulled &&
   (match.status === 'scheduled' || match.enteredAt !== null);
 
 export const hasWon = (match: Match, side: Side): boolean =>
@@ -98,17 +156,34 @@ export const hasWon = (match: Match, side: Side): boolean =>
 export const hasLost = (match: Match, side: Side): boolean =>
   match.winnerTeamId !== null && !hasWon(match, side);
 
-/** The knockout match whose winner takes this side. */
-export const feederOf = (
-  matches: Match[],
-  {round, position}: Pairing,
+/** The match whose winner or loser takes this side. */
+export function feederOf<Drawn extends Fixture>(
+  matches: Drawn[],
+  match: Fixture,
   side: Side,
-): Match | undefined =>
-  matches.find(
-    match =>
-      match.round === round - 1 &&
-      match.position === position * 2 + sides.indexOf(side),
-  );
+): Drawn | undefined {
+  const source = match[`${side}Source`];
+  return source && 'matchId' in source
+    ? matches.find(other => other.id === source.matchId)
+    : undefined;
+}
+
+/** Whether who plays in the later match depends on the earlier one. */
+export const leadsTo = (
+  matches: Match[],
+  earlier: Match,
+  later: Match,
+): boolean =>
+  sides.some(side => {
+    const feeder = feederOf(matches, later, side);
+    return feeder
+      ? feeder.id === earlier.id || leadsTo(matches, earlier, feeder)
+      : later[`${side}Source`]?.kind === 'place' && earlier.stage === 0;
+  });
+
+export const isThirdPlaceMatch = (matches: Match[], match: Match): boolean =>
+  match.homeSource?.kind === 'loser' &&
+  feederOf(matches, match, 'home')?.stage === match.stage;
 
 const timeOf = (moment: string | null): number =>
   moment ? Date.parse(moment) : Number.MAX_SAFE_INTEGER;
@@ -139,24 +214,6 @@ export const latestResults = (matches: Match[]): Match[] =>
     .filter(({enteredAt}) => enteredAt)
     .sort((a, b) => timeOf(b.enteredAt) - timeOf(a.enteredAt));
 
-export const roundCount = (matches: Match[]): number =>
-  matches[matches.length - 1]?.round ?? 0;
-
-export const byRound = (matches: Match[]): Match[][] =>
-  Array.from({length: roundCount(matches)}, (_, index) =>
-    matches.filter(({round}) => round === index + 1),
-  );
-
-interface Progress {
-  /** The first round with a match to play, or else the last. */
-  round: number;
-  played: number;
-  total: number;
-}
-
-export function progressOf(matches: Match[]): Progress {
-  const left = matches.filter(({status}) => status === 'scheduled');
-  const total = matches.filter(({outcome}) => outcome !== 'bye').length;
-  const round = left[0]?.round ?? roundCount(matches);
-  return {round, played: total - left.length, total};
-}
+/** Takes the matches of one stage. */
+export const roundCount = (matches: Fixture[]): number =>
+  matches.at(-1)?.round ?? 0;

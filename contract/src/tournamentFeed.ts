@@ -1,4 +1,5 @@
 // How a viewer keeps a copy of a tournament in step with the server's events.
+import sortBy from 'lodash/sortBy';
 import type {Match} from './matches';
 import type {
   Revisions,
@@ -6,7 +7,7 @@ import type {
   TournamentChange,
   TournamentDetails,
   TournamentState,
-} from './tournaments';
+} from './tournamentState';
 
 interface Part extends Revisions {
   /** How many events make up this change. */
@@ -42,15 +43,17 @@ export function gather(
     : {heard};
 }
 
-/** All the matches, given a later state that holds only those that changed. */
+/** All the matches, given a later state that holds only the changed and new ones. */
 export function mergeMatches(
   copy: TournamentState,
   later: TournamentState,
 ): Match[] {
-  const changed = new Map(later.matches.map(match => [match.id, match]));
-  return later.drawRevision === copy.drawRevision
-    ? copy.matches.map(match => changed.get(match.id) ?? match)
-    : later.matches;
+  const kept = later.drawRevision === copy.drawRevision ? copy.matches : [];
+  const byId = new Map([...kept, ...later.matches].map(one => [one.id, one]));
+  const merged = [...byId.values()];
+  return merged.length > kept.length
+    ? sortBy(merged, 'stage', 'round', 'position')
+    : merged;
 }
 
 /** Leaves the copy as it is if the change is old, or lies beyond a gap. */

@@ -1,7 +1,15 @@
 import {z} from 'zod';
-import {TITLE_MAX, tournamentFormats, type TournamentFormat} from './events';
-import {byId, id, instant, text, timeCursor, wholeNumber} from './fields';
-import type {Image} from './images';
+import {ENTRANTS_MAX, ruleChanges} from './competition/rules';
+import {eventFields, tournamentFormats} from './events';
+import {
+  byId,
+  id,
+  instant,
+  listOf,
+  optionalNumber,
+  timeCursor,
+  wholeNumber,
+} from './fields';
 import {atJapanTime, japanDay, shiftDay} from './japanTime';
 import {
   moveFields,
@@ -9,104 +17,20 @@ import {
   seenMatch,
   timetableFields,
   walkoverFields,
-  type Match,
   type MatchChange,
 } from './matches';
-import type {Person} from './people';
-import {region, type Coordinates, type Region} from './regions';
+import {guestName} from './nameList';
+import {region} from './regions';
 import {returns, type Page, type Returns, type Route} from './route';
-import {sport, type Sport} from './sports';
-import {place} from './venues';
-
-export interface TeamEntry {
-  id: string;
-  tournamentId: string;
-  teamId: string;
-  teamName: string;
-  status: 'pending' | 'accepted' | 'rejected';
-  /** From 1, among the accepted teams in order of entry. */
-  seed: number | null;
-  /** It left after the draw. */
-  withdrawn: boolean;
-}
-
-export interface Standing {
-  teamId: string;
-  /** In a knockout, shared by a round's losers, and null while still in. */
-  rank: number | null;
-  played: number;
-  won: number;
-  drawn: number;
-  lost: number;
-  goalsFor: number;
-  goalsAgainst: number;
-  points: number;
-  /** Only its name separates it from a neighbour in the table. */
-  byName: boolean;
-}
-
-export interface TournamentSummary {
-  id: string;
-  name: string;
-  sport: Sport;
-  format: TournamentFormat;
-  status: 'entry' | 'running' | 'finished' | 'cancelled';
-  startsAt: string;
-  venue: string;
-}
-
-/** By these ids an app finds its copies of one that a moderator withdraws. */
-export interface ListedTournament extends TournamentSummary {
-  eventId: string;
-  organiserId: string | null;
-}
-
-export interface TeamTournament extends ListedTournament {
-  entryStatus: 'pending' | 'accepted';
-  isChampion: boolean;
-}
-
-export interface TournamentDetails extends TournamentSummary, Coordinates {
-  eventId: string;
-  maxTeams: number;
-  endsAt: string;
-  region: Region;
-  matchMinutes: number | null;
-  /** The revision that made the current fixtures. */
-  drawRevision: number | null;
-  championTeamId: string | null;
-  /** In order of entry. */
-  entries: TeamEntry[];
-}
-
-/** All that is the same for every viewer. */
-export interface TournamentState extends TournamentDetails {
-  revision: number;
-  /** By round, then position. */
-  matches: Match[];
-  standings: Standing[];
-}
-
-export interface Tournament extends TournamentState {
-  organiserId: string | null;
-  organiser: Person | null;
-  /** A moderator hid it, so only its organiser sees it. */
-  hidden: boolean;
-  teamPhotos: Record<string, Image | null>;
-  /** For the organiser, who can write to them. */
-  teamOwnerIds: Record<string, string | null> | null;
-  /** For the organiser, while the link is on. */
-  spectatorUrl: string | null;
-}
-
-export interface Revisions {
-  tournamentId: string;
-  fromRevision: number;
-  revision: number;
-}
-
-/** What differs between two revisions. Of the matches, only those that do. */
-export type TournamentChange = Revisions & Partial<TournamentState>;
+import {sport} from './sports';
+import type {
+  ListedTournament,
+  TeamEntry,
+  TeamTournament,
+  Tournament,
+  TournamentChange,
+  TournamentDetails,
+} from './tournamentState';
 
 /** When a tournament ends unless its organiser says otherwise. */
 export const endOfStartDay = (startsAt: string): string =>
@@ -119,18 +43,31 @@ export const chosenEnd = ({
 }: Pick<TournamentDetails, 'startsAt' | 'endsAt'>): string | null =>
   endsAt === endOfStartDay(startsAt) ? null : endsAt;
 
-const tournamentFields = place.extend({
-  name: text({max: TITLE_MAX}),
+const event = eventFields.shape;
+
+const tournamentFields = z.object({
+  name: event.title,
   sport,
   format: z.enum(tournamentFormats),
-  maxTeams: wholeNumber(2, 32),
+  rules: ruleChanges.optional(),
+  maxTeams: wholeNumber(2, ENTRANTS_MAX),
   startsAt: instant,
   endsAt: instant.nullish(),
-  venue: place.shape.name,
+  entriesCloseAt: instant.nullish(),
+  venue: event.venueName,
+  lat: event.lat,
+  lng: event.lng,
+  region,
+  feeYen: optionalNumber(event.feeYen),
+  description: event.description.optional(),
+  genderCondition: event.genderCondition.optional(),
+  levelNote: event.levelNote,
+  photoIds: event.photoIds,
 });
 export type TournamentFields = z.output<typeof tournamentFields>;
 
 const byEntry = byId.extend({entryId: id});
+const teamOrder = byId.extend({teamIds: listOf(id, ENTRANTS_MAX)});
 
 /** A write that answers with its change, so its sender needs no socket. */
 const write = <Input extends z.ZodType>(
@@ -155,18 +92,35 @@ export const tournamentWrites = {
     byEntry.extend({status: z.enum(['accepted', 'rejected'])}),
   ),
   pullOut: write('delete', '/tournaments/:id/entries/:entryId', byEntry),
+  addGuests: write(
+    'post',
+    '/tournaments/:id/guests',
+    byId.extend({
+      names: listOf(guestName, 200).refine(({length}) => length, 'required'),
+    }),
+  ),
+  renameGuest: write(
+    'patch',
+    '/tournaments/:id/guests/:entryId',
+    byEntry.extend({name: guestName}),
+  ),
   withdraw: write(
     'put',
     '/tournaments/:id/entries/:entryId/withdrawal',
-    byEntry,
+    byEntry.extend({annul: z.boolean().optional()}),
   ),
   reinstate: write(
     'delete',
     '/tournaments/:id/entries/:entryId/withdrawal',
     byEntry,
   ),
+  setSeeds: write('put', '/tournaments/:id/seeds', teamOrder),
   draw: write('post', '/tournaments/:id/fixtures', byId),
   undoDraw: write('delete', '/tournaments/:id/fixtures', byId),
+  setTieOrder: write('put', '/tournaments/:id/tie-order', teamOrder),
+  startPlayoffs: write('post', '/tournaments/:id/playoffs', byId),
+  finishEarly: write('post', '/tournaments/:id/finish', byId),
+  resume: write('delete', '/tournaments/:id/finish', byId),
   fillTimetable: write(
     'put',
     '/tournaments/:id/timetable',
@@ -231,39 +185,11 @@ export const tournamentRoutes = {
   },
 } satisfies Record<string, Route>;
 
-export const tournamentRefusals = {
-  'organiser-only': 403,
-  'entry-owner-only': 403,
-  'tournament-cancelled': 409,
-  'tournament-ends-early': 400,
-  'fixed-by-draw': 409,
-  'fixed-by-entries': 409,
-  'below-accepted-teams': 409,
-  'entries-locked': 409,
-  'already-entered': 409,
-  'entry-declined': 409,
-  'wrong-sport': 409,
-  'too-many-entries': 409,
-  'tournament-full': 409,
-  'too-few-teams': 409,
-  'not-running': 409,
-  'draw-has-results': 409,
-  'team-in-tournament': 409,
-  'match-not-ready': 409,
-  'match-not-played': 409,
-  'match-changed': 409,
-  'next-match-done': 409,
-  'winner-not-in-match': 400,
-  'decider-needed': 400,
-  'shootout-not-needed': 400,
-  'court-clash': 409,
-  'team-clash': 409,
-  'order-clash': 409,
-} as const;
-
 export const tournamentNoticeKinds = [
   'team-entered',
   'team-withdrew',
+  'team-withdrawn',
+  'team-reinstated',
   'entry-accepted',
   'entry-rejected',
   'tournament-drawn',
@@ -272,4 +198,5 @@ export const tournamentNoticeKinds = [
   'next-match',
   'tournament-changed',
   'tournament-cancelled',
+  'tournament-stopped',
 ] as const;

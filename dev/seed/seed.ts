@@ -2,6 +2,7 @@ import type {DevServer} from '../server/startDevServer';
 import {seedBadges} from './badges';
 import {seedChats} from './chats';
 import {confirmEmails} from './emails';
+import {hostCups} from './cups';
 import {seedEvents} from './events';
 import {seedFavourites} from './favourites';
 import {seedImages} from './images';
@@ -24,7 +25,9 @@ export async function seedIfEmpty(server: DevServer): Promise<void> {
   await confirmEmails(server, people);
   const teams = await seedTeams(people);
   await seedEvents(people);
+  const cups = await hostCups(people, teams);
   await seedTournaments(people, teams, clock);
+  await cups.play();
   await seedFavourites(people);
   await seedChats(server, people, teams);
   await seedReports(server, people);

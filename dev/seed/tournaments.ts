@@ -22,11 +22,15 @@ interface Plan extends Omit<TournamentFields, 'region'> {
   accepted: number;
 }
 
-const komazawa = {venue: 'Komazawa Gymnasium', lat: 35.6247, lng: 139.6606};
+export const komazawa = {
+  venue: 'Komazawa Gymnasium',
+  lat: 35.6247,
+  lng: 139.6606,
+};
 const yoyogi = {venue: 'Yoyogi Park courts', lat: 35.6675, lng: 139.6963};
-const sumida = {venue: '墨田区総合体育館', lat: 35.6996, lng: 139.8172};
+export const sumida = {venue: '墨田区総合体育館', lat: 35.6996, lng: 139.8172};
 
-async function host({
+export async function host({
   organiser,
   entrants,
   accepted,
@@ -49,14 +53,14 @@ async function host({
   return id;
 }
 
-const hoursAfter = (moment: Moment, hours: number): string =>
+export const hoursAfter = (moment: Moment, hours: number): string =>
   addHours(moment, hours).toISOString();
 
 const morningIn = (days: number): string =>
   atJapanTime(shiftDay(japanDay(Date.now()), days), '10:00').toISOString();
 
 /** Play began two hours ago, or else last evening, to go on in the morning. */
-function playingHours(): {startsAt: string; resumesAt: string} {
+export function playingHours(): {startsAt: string; resumesAt: string} {
   const now = roundToNearestMinutes(Date.now(), {nearestTo: 30});
   const hour = differenceInHours(now, atJapanTime(japanDay(Date.now())));
   if (hour >= 10 && hour < 20) {
@@ -67,7 +71,7 @@ function playingHours(): {startsAt: string; resumesAt: string} {
 }
 
 /** Draws, plays the first matches and times the rest. */
-async function getUnderWay(
+export async function getUnderWay(
   organiser: Actor,
   id: string,
   resumesAt: string,
@@ -75,11 +79,17 @@ async function getUnderWay(
 ): Promise<void> {
   await organiser.call(routes.draw, {id});
   for (const score of scores.split(' ')) {
-    const [homeScore = '', awayScore = ''] = score.split('-');
+    const sets = score.split(',').map(set => {
+      const [home = '', away = ''] = set.split('-');
+      return {home, away};
+    });
+    const result = sets[1]
+      ? {sets}
+      : {homeScore: sets[0]?.home, awayScore: sets[0]?.away};
     const {matches} = await organiser.call(routes.read, {id});
     const match = upcomingMatches(matches).find(next => teamsOf(next)[1]);
     if (match) {
-      await organiser.call(routes.saveScore, {...match, homeScore, awayScore});
+      await organiser.call(routes.saveScore, {...match, ...result});
     }
   }
   await organiser.call(routes.fillTimetable, {

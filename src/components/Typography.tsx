@@ -11,6 +11,8 @@ const variants = {
   body: 'text-sm font-medium',
   tag: 'text-xs leading-[18px] font-semibold',
   caption: 'text-xs leading-[18px] font-normal',
+  /** For brackets and cross tables. */
+  dense: 'text-xs leading-[15px] font-medium',
 };
 
 const tones = {

@@ -21,8 +21,10 @@ import {EditTeamScreen} from '../screens/teams/EditTeamScreen';
 import {InviteScreen} from '../screens/teams/InviteScreen';
 import {TeamLinkScreen} from '../screens/teams/TeamLinkScreen';
 import {TeamScreen} from '../screens/teams/TeamScreen';
+import {AddEntrantsScreen} from '../screens/tournaments/AddEntrantsScreen';
 import {CreateTournamentScreen} from '../screens/tournaments/CreateTournamentScreen';
 import {EditTournamentScreen} from '../screens/tournaments/EditTournamentScreen';
+import {PlanScreen} from '../screens/tournaments/PlanScreen';
 import {TournamentDetailScreen} from '../screens/tournaments/TournamentDetailScreen';
 import {VenuePinScreen} from '../screens/venues/VenuePinScreen';
 import {VenueSearchScreen} from '../screens/venues/VenueSearchScreen';
@@ -57,6 +59,8 @@ export const signedInScreens = {
     screen: EditTournamentScreen,
     linking: 'tournaments/:id/edit',
   },
+  AddEntrants: {screen: AddEntrantsScreen, linking: 'tournaments/:id/entrants'},
+  TournamentPlan: {screen: PlanScreen, linking: 'tournaments/:id/plan'},
 
   CreateTeam: {screen: CreateTeamScreen, linking: 'new-team'},
   Team: {screen: TeamScreen, linking: 'teams/:id'},

@@ -8,6 +8,7 @@ import type {
 import {version} from '../../package.json';
 import {hasCode} from './apiError';
 import {KEPT_MS} from './queryClient';
+import {upgradeSavedCache} from './upgradeSavedCache';
 
 /** Android can't read back a value over 2 MB, and a character takes up to 3 bytes. */
 const KEPT_CHARACTERS = 600_000;
@@ -31,6 +32,7 @@ const storage = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'lists',
   serialize,
+  deserialize: saved => upgradeSavedCache(JSON.parse(saved) as PersistedClient),
 });
 
 const PAINT_FIRST_MS = 300;

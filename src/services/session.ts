@@ -1,6 +1,7 @@
 import type {StoreApi} from 'zustand';
 import {getDevice} from '../device/device';
 import {clearFilters} from '../store/filters';
+import {useFollowedTeams} from '../store/followedTeams';
 import {useOutbox} from '../store/outbox';
 import {restoreChoices, setChoicesAside} from '../store/preferences';
 import {useReadReceipts} from '../store/readReceipts';
@@ -12,6 +13,7 @@ import {cacheOptions} from './savedCache';
 
 // Metro loads a module at its first use, so a store can't see to this itself.
 const personalStores = [
+  useFollowedTeams,
   useOutbox,
   useReadReceipts,
   useSafetySheets,

@@ -25,5 +25,8 @@ export const useToday = (): string =>
   useSyncExternalStore(subscribe, () => japanDay(Date.now()));
 
 /** Turns true when the moment comes. */
-export const useIsPast = (moment: string): boolean =>
-  useSyncExternalStore(subscribe, () => Date.parse(moment) <= Date.now());
+export const useIsPast = (moment: string | null): boolean =>
+  useSyncExternalStore(
+    subscribe,
+    () => moment !== null && Date.parse(moment) <= Date.now(),
+  );

@@ -1,15 +1,30 @@
-import {takesResult, type Match, type Side} from '@hitoase/contract/matches';
+import {
+  takesResult,
+  teamsOf,
+  type Decider,
+  type Match,
+  type Score,
+  type Side,
+} from '@hitoase/contract/matches';
+import type {TournamentState} from '@hitoase/contract/tournamentState';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import isEqual from 'lodash/isEqual';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 
 export type TypedScore = Record<Side, string>;
 
+/** Drafts from version 1.0.0 have only the first three. */
 export interface ScoreDraft {
   /** The version of the match that was on screen when typing began. */
   version: number;
   score: TypedScore;
   shootout: TypedScore | null;
+  sets?: TypedScore[];
+  /** Its winner is picked after its method. */
+  decider?: Pick<Decider, 'method'> & Partial<Decider>;
+  tournamentId?: string;
+  teamIds?: string[];
 }
 
 type Drafts = Record<string, ScoreDraft | undefined>;
@@ -25,28 +40,31 @@ export const useScoreDrafts = create(
 export const setScoreDraft = (matchId: string, draft?: ScoreDraft): void =>
   void useScoreDrafts.setState({[matchId]: draft});
 
-export const typedScore = (
-  home?: number | null,
-  away?: number | null,
-): TypedScore => ({
-  home: String(home ?? 0),
-  away: String(away ?? 0),
+export const typedScore = ({home, away}: Score): TypedScore => ({
+  home: String(home),
+  away: String(away),
 });
 
 /** What typing starts from. */
-export const draftOf = ({
-  version,
-  homeScore,
-  awayScore,
-  shootout,
-}: Match): ScoreDraft => ({
-  version,
-  score: typedScore(homeScore, awayScore),
-  shootout: shootout && typedScore(shootout.home, shootout.away),
+export const draftOf = (match: Match): ScoreDraft => ({
+  version: match.version,
+  score: typedScore({home: match.homeScore ?? 0, away: match.awayScore ?? 0}),
+  shootout: match.shootout && typedScore(match.shootout),
+  sets: match.sets?.map(typedScore),
+  decider: match.decider ?? undefined,
+  tournamentId: match.tournamentId,
+  teamIds: teamsOf(match),
 });
 
-const figures = ({score, shootout}: ScoreDraft): string =>
-  JSON.stringify([score, score.home === score.away && shootout]);
+const figures = ({score, sets, shootout, decider}: ScoreDraft): unknown[] => [
+  sets ?? score,
+  (sets || score.home === score.away) && [shootout, decider],
+];
+
+const belongsTo = ({teamIds}: ScoreDraft, match?: Match): boolean =>
+  match !== undefined &&
+  takesResult(match) &&
+  (!teamIds || isEqual(teamIds, teamsOf(match)));
 
 /** The match's draft, unless it got through, as a save whose answer was lost does. */
 export function unsavedScore(
@@ -56,7 +74,23 @@ export function unsavedScore(
   const draft = drafts[match.id];
   const waits =
     draft &&
-    takesResult(match) &&
-    (match.outcome !== 'played' || figures(draft) !== figures(draftOf(match)));
+    belongsTo(draft, match) &&
+    (match.outcome !== 'played' ||
+      !isEqual(figures(draft), figures(draftOf(match))));
   return waits ? draft : undefined;
 }
+
+/** The drafts whose match has other teams by now, or won't be played. */
+export const strandedScores = (
+  drafts: Drafts,
+  {id, matches}: TournamentState,
+): Array<ScoreDraft & {matchId: string}> =>
+  Object.entries(drafts).flatMap(([matchId, draft]) =>
+    draft?.tournamentId === id &&
+    !belongsTo(
+      draft,
+      matches.find(match => match.id === matchId),
+    )
+      ? {...draft, matchId}
+      : [],
+  );

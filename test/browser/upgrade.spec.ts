@@ -47,7 +47,7 @@ test('what 1.0.0 saved on a phone opens with the server out of reach', async ({
   await page.goto(`/tournaments/${tournaments.runningKnockout}`);
   await expect(shown(page, 'Komazawa Cup')).toBeVisible();
   await button(page, 'Open').click();
-  await expect(input(page, 'Pandas shoot-out')).toHaveValue('1');
+  await expect(input(page, 'Pandas Shoot-out')).toHaveValue('1');
 
   await page.goto('/settings');
   await expect(button(page, /^Theme/)).toContainText('Dark');

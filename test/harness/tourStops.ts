@@ -36,6 +36,8 @@ const tournamentStops = ({openCup, cup, league}) => [
   ['TournamentDetail', `/tournaments/${league}`, 'fixtures.versus'],
   ['TournamentDetail', null, 'tournament.tabs.standings'],
   ['TournamentDetail', null, 'tournament.manage', 'tournament.timetable.title'],
+  ['AddEntrants', `/tournaments/${openCup}/entrants`],
+  ['Plan', `/tournaments/${openCup}/plan`, 'plan.customise'],
   ['EditTournament', `/tournaments/${league}/edit`],
 ];
 

@@ -5,11 +5,18 @@ import {daysAhead} from './events';
 
 /**
  * A tournament that the teams in `accepted` and then those in `pending` have
- * entered. `owners` may give a team an owner other than the organiser.
+ * entered, followed by the `guests`. `owners` may give a team an owner other than the organiser.
  */
 export async function hostTournament(
   organiser,
-  {accepted = '', pending = '', owners = {}, drawn = false, ...form} = {},
+  {
+    accepted = '',
+    pending = '',
+    guests = '',
+    owners = {},
+    drawn = false,
+    ...form
+  } = {},
 ) {
   const {id, eventId} = await organiser.call(routes.create, {
     name: 'Winter Cup',
@@ -37,12 +44,18 @@ export async function hostTournament(
   for (const name of [...accepted].reverse()) {
     await call('decideEntry', {...teams[name], status: 'accepted'});
   }
+  if (guests.length > 0) {
+    const {entries} = await call('addGuests', {names: [...guests]});
+    for (const {teamName, teamId, id: entryId} of entries) {
+      teams[teamName] = {id, teamId, entryId};
+    }
+  }
   if (drawn) {
     await call('draw');
   }
 
   const matchOf = async (...names) =>
-    (await call('read')).matches.find(match =>
+    (await call('read')).matches.findLast(match =>
       names.every(name => teamsOf(match).includes(teams[name].teamId)),
     );
 

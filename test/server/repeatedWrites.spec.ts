@@ -55,6 +55,7 @@ test('a mended form with the same client id edits the first record', async ({
     [eventRoutes, {title: 'Mended', feeYen: 0}],
     [teamRoutes, {name: 'Mended', sport: 'golf'}],
     [favouriteRoutes, {sport: 'golf'}],
+    [tournamentRoutes, {name: 'Mended', format: 'knockout'}],
   ]) {
     const first = await aki.call(create, form);
 
@@ -62,7 +63,10 @@ test('a mended form with the same client id edits the first record', async ({
       id: first.id,
       ...mended,
     });
-    expect(await aki.call(create, form)).toEqual(first);
+    expect(await aki.call(create, form)).toEqual({
+      ...first,
+      ...('revision' in first && {revision: 2}),
+    });
   }
 });
 
@@ -113,6 +117,7 @@ const repeatsThatDiffer = {
   'POST /events/:id/cancel': 'event-closed',
   'POST /reports': 'already-reported',
   'POST /tournaments/:id/entries': 'already-entered',
+  'POST /tournaments/:id/guests': 'name-repeated',
   'DELETE /tournaments/:id/entries/:entryId': 'not-found',
   'PUT /teams/:id/owner': 'owner-only',
   'DELETE /teams/:id/members/:userId': 'not-found',
@@ -241,6 +246,35 @@ test('a write that is sent twice is done once', async ({world}) => {
     await twice(aki, call, {...(await matchOf('A', 'B')), ...input});
   }
   await twice(aki, 'POST /tournaments/:id/cancel', {id});
+
+  const cup = await hostTournament(aki, {
+    format: 'league',
+    rules: {playoffs: [{format: 'knockout', size: 2}]},
+    guests: 'AB',
+  });
+  const {entries} = await twice(aki, 'POST /tournaments/:id/guests', {
+    id: cup.id,
+    names: ['C'],
+  });
+  const guest = {
+    id: cup.id,
+    entryId: entries[2].id,
+    name: 'Cats',
+    teamIds: entries.map(one => one.teamId).reverse(),
+  };
+  await twice(aki, 'PATCH /tournaments/:id/guests/:entryId', guest);
+  await twice(aki, 'PUT /tournaments/:id/seeds', guest);
+  await cup.call('draw');
+  await cup.call('withdraw', guest);
+  await cup.play('A 1-1 B');
+  for (const call of [
+    'PUT /tournaments/:id/tie-order',
+    'POST /tournaments/:id/playoffs',
+    'POST /tournaments/:id/finish',
+    'DELETE /tournaments/:id/finish',
+  ]) {
+    await twice(aki, call, guest);
+  }
 
   await twice(ren, 'DELETE /teams/:id/members/:userId', {
     ...team,

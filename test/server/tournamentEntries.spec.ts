@@ -94,7 +94,7 @@ test('the linked event follows the tournament and never the clock', async ({
   expect(await event()).toMatchObject({
     tournamentId: id,
     title: 'Cup',
-    feeYen: 0,
+    feeYen: null,
     joinedCount: 3,
     isDrawn: false,
     endsAt: daysAhead(6, '00:00'),
@@ -149,6 +149,7 @@ test('members hear of their own team’s day', async ({world}) => {
     'A vs D · Winter Cup',
     'A vs D, 10:00, court 1 · Winter Cup',
     'D has a place in Winter Cup.',
+    'D plays match 3, 10:20, court 1 · Winter Cup',
     'D vs B, 10:20, court 1 · Winter Cup',
     'See who you play in Winter Cup.',
     'Winter Cup has been cancelled.',
@@ -157,7 +158,7 @@ test('members hear of their own team’s day', async ({world}) => {
   expect(await codeOf(play('D 1-0 B'))).toBe('tournament-cancelled');
 });
 
-test('a renamed team moves in the table, and a playing one can’t be deleted', async ({
+test('a renamed team keeps its place in the table, and a playing one can’t be deleted', async ({
   world,
 }) => {
   const aki = await world.signUp();
@@ -172,7 +173,7 @@ test('a renamed team moves in the table, and a playing one can’t be deleted', 
   await aki.call(teamRoutes.update, {id: a, name: 'Z'});
 
   const {standings} = await call('read');
-  expect(standings.map(({teamId}) => teamId)).toEqual([b, c, a]);
+  expect(standings.map(({teamId}) => teamId)).toEqual([a, b, c]);
   expect((await aki.call(routes.ofTeam, {id: a})).items).toMatchObject([
     {name: 'Winter Cup', status: 'running', eventId, organiserId: aki.id},
   ]);

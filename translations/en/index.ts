@@ -11,6 +11,7 @@ import names from './names.json';
 import notifications from './notifications.json';
 import profile from './profile.json';
 import reports from './reports.json';
+import rules from './rules.json';
 import safety from './safety.json';
 import teams from './teams.json';
 import tournaments from './tournaments.json';
@@ -29,6 +30,7 @@ export const en = [
   notifications,
   profile,
   reports,
+  rules,
   safety,
   teams,
   tournaments,

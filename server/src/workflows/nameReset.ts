@@ -4,7 +4,7 @@ import {translator} from '../../../translations/translator';
 import type {Enforcer} from '../features/console/enforcer';
 import {notify} from '../features/notifications/service';
 import {teamChanged} from '../features/teams/members';
-import {announceTeamName} from '../features/tournaments/teams';
+import {renameEverywhere} from '../features/tournaments/teams';
 import {refreshHolders, refreshViewers} from '../features/visibility/changes';
 import * as queries from './nameReset.queries';
 
@@ -26,7 +26,7 @@ export const resetName: Enforcer['resetName'] = async (tx, profile, rule) => {
   await refreshHolders(tx, id);
   if (type === 'team') {
     await teamChanged.announce(tx, {id});
-    await announceTeamName(tx, id);
+    await renameEverywhere(tx, {id, name});
   }
   await notify(tx, named.authorId ? [named.authorId] : [], {
     kind: 'name-reset',

@@ -8,7 +8,7 @@ import {asOwner} from '../features/teams/members';
 import {selectTeam, type LockedTeam} from '../features/teams/queries';
 import {closeTeams, createTeam, editTeam} from '../features/teams/service';
 import {
-  announceTeamName,
+  renameInUndrawn,
   withdrawDeletedTeams,
 } from '../features/tournaments/teams';
 import type {Context} from '../platform/context';
@@ -34,7 +34,7 @@ const updateTeam = (
   asOwner(context, viewer.id, id, async (tx, team) => {
     await editTeam(tx, team, changes);
     if (changes.name && changes.name !== team.name) {
-      await announceTeamName(tx, id);
+      await renameInUndrawn(tx, {id, name: changes.name});
     }
     if (changes.photoId !== undefined && changes.photoId !== team.photoId) {
       await teamPhotoChanged.announce(tx, {id});

@@ -13,6 +13,7 @@ export function EventStatusTag({event}: {event: EventSummary}): ReactNode {
   const hosting = useMyId() === event.hostId;
   const today = useToday();
   const started = useIsPast(event.startsAt);
+  const closed = useIsPast(event.entriesCloseAt);
   const standing = standingOf(event);
   if (hosting && isGoingAhead(event)) {
     return <Tag label={t('hosting')} tone="accent-text" />;
@@ -26,6 +27,9 @@ export function EventStatusTag({event}: {event: EventSummary}): ReactNode {
     ) : (
       <Tag label={t('running')} tone="success" />
     );
+  }
+  if (closed) {
+    return <Tag label={t('drawn')} tone="soft" />;
   }
   return (
     event.status === 'full' &&

@@ -4,15 +4,18 @@ import {formatYen} from '../../../translations/formats';
 import {Typography} from '../Typography';
 
 interface Props {
-  yen: number;
+  /** Null if nobody gave one. */
+  yen: number | null;
   large?: boolean;
 }
 
 export function Fee({yen, large}: Props): ReactNode {
   const {t} = useTranslation();
   return (
-    <Typography variant={large ? 'heading' : 'label'} tone="price">
-      {yen > 0 ? formatYen(yen) : t('event.free')}
-    </Typography>
+    yen !== null && (
+      <Typography variant={large ? 'heading' : 'label'} tone="price">
+        {yen > 0 ? formatYen(yen) : t('event.free')}
+      </Typography>
+    )
   );
 }

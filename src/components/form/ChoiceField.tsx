@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
-import {View} from 'react-native';
-import {Chip} from '../Chip';
+import {ChipChoice} from '../ChipChoice';
 import {FieldFrame} from './FieldFrame';
 import type {OptionFieldProps} from './SelectField';
 
@@ -15,21 +14,12 @@ export function ChoiceField<Values extends FieldValues, Parsed>({
   const {field, fieldState} = useController({control, name});
   return (
     <FieldFrame {...frame} error={fieldState.error}>
-      <View
-        role="radiogroup"
-        aria-label={frame.label}
-        className="flex-row flex-wrap gap-2">
-        {options.map(({value, label}) => (
-          <Chip
-            key={String(value)}
-            role="radio"
-            label={label}
-            selected={value === field.value}
-            aria-checked={value === field.value}
-            onPress={() => field.onChange(value)}
-          />
-        ))}
-      </View>
+      <ChipChoice
+        label={frame.label}
+        options={options}
+        value={field.value}
+        onPick={field.onChange}
+      />
     </FieldFrame>
   );
 }

@@ -3,6 +3,7 @@ import Ring from 'iconsax-react-nativejs/dist/esm/Record';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {widthOf} from '../../../translations/tournament/shortNames';
 import {useNarrow} from '../../hooks/useNarrow';
 import {Icon, type Glyph} from '../Icon';
 import {Touchable} from '../Touchable';
@@ -23,10 +24,6 @@ interface Props<Value> extends SheetProps {
 
 /** More than this go in two columns, if every label fits. */
 const SHORT_LIST = 8;
-
-/** In Latin letters; a Japanese character is as wide as two. */
-const widthOf = (label: string): number =>
-  label.replace(/[^ -~]/g, '..').length;
 
 export function OptionSheet<Value>({
   options,

@@ -7,22 +7,22 @@ import {
 import type {
   Tournament,
   TournamentSummary,
-} from '@hitoase/contract/tournaments';
+} from '@hitoase/contract/tournamentState';
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {sideScore} from '../../../translations/tournamentWords';
+import {sideScore} from '../../../translations/tournament/scores';
 import {GUTTER} from '../../constants/layout';
 import {
   useLiveTournaments,
   type LiveFilters,
 } from '../../hooks/tournaments/useLiveTournaments';
 import {useTournament} from '../../hooks/tournaments/useTournament';
-import {useTournamentWords} from '../../hooks/tournaments/useTournamentWords';
+import {useTournamentView} from '../../hooks/tournaments/useTournamentView';
 import {SportTile} from '../art/SportTile';
 import {Card} from '../Card';
+import {RecycledList} from '../RecycledList';
 import {SectionHeader} from '../SectionHeader';
 import {Bone} from '../states/Skeleton';
 import {Typography} from '../Typography';
@@ -33,7 +33,7 @@ import {sideLook} from './sideLook';
 /** The latest result, or else the first match. Each name has a line to itself. */
 function Happening({tournament}: {tournament: Tournament}): ReactNode {
   const {t} = useTranslation();
-  const words = useTournamentWords(tournament);
+  const view = useTournamentView(tournament);
   const {matches} = tournament;
   const match = latestResults(matches)[0] ?? upcomingMatches(matches)[0];
   return (
@@ -47,7 +47,7 @@ function Happening({tournament}: {tournament: Tournament}): ReactNode {
                 {...sideLook(match, side)}
                 numberOfLines={1}
                 className="flex-1">
-                {words.side(match, side)}
+                {view.side(match, side, 24)}
               </Typography>
               <Typography {...sideLook(match, side)}>
                 {sideScore(match, side) ||
@@ -107,7 +107,7 @@ export const LiveNowStrip = memo((filters: LiveFilters): ReactNode => {
         <SectionHeader title={t('tournament.liveNow')} />
         {second ? (
           <View className="-mx-5">
-            <FlashList
+            <RecycledList
               horizontal
               data={running}
               keyExtractor={({id}) => id}

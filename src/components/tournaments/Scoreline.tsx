@@ -3,7 +3,7 @@ import {clsx} from 'clsx';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {scoreText} from '../../../translations/tournamentWords';
+import {scoreText} from '../../../translations/tournament/scores';
 import {Typography} from '../Typography';
 import {Flash} from './Flash';
 import {sideLook} from './sideLook';
@@ -20,7 +20,6 @@ export const Scoreline = memo(({match, ...names}: Props): ReactNode => {
   const team = (side: Side): ReactNode => (
     <Typography
       {...sideLook(match, side)}
-      numberOfLines={2}
       className={clsx('my-1 flex-1', side === 'home' && 'text-right')}>
       {names[side]}
     </Typography>

@@ -1,6 +1,11 @@
 import {applyChange} from '@hitoase/contract/tournamentFeed';
-import type {Tournament, TournamentChange} from '@hitoase/contract/tournaments';
+import type {
+  Tournament,
+  TournamentChange,
+  TournamentExtras,
+} from '@hitoase/contract/tournamentState';
 import type {QueryKey} from '@tanstack/react-query';
+import pick from 'lodash/pick';
 import {queryClient} from '../../services/queryClient';
 import {tournamentsApi} from '../../services/tournamentsApi';
 import {refetchEvents} from '../events/eventCache';
@@ -10,6 +15,15 @@ export const tournamentKeys = {
   detail: (id: string): QueryKey => ['tournaments', 'detail', id],
 };
 
+const EXTRAS = [
+  'organiser',
+  'hidden',
+  'photos',
+  'teamPhotos',
+  'teamOwnerIds',
+  'spectatorUrl',
+] satisfies Array<keyof TournamentExtras>;
+
 export const cachedTournament = (id: string): Tournament | undefined =>
   queryClient.getQueryData(tournamentKeys.detail(id));
 
@@ -17,10 +31,9 @@ export async function fetchTournament(id: string): Promise<Tournament> {
   const before = cachedTournament(id);
   const fetched = await tournamentsApi.read({id});
   const pushed = cachedTournament(id);
-  // An event may overtake a slow answer, but carries none of these parts.
-  const {organiser, hidden, teamPhotos, teamOwnerIds, spectatorUrl} = fetched;
+  // An event may overtake a slow answer, but carries none of the extras.
   return pushed && pushed !== before && pushed.revision > fetched.revision
-    ? {...pushed, organiser, hidden, teamPhotos, teamOwnerIds, spectatorUrl}
+    ? {...pushed, ...pick(fetched, EXTRAS)}
     : fetched;
 }
 

@@ -13,3 +13,21 @@ export const useEnterTeam = (): Action<{id: string; teamId: string}> =>
 
 export const usePullOut = (): Action<{id: string; entryId: string}> =>
   useAction(useRepeatable(tournamentsApi.pullOut, 'not-found'), refetch);
+
+interface Guests {
+  id: string;
+  names: string[];
+}
+
+async function assertAllEntered({id, names}: Guests): Promise<void> {
+  const {entries} = await tournamentsApi.read({id});
+  if (names.some(name => !entries.some(({teamName}) => teamName === name))) {
+    throw new Error('A name is missing.');
+  }
+}
+
+export const useAddGuests = (): Action<Guests> =>
+  useAction(
+    useRepeatable(tournamentsApi.addGuests, 'name-repeated', assertAllEntered),
+    refetch,
+  );

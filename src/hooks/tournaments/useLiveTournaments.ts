@@ -1,4 +1,4 @@
-import type {TournamentSummary} from '@hitoase/contract/tournaments';
+import type {TournamentSummary} from '@hitoase/contract/tournamentState';
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {tournamentsApi} from '../../services/tournamentsApi';

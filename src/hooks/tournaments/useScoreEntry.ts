@@ -1,10 +1,20 @@
-import {score, type Match} from '@hitoase/contract/matches';
+import {hasTable} from '@hitoase/contract/competition/formats';
+import {
+  allowsAnotherSet,
+  canBeLevel,
+  leaderOf,
+  mostSets,
+  setsWon,
+} from '@hitoase/contract/competition/results';
+import type {Plan} from '@hitoase/contract/competition/rules';
+import {score, type Match, type Score} from '@hitoase/contract/matches';
+import dropRightWhile from 'lodash/dropRightWhile';
+import mapValues from 'lodash/mapValues';
 import {useState} from 'react';
 import {hasCode} from '../../services/apiError';
 import {
   draftOf,
   setScoreDraft,
-  typedScore,
   unsavedScore,
   useScoreDrafts,
   type ScoreDraft,
@@ -13,12 +23,15 @@ import {
 import {cachedTournament, refetchTournament} from './tournamentCache';
 import {useTournamentWrite} from './useTournamentWrite';
 
-interface ScoreEntry extends ScoreDraft {
+export interface ScoreEntry extends ScoreDraft {
+  /** The sets to show: those typed, and a blank one while another can follow. */
+  setRows: TypedScore[];
+  /** A level score in this match would need a decider. */
+  takesDecider: boolean;
+  isLevel: boolean;
   type: (changes: Partial<ScoreDraft>) => void;
   /** Set while something typed is unsaved. */
   discard?: () => void;
-  /** Set while the score is level. */
-  addShootout?: () => void;
   save: (onSaved: () => void) => void;
   /** What is wrong with a typed number, for `describeIssue`. */
   issue?: string;
@@ -26,33 +39,47 @@ interface ScoreEntry extends ScoreDraft {
   refusal?: string;
 }
 
-const numbers = ({home, away}: TypedScore): Array<number | undefined> =>
-  [home, away].map(text => score.safeParse(text).data);
+const BLANK_SET = {home: '', away: ''};
+const isBlank = ({home, away}: TypedScore): boolean => !(home + away).trim();
+
+const numbers = (typed: TypedScore): Score =>
+  mapValues(typed, text => score.safeParse(text).data ?? 0);
 
 /** The score being typed for a match, which is kept until it is saved. */
-export function useScoreEntry(match: Match): ScoreEntry {
+export function useScoreEntry(plan: Plan, match: Match): ScoreEntry {
   const {id, tournamentId} = match;
+  const {scoring} = plan.rules;
   const {attempt, pending} = useTournamentWrite('saveScore');
   const [refusal, setRefusal] = useState<string>();
+  const [triedToSave, setTriedToSave] = useState(false);
   // The draft goes a moment before the saved match arrives. A second tap then
   // would send 0–0.
   const [sentVersion, setSentVersion] = useState<number>();
   const unsaved = useScoreDrafts(drafts => unsavedScore(drafts, match));
   const draft = unsaved ?? draftOf(match);
-  const [home, away] = numbers(draft.score);
-  const shootout = home === away ? draft.shootout : null;
+
+  const inSets = mostSets(scoring) > 0;
+  const sets = draft.sets ?? [];
+  const goesOn = allowsAnotherSet(scoring, sets.map(numbers));
+  const total = inSets ? setsWon(sets.map(numbers)) : numbers(draft.score);
+  const isLevel = !leaderOf(total) && !goesOn;
+  const shootout = isLevel ? draft.shootout : null;
+  const decider = isLevel ? draft.decider : undefined;
+  const issues = [...(inSets ? sets : [draft.score]), shootout ?? {}]
+    .flatMap(Object.values)
+    .flatMap(text => score.safeParse(text).error?.issues[0]?.message ?? []);
 
   function keep(next?: ScoreDraft): void {
     setScoreDraft(id, next);
     setRefusal(undefined);
+    setTriedToSave(false);
   }
-  const type: ScoreEntry['type'] = changes => keep({...draft, ...changes});
-  const addShootout = (): void => type({shootout: shootout ?? typedScore()});
+
+  const type: ScoreEntry['type'] = ({sets: typed = draft.sets, ...changes}) =>
+    keep({...draft, ...changes, sets: typed && dropRightWhile(typed, isBlank)});
 
   async function showRefusal(error: Error): Promise<void> {
-    if (hasCode(error, 'decider-needed')) {
-      addShootout();
-    } else if (hasCode(error, 'match-changed')) {
+    if (hasCode(error, 'match-changed')) {
       // Having been shown the current score, the organiser may save over it.
       await refetchTournament(tournamentId);
       const {matches = []} = cachedTournament(tournamentId) ?? {};
@@ -62,30 +89,43 @@ export function useScoreEntry(match: Match): ScoreEntry {
     setSentVersion(undefined);
   }
 
+  function send(onSaved: () => void): void {
+    setSentVersion(match.version);
+    void attempt({
+      id,
+      version: draft.version,
+      ...(inSets
+        ? {sets}
+        : {homeScore: draft.score.home, awayScore: draft.score.away}),
+      shootout,
+      decider: decider?.winner && {...decider, winner: decider.winner},
+    }).then(() => {
+      keep();
+      onSaved();
+    }, showRefusal);
+  }
+
   return {
     ...draft,
     shootout,
+    decider,
+    isLevel,
+    setRows: goesOn ? [...sets, BLANK_SET] : sets,
+    takesDecider: !hasTable(plan, match.stage) && canBeLevel(scoring),
     type,
     pending: pending || sentVersion === match.version,
     refusal,
     discard: unsaved && (() => keep()),
-    addShootout: home === away ? addShootout : undefined,
-    issue: [draft.score, shootout ?? {}]
-      .flatMap(Object.values)
-      .map(text => score.safeParse(text).error?.issues[0]?.message)
-      .find(Boolean),
-    save: onSaved => {
-      setSentVersion(match.version);
-      void attempt({
-        id,
-        version: draft.version,
-        homeScore: draft.score.home,
-        awayScore: draft.score.away,
-        shootout,
-      }).then(() => {
-        keep();
+    // An empty box is no mistake while the user is still typing.
+    issue: issues.find(issue => triedToSave || issue !== 'required'),
+    save(onSaved) {
+      setTriedToSave(true);
+      // Sending a walkover's figures again would turn it into a played match.
+      if (match.status === 'done' && !unsaved) {
         onSaved();
-      }, showRefusal);
+      } else if (issues.length === 0) {
+        send(onSaved);
+      }
     },
   };
 }

@@ -1,4 +1,4 @@
-import type {TeamTournament} from '@hitoase/contract/tournaments';
+import type {TeamTournament} from '@hitoase/contract/tournamentState';
 import {tournamentsApi} from '../../services/tournamentsApi';
 import {usePagedQuery, type PagedQuery} from '../usePagedQuery';
 import {tournamentKeys} from './tournamentCache';

@@ -4,7 +4,7 @@ import {
   type FeedPart,
   type Heard,
 } from '@hitoase/contract/tournamentFeed';
-import type {Tournament} from '@hitoase/contract/tournaments';
+import type {Tournament} from '@hitoase/contract/tournamentState';
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useRef, useState} from 'react';

@@ -1,8 +1,6 @@
 import type {RawInput} from '@hitoase/contract/route';
-import type {
-  TournamentChange,
-  tournamentWrites,
-} from '@hitoase/contract/tournaments';
+import type {tournamentWrites} from '@hitoase/contract/tournaments';
+import type {TournamentChange} from '@hitoase/contract/tournamentState';
 import {tournamentsApi} from '../../services/tournamentsApi';
 import {useAction, type Action} from '../useAction';
 import {

@@ -1,4 +1,6 @@
+import type {Sport} from '@hitoase/contract/sports';
 import {TEAM_NAME_MAX, teamRoutes} from '@hitoase/contract/teams';
+import type {StaticScreenProps} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormScreen} from '../../components/form/FormScreen';
@@ -6,18 +8,28 @@ import {PhotoField} from '../../components/form/PhotoField';
 import {SportField} from '../../components/form/SportField';
 import {TextField} from '../../components/form/TextField';
 import {useCreateTeam} from '../../hooks/teams/useTeamActions';
+import {useEnterTeam} from '../../hooks/tournaments/useEnterTeam';
 import {useGoBack} from '../../hooks/useGoBack';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 
-export function CreateTeamScreen(): ReactNode {
+/** Opened from a tournament, it makes a team of that sport and enters it. */
+type Props = StaticScreenProps<
+  {tournamentId: string; sport: Sport} | undefined
+>;
+
+export function CreateTeamScreen({route: {params}}: Props): ReactNode {
   const {t} = useTranslation();
   const goBack = useGoBack();
   const create = useCreateTeam();
+  const enter = useEnterTeam();
   const form = useSchemaForm(
     teamRoutes.create.input,
-    {name: ''},
+    {name: '', sport: params?.sport},
     async team => {
-      await create.attempt(team);
+      const {id: teamId} = await create.attempt(team);
+      if (params?.tournamentId) {
+        enter.run({id: params.tournamentId, teamId});
+      }
       goBack();
     },
   );

@@ -11,7 +11,13 @@ export function CreateTournamentScreen(): ReactNode {
   return (
     <TournamentForm
       title={t('tournament.host')}
-      defaults={{name: '', format: 'knockout', maxTeams: '8', venue: ''}}
+      defaults={{
+        name: '',
+        format: 'knockout',
+        maxTeams: '8',
+        venue: '',
+        genderCondition: 'any',
+      }}
       save={async fields => {
         const {id} = await create.attempt(fields);
         navigation.dispatch(StackActions.replace('TournamentDetail', {id}));

@@ -1,45 +1,35 @@
-import {
-  chosenEnd,
-  tournamentRoutes,
-  type Tournament,
-  type TournamentFields,
-} from '@hitoase/contract/tournaments';
+import {chosenEnd} from '@hitoase/contract/tournaments';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {LoadedScreen} from '../../components/states/LoadedScreen';
-import {FormSkeleton} from '../../components/states/Skeleton';
-import {useTournament} from '../../hooks/tournaments/useTournament';
 import {useTournamentWrite} from '../../hooks/tournaments/useTournamentWrite';
 import {TournamentForm} from './components/TournamentForm';
-
-const fieldsOf = (tournament: Tournament): TournamentFields => ({
-  ...tournamentRoutes.create.input.parse(tournament),
-  endsAt: chosenEnd(tournament),
-});
+import {WithTournament} from './components/WithTournament';
 
 export function EditTournamentScreen({
   route: {params},
 }: StaticScreenProps<{id: string}>): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {query} = useTournament(params.id);
   const edit = useTournamentWrite('edit');
+  const title = t('tournament.edit');
   return (
-    <LoadedScreen
-      query={query}
-      title={t('tournament.edit')}
-      skeleton={<FormSkeleton />}>
+    <WithTournament id={params.id} title={title}>
       {tournament => (
         <TournamentForm
-          title={t('tournament.edit')}
-          defaults={fieldsOf(tournament)}
-          save={async fields => {
-            await edit.attempt({...fields, id: params.id});
+          title={title}
+          photos={tournament.photos}
+          defaults={{
+            ...tournament,
+            endsAt: chosenEnd(tournament),
+            rules: undefined,
+          }}
+          save={async (_, changes) => {
+            await edit.attempt({...changes, id: params.id});
             navigation.navigate('TournamentDetail', params, {pop: true});
           }}
         />
       )}
-    </LoadedScreen>
+    </WithTournament>
   );
 }

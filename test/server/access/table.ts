@@ -171,6 +171,17 @@ export function callsOn(scene) {
       HOST_ONLY,
       drawnEntry,
     ],
+    ['POST /tournaments/:id/guests', HOST_ONLY, {...entry, names: ['Ants']}],
+    [
+      'PATCH /tournaments/:id/guests/:entryId',
+      HOST_ONLY,
+      {...entry, name: 'Ants'},
+    ],
+    ['PUT /tournaments/:id/seeds', HOST_ONLY, {...entry, teamIds: []}],
+    ['PUT /tournaments/:id/tie-order', HOST_ONLY, {...drawnEntry, teamIds: []}],
+    ['POST /tournaments/:id/playoffs', HOST_ONLY, drawnEntry],
+    ['POST /tournaments/:id/finish', HOST_ONLY, drawnEntry],
+    ['DELETE /tournaments/:id/finish', HOST_ONLY, drawnEntry],
     ['POST /tournaments/:id/fixtures', HOST_ONLY, entry],
     ['DELETE /tournaments/:id/fixtures', HOST_ONLY, drawnEntry],
     [

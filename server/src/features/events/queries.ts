@@ -40,6 +40,13 @@ const statusAt = (now: Date): Sql => sql`
     else 'open'
   end as status`;
 
+/** The photos of `events e` that the viewer may see, as JSON. */
+export const photosOf = (viewer: Viewer): Sql => sql`
+  (select coalesce(json_agg(photo) filter (where photo is not null), '[]') from (
+    select ${imageFor(viewer, sql`p.image_id`)} as photo
+    from event_photos p where p.event_id = e.id order by p.position
+  ) photos)`;
+
 /** The columns of an `EventSummary`, for `events e`. */
 export const summaryColumns = (viewer: Viewer, now: Date): Sql => sql`
   e.id, e.host_id, e.title, e.sport, e.starts_at, e.ends_at, e.venue_name,
@@ -48,10 +55,8 @@ export const summaryColumns = (viewer: Viewer, now: Date): Sql => sql`
   e.tournament_id, e.tournament_id is not null as is_tournament,
   (select format from tournaments where id = e.tournament_id) as tournament_format,
   (select draw_revision from tournaments where id = e.tournament_id) is not null as is_drawn,
-  (select coalesce(json_agg(photo) filter (where photo is not null), '[]') from (
-    select ${imageFor(viewer, sql`p.image_id`)} as photo
-    from event_photos p where p.event_id = e.id order by p.position
-  ) photos) as photos,
+  (select entries_close_at from tournaments where id = e.tournament_id),
+  ${photosOf(viewer)} as photos,
   (select to_json(mine) from (
     select ${entryColumns} from entries entry
     where entry.event_id = e.id and entry.user_id = ${viewer.id}
@@ -62,14 +67,15 @@ const fieldColumns = sql`
   title, sport, starts_at, ends_at, venue_name, lat, lng, region, fee_yen,
   capacity, gender_condition, level_note, age_note, description, host_team_id`;
 
-const fieldValues = (event: EventFields): Sql => sql`
+const fieldValues = (event: NewEvent | LockedEvent): Sql => sql`
   ${event.title}, ${event.sport}, ${event.startsAt}, ${event.endsAt},
   ${event.venueName}, ${event.lat}, ${event.lng}, ${event.region},
   ${event.feeYen}, ${event.capacity}, ${event.genderCondition},
   ${event.levelNote}, ${event.ageNote}, ${event.description},
   ${event.hostTeamId}`;
 
-export type NewEvent = EventFields & {id?: string; tournamentId?: string};
+export type NewEvent = Omit<EventFields, 'feeYen'> &
+  Pick<EventSummary, 'feeYen'> & {id?: string; tournamentId?: string};
 
 export const insertEvent = (
   tx: Transaction,

@@ -36,18 +36,18 @@ export const readEvent = (
 async function assertOwnsTeam(
   tx: Transaction,
   hostId: string,
-  {hostTeamId}: Partial<EventFields>,
+  {hostTeamId}: Pick<EventFields, 'hostTeamId'>,
 ): Promise<void> {
   if (hostTeamId && !(await ownsTeam(tx, hostId, hostTeamId))) {
     throw new Refusal('host-team-not-owned', {field: 'hostTeamId'});
   }
 }
 
-async function setPhotos(
+export async function setPhotos(
   tx: Transaction,
   hostId: string,
   eventId: string,
-  {photoIds}: Partial<EventFields>,
+  {photoIds}: Pick<EventFields, 'photoIds'>,
 ): Promise<void> {
   if (photoIds) {
     await attachImages(tx, hostId, photoIds);

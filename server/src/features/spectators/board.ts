@@ -1,13 +1,15 @@
+import {japanDay} from '@hitoase/contract/japanTime';
 import type {Language} from '@hitoase/contract/languages';
 import * as matches from '@hitoase/contract/matches';
 import type {
   TournamentChange,
   TournamentState,
-} from '@hitoase/contract/tournaments';
+} from '@hitoase/contract/tournamentState';
 import {dotted} from '../../../../translations/formats';
-import * as wording from '../../../../translations/tournamentWords';
+import * as scores from '../../../../translations/tournament/scores';
+import {tournamentView} from '../../../../translations/tournament/view';
 
-/** What the templates need. Given a change, only the rounds that it touches. */
+/** What the templates need. Given a change, they send only the rounds that it touches. */
 export const boardOf = (
   state: TournamentState,
   language: Language,
@@ -15,14 +17,9 @@ export const boardOf = (
   change?: TournamentChange,
 ): object => ({
   ...matches,
-  ...wording,
+  ...scores,
   dotted,
   state,
-  words: wording.tournamentWords(state, language, now),
-  rounds: matches
-    .byRound(state.matches)
-    .filter(
-      (_, index) =>
-        !change || change.matches?.some(({round}) => round === index + 1),
-    ),
+  view: tournamentView(state, language, japanDay(now)),
+  changedIds: change?.matches?.map(({id}) => id),
 });

@@ -3,14 +3,14 @@ import {
   toLanguage,
   type Language,
 } from '@hitoase/contract/languages';
-import type {TournamentChange} from '@hitoase/contract/tournaments';
+import type {TournamentChange} from '@hitoase/contract/tournamentState';
 import AsyncLock from 'async-lock';
 import type {Namespace, Socket} from 'socket.io';
 import {renderView} from '../../platform/http/pages';
 import type {Platform} from '../../platform/platform';
 import {accessChanged} from '../../platform/realtime/rooms';
 import {tournamentRevised} from '../tournaments/feed';
-import {readState} from '../tournaments/matchCache';
+import {readState} from '../tournaments/stateCache';
 import {selectChange} from '../tournaments/state.queries';
 import {boardOf} from './board';
 import {findLinkOf, type Link} from './queries';

@@ -2,7 +2,7 @@ import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {languageOf} from '../../platform/http/api';
 import {sendPage} from '../../platform/http/pages';
 import type {Platform} from '../../platform/platform';
-import {readState} from '../tournaments/matchCache';
+import {readState} from '../tournaments/stateCache';
 import {SPECTATOR_PATH} from '../tournaments/service';
 import {boardOf} from './board';
 import {serveFeed} from './feed';

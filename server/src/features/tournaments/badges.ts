@@ -1,20 +1,15 @@
+import {entrantsOf} from '@hitoase/contract/tournamentState';
+import compact from 'lodash/compact';
 import type {Transaction} from '../../platform/database/database';
-import type {Measure} from '../badges/measures.queries';
 import {grantBadges} from '../badges/service';
+import type {Step} from './changes';
 import {selectOrganiserIds, selectPlayers, type Lineup} from './queries';
-import type {Step} from './rules/changes';
-import {acceptedOf} from './rules/entries';
+import {replaceTitles} from './titles.queries';
 
-async function grantToPlayers(
+const playersOf = async (
   tx: Transaction,
   lineups: Lineup[],
-  deed: Measure,
-): Promise<void> {
-  if (lineups.length > 0) {
-    const playersOf = await selectPlayers(tx, lineups);
-    await grantBadges(tx, lineups.flatMap(playersOf), deed);
-  }
-}
+): Promise<string[]> => lineups.flatMap(await selectPlayers(tx, lineups));
 
 /** Only the draw and the finish cost a query; other results cost none. */
 export async function grantTournamentBadges(
@@ -23,19 +18,25 @@ export async function grantTournamentBadges(
 ): Promise<void> {
   const drawn = steps.flatMap(({before, after}) =>
     after.drawRevision && !before.drawRevision
-      ? {id: after.id, teamIds: acceptedOf(after).map(({teamId}) => teamId)}
+      ? {id: after.id, teamIds: entrantsOf(after).map(({teamId}) => teamId)}
       : [],
   );
   const champions = steps.flatMap(({before, after: {id, championTeamId}}) =>
-    championTeamId && championTeamId !== before.championTeamId
-      ? {id, teamIds: [championTeamId]}
-      : [],
+    championTeamId === before.championTeamId
+      ? []
+      : {id, teamIds: compact([championTeamId])},
   );
   const finishedIds = steps.flatMap(({before, after: {id, status}}) =>
     status === 'finished' && before.status !== status ? id : [],
   );
-  await grantToPlayers(tx, drawn, 'team-drawn');
-  await grantToPlayers(tx, champions, 'tournament-won');
+  if (drawn.length > 0) {
+    await grantBadges(tx, await playersOf(tx, drawn), 'team-drawn');
+  }
+  for (const champion of champions) {
+    const winnerIds = await playersOf(tx, [champion]);
+    await replaceTitles(tx, champion.id, winnerIds);
+    await grantBadges(tx, winnerIds, 'tournament-won');
+  }
   if (finishedIds.length > 0) {
     const organiserIds = await selectOrganiserIds(tx, finishedIds);
     await grantBadges(tx, organiserIds, 'tournament-finished');

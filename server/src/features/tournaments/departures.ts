@@ -1,9 +1,11 @@
 // What a block or a deleted account does to tournaments.
+import {entrantsOf} from '@hitoase/contract/tournamentState';
 import type {Transaction} from '../../platform/database/database';
 import {lockUnfinishedOf, selectOwnedTeamIds} from './departures.queries';
 import {reviseEach, reviseTournamentsOf} from './revise';
-import {cancel} from './rules/details';
-import {acceptedOf, withdraw, withoutTeam} from './rules/entries';
+import {cancel} from './transitions/details';
+import {withoutTeam} from './transitions/entries';
+import {withdraw} from './transitions/withdrawals';
 
 export const cancelUnfinished = async (
   tx: Transaction,
@@ -37,8 +39,8 @@ export const forfeitRunning = (
 ): Promise<void> =>
   reviseTournamentsOf(tx, teamIds, state =>
     state.status === 'running'
-      ? acceptedOf(state)
+      ? entrantsOf(state)
           .filter(({teamId}) => teamIds.includes(teamId))
-          .reduce(withdraw, state)
+          .reduce((next, entry) => withdraw(next, entry), state)
       : state,
   );

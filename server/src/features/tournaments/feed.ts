@@ -2,12 +2,14 @@ import type {Platform} from '../../platform/platform';
 import {roomName} from '../../platform/realtime/sockets';
 import {defineTopic} from '../../platform/realtime/topics';
 import {visibleTournament} from './queries';
-import {eventsOf} from './rules/changes';
+import {eventsOf} from './changes';
 import {selectChange, selectRevision} from './state.queries';
 
 export const tournamentRevised = defineTopic<{id: string; revision: number}>(
   'tournament-revised',
 );
+
+export const photosReplaced = defineTopic('tournament-photos-replaced');
 
 /** Pushes each tournament's changes to its room, with one query for all in it. */
 export function serveFeed({context, sockets, rooms, topics}: Platform): void {
@@ -22,6 +24,9 @@ export function serveFeed({context, sockets, rooms, topics}: Platform): void {
     greet: id => selectRevision(db, id),
   });
 
+  topics.on(photosReplaced, ({id}) =>
+    rooms.emit({type: 'tournament', id}, 'photos:changed', {subjectId: id}),
+  );
   topics.on(tournamentRevised, async ({id, revision}) => {
     const room = {type: 'tournament', id} as const;
     const from = emitted.get(roomName(room)) ?? revision - 1;

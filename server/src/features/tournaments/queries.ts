@@ -1,20 +1,20 @@
-import type {TournamentFormat} from '@hitoase/contract/events';
 import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import type {MatchChange} from '@hitoase/contract/matches';
 import type {Input} from '@hitoase/contract/route';
+import type {tournamentRoutes} from '@hitoase/contract/tournaments';
 import type {
   ListedTournament,
   TeamTournament,
-  tournamentRoutes,
-} from '@hitoase/contract/tournaments';
+  TournamentDetails,
+} from '@hitoase/contract/tournamentState';
 import sql, {empty, type Sql} from 'sql-template-tag';
 import {among} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
 import type {Admission} from '../../platform/queries';
 import {seesEvent} from '../visibility/queries';
-import type {EnteringTeam} from './rules/entries';
 import {summaryColumns, withEvent} from './state.queries';
+import type {EnteringTeam, NamedTeam} from './transitions/entries';
 
 export interface Locked {
   id: string;
@@ -45,10 +45,11 @@ export const lockTournamentOfMatch: Lock = (tx, userId, matchId) =>
 export const lockTournamentsOfTeams = (
   tx: Transaction,
   teamIds: string[],
+  {evenIfOver = false} = {},
 ): Promise<string[]> =>
   tx.column(sql`
     select id from tournaments
-    where status in ('entry', 'running') and id in (
+    where (${evenIfOver} or status in ('entry', 'running')) and id in (
       select tournament_id from team_entries where team_id ${among(teamIds)})
     order by id for no key update`);
 
@@ -92,12 +93,27 @@ export const selectOrganiserIds = (
 ): Promise<Array<string | null>> =>
   db.column(sql`select host_id from events where tournament_id ${among(ids)}`);
 
+export const selectEnteredTeams = (
+  db: Queryable,
+  tournamentId: string,
+): Promise<NamedTeam[]> =>
+  db.all(sql`
+    select team.id, team.name
+    from team_entries entry join teams team on team.id = entry.team_id
+    where entry.tournament_id = ${tournamentId} order by entry.turn`);
+
 export const insertTournament = (
   tx: Transaction,
   id: string,
-  format: TournamentFormat,
+  {
+    format,
+    rules,
+    entriesCloseAt,
+  }: Pick<TournamentDetails, 'format' | 'rules' | 'entriesCloseAt'>,
 ): Promise<number> =>
-  tx.run(sql`insert into tournaments (id, format) values (${id}, ${format})`);
+  tx.run(sql`
+    insert into tournaments (id, format, rules, entries_close_at)
+    values (${id}, ${format}, ${JSON.stringify(rules)}, ${entriesCloseAt})`);
 
 const listedColumns = sql`
   ${summaryColumns}, e.id as event_id, e.host_id as organiser_id`;

@@ -1,10 +1,10 @@
 // The writes here need the tournaments' rows locked first. Each update names
 // its ids outright too, as PostgreSQL plans for 100 rows from any JSON.
-import sql, {type Sql} from 'sql-template-tag';
+import {entrantsOf} from '@hitoase/contract/tournamentState';
+import sql, {raw, type Sql} from 'sql-template-tag';
 import {among, idsOf} from '../../platform/database/among';
 import type {Transaction} from '../../platform/database/database';
-import {historyBetween, type Step} from './rules/changes';
-import {acceptedOf} from './rules/entries';
+import {historyBetween, type Step} from './changes';
 
 const eventStates = {
   entry: 'open',
@@ -12,6 +12,19 @@ const eventStates = {
   finished: 'finished',
   cancelled: 'cancelled',
 };
+
+/** A list of columns, each with the prefix that its statement needs. */
+const columns =
+  (names: string) =>
+  (prefix = ''): Sql =>
+    raw(names.replace(/\w+/g, `${prefix}$&`));
+
+/** The parts of an entry and of a match that can change. */
+const entryColumns = columns(`name, status, missed_draw, seed, name_rank,
+  withdrawn, withdrawn_in_playoffs, annulled`);
+const matchColumns = columns(`revision, home_source, away_source, home_team_id,
+  away_team_id, outcome, home_score, away_score, sets, shootout, decider,
+  annulled, winner_team_id, entered_at, starts_at, court, version`);
 
 const amongRevised = (steps: Step[]): Sql =>
   among(steps.map(({after}) => after.id));
@@ -24,7 +37,13 @@ export function updateTournaments(
     id: after.id,
     format: after.format,
     status: after.status,
+    rules: after.rules,
+    entries_close_at: after.entriesCloseAt,
     match_minutes: after.matchMinutes,
+    playoffs_started: after.playoffsStarted,
+    finished_early: after.finishedEarly,
+    tie_orders: after.tieOrders,
+    placings: after.placings,
     champion_team_id: after.championTeamId,
     standings: change.standings,
     revision: after.revision,
@@ -34,7 +53,11 @@ export function updateTournaments(
   }));
   return tx.run(sql`
     update tournaments t set format = next.format, status = next.status,
+      rules = next.rules, entries_close_at = next.entries_close_at,
       match_minutes = next.match_minutes,
+      playoffs_started = next.playoffs_started,
+      finished_early = next.finished_early, tie_orders = next.tie_orders,
+      placings = next.placings,
       champion_team_id = next.champion_team_id,
       standings = coalesce(next.standings, t.standings),
       revision = next.revision, draw_revision = next.draw_revision,
@@ -59,39 +82,46 @@ export function updateLinkedEvents(
     lat: after.lat,
     lng: after.lng,
     region: after.region,
+    fee_yen: after.feeYen,
+    description: after.description,
+    gender_condition: after.genderCondition,
+    level_note: after.levelNote,
     capacity: after.maxTeams,
-    joined_count: acceptedOf(after).length,
+    joined_count: entrantsOf(after).length,
     state: eventStates[after.status],
   }));
   return tx.run(sql`
     update events e set title = next.title, sport = next.sport,
       starts_at = next.starts_at, ends_at = next.ends_at,
       venue_name = next.venue_name, lat = next.lat, lng = next.lng,
-      region = next.region, capacity = next.capacity,
+      region = next.region, fee_yen = next.fee_yen,
+      description = next.description, gender_condition = next.gender_condition,
+      level_note = next.level_note, capacity = next.capacity,
       joined_count = next.joined_count, state = next.state
     from json_populate_recordset(null::events, ${JSON.stringify(rows)}) next
     where e.id = next.id and e.id ${among(idsOf(rows))}`);
 }
 
-export function replaceEntries(
+export async function replaceEntries(
   tx: Transaction,
   steps: Step[],
 ): Promise<number> {
   const entries = steps.flatMap(({after}) => after.entries);
+  await tx.run(sql`
+    delete from team_entries
+    where tournament_id ${amongRevised(steps)} and id <> all(${idsOf(entries)})`);
   return tx.run(sql`
-    with gone as (
-      delete from team_entries
-      where tournament_id ${amongRevised(steps)} and id <> all(${idsOf(entries)}))
-    insert into team_entries as kept
-      (id, tournament_id, team_id, status, seed, withdrawn)
+    insert into team_entries as kept (id, tournament_id, team_id, guest,
+      ${entryColumns()})
     select * from json_to_recordset(${JSON.stringify(entries)}) as entry (
-      id uuid, "tournamentId" uuid, "teamId" uuid, status text, seed integer,
-      withdrawn boolean)
+      id uuid, "tournamentId" uuid, "teamId" uuid, guest boolean,
+      "teamName" text, status text, "missedDraw" boolean, seed integer,
+      "nameRank" integer, withdrawn boolean, "withdrawnInPlayoffs" boolean,
+      annulled boolean)
     on conflict (id) do update
-    set status = excluded.status, seed = excluded.seed,
-      withdrawn = excluded.withdrawn
-    where (kept.status, kept.seed, kept.withdrawn)
-      is distinct from (excluded.status, excluded.seed, excluded.withdrawn)`);
+    set (${entryColumns()}) = (${entryColumns('excluded.')})
+    where (${entryColumns('kept.')})
+      is distinct from (${entryColumns('excluded.')})`);
 }
 
 export const deleteMatches = (
@@ -102,8 +132,9 @@ export const deleteMatches = (
 
 export function upsertMatches(tx: Transaction, steps: Step[]): Promise<number> {
   const history = steps.flatMap(({before, after}) =>
-    historyBetween(before, after).map(line => ({
-      ...line,
+    historyBetween(before, after).map(({kind, match}) => ({
+      kind,
+      match,
       revision: after.revision,
     })),
   );
@@ -116,21 +147,16 @@ export function upsertMatches(tx: Transaction, steps: Step[]): Promise<number> {
       select (match ->> 'id')::uuid, revision, kind, match, ${tx.now}
       from json_to_recordset(${JSON.stringify(history)})
         as line (revision integer, kind text, match json))
-    insert into matches (revision, id, tournament_id, round, position, number,
-      home_team_id, away_team_id, outcome, home_score, away_score, shootout,
-      winner_team_id, entered_at, starts_at, court, version)
-    select * from json_to_recordset(${JSON.stringify(changed)})
-      as match (revision integer,
-        id uuid, "tournamentId" uuid, round integer, position integer,
-        number integer, "homeTeamId" uuid, "awayTeamId" uuid, outcome text,
-        "homeScore" integer, "awayScore" integer, shootout json,
-        "winnerTeamId" uuid, "enteredAt" timestamptz, "startsAt" timestamptz,
-        court integer, version integer)
+    insert into matches (id, tournament_id, stage, group_index, round, position,
+      number, ${matchColumns()})
+    select * from json_to_recordset(${JSON.stringify(changed)}) as match (
+      id uuid, "tournamentId" uuid, stage integer, "group" integer,
+      round integer, position integer, number integer, revision integer,
+      "homeSource" json, "awaySource" json, "homeTeamId" uuid,
+      "awayTeamId" uuid, outcome text, "homeScore" integer, "awayScore" integer,
+      sets json, shootout json, decider json, annulled boolean,
+      "winnerTeamId" uuid, "enteredAt" timestamptz, "startsAt" timestamptz,
+      court integer, version integer)
     on conflict (id) do update
-    set revision = excluded.revision, home_team_id = excluded.home_team_id,
-      away_team_id = excluded.away_team_id, outcome = excluded.outcome,
-      home_score = excluded.home_score, away_score = excluded.away_score,
-      shootout = excluded.shootout, winner_team_id = excluded.winner_team_id,
-      entered_at = excluded.entered_at, starts_at = excluded.starts_at,
-      court = excluded.court, version = excluded.version`);
+    set (${matchColumns()}) = (${matchColumns('excluded.')})`);
 }

@@ -1,19 +1,20 @@
+import {isDeepStrictEqual} from 'node:util';
 import type {
   TournamentChange,
   TournamentState,
-} from '@hitoase/contract/tournaments';
+} from '@hitoase/contract/tournamentState';
 import type {Transaction} from '../../platform/database/database';
 import {countsChanged} from '../events/entries';
 import {detailsChanged} from '../events/service';
 import {notifyAll} from '../notifications/service';
 import {grantTournamentBadges} from './badges';
+import {changeBetween, type Step} from './changes';
 import {tournamentRevised} from './feed';
+import {newsBetween} from './news';
 import {lockTournamentsOfTeams, selectPlayers} from './queries';
 import * as queries from './revise.queries';
-import {changeBetween, type Step} from './rules/changes';
-import {newsBetween} from './rules/news';
-import {nextRevision} from './rules/settle';
 import {selectStates} from './state.queries';
+import {nextRevision} from './transitions/nextRevision';
 
 async function tellTeams(
   tx: Transaction,
@@ -50,7 +51,8 @@ async function storeDetails(tx: Transaction, steps: Step[]): Promise<void> {
     steps
       .filter(
         ({before, after}) =>
-          after.entries === before.entries || after.status !== before.status,
+          isDeepStrictEqual(after.entries, before.entries) ||
+          after.status !== before.status,
       )
       .map(eventOf),
   );
@@ -98,7 +100,7 @@ function stepTo(before: TournamentState, wanted: TournamentState): Step {
   return {before, after, change: changeBetween(before, after)};
 }
 
-/** Takes a locked tournament and what a rule made of it. */
+/** Takes a locked tournament and what a transition made of it. */
 export async function revise(
   tx: Transaction,
   before: TournamentState,
@@ -110,17 +112,17 @@ export async function revise(
   return step.change;
 }
 
-/** Applies one rule to each of these locked tournaments. */
+/** Applies one transition to each of these locked tournaments. */
 export async function reviseEach(
   tx: Transaction,
   ids: string[],
-  rule: (state: TournamentState) => TournamentState,
+  transition: (state: TournamentState) => TournamentState,
 ): Promise<void> {
   if (ids.length > 0) {
     const states = await selectStates(tx, ids);
     await takeSteps(
       tx,
-      states.map(state => stepTo(state, rule(state))),
+      states.map(state => stepTo(state, transition(state))),
     );
   }
 }
@@ -128,6 +130,6 @@ export async function reviseEach(
 export const reviseTournamentsOf = async (
   tx: Transaction,
   teamIds: string[],
-  rule: (state: TournamentState) => TournamentState,
+  transition: (state: TournamentState) => TournamentState,
 ): Promise<void> =>
-  reviseEach(tx, await lockTournamentsOfTeams(tx, teamIds), rule);
+  reviseEach(tx, await lockTournamentsOfTeams(tx, teamIds), transition);

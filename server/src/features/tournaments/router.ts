@@ -2,20 +2,29 @@ import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import {onlyPage, pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import {serveFeed} from './feed';
-import {stateToJson} from './matchCache';
+import {createTournament, editTournament} from './hosting';
 import {
   lockTournamentOfMatch as byMatch,
+  selectEnteredTeams,
   selectHistory,
   selectLive,
   selectOfTeam,
 } from './queries';
-import {cancel, edit} from './rules/details';
-import {draw, undoDraw} from './rules/draw';
-import {decideEntry, pullOut, reinstate, withdraw} from './rules/entries';
-import {clearResult, saveScore, saveWalkover} from './rules/results';
-import {fillTimetable, moveMatch} from './rules/timetable';
-import {createTournament, organise, readTournament} from './service';
+import {organise, readTournament} from './service';
 import {enterTeam, takeTeamOut} from './teams';
+import {cancel} from './transitions/details';
+import {draw, setSeeds, undoDraw} from './transitions/draw';
+import {decideEntry, pullOut} from './transitions/entries';
+import {addGuests, renameGuest} from './transitions/guests';
+import {clearResult, saveScore, saveWalkover} from './transitions/results';
+import {
+  finishEarly,
+  resume,
+  setTieOrder,
+  startPlayoffs,
+} from './transitions/stages';
+import {fillTimetable, moveMatch} from './transitions/timetable';
+import {reinstate, withdraw} from './transitions/withdrawals';
 
 export function mountTournaments(platform: Platform): void {
   const {context, api} = platform;
@@ -24,10 +33,8 @@ export function mountTournaments(platform: Platform): void {
   api.serve(routes.create, ({viewer, input}) =>
     createTournament(context, viewer, input),
   );
-  api.serve(
-    routes.read,
-    ({viewer, input}) => readTournament(context, viewer, input.id),
-    stateToJson,
+  api.serve(routes.read, ({viewer, input}) =>
+    readTournament(context, viewer, input.id),
   );
   api.serve(routes.live, async ({viewer, input}) =>
     onlyPage(await selectLive(db, viewer.id, input, clock.now())),
@@ -48,12 +55,27 @@ export function mountTournaments(platform: Platform): void {
   api.serve(routes.pullOut, call => takeTeamOut(context, call, pullOut));
   api.serve(routes.withdraw, call => takeTeamOut(context, call, withdraw));
 
-  api.serve(routes.edit, call => organise(context, call, edit));
+  api.serve(routes.edit, ({viewer, input}) =>
+    editTournament(context, viewer, input),
+  );
   api.serve(routes.cancel, call => organise(context, call, cancel));
   api.serve(routes.decideEntry, call => organise(context, call, decideEntry));
   api.serve(routes.reinstate, call => organise(context, call, reinstate));
+  api.serve(routes.addGuests, call => organise(context, call, addGuests));
+  api.serve(routes.renameGuest, call => organise(context, call, renameGuest));
+  api.serve(routes.setSeeds, call => organise(context, call, setSeeds));
   api.serve(routes.draw, call => organise(context, call, draw));
-  api.serve(routes.undoDraw, call => organise(context, call, undoDraw));
+  api.serve(routes.undoDraw, call =>
+    organise(context, call, async (state, {id}, _, tx) =>
+      undoDraw(state, await selectEnteredTeams(tx, id)),
+    ),
+  );
+  api.serve(routes.setTieOrder, call => organise(context, call, setTieOrder));
+  api.serve(routes.startPlayoffs, call =>
+    organise(context, call, startPlayoffs),
+  );
+  api.serve(routes.finishEarly, call => organise(context, call, finishEarly));
+  api.serve(routes.resume, call => organise(context, call, resume));
   api.serve(routes.fillTimetable, call =>
     organise(context, call, fillTimetable),
   );

@@ -3,11 +3,12 @@ import type {
   Tournament,
   TournamentChange,
   TournamentState,
-} from '@hitoase/contract/tournaments';
+} from '@hitoase/contract/tournamentState';
 import sql, {type Sql} from 'sql-template-tag';
 import {among} from '../../platform/database/among';
 import type {Queryable} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
+import {photosOf} from '../events/queries';
 import {imageFor, personFor, seesEvent} from '../visibility/queries';
 
 export const withEvent = sql`tournaments t join events e on e.tournament_id = t.id`;
@@ -18,12 +19,16 @@ export const summaryColumns = sql`
 
 const detailColumns = sql`
   ${summaryColumns}, e.id as event_id, e.capacity as max_teams, e.ends_at,
-  e.lat, e.lng, e.region, t.match_minutes, t.draw_revision, t.champion_team_id,
+  e.lat, e.lng, e.region, e.fee_yen, e.description, e.gender_condition,
+  e.level_note, t.entries_close_at, t.rules, t.match_minutes, t.draw_revision,
+  t.playoffs_started, t.finished_early, t.tie_orders, t.champion_team_id,
+  t.placings,
   (select coalesce(json_agg(entry), '[]') from (
-    select n.id, n.tournament_id as "tournamentId", n.team_id as "teamId",
-      team.name as "teamName", n.status, n.seed, n.withdrawn
-    from team_entries n join teams team on team.id = n.team_id
-    where n.tournament_id = t.id order by n.turn
+    select id, tournament_id as "tournamentId", team_id as "teamId",
+      name as "teamName", guest, status, missed_draw as "missedDraw", seed,
+      name_rank as "nameRank", withdrawn,
+      withdrawn_in_playoffs as "withdrawnInPlayoffs", annulled
+    from team_entries where tournament_id = t.id order by turn
   ) entry) as entries`;
 
 const iso = (time: Sql): Sql =>
@@ -31,14 +36,17 @@ const iso = (time: Sql): Sql =>
 
 const matchesSince = (revision: number): Sql => sql`
   (select coalesce(json_agg(match), '[]') from (
-    select id, tournament_id as "tournamentId", round, position, number,
+    select id, tournament_id as "tournamentId", stage, group_index as "group",
+      round, position, number,
+      home_source as "homeSource", away_source as "awaySource",
       home_team_id as "homeTeamId", away_team_id as "awayTeamId",
       case when outcome is null then 'scheduled' else 'done' end as status,
-      outcome, home_score as "homeScore", away_score as "awayScore", shootout,
+      outcome, home_score as "homeScore", away_score as "awayScore", sets,
+      shootout, decider, annulled,
       winner_team_id as "winnerTeamId", ${iso(sql`entered_at`)} as "enteredAt",
       ${iso(sql`starts_at`)} as "startsAt", court, version
     from matches where tournament_id = t.id and revision > ${revision}
-    order by round, position
+    order by stage, round, position
   ) match) as matches`;
 
 const stateColumns = (since: number): Sql => sql`
@@ -68,6 +76,7 @@ export const selectTournament = (
   db.one(sql`
     select ${stateColumns(since)}, e.host_id as organiser_id, e.hidden,
       ${personFor(viewer, sql`e.host_id`)} as organiser,
+      ${photosOf(viewer)} as photos,
       (select coalesce(
           json_object_agg(team.id, ${imageFor(viewer, sql`team.photo_id`)}), '{}')
         from team_entries n join teams team on team.id = n.team_id

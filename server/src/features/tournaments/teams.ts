@@ -3,7 +3,7 @@ import type {
   TeamEntry,
   TournamentChange,
   TournamentState,
-} from '@hitoase/contract/tournaments';
+} from '@hitoase/contract/tournamentState';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
@@ -11,9 +11,16 @@ import type {Viewer} from '../../platform/viewer';
 import {notify} from '../notifications/service';
 import {ownsTeam} from '../teams/queries';
 import * as queries from './queries';
-import {revise, reviseTournamentsOf} from './revise';
-import {enter, entryOf, withoutTeam} from './rules/entries';
+import {revise, reviseEach, reviseTournamentsOf} from './revise';
 import {selectState} from './state.queries';
+import {
+  enter,
+  entryOf,
+  renameTeam,
+  withoutTeam,
+  type NamedTeam,
+} from './transitions/entries';
+import type {withdraw} from './transitions/withdrawals';
 
 async function tellOrganiser(
   tx: Transaction,
@@ -21,7 +28,7 @@ async function tellOrganiser(
   {id, organiserId}: queries.Locked,
   kind: 'team-entered' | 'team-withdrew',
   {name}: TournamentState,
-  {teamId, teamName}: TeamEntry,
+  {teamName}: TeamEntry,
 ): Promise<void> {
   if (organiserId && organiserId !== fromUserId) {
     await notify(tx, [organiserId], {
@@ -29,7 +36,6 @@ async function tellOrganiser(
       fromUserId,
       subject: {tournamentId: id},
       words: {name, team: teamName},
-      onceKey: `${id}:${teamId}`,
     });
   }
 }
@@ -47,6 +53,13 @@ export const enterTeam = (
     }
     const state = await selectState(tx, id);
     const entered = enter(state, team);
+    if (
+      locked.organiserId !== viewer.id &&
+      state.entriesCloseAt &&
+      state.entriesCloseAt <= tx.now.toISOString()
+    ) {
+      throw new Refusal('entries-locked');
+    }
     // `enter` has appended it, or thrown.
     const entry = entered.entries.at(-1) as TeamEntry;
     await revise(tx, state, entered);
@@ -57,8 +70,11 @@ export const enterTeam = (
 /** Takes a team out, on the word of its owner or of the organiser. */
 export const takeTeamOut = (
   {db}: Context,
-  {viewer, input}: {viewer: Viewer; input: {id: string; entryId: string}},
-  rule: (state: TournamentState, entry: TeamEntry) => TournamentState,
+  {
+    viewer,
+    input,
+  }: {viewer: Viewer; input: {id: string; entryId: string; annul?: boolean}},
+  transition: typeof withdraw,
 ): Promise<TournamentChange> =>
   db.transaction(async tx => {
     const locked = await queries.lockTournament(tx, viewer.id, input.id);
@@ -70,8 +86,14 @@ export const takeTeamOut = (
     ) {
       throw new Refusal('entry-owner-only');
     }
-    await tellOrganiser(tx, viewer.id, locked, 'team-withdrew', state, entry);
-    return revise(tx, state, rule(state, entry), viewer.id);
+    if (locked.organiserId !== viewer.id && input.annul !== undefined) {
+      throw new Refusal('organiser-only');
+    }
+    const wanted = transition(state, entry, input.annul);
+    if (!entry.withdrawn) {
+      await tellOrganiser(tx, viewer.id, locked, 'team-withdrew', state, entry);
+    }
+    return revise(tx, state, wanted, viewer.id);
   });
 
 /** Takes teams out of those not yet drawn, and refuses while one plays in any. */
@@ -92,12 +114,22 @@ export const withdrawDeletedTeams = (
       : state;
   });
 
-/** Sends the entries again, which by now read the team's new name. */
-export const announceTeamName = (
+/** A drawn tournament keeps the name that the team had at the draw. */
+export const renameInUndrawn = (
   tx: Transaction,
-  teamId: string,
+  team: NamedTeam,
 ): Promise<void> =>
-  reviseTournamentsOf(tx, [teamId], state => ({
-    ...state,
-    entries: [...state.entries],
-  }));
+  reviseTournamentsOf(tx, [team.id], state =>
+    state.status === 'entry' ? renameTeam(state, team) : state,
+  );
+
+/** For a name that a moderator has taken down. */
+export const renameEverywhere = async (
+  tx: Transaction,
+  team: NamedTeam,
+): Promise<void> =>
+  reviseEach(
+    tx,
+    await queries.lockTournamentsOfTeams(tx, [team.id], {evenIfOver: true}),
+    state => renameTeam(state, team),
+  );

@@ -25,7 +25,6 @@ export interface Api {
   serve<R extends Route>(
     route: R,
     handler: (call: Call<R>) => Promise<Output<R>> | Output<R>,
-    toJson?: (output: Output<R>) => string | Buffer,
   ): void;
   /** For what is not JSON: pages, uploads and files. */
   router: Router;
@@ -54,7 +53,7 @@ export function createApi(
   return {
     router,
     identify,
-    serve(route, handler, toJson = JSON.stringify) {
+    serve(route, handler) {
       router[route.method](route.path, parseJson, async (request, response) => {
         const viewer = route.open ? undefined : await identify(request);
         const sent: unknown =
@@ -73,10 +72,7 @@ export function createApi(
           ip: request.ip,
         } as Call<typeof route>);
         if (route.output) {
-          response
-            .status(route.status ?? 200)
-            .type('json')
-            .send(toJson(output));
+          response.status(route.status ?? 200).json(output);
         } else {
           response.status(route.status ?? 204).end();
         }

@@ -32,7 +32,11 @@ export function EventForm({title, draft, warning, save}: Props): ReactNode {
   const {t} = useTranslation();
   const form = useSchemaForm(
     eventRoutes.create.input,
-    {...draft, photoIds: draft.photos.map(({id}) => id)},
+    {
+      ...draft,
+      feeYen: draft.feeYen ?? '',
+      photoIds: draft.photos.map(({id}) => id),
+    },
     save,
   );
   const {control} = form;

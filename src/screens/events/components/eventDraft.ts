@@ -13,14 +13,15 @@ type Typed = RawInput<typeof eventRoutes.create>;
 export type EventFormState = SchemaForm<Typed, EventFields>;
 
 /** What the event form starts with. */
-export type EventDraft = Partial<Typed> & Pick<EventDetail, 'photos'>;
+export type EventDraft = Partial<Omit<Typed, 'feeYen'>> &
+  Pick<EventDetail, 'photos' | 'feeYen'>;
 
 export const blankDraft: EventDraft = {
   title: '',
   startsAt: '',
   endsAt: '',
   venueName: '',
-  feeYen: '',
+  feeYen: null,
   capacity: '',
   genderCondition: 'any',
   levelNote: '',

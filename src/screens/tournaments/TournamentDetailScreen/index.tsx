@@ -1,36 +1,41 @@
+import {hasTable} from '@hitoase/contract/competition/formats';
 import type {Match} from '@hitoase/contract/matches';
-import type {Tournament} from '@hitoase/contract/tournaments';
+import {entrantsOf, type Tournament} from '@hitoase/contract/tournamentState';
 import type {StaticScreenProps} from '@react-navigation/native';
-import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
-import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import Hierarchy from 'iconsax-react-nativejs/dist/esm/Hierarchy';
 import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
-import {useCallback, useState, type ReactNode} from 'react';
+import {useCallback, useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../../components/Screen';
 import {ScrollBody} from '../../../components/ScrollBody';
-import {Banner} from '../../../components/states/Banner';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {LoadedScreen} from '../../../components/states/LoadedScreen';
-import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {StaleBanner} from '../../../components/states/StaleBanner';
 import {useMyTeams} from '../../../hooks/teams/useMyTeams';
 import {useTournament} from '../../../hooks/tournaments/useTournament';
-import {useTournamentWords} from '../../../hooks/tournaments/useTournamentWords';
+import {useTournamentView} from '../../../hooks/tournaments/useTournamentView';
 import {useSheet} from '../../../hooks/useSheet';
+import {useFollowedTeams} from '../../../store/followedTeams';
 import {useMyId} from '../../../store/session';
+import {BoardBanners} from './components/BoardBanners';
 import {BoardHeader} from './components/BoardHeader';
 import {BoardSkeleton} from './components/BoardSkeleton';
+import {EntrantSheet} from './components/EntrantSheet';
+import {NextStep} from './components/NextStep';
 import {TabStrip, type Tab} from './components/TabStrip';
+import {DrawPreview} from './draw/DrawPreview';
 import {EntriesTab} from './entries/EntriesTab';
-import {Bracket} from './fixtures/Bracket';
-import {LeagueFixtures} from './fixtures/LeagueFixtures';
+import {FixturesTab} from './fixtures/FixturesTab';
+import {UnsavedScores} from './fixtures/UnsavedScores';
 import {MatchSheet} from './match/MatchSheet';
 import {StandingsTab} from './standings/StandingsTab';
 import {BoardContext} from './useBoard';
 
+type Params = {id: string; tab?: 'fixtures'};
+
 interface Props extends ReturnType<typeof useTournament> {
   tournament: Tournament;
+  params: Params;
 }
 
 const firstTabs = {
@@ -40,15 +45,18 @@ const firstTabs = {
   cancelled: 'entries',
 } as const;
 
-function TournamentBoard({tournament, query, live}: Props): ReactNode {
+function TournamentBoard({tournament, query, live, params}: Props): ReactNode {
   const {t} = useTranslation();
-  const words = useTournamentWords(tournament);
+  const view = useTournamentView(tournament);
   const {data: myTeams = []} = useMyTeams();
-  const {id, name, organiser, status, format, matches} = tournament;
+  const {id, name, organiser, status, matches} = tournament;
+  const followedId = useFollowedTeams(followed => followed[id]);
   const organising = useMyId() === tournament.organiserId;
   const cancelled = status === 'cancelled';
   const inCharge = organising && !cancelled;
   const [tab, setTab] = useState<Tab>(firstTabs[status]);
+  useEffect(() => void (params.tab && setTab('fixtures')), [params]);
+
   const [matchId, setMatchId] = useState<string>();
   const [matchSheet, openMatchSheet] = useSheet();
   const openMatch = useCallback(
@@ -58,19 +66,31 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
     },
     [openMatchSheet],
   );
+  const [entrantId, setEntrantId] = useState<string>();
+  const [entrantSheet, openEntrantSheet] = useSheet();
+  const openEntrant = useCallback(
+    (teamId: string) => {
+      setEntrantId(teamId);
+      openEntrantSheet();
+    },
+    [openEntrantSheet],
+  );
   const opened = matches.find(match => match.id === matchId);
-  const Fixtures = format === 'league' ? LeagueFixtures : Bracket;
-  const Drawn = tab === 'fixtures' ? Fixtures : StandingsTab;
+  const Drawn = tab === 'fixtures' ? FixturesTab : StandingsTab;
 
   return (
     <BoardContext
       value={{
         tournament,
-        words,
+        view,
         inCharge,
         refetch: query.refetch,
-        isMine: teamId => myTeams.some(team => team.id === teamId),
+        isMine: teamId =>
+          followedId
+            ? teamId === followedId
+            : myTeams.some(team => team.id === teamId),
         openMatch,
+        openEntrant,
       }}>
       <Screen>
         <BoardHeader
@@ -83,31 +103,19 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
           organising={organising}
           inCharge={inCharge}
         />
-        <TabStrip format={format} value={tab} onChange={setTab} />
+        <TabStrip
+          isBracket={!hasTable(tournament, 0)}
+          value={tab}
+          onChange={setTab}
+        />
         <StaleBanner query={query} />
-        {tournament.hidden && (
-          <Banner
-            icon={EyeSlash}
-            tone="error"
-            text={t('event.banner.hidden')}
-            className="mx-5 mt-3"
-          />
-        )}
-        {cancelled && (
-          <Banner
-            icon={CloseCircle}
-            tone="error"
-            text={t('errors.tournament-cancelled')}
-            className="mx-5 mt-3"
-          />
-        )}
-        {(status !== 'entry' || tab !== 'entries') && (
-          <OfflineBanner className="mx-5 mt-3" />
-        )}
+        <BoardBanners />
         {tab === 'entries' ? (
-          <EntriesTab onDrawn={() => setTab('fixtures')} />
+          <EntriesTab showFixtures={() => setTab('fixtures')} />
         ) : matches.length > 0 ? (
           <Drawn key={tournament.drawRevision} />
+        ) : tab === 'fixtures' && inCharge && entrantsOf(tournament)[1] ? (
+          <DrawPreview />
         ) : (
           <ScrollBody onRefresh={query.refetch}>
             <EmptyState
@@ -121,6 +129,9 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
             />
           </ScrollBody>
         )}
+        {inCharge && <UnsavedScores />}
+        {inCharge && <NextStep onStarted={() => setTab('fixtures')} />}
+        {entrantId && <EntrantSheet {...entrantSheet} teamId={entrantId} />}
         {opened && (
           <MatchSheet key={opened.id} {...matchSheet} match={opened} />
         )}
@@ -130,9 +141,9 @@ function TournamentBoard({tournament, query, live}: Props): ReactNode {
 }
 
 export function TournamentDetailScreen({
-  route,
-}: StaticScreenProps<{id: string}>): ReactNode {
-  const followed = useTournament(route.params.id);
+  route: {params},
+}: StaticScreenProps<Params>): ReactNode {
+  const followed = useTournament(params.id);
   return (
     <LoadedScreen query={followed.query} skeleton={<BoardSkeleton />}>
       {tournament => (
@@ -140,6 +151,7 @@ export function TournamentDetailScreen({
           key={tournament.id}
           {...followed}
           tournament={tournament}
+          params={params}
         />
       )}
     </LoadedScreen>

@@ -1,16 +1,17 @@
 import type {Match} from '@hitoase/contract/matches';
-import type {Tournament} from '@hitoase/contract/tournaments';
+import type {Tournament} from '@hitoase/contract/tournamentState';
 import {createContext, useContext} from 'react';
-import type {TournamentWords} from '../../../../translations/tournamentWords';
+import type {TournamentView} from '../../../../translations/tournament/view';
 
 /** The tournament on screen, as every part of the screen needs it. */
 export interface Board {
   tournament: Tournament;
-  words: TournamentWords;
+  view: TournamentView;
   /** The user organises it, and it is not cancelled. */
   inCharge: boolean;
   isMine: (teamId: string | null) => boolean;
   openMatch: (match: Match) => void;
+  openEntrant: (teamId: string) => void;
   refetch: () => Promise<unknown>;
 }
 

@@ -71,7 +71,7 @@ export function EntryBar({event}: {event: EventDetail}): ReactNode {
       <View className="flex-row items-center gap-3">
         <View className="flex-[2]">
           <Fee large yen={event.feeYen} />
-          {event.feeYen > 0 && isAvailable(event) && (
+          {Boolean(event.feeYen) && isAvailable(event) && (
             <Typography variant="caption" tone="soft">
               {t(hosting ? 'paidToYou' : 'payHost')}
             </Typography>

@@ -3,23 +3,18 @@ import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {minutesInDay} from 'date-fns/constants';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {dotted} from '../../../../../translations/formats';
 import {Card} from '../../../../components/Card';
 import {IconDisc} from '../../../../components/IconDisc';
 import {ListRow} from '../../../../components/ListRow';
 import {VenueFacts} from '../../../../components/venues/VenueFacts';
 import {useDates} from '../../../../hooks/useDates';
+import {useDuration} from '../../../../hooks/useDuration';
 
 export function EventFacts({event}: {event: EventDetail}): ReactNode {
-  const {t} = useTranslation();
   const {format, hours, nearDay} = useDates();
   const minutes = differenceInMinutes(event.endsAt, event.startsAt);
-  const length = t('event.length', {
-    hours:
-      minutes >= 60 ? t('event.hours', {count: Math.floor(minutes / 60)}) : '',
-    minutes: minutes % 60 ? t('event.minutes', {count: minutes % 60}) : '',
-  }).trim();
+  const duration = useDuration();
 
   return (
     <Card rows>
@@ -28,7 +23,7 @@ export function EventFacts({event}: {event: EventDetail}): ReactNode {
         title={`${format(event.startsAt, 'day')} ${hours(event)}`}
         caption={dotted(
           nearDay(event.startsAt),
-          minutes <= minutesInDay && length,
+          minutes <= minutesInDay && duration(minutes),
         )}
       />
       <VenueFacts name={event.venueName} at={event} />

@@ -1,5 +1,5 @@
 import {isAfterToday} from '@hitoase/contract/japanTime';
-import type {TeamTournament} from '@hitoase/contract/tournaments';
+import type {TeamTournament} from '@hitoase/contract/tournamentState';
 import {useNavigation} from '@react-navigation/native';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import type {ReactNode} from 'react';

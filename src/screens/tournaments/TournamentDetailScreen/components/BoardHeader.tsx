@@ -1,4 +1,4 @@
-import type {Tournament} from '@hitoase/contract/tournaments';
+import type {Tournament} from '@hitoase/contract/tournamentState';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,9 +1,12 @@
-import {latestResults} from '@hitoase/contract/matches';
+import {hasTable} from '@hitoase/contract/competition/formats';
 import {useNavigation} from '@react-navigation/native';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Monitor from 'iconsax-react-nativejs/dist/esm/Monitor';
+import Play from 'iconsax-react-nativejs/dist/esm/Play';
+import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
 import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import type {ReactNode} from 'react';
@@ -20,16 +23,20 @@ import {SpectatorSheet} from './SpectatorSheet';
 import {TimetableForm} from './TimetableForm';
 
 export function OrganiserMenu(): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'tournament'});
+  const {t, i18n} = useTranslation('translation', {keyPrefix: 'tournament'});
   const navigation = useNavigation();
-  const {id, name, status, hidden, matches} = useBoard().tournament;
+  const {tournament} = useBoard();
+  const {id, name, status, hidden, matches, finishedEarly} = tournament;
   const [spectators, openSpectators] = useSheet();
   const [timetable, openTimetable] = useSheet();
   const undoDraw = useTournamentWrite('undoDraw');
   const cancel = useTournamentWrite('cancel');
+  const finish = useTournamentWrite('finishEarly');
+  const resume = useTournamentWrite('resume');
+  const hasResults = matches.some(({enteredAt}) => enteredAt);
 
   const confirmed = (
-    key: 'undoDraw' | 'cancel',
+    key: 'undoDraw' | 'finish' | 'cancel',
     icon: Glyph,
     write: typeof cancel,
   ): MenuItem => ({
@@ -65,8 +72,21 @@ export function OrganiserMenu(): ReactNode {
       label: t('edit'),
       onPress: () => navigation.navigate('EditTournament', {id}),
     },
+    status === 'running' &&
+      hasTable(tournament, 0) &&
+      !tournament.playoffsStarted && {
+        icon: Ranking,
+        label: i18n.t('plan.rankingTitle'),
+        onPress: () => navigation.navigate('TournamentPlan', {id}),
+      },
+    finishedEarly && {
+      icon: Play,
+      label: t('resume'),
+      onPress: () => resume.run({id}),
+    },
+    status === 'running' && hasResults && confirmed('finish', Flag, finish),
     status !== 'entry' &&
-      latestResults(matches).length === 0 &&
+      !hasResults &&
       confirmed('undoDraw', RotateLeft, undoDraw),
     status !== 'finished' && confirmed('cancel', CloseCircle, cancel),
   ];

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {dotted} from '../../../../../translations/formats';
-import {teamName} from '../../../../../translations/tournamentWords';
+import {teamName} from '../../../../../translations/tournament/scores';
 import {Icon} from '../../../../components/Icon';
 import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
@@ -18,15 +18,15 @@ const LIME_CARD =
 function NextMatchCard({match}: {match: Match}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'fixtures'});
   const {format, nearDay} = useDates();
-  const {words, isMine, openMatch} = useBoard();
-  const {startsAt, homeTeamId, round} = match;
+  const {view, isMine, openMatch} = useBoard();
+  const {startsAt, homeTeamId} = match;
   const crowded = useNarrow(375) && startsAt;
-  const opponent = words.side(match, isMine(homeTeamId) ? 'away' : 'home');
+  const opponent = view.side(match, isMine(homeTeamId) ? 'away' : 'home');
   return (
     <Touchable className={LIME_CARD} onPress={() => openMatch(match)}>
       <View className="flex-1">
         <Typography variant="caption" tone="on-tile">
-          {dotted(t('yourNext'), !crowded && words.round(round))}
+          {dotted(t('yourNext'), !crowded && view.round(match))}
         </Typography>
         <Typography variant="subheading" tone="on-tile" numberOfLines={2}>
           {t('against', {opponent})}
@@ -40,7 +40,7 @@ function NextMatchCard({match}: {match: Match}): ReactNode {
           <Typography variant="caption" tone="on-tile">
             {dotted(
               nearDay(startsAt) ?? format(startsAt, 'monthDay'),
-              words.court(match),
+              view.court(match),
             )}
           </Typography>
         </View>

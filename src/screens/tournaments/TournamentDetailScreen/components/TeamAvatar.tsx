@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {teamName} from '../../../../../translations/tournamentWords';
+import {teamName} from '../../../../../translations/tournament/scores';
 import {Avatar} from '../../../../components/Avatar';
 import {useBoard} from '../useBoard';
 

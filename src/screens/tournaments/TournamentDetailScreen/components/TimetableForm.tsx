@@ -8,22 +8,23 @@ import {TextField} from '../../../../components/form/TextField';
 import {SheetBody} from '../../../../components/sheets/SheetBody';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
 import {useSchemaForm} from '../../../../hooks/useSchemaForm';
+import {useMatchDay} from '../../../../store/matchDay';
 import {useBoard} from '../useBoard';
-
-const USUAL_MINUTES = 20;
 
 export function TimetableForm({onClose}: {onClose: () => void}): ReactNode {
   const {t} = useTranslation('translation', {
     keyPrefix: 'tournament.timetable',
   });
   const {id, startsAt, matchMinutes, matches} = useBoard().tournament;
+  const planned = useMatchDay();
   const fill = useTournamentWrite('fillTimetable');
   const form = useSchemaForm(
     timetableFields,
     {
       startsAt: upcomingMatches(matches)[0]?.startsAt ?? startsAt,
-      matchMinutes: matchMinutes ?? USUAL_MINUTES,
-      courts: Math.max(...matches.map(({court}) => court ?? 1)),
+      matchMinutes: matchMinutes ?? planned.matchMinutes,
+      courts:
+        Math.max(...matches.map(({court}) => court ?? 0)) || planned.courts,
     },
     fields => fill.attempt({...fields, id}).then(onClose),
   );

@@ -11,6 +11,7 @@ import {Sheet} from '../../../../components/sheets/Sheet';
 import {useOwnedTeams} from '../../../../hooks/teams/useMyTeams';
 import {useEnterTeam} from '../../../../hooks/tournaments/useEnterTeam';
 import {useSheet} from '../../../../hooks/useSheet';
+import {useIsPast} from '../../../../store/clock';
 import {useBoard} from '../useBoard';
 
 export function EnterTeamButton(): ReactNode {
@@ -22,9 +23,13 @@ export function EnterTeamButton(): ReactNode {
   const enter = useEnterTeam();
   const owned = useOwnedTeams().filter(team => team.sport === sport);
   const eligible = owned.filter(
-    team => !entries.some(({teamId}) => teamId === team.id),
+    team =>
+      !entries.some(
+        ({teamId, missedDraw}) => teamId === team.id && !missedDraw,
+      ),
   );
   const hasEntered = eligible.length < owned.length;
+  const isClosed = useIsPast(tournament.entriesCloseAt) && !inCharge;
   const closeAnd = (action: () => void) => () => {
     sheet.onClose();
     action();
@@ -37,7 +42,15 @@ export function EnterTeamButton(): ReactNode {
           needsNetwork
           compact={inCharge}
           variant={inCharge || hasEntered ? 'outline' : 'fill'}
-          label={t(hasEntered ? 'entries.enterAnother' : 'entries.enter')}
+          label={t(
+            isClosed
+              ? 'errors.entries-locked'
+              : hasEntered
+                ? 'entries.enterAnother'
+                : 'entries.enter',
+          )}
+          disabled={isClosed}
+          className="grow"
           pending={enter.pending}
           onPress={openSheet}
         />
@@ -58,7 +71,9 @@ export function EnterTeamButton(): ReactNode {
           <ListRow
             leading={<IconDisc icon={Add} />}
             title={t('teams.create')}
-            onPress={closeAnd(() => navigation.navigate('CreateTeam'))}
+            onPress={closeAnd(() =>
+              navigation.navigate('CreateTeam', {tournamentId: id, sport}),
+            )}
           />
         </View>
       </Sheet>

@@ -1,4 +1,5 @@
-import type {TeamEntry} from '@hitoase/contract/tournaments';
+import {hasTable} from '@hitoase/contract/competition/formats';
+import type {TeamEntry} from '@hitoase/contract/tournamentState';
 import More from 'iconsax-react-nativejs/dist/esm/More';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,12 +12,17 @@ import {useSheet} from '../../../../hooks/useSheet';
 import {useOnline} from '../../../../store/connection';
 import {TeamAvatar} from '../components/TeamAvatar';
 import {useBoard} from '../useBoard';
+import {RenameSheet} from './RenameSheet';
 import {useEntryActions} from './useEntryActions';
+
+/** A pending entry's first actions, Reject and Accept, stand in its row. */
+const DECISIONS = 2;
 
 export function EntryRow({entry}: {entry: TeamEntry}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'entries'});
-  const {tournament, inCharge, isMine} = useBoard();
-  const {items, pending} = useEntryActions(entry);
+  const {tournament, inCharge, isMine, openEntrant} = useBoard();
+  const [renaming, rename] = useSheet();
+  const {items, pending} = useEntryActions(entry, rename);
   const [menu, openMenu] = useSheet();
   const disabled = !useOnline() || pending;
   const {teamId, teamName: team, seed, status, withdrawn} = entry;
@@ -24,16 +30,18 @@ export function EntryRow({entry}: {entry: TeamEntry}): ReactNode {
   const crowded = useNarrow() && deciding;
 
   const controls = deciding
-    ? items.map(({label, icon, destructive, onPress}) => (
-        <IconButton
-          key={label}
-          icon={icon}
-          variant={destructive ? 'page' : 'accent'}
-          label={t('actionOn', {action: label, team})}
-          disabled={disabled}
-          onPress={onPress}
-        />
-      ))
+    ? items
+        .slice(0, DECISIONS)
+        .map(({label, icon, destructive, onPress}) => (
+          <IconButton
+            key={label}
+            icon={icon}
+            variant={destructive ? 'page' : 'accent'}
+            label={t('actionOn', {action: label, team})}
+            disabled={disabled}
+            onPress={onPress}
+          />
+        ))
     : items.length > 0 && (
         <IconButton
           icon={More}
@@ -51,15 +59,20 @@ export function EntryRow({entry}: {entry: TeamEntry}): ReactNode {
         title={team}
         tone={isMine(teamId) ? 'accent-text' : 'ink'}
         caption={dotted(
-          tournament.format === 'knockout' &&
-            seed !== null &&
-            t('seed', {seed}),
+          !hasTable(tournament, 0) && seed !== null && t('seed', {seed}),
           isMine(teamId) && t('yours'),
-          withdrawn && t('withdrawn'),
+          entry.guest && t('guest'),
+          withdrawn && t(entry.annulled ? 'annulled' : 'withdrawn'),
         )}
+        onPress={
+          seed && tournament.drawRevision
+            ? () => openEntrant(teamId)
+            : items[0] && openMenu
+        }
         control={controls}
       />
       <MenuSheet {...menu} title={team} items={items} />
+      {entry.guest && <RenameSheet {...renaming} entry={entry} />}
     </>
   );
 }

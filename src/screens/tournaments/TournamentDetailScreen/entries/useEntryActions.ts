@@ -1,10 +1,13 @@
-import type {TeamEntry} from '@hitoase/contract/tournaments';
+import type {TeamEntry} from '@hitoase/contract/tournamentState';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Message from 'iconsax-react-nativejs/dist/esm/Message';
-import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
+import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
+import compact from 'lodash/compact';
 import {useTranslation} from 'react-i18next';
+import {useSafetyItems} from '../../../../components/safety/useSafetyItems';
 import type {MenuItem} from '../../../../components/sheets/MenuSheet';
 import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
 import {useOwnedTeams} from '../../../../hooks/teams/useMyTeams';
@@ -12,6 +15,7 @@ import {usePullOut} from '../../../../hooks/tournaments/useEnterTeam';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
 import type {Question} from '../../../../store/confirmation';
 import {useBoard} from '../useBoard';
+import {useWithdrawalItems} from './useWithdrawalItems';
 
 interface EntryActions {
   /** What the user may do with the entry just now. */
@@ -19,34 +23,35 @@ interface EntryActions {
   pending: boolean;
 }
 
-export function useEntryActions(entry: TeamEntry): EntryActions {
+export function useEntryActions(
+  entry: TeamEntry,
+  rename: () => void,
+): EntryActions {
   const {t} = useTranslation('translation', {keyPrefix: 'entries'});
   const {tournament, inCharge, refetch} = useBoard();
-  const chat = useOpenDirectChat();
-  const decide = useTournamentWrite('decideEntry');
-  const reinstate = useTournamentWrite('reinstate');
-  const beforeDraw = tournament.status === 'entry';
-  const leaving = beforeDraw ? 'pullOut' : 'withdraw';
-  const ways = {
-    pullOut: usePullOut(),
-    withdraw: useTournamentWrite('withdraw'),
-  };
-  const leave = ways[leaving];
-
-  const {status, withdrawn, teamId, teamName: team} = entry;
-  const ids = {id: tournament.id, entryId: entry.id};
+  const {status, guest, teamId, teamName: team} = entry;
   const owns = useOwnedTeams().some(({id}) => id === teamId);
+  const chat = useOpenDirectChat();
+  const safety = useSafetyItems();
+  const decide = useTournamentWrite('decideEntry');
+  const pullOut = usePullOut();
+  const withdrawal = useWithdrawalItems(entry, owns);
+
+  const ids = {id: tournament.id, entryId: entry.id};
   const userId = tournament.teamOwnerIds?.[teamId] ?? undefined;
-  const decides = inCharge && beforeDraw;
-  const mayLeave = beforeDraw
-    ? owns && !(decides && status === 'pending')
-    : (owns || inCharge) && tournament.status === 'running' && !withdrawn;
+  const beforeDraw = tournament.status === 'entry';
+  const decides = inCharge && beforeDraw && !guest;
+  const leaving = guest ? 'removeGuest' : 'pullOut';
+  const mayLeave = guest
+    ? inCharge
+    : owns && status !== 'rejected' && !(decides && status === 'pending');
   const question = (key: 'reject' | typeof leaving): Question => ({
     ...t(key, {returnObjects: true, team}),
     destructive: true,
   });
 
-  const items: Array<MenuItem | false> = [
+  const items = compact<MenuItem>([
+    guest && inCharge && {icon: Edit2, label: t('rename'), onPress: rename},
     status === 'accepted' &&
       userId !== undefined &&
       !owns && {
@@ -76,22 +81,18 @@ export function useEntryActions(entry: TeamEntry): EntryActions {
             () => void (userId ?? refetch()),
           ),
       },
-    mayLeave &&
-      status !== 'rejected' && {
-        icon: Flag,
+    beforeDraw &&
+      mayLeave && {
+        icon: guest ? Trash : Flag,
         label: t(`${leaving}.action`),
         destructive: true,
-        onPress: () => leave.confirmThenRun(question(leaving), ids),
+        onPress: () => pullOut.confirmThenRun(question(leaving), ids),
       },
-    inCharge &&
-      withdrawn && {
-        icon: RotateLeft,
-        label: t('reinstate'),
-        onPress: () => reinstate.run(ids),
-      },
-  ];
+    ...withdrawal.items,
+    !guest && !owns && safety.report({kind: 'team', id: teamId}),
+  ]);
   return {
-    items: items.filter(item => item !== false),
-    pending: decide.pending || leave.pending || reinstate.pending,
+    items,
+    pending: decide.pending || pullOut.pending || withdrawal.pending,
   };
 }

@@ -7,7 +7,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {dotted} from '../../../../../translations/formats';
-import {scoreline, teamName} from '../../../../../translations/tournamentWords';
+import {scoreline} from '../../../../../translations/tournament/scores';
 import {IconDisc} from '../../../../components/IconDisc';
 import {ListRow} from '../../../../components/ListRow';
 import {Loaded} from '../../../../components/states/Loaded';
@@ -27,18 +27,18 @@ const icons = {
 function ChangeRow({kind, match, createdAt}: MatchChange): ReactNode {
   const {t} = useTranslation();
   const {format} = useDates();
-  const {tournament, words} = useBoard();
+  const {tournament, view} = useBoard();
 
   function describe(): string {
     if (kind === 'moved') {
-      return dotted(words.time(match), words.court(match));
+      return dotted(view.time(match), view.court(match));
     }
-    return match.outcome && match.outcome !== 'played'
-      ? dotted(
-          t(`fixtures.outcomes.${match.outcome}`),
-          match.winnerTeamId && teamName(tournament, match.winnerTeamId),
-        )
-      : scoreline(tournament, match);
+    const isPlayed = !match.outcome || match.outcome === 'played';
+    const saysMore = !isPlayed || match.sets || match.decider;
+    return dotted(
+      isPlayed && scoreline(tournament, match),
+      saysMore && view.ending(match),
+    );
   }
 
   return (

@@ -1,7 +1,7 @@
 import {hasWon, takesResult, type Match} from '@hitoase/contract/matches';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {sideScore} from '../../../../../translations/tournamentWords';
+import {sideScore} from '../../../../../translations/tournament/scores';
 import {SectionHeader} from '../../../../components/SectionHeader';
 import {SheetBody} from '../../../../components/sheets/SheetBody';
 import {Typography} from '../../../../components/Typography';
@@ -20,7 +20,7 @@ interface Props extends SheetState {
 /** The organiser enters a result here; everyone else reads its history. */
 export function MatchSheet({match, ...sheet}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'match'});
-  const {words, inCharge} = useBoard();
+  const {view, inCharge} = useBoard();
   const toPlay = match.status === 'scheduled';
 
   return (
@@ -29,8 +29,8 @@ export function MatchSheet({match, ...sheet}: Props): ReactNode {
         <ResultForm match={match} onClose={sheet.onClose} />
       ) : (
         <SheetBody
-          title={words.round(match.round)}
-          message={words.caption(match)}
+          title={view.phase(match)}
+          message={view.caption(match)}
           onClose={sheet.onClose}>
           <TeamPanels match={match}>
             {side => (

@@ -1,9 +1,14 @@
+import {recompute} from '@hitoase/contract/competition/recompute';
+import {walkoverResult} from '@hitoase/contract/competition/results';
 import {teamsOf, type Match} from '@hitoase/contract/matches';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {teamName} from '../../../../../translations/tournamentWords';
+import {
+  scoreText,
+  teamName,
+} from '../../../../../translations/tournament/scores';
 import {ActionButton} from '../../../../components/ActionButton';
 import {MenuSheet} from '../../../../components/sheets/MenuSheet';
 import {SheetBody} from '../../../../components/sheets/SheetBody';
@@ -30,6 +35,25 @@ export function MatchTools({match, discard, onSaved}: Props): ReactNode {
   const clear = useTournamentWrite('clearResult');
   const seen = {id: match.id, version: match.version};
   const clearing = {...t('clear', {returnObjects: true}), destructive: true};
+  const awarded = {
+    ...match,
+    ...walkoverResult(tournament, match, String(match.homeTeamId)),
+  };
+
+  /** After a withdrawal or an early finish, a cleared match is not left to play. */
+  function askToClear(): void {
+    const matches = tournament.matches.map(other =>
+      other.id === match.id ? {...other, enteredAt: null} : other,
+    );
+    const cleared = recompute({...tournament, matches}).matches.find(
+      ({id}) => id === match.id,
+    );
+    const message = t('clear.message', {
+      context: cleared?.outcome as 'withdrawal',
+      winner: teamName(tournament, cleared?.winnerTeamId ?? null),
+    });
+    clear.confirmThenRun({...clearing, message}, seen, finish);
+  }
 
   function finish(): void {
     discard?.();
@@ -60,13 +84,17 @@ export function MatchTools({match, discard, onSaved}: Props): ReactNode {
           variant="tonal"
           label={clearing.action}
           pending={clear.pending}
-          onPress={() => clear.confirmThenRun(clearing, seen, finish)}
+          onPress={askToClear}
         />
       )}
       <MenuSheet
         {...winners}
         title={t('walkover.title')}
-        message={t(`walkover.${tournament.format}`)}
+        message={
+          awarded.homeScore === null
+            ? t('walkover.unscored')
+            : t('walkover.scored', {score: scoreText(awarded)})
+        }
         items={teamsOf(match).map(winnerTeamId => ({
           icon: Cup,
           label: teamName(tournament, winnerTeamId),

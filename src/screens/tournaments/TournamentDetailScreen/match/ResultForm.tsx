@@ -1,5 +1,4 @@
 import type {Match} from '@hitoase/contract/matches';
-import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,8 +11,10 @@ import {Banner} from '../../../../components/states/Banner';
 import {Typography} from '../../../../components/Typography';
 import {useScoreEntry} from '../../../../hooks/tournaments/useScoreEntry';
 import {useBoard} from '../useBoard';
+import {DeciderChoice} from './DeciderChoice';
 import {MatchTools} from './MatchTools';
 import {ScoreStepper} from './ScoreStepper';
+import {SetScores} from './SetScores';
 import {TeamPanels} from './TeamPanels';
 
 interface Props {
@@ -23,9 +24,9 @@ interface Props {
 
 export function ResultForm({match, onClose}: Props): ReactNode {
   const {t, i18n} = useTranslation('translation', {keyPrefix: 'match'});
-  const {tournament, words} = useBoard();
-  const entry = useScoreEntry(match);
-  const {score, shootout} = entry;
+  const {tournament, view} = useBoard();
+  const entry = useScoreEntry(tournament, match);
+  const {score} = entry;
 
   const actions = (
     <>
@@ -56,35 +57,25 @@ export function ResultForm({match, onClose}: Props): ReactNode {
   return (
     <SheetBody
       title={t(match.status === 'scheduled' ? 'enterResult' : 'correctResult')}
-      message={dotted(words.round(match.round), words.caption(match))}
+      message={dotted(
+        match.stage ? view.phase(match) : view.round(match),
+        view.caption(match),
+      )}
       onClose={onClose}
       actions={actions}>
-      <TeamPanels match={match}>
-        {(side, team) => (
-          <>
+      {entry.setRows.length > 0 ? (
+        <SetScores match={match} entry={entry} />
+      ) : (
+        <TeamPanels match={match}>
+          {(side, team) => (
             <ScoreStepper
               label={t('scoreOf', {team})}
               text={score[side]}
               onChange={text => entry.type({score: {...score, [side]: text}})}
             />
-            {shootout && (
-              <>
-                <Typography variant="tag" tone="soft" className="pt-2">
-                  {t('shootout')}
-                </Typography>
-                <ScoreStepper
-                  small
-                  label={t('shootoutOf', {team})}
-                  text={shootout[side]}
-                  onChange={text =>
-                    entry.type({shootout: {...shootout, [side]: text}})
-                  }
-                />
-              </>
-            )}
-          </>
-        )}
-      </TeamPanels>
+          )}
+        </TeamPanels>
+      )}
       {entry.issue && (
         <Typography
           role="alert"
@@ -94,17 +85,7 @@ export function ResultForm({match, onClose}: Props): ReactNode {
           {describeIssue(i18n.t, entry.issue)}
         </Typography>
       )}
-      {tournament.format === 'knockout' && !shootout && (
-        <ActionButton
-          compact
-          variant="text"
-          icon={Add}
-          label={t('addShootout')}
-          disabled={!entry.addShootout}
-          className="-my-2.5 self-center"
-          onPress={entry.addShootout}
-        />
-      )}
+      {entry.takesDecider && <DeciderChoice match={match} entry={entry} />}
       <MatchTools match={match} discard={entry.discard} onSaved={onClose} />
     </SheetBody>
   );

@@ -2,47 +2,30 @@ import {score, SCORE_MAX} from '@hitoase/contract/matches';
 import {clsx} from 'clsx';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Minus from 'iconsax-react-nativejs/dist/esm/Minus';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {PlainInput} from '../../../../components/form/PlainInput';
 import {IconButton} from '../../../../components/IconButton';
+import {ScoreInput, type ScoreInputProps} from './ScoreInput';
 
-interface Props {
-  label: string;
-  text: string;
+interface Props extends ScoreInputProps {
   small?: boolean;
-  onChange: (text: string) => void;
 }
 
 /** A score that is typed or stepped. */
 export function ScoreStepper({label, text, small, onChange}: Props): ReactNode {
   const {t} = useTranslation();
-  const {data: value = 0, error} = score.safeParse(text);
-  // The input holds its own text, so a score set from outside needs a new one.
-  const [input, setInput] = useState({text, key: 0});
-  if (input.text !== text) {
-    setInput({text, key: input.key + 1});
-  }
-
+  const value = score.safeParse(text).data ?? 0;
   return (
     <View className="items-center gap-0.5 self-stretch">
-      <PlainInput
-        key={input.key}
-        aria-label={label}
-        defaultValue={text}
-        inputMode="numeric"
-        selectTextOnFocus
-        maxFontSizeMultiplier={1.1}
+      <ScoreInput
+        label={label}
+        text={text}
         className={clsx(
-          'w-full p-0 text-center font-bold',
+          'w-full border-transparent',
           small ? 'h-11 text-[28px]' : 'h-[72px] text-[52px]',
-          error && 'rounded-2xl border border-error',
         )}
-        onChangeText={typed => {
-          setInput({...input, text: typed});
-          onChange(typed);
-        }}
+        onChange={onChange}
       />
       <View className="flex-row gap-2">
         <IconButton

@@ -15,13 +15,13 @@ interface Props {
 }
 
 export function TeamPanels({match, children}: Props): ReactNode {
-  const {words} = useBoard();
+  const {view} = useBoard();
   const narrow = useNarrow();
   return (
     <View className="flex-row gap-3">
       {sides.map(side => {
         const teamId = match[`${side}TeamId`];
-        const team = words.side(match, side);
+        const team = view.side(match, side);
         return (
           <View
             key={side}

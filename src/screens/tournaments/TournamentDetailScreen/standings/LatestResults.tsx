@@ -12,7 +12,7 @@ const SHOWN = 5;
 
 export function LatestResults(): ReactNode {
   const {t} = useTranslation();
-  const {tournament, words, openMatch} = useBoard();
+  const {tournament, view, openMatch} = useBoard();
   const latest = latestResults(tournament.matches).slice(0, SHOWN);
   // It stands under the table, which is drawn first.
   return useDeferredValue(
@@ -27,8 +27,8 @@ export function LatestResults(): ReactNode {
               onPress={() => openMatch(match)}>
               <Scoreline
                 match={match}
-                home={words.side(match, 'home')}
-                away={words.side(match, 'away')}
+                home={view.side(match, 'home')}
+                away={view.side(match, 'away')}
               />
             </Touchable>
           ))}

@@ -1,97 +1,59 @@
-import {keysOf} from '@hitoase/contract/keysOf';
+import {termsOf} from '@hitoase/contract/competition/sportRules';
 import {clsx} from 'clsx';
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {goalDifference} from '../../../../../translations/tournamentWords';
+import type {
+  Column,
+  Table,
+} from '../../../../../translations/tournament/tables';
 import {Card} from '../../../../components/Card';
 import {Typography} from '../../../../components/Typography';
 import {useNarrow} from '../../../../hooks/useNarrow';
 import {useBoard} from '../useBoard';
+import {CrossTable} from './CrossTable';
 import {SlidingRows} from './SlidingRows';
-import {StandingRow, type TeamStanding} from './StandingRow';
-
-const widths = {
-  played: 'w-5',
-  won: 'w-5',
-  drawn: 'w-5',
-  lost: 'w-5',
-  goalsFor: 'hidden',
-  goalsAgainst: 'hidden',
-  difference: 'min-w-8',
-  points: 'min-w-7',
-};
-type Column = keyof typeof widths;
-type Values = Partial<Record<Column, string | number>>;
-const columns = keysOf(widths);
-
-/** Under the name, a season's goals need more room than its wins. */
-const shareOf = (column: Column): string =>
-  widths[column] === 'w-5' ? 'flex-[3]' : 'flex-[5]';
-
-const perColumn = (valueOf: (column: Column) => string | number): Values =>
-  Object.fromEntries(columns.map(column => [column, valueOf(column)]));
+import {TieButtons} from './TieButtons';
 
 /** On a screen narrower than this, the figures go under the name. */
 const ONE_LINE_WIDTH = 375;
 
-interface FiguresProps extends Values {
+interface FiguresProps {
+  columns: Column[];
   stacked: boolean;
-  strong?: Column;
+  textOf: (column: Column) => string | number;
+  strongKey?: string;
 }
 
-const Figures = memo(
-  ({stacked, strong, ...values}: FiguresProps): ReactNode => (
-    <View className="flex-row items-center">
-      {columns.map(column => (
-        <Typography
-          key={column}
-          variant={column === strong ? 'label' : 'caption'}
-          tone={column === strong ? 'ink' : 'soft'}
-          className={clsx(
-            'text-center',
-            stacked ? shareOf(column) : widths[column],
-          )}>
-          {values[column]}
-        </Typography>
-      ))}
-    </View>
-  ),
+const Figures = ({
+  columns,
+  stacked,
+  textOf,
+  strongKey,
+}: FiguresProps): ReactNode => (
+  <View className="flex-row items-center">
+    {columns.map(column => (
+      <Typography
+        key={column.key}
+        variant={column.key === strongKey ? 'label' : 'caption'}
+        tone={column.key === strongKey ? 'ink' : 'soft'}
+        className={clsx(
+          'text-center',
+          stacked ? 'flex-1' : column.wide ? 'min-w-8' : 'min-w-5',
+        )}>
+        {textOf(column)}
+      </Typography>
+    ))}
+  </View>
 );
 
-function LeagueRow(team: TeamStanding): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'standings'});
+export function LeagueTable({table}: {table: Table}): ReactNode {
+  const {t, i18n} = useTranslation('translation', {keyPrefix: 'standings'});
+  const {tournament, view, inCharge} = useBoard();
   const stacked = useNarrow(ONE_LINE_WIDTH);
-  const {standing, entry} = team;
-  const figures = (
-    <Figures
-      stacked={stacked}
-      strong="points"
-      {...perColumn(column =>
-        column === 'difference' ? goalDifference(standing) : standing[column],
-      )}
-    />
-  );
-  const goals = (
-    <Typography variant="caption" tone="soft" numberOfLines={1}>
-      {t('goals', {...standing})}
-    </Typography>
-  );
-  return (
-    <StandingRow
-      {...team}
-      label={t('spoken', {...standing, team: entry?.teamName})}
-      withAvatar={!stacked}
-      underName={stacked ? figures : goals}
-      trailing={!stacked && figures}
-    />
-  );
-}
+  const shape = {columns: view.columns(), stacked};
+  const {unit} = termsOf(tournament);
 
-export function LeagueTable(): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'standings'});
-  const {tournament} = useBoard();
-  const stacked = useNarrow(ONE_LINE_WIDTH);
   return (
     <>
       <Card rows>
@@ -103,18 +65,36 @@ export function LeagueTable(): ReactNode {
               {t('team')}
             </Typography>
           )}
-          <Figures
-            stacked={stacked}
-            {...perColumn(column => t(`short.${column}`))}
-          />
+          <Figures {...shape} textOf={({heading}) => heading} />
         </View>
-        <SlidingRows Row={LeagueRow} />
+        <SlidingRows
+          key={`${stacked} ${i18n.language}`}
+          rows={table.rows}
+          partsOf={row => {
+            const figures = (
+              <Figures
+                {...shape}
+                strongKey="points"
+                textOf={column => column.figureOf(row)}
+              />
+            );
+            return {
+              label: t('spoken', {...row}),
+              // Beside a qualifier's lime disc, an avatar would read as a second one.
+              withAvatar: !stacked && tournament.rules.playoffs.length === 0,
+              caption: t('goals', {...row, unit}),
+              ...(stacked ? {underName: figures} : {trailing: figures}),
+            };
+          }}
+        />
+        {table.notes.map(note => (
+          <Typography key={note} variant="caption" tone="soft" className="py-1">
+            {note}
+          </Typography>
+        ))}
+        {inCharge && <TieButtons table={table} />}
       </Card>
-      {tournament.standings.some(({byName}) => byName) && (
-        <Typography variant="caption" tone="soft">
-          {t('byName')}
-        </Typography>
-      )}
+      <CrossTable table={table} />
     </>
   );
 }

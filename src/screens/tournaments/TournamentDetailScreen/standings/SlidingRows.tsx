@@ -1,41 +1,46 @@
 import {
   memo,
+  useCallback,
   useDeferredValue,
-  type ComponentType,
+  useState,
   type ReactNode,
 } from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {shallow} from 'zustand/shallow';
+import type {TableRow} from '../../../../../translations/tournament/tables';
 import {MOTION_MS} from '../../../../constants/layout';
 import {useBoard} from '../useBoard';
-import type {TeamStanding} from './StandingRow';
+import {StandingRow, type RowParts, type TeamStanding} from './StandingRow';
 
-const ROW_HEIGHT = 50;
+const LEAST_ROW_HEIGHT = 50;
 
 const styles = StyleSheet.create({
   row: {position: 'absolute', left: 0, right: 0},
 });
 
 interface Props {
-  Row: ComponentType<TeamStanding>;
+  rows: TableRow[];
+  /** Called again only for a row that changes. Give a new `key` if its other inputs do. */
+  partsOf: (row: TableRow) => RowParts;
 }
 
-type ContentProps = Props & TeamStanding;
+type ContentProps = Pick<Props, 'partsOf'> & TeamStanding;
 
 interface RowProps extends ContentProps {
   top: number;
   height: number;
 }
 
-// A standing that changes place is a new object, even with the same figures.
-const unchanged = (
-  {standing: before, ...restBefore}: ContentProps,
-  {standing, ...rest}: ContentProps,
-): boolean => shallow(before, standing) && shallow(restBefore, rest);
+// Every result gives new objects, though few rows have new figures.
+const unchanged = (before: ContentProps, after: ContentProps): boolean =>
+  shallow(before.row, after.row) &&
+  shallow(before, {...after, row: before.row, partsOf: before.partsOf});
 
 const Content = memo(
-  ({Row, ...team}: ContentProps): ReactNode => <Row {...team} />,
+  ({partsOf, ...team}: ContentProps): ReactNode => (
+    <StandingRow {...team} {...partsOf(team.row)} />
+  ),
   unchanged,
 );
 
@@ -51,31 +56,31 @@ const SlidingRow = memo(({top, height, ...content}: RowProps): ReactNode => {
   );
 }, unchanged);
 
-/** The standings, a row each, which slide to their new places. */
-export function SlidingRows({Row}: Props): ReactNode {
-  const {tournament, words, isMine} = useBoard();
-  const {format, standings, entries, teamPhotos} = tournament;
+/** The standings, a row each, which slide to their new places. All are as tall as the tallest. */
+export function SlidingRows({rows, partsOf}: Props): ReactNode {
+  const {tournament, isMine, openEntrant} = useBoard();
   // The new figures are painted first, and then the rows set off.
-  const placed = useDeferredValue(standings).map(
-    row => standings.find(({teamId}) => teamId === row.teamId) ?? row,
+  const placed = useDeferredValue(rows).map(
+    row => rows.find(({teamId}) => teamId === row.teamId) ?? row,
   );
-  const height = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const [height, setHeight] = useState(LEAST_ROW_HEIGHT);
+  const onMeasure = useCallback(
+    (needed: number) => setHeight(known => Math.max(known, Math.ceil(needed))),
+    [],
+  );
   return (
-    <View
-      role="list"
-      className="-mx-2"
-      style={{height: height * standings.length}}>
-      {placed.map((standing, index) => (
+    <View role="list" className="-mx-2" style={{height: height * rows.length}}>
+      {placed.map((row, index) => (
         <SlidingRow
-          key={standing.teamId}
-          Row={Row}
+          key={row.teamId}
           top={index * height}
           height={height}
-          standing={standing}
-          entry={entries.find(({teamId}) => teamId === standing.teamId)}
-          photo={teamPhotos[standing.teamId]}
-          mine={isMine(standing.teamId)}
-          placing={format === 'knockout' ? words.placing(standing) : undefined}
+          row={row}
+          photo={tournament.teamPhotos[row.teamId]}
+          mine={isMine(row.teamId)}
+          partsOf={partsOf}
+          onOpen={openEntrant}
+          onMeasure={onMeasure}
         />
       ))}
     </View>

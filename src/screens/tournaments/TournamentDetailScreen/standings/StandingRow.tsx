@@ -1,34 +1,38 @@
 import type {Image} from '@hitoase/contract/images';
-import type {Standing, TeamEntry} from '@hitoase/contract/tournaments';
 import {clsx} from 'clsx';
 import {memo, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {TableRow} from '../../../../../translations/tournament/tables';
 import {Avatar} from '../../../../components/Avatar';
+import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 
 /** All that a row shows. One that read the board would redraw at every result. */
 export interface TeamStanding {
-  standing: Standing;
-  entry?: TeamEntry;
+  row: TableRow;
   photo?: Image | null;
   mine: boolean;
-  placing?: string;
+  onOpen: (teamId: string) => void;
+  /** Hears how tall the row has to be for its whole name. */
+  onMeasure: (height: number) => void;
 }
 
-interface Props extends TeamStanding {
+/** What differs between a table's row and a ranking's. */
+export interface RowParts {
   /** What a screen reader says for the whole row. */
   label: string;
   withAvatar: boolean;
-  underName: ReactNode;
-  trailing: ReactNode;
+  caption: string;
+  underName?: ReactNode;
+  trailing?: ReactNode;
 }
 
 const TeamName = memo(
-  ({name, withdrawn}: {name: string; withdrawn?: boolean}): ReactNode => {
+  ({name, withdrawn}: {name: string; withdrawn: boolean}): ReactNode => {
     const {t} = useTranslation();
     return (
-      <Typography tone={withdrawn ? 'soft' : 'ink'} numberOfLines={1}>
+      <Typography tone={withdrawn ? 'soft' : 'ink'}>
         {withdrawn && (
           <Typography variant="tag" tone="error">
             {t('standings.withdrawn')}{' '}
@@ -41,39 +45,55 @@ const TeamName = memo(
 );
 
 export function StandingRow({
-  standing: {teamId, rank, byName},
-  entry,
+  row: {teamId, rank, byName, name, withdrawn, qualifies},
   photo,
   mine,
+  onOpen,
+  onMeasure,
   label,
   withAvatar,
+  caption,
   underName,
   trailing,
-}: Props): ReactNode {
-  const {teamName: name = '', withdrawn} = entry ?? {};
+}: TeamStanding & RowParts): ReactNode {
   const avatar = useMemo(
     () => <Avatar of={{id: teamId, name, photo}} size={26} />,
     [teamId, name, photo],
   );
   return (
-    <View
-      accessible
-      role="listitem"
-      aria-label={label}
-      className={clsx(
-        'my-px flex-1 flex-row items-center gap-1.5 rounded-2xl px-2',
-        mine ? 'bg-accent-soft' : 'bg-card',
-      )}>
-      <Typography variant="label" className="min-w-6 text-center">
-        {rank ?? '–'}
-        {byName && '*'}
-      </Typography>
-      {withAvatar && avatar}
-      <View className="flex-1">
-        <TeamName name={name} withdrawn={withdrawn} />
-        {underName}
-      </View>
-      {trailing}
+    <View role="listitem" aria-label={label} className="my-px flex-1">
+      <Touchable
+        aria-label={label}
+        className={clsx(
+          'flex-1 flex-row items-center gap-1.5 rounded-2xl px-2',
+          mine ? 'bg-accent-soft' : 'bg-card',
+        )}
+        onPress={() => onOpen(teamId)}>
+        <View
+          className={clsx(
+            'min-w-6 rounded-full py-0.5',
+            qualifies && 'bg-accent',
+          )}>
+          <Typography
+            variant="label"
+            tone={qualifies ? 'on-tile' : 'ink'}
+            className="text-center">
+            {rank ?? '–'}
+            {byName && '*'}
+          </Typography>
+        </View>
+        {withAvatar && avatar}
+        <View
+          className="flex-1 py-1.5"
+          onLayout={({nativeEvent}) => onMeasure(nativeEvent.layout.height)}>
+          <TeamName name={name} withdrawn={withdrawn} />
+          <Typography variant="caption" tone="soft" numberOfLines={1}>
+            {caption}
+          </Typography>
+          {underName}
+        </View>
+        {trailing}
+      </Touchable>
     </View>
   );
 }

@@ -1,0 +1,49 @@
+import sortBy from 'lodash/sortBy';
+import {feederOf, leadsTo, sides, type Match} from '../matches';
+
+/** Who a match may need: its teams, or a stand-in name for each that isn't known yet. */
+const playersOf = (matches: Match[], match: Match): string[] =>
+  sides.flatMap(side => {
+    const source = match[`${side}Source`];
+    const feeder = feederOf(matches, match, side);
+    if (match[`${side}TeamId`] || !feeder) {
+      return match[`${side}TeamId`] ?? (source ? JSON.stringify(source) : []);
+    }
+    return source?.kind === 'winner'
+      ? playersOf(matches, feeder)
+      : `loser of ${feeder.id}`;
+  });
+
+/** The unplayed matches in playing order, as many side by side as there are courts. */
+export function intoWaves(matches: Match[], courts: number): Match[][] {
+  const toPlay = matches.filter(({status}) => status === 'scheduled');
+  const waiting = new Map(
+    sortBy(toPlay, 'number').map(match => [
+      match,
+      {
+        players: playersOf(matches, match),
+        after: toPlay.filter(earlier => leadsTo(matches, earlier, match)),
+      },
+    ]),
+  );
+  const waves: Match[][] = [];
+  while (waiting.size > 0) {
+    const wave: Match[] = [];
+    const busy = new Set<string>();
+    for (const [match, {players, after}] of waiting) {
+      if (
+        !players.some(one => busy.has(one)) &&
+        !after.some(earlier => waiting.has(earlier))
+      ) {
+        wave.push(match);
+        players.forEach(one => busy.add(one));
+      }
+      if (wave.length === courts) {
+        break;
+      }
+    }
+    wave.forEach(match => waiting.delete(match));
+    waves.push(wave);
+  }
+  return waves;
+}

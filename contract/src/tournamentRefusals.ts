@@ -1,0 +1,57 @@
+export const tournamentRefusals = {
+  'organiser-only': 403,
+  'entry-owner-only': 403,
+  'tournament-cancelled': 409,
+  'tournament-ends-early': 400,
+  'fixed-by-draw': 409,
+  'ranking-fixed': 409,
+  'rule-not-for-format': 400,
+  'too-many-groups': 400,
+  'playoffs-too-large': 400,
+  'uneven-matches': 400,
+  'deadline-after-start': 400,
+  'fixed-by-entries': 409,
+  'below-accepted-teams': 409,
+  'entries-locked': 409,
+  'already-entered': 409,
+  'entry-declined': 409,
+  'wrong-sport': 409,
+  'too-many-entries': 409,
+  'tournament-full': 409,
+  'name-taken': 409,
+  'name-repeated': 409,
+  'no-place-left': 409,
+  'not-a-guest': 409,
+  'seeds-mismatch': 400,
+  'tie-order-mismatch': 400,
+  'no-playoffs': 409,
+  'groups-not-done': 409,
+  'tie-undecided': 409,
+  'too-few-teams': 409,
+  'not-running': 409,
+  'draw-has-results': 409,
+  'team-in-tournament': 409,
+  'match-not-ready': 409,
+  'match-not-played': 409,
+  'match-changed': 409,
+  'next-match-done': 409,
+  'winner-not-in-match': 400,
+  'sets-needed': 400,
+  'sets-not-used': 400,
+  'sets-unfinished': 400,
+  'set-level': 400,
+  'set-after-end': 400,
+  'decider-needed': 400,
+  'shootout-not-needed': 400,
+  'court-clash': 409,
+  'team-clash': 409,
+  'order-clash': 409,
+} as const;
+
+/** What a form can tell before the server refuses it. */
+export interface Problem {
+  code: keyof typeof tournamentRefusals;
+  field: string;
+  /** Fills the gaps in the refusal's message. */
+  words?: Record<string, string | number>;
+}

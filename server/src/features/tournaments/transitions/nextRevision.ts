@@ -1,0 +1,39 @@
+import {recompute} from '@hitoase/contract/competition/recompute';
+import type {Match} from '@hitoase/contract/matches';
+import type {TournamentState} from '@hitoase/contract/tournamentState';
+import isEqual from 'lodash/isEqual';
+import {sameMatch, sameResult, sameTeams} from '../changes';
+import {assertNoResult} from './guards';
+
+/** No result may pass to another team, and one in a play-off fixes all their places. */
+function assertResultsStand(was: Match, match: Match, all: Match[]): void {
+  if (!sameTeams(was, match)) {
+    const fromGroups = match.homeSource?.kind === 'place';
+    assertNoResult(fromGroups ? all.filter(({stage}) => stage) : [match]);
+  }
+}
+
+/** Completes what a transition gave. If that changes nothing, there is no revision. */
+export function nextRevision(
+  before: TournamentState,
+  wanted: TournamentState,
+): TournamentState {
+  if (isEqual(wanted, before)) {
+    return before;
+  }
+  const after = recompute({...wanted, revision: before.revision + 1});
+  const previous = new Map(before.matches.map(match => [match.id, match]));
+  return {
+    ...after,
+    matches: after.matches.map(match => {
+      const was = previous.get(match.id) ?? match;
+      if (sameMatch(was, match)) {
+        return was;
+      }
+      assertResultsStand(was, match, after.matches);
+      return sameTeams(was, match) && sameResult(was, match)
+        ? match
+        : {...match, version: was.version + 1};
+    }),
+  };
+}

@@ -1,0 +1,45 @@
+import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
+import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
+import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../../components/states/Banner';
+import {OfflineBanner} from '../../../../components/states/OfflineBanner';
+import {useBoard} from '../useBoard';
+
+const PLACE = 'mx-5 mt-3';
+
+export function BoardBanners(): ReactNode {
+  const {t} = useTranslation();
+  const {hidden, status, finishedEarly} = useBoard().tournament;
+  return (
+    <>
+      {hidden && (
+        <Banner
+          icon={EyeSlash}
+          tone="error"
+          text={t('event.banner.hidden')}
+          className={PLACE}
+        />
+      )}
+      {status === 'cancelled' && (
+        <Banner
+          icon={CloseCircle}
+          tone="error"
+          text={t('errors.tournament-cancelled')}
+          className={PLACE}
+        />
+      )}
+      {finishedEarly && (
+        <Banner
+          icon={InfoCircle}
+          tone="ink"
+          text={t('tournament.finishedEarly')}
+          className={PLACE}
+        />
+      )}
+      {/* Before the draw, the bar of buttons says so. */}
+      {status !== 'entry' && <OfflineBanner className={PLACE} />}
+    </>
+  );
+}

@@ -1,0 +1,147 @@
+import {japanDay} from '@hitoase/contract/japanTime';
+import type {Match} from '@hitoase/contract/matches';
+import {clsx} from 'clsx';
+import {memo, useDeferredValue, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {
+  crossTable,
+  type Meeting,
+} from '../../../../../translations/tournament/crossTable';
+import type {Table} from '../../../../../translations/tournament/tables';
+import {Card} from '../../../../components/Card';
+import {ListRow} from '../../../../components/ListRow';
+import {Touchable} from '../../../../components/Touchable';
+import {Typography} from '../../../../components/Typography';
+import {useDates} from '../../../../hooks/useDates';
+import {useBoard} from '../useBoard';
+
+/** A larger one is many screens wide, so it waits to be asked for. */
+const SHOWN_AT_ONCE = 8;
+const MEETING_HEIGHT = 46;
+const NAME_WIDTH = 28;
+
+interface CellProps extends Partial<NonNullable<Meeting['result']>> {
+  match: Match;
+  when: string | null;
+  label: string;
+  onOpen: (match: Match) => void;
+}
+
+const Cell = memo(
+  ({match, mark, score, when, label, onOpen}: CellProps): ReactNode => (
+    <Touchable
+      aria-label={label}
+      className="flex-1 items-center justify-center"
+      onPress={() => onOpen(match)}>
+      <Typography
+        variant="dense"
+        tone={mark === '○' ? 'accent-text' : mark ? 'ink' : 'soft'}
+        className="text-center">
+        {mark ? `${mark}\n${score}` : when}
+      </Typography>
+    </Touchable>
+  ),
+);
+
+function Grid({table}: {table: Table}): ReactNode {
+  const {t} = useTranslation();
+  const {tournament, view, isMine, openMatch, openEntrant} = useBoard();
+  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const {rows} = table;
+  const legs = rows[0]?.stage ? 1 : tournament.rules.legs;
+  const height = MEETING_HEIGHT * legs * scale;
+  const cell = {minWidth: 48 * scale};
+  const {format} = useDates();
+  const days = new Set(
+    table.matches.flatMap(({startsAt}) => (startsAt ? japanDay(startsAt) : [])),
+  );
+  const whenOf = ({status, startsAt}: Match): string | null =>
+    status === 'scheduled' && startsAt
+      ? format(startsAt, days.size > 1 ? 'monthDay' : 'time')
+      : null;
+  const lineOf = (teamId: string): string =>
+    clsx('flex-row border-t border-line', isMine(teamId) && 'bg-accent-soft');
+
+  // It stands under the table, which is drawn first.
+  return useDeferredValue(
+    <Card rows className="flex-row">
+      <View className="w-28">
+        <Typography role="heading" variant="label" className="flex-1 py-2">
+          {t('standings.crossTable')}
+        </Typography>
+        {rows.map(({teamId, rank, name}) => (
+          <Touchable
+            key={teamId}
+            aria-label={name}
+            className={clsx(lineOf(teamId), 'items-center gap-1.5 pl-1')}
+            style={{height}}
+            onPress={() => openEntrant(teamId)}>
+            <Typography variant="dense" tone="soft">
+              {rank}
+            </Typography>
+            <Typography variant="dense" className="flex-1">
+              {view.name(teamId, NAME_WIDTH)}
+            </Typography>
+          </Touchable>
+        ))}
+      </View>
+      <ScrollView horizontal contentContainerClassName="grow">
+        <View className="grow justify-end">
+          <View aria-hidden className="flex-row py-2">
+            {rows.map(({teamId, rank}) => (
+              <Typography
+                key={teamId}
+                variant="caption"
+                tone="soft"
+                className="flex-1 text-center"
+                style={cell}>
+                {rank}
+              </Typography>
+            ))}
+          </View>
+          {crossTable(table).map(({row, cells}) => (
+            <View
+              key={row.teamId}
+              className={lineOf(row.teamId)}
+              style={{height}}>
+              {cells.map(({opponent, meetings}) => (
+                <View
+                  key={opponent.teamId}
+                  className={clsx('flex-1', meetings.length === 0 && 'bg-page')}
+                  style={cell}>
+                  {meetings.map(({match, result}) => (
+                    <Cell
+                      key={match.id}
+                      {...result}
+                      match={match}
+                      when={whenOf(match)}
+                      label={`${row.name}: ${result?.score ?? t('fixtures.versus')} ${opponent.name}`}
+                      onOpen={openMatch}
+                    />
+                  ))}
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Card>,
+  );
+}
+
+/** The 星取表: every result of a group, as each entrant sees it. */
+export function CrossTable({table}: {table: Table}): ReactNode {
+  const {t} = useTranslation();
+  const [shown, setShown] = useState(table.rows.length <= SHOWN_AT_ONCE);
+  return shown ? (
+    <Grid table={table} />
+  ) : (
+    <Card rows>
+      <ListRow
+        title={t('standings.crossTable')}
+        onPress={() => setShown(true)}
+      />
+    </Card>
+  );
+}

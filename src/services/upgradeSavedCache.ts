@@ -1,0 +1,50 @@
+// Brings what version 1.0.0 saved on the phone up to today's shapes.
+import {drawMatches} from '@hitoase/contract/competition/draw';
+import {recompute} from '@hitoase/contract/competition/recompute';
+import {DEFAULT_RULES} from '@hitoase/contract/competition/rules';
+import {entrantsOf, type Tournament} from '@hitoase/contract/tournamentState';
+import type {PersistedClient} from '@tanstack/react-query-persist-client';
+
+/** Its draw is made again, which gives the same matches with their sources. */
+function withStages(old: Tournament): Tournament {
+  const ids = old.matches.map(({id}) => id);
+  const plan = {...old, rules: DEFAULT_RULES};
+  const drawn = old.drawRevision
+    ? drawMatches(plan, entrantsOf(old).length, () => ids.shift() ?? '')
+    : [];
+  const order = old.standings.map(({teamId}) => teamId);
+  const tournament: Tournament = {
+    ...plan,
+    entriesCloseAt: null,
+    feeYen: null,
+    description: '',
+    genderCondition: 'any',
+    levelNote: null,
+    photos: [],
+    playoffsStarted: false,
+    finishedEarly: false,
+    tieOrders: [],
+    placings: [],
+    matches: drawn.map((match, index) => ({...match, ...old.matches[index]})),
+    entries: old.entries.map(entry => ({
+      ...entry,
+      guest: false,
+      missedDraw: false,
+      nameRank: order.indexOf(entry.teamId) + 1 || null,
+      withdrawnInPlayoffs: false,
+      annulled: false,
+    })),
+  };
+  const {standings, placings} = recompute({...tournament, status: 'running'});
+  return {...tournament, standings, placings};
+}
+
+export function upgradeSavedCache(client: PersistedClient): PersistedClient {
+  for (const {queryKey, state} of client.clientState.queries) {
+    const data = state.data as Tournament;
+    if (queryKey[0] === 'tournaments' && data.matches && !data.rules) {
+      state.data = withStages(data);
+    }
+  }
+  return client;
+}

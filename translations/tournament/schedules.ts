@@ -1,0 +1,86 @@
+import {hasTable} from '@hitoase/contract/competition/formats';
+import type {Language} from '@hitoase/contract/languages';
+import {
+  isThirdPlaceMatch,
+  teamsOf,
+  type Match,
+} from '@hitoase/contract/matches';
+import type {TournamentState} from '@hitoase/contract/tournamentState';
+import difference from 'lodash/difference';
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+import uniq from 'lodash/uniq';
+import {translator} from '../translator';
+import {teamName} from './scores';
+import type {TournamentWords} from './words';
+
+export interface Round {
+  title: string;
+  /** Names the one entrant that has no match in this round of a league. */
+  resting?: string;
+  matches: Match[];
+}
+
+/** The matches of one stage, or of all the play-offs that are one match each. */
+export interface Schedule {
+  key: string;
+  title: string;
+  layout: 'list' | 'bracket';
+  rounds: Round[];
+  /** It stands beside its bracket, in none of the rounds. */
+  thirdPlace?: Match;
+}
+
+type Some = [Match, ...Match[]];
+
+export const splitBy = (matches: Match[], key: keyof Match): Some[] =>
+  Object.values(groupBy(matches, key)) as Some[];
+
+export function schedulesOf(
+  state: TournamentState,
+  words: TournamentWords,
+  language: Language,
+): Schedule[] {
+  const t = translator.getFixedT(language);
+
+  function scheduleOf(matches: Some): Schedule {
+    const [{stage}] = matches;
+    const isList = hasTable(state, stage);
+    const entrants = isList ? uniq(matches.flatMap(teamsOf)) : [];
+    const [[thirdPlace], rest] = partition(matches, match =>
+      isThirdPlaceMatch(matches, match),
+    );
+    const rounds = splitBy(rest, 'round').map(round => {
+      const [idle, another] = difference(entrants, round.flatMap(teamsOf));
+      return {
+        title: words.round(round[0]),
+        resting:
+          idle && !another
+            ? t('fixtures.resting', {team: teamName(state, idle)})
+            : undefined,
+        matches: round,
+      };
+    });
+    return {
+      key: String(stage),
+      title: words.stage(stage),
+      layout: isList ? 'list' : 'bracket',
+      rounds,
+      thirdPlace,
+    };
+  }
+
+  const [singles, stages] = partition(
+    splitBy(state.matches, 'stage'),
+    ([{stage}, second]) => stage > 0 && !second,
+  );
+  const rounds = singles.map(matches => ({
+    title: words.stage(matches[0].stage),
+    matches,
+  }));
+  const title = rounds[1] ? t('rules.stages.placement') : rounds[0]?.title;
+  return [
+    ...stages.map(scheduleOf),
+    ...(title ? [{key: 'single', title, layout: 'list', rounds} as const] : []),
+  ];
+}

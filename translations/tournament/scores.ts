@@ -1,0 +1,27 @@
+import type {Match, Score, Side} from '@hitoase/contract/matches';
+import {
+  entryOfTeam,
+  type TournamentState,
+} from '@hitoase/contract/tournamentState';
+
+export const teamName = (
+  state: Pick<TournamentState, 'entries'>,
+  teamId: string | null,
+): string => entryOfTeam(state, teamId)?.teamName ?? '—';
+
+export const dashed = ({home, away}: Score | Record<Side, string>): string =>
+  `${home}–${away}`;
+
+/** "2–1" or "2–2 (4–3)", and a dash while there is none. */
+export const scoreText = ({homeScore, awayScore, shootout}: Match): string =>
+  `${homeScore ?? ''}–${awayScore ?? ''}${shootout ? ` (${dashed(shootout)})` : ''}`;
+
+/** One team's line in a bracket: "2", or "2 (4)" after a shoot-out. */
+export const sideScore = (match: Match, side: Side): string =>
+  `${match[`${side}Score`] ?? ''}${match.shootout ? ` (${match.shootout[side]})` : ''}`;
+
+export const scoreline = (state: TournamentState, match: Match): string =>
+  `${teamName(state, match.homeTeamId)} ${scoreText(match)} ${teamName(state, match.awayTeamId)}`;
+
+export const signed = (lead: number): string =>
+  lead > 0 ? `+${lead}` : String(lead);

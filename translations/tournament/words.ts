@@ -1,0 +1,178 @@
+// How a tournament's matches are put into words.
+import {hasTable} from '@hitoase/contract/competition/formats';
+import {placesAbove} from '@hitoase/contract/competition/playoffs';
+import {japanDay} from '@hitoase/contract/japanTime';
+import type {Language} from '@hitoase/contract/languages';
+import {
+  feederOf,
+  isThirdPlaceMatch,
+  roundCount,
+  type Match,
+  type PlaceSource,
+  type Side,
+} from '@hitoase/contract/matches';
+import type {TournamentState} from '@hitoase/contract/tournamentState';
+import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
+import {dotted, formatDate} from '../formats';
+import {translator} from '../translator';
+import {planWords, type PlanWords} from './planWords';
+import {dashed, scoreText, teamName} from './scores';
+import {shortNames, widthOf} from './shortNames';
+
+export interface TournamentWords extends PlanWords {
+  /** "Group A", or the stage's name where it has no groups. */
+  group(of: Pick<Match, 'stage' | 'group'>): string;
+  /** Its round within its stage: "Round 2", or "Semi-finals". */
+  round(match: Match): string;
+  /** Its round, with the group or stage where there are several. */
+  phase(match: Match): string;
+  /** Given a width in Latin letters, a name is cut to it but still stands out. */
+  name(teamId: string | null, width?: number): string;
+  /** The team, or where it will come from: "Winner of match 3". */
+  side(match: Match, side: Side, width?: number): string;
+  title(match: Match): string | null;
+  time(match: Match): string | null;
+  court(match: Match): string | null;
+  /** How it ended, with its sets, or the winner where the score doesn't tell. */
+  ending(match: Match): string | null;
+  /** The title, then when and where it is played, or else how it ended. */
+  caption(match: Match): string;
+  /** The teams, the score and the caption, for a screen reader. */
+  summary(match: Match): string;
+  progress(): {stage: string; played: string; share: number};
+}
+
+const GROUP_LETTERS = 'ABCDEFGHIJKLMNOP';
+
+export function tournamentWords(
+  state: TournamentState,
+  language: Language,
+  today: string,
+): TournamentWords {
+  const t = translator.getFixedT(language, 'translation', 'fixtures');
+  const {status, matches, rules} = state;
+  const roundsOf = memoize((stage: number) =>
+    roundCount(matches.filter(match => match.stage === stage)),
+  );
+  const names = state.entries.map(entry => entry.teamName);
+  const namesAt = memoize((width: number) => shortNames(names, width));
+  const inGroups = ({stage}: {stage: number}): boolean =>
+    stage === 0 && rules.groups > 1;
+
+  // i18next's types allow only the contexts that exist; any other falls back.
+  const placeName = ({place, group, rank}: PlaceSource): string =>
+    rank
+      ? t('rankedPlace', {
+          context: String(rank) as '1',
+          rank,
+          placed: t('placed', {context: String(place) as '1', place}),
+        })
+      : t('groupPlace', {group: words.group({stage: 0, group}), place});
+
+  const words: TournamentWords = {
+    ...planWords(state, language),
+    group: of =>
+      inGroups(of)
+        ? t('group', {letter: GROUP_LETTERS[Number(of.group)]})
+        : words.stage(of.stage),
+    round(match) {
+      const {stage, round} = match;
+      const teams = 2 ** (roundsOf(stage) - round + 1);
+      const first =
+        placesAbove(rules, stage) + (isThirdPlaceMatch(matches, match) ? 3 : 1);
+      if (hasTable(state, stage)) {
+        return t('round', {round});
+      }
+      return teams === 2 && first > 1
+        ? t('placeMatch', {first})
+        : t('stage', {round, teams, context: String(teams) as '2'});
+    },
+    phase(match) {
+      const {stage} = match;
+      const isOneMatch = rules.playoffs[stage - 1]?.size === 2;
+      const isAside =
+        stage > 0 && (stage > 1 || rules.consolation || hasTable(state, stage));
+      return isOneMatch
+        ? words.stage(stage)
+        : dotted(
+            (inGroups(match) || isAside) && words.group(match),
+            words.round(match),
+          );
+    },
+    name(teamId, width = Infinity) {
+      const name = teamName(state, teamId);
+      return widthOf(name) > width
+        ? String(namesAt(width)[names.indexOf(name)])
+        : name;
+    },
+    side(match, side, width) {
+      const teamId = match[`${side}TeamId`];
+      const source = teamId ? null : match[`${side}Source`];
+      const feeder = feederOf(matches, match, side);
+      if (source?.kind === 'place') {
+        return placeName(source);
+      }
+      if (source && feeder?.outcome === 'bye') {
+        return words.side(feeder, 'home', width);
+      }
+      if (!source || source.kind === 'seed' || feeder?.status !== 'scheduled') {
+        return words.name(teamId, width);
+      }
+      return source.onlySide
+        ? t('ifBeaten', {team: words.side(feeder, source.onlySide)})
+        : t(`${source.kind}Of`, {number: feeder.number});
+    },
+    title: ({number}) => (number ? t('match', {number}) : null),
+    time: ({startsAt}) =>
+      startsAt &&
+      formatDate(
+        startsAt,
+        japanDay(startsAt) === today ? 'time' : 'dayTime',
+        language,
+      ),
+    court: ({court}) => (court ? t('court', {court}) : null),
+    ending({annulled, decider, outcome, sets, winnerTeamId}) {
+      const how =
+        (annulled ? 'annulled' : (decider?.method ?? outcome)) ??
+        (status === 'cancelled' ? status : null);
+      return how === 'played' && sets
+        ? sets.map(dashed).join(', ')
+        : how && t(`outcomes.${how}`, {winner: teamName(state, winnerTeamId)});
+    },
+    caption: match =>
+      dotted(
+        inGroups(match) && words.group(match),
+        words.title(match),
+        words.ending(match) ?? dotted(words.time(match), words.court(match)),
+      ),
+    summary: match =>
+      dotted(
+        `${words.side(match, 'home')} ${scoreText(match)} ${words.side(match, 'away')}`,
+        words.caption(match),
+      ),
+    progress() {
+      const counted = sortBy(
+        matches.filter(({outcome}) => outcome !== 'bye' && outcome !== 'void'),
+        'number',
+      );
+      const left = counted.filter(match => match.status === 'scheduled');
+      const total = counted.length;
+      const played = total - left.length;
+      const current = left[0] ?? counted.at(-1);
+      const stageOf = (match: Match): string =>
+        hasTable(state, match.stage)
+          ? dotted(
+              rules.playoffs.length > 0 && words.stage(match.stage),
+              t('roundOf', {round: match.round, rounds: roundsOf(match.stage)}),
+            )
+          : words.phase(match);
+      return {
+        stage: current ? stageOf(current) : '',
+        played: t('playedOf', {played, total}),
+        share: total && played / total,
+      };
+    },
+  };
+  return words;
+}
