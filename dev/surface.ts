@@ -1,5 +1,5 @@
-import {readdirSync, readFileSync} from 'node:fs';
-import path from 'node:path';
+import {chatCommands} from '@hitoase/contract/chat';
+import {roomCommands, type ServerEvents} from '@hitoase/contract/socket';
 import type {Express} from 'express';
 
 // All that the server offers, so that a test or benchmark can leave none out.
@@ -11,17 +11,7 @@ interface Layer {
   match(path: string): boolean;
 }
 
-const CONTRACT = path.join(__dirname, '../contract/src');
 const MOUNTS = ['/assets', '/console'];
-
-const matchesOf = (text: string, pattern: RegExp): string[] =>
-  [...text.matchAll(pattern)].map(([, part = '']) => part);
-const inContract = (pattern: RegExp): string[] =>
-  readdirSync(CONTRACT)
-    .filter(file => file.endsWith('.ts'))
-    .flatMap(file =>
-      matchesOf(readFileSync(path.join(CONTRACT, file), 'utf8'), pattern),
-    );
 
 /** Express forgets where a router is mounted, so an unknown place reads "undefined". */
 const routesOf = ({stack = []}: Layer['handle'], prefix = ''): string[] =>
@@ -42,10 +32,31 @@ const routesOf = ({stack = []}: Layer['handle'], prefix = ''): string[] =>
 export const everyCall = (app: Express): string[] => [
   // Express's types leave out most of a layer.
   ...routesOf(app.router as unknown as Layer['handle']),
-  ...inContract(/name: '(\w+:\w+)'/g).map(name => `EMIT ${name}`),
+  ...Object.values({...roomCommands, ...chatCommands}).map(
+    ({name}) => `EMIT ${name}`,
+  ),
 ];
 
+/** The contract has these only as types, so the compiler keeps this list whole. */
 export const everyServerEvent = (): string[] =>
-  inContract(/interface \w*ServerEvents[^{]*\{(.*?)^}/gms).flatMap(body =>
-    matchesOf(body, /^ {2}'?([\w:-]+?)'?: /gm),
-  );
+  Object.keys({
+    'event:counts': true,
+    'event:changed': true,
+    'photos:changed': true,
+    'tournament:updated': true,
+    'match:updated': true,
+    'standings:updated': true,
+    'team:changed': true,
+    'conversation:changed': true,
+    'message:new': true,
+    'inbox:changed': true,
+    'membership:removed': true,
+    'room:closed': true,
+    'image:checked': true,
+    'image:flagged': true,
+    'notification:new': true,
+    'notification:read': true,
+    'badge:earned': true,
+    'visibility:changed': true,
+    resync: true,
+  } satisfies Record<keyof ServerEvents, true>);
