@@ -50,3 +50,6 @@ draw(`${assets}/AppIcon.appiconset/icon.png`, 1024, onSquare, {opaque: true});
 for (const scale of [2, 3]) {
   draw(`${assets}/Mark.imageset/mark@${scale}x.png`, 128 * scale, onDisc);
 }
+
+// Chat apps show it beside a shared link.
+draw('server/views/assets/preview.png', 630, onSquare, {opaque: true});

@@ -71,6 +71,8 @@ export interface EventSummary
   feeYen: number | null;
   capacity: number;
   genderCondition: GenderCondition;
+  beginnersWelcome: boolean;
+  levelNote: string | null;
   photos: Image[];
   isTournament: boolean;
   tournamentId: string | null;
@@ -90,7 +92,6 @@ export interface Entrant extends Person {
 
 export interface EventDetail extends EventSummary {
   description: string;
-  levelNote: string | null;
   ageNote: string | null;
   createdAt: string;
   host: Person | null;
@@ -98,6 +99,8 @@ export interface EventDetail extends EventSummary {
   hostTeamId: string | null;
   hostTeamName: string | null;
   cancelReason: string | null;
+  /** For `sharePath`. */
+  shareKey: string;
   /** The first few to have joined; the `entrants` route lists them all. */
   entrants: Entrant[];
 }
@@ -112,6 +115,7 @@ export const eventFields = z.object({
   feeYen: wholeNumber(0, 100_000),
   capacity: wholeNumber(2, 500),
   genderCondition: z.enum(genderConditions),
+  beginnersWelcome: z.boolean().optional(),
   levelNote: optionalText({max: CONDITION_NOTE_MAX}),
   ageNote: optionalText({max: CONDITION_NOTE_MAX}),
   description: text({min: 0, max: DESCRIPTION_MAX, multiline: true}),

@@ -119,6 +119,8 @@ export interface TournamentExtras {
   organiser: Person | null;
   /** A moderator hid it, so only its organiser sees it. */
   hidden: boolean;
+  /** For `sharePath`. */
+  shareKey: string;
   photos: Image[];
   teamPhotos: Record<string, Image | null>;
   /** For the organiser, who can write to them. */

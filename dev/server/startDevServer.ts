@@ -86,6 +86,8 @@ export async function startDevServer({
       publicUrl: url,
       contactEmail: 'hello@hitoase.example',
       mediaDir: mediaDirOf(databaseUrl),
+      appStoreUrl: 'https://app-store.example/hitoase',
+      playStoreUrl: 'https://google-play.example/hitoase',
     },
     ...parts,
   });

@@ -54,6 +54,8 @@ async function main(): Promise<void> {
       contactEmail: settings.CONTACT_EMAIL,
       appleTeamId: settings.APPLE_TEAM_ID,
       androidFingerprints: settings.ANDROID_FINGERPRINTS,
+      appStoreUrl: settings.APP_STORE_URL,
+      playStoreUrl: settings.PLAY_STORE_URL,
     },
   });
   server.app.set('trust proxy', settings.PROXY_HOPS);

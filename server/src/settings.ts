@@ -13,6 +13,9 @@ const mailbox = required.pipe(
   z.string().includes('@', 'must be an e-mail address'),
 );
 
+const storePage = (example: string): z.ZodType<string | undefined> =>
+  z.preprocess(url => url || undefined, address(/^https$/, example).optional());
+
 const KEY_ID = 'must be a list like 1:<key>,2:<key>, with ids from 1 to 255';
 
 const settings = z.object({
@@ -51,6 +54,10 @@ const settings = z.object({
     .string()
     .optional()
     .transform(list => list?.match(/[^\s,]+/g) ?? undefined),
+  APP_STORE_URL: storePage('https://apps.apple.com/jp/app/id123'),
+  PLAY_STORE_URL: storePage(
+    'https://play.google.com/store/apps/details?id=jp.hitoase.app',
+  ),
   IMAGE_SCANNER_MODULE: z.string().optional(),
   WORD_LIST_FILE: z.string().optional(),
   PUSH_SENDER_MODULE: z.string().optional(),

@@ -1,4 +1,4 @@
-import {tiles, type grounds} from '@hitoase/contract/colours';
+import {tiles} from '@hitoase/contract/colours';
 import type {Sport} from '@hitoase/contract/sports';
 import badminton from '@iconify-icons/mdi/badminton';
 import baseball from '@iconify-icons/mdi/baseball';
@@ -21,43 +21,38 @@ import tennis from '@iconify-icons/mdi/tennis';
 import volleyball from '@iconify-icons/mdi/volleyball';
 import whistle from '@iconify-icons/mdi/whistle-outline';
 import yoga from '@iconify-icons/mdi/yoga';
-import type {markings} from './markings';
 
 interface SportLook {
   /** The inside of a 24 by 24 SVG. */
   icon: string;
   tile: string;
-  ground: keyof typeof grounds;
-  marking: keyof typeof markings;
 }
 
-const look = (
-  {body}: {body: string},
-  tile: keyof typeof tiles,
-  ground: SportLook['ground'],
-  marking: SportLook['marking'],
-): SportLook => ({icon: body, tile: tiles[tile], ground, marking});
+const look = ({body}: {body: string}, tile: keyof typeof tiles): SportLook => ({
+  icon: body,
+  tile: tiles[tile],
+});
 
 export const sportLooks: Record<Sport, SportLook> = {
-  futsal: look(soccer, 'lime', 'turf', 'pitch'),
-  soccer: look(soccerField, 'mint', 'turf', 'pitch'),
-  basketball: look(basketball, 'orange', 'wood', 'hoops'),
-  volleyball: look(volleyball, 'yellow', 'wood', 'net'),
-  badminton: look(badminton, 'sky', 'hard', 'net'),
-  tennis: look(tennis, 'mint', 'hard', 'net'),
-  'table-tennis': look(tableTennis, 'violet', 'dusk', 'table'),
-  baseball: look(baseball, 'lilac', 'clay', 'diamond'),
-  softball: look(bat, 'yellow', 'clay', 'diamond'),
-  running: look(run, 'pink', 'clay', 'track'),
-  cycling: look(bike, 'sky', 'hard', 'track'),
-  hiking: look(hiking, 'mint', 'turf', 'contours'),
-  golf: look(golf, 'lime', 'turf', 'contours'),
-  swimming: look(swim, 'sky', 'water', 'lanes'),
-  bouldering: look(carabiner, 'orange', 'clay', 'contours'),
-  yoga: look(yoga, 'lilac', 'dusk', 'ripples'),
-  dance: look(dancer, 'pink', 'dusk', 'ripples'),
-  rugby: look(rugby, 'orange', 'turf', 'lanes'),
-  handball: look(handball, 'violet', 'hard', 'pitch'),
-  pickleball: look(paddle, 'yellow', 'water', 'net'),
-  other: look(whistle, 'violet', 'dusk', 'track'),
+  futsal: look(soccer, 'lime'),
+  soccer: look(soccerField, 'mint'),
+  basketball: look(basketball, 'orange'),
+  volleyball: look(volleyball, 'yellow'),
+  badminton: look(badminton, 'sky'),
+  tennis: look(tennis, 'mint'),
+  'table-tennis': look(tableTennis, 'violet'),
+  baseball: look(baseball, 'lilac'),
+  softball: look(bat, 'yellow'),
+  running: look(run, 'pink'),
+  cycling: look(bike, 'sky'),
+  hiking: look(hiking, 'mint'),
+  golf: look(golf, 'lime'),
+  swimming: look(swim, 'sky'),
+  bouldering: look(carabiner, 'orange'),
+  yoga: look(yoga, 'lilac'),
+  dance: look(dancer, 'pink'),
+  rugby: look(rugby, 'orange'),
+  handball: look(handball, 'violet'),
+  pickleball: look(paddle, 'yellow'),
+  other: look(whistle, 'violet'),
 };

@@ -16,6 +16,8 @@ export interface Site {
   contactEmail: string;
   appleTeamId?: string;
   androidFingerprints?: string[];
+  appStoreUrl?: string;
+  playStoreUrl?: string;
 }
 
 /** All that a service needs from outside. */

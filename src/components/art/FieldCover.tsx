@@ -1,10 +1,9 @@
 import {grounds} from '@hitoase/contract/colours';
+import {playingFields} from '@hitoase/contract/playingFields';
 import type {Sport} from '@hitoase/contract/sports';
 import {useId, type ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
-import {markings} from '../../constants/markings';
-import {sportLooks} from '../../constants/sportLooks';
 import {useColours} from '../../hooks/useTheme';
 
 interface Props {
@@ -17,7 +16,7 @@ interface Props {
 /** Fills its parent with a drawn court, pitch or track. */
 export function FieldCover({
   sport,
-  ground = sportLooks[sport].ground,
+  ground = playingFields[sport].ground,
   faint,
 }: Props): ReactNode {
   const id = useId();
@@ -38,7 +37,7 @@ export function FieldCover({
         </Defs>
         <Rect width="400" height="240" fill={`url(#${id})`} />
         <Path
-          d={markings[sportLooks[sport].marking]}
+          d={playingFields[sport].lines}
           transform="translate(24 4) rotate(-14 200 120)"
           fill="none"
           stroke={colours['on-cover']}

@@ -1,11 +1,11 @@
 import type {EventSummary} from '@hitoase/contract/events';
-import {useNavigation} from '@react-navigation/native';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLiveCounts} from '../../hooks/events/useLiveCounts';
+import {useOpenEvent} from '../../hooks/events/useOpenEvent';
 import {SportTile} from '../art/SportTile';
 import {Card} from '../Card';
 import {Icon} from '../Icon';
@@ -16,6 +16,7 @@ import {CapacityRing} from './CapacityRing';
 import {EventHours} from './EventHours';
 import {EventStatusTag} from './EventStatusTag';
 import {Fee} from './Fee';
+import {LevelTags} from './LevelTags';
 
 function Places({event}: {event: EventSummary}): ReactNode {
   const {t} = useTranslation();
@@ -42,19 +43,13 @@ function Places({event}: {event: EventSummary}): ReactNode {
 
 export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const openEvent = useOpenEvent();
   const {id, genderCondition, tournamentFormat} = event;
   const [cover] = event.photos;
   useLiveCounts(id);
 
   return (
-    <Card
-      className="gap-3"
-      onPress={() =>
-        event.tournamentId
-          ? navigation.navigate('TournamentDetail', {id: event.tournamentId})
-          : navigation.navigate('EventDetail', {id})
-      }>
+    <Card className="gap-3" onPress={() => openEvent(event)}>
       <View className="flex-row items-center gap-3.5">
         <View>
           <SportTile sport={event.sport} />
@@ -94,6 +89,7 @@ export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
               label={t(`tournamentFormats.${tournamentFormat}`)}
             />
           )}
+          <LevelTags event={event} />
           {genderCondition !== 'any' && (
             <Tag label={t(`genderConditions.${genderCondition}`)} />
           )}

@@ -1,14 +1,16 @@
-import type {EventSummary} from '@hitoase/contract/events';
+import type {EventDetail} from '@hitoase/contract/events';
+import {sharePath} from '@hitoase/contract/links';
 import {useTranslation} from 'react-i18next';
 
 /** What sharing an event sends. */
-export function useEventLink({id, title, startsAt, venueName}: EventSummary): {
+export function useEventLink(event: EventDetail): {
   path: string;
   message: string;
 } {
   const {t} = useTranslation();
+  const {title, startsAt, venueName} = event;
   return {
-    path: `events/${id}`,
+    path: sharePath('events', event),
     message: t('event.shared', {title, startsAt, venueName}),
   };
 }

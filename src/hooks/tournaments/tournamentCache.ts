@@ -18,6 +18,7 @@ export const tournamentKeys = {
 const EXTRAS = [
   'organiser',
   'hidden',
+  'shareKey',
   'photos',
   'teamPhotos',
   'teamOwnerIds',

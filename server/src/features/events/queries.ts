@@ -47,16 +47,19 @@ export const photosOf = (viewer: Viewer): Sql => sql`
     from event_photos p where p.event_id = e.id order by p.position
   ) photos)`;
 
-/** The columns of an `EventSummary`, for `events e`. */
-export const summaryColumns = (viewer: Viewer, now: Date): Sql => sql`
-  e.id, e.host_id, e.title, e.sport, e.starts_at, e.ends_at, e.venue_name,
+/** The columns of an `EventSummary` that tell of no person, for `events e`. */
+export const publicColumns = (now: Date): Sql => sql`
+  e.id, e.title, e.sport, e.starts_at, e.ends_at, e.venue_name,
   e.lat, e.lng, e.region, e.fee_yen, e.capacity, e.gender_condition,
-  e.joined_count, e.waitlist_count, ${statusAt(now)},
+  e.beginners_welcome, e.level_note, e.joined_count, e.waitlist_count, ${statusAt(now)},
   e.tournament_id, e.tournament_id is not null as is_tournament,
   (select format from tournaments where id = e.tournament_id) as tournament_format,
   (select draw_revision from tournaments where id = e.tournament_id) is not null as is_drawn,
-  (select entries_close_at from tournaments where id = e.tournament_id),
-  ${photosOf(viewer)} as photos,
+  (select entries_close_at from tournaments where id = e.tournament_id)`;
+
+/** The columns of an `EventSummary`, for `events e`. */
+export const summaryColumns = (viewer: Viewer, now: Date): Sql => sql`
+  ${publicColumns(now)}, e.host_id, ${photosOf(viewer)} as photos,
   (select to_json(mine) from (
     select ${entryColumns} from entries entry
     where entry.event_id = e.id and entry.user_id = ${viewer.id}
@@ -65,14 +68,15 @@ export const summaryColumns = (viewer: Viewer, now: Date): Sql => sql`
 
 const fieldColumns = sql`
   title, sport, starts_at, ends_at, venue_name, lat, lng, region, fee_yen,
-  capacity, gender_condition, level_note, age_note, description, host_team_id`;
+  capacity, gender_condition, beginners_welcome, level_note, age_note,
+  description, host_team_id`;
 
 const fieldValues = (event: NewEvent | LockedEvent): Sql => sql`
   ${event.title}, ${event.sport}, ${event.startsAt}, ${event.endsAt},
   ${event.venueName}, ${event.lat}, ${event.lng}, ${event.region},
   ${event.feeYen}, ${event.capacity}, ${event.genderCondition},
-  ${event.levelNote}, ${event.ageNote}, ${event.description},
-  ${event.hostTeamId}`;
+  ${event.beginnersWelcome ?? false}, ${event.levelNote}, ${event.ageNote},
+  ${event.description}, ${event.hostTeamId}`;
 
 export type NewEvent = Omit<EventFields, 'feeYen'> &
   Pick<EventSummary, 'feeYen'> & {id?: string; tournamentId?: string};
@@ -131,7 +135,7 @@ export const selectEvent = (
 ): Promise<EventDetail> =>
   db.one(sql`
     select ${summaryColumns(viewer, now)},
-      e.description, e.level_note, e.age_note, e.cancel_reason, e.created_at,
+      e.description, e.age_note, e.cancel_reason, e.share_key, e.created_at,
       ${personFor(viewer, sql`e.host_id`)} as host,
       team.id as host_team_id, team.name as host_team_name,
       (select coalesce(json_agg(entrant), '[]') from (

@@ -92,7 +92,13 @@ export async function publishEvent(
 }
 
 /** What an edit must be told of the fields that a new event may leave out. */
-const BLANKS = {levelNote: null, ageNote: null, hostTeamId: null, photoIds: []};
+const BLANKS = {
+  beginnersWelcome: false,
+  levelNote: null,
+  ageNote: null,
+  hostTeamId: null,
+  photoIds: [],
+};
 
 export async function createEvent(
   context: Context,

@@ -1,19 +1,41 @@
+import {id} from '@hitoase/contract/fields';
+import {toLanguage} from '@hitoase/contract/languages';
 import {LINK_PATH, LINK_SCHEME} from '@hitoase/contract/links';
-import {sendPage} from '../../platform/http/pages';
+import {z} from 'zod';
+import {renderView} from '../../platform/http/pages';
 import type {Platform} from '../../platform/platform';
+import {toEventCard} from './eventCard';
+import {selectSharedEvent} from './queries';
 
 const subjects = ['events', 'tournaments', 'team-invites', 'sign-up'];
 const INVITE_CODE = /^sign-up\/(\w{8})$/;
+const sharedLink = z.object({id, share: z.hex()});
 
-/** The page is made from the link alone, so it can give nothing away. */
-export function mountLinks({api}: Platform): void {
+/** Only a link made by Share shows its event. Any other page is made from the link alone. */
+export function mountLinks({context: {db, clock, site}, api}: Platform): void {
+  const stores = [
+    {name: 'App Store', url: site.appStoreUrl},
+    {name: 'Google Play', url: site.playStoreUrl},
+  ].filter(({url}) => url);
+
   api.router.get('/', (_, response) => response.redirect(LINK_PATH));
-  api.router.get(`${LINK_PATH}{*parts}`, ({params: {parts = []}}, response) => {
+  api.router.get(`${LINK_PATH}{*parts}`, async (request, response) => {
+    const {parts = []} = request.params;
     const path = parts.filter(Boolean).map(encodeURIComponent).join('/');
-    sendPage(response, 'link', {
+    const now = clock.now();
+    // A chat app that fetches a preview may name no language. It gets Japanese.
+    const language = toLanguage(request.acceptsLanguages('ja', 'en'));
+    const link = sharedLink.safeParse({...request.query, id: parts[1]}).data;
+    const event = link && (await selectSharedEvent(db, link, now));
+    const page = {
       subject: subjects.find(subject => subject === parts[0]) ?? 'other',
       appUrl: LINK_SCHEME + path,
       inviteCode: INVITE_CODE.exec(path)?.[1],
-    });
+      event: event && toEventCard(event, now, language),
+      pageUrl: site.publicUrl + request.originalUrl,
+      imageUrl: `${site.publicUrl}/assets/preview.png`,
+      stores,
+    };
+    response.send(renderView('link', page, language));
   });
 }

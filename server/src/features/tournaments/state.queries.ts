@@ -74,7 +74,7 @@ export const selectTournament = (
   since: number,
 ): Promise<Tournament> =>
   db.one(sql`
-    select ${stateColumns(since)}, e.host_id as organiser_id, e.hidden,
+    select ${stateColumns(since)}, e.host_id as organiser_id, e.hidden, e.share_key,
       ${personFor(viewer, sql`e.host_id`)} as organiser,
       ${photosOf(viewer)} as photos,
       (select coalesce(

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ChoiceField} from '../../../components/form/ChoiceField';
 import {FieldPair} from '../../../components/form/FieldPair';
 import {useGenderConditionOptions} from '../../../components/form/options';
+import {SwitchField} from '../../../components/form/SwitchField';
 import {TextField} from '../../../components/form/TextField';
 import type {EventFormState} from './eventDraft';
 
@@ -21,6 +22,12 @@ export function ConditionFields({
         name="genderCondition"
         label={t('eventForm.gender')}
         options={conditions}
+      />
+      <SwitchField
+        control={control}
+        name="beginnersWelcome"
+        label={t('beginners.welcome')}
+        hint={t('beginners.hint')}
       />
       <FieldPair>
         <TextField

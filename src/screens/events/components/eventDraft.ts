@@ -24,6 +24,7 @@ export const blankDraft: EventDraft = {
   feeYen: null,
   capacity: '',
   genderCondition: 'any',
+  beginnersWelcome: false,
   levelNote: '',
   ageNote: '',
   description: '',

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {sportGlyphs} from '../../../../components/art/sportGlyphs';
+import {LevelTags} from '../../../../components/events/LevelTags';
 import {Tag} from '../../../../components/Tag';
 
 export function EventTags({event}: {event: EventDetail}): ReactNode {
@@ -15,7 +16,7 @@ export function EventTags({event}: {event: EventDetail}): ReactNode {
         label={t(`sports.${event.sport}`)}
       />
       <Tag label={t(`genderConditions.${event.genderCondition}`)} />
-      {event.levelNote ? <Tag label={event.levelNote} /> : null}
+      <LevelTags event={event} />
       {event.ageNote ? <Tag label={event.ageNote} /> : null}
     </View>
   );

@@ -1,3 +1,4 @@
+import {sharePath} from '@hitoase/contract/links';
 import type {Tournament} from '@hitoase/contract/tournamentState';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import {memo, type ReactNode} from 'react';
@@ -11,7 +12,7 @@ import {OrganiserMenu} from './OrganiserMenu';
 
 interface Props extends Pick<
   Tournament,
-  'id' | 'name' | 'organiser' | 'status' | 'hidden'
+  'id' | 'name' | 'organiser' | 'status' | 'hidden' | 'shareKey'
 > {
   live: boolean;
   organising: boolean;
@@ -25,13 +26,14 @@ export const BoardHeader = memo(
     organiser,
     status,
     hidden,
+    shareKey,
     live,
     organising,
     inCharge,
   }: Props): ReactNode => {
     const {t} = useTranslation();
     const over = status === 'finished' || status === 'cancelled';
-    const path = `tournaments/${id}`;
+    const path = sharePath('tournaments', {id, shareKey});
     const share = {
       icon: Share,
       label: t('tournament.share'),

@@ -1,3 +1,4 @@
+import {sharePath} from '@hitoase/contract/links';
 import {hasTable} from '@hitoase/contract/competition/formats';
 import {useNavigation} from '@react-navigation/native';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
@@ -65,7 +66,7 @@ export function OrganiserMenu(): ReactNode {
     !hidden && {
       icon: Share,
       label: t('share'),
-      onPress: () => shareLink(`tournaments/${id}`, name),
+      onPress: () => shareLink(sharePath('tournaments', tournament), name),
     },
     {
       icon: Edit2,

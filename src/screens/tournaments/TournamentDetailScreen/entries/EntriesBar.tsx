@@ -1,3 +1,4 @@
+import {sharePath} from '@hitoase/contract/links';
 import {entrantsOf} from '@hitoase/contract/tournamentState';
 import {useNavigation} from '@react-navigation/native';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
@@ -30,7 +31,7 @@ export function EntriesBar({
     icon: Share,
     label: t('actions.share'),
     disabled: hidden,
-    onPress: () => shareLink(`tournaments/${id}`, name),
+    onPress: () => shareLink(sharePath('tournaments', tournament), name),
   };
 
   return inCharge ? (
