@@ -2,6 +2,7 @@
 import {readdirSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import path from 'node:path';
+import {checkNames, parseNameList} from '@hitoase/contract/nameList';
 import {z} from 'zod';
 
 const CONTRACT = path.join(__dirname, '../contract/src');
@@ -51,7 +52,7 @@ export interface Parser {
 }
 
 /** Every schema that the contract exports, so those of all routes and socket events. */
-export const contractParsers = readdirSync(CONTRACT)
+const schemas = readdirSync(CONTRACT)
   .filter(file => /^\w+\.ts$/.test(file))
   .flatMap(file =>
     parsersIn(
@@ -59,3 +60,11 @@ export const contractParsers = readdirSync(CONTRACT)
       createRequire(`${CONTRACT}/`)(`./${file}`),
     ),
   );
+
+export const contractParsers: Parser[] = [
+  ...schemas,
+  {
+    name: 'parseNameList',
+    parse: text => checkNames(parseNameList(text), [], 32),
+  },
+];

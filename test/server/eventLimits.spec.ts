@@ -3,6 +3,7 @@ import {discoveryRoutes} from '@hitoase/contract/discovery';
 import {eventRoutes} from '@hitoase/contract/events';
 import {daysAhead, hostEvent} from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
+import {hostTournament} from '../harness/tournaments';
 
 const paris = {lat: 48.86, lng: 2.35};
 const days = (first, last) => ({
@@ -52,4 +53,22 @@ test('a stored event past those limits opens, takes edits and breaks no map', as
   ).toMatchObject({title: 'Renamed', endsAt: '2999-01-01T00:00:00.000Z'});
   const map = await host.call(discoveryRoutes.map, {area: '-180,-90,180,90'});
   expect(map.items).toMatchObject([{count: 1}]);
+});
+
+test('a tournament has the same limits, but may last a year', async ({
+  world,
+}) => {
+  const organiser = await world.signUp();
+  const {call} = await hostTournament(organiser, days(3, 369));
+
+  for (const [changes, code] of [
+    [days(3, 370), 'lasts-too-long'],
+    [days(733, 734), 'starts-too-late'],
+    [paris, 'outside-japan'],
+  ]) {
+    expect(await refusalOf(hostTournament(organiser, changes))).toMatchObject({
+      code,
+    });
+    expect(await refusalOf(call('edit', changes))).toMatchObject({code});
+  }
 });

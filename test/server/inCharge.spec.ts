@@ -6,6 +6,7 @@ import {report} from '../harness/reports';
 import {block} from '../harness/safety';
 import {codeOf, expect, test} from '../harness/serverTest';
 import {formTeam, say} from '../harness/teams';
+import {hostTournament} from '../harness/tournaments';
 
 const idsOf = people => people.map(({id}) => id);
 
@@ -59,4 +60,25 @@ test("an event's host sees and removes entrants despite a block", async ({
     await host.call(eventRoutes.removeEntrant, {id, userId});
   }
   expect(await listed()).toEqual([]);
+});
+
+test("a tournament's organiser sees and withdraws a team despite a block", async ({
+  world,
+}) => {
+  const [organiser, owner] = await signUpMany(world, 2);
+  const {call, teams} = await hostTournament(organiser, {
+    accepted: 'ABC',
+    format: 'league',
+    owners: {A: owner},
+    drawn: true,
+  });
+  await block(owner, organiser);
+
+  await report(organiser, 'user', owner);
+  await call('withdraw', teams.A);
+
+  expect((await call('read')).entries[0]).toMatchObject({
+    teamName: 'A',
+    withdrawn: true,
+  });
 });

@@ -3,6 +3,7 @@ import {chatRoutes} from '@hitoase/contract/chat';
 import {favouriteRoutes} from '@hitoase/contract/favourites';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
+import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {actorAt} from '../../dev/apiClient';
 import {startDevServer} from '../../dev/server/startDevServer';
 import {
@@ -13,6 +14,7 @@ import {
 } from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
 import {say} from '../harness/teams';
+import {hostTournament} from '../harness/tournaments';
 
 const confirmAddress = ({pool}, {id}) =>
   pool.query('update users set email_confirmed_at = now() where id = $1', [id]);
@@ -64,6 +66,7 @@ test('hosting stops at its quota across servers, until confirmation or midnight'
     message: expect.stringContaining('limit of 50. Confirm your e-mail'),
   });
   expect(await hostEvent(host, retried)).toMatchObject({id});
+  expect((await refusalOf(hostTournament(host))).code).toBe('daily-quota');
   await hostEvent(other);
 
   await confirmAddress(world, host);
@@ -151,4 +154,35 @@ test('parallel requests stop at 300 teams', async ({world}) => {
     ok: 3,
     'too-many-teams': 9,
   });
+});
+
+test("neither one owner's teams nor declined ones close a tournament", async ({
+  world,
+}) => {
+  const [organiser, owner, other] = await signUpMany(world, 3);
+  const {id} = await hostTournament(organiser);
+  const enterNewTeam = async user =>
+    user.call(tournamentRoutes.enter, {
+      id,
+      teamId: (await createTeam(user)).id,
+    });
+
+  expect(await tally(53, () => enterNewTeam(owner))).toEqual({
+    ok: 50,
+    'too-many-entries': 3,
+  });
+  await world.pool.query(
+    `with declined as (update team_entries set status = 'rejected'), team as (
+      insert into teams (id, name, sport, created_at)
+      select gen_random_uuid(), n, 'futsal', now() from generate_series(1, 150) n
+      returning id, name)
+    insert into team_entries (id, tournament_id, team_id, name, status, withdrawn)
+    select gen_random_uuid(), $1, id, name, 'rejected', false from team`,
+    [id],
+  );
+
+  expect((await refusalOf(enterNewTeam(owner))).message).toBe(
+    'You can enter at most 50 teams in one tournament.',
+  );
+  expect(await enterNewTeam(other)).toMatchObject({status: 'pending'});
 });

@@ -10,6 +10,7 @@ import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
 import {notify} from '../notifications/service';
 import {ownsTeam} from '../teams/queries';
+import {selectOwnedTeamIds} from './departures.queries';
 import * as queries from './queries';
 import {revise, reviseEach, reviseTournamentsOf} from './revise';
 import {selectState} from './state.queries';
@@ -52,7 +53,7 @@ export const enterTeam = (
       throw new Refusal('entry-owner-only');
     }
     const state = await selectState(tx, id);
-    const entered = enter(state, team);
+    const entered = enter(state, team, await selectOwnedTeamIds(tx, viewer.id));
     if (
       locked.organiserId !== viewer.id &&
       state.entriesCloseAt &&

@@ -12,7 +12,8 @@ import sortBy from 'lodash/sortBy';
 import {Refusal} from '../../../platform/refusal';
 import {assertTakingEntries} from './guards';
 
-const ENTRIES_MAX = 200;
+/** Declined entries count against their owner, and not against the tournament. */
+const ENTRIES_MAX = {ofTournament: 200, ofOwner: 50};
 
 export type NamedTeam = Pick<Team, 'id' | 'name'>;
 export type EnteringTeam = NamedTeam & Pick<Team, 'sport'>;
@@ -104,6 +105,7 @@ export const renameTeam = (
 export function enter(
   state: TournamentState,
   team: EnteringTeam,
+  ownersTeamIds: string[] = [],
 ): TournamentState {
   assertTakingEntries(state);
   if (team.sport !== state.sport) {
@@ -111,12 +113,22 @@ export function enter(
   }
   const earlier = entryOfTeam(state, team.id);
   if (earlier?.missedDraw) {
-    return enter(withoutTeam(state, team.id), team);
+    return enter(withoutTeam(state, team.id), team, ownersTeamIds);
   }
   if (earlier) {
     throw new Refusal('already-entered');
   }
-  if (state.entries.length >= ENTRIES_MAX) {
+  const owned = state.entries.filter(({teamId}) =>
+    ownersTeamIds.includes(teamId),
+  );
+  if (owned.length >= ENTRIES_MAX.ofOwner) {
+    throw new Refusal('too-many-entries', {
+      context: 'owner',
+      words: {limit: ENTRIES_MAX.ofOwner},
+    });
+  }
+  const standing = state.entries.filter(({status}) => status !== 'rejected');
+  if (standing.length >= ENTRIES_MAX.ofTournament) {
     throw new Refusal('too-many-entries');
   }
   return withEntries(state, [...state.entries, newEntry(state, team)]);
