@@ -40,7 +40,7 @@ export async function reply(
   socket.close();
 }
 
-/** Leaves Aki with unread messages and an invite. It moves the clock. */
+/** Leaves Aki with unread messages, an invite and a withdrawn one. It moves the clock. */
 export async function seedChats(
   {url, clock}: Pick<DevServer, 'url' | 'clock'>,
   people: People,
@@ -70,6 +70,10 @@ export async function seedChats(
       await reply(url, people[speaker], id, text);
     }
   }
+  const jets = teamNamed('Meguro Jets');
+  const withdrawn = {id: jets.id, userId: people.aki.id};
+  await jets.owner.call(inviteRoutes.invite, withdrawn);
+  await jets.owner.call(inviteRoutes.withdraw, withdrawn);
   const {id, owner} = teamNamed('Nakano Owls');
   await owner.call(inviteRoutes.invite, {id, userId: people.aki.id});
 }
