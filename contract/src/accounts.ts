@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {email, id, password, text, typedCode} from './fields';
 import {languages, type Language} from './languages';
 import type {Person} from './people';
+import {publicText} from './publicText';
 import {region} from './regions';
 import {returns, type Route} from './route';
 
@@ -41,7 +42,7 @@ export interface SignedIn extends Tokens {
 }
 
 const profile = z.object({
-  nickname: text({min: 2, max: NICKNAME_MAX}),
+  nickname: publicText(text({min: 2, max: NICKNAME_MAX})),
   region,
   gender: z.enum(genders).nullish(),
 });

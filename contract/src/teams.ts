@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {byId, id, text} from './fields';
 import type {Image} from './images';
 import type {Person} from './people';
+import {publicText} from './publicText';
 import {returns, type Page, type Route} from './route';
 import {sport, type Sport} from './sports';
 
@@ -59,7 +60,7 @@ export interface OpenInvites {
 }
 
 const teamFields = z.object({
-  name: text({max: TEAM_NAME_MAX}),
+  name: publicText(text({max: TEAM_NAME_MAX})),
   sport,
   photoId: id.nullish(),
 });
