@@ -83,14 +83,17 @@ test('a long press blocks a teammate, whose messages leave both open chats', asy
   await expect(shown(other, /^From /)).toHaveCount(2);
 });
 
-test('an event, its photo, its host and a tournament can each be reported', async ({
+test('an event, its photo, its host, a tournament and a team can each be reported', async ({
   world,
   openApp,
 }) => {
   const [aki, ren] = [await world.signUp('Aki'), await world.signUp('Ren')];
   const photo = await approvedPicture(world, ren);
   const {id} = await hostEvent(ren, {photoIds: [photo.id]});
-  const cup = await hostTournament(ren);
+  const cup = await hostTournament(ren, {
+    accepted: ['Owls', 'Jets'],
+    drawn: true,
+  });
   const page = await openApp(aki, {path: `/events/${id}`});
 
   async function report(opener, name) {
@@ -110,6 +113,9 @@ test('an event, its photo, its host and a tournament can each be reported', asyn
   await expect(await report('More', 'Report event')).toContainText('already');
   await page.goto(`/tournaments/${cup.id}`);
   await expect(await report('More', 'Report tournament')).toBeHidden();
+  await page.getByRole('tab', {name: 'Entries'}).click();
+  await expect(await report(/for Owls/, 'Report team')).toBeHidden();
+  await expect(await report(/^Jets/, 'Report team')).toBeHidden();
 
   const {rows} = await world.pool.query(
     'select target_id from reports order by created_at',
@@ -119,6 +125,8 @@ test('an event, its photo, its host and a tournament can each be reported', asyn
     photo.id,
     ren.id,
     cup.eventId,
+    cup.teams.Owls.teamId,
+    cup.teams.Jets.teamId,
   ]);
 });
 

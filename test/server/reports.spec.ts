@@ -76,3 +76,16 @@ test('what someone sent before blocking you can be reported unseen', async ({
   expect(page).not.toContain('Said');
   expect((await desk.get(`/console/images/${imageId}/full`)).status).toBe(200);
 });
+
+test("a tournament's report holds the guests' names, which its organiser typed", async ({
+  world,
+}) => {
+  const cup = await hostTournament(await world.signUp());
+  await cup.call('addGuests', {names: ['Rude name', 'Owls']});
+
+  const {id} = await report(await world.signUp(), 'event', cup);
+
+  expect(await (await openDesk(world)).read(`reports/${id}`)).toContain(
+    'Rude name / Owls',
+  );
+});

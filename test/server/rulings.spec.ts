@@ -176,6 +176,29 @@ test("a team's report is about its owner, and its name and photo go everywhere",
   expect(seen).not.toContain(name);
 });
 
+test('a name that only a drawn tournament still shows is reported and reset too', async ({
+  world,
+}) => {
+  const [owner, fan] = await signUpMany(world, 2);
+  const cup = await hostTournament(owner, {
+    accepted: ['Rude name', 'B'],
+    drawn: true,
+  });
+  const team = {id: cup.teams['Rude name'].teamId};
+  await owner.call(teamRoutes.update, {...team, name: 'Pandas'});
+  const filed = await report(fan, 'team', team);
+  await owner.call(teamRoutes.update, {...team, name: 'Owls'});
+  const desk = await openDesk(world);
+  expect(await desk.read(`reports/${filed.id}`)).toContain(
+    'Pandas In a tournament: Rude name',
+  );
+
+  await desk.rule(filed, 'reset-name');
+
+  const {entries} = await cup.call('read');
+  expect(entries.map(({teamName}) => teamName).sort()).toEqual(['B', 'Owls']);
+});
+
 test('hiding says so only if it hid something', async ({world}) => {
   const [aki, ren, yui] = await signUpMany(world, 3);
   const [old, next] = [

@@ -5,6 +5,8 @@ import type {Transaction} from '../platform/database/database';
 
 interface Named extends Changed {
   name: string;
+  /** A drawn tournament keeps the name that the team had then. */
+  entryNames: string[];
   /** Its author's. A deleted team has none. */
   language: Language | null;
 }
@@ -15,10 +17,12 @@ export const lockNamed = (
 ): Promise<Named | undefined> =>
   tx.first(
     type === 'user'
-      ? sql`select id as author_id, nickname as name, language
+      ? sql`select id as author_id, nickname as name, language,
+            array[]::text[] as entry_names
           from users where id = ${id} for no key update`
       : sql`select owner_id as author_id, name,
-            (select language from users where id = owner_id)
+            (select language from users where id = owner_id),
+            array(select name from team_entries where team_id = teams.id) as entry_names
           from teams where id = ${id} for no key update`,
   );
 
@@ -37,7 +41,7 @@ export const updateName = (
 export const deleteNotificationsNaming = (
   tx: Transaction,
   {type, id}: Profile,
-  name: string,
+  names: string[],
 ): Promise<string[]> =>
   tx.column(sql`
     delete from notifications
@@ -47,6 +51,6 @@ export const deleteNotificationsNaming = (
         : sql`(subject->>'teamId' = ${id} or subject->>'tournamentId' in (
             select tournament_id::text from team_entries where team_id = ${id}))`
     }
-      and exists (select from jsonb_each_text(words)
-        where value = ${name} or key = 'scoreline' and strpos(value, ${name}) > 0)
+      and exists (select from jsonb_each_text(words), unnest(${names}::text[]) name
+        where value = name or key = 'scoreline' and strpos(value, name) > 0)
     returning user_id`);

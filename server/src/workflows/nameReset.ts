@@ -11,16 +11,22 @@ import * as queries from './nameReset.queries';
 export const resetName: Enforcer['resetName'] = async (tx, profile, rule) => {
   const {type, id, names} = profile;
   const named = await queries.lockNamed(tx, profile);
-  if (!named || !names.includes(named.name)) {
+  const stillShown = names.filter(
+    name => name === named?.name || named?.entryNames.includes(name),
+  );
+  if (!named || stillShown.length === 0) {
     return undefined;
   }
   const t = translator.getFixedT(named.language ?? 'ja');
-  const name = t(`plainNames.${type}`, {digits: randomInt(1000, 10_000)});
+  // A name chosen since the report stays, and replaces the old one in tournaments.
+  const name = stillShown.includes(named.name)
+    ? t(`plainNames.${type}`, {digits: randomInt(1000, 10_000)})
+    : named.name;
   await queries.updateName(tx, profile, name);
   const readerIds = await queries.deleteNotificationsNaming(
     tx,
     profile,
-    named.name,
+    stillShown,
   );
   await refreshViewers(tx, [...new Set(readerIds)]);
   await refreshHolders(tx, id);

@@ -30,13 +30,16 @@ export const likelyRules: Record<ReportReason, CommunityRule> = {
 
 type Reported = OpenReport & {evidence: Evidence | null};
 
+const namesIn = (evidence: Evidence | null): string[] =>
+  evidence?.title ? [evidence.title, ...(evidence.earlierNames ?? [])] : [];
+
 /** Takes one report, and all of those on its target. */
 export function caseOfReports(
   {targetType: type, targetId: id, authorId, evidence}: Reported,
   reports: Reported[],
 ): Case {
   const contentIds = new Set(reports.flatMap(({contentId}) => contentId ?? []));
-  const names = reports.flatMap(report => report.evidence?.title ?? []);
+  const names = reports.flatMap(report => namesIn(report.evidence));
   return {
     userId: authorId,
     contents: [...contentIds].map(contentId => ({

@@ -13,6 +13,8 @@ export interface Evidence {
     | 'team-profile'
     | 'image';
   title?: string;
+  /** Names that a team had at a draw, which those tournaments still show. */
+  earlierNames?: string[];
   text?: string | null;
   messages?: Array<{text: string | null; createdAt: string}>;
   imageIds: string[];

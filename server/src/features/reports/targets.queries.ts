@@ -30,7 +30,9 @@ const targets = {
       case when e.for_teams then 'tournament' else 'event' end as kind,
       concat_ws(chr(10), e.venue_name,
         (select name from teams where id = e.host_team_id), e.level_note,
-        e.age_note, nullif(e.description, ''), e.cancel_reason) as text,
+        e.age_note, nullif(e.description, ''), e.cancel_reason,
+        (select string_agg(name, ' / ' order by turn) from team_entries
+          where tournament_id = e.tournament_id and guest)) as text,
       ${seenImages(viewerId, sql`select image_id from event_photos where event_id = e.id`)}
     from events e
     where ${id} in (e.id, e.tournament_id) and ${seesEvent(viewerId)}`,
@@ -48,6 +50,8 @@ const targets = {
   // Anyone may meet a team. Results show its name despite a block or its deletion.
   team: (viewerId, id) => sql`
     select t.id, t.owner_id as author_id, t.name as title, 'team-profile' as kind,
+      array(select distinct name from team_entries
+        where team_id = t.id and name <> t.name) as earlier_names,
       ${seenImages(viewerId, sql`t.photo_id`)}
     from teams t where t.id = ${id}`,
   image: (viewerId, id) => sql`
