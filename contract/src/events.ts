@@ -11,6 +11,7 @@ import {
 } from './fields';
 import type {Image} from './images';
 import type {Person} from './people';
+import {publicText} from './publicText';
 import type {Coordinates, Region} from './regions';
 import {returns, type Page, type Route} from './route';
 import {sport, type Sport} from './sports';
@@ -106,7 +107,7 @@ export interface EventDetail extends EventSummary {
 }
 
 export const eventFields = z.object({
-  title: text({max: TITLE_MAX}),
+  title: publicText(text({max: TITLE_MAX})),
   sport,
   startsAt: instant,
   endsAt: instant,
@@ -116,9 +117,11 @@ export const eventFields = z.object({
   capacity: wholeNumber(2, 500),
   genderCondition: z.enum(genderConditions),
   beginnersWelcome: z.boolean().optional(),
-  levelNote: optionalText({max: CONDITION_NOTE_MAX}),
-  ageNote: optionalText({max: CONDITION_NOTE_MAX}),
-  description: text({min: 0, max: DESCRIPTION_MAX, multiline: true}),
+  levelNote: publicText(optionalText({max: CONDITION_NOTE_MAX})),
+  ageNote: publicText(optionalText({max: CONDITION_NOTE_MAX})),
+  description: publicText(
+    text({min: 0, max: DESCRIPTION_MAX, multiline: true}),
+  ),
   hostTeamId: id.nullish(),
   photoIds: listOf(id, 100)
     .transform(ids => [...new Set(ids)])
@@ -158,7 +161,9 @@ export const eventRoutes = {
   cancel: {
     method: 'post',
     path: '/events/:id/cancel',
-    input: byId.extend({reason: optionalText({max: CANCEL_REASON_MAX})}),
+    input: byId.extend({
+      reason: publicText(optionalText({max: CANCEL_REASON_MAX})),
+    }),
     output: returns<EventDetail>(),
   },
   join: {
