@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {byId, id, instant, listOf, optionalNumber, wholeNumber} from './fields';
+import type {Person} from './people';
 
 export const SCORE_MAX = 999;
 export const SETS_MAX = 9;
@@ -34,6 +35,21 @@ export interface MatchResult {
   shootout: Score | null;
   decider: Decider | null;
   winnerTeamId: string | null;
+}
+
+export interface LiveScore {
+  /** Rises with every change to the score. */
+  tick: number;
+  /** With sets or rubbers, how many each side has won. */
+  homeScore: number;
+  awayScore: number;
+  /** The last is the one in play. */
+  sets: Score[] | null;
+  /** The version of the match that is being scored. */
+  version: number;
+  /** A random number that tells one phone's scoreboard from another's. */
+  scoreboardId: number | null;
+  scoredAt: string;
 }
 
 export interface Slot {
@@ -87,8 +103,10 @@ export interface Match extends Fixture, Pairing, MatchResult, Slot {
   annulled: boolean;
   /** As in "Winner of match 3". A bye in the draw has none. */
   number: number | null;
-  /** Rises whenever the result or the teams change. */
+  /** Rises whenever the result or the teams change, or a score in play is dropped. */
   version: number;
+  /** The score in play, while the status stays `scheduled`. */
+  live: LiveScore | null;
   /** When the organiser entered the result, if they did. */
   enteredAt: string | null;
 }
@@ -98,6 +116,8 @@ export interface MatchChange {
   kind: 'result' | 'corrected' | 'cleared' | 'moved';
   /** As the change left it. */
   match: Match;
+  /** Who made the change. Only the organiser is told. */
+  author: Person | null;
   createdAt: string;
 }
 
@@ -108,21 +128,30 @@ export const seenMatch = byId.extend({version: z.int().min(0)});
 
 const bothScores = z.object({home: score, away: score});
 
+export const scoreShape = {
+  homeScore: score.nullish(),
+  awayScore: score.nullish(),
+  sets: listOf(bothScores, SETS_MAX).nullish(),
+};
+
+export function needsScore(
+  fields: Partial<Record<keyof typeof scoreShape, unknown>>,
+  context: z.RefinementCtx,
+): void {
+  for (const name of ['homeScore', 'awayScore'] as const) {
+    if (!fields.sets && typeof fields[name] !== 'number') {
+      context.addIssue({code: 'custom', path: [name], message: 'required'});
+    }
+  }
+}
+
 export const scoreFields = seenMatch
   .extend({
-    homeScore: score.nullish(),
-    awayScore: score.nullish(),
-    sets: listOf(bothScores, SETS_MAX).nullish(),
+    ...scoreShape,
     shootout: bothScores.nullish(),
     decider: decider.nullish(),
   })
-  .superRefine((fields, context) => {
-    for (const name of ['homeScore', 'awayScore'] as const) {
-      if (!fields.sets && typeof fields[name] !== 'number') {
-        context.addIssue({code: 'custom', path: [name], message: 'required'});
-      }
-    }
-  });
+  .superRefine(needsScore);
 export type ScoreFields = z.output<typeof scoreFields>;
 
 export const walkoverFields = seenMatch.extend({winnerTeamId: id});

@@ -5,6 +5,7 @@ import type {ChatServerEvents} from './chat';
 import type {EventCounts, EventServerEvents} from './events';
 import {id} from './fields';
 import type {ImageServerEvents} from './images';
+import type {Point} from './liveScores';
 import type {NotificationServerEvents} from './notifications';
 import {returns, type Command} from './route';
 import type {TeamServerEvents} from './teams';
@@ -20,6 +21,8 @@ export type Room = z.output<typeof room>;
 export interface RoomGreeting {
   counts?: EventCounts;
   revision?: number;
+  /** The latest of each match in play. */
+  points?: Point[];
 }
 
 export const roomCommands = {

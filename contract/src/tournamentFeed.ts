@@ -1,5 +1,6 @@
 // How a viewer keeps a copy of a tournament in step with the server's events.
 import sortBy from 'lodash/sortBy';
+import {withLive, type Point} from './liveScores';
 import type {Match} from './matches';
 import type {
   Revisions,
@@ -18,9 +19,11 @@ export interface TournamentServerEvents {
   'tournament:updated': (part: Part & TournamentDetails) => void;
   'match:updated': (part: Part & {matches: Match[]}) => void;
   'standings:updated': (part: Part & {standings: Standing[]}) => void;
+  'match:live': (point: Point) => void;
 }
 
-export type FeedEvent = keyof TournamentServerEvents;
+/** The events that carry a revision. */
+export type FeedEvent = Exclude<keyof TournamentServerEvents, 'match:live'>;
 export type FeedPart = Part & TournamentChange;
 
 /** The events heard so far of the latest change. */
@@ -49,11 +52,27 @@ export function mergeMatches(
   later: TournamentState,
 ): Match[] {
   const kept = later.drawRevision === copy.drawRevision ? copy.matches : [];
-  const byId = new Map([...kept, ...later.matches].map(one => [one.id, one]));
+  const byId = new Map(kept.map(match => [match.id, match]));
+  for (const match of later.matches) {
+    // A point makes no revision, so the copy may hold a later one.
+    byId.set(match.id, withLive(match, byId.get(match.id)?.live));
+  }
   const merged = [...byId.values()];
   return merged.length > kept.length
     ? sortBy(merged, 'stage', 'round', 'position')
     : merged;
+}
+
+/** Leaves the copy as it is if the point is old, or another tournament's. */
+export function applyPoint<Copy extends {matches: Match[]}>(
+  copy: Copy,
+  {matchId, live}: Pick<Point, 'matchId' | 'live'>,
+): Copy {
+  const was = copy.matches.find(({id}) => id === matchId);
+  const match = was && withLive(was, live);
+  return match && match !== was
+    ? {...copy, matches: copy.matches.map(one => (one === was ? match : one))}
+    : copy;
 }
 
 /** Leaves the copy as it is if the change is old, or lies beyond a gap. */

@@ -117,6 +117,8 @@ export interface TournamentState extends TournamentDetails {
 export interface TournamentExtras {
   organiserId: string | null;
   organiser: Person | null;
+  /** The viewer is its organiser or one of its scorekeepers. */
+  canScore: boolean;
   /** A moderator hid it, so only its organiser sees it. */
   hidden: boolean;
   /** For `sharePath`. */

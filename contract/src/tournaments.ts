@@ -11,6 +11,7 @@ import {
   wholeNumber,
 } from './fields';
 import {atJapanTime, japanDay, shiftDay} from './japanTime';
+import {liveFields, type Point} from './liveScores';
 import {
   moveFields,
   scoreFields,
@@ -165,6 +166,12 @@ export const tournamentRoutes = {
     status: 201,
     input: byId.extend({teamId: id}),
     output: returns<TeamEntry>(),
+  },
+  scorePoint: {
+    method: 'put',
+    path: '/matches/:id/live',
+    input: liveFields,
+    output: returns<Point>(),
   },
   matchHistory: {
     method: 'get',

@@ -21,6 +21,8 @@ function withStages(old: Tournament): Tournament {
     genderCondition: 'any',
     levelNote: null,
     photos: [],
+    // Only its organiser was sent the teams' owners.
+    canScore: Boolean(old.teamOwnerIds),
     playoffsStarted: false,
     finishedEarly: false,
     tieOrders: [],

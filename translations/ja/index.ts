@@ -13,6 +13,7 @@ import profile from './profile.json';
 import reports from './reports.json';
 import rules from './rules.json';
 import safety from './safety.json';
+import scoring from './scoring.json';
 import teams from './teams.json';
 import tournaments from './tournaments.json';
 
@@ -32,6 +33,7 @@ export const ja = [
   reports,
   rules,
   safety,
+  scoring,
   teams,
   tournaments,
 ] as const;

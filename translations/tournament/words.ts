@@ -3,6 +3,7 @@ import {hasTable} from '@hitoase/contract/competition/formats';
 import {placesAbove} from '@hitoase/contract/competition/playoffs';
 import {japanDay} from '@hitoase/contract/japanTime';
 import type {Language} from '@hitoase/contract/languages';
+import {isInPlay} from '@hitoase/contract/liveScores';
 import {
   feederOf,
   isThirdPlaceMatch,
@@ -17,7 +18,7 @@ import sortBy from 'lodash/sortBy';
 import {dotted, formatDate} from '../formats';
 import {translator} from '../translator';
 import {planWords, type PlanWords} from './planWords';
-import {dashed, scoreText, teamName} from './scores';
+import {dashed, liveText, scoreText, teamName} from './scores';
 import {shortNames, widthOf} from './shortNames';
 
 export interface TournamentWords extends PlanWords {
@@ -36,6 +37,8 @@ export interface TournamentWords extends PlanWords {
   court(match: Match): string | null;
   /** How it ended, with its sets, or the winner where the score doesn't tell. */
   ending(match: Match): string | null;
+  /** "In play", or how a score that was left in play stood. Null without one. */
+  playState(match: Match, now: number): string | null;
   /** The title, then when and where it is played, or else how it ended. */
   caption(match: Match): string;
   /** The teams, the score and the caption, for a screen reader. */
@@ -140,6 +143,11 @@ export function tournamentWords(
         ? sets.map(dashed).join(', ')
         : how && t(`outcomes.${how}`, {winner: teamName(state, winnerTeamId)});
     },
+    playState: (match, now) =>
+      match.live &&
+      (isInPlay(match, now)
+        ? t('inPlay')
+        : t('leftInPlay', {score: liveText(match.live)})),
     caption: match =>
       dotted(
         inGroups(match) && words.group(match),

@@ -72,6 +72,7 @@ export function drawMatches(
         startsAt: null,
         court: null,
         version: 0,
+        live: null,
       })),
   );
   inPlayingOrder(matches)

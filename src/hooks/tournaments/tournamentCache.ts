@@ -17,6 +17,7 @@ export const tournamentKeys = {
 
 const EXTRAS = [
   'organiser',
+  'canScore',
   'hidden',
   'shareKey',
   'photos',

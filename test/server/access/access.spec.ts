@@ -103,6 +103,12 @@ test('every server event reaches only the outsiders who may hear it', async ({
 
   await owner.call(eventRoutes.edit, {id: event.id, capacity: 12});
   await cup.call('edit', {maxTeams: 4});
+  await cup.call('scorePoint', {
+    ...(await cup.matchOf('A', 'B')),
+    tick: 1,
+    homeScore: 1,
+    awayScore: 0,
+  });
   await cup.play('A 2-1 B');
   await say(owner.socket, team.conversationId, 'Private words');
   await owner.call(chatRoutes.update, {id: team.conversationId, muted: true});

@@ -197,6 +197,11 @@ export function callsOn(scene) {
       HOST_ONLY,
       {...match, homeScore: 1, awayScore: 0},
     ],
+    [
+      'PUT /matches/:id/live',
+      HOST_ONLY,
+      {...match, tick: 1, homeScore: 1, awayScore: 0},
+    ],
     ['DELETE /matches/:id/result', HOST_ONLY, match],
     [
       'PUT /matches/:id/walkover',
@@ -292,6 +297,7 @@ export const hearers = {
   'photos:changed': WATCHERS,
   'tournament:updated': WATCHERS,
   'match:updated': WATCHERS,
+  'match:live': WATCHERS,
   'standings:updated': WATCHERS,
   'team:changed': ['blocked'],
   'conversation:changed': ['blocked'],

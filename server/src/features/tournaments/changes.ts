@@ -114,5 +114,5 @@ export const historyBetween = (
 ): HistoryLine[] =>
   changedMatches(before, after).flatMap(({was, match}) => {
     const kind = kindOf(was, match);
-    return kind ? {kind, was, match} : [];
+    return kind ? {kind, was, match: {...match, live: null}} : [];
   });

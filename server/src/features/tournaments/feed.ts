@@ -1,13 +1,19 @@
+import type {Point} from '@hitoase/contract/liveScores';
 import type {Platform} from '../../platform/platform';
 import {roomName} from '../../platform/realtime/sockets';
 import {defineTopic} from '../../platform/realtime/topics';
 import {visibleTournament} from './queries';
 import {eventsOf} from './changes';
-import {selectChange, selectRevision} from './state.queries';
+import {selectChange, selectGreeting} from './state.queries';
 
 export const tournamentRevised = defineTopic<{id: string; revision: number}>(
   'tournament-revised',
 );
+
+/** Its id is the tournament's. It carries the score, so no process has to load it. */
+export const pointScored = defineTopic<
+  {id: string} & Pick<Point, 'matchId' | 'live'>
+>('point-scored');
 
 export const photosReplaced = defineTopic('tournament-photos-replaced');
 
@@ -21,11 +27,17 @@ export function serveFeed({context, sockets, rooms, topics}: Platform): void {
 
   rooms.offer('tournament', {
     admits: visibleTournament,
-    greet: id => selectRevision(db, id),
+    greet: id => selectGreeting(db, id),
   });
 
   topics.on(photosReplaced, ({id}) =>
     rooms.emit({type: 'tournament', id}, 'photos:changed', {subjectId: id}),
+  );
+  topics.on(pointScored, ({id, ...point}) =>
+    rooms.emit({type: 'tournament', id}, 'match:live', {
+      tournamentId: id,
+      ...point,
+    }),
   );
   topics.on(tournamentRevised, async ({id, revision}) => {
     const room = {type: 'tournament', id} as const;

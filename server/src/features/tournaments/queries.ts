@@ -12,7 +12,8 @@ import {among} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
 import type {Admission} from '../../platform/queries';
-import {seesEvent} from '../visibility/queries';
+import type {Viewer} from '../../platform/viewer';
+import {personFor, seesEvent} from '../visibility/queries';
 import {summaryColumns, withEvent} from './state.queries';
 import type {EnteringTeam, NamedTeam} from './transitions/entries';
 
@@ -170,11 +171,16 @@ export const selectOfTeam = (
 
 export async function selectHistory(
   db: Queryable,
-  userId: string,
+  viewer: Viewer,
   matchId: string,
 ): Promise<MatchChange[]> {
-  await db.one(visibleTournament(userId, ofMatch(matchId)));
+  const {organiserId} = await db.one<Locked>(
+    visibleTournament(viewer.id, ofMatch(matchId)),
+  );
   return db.all(sql`
-    select revision, kind, match, created_at from match_changes
+    select revision, kind, match, created_at,
+      case when ${organiserId === viewer.id}
+        then ${personFor(viewer, sql`author_id`)} end as author
+    from match_changes
     where match_id = ${matchId} order by revision desc limit 100`);
 }

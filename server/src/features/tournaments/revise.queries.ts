@@ -130,7 +130,11 @@ export const deleteMatches = (
 ): Promise<number> =>
   tx.run(sql`delete from matches where tournament_id ${amongRevised(steps)}`);
 
-export function upsertMatches(tx: Transaction, steps: Step[]): Promise<number> {
+export function upsertMatches(
+  tx: Transaction,
+  steps: Step[],
+  authorId: string | null = null,
+): Promise<number> {
   const history = steps.flatMap(({before, after}) =>
     historyBetween(before, after).map(({kind, match}) => ({
       kind,
@@ -143,8 +147,10 @@ export function upsertMatches(tx: Transaction, steps: Step[]): Promise<number> {
   );
   return tx.run(sql`
     with logged as (
-      insert into match_changes (match_id, revision, kind, match, created_at)
-      select (match ->> 'id')::uuid, revision, kind, match, ${tx.now}
+      insert into match_changes (match_id, revision, kind, match, created_at,
+        author_id)
+      select (match ->> 'id')::uuid, revision, kind, match, ${tx.now},
+        ${authorId}
       from json_to_recordset(${JSON.stringify(history)})
         as line (revision integer, kind text, match json))
     insert into matches (id, tournament_id, stage, group_index, round, position,

@@ -85,7 +85,7 @@ async function takeSteps(
     await queries.deleteMatches(tx, undrawn);
   }
   if (played.length > 0) {
-    await queries.upsertMatches(tx, played);
+    await queries.upsertMatches(tx, played, authorId);
   }
   await tournamentRevised.announceAll(
     tx,

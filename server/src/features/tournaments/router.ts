@@ -3,6 +3,7 @@ import {onlyPage, pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import {serveFeed} from './feed';
 import {createTournament, editTournament} from './hosting';
+import {scorePoint} from './points';
 import {
   lockTournamentOfMatch as byMatch,
   selectEnteredTeams,
@@ -46,7 +47,7 @@ export function mountTournaments(platform: Platform): void {
     ),
   );
   api.serve(routes.matchHistory, async ({viewer, input}) =>
-    onlyPage(await selectHistory(db, viewer.id, input.id)),
+    onlyPage(await selectHistory(db, viewer, input.id)),
   );
 
   api.serve(routes.enter, ({viewer, input}) =>
@@ -78,6 +79,9 @@ export function mountTournaments(platform: Platform): void {
   api.serve(routes.resume, call => organise(context, call, resume));
   api.serve(routes.fillTimetable, call =>
     organise(context, call, fillTimetable),
+  );
+  api.serve(routes.scorePoint, ({viewer, input}) =>
+    scorePoint(context, viewer.id, input),
   );
   api.serve(routes.saveScore, call =>
     organise(context, call, saveScore, byMatch),

@@ -1,4 +1,5 @@
 // Each read here is one statement, so all its parts are of the same revision.
+import type {RoomGreeting} from '@hitoase/contract/socket';
 import type {
   Tournament,
   TournamentChange,
@@ -12,6 +13,10 @@ import {photosOf} from '../events/queries';
 import {imageFor, personFor, seesEvent} from '../visibility/queries';
 
 export const withEvent = sql`tournaments t join events e on e.tournament_id = t.id`;
+
+export const canScore = (userId: string): Sql => sql`(
+  e.host_id is not distinct from ${userId} or exists (
+    select from scorekeepers where tournament_id = t.id and user_id = ${userId}))`;
 
 export const summaryColumns = sql`
   t.id, e.title as name, e.sport, t.format, t.status, e.starts_at,
@@ -34,7 +39,10 @@ const detailColumns = sql`
 const iso = (time: Sql): Sql =>
   sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-const matchesSince = (revision: number): Sql => sql`
+/** For `matches`. A score in play ends when its match gets another version. */
+export const hasLive = sql`(live -> 'version')::integer = version`;
+
+const matchesWhere = (wanted: Sql): Sql => sql`
   (select coalesce(json_agg(match), '[]') from (
     select id, tournament_id as "tournamentId", stage, group_index as "group",
       round, position, number,
@@ -44,13 +52,16 @@ const matchesSince = (revision: number): Sql => sql`
       outcome, home_score as "homeScore", away_score as "awayScore", sets,
       shootout, decider, annulled,
       winner_team_id as "winnerTeamId", ${iso(sql`entered_at`)} as "enteredAt",
-      ${iso(sql`starts_at`)} as "startsAt", court, version
-    from matches where tournament_id = t.id and revision > ${revision}
+      ${iso(sql`starts_at`)} as "startsAt", court, version,
+      case when ${hasLive} then live end as live
+    from matches where tournament_id = t.id and (${wanted})
     order by stage, round, position
   ) match) as matches`;
 
+// A point makes no revision, so the matches in play are always read.
 const stateColumns = (since: number): Sql => sql`
-  ${detailColumns}, t.revision, t.standings, ${matchesSince(since)}`;
+  ${detailColumns}, t.revision, t.standings,
+  ${matchesWhere(sql`revision > ${since} or ${hasLive}`)}`;
 
 const statesOf = (ids: string[], since = 0): Sql =>
   sql`select ${stateColumns(since)} from ${withEvent} where t.id ${among(ids)}`;
@@ -76,7 +87,7 @@ export const selectTournament = (
   db.one(sql`
     select ${stateColumns(since)}, e.host_id as organiser_id, e.hidden, e.share_key,
       ${personFor(viewer, sql`e.host_id`)} as organiser,
-      ${photosOf(viewer)} as photos,
+      ${canScore(viewer.id)} as can_score, ${photosOf(viewer)} as photos,
       (select coalesce(
           json_object_agg(team.id, ${imageFor(viewer, sql`team.photo_id`)}), '{}')
         from team_entries n join teams team on team.id = n.team_id
@@ -108,7 +119,8 @@ export async function selectChange(
     standings,
     ...details
   } = await db.one<ChangeRow>(sql`
-    select ${stateColumns(fromRevision)}, t.details_revision, t.standings_revision
+    select ${detailColumns}, t.revision, t.standings, t.details_revision,
+      t.standings_revision, ${matchesWhere(sql`revision > ${fromRevision}`)}
     from ${withEvent} where t.id = ${tournamentId}`);
   return {
     tournamentId,
@@ -120,8 +132,12 @@ export async function selectChange(
   };
 }
 
-export const selectRevision = (
+export const selectGreeting = (
   db: Queryable,
   id: string,
-): Promise<{revision: number}> =>
-  db.one(sql`select revision from tournaments where id = ${id}`);
+): Promise<RoomGreeting> =>
+  db.one(sql`
+    select revision, (select coalesce(json_agg(point), '[]') from (
+      select t.id as "tournamentId", id as "matchId", live from matches
+      where tournament_id = t.id and ${hasLive}) point) as points
+    from tournaments t where id = ${id}`);

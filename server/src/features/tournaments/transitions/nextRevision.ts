@@ -27,13 +27,14 @@ export function nextRevision(
     ...after,
     matches: after.matches.map(match => {
       const was = previous.get(match.id) ?? match;
-      if (sameMatch(was, match)) {
+      const dropsLive = was.live && !(match.live && after.status === 'running');
+      if (sameMatch(was, match) && !dropsLive) {
         return was;
       }
       assertResultsStand(was, match, after.matches);
-      return sameTeams(was, match) && sameResult(was, match)
+      return sameTeams(was, match) && sameResult(was, match) && !dropsLive
         ? match
-        : {...match, version: was.version + 1};
+        : {...match, version: was.version + 1, live: null};
     }),
   };
 }

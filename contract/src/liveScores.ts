@@ -1,0 +1,78 @@
+// The score of a match in play. It makes no revision and counts in no table.
+import {z} from 'zod';
+import {byId} from './fields';
+import {
+  needsScore,
+  scoreShape,
+  upcomingMatches,
+  type LiveScore,
+  type Match,
+  type Score,
+} from './matches';
+import type {TournamentState} from './tournamentState';
+
+const count = z.int().min(0);
+
+export const liveFields = byId
+  .extend({
+    ...scoreShape,
+    tick: count,
+    version: count.optional(),
+    scoreboardId: count.nullish(),
+    /** The scoreboard from which this one takes over. */
+    replaces: count.nullish(),
+  })
+  .superRefine(needsScore);
+export type LiveFields = z.output<typeof liveFields>;
+
+export interface Point {
+  tournamentId: string;
+  matchId: string;
+  live: LiveScore;
+}
+
+const MINUTE_MS = 60_000;
+/** A half of football can pass without a goal, while a set never rests for long. */
+const STALE_MS = {sets: 20 * MINUTE_MS, total: 60 * MINUTE_MS};
+const LONGEST_PAUSE_MS = 120 * MINUTE_MS;
+
+type Scored = Pick<Match, 'version' | 'live'>;
+
+/** Takes a score that was heard of, unless the match has moved on from it. */
+export function withLive<Copy extends Scored>(
+  match: Copy,
+  live?: LiveScore | null,
+): Copy {
+  const {version, tick} = match.live ?? {...match, tick: -1};
+  return live && (live.version - version || live.tick - tick) > 0
+    ? {...match, live}
+    : match;
+}
+
+/** The points of the set in play, or else the totals. */
+export const pointsOf = ({sets, homeScore, awayScore}: LiveScore): Score =>
+  sets?.at(-1) ?? {home: homeScore, away: awayScore};
+
+/** False once its score has been left alone for a while. */
+export const isInPlay = ({live, version}: Scored, now: number): boolean =>
+  live?.version === version &&
+  now < Date.parse(live.scoredAt) + STALE_MS[live.sets ? 'sets' : 'total'];
+
+export const matchesInPlay = (matches: Match[], now: number): Match[] =>
+  upcomingMatches(matches.filter(match => isInPlay(match, now)));
+
+/** Whether a point, a result or a starting time lies in the last two hours. */
+export const isBeingPlayed = (
+  state: Pick<TournamentState, 'status' | 'startsAt' | 'matches'>,
+  now: number,
+): boolean =>
+  state.status === 'running' &&
+  (state.matches.some(match => isInPlay(match, now)) ||
+    state.matches
+      .map(({outcome, enteredAt, startsAt}) =>
+        outcome ? outcome === 'played' && enteredAt : startsAt,
+      )
+      .concat(state.startsAt)
+      .map(moment => (moment ? now - Date.parse(moment) : Infinity))
+      // A phone's clock may be a little behind the server's.
+      .some(age => age > -5 * MINUTE_MS && age < LONGEST_PAUSE_MS));
