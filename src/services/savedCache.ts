@@ -5,10 +5,12 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import {version} from '../../package.json';
 import {hasCode} from './apiError';
 import {KEPT_MS} from './queryClient';
 import {upgradeSavedCache} from './upgradeSavedCache';
+
+/** Changing it erases every saved cache. A new shape goes in `upgradeSavedCache`. */
+const SAVED_FORMAT = '1.0.0';
 
 /** Android can't read back a value over 2 MB, and a character takes up to 3 bytes. */
 const KEPT_CHARACTERS = 600_000;
@@ -49,7 +51,7 @@ async function persistClient(client: PersistedClient): Promise<void> {
 export const cacheOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: {...storage, persistClient},
   maxAge: KEPT_MS,
-  buster: version,
+  buster: SAVED_FORMAT,
   dehydrateOptions: {
     // A failed refresh must not cost the user the copy they had.
     shouldDehydrateQuery: ({state, meta}) =>
