@@ -3,7 +3,11 @@ import {getDevice} from '../device/device';
 import {clearFilters} from '../store/filters';
 import {useFollowedTeams} from '../store/followedTeams';
 import {useOutbox} from '../store/outbox';
-import {restoreChoices, setChoicesAside} from '../store/preferences';
+import {
+  restoreChoices,
+  setChoicesAside,
+  usePreferences,
+} from '../store/preferences';
 import {useReadReceipts} from '../store/readReceipts';
 import {useSafetySheets} from '../store/safety';
 import {useScoreDrafts} from '../store/scoreDrafts';
@@ -16,12 +20,13 @@ const personalStores = [
   useFollowedTeams,
   useOutbox,
   useReadReceipts,
-  useSafetySheets,
   useScoreDrafts,
 ];
 
 const empty = (store: StoreApi<object>): void =>
   store.setState(store.getInitialState(), true);
+
+export const erasePersonalStores = (): void => personalStores.forEach(empty);
 
 export const currentSession = (): Session | null =>
   useSession.getState().session;
@@ -35,18 +40,27 @@ export async function restoreSession(): Promise<void> {
 
 export async function keepSession(session: Session): Promise<void> {
   if (!currentSession()) {
+    if (session.userId !== usePreferences.getState().lapsedUserId) {
+      erasePersonalStores();
+    }
     restoreChoices(session.userId);
   }
   useSession.setState({session, endedBecause: undefined});
   await getDevice().tokenStorage.write(JSON.stringify(session));
 }
 
+/** A sign-in that the server ended keeps what is unsent, until someone else signs in. */
 export async function forgetSession(endedBecause?: string): Promise<void> {
   const userId = currentSession()?.userId;
   useSession.setState({session: null, endedBecause});
   setChoicesAside(userId);
   clearFilters();
-  personalStores.forEach(empty);
+  empty(useSafetySheets);
+  if (endedBecause) {
+    usePreferences.setState({lapsedUserId: userId});
+  } else {
+    erasePersonalStores();
+  }
   await getDevice().tokenStorage.clear();
   queryClient.clear();
   await cacheOptions.persister.removeClient();

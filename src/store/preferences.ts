@@ -16,6 +16,8 @@ interface Preferences extends PersonalChoices {
   theme: 'light' | 'dark' | 'system';
   /** The choices of those who have signed out, by user id. */
   setAside: Partial<Record<string, PersonalChoices>>;
+  /** Whose sign-in the server ended. What they had not sent waits for them. */
+  lapsedUserId?: string;
 }
 
 const noChoices: PersonalChoices = {tracking: 'unasked', region: undefined};

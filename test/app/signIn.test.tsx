@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {forgetSession, keepSession} from '../../src/services/session';
+import {keepDraft, useOutbox} from '../../src/store/outbox';
+import {setScoreDraft, useScoreDrafts} from '../../src/store/scoreDrafts';
 import {renderApp, session} from '../harness/renderApp';
 
 const emptyHome = () => screen.findByText('No events yet – host one');
@@ -62,4 +64,24 @@ test('a consent left on a phone where nobody is signed in is withdrawn', async (
 
   expect(crashReporter.setEnabled).toHaveBeenLastCalledWith(false);
   expect(await AsyncStorage.getItem('preferences')).not.toContain('allowed');
+});
+
+test.each([
+  ['waits for its writer', 'Sign in again.', session.userId, ['Hello', {}]],
+  ['never reaches someone else', 'Sign in again.', 'another', []],
+  ['is erased by signing out', undefined, session.userId, []],
+])('what is unsent when a sign-in ends %s', async (_, reason, userId, kept) => {
+  await renderApp();
+  await emptyHome();
+  await act(async () => {
+    keepDraft('chat', 'Hello');
+    setScoreDraft('match', {});
+  });
+
+  await act(() => forgetSession(reason));
+  await act(() => keepSession({...session, userId}));
+
+  const {drafts} = useOutbox.getState();
+  const {match} = useScoreDrafts.getState();
+  expect([drafts.chat, match].filter(Boolean)).toEqual(kept);
 });

@@ -4,7 +4,11 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {translator} from '../../../translations/translator';
 import {hasCode} from '../../services/apiError';
 import {leavingApi} from '../../services/safetyApi';
-import {currentSession, forgetSession} from '../../services/session';
+import {
+  currentSession,
+  erasePersonalStores,
+  forgetSession,
+} from '../../services/session';
 import {discardChoices} from '../../store/preferences';
 import {useMyId} from '../../store/session';
 import {useAction} from '../useAction';
@@ -21,6 +25,7 @@ export const useConsequences = (): UseQueryResult<Page<Consequence>> =>
 /** A deletion whose answer was lost ends the sign-in, but so does a new password. */
 async function admitDoubt(error: unknown): Promise<never> {
   if (!currentSession() && !hasCode(error, 'account-suspended')) {
+    erasePersonalStores();
     await forgetSession(translator.t('leaving.unconfirmed'));
   }
   throw error;
