@@ -23,6 +23,8 @@ export interface Message {
   senderNickname: string;
   text: string | null;
   image: Image | null;
+  /** Set on the card of a team's event. Its `text` then sums the event up. */
+  eventId: string | null;
   createdAt: string;
 }
 

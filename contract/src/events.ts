@@ -4,6 +4,7 @@ import {
   id,
   instant,
   listOf,
+  optionalNumber,
   optionalText,
   text,
   timeCursor,
@@ -22,6 +23,7 @@ export const CONDITION_NOTE_MAX = 30;
 export const DESCRIPTION_MAX = 2000;
 export const PHOTOS_MAX = 5;
 export const CANCEL_REASON_MAX = 200;
+export const REPEAT_WEEKS_MAX = 13;
 
 export const genderConditions = ['any', 'mixed', 'male', 'female'] as const;
 export type GenderCondition = (typeof genderConditions)[number];
@@ -73,6 +75,8 @@ export interface EventSummary
   capacity: number;
   genderCondition: GenderCondition;
   beginnersWelcome: boolean;
+  /** Only the members of its host team see it. */
+  membersOnly: boolean;
   levelNote: string | null;
   photos: Image[];
   isTournament: boolean;
@@ -100,6 +104,8 @@ export interface EventDetail extends EventSummary {
   hostTeamId: string | null;
   hostTeamName: string | null;
   cancelReason: string | null;
+  /** How many later weeks of its series are going ahead. */
+  laterWeeks: number;
   /** For `sharePath`. */
   shareKey: string;
   /** The first few to have joined; the `entrants` route lists them all. */
@@ -123,12 +129,16 @@ export const eventFields = z.object({
     text({min: 0, max: DESCRIPTION_MAX, multiline: true}),
   ),
   hostTeamId: id.nullish(),
+  membersOnly: z.boolean().optional(),
   photoIds: listOf(id, 100)
     .transform(ids => [...new Set(ids)])
     .refine(ids => ids.length <= PHOTOS_MAX, `tooManyPhotos:${PHOTOS_MAX}`)
     .optional(),
 });
 export type EventFields = z.output<typeof eventFields>;
+
+/** Applies an edit or a cancellation to the later weeks of the series too. */
+const andLater = z.boolean().optional();
 
 export const schedulePeriods = ['upcoming', 'past'] as const;
 export type SchedulePeriod = (typeof schedulePeriods)[number];
@@ -139,7 +149,15 @@ export const eventRoutes = {
     path: '/events',
     status: 201,
     input: eventFields
-      .extend({clientId: id.optional()})
+      .extend({
+        clientId: id.optional(),
+        /** That many weekly events in all. */
+        repeatWeeks: optionalNumber(wholeNumber(2, REPEAT_WEEKS_MAX)),
+      })
+      .refine(({membersOnly, hostTeamId}) => !membersOnly || hostTeamId, {
+        path: ['hostTeamId'],
+        error: 'membersOnlyNeedsTeam',
+      })
       .refine(({startsAt, endsAt}) => endsAt > startsAt, {
         path: ['endsAt'],
         error: 'endsBeforeStart',
@@ -155,13 +173,14 @@ export const eventRoutes = {
   edit: {
     method: 'patch',
     path: '/events/:id',
-    input: eventFields.partial().extend({id}),
+    input: eventFields.partial().extend({id, andLater}),
     output: returns<EventDetail>(),
   },
   cancel: {
     method: 'post',
     path: '/events/:id/cancel',
     input: byId.extend({
+      andLater,
       reason: publicText(optionalText({max: CANCEL_REASON_MAX})),
     }),
     output: returns<EventDetail>(),
@@ -193,6 +212,19 @@ export const eventRoutes = {
     input: byId.extend({userId: id}),
     output: returns<Entry>(),
   },
+  /** For the host team's owner: the members who have neither joined nor queued. */
+  missingMembers: {
+    method: 'get',
+    path: '/events/:id/missing-members',
+    input: byId,
+    output: returns<Page<Person>>(),
+  },
+  ofTeam: {
+    method: 'get',
+    path: '/teams/:id/events',
+    input: byId.extend({cursor: timeCursor}),
+    output: returns<Page<EventSummary>>(),
+  },
   schedule: {
     method: 'get',
     path: '/me/schedule',
@@ -217,6 +249,7 @@ export const eventRefusals = {
   'gender-narrowed': 409,
   'capacity-below-joined': 409,
   'host-team-not-owned': 403,
+  'outsiders-entered': 409,
   'removed-from-event': 403,
 } as const;
 

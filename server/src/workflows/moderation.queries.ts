@@ -4,10 +4,10 @@ import type {Changed, Content} from '../features/console/enforcer';
 import {shownToOthers, usesOf} from '../features/images/uses.queries';
 import {seesMessage} from '../features/visibility/chat.queries';
 import {ENTRANTS} from '../features/visibility/entrants.queries';
-import {seesEvent} from '../features/visibility/queries';
+import {EVENT_IS_PUBLISHED, seesEvent} from '../features/visibility/queries';
 import type {Transaction} from '../platform/database/database';
 
-export interface PublicEvent {
+export interface PublishedEvent {
   id: string;
   tournamentId: string | null;
   title: string;
@@ -45,7 +45,7 @@ export const updateHidden = (
 
 const shown = {
   event: id =>
-    sql`select from events e where id = ${id} and ${seesEvent(null)}`,
+    sql`select from events e where id = ${id} and ${EVENT_IS_PUBLISHED}`,
   message: id =>
     sql`select from messages m where id = ${id} and ${seesMessage(sql`null`)}`,
   image: shownToOthers,
@@ -77,15 +77,15 @@ export const updateSuspension = (
     update users set status = ${rule ? 'suspended' : 'active'}, suspended_for = ${rule}
     where id = ${userId} and status = ${rule ? 'active' : 'suspended'}`);
 
-/** This event, or this host's, as far as the public can see them now. */
-export async function lockPublicEvents(
+/** This event, or this host's, as far as they are published now. */
+export async function lockPublishedEvents(
   tx: Transaction,
   eventOrHostId: string,
-): Promise<PublicEvent[]> {
+): Promise<PublishedEvent[]> {
   // Locked before the entries are read, so that a join under way is counted.
   const eventIds = await tx.column(sql`
     select e.id from events e
-    where ${eventOrHostId} in (e.id, e.host_id) and ${seesEvent(null)}
+    where ${eventOrHostId} in (e.id, e.host_id) and ${EVENT_IS_PUBLISHED}
     order by e.id for no key update`);
   return tx.all(sql`
     select e.id, e.tournament_id, e.title, e.starts_at,
@@ -95,12 +95,3 @@ export async function lockPublicEvents(
           and ${seesEvent(sql`entrant.user_id`)}) as entrant_ids
     from events e where e.id = any(${eventIds})`);
 }
-
-/** These name an event to people who have nothing else to do with it. */
-export const deleteFavouriteAlerts = (
-  tx: Transaction,
-  eventId: string,
-): Promise<number> =>
-  tx.run(sql`
-    delete from notifications
-    where kind = 'favourite-match' and once_key = ${eventId}`);

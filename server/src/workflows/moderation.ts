@@ -5,6 +5,7 @@ import {suspensionMailJob} from '../features/console/suspensionMail';
 import {settlePlaces} from '../features/events/entries';
 import {freeFuturePlaces} from '../features/events/future';
 import {lockEvent} from '../features/events/queries';
+import {deleteFavouriteAlerts} from '../features/favourites/queries';
 import {
   rememberEarlierHidden,
   rememberRejected,
@@ -28,7 +29,7 @@ import {resetName} from './nameReset';
 const tellEntrants = (
   tx: Transaction,
   kind: 'event-hidden' | 'event-restored',
-  events: queries.PublicEvent[],
+  events: queries.PublishedEvent[],
 ): Promise<void> =>
   notifyAll(
     tx,
@@ -58,7 +59,7 @@ const tellAuthor = (
 /** This closes a tournament's spectator pages too. */
 const closeRooms = (
   tx: Transaction,
-  events: queries.PublicEvent[],
+  events: queries.PublishedEvent[],
 ): Promise<unknown> =>
   accessChanged.announceAll(
     tx,
@@ -76,7 +77,7 @@ async function hide(
   content: Content,
 ): Promise<Changed | undefined> {
   const {type, id} = content;
-  const events = await queries.lockPublicEvents(tx, id);
+  const events = await queries.lockPublishedEvents(tx, id);
   const changed = await queries.updateHidden(tx, content, true);
   if (!changed) {
     return undefined;
@@ -93,14 +94,14 @@ async function hide(
     ? refreshViewers(tx, await selectReaders(tx, id))
     : refreshHolders(tx, id, events.length > 0 ? 'overviews' : 'nothing'));
   if (type === 'event') {
-    await queries.deleteFavouriteAlerts(tx, id);
+    await deleteFavouriteAlerts(tx, id);
   }
   return changed;
 }
 
 /** Takes the id of the content or the user that has come back. */
 async function announceReturn(tx: Transaction, id: string): Promise<void> {
-  const events = await queries.lockPublicEvents(tx, id);
+  const events = await queries.lockPublishedEvents(tx, id);
   await tellEntrants(
     tx,
     'event-restored',
@@ -129,7 +130,7 @@ const restore: Enforcer['restore'] = async (tx, content) => {
 };
 
 const suspend: Enforcer['suspend'] = async (tx, id, rule) => {
-  const events = await queries.lockPublicEvents(tx, id);
+  const events = await queries.lockPublishedEvents(tx, id);
   if (!(await queries.updateSuspension(tx, id, rule))) {
     return false;
   }

@@ -1,11 +1,23 @@
 import {
   teamRoutes,
+  type TeamAndUser,
   type TeamDetail,
   type TeamFields,
 } from '@hitoase/contract/teams';
+import {
+  callOffMembersOnlyEvents,
+  freeMembersOnlyPlaces,
+  handOverMembersOnlyEvents,
+} from '../features/events/teamChanges';
 import {teamPhotoChanged} from '../features/images/live';
-import {asOwner} from '../features/teams/members';
-import {selectTeam, type LockedTeam} from '../features/teams/queries';
+import {
+  asOwner,
+  assertOwner,
+  leaveTeam,
+  removeMember,
+  transferTeam,
+} from '../features/teams/members';
+import {lockTeam, selectTeam, type LockedTeam} from '../features/teams/queries';
 import {closeTeams, createTeam, editTeam} from '../features/teams/service';
 import {
   renameInUndrawn,
@@ -23,8 +35,25 @@ export async function deleteTeams(
   teams: LockedTeam[],
 ): Promise<void> {
   await withdrawDeletedTeams(tx, idsOf(teams));
+  await callOffMembersOnlyEvents(tx, idsOf(teams));
   await closeTeams(tx, teams);
 }
+
+const endMembership = (
+  {db}: Context,
+  callerId: string,
+  {id, userId}: TeamAndUser,
+): Promise<void> =>
+  db.transaction(async tx => {
+    const team = await lockTeam(tx, id);
+    if (callerId === userId) {
+      await leaveTeam(tx, team, userId);
+    } else {
+      await assertOwner(tx, callerId, id);
+      await removeMember(tx, team, userId);
+    }
+    await freeMembersOnlyPlaces(tx, id, userId);
+  });
 
 const updateTeam = (
   context: Context,
@@ -55,6 +84,15 @@ export function mountTeamWorkflows({context, api}: Platform): void {
   });
   api.serve(teamRoutes.update, ({viewer, input}) =>
     updateTeam(context, viewer, input),
+  );
+  api.serve(teamRoutes.removeMember, ({viewer, input}) =>
+    endMembership(context, viewer.id, input),
+  );
+  api.serve(teamRoutes.transfer, ({viewer, input}) =>
+    asOwner(context, viewer.id, input.id, async (tx, team) => {
+      await transferTeam(tx, team, input.userId);
+      await handOverMembersOnlyEvents(tx, team.id);
+    }),
   );
   api.serve(teamRoutes.delete, ({viewer, input}) =>
     asOwner(context, viewer.id, input.id, (tx, team) =>

@@ -18,7 +18,7 @@ export interface MessageRow extends Omit<Message, 'text'> {
 export const sharedColumns = sql`
   m.id, m.conversation_id, m.seq, m.client_id, m.sender_id, m.sealed_text,
   (select nickname from users where id = m.sender_id) as sender_nickname,
-  m.created_at`;
+  m.event_id, m.created_at`;
 
 export const messageColumns = (viewer: Viewer): Sql =>
   sql`${sharedColumns}, ${imageFor(viewer, sql`m.image_id`)} as image`;

@@ -11,6 +11,7 @@ interface NewMessage extends MessageIds {
   clientId: string;
   sealedText: Buffer | null;
   imageId: string | null;
+  eventId?: string;
   sentAt: Date;
 }
 
@@ -32,7 +33,15 @@ const delivery = ({id, conversationId}: MessageIds): Sql => sql`
 export const insertMessage = (
   db: Queryable,
   viewer: Viewer,
-  {id, conversationId, clientId, sealedText, imageId, sentAt}: NewMessage,
+  {
+    id,
+    conversationId,
+    clientId,
+    sealedText,
+    imageId,
+    eventId,
+    sentAt,
+  }: NewMessage,
 ): Promise<MessageRow | undefined> =>
   db.first(sql`
     with chat as (
@@ -40,9 +49,9 @@ export const insertMessage = (
       where c.id = ${conversationId} for no key update of c
     ), m as (
       insert into messages (id, conversation_id, sender_id, client_id,
-        sealed_text, image_id, created_at, seq)
+        sealed_text, image_id, event_id, created_at, seq)
       select ${id}, chat.id, ${viewer.id}, ${clientId},
-        ${sealedText}, ${imageId}, ${sentAt},
+        ${sealedText}, ${imageId}, ${eventId}, ${sentAt},
         case when not exists (
           select from images where id = ${imageId} and status <> 'approved'
         ) then chat.last_seq + 1 end

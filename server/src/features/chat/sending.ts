@@ -4,7 +4,7 @@ import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
-import type {Viewer} from '../../platform/viewer';
+import {viewerOf, type Viewer} from '../../platform/viewer';
 import {attachImages} from '../images/service';
 import {messagesRemoved} from './delivery';
 import {openMessage, sealText} from './sealedText';
@@ -39,6 +39,30 @@ export async function sendMessage(
     vault,
     stored ?? (await queries.selectSent(db, viewer, message)),
   );
+}
+
+interface EventCard {
+  conversationId: string;
+  senderId: string;
+  eventId: string;
+  text: string;
+}
+
+/** The event's id serves as the client id, so a chat gets its card once. */
+export async function sendEventCard(
+  context: Context,
+  tx: Transaction,
+  {senderId, text, ...card}: EventCard,
+): Promise<void> {
+  const id = randomUUID();
+  await queries.insertMessage(tx, viewerOf(context, senderId), {
+    ...card,
+    id,
+    clientId: card.eventId,
+    sealedText: sealText(context.vault, id, text),
+    imageId: null,
+    sentAt: tx.now,
+  });
 }
 
 /** An approved image's messages take their place; a rejected one's go. */

@@ -26,7 +26,7 @@ export type LockedEvent = EventFields &
     | 'status'
     | 'joinedCount'
     | 'waitlistCount'
-  >;
+  > & {week: number};
 
 const FIRST_ENTRANTS = 5;
 
@@ -51,7 +51,8 @@ export const photosOf = (viewer: Viewer): Sql => sql`
 export const publicColumns = (now: Date): Sql => sql`
   e.id, e.title, e.sport, e.starts_at, e.ends_at, e.venue_name,
   e.lat, e.lng, e.region, e.fee_yen, e.capacity, e.gender_condition,
-  e.beginners_welcome, e.level_note, e.joined_count, e.waitlist_count, ${statusAt(now)},
+  e.beginners_welcome, e.members_only, e.level_note,
+  e.joined_count, e.waitlist_count, ${statusAt(now)},
   e.tournament_id, e.tournament_id is not null as is_tournament,
   (select format from tournaments where id = e.tournament_id) as tournament_format,
   (select draw_revision from tournaments where id = e.tournament_id) is not null as is_drawn,
@@ -69,17 +70,23 @@ export const summaryColumns = (viewer: Viewer, now: Date): Sql => sql`
 const fieldColumns = sql`
   title, sport, starts_at, ends_at, venue_name, lat, lng, region, fee_yen,
   capacity, gender_condition, beginners_welcome, level_note, age_note,
-  description, host_team_id`;
+  description, host_team_id, members_only`;
 
 const fieldValues = (event: NewEvent | LockedEvent): Sql => sql`
   ${event.title}, ${event.sport}, ${event.startsAt}, ${event.endsAt},
   ${event.venueName}, ${event.lat}, ${event.lng}, ${event.region},
   ${event.feeYen}, ${event.capacity}, ${event.genderCondition},
   ${event.beginnersWelcome ?? false}, ${event.levelNote}, ${event.ageNote},
-  ${event.description}, ${event.hostTeamId}`;
+  ${event.description}, ${event.hostTeamId}, ${event.membersOnly ?? false}`;
 
 export type NewEvent = Omit<EventFields, 'feeYen'> &
-  Pick<EventSummary, 'feeYen'> & {id?: string; tournamentId?: string};
+  Pick<EventSummary, 'feeYen'> & {
+    id?: string;
+    tournamentId?: string;
+    /** Set for a later week of a series. */
+    firstEventId?: string;
+    week?: number;
+  };
 
 export const insertEvent = (
   tx: Transaction,
@@ -87,9 +94,11 @@ export const insertEvent = (
   event: NewEvent,
 ): Promise<{id: string}> =>
   tx.one(sql`
-    insert into events (id, host_id, tournament_id, created_at, ${fieldColumns})
+    insert into events (id, host_id, tournament_id, created_at,
+      first_event_id, week, card_pending, ${fieldColumns})
     values (coalesce(${event.id}, gen_random_uuid()), ${hostId},
-      ${event.tournamentId}, ${tx.now}, ${fieldValues(event)})
+      ${event.tournamentId}, ${tx.now}, ${event.firstEventId}, ${event.week ?? 0},
+      ${Boolean(event.firstEventId)}, ${fieldValues(event)})
     returning id`);
 
 /** A new start is owed its own reminder. */
@@ -111,6 +120,12 @@ export const updateCancelled = (
     update events set state = 'cancelled', cancel_reason = ${reason}
     where id ${among(ids)}`);
 
+export const selectPhotoIds = (
+  tx: Transaction,
+  eventId: string,
+): Promise<string[]> =>
+  tx.column(sql`select image_id from event_photos where event_id = ${eventId}`);
+
 export async function replacePhotos(
   tx: Transaction,
   eventId: string,
@@ -127,6 +142,12 @@ export async function replacePhotos(
     select ${eventId}, * from unnest(${imageIds}::uuid[]) with ordinality`);
 }
 
+/** For `events e`: the later weeks of its series that are going ahead. */
+export const LATER_WEEKS = sql`
+  select later.id from events later
+  where later.first_event_id = coalesce(e.first_event_id, e.id) and later.week > e.week
+    and later.host_id = e.host_id and later.state = 'open' and not later.hidden`;
+
 export const selectEvent = (
   db: Queryable,
   viewer: Viewer,
@@ -137,6 +158,8 @@ export const selectEvent = (
     select ${summaryColumns(viewer, now)},
       e.description, e.age_note, e.cancel_reason, e.share_key, e.created_at,
       ${personFor(viewer, sql`e.host_id`)} as host,
+      (select count(*) from (${LATER_WEEKS}) later join events e using (id)
+        where ${seesEvent(viewer.id)}) as later_weeks,
       team.id as host_team_id, team.name as host_team_name,
       (select coalesce(json_agg(entrant), '[]') from (
         select ${personColumns(viewer)}, entry.status
@@ -149,7 +172,7 @@ export const selectEvent = (
 
 const locking = (ids: string[], now: Date): Sql => sql`
   select e.id, e.host_id, e.tournament_id, e.joined_count, e.waitlist_count,
-    ${fieldColumns}, ${statusAt(now)}
+    e.week, ${fieldColumns}, ${statusAt(now)}
   from events e where e.id ${among(ids)} order by e.id for no key update`;
 
 export const lockEvent = (tx: Transaction, id: string): Promise<LockedEvent> =>

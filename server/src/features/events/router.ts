@@ -1,8 +1,9 @@
 import {eventRoutes} from '@hitoase/contract/events';
 import {idsOf} from '../../platform/database/among';
-import {pageByTime} from '../../platform/database/pages';
+import {onlyPage, pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import {visibleEvent} from '../visibility/queries';
+import {postWeeklyCards} from './chatCards';
 import {
   cancelEntry,
   countsChanged,
@@ -10,6 +11,7 @@ import {
   listEntrants,
   removeEntrant,
 } from './entries';
+import {listMissingMembers} from './membersOnly';
 import {selectCounts} from './queries';
 import {selectSchedule} from './schedule.queries';
 import {
@@ -20,6 +22,7 @@ import {
   readEvent,
 } from './service';
 import {finishEndedEvents, sendReminders} from './sweeps';
+import {selectTeamEvents} from './teams.queries';
 
 export function mountEvents({
   context,
@@ -54,6 +57,15 @@ export function mountEvents({
   api.serve(eventRoutes.removeEntrant, ({viewer, input}) =>
     removeEntrant(context, viewer, input),
   );
+  api.serve(eventRoutes.missingMembers, async ({viewer, input}) =>
+    onlyPage(await listMissingMembers(context, viewer, input.id)),
+  );
+  api.serve(eventRoutes.ofTeam, async ({viewer, input}) =>
+    pageByTime(
+      await selectTeamEvents(db, viewer, input, clock.now()),
+      ({startsAt}) => startsAt,
+    ),
+  );
   api.serve(eventRoutes.schedule, async ({viewer, input}) =>
     pageByTime(
       await selectSchedule(db, viewer, input, clock.now()),
@@ -82,6 +94,7 @@ export function mountEvents({
     rooms.emit({type: 'event', id}, 'event:changed', {eventId: id}),
   );
 
+  jobs.everyMinute(() => postWeeklyCards(context));
   jobs.everyMinute(() => finishEndedEvents(db));
   jobs.everyMinute(() => sendReminders(db));
 }

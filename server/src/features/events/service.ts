@@ -18,12 +18,16 @@ import type {NewNotification} from '../notifications/queries';
 import {notifyAll} from '../notifications/service';
 import {ownsTeam} from '../teams/queries';
 import {grantVarietyBadges} from './badges';
+import {postCards} from './chatCards';
 import {countsChanged, settlePlaces} from './entries';
 import {selectEntrantIds} from './entries.queries';
 import {assertWithinLimits} from './limits';
 import {changeEvent} from './lock';
+import {closeToOutsiders} from './membersOnly';
 import * as queries from './queries';
 import * as rules from './rules';
+import {changesForWeek, laterWeeksOf} from './series';
+import {lockLaterWeeks} from './series.queries';
 
 export const detailsChanged = defineTopic('event-details');
 
@@ -50,7 +54,10 @@ export async function setPhotos(
   {photoIds}: Pick<EventFields, 'photoIds'>,
 ): Promise<void> {
   if (photoIds) {
-    await attachImages(tx, hostId, photoIds);
+    // Those that it has may be an earlier host's.
+    const present = await queries.selectPhotoIds(tx, eventId);
+    const added = photoIds.filter(id => !present.includes(id));
+    await attachImages(tx, hostId, added);
     await queries.replacePhotos(tx, eventId, photoIds);
   }
 }
@@ -87,8 +94,30 @@ export async function publishEvent(
   await assertOwnsTeam(tx, hostId, event);
   const {id} = await queries.insertEvent(tx, hostId, event);
   await setPhotos(tx, hostId, id, event);
-  await alertFavourites(tx, id);
+  if (!event.firstEventId) {
+    await alertFavourites(tx, id);
+  }
   return id;
+}
+
+/** Gives a new event as many weeks as its form asks for. A mended form may ask for fewer. */
+async function setLaterWeeks(
+  tx: Transaction,
+  hostId: string,
+  id: string,
+  {repeatWeeks, ...first}: Input<typeof eventRoutes.create>,
+  present: queries.LockedEvent[] = [],
+): Promise<void> {
+  const weeksInAll = repeatWeeks ?? 1;
+  for (const event of laterWeeksOf(id, first, weeksInAll)) {
+    if (!present.some(({week}) => week === event.week)) {
+      await publishEvent(tx, hostId, event);
+    }
+  }
+  const surplus = present.filter(({week}) => week >= weeksInAll);
+  if (surplus.length > 0) {
+    await callOffEvents(tx, surplus);
+  }
 }
 
 /** What an edit must be told of the fields that a new event may leave out. */
@@ -97,6 +126,7 @@ const BLANKS = {
   levelNote: null,
   ageNote: null,
   hostTeamId: null,
+  membersOnly: false,
   photoIds: [],
 };
 
@@ -109,51 +139,90 @@ export async function createEvent(
     kind: 'event',
     userId: viewer.id,
     form: event,
-    create: (tx, id) => publishEvent(tx, viewer.id, {...event, id}),
+    async create(tx, id) {
+      await publishEvent(tx, viewer.id, {...event, id});
+      await setLaterWeeks(tx, viewer.id, id, event);
+      if (event.hostTeamId) {
+        await postCards(context, tx, [id]);
+      }
+    },
     async edit(id) {
-      await editEvent(context, viewer, {...BLANKS, ...event, id});
-      // A mended sport or place matches other favourites.
-      await context.db.transaction(tx => alertFavourites(tx, id));
+      await editEvent(context, viewer, {
+        ...BLANKS,
+        ...event,
+        id,
+        andLater: true,
+      });
+      await context.db.transaction(async tx => {
+        await queries.lockEvent(tx, id);
+        const present = await lockLaterWeeks(tx, id);
+        await setLaterWeeks(tx, viewer.id, id, event, present);
+        // A mended sport or place matches other favourites.
+        await alertFavourites(tx, id);
+      });
     },
   });
   return readEvent(context, viewer, eventId);
 }
 
+async function applyChanges(
+  tx: Transaction,
+  viewer: Viewer,
+  before: queries.LockedEvent,
+  changes: Partial<EventFields>,
+): Promise<queries.LockedEvent> {
+  const {id} = before;
+  const after = {...before, ...changes};
+  rules.assertHost(before, viewer.id);
+  rules.assertChangeable(before);
+  rules.assertEditAllowed(before, after, tx.now);
+  assertWithinLimits('event', after, tx.now, before);
+  await assertOwnsTeam(tx, viewer.id, changes.membersOnly ? after : changes);
+  await closeToOutsiders(tx, before, after);
+  await queries.updateEvent(tx, after);
+  await setPhotos(tx, viewer.id, id, changes);
+
+  const changed = rules.noteworthyChanges(before, after);
+  if (changed.length > 0) {
+    const {title, startsAt, endsAt, venueName, feeYen} = after;
+    await tellEntrants(tx, [after], () => ({
+      kind: 'event-changed',
+      fromUserId: viewer.id,
+      words: {
+        context: changed.join('-'),
+        title,
+        span: {startsAt, endsAt},
+        venueName,
+        feeYen,
+        sport: after.sport,
+        genderCondition: after.genderCondition,
+      },
+    }));
+  }
+  await settlePlaces(tx, [after]);
+  await grantVarietyBadges(tx, before, after);
+  await detailsChanged.announce(tx, {id});
+  return after;
+}
+
 export const editEvent = (
   context: Context,
   viewer: Viewer,
-  {id, ...changes}: Input<typeof eventRoutes.edit>,
+  {id, andLater, ...changes}: Input<typeof eventRoutes.edit>,
 ): Promise<EventDetail> =>
   changeEvent(context, viewer, id, async (tx, before) => {
-    const after = {...before, ...changes};
-    rules.assertHost(before, viewer.id);
-    rules.assertChangeable(before);
-    rules.assertEditAllowed(before, after, tx.now);
-    assertWithinLimits('event', after, tx.now, before);
-    await assertOwnsTeam(tx, viewer.id, changes);
-    await queries.updateEvent(tx, after);
-    await setPhotos(tx, viewer.id, id, changes);
-
-    const changed = rules.noteworthyChanges(before, after);
-    if (changed.length > 0) {
-      const {title, startsAt, endsAt, venueName, feeYen} = after;
-      await tellEntrants(tx, [after], () => ({
-        kind: 'event-changed',
-        fromUserId: viewer.id,
-        words: {
-          context: changed.join('-'),
-          title,
-          span: {startsAt, endsAt},
-          venueName,
-          feeYen,
-          sport: after.sport,
-          genderCondition: after.genderCondition,
-        },
-      }));
+    const edited = await applyChanges(tx, viewer, before, changes);
+    for (const later of andLater ? await lockLaterWeeks(tx, id) : []) {
+      await applyChanges(
+        tx,
+        viewer,
+        later,
+        changesForWeek(later, edited, changes),
+      );
     }
-    await settlePlaces(tx, [after]);
-    await grantVarietyBadges(tx, before, after);
-    await detailsChanged.announce(tx, {id});
+    if (edited.hostTeamId !== before.hostTeamId) {
+      await postCards(context, tx, [id]);
+    }
     return queries.selectEvent(tx, viewer, id, tx.now);
   });
 
@@ -178,11 +247,12 @@ export async function callOffEvents(
 export const cancelEvent = (
   context: Context,
   viewer: Viewer,
-  {id, reason}: Input<typeof eventRoutes.cancel>,
+  {id, reason, andLater}: Input<typeof eventRoutes.cancel>,
 ): Promise<EventDetail> =>
   changeEvent(context, viewer, id, async (tx, event) => {
     rules.assertHost(event, viewer.id);
     rules.assertChangeable(event);
-    await callOffEvents(tx, [event], reason);
+    const later = andLater ? await lockLaterWeeks(tx, id) : [];
+    await callOffEvents(tx, [event, ...later], reason);
     return queries.selectEvent(tx, viewer, id, tx.now);
   });

@@ -2,9 +2,11 @@ import type {EventSummary} from '@hitoase/contract/events';
 import type {Favourite} from '@hitoase/contract/favourites';
 import sql, {empty} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
+import {seesEvent} from '../visibility/queries';
 
 type AlertedEvent = Pick<
   EventSummary,
+  | 'id'
   | 'hostId'
   | 'tournamentId'
   | 'title'
@@ -70,13 +72,13 @@ export const findOpenEvent = (
   id: string,
 ): Promise<AlertedEvent | undefined> =>
   db.first(sql`
-    select host_id, tournament_id, title, starts_at, region, sport,
+    select id, host_id, tournament_id, title, starts_at, region, sport,
       gender_condition
     from events where id = ${id} and state = 'open' and not hidden`);
 
 export const selectMatchingUsers = (
   db: Queryable,
-  {hostId, region, sport, genderCondition}: AlertedEvent,
+  {id, hostId, region, sport, genderCondition}: AlertedEvent,
   afterUserId: string | undefined,
   limit: number,
 ): Promise<string[]> =>
@@ -85,5 +87,16 @@ export const selectMatchingUsers = (
     where region = ${region} and sport = ${sport} and notify
       and gender in ('any', ${genderCondition})
       and user_id is distinct from ${hostId}
+      and exists (select from events e
+        where e.id = ${id} and ${seesEvent(sql`favourites.user_id`)})
       ${afterUserId ? sql`and user_id > ${afterUserId}` : empty}
     order by user_id limit ${limit}`);
+
+/** These name an event to people who have nothing else to do with it. */
+export const deleteFavouriteAlerts = (
+  tx: Transaction,
+  eventId: string,
+): Promise<number> =>
+  tx.run(sql`
+    delete from notifications
+    where kind = 'favourite-match' and once_key = ${eventId}`);

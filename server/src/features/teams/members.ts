@@ -1,4 +1,3 @@
-import type {TeamAndUser} from '@hitoase/contract/teams';
 import type {Context} from '../../platform/context';
 import {idsOf} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
@@ -99,7 +98,7 @@ export async function dropMembers(
   );
   await accessChanged.announceAll(
     tx,
-    chatIds.map(id => ({type: 'conversation', id})),
+    userIds.map(id => ({type: 'user', id})),
   );
   await teamChanged.announceAll(
     tx,
@@ -107,31 +106,26 @@ export async function dropMembers(
   );
 }
 
-export const leaveTeam = (
-  {db}: Context,
-  {id, userId}: TeamAndUser,
-): Promise<void> =>
-  db.transaction(async tx => {
-    const team = await lockTeam(tx, id);
-    if (team.ownerId === userId) {
-      throw new Refusal('owner-cannot-leave');
-    }
-    await dropMembers(tx, [team], [userId]);
-  });
+export async function leaveTeam(
+  tx: Transaction,
+  team: LockedTeam,
+  userId: string,
+): Promise<void> {
+  if (team.ownerId === userId) {
+    throw new Refusal('owner-cannot-leave');
+  }
+  await dropMembers(tx, [team], [userId]);
+}
 
-export const removeMember = (
-  context: Context,
-  ownerId: string,
-  {id, userId}: TeamAndUser,
-): Promise<void> =>
-  asOwner(context, ownerId, id, async (tx, team) => {
-    await dropMembers(tx, [team], [userId]);
-    await queries.insertRemoval(tx, id, userId);
-    await notify(tx, [userId], {
-      kind: 'team-removed',
-      words: {team: team.name},
-    });
-  });
+export async function removeMember(
+  tx: Transaction,
+  team: LockedTeam,
+  userId: string,
+): Promise<void> {
+  await dropMembers(tx, [team], [userId]);
+  await queries.insertRemoval(tx, team.id, userId);
+  await notify(tx, [userId], {kind: 'team-removed', words: {team: team.name}});
+}
 
 export async function handOver(
   tx: Transaction,
@@ -154,17 +148,16 @@ export async function handOver(
   );
 }
 
-export const transferTeam = (
-  context: Context,
-  ownerId: string,
-  {id, userId}: TeamAndUser,
-): Promise<void> =>
-  asOwner(context, ownerId, id, async (tx, team) => {
-    const {member} = await queries.selectStanding(tx, id, userId);
-    if (!member) {
-      throw new Refusal('not-found');
-    }
-    if (userId !== ownerId) {
-      await handOver(tx, [{...team, heirId: userId}]);
-    }
-  });
+export async function transferTeam(
+  tx: Transaction,
+  team: LockedTeam,
+  heirId: string,
+): Promise<void> {
+  const {member} = await queries.selectStanding(tx, team.id, heirId);
+  if (!member) {
+    throw new Refusal('not-found');
+  }
+  if (heirId !== team.ownerId) {
+    await handOver(tx, [{...team, heirId}]);
+  }
+}

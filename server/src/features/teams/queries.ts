@@ -129,9 +129,11 @@ export const selectOwner = (
   db.one(sql`
     select t.owner_id from teams t where t.id = ${id} and ${hasMember(memberId)}`);
 
+/** The team then keeps its owner and its members until the commit. */
 export const ownsTeam = (
-  db: Queryable,
+  tx: Transaction,
   userId: string,
   id: string,
 ): Promise<boolean> =>
-  db.exists(sql`select from teams where id = ${id} and owner_id = ${userId}`);
+  tx.exists(sql`
+    select from teams where id = ${id} and owner_id = ${userId} for share`);

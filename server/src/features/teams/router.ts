@@ -53,7 +53,7 @@ function mountInvites({context, api, jobs}: Platform): void {
   jobs.everyMinute(() => deleteExpiredLinks(db, clock.now()));
 }
 
-/** Saving and deleting also touch tournaments, so they are workflows. */
+/** Changes that also touch tournaments or events are workflows. */
 export function mountTeams(platform: Platform): void {
   const {context, api, sockets, topics} = platform;
 
@@ -62,14 +62,6 @@ export function mountTeams(platform: Platform): void {
   );
   api.serve(teamRoutes.read, ({viewer, input}) =>
     selectTeam(context.db, viewer, input.id),
-  );
-  api.serve(teamRoutes.removeMember, ({viewer, input}) =>
-    input.userId === viewer.id
-      ? members.leaveTeam(context, input)
-      : members.removeMember(context, viewer.id, input),
-  );
-  api.serve(teamRoutes.transfer, ({viewer, input}) =>
-    members.transferTeam(context, viewer.id, input),
   );
   mountInvites(platform);
 

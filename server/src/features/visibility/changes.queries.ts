@@ -6,7 +6,7 @@ export const selectReaders = (tx: Transaction, id: string): Promise<string[]> =>
   tx.column(sql`
     select user_id from conversation_members where conversation_id in (
       select m.conversation_id from messages m
-      where ${id} in (m.id, m.image_id, m.sender_id))
+      where ${id} in (m.id, m.image_id, m.event_id, m.sender_id))
     union
     select user_id from notifications
     where from_user_id = ${id} or kind = 'favourite-match' and once_key = ${id}`);

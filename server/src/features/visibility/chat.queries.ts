@@ -1,7 +1,7 @@
 // Who may see which chats and messages.
 import {subDays} from 'date-fns/subDays';
 import sql, {type Sql} from 'sql-template-tag';
-import {seesImage, seesUser} from './queries';
+import {seesEvent, seesImage, seesUser} from './queries';
 
 type Id = Sql | string;
 
@@ -21,6 +21,8 @@ export const seesMessage = (viewerId: Id): Sql => sql`(
   not m.hidden and m.sender_id is not null
   and ${seesUser(viewerId, sql`m.sender_id`)}
   and (m.seq is not null or m.sender_id = ${viewerId})
+  and (m.event_id is null or (select ${seesEvent(viewerId)} from events e
+    where e.id = m.event_id) is true)
   and case when m.image_id is null then m.sealed_text is not null
     else (select ${seesImage(viewerId)} from images image
       where image.id = m.image_id) is true end)`;

@@ -43,7 +43,13 @@ export const seesParticipant = (
 /** For `events e`; a tournament is seen by those who see its event. */
 export const seesEvent = (viewerId: Id): Sql => sql`(
   (not e.hidden or e.host_id = ${viewerId})
+  and (not e.members_only or exists (select from memberships membership
+    where membership.team_id = e.host_team_id and membership.user_id = ${viewerId}))
   and ${seesUser(viewerId, sql`e.host_id`)})`;
+
+/** For `events e`: no moderator has hidden it or suspended its host. */
+export const EVENT_IS_PUBLISHED = sql`(
+  not e.hidden and ${seesUser(null, sql`e.host_id`)})`;
 
 export const visibleEvent: Admission = (viewerId, id) => sql`
   select from events e where e.id = ${id} and ${seesEvent(viewerId)}`;

@@ -1,0 +1,13 @@
+import {isGoingAhead} from '@hitoase/contract/events';
+import sql from 'sql-template-tag';
+import type {Transaction} from '../../platform/database/database';
+import {LATER_WEEKS, lockEvents, type LockedEvent} from './queries';
+
+export async function lockLaterWeeks(
+  tx: Transaction,
+  id: string,
+): Promise<LockedEvent[]> {
+  const ids = await tx.column<string>(sql`
+    select later.id from events e, lateral (${LATER_WEEKS}) later where e.id = ${id}`);
+  return (await lockEvents(tx, ids)).filter(isGoingAhead);
+}
