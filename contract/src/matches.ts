@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {byId, id, instant, listOf, optionalNumber, wholeNumber} from './fields';
+import {byId, id, listOf, wholeNumber} from './fields';
 import type {Person} from './people';
 
 export const SCORE_MAX = 999;
@@ -101,6 +101,8 @@ export interface Match extends Fixture, Pairing, MatchResult, Slot {
   stage: number;
   /** A withdrawal struck it out, so it counts for nobody. */
   annulled: boolean;
+  /** The resting entrant that the timetable names to referee it. */
+  refereeTeamId: string | null;
   /** As in "Winner of match 3". A bye in the draw has none. */
   number: number | null;
   /** Rises whenever the result or the teams change, or a score in play is dropped. */
@@ -122,7 +124,6 @@ export interface MatchChange {
 }
 
 export const score = wholeNumber(0, SCORE_MAX);
-const court = wholeNumber(1, 32);
 
 export const seenMatch = byId.extend({version: z.int().min(0)});
 
@@ -155,20 +156,6 @@ export const scoreFields = seenMatch
 export type ScoreFields = z.output<typeof scoreFields>;
 
 export const walkoverFields = seenMatch.extend({winnerTeamId: id});
-
-export const moveFields = byId.extend({
-  startsAt: instant,
-  court: optionalNumber(court),
-  despiteClash: z.boolean().optional(),
-});
-export type MoveFields = z.output<typeof moveFields>;
-
-export const timetableFields = z.object({
-  startsAt: instant,
-  matchMinutes: wholeNumber(1, 600),
-  courts: court,
-});
-export type TimetableFields = z.output<typeof timetableFields>;
 
 export const teamsOf = ({homeTeamId, awayTeamId}: Pairing): string[] =>
   [homeTeamId, awayTeamId].filter(teamId => teamId !== null);

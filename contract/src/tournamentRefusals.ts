@@ -33,6 +33,7 @@ export const tournamentRefusals = {
   'team-in-tournament': 409,
   'match-not-ready': 409,
   'match-not-played': 409,
+  'match-not-timed': 409,
   'match-changed': 409,
   'scoring-ended': 409,
   'other-scoreboard': 409,
@@ -55,7 +56,7 @@ export const tournamentRefusals = {
 /** What a form can tell before the server refuses it. */
 export interface Problem {
   code: keyof typeof tournamentRefusals;
-  field: string;
+  field?: string;
   /** Fills the gaps in the refusal's message. */
   words?: Record<string, string | number>;
 }

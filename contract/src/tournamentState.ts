@@ -6,6 +6,7 @@ import type {Match} from './matches';
 import type {Person} from './people';
 import type {Coordinates, Region} from './regions';
 import type {Sport} from './sports';
+import type {Timetable} from './timetable';
 
 export interface TeamEntry {
   id: string;
@@ -91,6 +92,9 @@ export interface TournamentDetails extends TournamentSummary, Coordinates {
   levelNote: string | null;
   rules: Rules;
   matchMinutes: number | null;
+  timetable: Timetable | null;
+  /** With one round a week, when each day's first match starts. */
+  matchDays: string[] | null;
   /** The revision that made the current fixtures. */
   drawRevision: number | null;
   playoffsStarted: boolean;

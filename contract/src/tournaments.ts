@@ -13,10 +13,8 @@ import {
 import {atJapanTime, japanDay, shiftDay} from './japanTime';
 import {liveFields, type Point} from './liveScores';
 import {
-  moveFields,
   scoreFields,
   seenMatch,
-  timetableFields,
   walkoverFields,
   type MatchChange,
 } from './matches';
@@ -24,6 +22,7 @@ import {guestName} from './nameList';
 import {region} from './regions';
 import {returns, type Page, type Returns, type Route} from './route';
 import {sport} from './sports';
+import {delayFields, moveFields, timetableFields} from './timetable';
 import type {
   ListedTournament,
   TeamEntry,
@@ -130,6 +129,7 @@ export const tournamentWrites = {
   saveScore: write('put', '/matches/:id/result', scoreFields),
   saveWalkover: write('put', '/matches/:id/walkover', walkoverFields),
   clearResult: write('delete', '/matches/:id/result', seenMatch),
+  delay: write('put', '/matches/:id/delay', delayFields),
   moveMatch: write('put', '/matches/:id/slot', moveFields),
 };
 

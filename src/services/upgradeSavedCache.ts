@@ -25,6 +25,8 @@ function withStages(old: Tournament): Tournament {
     canScore: Boolean(old.teamOwnerIds),
     playoffsStarted: false,
     finishedEarly: false,
+    timetable: null,
+    matchDays: null,
     tieOrders: [],
     placings: [],
     matches: drawn.map((match, index) => ({...match, ...old.matches[index]})),

@@ -228,7 +228,7 @@ for (const format of ['knockout', 'league']) {
   });
 }
 
-test('times are filled in, and a move names its clash', async ({
+test('times are filled in, a doubtful move asks first, and a delay moves all', async ({
   world,
   openApp,
 }) => {
@@ -256,6 +256,19 @@ test('times are filled in, and a move names its clash', async ({
   ).toBeVisible();
   await confirm(page, 'Move anyway');
   await expect(nextMatch).toContainText('Court 1');
+
+  await button(page, 'Time and court').click();
+  await input(page, 'Court').fill('3');
+  await button(page, 'Move match').click();
+  await expect(shown(page, 'The timetable has no court 3.')).toBeVisible();
+  await confirm(page, 'Move anyway');
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await confirm(page, 'Close');
+  await button(page, 'Manage tournament').click();
+  await button(page, 'Running late').click();
+  await button(page, 'Raise Minutes').click();
+  await button(page, 'Move the matches').click();
+  await expect(nextMatch).toContainText(/10:15.*Court 3/);
 });
 
 test('a spectator follows without signing in, until the link is off', async ({

@@ -37,7 +37,10 @@ export function drawn(format, field, rules = {}) {
     status: 'entry',
     revision: 0,
     drawRevision: null,
+    startsAt: START,
+    endsAt: '2027-03-01T15:00:00.000Z',
     matchMinutes: null,
+    timetable: null,
     playoffsStarted: false,
     finishedEarly: false,
     tieOrders: [],
@@ -196,11 +199,16 @@ const steps = {
   reinstate: (state, pick) =>
     withdrawals.reinstate(state, {entryId: pickFrom(state.entries, pick).id}),
   time: (state, pick) =>
-    fillTimetable(state, {
-      startsAt: START,
-      matchMinutes: 10,
-      courts: 8 + (pick % 8),
-    }),
+    fillTimetable(
+      state,
+      {
+        startsAt: START,
+        matchMinutes: 10,
+        courts: 1 + (pick % 8),
+        referees: pick % 3 === 0,
+      },
+      NOW,
+    ),
   pause: (state, pick) =>
     (pick % 4 ? stages.resume : stages.finishEarly)(state),
   redraw: state =>

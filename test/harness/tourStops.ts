@@ -35,7 +35,7 @@ const tournamentStops = ({openCup, cup, league}) => [
   ['TournamentDetail', `/tournaments/${cup}`, 'tournament.tabs.standings'],
   ['TournamentDetail', `/tournaments/${league}`, 'fixtures.versus'],
   ['TournamentDetail', null, 'tournament.tabs.standings'],
-  ['TournamentDetail', null, 'tournament.manage', 'tournament.timetable.title'],
+  ['TournamentDetail', null, 'tournament.manage', 'timetable.title'],
   ['AddEntrants', `/tournaments/${openCup}/entrants`],
   ['Plan', `/tournaments/${openCup}/plan`, 'plan.customise'],
   ['EditTournament', `/tournaments/${league}/edit`],

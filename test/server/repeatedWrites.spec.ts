@@ -238,6 +238,7 @@ test('a write that is sent twice is done once', async ({world}) => {
     await twice(aki, call, {...teams.C, ...input});
   }
   for (const [call, input] of [
+    ['PUT /matches/:id/delay', {startsAt: form.endsAt}],
     ['PUT /matches/:id/slot', {court: 2}],
     ['PUT /matches/:id/result', {homeScore: 2, awayScore: 1}],
     ['PUT /matches/:id/walkover', {winnerTeamId: teams.A.teamId}],

@@ -15,6 +15,7 @@ import rules from './rules.json';
 import safety from './safety.json';
 import scoring from './scoring.json';
 import teams from './teams.json';
+import timetable from './timetable.json';
 import tournaments from './tournaments.json';
 
 export const en = [
@@ -35,5 +36,6 @@ export const en = [
   safety,
   scoring,
   teams,
+  timetable,
   tournaments,
 ] as const;

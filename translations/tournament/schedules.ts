@@ -8,7 +8,9 @@ import {
 import type {TournamentState} from '@hitoase/contract/tournamentState';
 import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import {translator} from '../translator';
 import {teamName} from './scores';
@@ -36,12 +38,31 @@ type Some = [Match, ...Match[]];
 export const splitBy = (matches: Match[], key: keyof Match): Some[] =>
   Object.values(groupBy(matches, key)) as Some[];
 
+/** A timetable may mix a league's rounds, to give everyone a rest. */
+function areMixed(rounds: Round[]): boolean {
+  const starts = rounds.flatMap(({matches}) =>
+    matches.flatMap(({startsAt}) => startsAt ?? []),
+  );
+  return !isEqual(starts, sortBy(starts));
+}
+
 export function schedulesOf(
   state: TournamentState,
   words: TournamentWords,
   language: Language,
 ): Schedule[] {
   const t = translator.getFixedT(language);
+
+  const byHour = (matches: Match[]): Round[] =>
+    Object.values(
+      groupBy(
+        sortBy(matches, 'startsAt', 'court'),
+        ({startsAt}) => startsAt?.split(':')[0],
+      ),
+    ).map(some => ({
+      title: words.time(some[0] as Match) ?? t('fixtures.untimed'),
+      matches: some,
+    }));
 
   function scheduleOf(matches: Some): Schedule {
     const [{stage}] = matches;
@@ -58,14 +79,14 @@ export function schedulesOf(
           idle && !another
             ? t('fixtures.resting', {team: teamName(state, idle)})
             : undefined,
-        matches: round,
+        matches: isList ? sortBy(round, 'startsAt', 'court') : round,
       };
     });
     return {
       key: String(stage),
       title: words.stage(stage),
       layout: isList ? 'list' : 'bracket',
-      rounds,
+      rounds: isList && areMixed(rounds) ? byHour(matches) : rounds,
       thirdPlace,
     };
   }

@@ -35,6 +35,7 @@ export interface TournamentWords extends PlanWords {
   title(match: Match): string | null;
   time(match: Match): string | null;
   court(match: Match): string | null;
+  referee(match: Match, width?: number): string | null;
   /** How it ended, with its sets, or the winner where the score doesn't tell. */
   ending(match: Match): string | null;
   /** "In play", or how a score that was left in play stood. Null without one. */
@@ -135,6 +136,8 @@ export function tournamentWords(
         language,
       ),
     court: ({court}) => (court ? t('court', {court}) : null),
+    referee: ({refereeTeamId}, width) =>
+      refereeTeamId && t('referee', {team: words.name(refereeTeamId, width)}),
     ending({annulled, decider, outcome, sets, winnerTeamId}) {
       const how =
         (annulled ? 'annulled' : (decider?.method ?? outcome)) ??
@@ -152,7 +155,12 @@ export function tournamentWords(
       dotted(
         inGroups(match) && words.group(match),
         words.title(match),
-        words.ending(match) ?? dotted(words.time(match), words.court(match)),
+        words.ending(match) ??
+          dotted(
+            words.time(match),
+            words.court(match),
+            words.referee(match, 20),
+          ),
       ),
     summary: match =>
       dotted(

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import {leadsTo, type Fixture, type Match, type Source} from '../matches';
@@ -36,18 +37,22 @@ function fixturesByStage(
   ];
 }
 
-/** Round by round. Within one, lower stages and third place go before the final. */
-function inPlayingOrder(matches: Match[]): Match[] {
+/** The rounds of all stages in turn. Within one, lower stages and third place go before the final. */
+export function playingRounds(matches: Match[]): Match[][] {
   const later = matches.filter(({stage, round}) => stage > 0 && round === 1);
   const feeding = matches.filter(
     match => !match.stage && later.some(one => leadsTo(matches, match, one)),
   );
   const laterStart = Math.max(0, ...feeding.map(({round}) => round));
-  return sortBy(
+  const ordered = sortBy(
     matches,
-    ({stage, round}) => (stage > 0 ? laterStart + round : round),
     ({stage}) => -stage,
     ({homeSource}) => homeSource?.kind !== 'loser',
+  );
+  return Object.values(
+    groupBy(ordered, ({stage, round}) =>
+      stage > 0 ? laterStart + round : round,
+    ),
   );
 }
 
@@ -71,11 +76,13 @@ export function drawMatches(
         enteredAt: null,
         startsAt: null,
         court: null,
+        refereeTeamId: null,
         version: 0,
         live: null,
       })),
   );
-  inPlayingOrder(matches)
+  playingRounds(matches)
+    .flat()
     .filter(({awaySource}) => awaySource)
     .forEach((match, index) => (match.number = index + 1));
   return matches;

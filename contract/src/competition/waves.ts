@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import {feederOf, leadsTo, sides, type Match} from '../matches';
 
 /** Who a match may need: its teams, or a stand-in name for each that isn't known yet. */
-const playersOf = (matches: Match[], match: Match): string[] =>
+export const playersOf = (matches: Match[], match: Match): string[] =>
   sides.flatMap(side => {
     const source = match[`${side}Source`];
     const feeder = feederOf(matches, match, side);
@@ -14,15 +14,24 @@ const playersOf = (matches: Match[], match: Match): string[] =>
       : `loser of ${feeder.id}`;
   });
 
+/** The matches that have to be played first. Most of a league's have none to look for. */
+export const prerequisitesOf = (matches: Match[], match: Match): Match[] =>
+  match.homeSource?.kind === 'seed'
+    ? []
+    : matches.filter(earlier => leadsTo(matches, earlier, match));
+
 /** The unplayed matches in playing order, as many side by side as there are courts. */
-export function intoWaves(matches: Match[], courts: number): Match[][] {
-  const toPlay = matches.filter(({status}) => status === 'scheduled');
+export function intoWaves(
+  matches: Match[],
+  courts: number,
+  toPlay = matches.filter(({status}) => status === 'scheduled'),
+): Match[][] {
   const waiting = new Map(
     sortBy(toPlay, 'number').map(match => [
       match,
       {
         players: playersOf(matches, match),
-        after: toPlay.filter(earlier => leadsTo(matches, earlier, match)),
+        after: prerequisitesOf(matches, match),
       },
     ]),
   );

@@ -208,6 +208,7 @@ export function callsOn(scene) {
       HOST_ONLY,
       {...match, winnerTeamId: drawnEntry.teamId},
     ],
+    ['PUT /matches/:id/delay', HOST_ONLY, {...match, startsAt}],
     ['PUT /matches/:id/slot', HOST_ONLY, {...match, startsAt, court: 1}],
 
     ['POST /teams', ANY_USER, form],

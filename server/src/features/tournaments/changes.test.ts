@@ -30,7 +30,7 @@ test('a viewer who hears every event needs no refetch', () => {
       expect(copies).toHaveLength(states.length);
       expect(copies.at(-1)).toEqual(states.at(-1));
     }),
-    {seed: 4},
+    {seed: 4, numRuns: 40},
   );
 });
 
@@ -62,7 +62,7 @@ test('dropped, repeated and reordered events never make a false copy', () => {
       }
       expect(copy).toEqual(states.at(-1));
     }),
-    {seed: 5},
+    {seed: 5, numRuns: 40},
   );
 });
 

@@ -22,9 +22,11 @@ const columns =
 /** The parts of an entry and of a match that can change. */
 const entryColumns = columns(`name, status, missed_draw, seed, name_rank,
   withdrawn, withdrawn_in_playoffs, annulled`);
-const matchColumns = columns(`revision, home_source, away_source, home_team_id,
+const matchColumns =
+  columns(`number, revision, home_source, away_source, home_team_id,
   away_team_id, outcome, home_score, away_score, sets, shootout, decider,
-  annulled, winner_team_id, entered_at, starts_at, court, version`);
+  annulled, winner_team_id, entered_at, starts_at, court, referee_team_id,
+  version`);
 
 const amongRevised = (steps: Step[]): Sql =>
   among(steps.map(({after}) => after.id));
@@ -44,6 +46,7 @@ export function updateTournaments(
     finished_early: after.finishedEarly,
     tie_orders: after.tieOrders,
     placings: after.placings,
+    timetable: after.timetable,
     champion_team_id: after.championTeamId,
     standings: change.standings,
     revision: after.revision,
@@ -57,7 +60,7 @@ export function updateTournaments(
       match_minutes = next.match_minutes,
       playoffs_started = next.playoffs_started,
       finished_early = next.finished_early, tie_orders = next.tie_orders,
-      placings = next.placings,
+      placings = next.placings, timetable = next.timetable,
       champion_team_id = next.champion_team_id,
       standings = coalesce(next.standings, t.standings),
       revision = next.revision, draw_revision = next.draw_revision,
@@ -78,6 +81,7 @@ export function updateLinkedEvents(
     sport: after.sport,
     starts_at: after.startsAt,
     ends_at: after.endsAt,
+    match_days: after.matchDays,
     venue_name: after.venue,
     lat: after.lat,
     lng: after.lng,
@@ -93,6 +97,7 @@ export function updateLinkedEvents(
   return tx.run(sql`
     update events e set title = next.title, sport = next.sport,
       starts_at = next.starts_at, ends_at = next.ends_at,
+      match_days = next.match_days,
       venue_name = next.venue_name, lat = next.lat, lng = next.lng,
       region = next.region, fee_yen = next.fee_yen,
       description = next.description, gender_condition = next.gender_condition,
@@ -154,7 +159,7 @@ export function upsertMatches(
       from json_to_recordset(${JSON.stringify(history)})
         as line (revision integer, kind text, match json))
     insert into matches (id, tournament_id, stage, group_index, round, position,
-      number, ${matchColumns()})
+      ${matchColumns()})
     select * from json_to_recordset(${JSON.stringify(changed)}) as match (
       id uuid, "tournamentId" uuid, stage integer, "group" integer,
       round integer, position integer, number integer, revision integer,
@@ -162,7 +167,7 @@ export function upsertMatches(
       "awayTeamId" uuid, outcome text, "homeScore" integer, "awayScore" integer,
       sets json, shootout json, decider json, annulled boolean,
       "winnerTeamId" uuid, "enteredAt" timestamptz, "startsAt" timestamptz,
-      court integer, version integer)
+      court integer, "refereeTeamId" uuid, version integer)
     on conflict (id) do update
     set (${matchColumns()}) = (${matchColumns('excluded.')})`);
 }

@@ -24,7 +24,7 @@ import {
   setTieOrder,
   startPlayoffs,
 } from './transitions/stages';
-import {fillTimetable, moveMatch} from './transitions/timetable';
+import {delay, fillTimetable, moveMatch} from './transitions/timetable';
 import {reinstate, withdraw} from './transitions/withdrawals';
 
 export function mountTournaments(platform: Platform): void {
@@ -92,6 +92,7 @@ export function mountTournaments(platform: Platform): void {
   api.serve(routes.clearResult, call =>
     organise(context, call, clearResult, byMatch),
   );
+  api.serve(routes.delay, call => organise(context, call, delay, byMatch));
   api.serve(routes.moveMatch, call =>
     organise(context, call, moveMatch, byMatch),
   );

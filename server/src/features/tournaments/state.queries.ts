@@ -27,7 +27,7 @@ const detailColumns = sql`
   e.lat, e.lng, e.region, e.fee_yen, e.description, e.gender_condition,
   e.level_note, t.entries_close_at, t.rules, t.match_minutes, t.draw_revision,
   t.playoffs_started, t.finished_early, t.tie_orders, t.champion_team_id,
-  t.placings,
+  t.placings, t.timetable, e.match_days,
   (select coalesce(json_agg(entry), '[]') from (
     select id, tournament_id as "tournamentId", team_id as "teamId",
       name as "teamName", guest, status, missed_draw as "missedDraw", seed,
@@ -53,6 +53,7 @@ const matchesWhere = (wanted: Sql): Sql => sql`
       shootout, decider, annulled,
       winner_team_id as "winnerTeamId", ${iso(sql`entered_at`)} as "enteredAt",
       ${iso(sql`starts_at`)} as "startsAt", court, version,
+      referee_team_id as "refereeTeamId",
       case when ${hasLive} then live end as live
     from matches where tournament_id = t.id and (${wanted})
     order by stage, round, position

@@ -5,7 +5,7 @@ import {ListRow} from '../../../components/ListRow';
 import {Sheet} from '../../../components/sheets/Sheet';
 import {useSheet} from '../../../hooks/useSheet';
 import {useMatchDay} from '../../../store/matchDay';
-import {NumberRow} from './rows';
+import {NumberRow} from '../components/rows';
 
 interface Props {
   entrants: number;
@@ -30,14 +30,14 @@ export function DayRow({entrants, maxTeams, onChange}: Props): ReactNode {
           onChange={onChange}
         />
         <NumberRow
-          title={t('tournament.timetable.courts')}
+          title={t('timetable.courts')}
           value={day.courts}
           min={1}
           max={16}
           onChange={courts => useMatchDay.setState({courts})}
         />
         <NumberRow
-          title={t('tournament.timetable.matchMinutes')}
+          title={t('timetable.matchMinutes')}
           value={day.matchMinutes}
           min={5}
           max={180}

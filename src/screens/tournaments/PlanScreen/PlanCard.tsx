@@ -12,7 +12,7 @@ import {usePlanWords} from '../../../hooks/tournaments/useTournamentView';
 import {useDuration} from '../../../hooks/useDuration';
 import {useColours} from '../../../hooks/useTheme';
 import {useMatchDay} from '../../../store/matchDay';
-import type {RuleProps} from './rows';
+import type {RuleProps} from './ruleProps';
 
 interface Props extends Pick<RuleProps, 'plan'> {
   name: PlanName | 'custom';

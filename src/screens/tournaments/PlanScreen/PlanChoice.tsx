@@ -19,7 +19,8 @@ import {RuleRows} from '../components/RuleRows';
 import {DayRow} from './DayRow';
 import {PlanCard} from './PlanCard';
 import {RankingRules} from './RankingRules';
-import {ToggleRow, type RuleProps} from './rows';
+import {ToggleRow} from '../components/rows';
+import type {RuleProps} from './ruleProps';
 import {ScoringRules} from './ScoringRules';
 import {StageRules} from './StageRules';
 

@@ -17,7 +17,8 @@ import {SectionHeader} from '../../../components/SectionHeader';
 import {OptionSheet} from '../../../components/sheets/OptionSheet';
 import {usePlanWords} from '../../../hooks/tournaments/useTournamentView';
 import {useSheet} from '../../../hooks/useSheet';
-import {NumberRow, type RuleProps} from './rows';
+import {NumberRow} from '../components/rows';
+import type {RuleProps} from './ruleProps';
 
 const endings = ['win', 'draw', 'loss', 'forfeit'] as const;
 

@@ -9,7 +9,8 @@ import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {ChipChoice} from '../../../components/ChipChoice';
 import {SectionHeader} from '../../../components/SectionHeader';
-import {NumberRow, type RuleProps} from './rows';
+import {NumberRow} from '../components/rows';
+import type {RuleProps} from './ruleProps';
 
 const kinds = ['total', 'sets', 'rubbers'] as const;
 

@@ -12,7 +12,8 @@ import {ChipChoice} from '../../../components/ChipChoice';
 import {IconButton} from '../../../components/IconButton';
 import {SectionHeader} from '../../../components/SectionHeader';
 import {usePlanWords} from '../../../hooks/tournaments/useTournamentView';
-import {NumberRow, ToggleRow, type RuleProps} from './rows';
+import {NumberRow, ToggleRow} from '../components/rows';
+import type {RuleProps} from './ruleProps';
 
 function Playoffs({plan, onChange}: RuleProps): ReactNode {
   const {t} = useTranslation();

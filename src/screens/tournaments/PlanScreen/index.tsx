@@ -11,7 +11,7 @@ import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import {WithTournament} from '../components/WithTournament';
 import {PlanChoice} from './PlanChoice';
 import {RankingRules} from './RankingRules';
-import type {RuleProps} from './rows';
+import type {RuleProps} from './ruleProps';
 
 // Nothing here is typed, so every value that the controls can give is valid.
 const planForm = z.object({plan: z.custom<Plan>()});

@@ -11,6 +11,7 @@ import {Refusal} from '../../../platform/refusal';
 import {assertWithinLimits} from '../../events/limits';
 import {assertFutureStart} from '../../events/rules';
 import {assertPlanCanChange, mergeRules} from './plan';
+import {followStart} from './timetable';
 
 /** Checks the dates against each other, and gives the end. */
 export function endOf({
@@ -55,7 +56,7 @@ export function edit(
       words: {accepted},
     });
   }
-  return edited;
+  return followStart(edited, state.startsAt);
 }
 
 export function cancel(state: TournamentState): TournamentState {

@@ -61,6 +61,7 @@ export function undoDraw(
     playoffsStarted: false,
     finishedEarly: false,
     tieOrders: [],
+    timetable: null,
     championTeamId: null,
     placings: [],
     matches: [],

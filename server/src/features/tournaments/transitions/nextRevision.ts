@@ -3,6 +3,7 @@ import type {Match} from '@hitoase/contract/matches';
 import type {TournamentState} from '@hitoase/contract/tournamentState';
 import isEqual from 'lodash/isEqual';
 import {sameMatch, sameResult, sameTeams} from '../changes';
+import {keepTimetable} from '../timetable/upkeep';
 import {assertNoResult} from './guards';
 
 /** No result may pass to another team, and one in a play-off fixes all their places. */
@@ -23,7 +24,7 @@ export function nextRevision(
   }
   const after = recompute({...wanted, revision: before.revision + 1});
   const previous = new Map(before.matches.map(match => [match.id, match]));
-  return {
+  return keepTimetable(before, {
     ...after,
     matches: after.matches.map(match => {
       const was = previous.get(match.id) ?? match;
@@ -36,5 +37,5 @@ export function nextRevision(
         ? match
         : {...match, version: was.version + 1, live: null};
     }),
-  };
+  });
 }

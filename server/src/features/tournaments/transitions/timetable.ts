@@ -1,103 +1,132 @@
+import {playingRounds} from '@hitoase/contract/competition/draw';
 import {intoWaves} from '@hitoase/contract/competition/waves';
-import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
-import {
-  leadsTo,
-  teamsOf,
-  type Match,
-  type MoveFields,
-  type Slot,
-  type TimetableFields,
-} from '@hitoase/contract/matches';
+import {japanDay} from '@hitoase/contract/japanTime';
+import {upcomingMatches, type Match} from '@hitoase/contract/matches';
+import type {MoveFields, TimetableFields} from '@hitoase/contract/timetable';
 import type {TournamentState} from '@hitoase/contract/tournamentState';
-import {addMinutes} from 'date-fns/addMinutes';
-import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import {addHours} from 'date-fns/addHours';
+import {addMilliseconds} from 'date-fns/addMilliseconds';
+import {differenceInMilliseconds} from 'date-fns/differenceInMilliseconds';
 import {max} from 'date-fns/max';
-import {teamName} from '../../../../../translations/tournament/scores';
+import sortBy from 'lodash/sortBy';
 import {Refusal} from '../../../platform/refusal';
+import {assertWithinLimits} from '../../events/limits';
 import {sameSlot} from '../changes';
-import {assertRunning} from './guards';
+import {bookingsOf, clashOf} from '../timetable/clashes';
+import {nextStart, waveStarts} from '../timetable/clock';
+import {withRests} from '../timetable/rests';
+import {withMatchDays} from '../timetable/upkeep';
+import {assertNoProblem, assertRunning} from './guards';
 import {matchOf, withMatch} from './results';
 
-const sharedTeam = (a: Match, b: Match): string | undefined =>
-  teamsOf(a).find(id => id === b.homeTeamId || id === b.awayTeamId);
+const HOURS_IN_WEEK = 7 * 24;
 
-/** The playing hours of a timetable that can't finish by midnight. */
-const DAY_STARTS = '09:00';
-const DAY_ENDS = '21:00';
-
-const nextDayAt = (moment: Date, time: string): Date =>
-  atJapanTime(shiftDay(japanDay(moment), 1), time);
-
-/** Gives a time and a court to every match that is still to be played. */
+/** Gives a time and a court to every match that is still to be played, and numbers them in that order. */
 export function fillTimetable(
   state: TournamentState,
-  {startsAt, matchMinutes, courts}: TimetableFields,
+  {startsAt, ...timetable}: TimetableFields,
+  now: Date,
 ): TournamentState {
   assertRunning(state);
-  const slots = new Map<Match, Slot>();
-  const waves = intoWaves(state.matches, courts);
-  let time = new Date(startsAt);
-  const takesDays =
-    addMinutes(time, waves.length * matchMinutes) > nextDayAt(time, '00:00');
-  for (const wave of waves) {
-    for (const [index, match] of wave.entries()) {
-      slots.set(match, {startsAt: time.toISOString(), court: index + 1});
-    }
-    const ends = addMinutes(time, matchMinutes);
-    const dayIsFull =
-      addMinutes(ends, matchMinutes) > atJapanTime(japanDay(time), DAY_ENDS);
-    time =
-      takesDays && dayIsFull ? max([ends, nextDayAt(time, DAY_STARTS)]) : ends;
+  const {matches} = state;
+  const {courts, matchMinutes, weekly} = timetable;
+  const toPlay = upcomingMatches(matches);
+  const numbers = sortBy(toPlay.map(({number}) => number));
+  const sessions = weekly
+    ? playingRounds(matches).map(upcomingMatches)
+    : [toPlay];
+  const timed = new Map<Match, Match>();
+  let free = new Date(startsAt);
+
+  for (const [week, session] of sessions.filter(some => some[0]).entries()) {
+    const waves = withRests(
+      matches,
+      intoWaves(matches, courts, session),
+      courts,
+    );
+    const first = max([free, addHours(startsAt, week * HOURS_IN_WEEK)]);
+    waveStarts(first, waves.length, timetable).forEach((start, wave) => {
+      free = nextStart(start, timetable);
+      sortBy(waves[wave], 'number').forEach((match, index) =>
+        timed.set(match, {
+          ...match,
+          number: numbers.shift() ?? null,
+          startsAt: start.toISOString(),
+          court: index + 1,
+          refereeTeamId: null,
+        }),
+      );
+    });
   }
-  return {
+
+  const filled = withMatchDays({
     ...state,
     matchMinutes,
-    matches: state.matches.map(match => ({...match, ...slots.get(match)})),
+    timetable,
+    matches: matches.map(match => timed.get(match) ?? match),
+  });
+  assertWithinLimits('tournament', filled, now, state);
+  return filled;
+}
+
+function shiftUnplayed(
+  state: TournamentState,
+  from: string,
+  to: string,
+  onlyDay?: string,
+): TournamentState {
+  const shift = differenceInMilliseconds(to, from);
+  return {
+    ...state,
+    matches: state.matches.map(match =>
+      match.startsAt &&
+      !match.enteredAt &&
+      (!onlyDay || japanDay(match.startsAt) === onlyDay)
+        ? {
+            ...match,
+            startsAt: addMilliseconds(match.startsAt, shift).toISOString(),
+          }
+        : match,
+    ),
   };
 }
 
-function assertNoClash(
+/** Takes a state whose start was `from`. A timetable that is already on the new day stays. */
+export function followStart(
   state: TournamentState,
-  moved: Match & {startsAt: string},
-  other: Match,
-): void {
-  if (other.id === moved.id || other.status === 'done' || !other.startsAt) {
-    return;
+  from: string,
+): TournamentState {
+  const next = upcomingMatches(state.matches)[0]?.startsAt ?? from;
+  const day = japanDay(state.startsAt);
+  return japanDay(next) === day && japanDay(from) !== day
+    ? state
+    : shiftUnplayed(state, from, state.startsAt);
+}
+
+/** Running late. It names one match's new time, so that a repeat moves nothing twice. */
+export function delay(
+  state: TournamentState,
+  {id, startsAt}: Pick<MoveFields, 'id' | 'startsAt'>,
+): TournamentState {
+  assertRunning(state);
+  const from = matchOf(state, id).startsAt;
+  if (!from) {
+    throw new Refusal('match-not-timed');
   }
-  const length = state.matchMinutes ?? 1;
-  const lead = differenceInMinutes(other.startsAt, moved.startsAt);
-  const overlaps = Math.abs(lead) < length;
-  const teamId = sharedTeam(moved, other);
-  const number = Number(other.number);
-  if (
-    (leadsTo(state.matches, moved, other) && lead < length) ||
-    (leadsTo(state.matches, other, moved) && -lead < length)
-  ) {
-    const numbers = [number, Number(moved.number)];
-    throw new Refusal('order-clash', {
-      words: {first: Math.min(...numbers), second: Math.max(...numbers)},
-    });
-  }
-  if (overlaps && teamId) {
-    const team = teamName(state, teamId);
-    throw new Refusal('team-clash', {words: {number, team}});
-  }
-  if (overlaps && moved.court && moved.court === other.court) {
-    throw new Refusal('court-clash', {words: {number, court: moved.court}});
-  }
+  const onlyDay = state.timetable?.weekly ? japanDay(from) : undefined;
+  return shiftUnplayed(state, from, startsAt, onlyDay);
 }
 
 export function moveMatch(
   state: TournamentState,
   {id, startsAt, court = null, despiteClash}: MoveFields,
 ): TournamentState {
-  const match = matchOf(state, id);
-  const moved = {...match, startsAt, court};
-  if (sameSlot(match, moved)) {
-    return state;
+  const match = {...matchOf(state, id), startsAt, court};
+  if (!despiteClash && !sameSlot(matchOf(state, id), match)) {
+    const others = bookingsOf(state.matches.filter(({outcome}) => !outcome));
+    assertNoProblem(
+      clashOf(state, {match, start: Date.parse(startsAt)}, others),
+    );
   }
-  if (!despiteClash) {
-    state.matches.forEach(other => assertNoClash(state, moved, other));
-  }
-  return withMatch(state, moved);
+  return withMatch(state, match);
 }

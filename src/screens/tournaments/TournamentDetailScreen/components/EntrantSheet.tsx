@@ -28,7 +28,11 @@ export function EntrantSheet({
   const {id, matches} = board.tournament;
   const isFollowed = useFollowedTeams(followed => followed[id] === teamId);
   const own = matches.filter(
-    match => match.outcome !== 'bye' && teamsOf(match).includes(teamId),
+    match =>
+      match.outcome !== 'bye' &&
+      [...teamsOf(match), !match.outcome && match.refereeTeamId].includes(
+        teamId,
+      ),
   );
   const owns = useOwnedTeams().some(team => team.id === teamId);
   const reportable = !owns && !entryOfTeam(board.tournament, teamId)?.guest;

@@ -10,6 +10,7 @@ import Play from 'iconsax-react-nativejs/dist/esm/Play';
 import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
 import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
+import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Glyph} from '../../../../components/Icon';
@@ -18,10 +19,11 @@ import type {MenuItem} from '../../../../components/sheets/MenuSheet';
 import {shareLink} from '../../../../device/shareLink';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
 import {useSheet} from '../../../../hooks/useSheet';
+import {DelayForm} from '../timetable/DelayForm';
+import {TimetableForm} from '../timetable/TimetableForm';
 import {useBoard} from '../useBoard';
 import {BoardSheet} from './BoardSheet';
 import {SpectatorSheet} from './SpectatorSheet';
-import {TimetableForm} from './TimetableForm';
 
 export function OrganiserMenu(): ReactNode {
   const {t, i18n} = useTranslation('translation', {keyPrefix: 'tournament'});
@@ -30,6 +32,7 @@ export function OrganiserMenu(): ReactNode {
   const {id, name, status, hidden, matches, finishedEarly} = tournament;
   const [spectators, openSpectators] = useSheet();
   const [timetable, openTimetable] = useSheet();
+  const [delay, openDelay] = useSheet();
   const undoDraw = useTournamentWrite('undoDraw');
   const cancel = useTournamentWrite('cancel');
   const finish = useTournamentWrite('finishEarly');
@@ -54,8 +57,13 @@ export function OrganiserMenu(): ReactNode {
   const items = [
     status === 'running' && {
       icon: Clock,
-      label: t('timetable.title'),
+      label: i18n.t('timetable.title'),
       onPress: openTimetable,
+    },
+    matches.some(({outcome, startsAt}) => !outcome && startsAt) && {
+      icon: Timer1,
+      label: i18n.t('timetable.delay.title'),
+      onPress: openDelay,
     },
     !hidden && {
       icon: Monitor,
@@ -98,6 +106,9 @@ export function OrganiserMenu(): ReactNode {
       <SpectatorSheet {...spectators} />
       <BoardSheet {...timetable}>
         <TimetableForm onClose={timetable.onClose} />
+      </BoardSheet>
+      <BoardSheet {...delay}>
+        <DelayForm onClose={delay.onClose} />
       </BoardSheet>
     </>
   );

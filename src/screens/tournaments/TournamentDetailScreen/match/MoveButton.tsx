@@ -1,4 +1,5 @@
-import {moveFields, type Match} from '@hitoase/contract/matches';
+import type {Match} from '@hitoase/contract/matches';
+import {moveFields} from '@hitoase/contract/timetable';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../../../../components/ActionButton';
@@ -20,7 +21,7 @@ interface FormProps {
 function MoveForm({match, onClose}: FormProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'match.move'});
   const {tournament} = useBoard();
-  const move = useMoveMatch();
+  const move = useMoveMatch(tournament);
   const form = useSchemaForm(
     moveFields,
     {

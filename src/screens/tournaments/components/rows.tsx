@@ -1,5 +1,3 @@
-import type {Plan, Rules} from '@hitoase/contract/competition/rules';
-import type {Sport} from '@hitoase/contract/sports';
 import Add from 'iconsax-react-nativejs/dist/esm/Add';
 import Minus from 'iconsax-react-nativejs/dist/esm/Minus';
 import type {ReactNode} from 'react';
@@ -9,12 +7,6 @@ import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import {Toggle} from '../../../components/Toggle';
 import {Typography} from '../../../components/Typography';
-
-/** What each part of the plan's editor is given. */
-export interface RuleProps {
-  plan: Plan & {sport: Sport};
-  onChange: (changes: Partial<Rules>) => void;
-}
 
 interface NumberProps {
   title: string;

@@ -1,0 +1,197 @@
+import {inJapan, japanDay} from '@hitoase/contract/japanTime';
+import {leadsTo, teamsOf, upcomingMatches} from '@hitoase/contract/matches';
+import {timetableFields} from '@hitoase/contract/timetable';
+import {entryOfTeam} from '@hitoase/contract/tournamentState';
+import fc from 'fast-check';
+import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import intersection from 'lodash/intersection';
+import {
+  apply,
+  between,
+  drawn,
+  matchDays,
+  play,
+  START,
+  transitions,
+  withdrawn,
+} from '../../../../../test/harness/matchDay';
+import {edit} from '../transitions/details';
+import {delay, fillTimetable, moveMatch} from '../transitions/timetable';
+
+const timed = (state, courts, more = {}) =>
+  apply(
+    state,
+    fillTimetable,
+    timetableFields.parse({startsAt: START, matchMinutes: 20, courts, ...more}),
+  );
+
+const wavesOf = ({matches}) =>
+  Object.values(groupBy(upcomingMatches(matches), 'startsAt'));
+const clockOf = state =>
+  wavesOf(state)
+    .map(([{startsAt}]) => inJapan(startsAt).toISOString().slice(11, 16))
+    .join(' ');
+const twiceRunning = state =>
+  wavesOf(state)
+    .map(wave => wave.flatMap(teamsOf))
+    .flatMap((teams, index, all) => intersection(teams, all[index + 1]));
+const semiFinals = {groups: 2, playoffs: [{format: 'knockout', size: 4}]};
+
+test('whatever happens, nobody and no court is booked twice, and no match before its feeders', () => {
+  fc.assert(
+    fc.property(matchDays, states => {
+      for (const state of states.filter(
+        ({timetable, status}) => timetable && status === 'running',
+      )) {
+        const toPlay = upcomingMatches(state.matches);
+        const uses = toPlay.flatMap(match =>
+          [match.court, match.refereeTeamId ?? match.id, ...teamsOf(match)].map(
+            used => match.startsAt + used,
+          ),
+        );
+        const tooEarly = match =>
+          match.homeSource.kind !== 'seed' &&
+          toPlay.some(
+            other =>
+              other.startsAt >= match.startsAt &&
+              leadsTo(state.matches, other, match),
+          );
+
+        expect(
+          toPlay.filter(({court}) => !court || court > state.timetable.courts),
+        ).toEqual([]);
+        expect(new Set(uses).size).toBe(uses.length);
+        expect(toPlay.filter(tooEarly)).toEqual([]);
+      }
+    }),
+    {seed: 7, numRuns: 40},
+  );
+});
+
+test.each([
+  [5, 1, 1],
+  [6, 1, 1],
+  [7, 1, 1],
+  [6, 2, 1],
+  [8, 2, 2],
+  [10, 1, 2],
+  [10, 2, 2],
+  [12, 3, 2],
+  [16, 4, 4],
+  [32, 1, 6],
+])(
+  'of %i entrants in %i groups on %i courts, none plays twice running',
+  (size, groups, courts) => {
+    const state = timed(drawn('league', size, {groups}), courts);
+    const numbers = upcomingMatches(state.matches).map(({number}) => number);
+
+    expect(twiceRunning(state)).toEqual([]);
+    expect(wavesOf(state)).toHaveLength(Math.ceil(numbers.length / courts));
+    expect(numbers).toEqual(numbers.map((_, index) => index + 1));
+  },
+);
+
+test('gaps follow each match, and none runs into the break', () => {
+  const state = timed(drawn('league', 4), 1, {
+    gapMinutes: 5,
+    breakAt: '11:00',
+    breakMinutes: 45,
+  });
+
+  expect(clockOf(state)).toBe('10:00 10:25 11:45 12:10 12:35 13:00');
+});
+
+test('a timetable that would pass midnight rests from 21:00 to 09:00', () => {
+  expect(clockOf(timed(drawn('league', 10), 1))).toContain(
+    '20:20 20:40 09:00 09:20',
+  );
+  expect(clockOf(timed(drawn('league', 9), 1))).toMatch(/21:40$/);
+});
+
+test('resting entrants share the refereeing, and one that withdraws is replaced', () => {
+  const state = timed(drawn('league', 5), 1, {referees: true});
+  const refereesOf = ({matches}) =>
+    upcomingMatches(matches).map(match => match.refereeTeamId);
+
+  expect(countBy(refereesOf(state))).toEqual({A: 2, B: 2, C: 2, D: 2, E: 2});
+  expect(new Set(refereesOf(withdrawn(state, 'A')))).toEqual(new Set('BCDE'));
+});
+
+test('one round a week takes five Mondays, and the tournament lasts as long', () => {
+  const state = timed(drawn('league', 6), 1, {weekly: true});
+  const mondays = ['01', '08', '15', '22', '29'].map(day => `2027-03-${day}`);
+  const late = apply(state, delay, {
+    id: state.matches[0].id,
+    startsAt: '2027-03-01T01:10:00.000Z',
+  });
+
+  expect(state.matches.map(({startsAt}) => japanDay(startsAt))).toEqual(
+    mondays.flatMap(day => [day, day, day]),
+  );
+  expect(state.matchDays.map(japanDay)).toEqual(mondays);
+  expect(state.endsAt).toBe('2027-03-29T15:00:00.000Z');
+  expect(clockOf(late)).toMatch(/^10:10 10:30 10:50 10:00/);
+});
+
+test('running late, or a new start, moves what is unplayed, and only once', () => {
+  const state = play(timed(drawn('knockout', 4), 1), 'A 1-0 D');
+  const late = {
+    id: between(state, 'BC').id,
+    startsAt: '2027-03-01T01:35:00.000Z',
+  };
+  const postponed = apply(state, edit, {startsAt: '2027-03-08T00:30:00.000Z'});
+
+  expect(clockOf(apply(apply(state, delay, late), delay, late))).toBe(
+    '10:35 10:55',
+  );
+  expect(postponed.matches.map(({startsAt}) => startsAt.slice(5, 16))).toEqual([
+    '03-01T01:00',
+    '03-08T00:50',
+    '03-08T01:10',
+  ]);
+});
+
+test('a team that is put back gets free slots, and the play-offs wait for it', () => {
+  const refilled = timed(
+    withdrawn(timed(drawn('league', 6, semiFinals), 1), 'A'),
+    1,
+  );
+  const back = apply(refilled, transitions.reinstate, {
+    entryId: entryOfTeam(refilled, 'A').id,
+  });
+
+  expect(
+    wavesOf(back)
+      .map(wave => wave.map(({stage}) => stage))
+      .join(''),
+  ).toBe('000000111');
+});
+
+test('a move names its clash', () => {
+  const clashOf = (state, number, minute, court) => {
+    const startsAt = START.replace(':00:', `:${minute}:`);
+    try {
+      moveMatch(state, {id: state.matches[number - 1].id, startsAt, court});
+    } catch ({code, details}) {
+      return {code, ...details.words};
+    }
+  };
+  const cup = timed(drawn('knockout', 4), 2);
+
+  expect(clashOf(cup, 2, '00', 1)).toEqual({
+    code: 'court-clash',
+    number: 1,
+    court: 1,
+  });
+  expect(clashOf(cup, 2, '10', 3)).toEqual({
+    code: 'order-clash',
+    first: 2,
+    second: 3,
+  });
+  expect(clashOf(timed(drawn('league', 3), 1), 3, '10', 2)).toMatchObject({
+    code: 'team-clash',
+    number: 1,
+  });
+  expect(clashOf(cup, 3, '20', 2)).toBeUndefined();
+});
