@@ -41,6 +41,8 @@ export function Photo({
           key={image.id}
           source={{uri}}
           resizeMode={fit}
+          // Android would shrink a long screenshot past reading.
+          resizeMethod={fit === 'contain' ? 'none' : 'auto'}
           onError={onError}
           onLoad={onLoad}
           accessibilityIgnoresInvertColors
