@@ -13,15 +13,14 @@ module.exports = {
       ],
       ignoreDependencies: [
         // The dev server, tests and benchmarks use the server's own copies.
-        /^@tensorflow/,
         'eta',
         'express',
-        'nsfwjs',
         'p-limit',
         'pg',
         'pino',
         'socket.io',
         'sql-template-tag',
+        'zxing-wasm',
         // A test has to use NativeWind's own copy.
         'react-native-css-interop',
         // Named in strings.

@@ -99,3 +99,10 @@ export function holdScans(world) {
   };
   return held;
 }
+
+export const scanJobs = async ({pool}) =>
+  (
+    await pool.query(
+      `select attempts, last_error from graphile_worker.jobs where task_identifier = 'scan-image'`,
+    )
+  ).rows;

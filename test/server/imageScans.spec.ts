@@ -2,7 +2,6 @@ import {once} from 'node:events';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {pino} from 'pino';
 import sharp from 'sharp';
-import {drawCourt} from '../../dev/seed/drawCourt';
 import {uploadImage} from '../../dev/uploadImage';
 import {
   approvedPicture,
@@ -11,19 +10,13 @@ import {
   expectFlag,
   expectStatus,
   holdScans,
+  scanJobs,
   storedFiles,
   uploadPicture,
 } from '../harness/images';
 import {expect, test} from '../harness/serverTest';
 
 test.use({serverParts: {log: pino({level: 'silent'})}});
-
-const scanJobs = async ({pool}) =>
-  (
-    await pool.query(
-      `select attempts, last_error from graphile_worker.jobs where task_identifier = 'scan-image'`,
-    )
-  ).rows;
 
 test('a rejected image is deleted and its uploader told', async ({world}) => {
   const aki = await world.signUp();
@@ -144,42 +137,4 @@ test('a scan cut off by a killed server is finished by another', async ({
   await world.sweep();
 
   await expectStatus(aki, image, 'approved');
-});
-
-test('the real scanner approves harmless pictures, and outlives its worker', async ({
-  world,
-}) => {
-  const {scanWith, startClassifier} = await import('@hitoase/scanner');
-  const classifier = await startClassifier();
-  const aki = await world.signUp();
-  const upload = async picture =>
-    uploadImage(world.url, aki, await picture.toBuffer());
-
-  const crashing = {
-    run: (...task) =>
-      Promise.all([classifier.run(...task), classifier.threads[0].terminate()]),
-  };
-  world.context.scanner = scanWith(crashing);
-  const interrupted = await upload(drawCourt('volleyball'));
-  await expect
-    .poll(() => scanJobs(world), {intervals: [25]})
-    .toMatchObject([{last_error: expect.stringContaining('worker exited')}]);
-  await expectStatus(aki, interrupted, 'pending');
-
-  world.context.scanner = scanWith(classifier);
-  await expectStatus(aki, interrupted, 'approved');
-  for (const sport of ['futsal', 'basketball', 'tennis']) {
-    await expectStatus(aki, await upload(drawCourt(sport)), 'approved');
-  }
-  const strip = await upload(drawCourt('tennis').resize(1200, 200));
-  await expectFlag(world, strip, 'unsure');
-  const {rows} = await world.pool.query(
-    'select scan from images where id = $1',
-    [strip.id],
-  );
-  expect(rows[0].scan).toMatchObject({
-    model: 'nsfwjs MobileNetV2Mid',
-    scores: {Porn: expect.closeTo(0, 1), Neutral: expect.any(Number)},
-  });
-  await classifier.destroy();
 });

@@ -26,9 +26,14 @@ export const wordPattern = (word: string): string =>
 /** In a long word with kanji, one letter may also be another. */
 export function misreadPattern(word: string): string {
   const letters = lettersOf(word.replaceAll(' ', ''));
-  return letters.length >= MISREAD_FROM_LETTERS && /\p{Script=Han}/u.test(word)
-    ? letters.map((_, index) => spaced(letters.with(index, '[^ .]'))).join('|')
-    : wordPattern(word);
+  const pattern =
+    letters.length >= MISREAD_FROM_LETTERS && /\p{Script=Han}/u.test(word)
+      ? letters
+          .map((_, index) => spaced(letters.with(index, '[^ .]')))
+          .join('|')
+      : wordPattern(word);
+  // The right half of パ is often read once more, as a letter of its own.
+  return pattern.replaceAll('は ?', 'は ?(?:[ぁ-ん\\w] ?)?');
 }
 
 export const standingAlone = (pattern: string): string =>

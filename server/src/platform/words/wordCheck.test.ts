@@ -69,6 +69,7 @@ test.each([
   '障がいじどうの教室',
   '相手にガードされた',
   '基礎練習をやりサーブも打ちます',
+  '短時間バイトのあとに集合',
   'Fukuoka',
   "Players who're late",
   'Scunthorpe United, Essex',
@@ -83,12 +84,18 @@ test.each([
 
 test.each([
   ['バ パ 活', 'パパ活'],
+  ['パパ2 活', 'パパ活'],
+  ['閣バイト', '闇バイト'],
   ['ぶつ殺す', 'ぶっ殺'],
   ['ホワイト案伴', 'ホワイト案件'],
   ['1will ki1l you', 'i will kill you'],
 ])('%j counts as %s only when it was read from a picture', (text, match) => {
   expect(findTyped(text)).toBeUndefined();
   expect(findRead(text)).toEqual({cause: 'word', match});
+});
+
+test('a harmless phrase stays harmless when the reader splits it', () => {
+  expect(findRead('応 援 交流 会')).toBeUndefined();
 });
 
 describe("the operator's file", () => {
