@@ -87,7 +87,16 @@ export const chatRoutes = {
   openDirect: {
     method: 'post',
     path: '/conversations',
-    input: z.object({eventId: id, userId: id.nullish()}),
+    input: z
+      .object({
+        eventId: id.optional(),
+        teamId: id.optional(),
+        userId: id.nullish(),
+      })
+      .refine(({eventId, teamId}) => eventId ?? teamId, {
+        path: ['eventId'],
+        error: 'required',
+      }),
     output: returns<ConversationDetail>(),
   },
   read: {

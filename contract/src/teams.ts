@@ -1,12 +1,14 @@
 import {z} from 'zod';
-import {byId, id, text} from './fields';
+import {byId, id, optionalText, text} from './fields';
 import type {Image} from './images';
 import type {Person} from './people';
 import {publicText} from './publicText';
+import {region, type Region} from './regions';
 import {returns, type Page, type Route} from './route';
 import {sport, type Sport} from './sports';
 
 export const TEAM_NAME_MAX = 30;
+export const ABOUT_MAX = 500;
 export const INVITE_LINK_DAYS = 7;
 
 export interface Team {
@@ -17,6 +19,10 @@ export interface Team {
   sport: Sport;
   photo: Image | null;
   memberCount: number;
+  /** Anyone can find it and ask to join. Otherwise it is private. */
+  recruiting: boolean;
+  region: Region | null;
+  about: string | null;
   createdAt: string;
 }
 
@@ -63,6 +69,9 @@ const teamFields = z.object({
   name: publicText(text({max: TEAM_NAME_MAX})),
   sport,
   photoId: id.nullish(),
+  recruiting: z.boolean().optional(),
+  region: region.nullish(),
+  about: publicText(optionalText({max: ABOUT_MAX, multiline: true})),
 });
 export type TeamFields = z.output<typeof teamFields>;
 
@@ -160,6 +169,7 @@ export const teamRefusals = {
   'owner-only': 403,
   'owner-cannot-leave': 409,
   'team-full': 409,
+  'team-region-required': 400,
   'team-sport-fixed': 409,
   'too-many-teams': 409,
   'too-many-invites': 409,
@@ -171,6 +181,8 @@ export const teamRefusals = {
 export const teamNoticeKinds = [
   'team-invited',
   'team-joined',
+  'join-requested',
+  'join-answered',
   'team-removed',
   'team-transferred',
   'team-deleted',

@@ -1,6 +1,7 @@
 import type {DevServer} from '../server/startDevServer';
 import {seedBadges} from './badges';
 import {seedChats} from './chats';
+import {seedCircles} from './circles';
 import {confirmEmails} from './emails';
 import {hostCups} from './cups';
 import {seedEvents} from './events';
@@ -25,6 +26,7 @@ export async function seedIfEmpty(server: DevServer): Promise<void> {
   await confirmEmails(server, people);
   const teams = await seedTeams(people);
   await seedEvents(people);
+  await seedCircles(people, teams);
   const cups = await hostCups(people, teams);
   await seedTournaments(people, teams, clock);
   await cups.play();

@@ -18,7 +18,9 @@ import {NoticeSettingsScreen} from '../screens/settings/NoticeSettingsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {CreateTeamScreen} from '../screens/teams/CreateTeamScreen';
 import {EditTeamScreen} from '../screens/teams/EditTeamScreen';
+import {FindTeamScreen} from '../screens/teams/FindTeamScreen';
 import {InviteScreen} from '../screens/teams/InviteScreen';
+import {PublicTeamScreen} from '../screens/teams/PublicTeamScreen';
 import {TeamLinkScreen} from '../screens/teams/TeamLinkScreen';
 import {TeamScreen} from '../screens/teams/TeamScreen';
 import {AddEntrantsScreen} from '../screens/tournaments/AddEntrantsScreen';
@@ -67,6 +69,8 @@ export const signedInScreens = {
   EditTeam: {screen: EditTeamScreen, linking: 'teams/:id/edit'},
   InviteToTeam: {screen: InviteScreen, linking: 'teams/:id/invite'},
   TeamLink: {screen: TeamLinkScreen, linking: 'team-invites/:token'},
+  FindTeam: {screen: FindTeamScreen, linking: 'teams'},
+  PublicTeam: {screen: PublicTeamScreen, linking: 'teams/:id/public'},
 
   Chat: {screen: ChatScreen, linking: 'chats/:id'},
 

@@ -1,9 +1,10 @@
-// What follows when a moderator resets a nickname or a team's name.
+// What follows when a moderator resets a nickname, or a team's name and introduction.
 import {randomInt} from 'node:crypto';
 import {translator} from '../../../translations/translator';
 import type {Enforcer} from '../features/console/enforcer';
 import {notify} from '../features/notifications/service';
 import {teamChanged} from '../features/teams/members';
+import {eraseListing} from '../features/teams/recruiting.queries';
 import {renameEverywhere} from '../features/tournaments/teams';
 import {refreshHolders, refreshViewers} from '../features/visibility/changes';
 import * as queries from './nameReset.queries';
@@ -14,7 +15,8 @@ export const resetName: Enforcer['resetName'] = async (tx, profile, rule) => {
   const stillShown = names.filter(
     name => name === named?.name || named?.entryNames.includes(name),
   );
-  if (!named || stillShown.length === 0) {
+  const unlisted = type === 'team' && (await eraseListing(tx, id)) > 0;
+  if (!named || (stillShown.length === 0 && !unlisted)) {
     return undefined;
   }
   const t = translator.getFixedT(named.language ?? 'ja');
@@ -37,7 +39,7 @@ export const resetName: Enforcer['resetName'] = async (tx, profile, rule) => {
   await notify(tx, named.authorId ? [named.authorId] : [], {
     kind: 'name-reset',
     subject: type === 'team' ? {teamId: id} : {},
-    words: {context: type, name, rule},
+    words: {context: unlisted ? 'listing' : type, name, rule},
   });
   return named;
 };

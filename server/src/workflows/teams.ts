@@ -18,6 +18,7 @@ import {
   transferTeam,
 } from '../features/teams/members';
 import {lockTeam, selectTeam, type LockedTeam} from '../features/teams/queries';
+import {saveListing} from '../features/teams/recruiting';
 import {closeTeams, createTeam, editTeam} from '../features/teams/service';
 import {
   renameInUndrawn,
@@ -29,6 +30,9 @@ import {idsOf} from '../platform/database/among';
 import type {Transaction} from '../platform/database/database';
 import type {Platform} from '../platform/platform';
 import type {Viewer} from '../platform/viewer';
+
+/** What an edit must be told of the fields that a new team may leave out. */
+const BLANKS = {photoId: null, recruiting: false, region: null, about: null};
 
 export async function deleteTeams(
   tx: Transaction,
@@ -62,6 +66,7 @@ const updateTeam = (
 ): Promise<TeamDetail> =>
   asOwner(context, viewer.id, id, async (tx, team) => {
     await editTeam(tx, team, changes);
+    await saveListing(context, tx, team, changes);
     if (changes.name && changes.name !== team.name) {
       await renameInUndrawn(tx, {id, name: changes.name});
     }
@@ -77,8 +82,11 @@ export function mountTeamWorkflows({context, api}: Platform): void {
       kind: 'team',
       userId: viewer.id,
       form: input,
-      create: (tx, id) => createTeam(tx, id, viewer.id, input),
-      edit: id => updateTeam(context, viewer, {photoId: null, ...input, id}),
+      async create(tx, id) {
+        await createTeam(tx, id, viewer.id, input);
+        await saveListing(context, tx, {id, ownerId: viewer.id}, input);
+      },
+      edit: id => updateTeam(context, viewer, {...BLANKS, ...input, id}),
     });
     return selectTeam(context.db, viewer, teamId);
   });

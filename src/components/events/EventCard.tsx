@@ -17,8 +17,9 @@ import {EventHours} from './EventHours';
 import {EventStatusTag} from './EventStatusTag';
 import {Fee} from './Fee';
 import {LevelTags} from './LevelTags';
+import {MembersOnlyTag} from './MembersOnlyTag';
 
-function Places({event}: {event: EventSummary}): ReactNode {
+export function Places({event}: {event: EventSummary}): ReactNode {
   const {t} = useTranslation();
   const {joinedCount, capacity} = event;
   return event.isDrawn ? (
@@ -41,7 +42,13 @@ function Places({event}: {event: EventSummary}): ReactNode {
   );
 }
 
-export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
+interface Props {
+  event: EventSummary;
+  /** For a list with no heading for each day. */
+  dated?: boolean;
+}
+
+export const EventCard = memo(({event, dated}: Props): ReactNode => {
   const {t} = useTranslation();
   const openEvent = useOpenEvent();
   const {id, genderCondition, tournamentFormat} = event;
@@ -63,7 +70,7 @@ export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
           )}
         </View>
         <View className="flex-1">
-          <EventHours event={event} />
+          <EventHours event={event} dated={dated} />
           <Typography variant="subheading" numberOfLines={2}>
             {event.title}
           </Typography>
@@ -89,6 +96,7 @@ export const EventCard = memo(({event}: {event: EventSummary}): ReactNode => {
               label={t(`tournamentFormats.${tournamentFormat}`)}
             />
           )}
+          <MembersOnlyTag event={event} />
           <LevelTags event={event} />
           {genderCondition !== 'any' && (
             <Tag label={t(`genderConditions.${genderCondition}`)} />

@@ -8,8 +8,10 @@ import {Typography} from '../Typography';
 /** An event past midnight is listed under several days, so it names its own. */
 export function EventHours({
   event: {startsAt, endsAt, isTournament},
+  dated,
 }: {
   event: EventSummary;
+  dated?: boolean;
 }): ReactNode {
   const {format} = useDates();
   const overnight = runsPastMidnight({startsAt, endsAt});
@@ -19,7 +21,7 @@ export function EventHours({
   const openEnded = isTournament && !chosenEnd({startsAt, endsAt});
   return (
     <Typography variant="tag" tone="soft">
-      {word(startsAt)}
+      {dated ? format(startsAt, 'dayTime') : word(startsAt)}
       {!openEnded && ` – ${word(endsAt)}`}
     </Typography>
   );

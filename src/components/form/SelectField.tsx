@@ -10,7 +10,7 @@ export interface OptionFieldProps<
   Values extends FieldValues,
   Parsed,
 > extends FieldProps<Values, Parsed> {
-  options: Array<Option<string | null>>;
+  options: Array<Option<string | number | boolean | null>>;
 }
 
 /** One of many, picked in a sheet. */

@@ -1,9 +1,10 @@
 import type {Team} from '@hitoase/contract/teams';
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {queryClient} from '../../services/queryClient';
+import {holding, queryClient} from '../../services/queryClient';
 import {popToast} from '../../utils/toast';
 import {forgetChat} from '../chat/chatCache';
+import {eventKeys} from '../events/eventCache';
 import {refetchTeams, teamKeys} from './teamCache';
 
 const INBOX = {name: 'Tabs', params: {screen: 'Inbox'}};
@@ -33,6 +34,11 @@ export function useForgetTeam(): (
     closeScreensOf([id, conversationId]);
     forgetChat(conversationId);
     queryClient.removeQueries({queryKey: teamKeys.detail(id)});
+    queryClient.removeQueries({
+      queryKey: eventKeys.all,
+      type: 'inactive',
+      predicate: holding('"membersOnly":true'),
+    });
     void refetchTeams();
   };
 }

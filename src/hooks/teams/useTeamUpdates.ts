@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
+import {eventKeys, refetchEvents} from '../events/eventCache';
 import {useServerEvent} from '../live/useServerEvent';
 import {refetchTeams} from './teamCache';
 import {useForgetTeam} from './useForgetTeam';
@@ -7,6 +8,10 @@ import {useMyTeams} from './useMyTeams';
 export function useTeamUpdates(): void {
   const forgetTeam = useForgetTeam();
   useServerEvent('team:changed', refetchTeams);
+  useServerEvent(
+    'message:new',
+    ({eventId}) => eventId && refetchEvents(eventKeys.lists),
+  );
   useServerEvent('membership:removed', ({teamId, conversationId}) =>
     forgetTeam({id: teamId, conversationId}),
   );

@@ -1,4 +1,5 @@
 import type {EventFields} from '@hitoase/contract/events';
+import type {Sport} from '@hitoase/contract/sports';
 import {
   StackActions,
   useNavigation,
@@ -13,13 +14,20 @@ import {blankDraft, repeatOf} from './components/eventDraft';
 import {EventForm} from './components/EventForm';
 import {WithEvent} from './components/WithEvent';
 
-type Props = StaticScreenProps<{repeatId?: string} | undefined>;
+/** Opened from a team's page, it starts as a practice for that team's members. */
+type Props = StaticScreenProps<
+  {repeatId?: string; hostTeamId?: string; sport?: Sport} | undefined
+>;
 
 export function CreateEventScreen({route}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'eventForm'});
   const navigation = useNavigation();
   const create = useCreateEvent();
   const title = t('create');
+  const {hostTeamId, sport} = route.params ?? {};
+  const draft = hostTeamId
+    ? {...blankDraft, hostTeamId, sport, membersOnly: true}
+    : blankDraft;
 
   async function save(event: EventFields): Promise<void> {
     const {id} = await create.attempt(event);
@@ -34,6 +42,7 @@ export function CreateEventScreen({route}: Props): ReactNode {
       skeleton={<FormSkeleton />}>
       {event => (
         <EventForm
+          isNew
           title={title}
           draft={repeatOf(event, Date.now())}
           save={save}
@@ -41,6 +50,6 @@ export function CreateEventScreen({route}: Props): ReactNode {
       )}
     </WithEvent>
   ) : (
-    <EventForm title={title} draft={blankDraft} save={save} />
+    <EventForm isNew title={title} draft={draft} save={save} />
   );
 }

@@ -7,10 +7,12 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {PhotoField} from '../../components/form/PhotoField';
 import {SportField} from '../../components/form/SportField';
 import {TextField} from '../../components/form/TextField';
+import {useMe} from '../../hooks/account/useMe';
 import {useCreateTeam} from '../../hooks/teams/useTeamActions';
 import {useEnterTeam} from '../../hooks/tournaments/useEnterTeam';
 import {useGoBack} from '../../hooks/useGoBack';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {RecruitingFields} from './components/RecruitingFields';
 
 /** Opened from a tournament, it makes a team of that sport and enters it. */
 type Props = StaticScreenProps<
@@ -22,9 +24,16 @@ export function CreateTeamScreen({route: {params}}: Props): ReactNode {
   const goBack = useGoBack();
   const create = useCreateTeam();
   const enter = useEnterTeam();
+  const {data: me} = useMe();
   const form = useSchemaForm(
     teamRoutes.create.input,
-    {name: '', sport: params?.sport},
+    {
+      name: '',
+      sport: params?.sport,
+      recruiting: false,
+      region: me?.region,
+      about: '',
+    },
     async team => {
       const {id: teamId} = await create.attempt(team);
       if (params?.tournamentId) {
@@ -56,6 +65,7 @@ export function CreateTeamScreen({route: {params}}: Props): ReactNode {
         label={t('teams.photo')}
         optional
       />
+      <RecruitingFields control={form.control} />
     </FormScreen>
   );
 }

@@ -18,9 +18,10 @@ import {FormSkeleton} from '../../components/states/Skeleton';
 import {useTeam} from '../../hooks/teams/useTeam';
 import {useUpdateTeam} from '../../hooks/teams/useTeamActions';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {RecruitingFields} from './components/RecruitingFields';
 
 function EditForm({
-  team: {id, name, photo, currentPhoto},
+  team: {id, name, photo, currentPhoto, recruiting, region, about},
 }: {
   team: TeamDetail;
 }): ReactNode {
@@ -29,7 +30,7 @@ function EditForm({
   const update = useUpdateTeam();
   const form = useSchemaForm(
     teamRoutes.update.input,
-    {id, name, photoId: photo?.id},
+    {id, name, photoId: photo?.id, recruiting, region, about},
     async (_, changes) => {
       await update.attempt({...changes, id});
       navigation.dispatch(StackActions.popTo('Team', {id}));
@@ -52,6 +53,7 @@ function EditForm({
         initial={photo}
         current={currentPhoto}
       />
+      <RecruitingFields control={form.control} />
     </FormScreen>
   );
 }

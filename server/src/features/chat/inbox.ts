@@ -65,10 +65,12 @@ export async function readConversation(
 export async function openDirectChat(
   context: Context,
   viewer: Viewer,
-  {eventId, userId = null}: Input<typeof chatRoutes.openDirect>,
+  {eventId, teamId, userId = null}: Input<typeof chatRoutes.openDirect>,
 ): Promise<ConversationDetail> {
   const {id} = await context.db.transaction(async tx => {
-    const partner = await members.selectPartner(tx, viewer.id, eventId, userId);
+    const partner = eventId
+      ? await members.selectPartner(tx, viewer.id, eventId, userId)
+      : await members.selectTeamPartner(tx, viewer.id, teamId, userId);
     if (partner.id === viewer.id) {
       throw new Refusal('chat-with-self');
     }

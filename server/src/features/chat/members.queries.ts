@@ -5,6 +5,7 @@ import type {Admission} from '../../platform/queries';
 import {conversationsOf} from '../visibility/chat.queries';
 import {ENTRANTS} from '../visibility/entrants.queries';
 import {seesEvent, seesUser} from '../visibility/queries';
+import {hasApplicant, seesPublicTeam} from '../visibility/teams.queries';
 
 export const insertTeamChat = (
   tx: Transaction,
@@ -66,11 +67,25 @@ export const selectPartner = (
       and (partner.id = e.host_id or e.host_id = ${userId} and exists (
         select from ${ENTRANTS} where event_id = e.id and user_id = partner.id))`);
 
+/** Anyone may write to a recruiting team's owner, and the owner to those who ask to join. */
+export const selectTeamPartner = (
+  db: Queryable,
+  userId: string,
+  teamId: string | undefined,
+  partnerId: string | null,
+): Promise<{id: string; isHost: boolean}> =>
+  db.one(sql`
+    select partner.id, partner.id = t.owner_id as is_host
+    from teams t join users partner on partner.id = coalesce(${partnerId}, t.owner_id)
+    where t.id = ${teamId} and ${seesUser(userId, sql`partner.id`)}
+      and (partner.id = t.owner_id and ${seesPublicTeam(userId)}
+        or t.owner_id = ${userId} and ${hasApplicant(sql`partner.id`)})`);
+
 export const upsertDirectChat = (
   tx: Transaction,
   userId: string,
   partnerId: string,
-  eventId: string,
+  eventId?: string,
 ): Promise<{id: string}> =>
   tx.one(sql`
     with chat as (

@@ -9,6 +9,7 @@ import type {Viewer} from '../../platform/viewer';
 import {hasMember} from '../teams/queries';
 import {ACTIVE_ENTRY} from '../visibility/entrants.queries';
 import {personColumns, seesEvent, seesUser} from '../visibility/queries';
+import {seesPublicTeam} from '../visibility/teams.queries';
 import {lockEvents, summaryColumns, type LockedEvent} from './queries';
 
 /** Soonest first. Ends in a 404 unless the viewer sees the team. */
@@ -19,7 +20,8 @@ export async function selectTeamEvents(
   now: Date,
 ): Promise<EventSummary[]> {
   const {ownerId} = await db.one<{ownerId: string}>(sql`
-    select t.owner_id from teams t where t.id = ${id} and ${hasMember(viewer.id)}`);
+    select t.owner_id from teams t where t.id = ${id}
+      and (${hasMember(viewer.id)} or ${seesPublicTeam(viewer.id)})`);
   return db.all(sql`
     select ${summaryColumns(viewer, now)} from events e
     where e.host_team_id = ${id} and e.host_id = ${ownerId}

@@ -17,7 +17,7 @@ import {personColumns, personFor, seesUser} from '../visibility/queries';
 import {hasMember, teamColumns} from './queries';
 
 /** The columns of a `TeamPreview`, for `teams t`. */
-const previewColumns = (viewer: Viewer): Sql => sql`
+export const previewColumns = (viewer: Viewer): Sql => sql`
   ${teamColumns(viewer)}, ${hasMember(viewer.id)} as joined,
     ${personFor(viewer, sql`t.owner_id`)} as owner`;
 

@@ -31,7 +31,7 @@ export const selectStanding = (
     where t.id = ${teamId} and u.id = ${userId} and u.status = 'active'
       and ${seesUser(userId, sql`t.owner_id`)}`);
 
-/** Uses up their invite. The counts are those from before they joined. */
+/** Uses up their invite or request. The counts are those from before they joined. */
 export async function insertMembership(
   tx: Transaction,
   teamId: string,
@@ -42,6 +42,8 @@ export async function insertMembership(
   return tx.one(sql`
     with invite as (
       delete from team_invites where team_id = ${teamId} and user_id = ${userId}
+    ), request as (
+      delete from join_requests where team_id = ${teamId} and user_id = ${userId}
     ), removal as (
       delete from team_removals where team_id = ${teamId} and user_id = ${userId}
     )

@@ -21,7 +21,7 @@ import {
 const MEMBERS_MAX = 200;
 const TEAMS_MAX = 300;
 
-/** Reaches the members, and those whose invites it concerns. */
+/** Reaches the members, and those whose invites or requests it concerns. */
 export const teamChanged = defineTopic<{id: string; inviteeIds?: string[]}>(
   'team-changed',
 );

@@ -30,6 +30,7 @@ export const hasMember = (userId: Sql | string): Sql => sql`
 /** The columns of a `Team`, for `teams t`. */
 export const teamColumns = (viewer: Viewer): Sql => sql`
   t.id, t.owner_id, t.name, t.sport, t.created_at, ${conversationId},
+  t.recruiting_since is not null as recruiting, t.region, t.about,
   coalesce(${imageFor(viewer, sql`t.next_photo_id`)},
     ${imageFor(viewer, sql`t.photo_id`)}) as photo,
   (select count(*) from memberships where team_id = t.id) as member_count`;
@@ -87,8 +88,10 @@ export const keepOnlyNames = (
   ids: string[],
 ): Promise<number> =>
   tx.run(sql`
-    with removals as (delete from team_removals where team_id ${among(ids)})
-    update teams set owner_id = null, photo_id = null, next_photo_id = null
+    with removals as (delete from team_removals where team_id ${among(ids)}),
+      requests as (delete from join_requests where team_id ${among(ids)})
+    update teams set owner_id = null, photo_id = null, next_photo_id = null,
+      recruiting_since = null, region = null, about = null
     where id ${among(ids)}`);
 
 /** Every change to a team, its members or its invites holds this lock. */

@@ -1,6 +1,7 @@
+import {recruitingRoutes} from '@hitoase/contract/recruiting';
 import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
 import {idsOf} from '../../platform/database/among';
-import {onlyPage} from '../../platform/database/pages';
+import {onlyPage, pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import * as invites from './invites';
 import {
@@ -12,6 +13,12 @@ import {
 import * as members from './members';
 import {selectMemberIds} from './members.queries';
 import {selectTeam, selectTeams} from './queries';
+import * as recruiting from './recruiting';
+import {
+  selectApplicants,
+  selectPublicTeam,
+  selectRecruiting,
+} from './recruiting.queries';
 
 function mountInvites({context, api, jobs}: Platform): void {
   const {db, clock} = context;
@@ -53,6 +60,36 @@ function mountInvites({context, api, jobs}: Platform): void {
   jobs.everyMinute(() => deleteExpiredLinks(db, clock.now()));
 }
 
+function mountRecruiting({context, api}: Platform): void {
+  const {db} = context;
+
+  api.serve(recruitingRoutes.list, async ({viewer, input}) =>
+    pageByTime(
+      await selectRecruiting(db, viewer, input),
+      ({recruitingSince}) => recruitingSince,
+    ),
+  );
+  api.serve(recruitingRoutes.read, ({viewer, input}) =>
+    selectPublicTeam(db, viewer, input.id),
+  );
+  api.serve(recruitingRoutes.request, ({viewer, input}) =>
+    recruiting.requestToJoin(context, viewer, input.id),
+  );
+  api.serve(recruitingRoutes.applicants, async ({viewer, input}) => {
+    await members.assertOwner(db, viewer.id, input.id);
+    return pageByTime(
+      await selectApplicants(db, viewer, input),
+      ({requestedAt}) => requestedAt,
+    );
+  });
+  api.serve(recruitingRoutes.accept, ({viewer, input}) =>
+    recruiting.acceptRequest(context, viewer.id, input),
+  );
+  api.serve(recruitingRoutes.decline, ({viewer, input}) =>
+    recruiting.declineRequest(context, viewer.id, input),
+  );
+}
+
 /** Changes that also touch tournaments or events are workflows. */
 export function mountTeams(platform: Platform): void {
   const {context, api, sockets, topics} = platform;
@@ -64,6 +101,7 @@ export function mountTeams(platform: Platform): void {
     selectTeam(context.db, viewer, input.id),
   );
   mountInvites(platform);
+  mountRecruiting(platform);
 
   topics.onAll(members.teamChanged, async teams => {
     const membersOf = await selectMemberIds(context.db, idsOf(teams));

@@ -14,7 +14,8 @@ export type EventFormState = SchemaForm<Typed, EventFields>;
 
 /** What the event form starts with. */
 export type EventDraft = Partial<Omit<Typed, 'feeYen'>> &
-  Pick<EventDetail, 'photos' | 'feeYen'>;
+  Pick<EventDetail, 'photos' | 'feeYen'> &
+  Partial<Pick<EventDetail, 'laterWeeks'>>;
 
 export const blankDraft: EventDraft = {
   title: '',
@@ -29,6 +30,8 @@ export const blankDraft: EventDraft = {
   ageNote: '',
   description: '',
   hostTeamId: null,
+  membersOnly: false,
+  repeatWeeks: null,
   photos: [],
 };
 
@@ -44,6 +47,8 @@ export function repeatOf(event: EventDetail, now: number): EventDraft {
   const shift = Math.max(1, Math.floor(weeksAgo) + 1) * millisecondsInWeek;
   return {
     ...event,
+    membersOnly: event.membersOnly && event.hostTeamId !== null,
+    repeatWeeks: null,
     startsAt: later(event.startsAt, shift),
     endsAt: later(event.endsAt, shift),
   };

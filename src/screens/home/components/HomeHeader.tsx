@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
+import People from 'iconsax-react-nativejs/dist/esm/People';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Mark} from '../../../components/art/Mark';
@@ -19,6 +20,12 @@ export const HomeHeader = memo((): ReactNode => {
       <Typography role="heading" variant="heading" className="flex-1">
         {t('appName')}
       </Typography>
+      <IconButton
+        variant="page"
+        icon={People}
+        label={t('recruiting.find')}
+        onPress={() => navigation.navigate('FindTeam')}
+      />
       <IconButton
         variant="page"
         icon={Notification}

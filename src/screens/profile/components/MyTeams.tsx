@@ -37,11 +37,21 @@ export function MyTeams(): ReactNode {
               ))}
             </FirstFew>
             {teams.length === 0 && (
-              <ListRow
-                leading={<IconDisc icon={People} />}
-                title={t('teams.none')}
-                caption={t('teams.noneMessage')}
-              />
+              <>
+                {' '}
+                <ListRow
+                  leading={<IconDisc icon={People} />}
+                  title={t('teams.none')}
+                  caption={t('teams.noneMessage')}
+                />
+                <ActionButton
+                  variant="tonal"
+                  compact
+                  className="my-2"
+                  label={t('recruiting.find')}
+                  onPress={() => navigation.navigate('FindTeam')}
+                />
+              </>
             )}
           </Card>
         )}

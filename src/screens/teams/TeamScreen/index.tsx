@@ -15,8 +15,11 @@ import {StaleBanner} from '../../../components/states/StaleBanner';
 import {InviteAnswer} from '../../../components/teams/InviteAnswer';
 import {useReceivedInvites} from '../../../hooks/teams/useJoining';
 import {useTeam} from '../../../hooks/teams/useTeam';
+import {useMyId} from '../../../store/session';
 import {Invitation} from '../components/Invitation';
+import {TeamEvents} from '../components/TeamEvents';
 import {TeamPage, TeamPageSkeleton} from '../components/TeamPage';
+import {Applicants} from './components/Applicants';
 import {Members} from './components/Members';
 import {TeamActions} from './components/TeamActions';
 import {TeamTournaments} from './components/TeamTournaments';
@@ -27,6 +30,7 @@ export function TeamScreen({
   const {id} = route.params;
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const myId = useMyId();
   const query = useTeam(id);
   const invites = useReceivedInvites();
   const invite = invites.data?.find(team => team.id === id);
@@ -54,6 +58,8 @@ export function TeamScreen({
           <>
             <StaleBanner query={query} />
             <TeamPage team={team} onRefresh={query.refetch}>
+              {team.ownerId === myId && <Applicants teamId={id} />}
+              <TeamEvents team={team} />
               <Members team={team} />
               <TeamTournaments teamId={id} />
               <TeamActions team={team} />

@@ -1,13 +1,12 @@
 import type {Team} from '@hitoase/contract/teams';
-import People from 'iconsax-react-nativejs/dist/esm/People';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {FieldCover} from '../../../components/art/FieldCover';
-import {sportGlyphs} from '../../../components/art/sportGlyphs';
 import {Avatar} from '../../../components/Avatar';
 import {CheckNote} from '../../../components/images/CheckNote';
 import {PhotoViewer} from '../../../components/images/PhotoViewer';
+import {LinkedText} from '../../../components/LinkedText';
 import {ReportTeamButton} from '../../../components/safety/ReportTeamButton';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {Bone, Skeleton} from '../../../components/states/Skeleton';
@@ -16,6 +15,7 @@ import {Touchable} from '../../../components/Touchable';
 import {Typography} from '../../../components/Typography';
 import {useSheet} from '../../../hooks/useSheet';
 import {useMyId} from '../../../store/session';
+import {TeamTags} from './TeamTags';
 
 interface Props {
   team: Team;
@@ -53,7 +53,7 @@ function Crest({team}: {team: Team}): ReactNode {
 /** A team's crest and name on its sport's ground, above whatever else is shown. */
 export function TeamPage({team, onRefresh, children}: Props): ReactNode {
   const {t} = useTranslation();
-  const {sport, memberCount: count} = team;
+  const {sport, recruiting, about} = team;
   return (
     <ScrollBody onRefresh={onRefresh}>
       <View className="overflow-hidden rounded-3xl bg-card">
@@ -72,9 +72,16 @@ export function TeamPage({team, onRefresh, children}: Props): ReactNode {
             {team.name}
           </Typography>
           <View className="flex-row flex-wrap justify-center gap-2">
-            <Tag icon={sportGlyphs[sport]} label={t(`sports.${sport}`)} />
-            <Tag icon={People} label={t('teams.members', {count})} />
+            {recruiting && (
+              <Tag tone="accent-text" label={t('recruiting.tag')} />
+            )}
+            <TeamTags team={team} />
           </View>
+          {recruiting && about ? (
+            <Typography selectable tone="soft" className="self-stretch pt-2">
+              <LinkedText text={about} />
+            </Typography>
+          ) : null}
           {team.photo?.status === 'pending' && (
             <CheckNote image={team.photo} className="text-center" />
           )}

@@ -6,13 +6,13 @@ import {View} from 'react-native';
 import {ActionButton} from '../../../../components/ActionButton';
 import {BottomBar} from '../../../../components/BottomBar';
 import {Fee} from '../../../../components/events/Fee';
+import {JoinButton} from '../../../../components/events/JoinButton';
 import {Typography} from '../../../../components/Typography';
 import {openAboutPage} from '../../../../device/openAboutPage';
 import {useIsPast} from '../../../../store/clock';
 import {useFindGame} from '../../../../hooks/useFindGame';
 import {useMyId} from '../../../../store/session';
 import {CancelEntryButton} from './CancelEntryButton';
-import {JoinButton} from './JoinButton';
 import {StandingBanner} from './StandingBanner';
 
 const isAvailable = (event: EventDetail): boolean =>

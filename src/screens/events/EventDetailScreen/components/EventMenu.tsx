@@ -39,7 +39,7 @@ export function EventMenu({event}: {event: EventDetail}): ReactNode {
   return (
     <>
       <MenuButton title={event.title} items={items} />
-      <CancelEventSheet {...cancelSheet} id={id} />
+      <CancelEventSheet {...cancelSheet} event={event} />
     </>
   );
 }

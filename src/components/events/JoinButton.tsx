@@ -1,18 +1,20 @@
 import {isRestricted, type EventDetail} from '@hitoase/contract/events';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionButton} from '../../../../components/ActionButton';
-import {useGenderOptions} from '../../../../components/form/options';
-import {OptionSheet} from '../../../../components/sheets/OptionSheet';
-import {useMe} from '../../../../hooks/account/useMe';
-import {useUpdateMe} from '../../../../hooks/account/useUpdateMe';
-import {useJoinEvent} from '../../../../hooks/events/useEntry';
-import {useSheet} from '../../../../hooks/useSheet';
+import {ActionButton} from '../ActionButton';
+import {useGenderOptions} from '../form/options';
+import {OptionSheet} from '../sheets/OptionSheet';
+import {useMe} from '../../hooks/account/useMe';
+import {useUpdateMe} from '../../hooks/account/useUpdateMe';
+import {useJoinEvent} from '../../hooks/events/useEntry';
+import {useSheet} from '../../hooks/useSheet';
 
 export function JoinButton({
   event: {id, status, genderCondition},
+  compact,
 }: {
   event: EventDetail;
+  compact?: boolean;
 }): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'event'});
   const {data: me} = useMe();
@@ -26,6 +28,7 @@ export function JoinButton({
     <>
       <ActionButton
         needsNetwork
+        compact={compact}
         label={t(status === 'full' ? 'joinWaitlist' : 'join')}
         pending={join.pending || updateMe.pending}
         onPress={mustAsk ? askGender : () => join.run({id})}
