@@ -14,6 +14,8 @@ import {usePullToRefresh} from './states/usePullToRefresh';
 interface Props<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
   query: PagedQuery<Item>;
   header?: ReactElement;
+  /** Follows the last page. */
+  footer?: ReactElement;
   skeleton: ReactElement;
   empty: ReactElement;
   /** Set if the header leaves little room under it. */
@@ -24,6 +26,7 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
 export function PagedList<Item extends {id: string}>({
   query,
   header,
+  footer,
   skeleton,
   empty,
   compact,
@@ -58,6 +61,8 @@ export function PagedList<Item extends {id: string}>({
         contentContainerStyle={{paddingHorizontal: GUTTER, paddingBottom}}
         maintainVisibleContentPosition={{disabled: true}}
         refreshControl={refreshControl}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         onEndReached={() => setEndReachedAt(data?.length)}
         onEndReachedThreshold={1.5}
         ListHeaderComponent={header}
@@ -80,7 +85,9 @@ export function PagedList<Item extends {id: string}>({
               pending={query.isFetchingNextPage}
               onPress={() => void fetchNextPage()}
             />
-          ) : null
+          ) : (
+            data && footer
+          )
         }
       />
     </>

@@ -1,6 +1,16 @@
 import {inJapan} from '@hitoase/contract/japanTime';
+import {PASSWORD} from '../../dev/seed/people';
 import {formatDate} from '../../translations/formats';
-import {button, choose, expect, shown, tab, test} from '../harness/browserTest';
+import {
+  button,
+  choose,
+  expect,
+  expectAccessible,
+  input,
+  shown,
+  tab,
+  test,
+} from '../harness/browserTest';
 import {daysAhead, hostEvent} from '../harness/events';
 
 /** Keeps the phone on the day that `daysAhead` counts from. */
@@ -45,6 +55,144 @@ test('one set of filters serves the tabs, and the region is remembered', async (
   await choose(page, 'Prefecture', 'Osaka');
   await page.reload();
   await expect(cards(page)).toHaveText([/Osaka game/]);
+});
+
+/** 11 July 2040 is a Wednesday, and the Monday after it is Marine Day. */
+const july = (day, time = '12:00') => `2040-07-${day}T${time}:00+09:00`;
+
+async function hostJulyGames(world) {
+  world.clock.set(july(11));
+  const host = await world.signUp('Aki');
+  for (const [title, day, changes] of [
+    ['Friday', 13],
+    ['Experts', 14, {beginnersWelcome: false, levelNote: 'Advanced'}],
+    ['Tokyo', 14, {region: 'tokyo'}],
+    ['はじめてのフットサル', 15],
+    ['Next week', 21],
+  ]) {
+    await hostEvent(host, {
+      title,
+      startsAt: july(day, '10:00'),
+      endsAt: july(day),
+      region: 'hokkaido',
+      beginnersWelcome: true,
+      ...changes,
+    });
+  }
+}
+
+async function signUpIn(page, prefecture) {
+  await input(page, 'Nickname').fill('Newcomer');
+  await input(page, 'E-mail').fill(`${prefecture}@example.jp`);
+  await input(page, 'Password').fill(PASSWORD);
+  await choose(page, 'Prefecture', prefecture);
+  await button(page, 'Sign up').click();
+  await button(page, "Don't allow").click();
+}
+
+const checkbox = (page, name) => page.getByRole('checkbox', {name});
+
+test("a newcomer has a place in a beginners' game nearby this weekend in four taps", async ({
+  world,
+  openApp,
+}) => {
+  await hostJulyGames(world);
+  const page = await openApp(undefined, {path: '/sign-up', now: july(11)});
+  await signUpIn(page, 'Hokkaido');
+  await expect(button(page, 'Prefecture: Hokkaido')).toBeVisible();
+  await expect(button(page, /Experts.*Advanced/)).toBeVisible();
+
+  for (const target of [
+    checkbox(page, 'This weekend'),
+    checkbox(page, 'Beginners welcome'),
+    cards(page),
+    button(page, 'Join'),
+  ]) {
+    await expect(target).toHaveCount(1);
+    await expect(target).toBeInViewport({ratio: 1});
+    await target.click();
+  }
+
+  await expect(shown(page, 'You have a place.')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'はじめてのフットサル'}),
+  ).toBeVisible();
+});
+
+test('a newcomer whose prefecture has no events starts on all Japan', async ({
+  world,
+  openApp,
+}) => {
+  await hostEvent(await world.signUp());
+  const page = await openApp(undefined, {path: '/sign-up'});
+  await signUpIn(page, 'Aomori');
+
+  await expect(cards(page)).toHaveCount(1);
+  await choose(page, 'Prefecture', 'Aomori');
+  await expect(shown(page, 'No events yet – host one')).toBeVisible();
+  await expect(button(page, 'Show all Japan')).toBeInViewport({ratio: 1});
+});
+
+test('the tabs share a search and the weekend, and a short list offers all Japan', async ({
+  world,
+  openApp,
+}) => {
+  await hostJulyGames(world);
+  const page = await openApp(await world.signUp(), {now: july(11)});
+  await choose(page, 'Prefecture', 'Hokkaido');
+  await checkbox(page, 'This weekend').click();
+  await expect(cards(page)).toHaveCount(2);
+  await button(page, 'Show all Japan').click();
+  await expect(cards(page)).toHaveCount(3);
+
+  const search = page.getByRole('textbox', {name: 'Search events'});
+  await search.pressSequentially('ﾊｼﾞﾒﾃ');
+  await expect(cards(page)).toHaveText([/はじめて/]);
+  await expect(search).toBeFocused();
+  await tab(page, 'Map').click();
+  await expect(button(page, 'Futsal, 1 event')).toBeVisible();
+  await tab(page, 'Calendar').click();
+  await expect(search).toHaveValue('ﾊｼﾞﾒﾃ');
+  await expect(page.getByRole('radio', {name: /has events/})).toHaveText('15');
+  await expect(page.getByRole('radio', {checked: true})).toHaveText([
+    '14',
+    '15',
+  ]);
+  await expect(page.getByRole('radio', {name: /Marine Day/})).toHaveText('16');
+
+  await button(page, 'Clear search').click();
+  await expect(search).toHaveValue('');
+  await page.getByRole('radio', {name: /13 Jul/}).click();
+  await expect(cards(page)).toHaveText([/Friday/]);
+  await expect(checkbox(page, 'This weekend')).not.toBeChecked();
+});
+
+test("a host's card leads to their other events, and Share to a page that opens the app", async ({
+  world,
+  openApp,
+}) => {
+  await hostJulyGames(world);
+  const page = await openApp(await world.signUp(), {now: july(11)});
+  await cards(page).first().click();
+  await expect(shown(page, 'Joined July 2040')).toBeVisible();
+  await expect(shown(page, 'New host')).toBeVisible();
+  await button(page, /^Aki/).click();
+  await button(page.getByRole('dialog'), 'Show more').click();
+  await button(page.getByRole('dialog'), /^Next week/).click();
+  const heading = page.getByRole('heading', {name: 'Next week'});
+  await expect(heading).toBeVisible();
+
+  await button(page, 'Share').click();
+  const [url] = /http\S+/.exec(
+    await page.locator('.system-banner').textContent(),
+  );
+  const inApp = new URL(url.split('/open')[1], page.url()).href;
+  await page.goto(url);
+  await expect(heading).toBeVisible();
+  await expect(shown(page, '2 places left')).toBeVisible();
+  await expectAccessible(page);
+  await page.goto(inApp);
+  await expect(heading).toBeVisible();
 });
 
 for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles']) {

@@ -1,5 +1,7 @@
 import {discoveryRoutes} from '@hitoase/contract/discovery';
+import {eventRoutes} from '@hitoase/contract/events';
 import {hostEvent} from '../harness/events';
+import {block} from '../harness/safety';
 import {expect, refusalOf, test} from '../harness/serverTest';
 
 const JAPAN = '122,24,146,46';
@@ -40,6 +42,12 @@ test('the list pages by start time, with each event once', async ({world}) => {
   expect(new Set(events.map(({id}) => id)).size).toBe(25);
   expect(starts).toEqual(starts.toSorted());
   expect(last.nextCursor).toBeNull();
+
+  const search = cursor => host.call(discoveryRoutes.list, {q: 'game', cursor});
+  expect([await search(), await search(first.nextCursor)]).toEqual([
+    first,
+    last,
+  ]);
 });
 
 test('an event is on each day that it touches, and midnight touches none', async ({
@@ -105,8 +113,8 @@ test('list, calendar and map agree under every filter', async ({world}) => {
       changes,
     );
   await on(1, {});
-  await on(2, {sport: 'golf'});
-  await on(3, {sport: 'golf', region: 'osaka'});
+  await on(2, {sport: 'golf', beginnersWelcome: true});
+  await on(3, {sport: 'golf', region: 'osaka', venueName: 'なにわ公園'});
   await world.pool.query(
     `with cup as (insert into tournaments (format) values ('league') returning id)
     update events set tournament_id = (table cup) where id = $1`,
@@ -128,6 +136,10 @@ test('list, calendar and map agree under every filter', async ({world}) => {
     [{region: 'tokyo'}, [1, 2, 4]],
     [{sport: 'golf'}, [2, 3]],
     [{region: 'tokyo', sport: 'golf'}, [2]],
+    [{beginnersWelcome: true}, [2]],
+    [{beginnersWelcome: false, q: ' '}, [1, 2, 3, 4]],
+    [{q: 'ナニワ'}, [3]],
+    [{q: 'shoes'}, [1, 2, 3, 4]],
     [{tournamentsOnly: true}, [4]],
     [{tournamentsOnly: true, sport: 'golf'}, []],
   ]) {
@@ -174,6 +186,114 @@ test('a spot has the count, middle, sport and area of the events that the viewer
     [host.id],
   );
   expect(await spots(viewer)).toEqual([]);
+});
+
+test('a search finds titles, venues and descriptions in any width, case or kana', async ({
+  world,
+}) => {
+  const host = await world.signUp();
+  const game = (title, changes) =>
+    hold(host, title, '06-01T10:00', '06-01T12:00', {
+      description: '',
+      ...changes,
+    });
+  const {id} = await game('ゆるっとバドミントン', {
+    venueName: '墨田区総合体育館',
+  });
+  await game('ＦＵＴＳＡＬ', {description: 'ﾋﾞﾌﾞｽあり\n100% fun'});
+
+  for (const q of ['ばどみんとん', 'ﾊﾞﾄﾞ', 'ユルット', '体育', '墨田　 バド']) {
+    expect(await titles(host, {q}), q).toEqual(['ゆるっとバドミントン']);
+  }
+  for (const q of [
+    'futsal',
+    'ＫＯＭＡＺＡＷＡ',
+    'びぶす',
+    '0%',
+    'fun Futsal',
+  ]) {
+    expect(await titles(host, {q}), q).toEqual(['ＦＵＴＳＡＬ']);
+  }
+  for (const q of ['はと', 'futsal 墨田', '__', '%%', '\\']) {
+    expect(await titles(host, {q}), q).toEqual([]);
+  }
+
+  await host.call(eventRoutes.edit, {id, title: '卓球'});
+  expect(await titles(host, {q: '卓球'})).toEqual(['卓球']);
+  expect(await titles(host, {q: 'バド'})).toEqual([]);
+});
+
+test('a range of days takes in both ends, and may not run backwards', async ({
+  world,
+}) => {
+  const host = await world.signUp();
+  await hold(host, 'Friday', '06-01T22:00', '06-02T00:00');
+  await hold(host, 'Saturday', '06-02T00:00', '06-02T02:00');
+  await hold(host, 'Sunday', '06-03T23:00', '06-04T01:00');
+  await hold(host, 'Monday', '06-04T00:00', '06-04T02:00');
+  const weekend = {date: '2040-06-02', dateTo: '2040-06-03'};
+
+  expect(await titles(host, weekend)).toEqual(['Saturday', 'Sunday']);
+  expect(total(await spots(host, weekend))).toBe(2);
+  expect(
+    (await refusalOf(titles(host, {...weekend, dateTo: '2040-06-01'}))).fields,
+  ).toHaveProperty('dateTo');
+});
+
+test('an event welcomes beginners until its host says otherwise', async ({
+  world,
+}) => {
+  const host = await world.signUp();
+  const {id, beginnersWelcome} = await hold(
+    host,
+    'Game',
+    '06-01T10:00',
+    '06-01T12:00',
+  );
+  expect(beginnersWelcome).toBe(false);
+
+  await host.call(eventRoutes.edit, {id, beginnersWelcome: true});
+  await host.call(eventRoutes.edit, {id, levelNote: 'Easy'});
+  expect((await host.call(discoveryRoutes.list, {})).items).toMatchObject([
+    {beginnersWelcome: true, levelNote: 'Easy'},
+  ]);
+
+  await host.call(eventRoutes.edit, {id, beginnersWelcome: false});
+  expect(await titles(host, {beginnersWelcome: true})).toEqual([]);
+});
+
+test("a host's record counts what was held and lists what anyone may see", async ({
+  world,
+}) => {
+  const [host, viewer] = [await world.signUp(), await world.signUp()];
+  const recordOf = ({id}, asker = viewer) =>
+    asker.call(discoveryRoutes.host, {id});
+  expect(await recordOf(host)).toEqual({
+    joinedAt: null,
+    eventsHeld: 0,
+    upcoming: [],
+  });
+
+  await hold(host, 'Held', '05-01T11:00', '05-01T12:00');
+  await hold(host, 'Next', '06-01T10:00', '06-01T12:00');
+  const cancelled = await hold(host, 'Off', '05-01T11:00', '05-01T12:00');
+  const hidden = await hold(host, 'Hidden', '06-02T10:00', '06-02T12:00');
+  await host.call(eventRoutes.cancel, {id: cancelled.id});
+  await world.pool.query('update events set hidden = true where id = $1', [
+    hidden.id,
+  ]);
+  world.clock.advance({hours: 3});
+  await world.sweep();
+
+  for (const asker of [viewer, host]) {
+    expect(await recordOf(host, asker)).toMatchObject({
+      joinedAt: expect.stringMatching(/^2040-05-01/),
+      eventsHeld: 1,
+      upcoming: [{title: 'Next'}],
+    });
+  }
+  await block(host, viewer);
+  expect((await refusalOf(recordOf(host))).code).toBe('not-found');
 });
 
 test('a malformed month or area is refused by name', async ({world}) => {

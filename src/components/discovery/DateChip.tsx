@@ -17,7 +17,9 @@ import {MonthPager} from './MonthPager';
 export function DateChip(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'filters'});
   const {format} = useDates();
-  const {date} = useFilters();
+  const filters = useFilters();
+  // A range belongs to the weekend's chip.
+  const date = filters.dateTo ? undefined : filters.date;
   const [sheet, openSheet] = useSheet();
   const today = useToday();
   const [month, turnTo] = useShownMonth(date ?? today);
@@ -41,7 +43,7 @@ export function DateChip(): ReactNode {
         <View className="flex-row items-center gap-2">
           <MonthPager month={month} size="subheading" onTurn={turnTo} />
         </View>
-        <MonthGrid month={month} selected={date} onPick={pick} />
+        <MonthGrid month={month} selected={[date]} onPick={pick} />
         <ActionButton
           variant="outline"
           label={t('anyDate')}

@@ -1,9 +1,11 @@
 import {atJapanTime} from '@hitoase/contract/japanTime';
 import {monthOf, weeksOf} from '@hitoase/contract/months';
+import holidayJp from '@holiday-jp/holiday_jp';
 import {clsx} from 'clsx';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {dotted} from '../../../translations/formats';
 import {useEventDays} from '../../hooks/discovery/useEventDays';
 import {useToday} from '../../store/clock';
 import {useDates} from '../../hooks/useDates';
@@ -13,7 +15,7 @@ import {MissingDots} from './MissingDots';
 
 interface Props {
   month: string;
-  selected?: string;
+  selected: Array<string | undefined>;
   onPick: (day: string) => void;
 }
 
@@ -21,17 +23,22 @@ interface DayProps extends Omit<Props, 'month'> {
   day: string;
   today: string;
   weekday: number;
+  holiday?: string;
   hasEvents?: boolean;
   loading: boolean;
 }
 
-// Japanese calendars print Sunday in red and Saturday in blue.
+const holidays: Partial<Record<string, {name: string; name_en: string}>> =
+  holidayJp.holidays;
+
+// Japanese calendars print Sundays and holidays in red, and Saturday in blue.
 const weekendTones: Record<number, Tone> = {0: 'error', 6: 'info'};
 
 function Day({
   day,
   today,
   weekday,
+  holiday,
   hasEvents,
   loading,
   selected,
@@ -39,8 +46,8 @@ function Day({
 }: DayProps): ReactNode {
   const {t} = useTranslation();
   const {format} = useDates();
-  const name = format(atJapanTime(day), 'day');
-  const chosen = day === selected;
+  const name = dotted(format(atJapanTime(day), 'day'), holiday);
+  const chosen = selected.includes(day);
   return (
     <Touchable
       role="radio"
@@ -59,7 +66,7 @@ function Day({
         )}>
         <Typography
           variant={day === today ? 'label' : 'body'}
-          tone={chosen ? 'on-ink' : weekendTones[weekday]}
+          tone={chosen ? 'on-ink' : holiday ? 'error' : weekendTones[weekday]}
           maxFontSizeMultiplier={1.2}>
           {Number(day.slice(-2))}
         </Typography>
@@ -79,12 +86,18 @@ function Day({
   );
 }
 
-/** A month with a dot on each day on which the filters leave an event. */
+/** A month with its public holidays, and a dot on each day on which the filters leave an event. */
 export function MonthGrid({month, ...picking}: Props): ReactNode {
+  const {i18n} = useTranslation();
   const {format} = useDates();
   const busyDays = useEventDays(month);
   const weeks = useMemo(() => weeksOf(month), [month]);
   const today = useToday();
+  const holidayOn = (day: string): string | undefined =>
+    holidays[day]?.[i18n.language === 'ja' ? 'name' : 'name_en'];
+  const holidaysAhead = weeks
+    .flat()
+    .filter(day => monthOf(day) === month && day >= today && holidayOn(day));
   return (
     <>
       <MissingDots query={busyDays} />
@@ -114,6 +127,7 @@ export function MonthGrid({month, ...picking}: Props): ReactNode {
                   day={day}
                   today={today}
                   weekday={weekday}
+                  holiday={holidayOn(day)}
                   hasEvents={busyDays.data?.includes(day)}
                   loading={busyDays.isLoading}
                   {...picking}
@@ -125,6 +139,18 @@ export function MonthGrid({month, ...picking}: Props): ReactNode {
           </View>
         ))}
       </View>
+      {holidaysAhead.length > 0 && (
+        <View aria-hidden className="flex-row flex-wrap gap-x-3 px-3 pb-1">
+          {holidaysAhead.map(day => (
+            <Typography key={day} variant="caption" tone="soft">
+              <Typography variant="tag" tone="error">
+                {Number(day.slice(-2))}
+              </Typography>{' '}
+              {holidayOn(day)}
+            </Typography>
+          ))}
+        </View>
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import FilterSearch from 'iconsax-react-nativejs/dist/esm/FilterSearch';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {clearFilters, useFilters} from '../../store/filters';
+import {clearFilters, isFiltered, useFilters} from '../../store/filters';
 import {sportGlyphs} from '../art/sportGlyphs';
 import {EmptyState} from '../states/EmptyState';
 
@@ -11,21 +11,23 @@ import {EmptyState} from '../states/EmptyState';
 export function NoEvents({ofDay}: {ofDay?: boolean}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {date, sport, tournamentsOnly} = useFilters();
-  return sport || tournamentsOnly || (date && !ofDay) ? (
+  const {region, date, dateTo, ...others} = useFilters();
+  // Under a prefecture, the offer of all Japan follows and must be in sight.
+  const compact = ofDay || Boolean(region);
+  return isFiltered(others) || (date && !ofDay) ? (
     <EmptyState
-      compact={ofDay}
+      compact={compact}
       icon={FilterSearch}
       title={t('filters.none')}
       message={t('filters.noneMessage')}
       action={{
         label: t('filters.clear'),
-        onPress: () => clearFilters(ofDay ? {date} : {}),
+        onPress: () => clearFilters(ofDay ? {region, date, dateTo} : {region}),
       }}
     />
   ) : (
     <EmptyState
-      compact={ofDay}
+      compact={compact}
       icon={ofDay ? Calendar : sportGlyphs.other}
       title={t(ofDay ? 'calendar.empty' : 'home.empty')}
       message={t(ofDay ? 'calendar.emptyMessage' : 'home.emptyMessage')}

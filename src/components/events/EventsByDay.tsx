@@ -12,9 +12,10 @@ import {EventListSkeleton} from './EventListSkeleton';
 
 interface Props {
   query: PagedQuery<EventSummary>;
-  /** Set if the list is of this day alone. */
+  /** Set if the list starts on a chosen day. */
   day?: string;
   header?: ReactElement;
+  footer?: ReactElement;
   /** Buttons beside the first day's name. */
   actions?: ReactNode;
   empty: ReactElement;
@@ -48,20 +49,24 @@ export function EventsByDay({
   query,
   day,
   header,
+  footer,
   actions,
   empty,
   compact = day !== undefined,
 }: Props): ReactNode {
   const today = useToday();
-  // An event that is under way stands under today, whenever it began.
-  const dayOf = (event: EventSummary): string =>
-    isUnderWay(event) ? today : japanDay(event.startsAt);
+  // An event that began earlier stands under the list's first day, or under today.
+  function dayOf(event: EventSummary): string {
+    const start = isUnderWay(event) ? today : japanDay(event.startsAt);
+    return day && start < day ? day : start;
+  }
   const events = query.data ?? [];
-  const firstDay = day ?? (events[0] && dayOf(events[0]));
+  const firstDay = events[0] ? dayOf(events[0]) : day;
   return (
     <PagedList
       query={query}
       empty={empty}
+      footer={footer}
       compact={compact}
       skeleton={<EventListSkeleton headed={!day} />}
       header={
@@ -74,7 +79,7 @@ export function EventsByDay({
         const before = events[index - 1];
         return (
           <View className="pb-3">
-            {!day && before && dayOf(before) !== dayOf(item) && (
+            {before && dayOf(before) !== dayOf(item) && (
               <DayHeader day={dayOf(item)} />
             )}
             <EventCard event={item} />

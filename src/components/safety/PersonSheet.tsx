@@ -8,6 +8,7 @@ import type {Someone} from '../../store/safety';
 import {useMyId} from '../../store/session';
 import {CornerGlow} from '../art/CornerGlow';
 import {Avatar} from '../Avatar';
+import {HostRecord} from '../events/HostRecord';
 import {MenuSheet} from '../sheets/MenuSheet';
 import {Tag} from '../Tag';
 import {Typography} from '../Typography';
@@ -46,6 +47,7 @@ export function PersonSheet({
         </Typography>
         {region && <Tag icon={Location} label={t(`regions.${region}`)} />}
       </View>
+      <HostRecord key={id} hostId={id} onOpenEvent={sheet.onClose} />
     </MenuSheet>
   );
 }

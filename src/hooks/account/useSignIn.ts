@@ -2,13 +2,19 @@ import type {SignedIn} from '@hitoase/contract/accounts';
 import {accountsApi} from '../../services/accountsApi';
 import {queryClient} from '../../services/queryClient';
 import {keepSession} from '../../services/session';
+import {usePreferences} from '../../store/preferences';
+import {startInOwnRegion} from '../discovery/startInOwnRegion';
 import {useAction, type ActionOf} from '../useAction';
 import {useRepeatable} from '../useRepeatable';
 import {meKey} from './useMe';
 
-function enter({user, ...tokens}: SignedIn): Promise<void> {
+async function enter({user, ...tokens}: SignedIn): Promise<void> {
   queryClient.setQueryData(meKey, user);
-  return keepSession({...tokens, userId: user.id});
+  await keepSession({...tokens, userId: user.id});
+  const isNewOnThisPhone = usePreferences.getState().tracking === 'unasked';
+  if (isNewOnThisPhone) {
+    void startInOwnRegion(user);
+  }
 }
 
 export const useSignIn = (): ActionOf<typeof accountsApi.signIn> =>

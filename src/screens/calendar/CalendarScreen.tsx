@@ -1,8 +1,9 @@
 import {monthOf} from '@hitoase/contract/months';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {AllJapanOffer} from '../../components/discovery/AllJapanOffer';
 import {DayJump} from '../../components/discovery/DayJump';
-import {FilterChips} from '../../components/discovery/FilterChips';
+import {FilterBar} from '../../components/discovery/FilterBar';
 import {MonthGrid} from '../../components/discovery/MonthGrid';
 import {MonthPager} from '../../components/discovery/MonthPager';
 import {NoEvents} from '../../components/discovery/NoEvents';
@@ -39,7 +40,7 @@ export function CalendarScreen(): ReactNode {
         <MonthPager month={month} size="heading" onTurn={turnTo} />
       </TopBar>
       <View className="-mt-1 pb-3">
-        <FilterChips withoutDate />
+        <FilterBar overCalendar />
       </View>
       {!events.error && <StaleBanner query={days} />}
       <EventsByDay
@@ -49,7 +50,7 @@ export function CalendarScreen(): ReactNode {
           <View className="mb-2 w-full min-w-[312px] self-center rounded-3xl border border-rim bg-card p-2">
             <MonthGrid
               month={month}
-              selected={date}
+              selected={[date, filters.dateTo]}
               onPick={day =>
                 setFilters({date: day === today ? undefined : day})
               }
@@ -63,6 +64,7 @@ export function CalendarScreen(): ReactNode {
             onJump={day => turnTo(monthOf(day))}
           />
         }
+        footer={<AllJapanOffer />}
         empty={<NoEvents ofDay />}
       />
     </Screen>

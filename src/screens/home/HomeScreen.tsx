@@ -1,8 +1,9 @@
 import {useQueryClient} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {AllJapanOffer} from '../../components/discovery/AllJapanOffer';
 import {DayJump} from '../../components/discovery/DayJump';
-import {FilterChips} from '../../components/discovery/FilterChips';
+import {FilterBar} from '../../components/discovery/FilterBar';
 import {NoEvents} from '../../components/discovery/NoEvents';
 import {EventsByDay} from '../../components/events/EventsByDay';
 import {Screen} from '../../components/Screen';
@@ -26,7 +27,7 @@ export function HomeScreen(): ReactNode {
     <Screen>
       <HomeHeader />
       <View className="pb-1 pt-3">
-        <FilterChips />
+        <FilterBar />
       </View>
       <EventsByDay
         // Other filters start again from the top.
@@ -34,13 +35,14 @@ export function HomeScreen(): ReactNode {
         query={{...events, refetch}}
         day={filters.date}
         header={
-          filters.date ? undefined : (
+          filters.date || filters.q || filters.beginnersWelcome ? undefined : (
             <LiveNowStrip region={filters.region} sport={filters.sport} />
           )
         }
         actions={
           <DayJump variant="text" awayFromToday={Boolean(filters.date)} />
         }
+        footer={<AllJapanOffer />}
         empty={<NoEvents />}
       />
     </Screen>

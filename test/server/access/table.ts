@@ -135,6 +135,7 @@ export function callsOn(scene) {
     ['GET /events', ANY_USER],
     ['GET /calendar', ANY_USER, {month: monthOf(japanDay(startsAt))}],
     ['GET /map', ANY_USER, {area: '139,35,140,36'}],
+    ['GET /hosts/:id', UNLESS_BLOCKED, {id: owner.id}],
     ['GET /me/schedule', ANY_USER],
     ['POST /events', ANY_USER, form],
     ['POST /events', signedIn(403, 403, 403), {...form, hostTeamId: team.id}],

@@ -5,7 +5,7 @@ import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {FilterChips} from '../../../components/discovery/FilterChips';
+import {FilterBar} from '../../../components/discovery/FilterBar';
 import {IconButton} from '../../../components/IconButton';
 import {MapSurface} from '../../../components/map/MapSurface';
 import type {MapMarker} from '../../../device/map';
@@ -33,7 +33,7 @@ interface Props {
 
 /** Of the screen's height, above its middle: clear of the pin's events. */
 const OPEN_PIN_LIFT = 0.22;
-const UNDER_CHIPS = 88;
+const UNDER_CHIPS = 140;
 
 export function EventMap({home, size}: Props): ReactNode {
   const {t} = useTranslation();
@@ -88,7 +88,7 @@ export function EventMap({home, size}: Props): ReactNode {
       <View
         className="rounded-b-[32px] bg-card pb-4"
         style={{paddingTop: top + 16, boxShadow: `0 2px 16px ${shadow}`}}>
-        <FilterChips />
+        <FilterBar />
       </View>
       <View
         className="absolute max-w-[90%] self-center"

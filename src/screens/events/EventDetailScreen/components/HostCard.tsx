@@ -8,6 +8,7 @@ import {View} from 'react-native';
 import {dotted} from '../../../../../translations/formats';
 import {ActionButton} from '../../../../components/ActionButton';
 import {Card} from '../../../../components/Card';
+import {HostRecord} from '../../../../components/events/HostRecord';
 import {PersonRow} from '../../../../components/PersonRow';
 import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
 import {useMyId} from '../../../../store/session';
@@ -43,14 +44,17 @@ export function HostCard({event}: {event: EventDetail}): ReactNode {
   );
   return (
     host && (
-      <Card rows className="flex-row flex-wrap items-center gap-x-2">
-        <View className="grow-[99] basis-40">
-          <PersonRow
-            person={host}
-            caption={dotted(t('event.host'), hostTeamName)}
-          />
+      <Card rows>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="grow-[99] basis-40">
+            <PersonRow
+              person={host}
+              caption={dotted(t('event.host'), hostTeamName)}
+            />
+          </View>
+          {hosting ? editButton : messageButton}
         </View>
-        {hosting ? editButton : messageButton}
+        <HostRecord hostId={host.id} exceptEventId={id} />
       </Card>
     )
   );
