@@ -86,6 +86,8 @@ export interface EventSummary
   isDrawn: boolean;
   /** Its tournament's deadline for entries. */
   entriesCloseAt: string | null;
+  /** In a search, the match day for which a weekly tournament is listed. */
+  matchDayStartsAt?: string | null;
   myEntry: Entry | null;
 }
 

@@ -1,5 +1,5 @@
 import type {EventSummary} from '@hitoase/contract/events';
-import {chosenEnd} from '@hitoase/contract/tournaments';
+import {chosenEnd, endOfStartDay} from '@hitoase/contract/tournaments';
 import type {ReactNode} from 'react';
 import {runsPastMidnight} from '../../../translations/formats';
 import {useDates} from '../../hooks/useDates';
@@ -7,13 +7,16 @@ import {Typography} from '../Typography';
 
 /** An event past midnight is listed under several days, so it names its own. */
 export function EventHours({
-  event: {startsAt, endsAt, isTournament},
+  event,
   dated,
 }: {
   event: EventSummary;
   dated?: boolean;
 }): ReactNode {
   const {format} = useDates();
+  const {isTournament, matchDayStartsAt} = event;
+  const startsAt = matchDayStartsAt ?? event.startsAt;
+  const endsAt = matchDayStartsAt ? endOfStartDay(startsAt) : event.endsAt;
   const overnight = runsPastMidnight({startsAt, endsAt});
   const word = (moment: string): string =>
     (overnight ? `${format(moment, 'monthDayOnly')} ` : '') +

@@ -57,7 +57,11 @@ export function EventsByDay({
   const today = useToday();
   // An event that began earlier stands under the list's first day, or under today.
   function dayOf(event: EventSummary): string {
-    const start = isUnderWay(event) ? today : japanDay(event.startsAt);
+    const {startsAt, matchDayStartsAt} = event;
+    const start =
+      isUnderWay(event) && !matchDayStartsAt
+        ? today
+        : japanDay(matchDayStartsAt ?? startsAt);
     return day && start < day ? day : start;
   }
   const events = query.data ?? [];

@@ -7,11 +7,11 @@ import {
 } from '@hitoase/contract/discovery';
 import type {EventSummary} from '@hitoase/contract/events';
 import type {TimeCursor} from '@hitoase/contract/fields';
-import {atJapanTime, shiftDay} from '@hitoase/contract/japanTime';
+import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {nextMonth} from '@hitoase/contract/months';
 import sql, {empty, join, type Sql} from 'sql-template-tag';
 import type {Database, Queryable} from '../../platform/database/database';
-import {PAGE_SIZE, timePage} from '../../platform/database/pages';
+import {PAGE_LIMIT, PAGE_SIZE, timePage} from '../../platform/database/pages';
 import type {Viewer} from '../../platform/viewer';
 import {summaryColumns} from '../events/queries';
 import {seesEvent, seesUser} from '../visibility/queries';
@@ -44,9 +44,18 @@ const candidatesFor = ({q}: EventSearch): Sql =>
         offset 0)`
     : sql`events`;
 
+/** For `events e` of one round a week: when play next starts, from this midnight on. */
+const matchDayFrom = (midnight: Date | Sql): Sql => sql`(
+  select min(start) from unnest(e.match_days::timestamptz[]) start
+  where start >= ${midnight})`;
+
+const firstMidnight = ({date = ''}: EventSearch, now: Date): Date =>
+  atJapanTime(date > japanDay(now) ? date : japanDay(now));
+
 /** For `events e`: what the list, the calendar and the map all show. */
 function matchesSearch(viewerId: string, search: EventSearch, now: Date): Sql {
   const {q, region, sport, date, dateTo = date, area} = search;
+  const until = dateTo ? atJapanTime(shiftDay(dateTo, 1)) : 'infinity';
   return sql`
     e.state = 'open' and e.ends_at > ${now} and ${seesEvent(viewerId)}
     ${q ? sql`and ${hasWords(q)}` : empty}
@@ -55,7 +64,8 @@ function matchesSearch(viewerId: string, search: EventSearch, now: Date): Sql {
     ${search.tournamentsOnly ? sql`and e.for_teams` : empty}
     ${search.beginnersWelcome ? sql`and e.beginners_welcome` : empty}
     ${date ? sql`and e.ends_at > ${atJapanTime(date)}` : empty}
-    ${dateTo ? sql`and e.starts_at < ${atJapanTime(shiftDay(dateTo, 1))}` : empty}
+    ${dateTo ? sql`and e.starts_at < ${until}` : empty}
+    and (e.match_days is null or ${matchDayFrom(firstMidnight(search, now))} < ${until})
     ${area ? sql`and ${inArea(area)}` : empty}`;
 }
 
@@ -65,17 +75,28 @@ export async function selectUpcoming(
   {cursor, ...search}: EventSearch & {cursor?: TimeCursor},
   now: Date,
 ): Promise<EventSummary[]> {
+  // A weekly tournament stands at its next match day, which no index can order.
+  const matchDay = matchDayFrom(firstMidnight(search, now));
   const pageOf = (events: Sql): Promise<EventSummary[]> =>
     db.all(sql`
-      select ${summaryColumns(viewer, now)} from ${events} e
-      where ${matchesSearch(viewer.id, search, now)}
-      ${timePage(cursor, sql`e.starts_at`, sql`e.id`, 'asc')}`);
+      select ${summaryColumns(viewer, now)}, ${matchDay} as match_day_starts_at
+      from (
+        (select e.id, e.starts_at as listed_at from ${events} e
+          where e.match_days is null and ${matchesSearch(viewer.id, search, now)}
+          ${timePage(cursor, sql`e.starts_at`, sql`e.id`, 'asc')})
+        union all
+        (select e.id, ${matchDay} from events e
+          where e.match_days is not null and ${matchesSearch(viewer.id, search, now)}
+          ${timePage(cursor, matchDay, sql`e.id`, 'asc')})
+        order by listed_at, id ${PAGE_LIMIT}
+      ) page join events e using (id)
+      order by listed_at, id`);
   if (search.q) {
     // A common word fills the page from the soonest events, ten times faster.
     const rows = await pageOf(
       sql`(select * from events where state = 'open' order by starts_at, id limit 2000)`,
     );
-    if (rows.length > PAGE_SIZE) {
+    if (rows[PAGE_SIZE]?.matchDayStartsAt === null) {
       return rows;
     }
   }
@@ -100,6 +121,8 @@ export const selectDaysWithEvents = (
       select from events e
       where ${matchesSearch(viewerId, search, now)}
         and e.ends_at > midnight and e.starts_at < midnight + interval '24 hours'
+        and (e.match_days is null
+          or ${matchDayFrom(sql`midnight`)} < midnight + interval '24 hours')
       order by e.starts_at desc limit 1) latest
     where midnight + interval '24 hours' > ${now}
     order by midnight`);

@@ -12,7 +12,7 @@ export function mountDiscovery({context: {db, clock}, api}: Platform): void {
   api.serve(discoveryRoutes.list, async ({viewer, input}) =>
     pageByTime(
       await selectUpcoming(db, viewer, input, clock.now()),
-      ({startsAt}) => startsAt,
+      ({startsAt, matchDayStartsAt}) => matchDayStartsAt ?? startsAt,
     ),
   );
   api.serve(discoveryRoutes.calendar, async ({viewer, input}) =>
