@@ -75,6 +75,11 @@ test('a members-only event exists for members alone', async ({world}) => {
     [],
   );
   expect(await codeOf(stranger.call(eventRoutes.join, {id}))).toBe('not-found');
+  expect(await stranger.call(discoveryRoutes.host, {id: owner.id})).toEqual({
+    joinedAt: null,
+    eventsHeld: 0,
+    upcoming: [],
+  });
   const linkPage = await fetch(
     world.url + LINK_PATH + sharePath('events', event),
   );

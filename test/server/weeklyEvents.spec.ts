@@ -72,12 +72,14 @@ test('an edit or a cancellation reaches the later weeks only if asked to', async
     {startsAt: daysAhead(24, '18:00'), endsAt: fourth.endsAt, feeYen: 1200},
   ]);
 
+  await host.call(eventRoutes.edit, {id: fourth.id, feeYen: 300});
   await host.call(eventRoutes.cancel, {id: first.id});
   await host.call(eventRoutes.cancel, {id: third.id, andLater: true});
 
   expect(await listed(host)).toMatchObject([{id: second.id}]);
   expect(await noticesOf(player)).toMatchObject([
     {kind: 'event-cancelled', eventId: fourth.id},
+    {body: expect.stringMatching(/^For \w+ \d+ .*\nNew fee: ¥300$/)},
     {kind: 'event-changed', eventId: fourth.id},
   ]);
 });

@@ -44,6 +44,21 @@ export async function setScene(world) {
     accepted: 'ABC',
     drawn: true,
   });
+  const circle = await formTeam(owner, ...insiders);
+  await owner.call(teamRoutes.update, {
+    id: circle.id,
+    recruiting: true,
+    region: 'tokyo',
+  });
+  await owner.call(teamRoutes.removeMember, {
+    id: circle.id,
+    userId: removed.id,
+  });
+  const practice = await hostEvent(owner, {
+    title: 'Private words',
+    hostTeamId: circle.id,
+    membersOnly: true,
+  });
   const direct = await member.call(chatRoutes.openDirect, {eventId: event.id});
   const rooms = {
     event: {type: 'event', id: event.id},
@@ -106,6 +121,8 @@ export async function setScene(world) {
     member,
     event,
     team,
+    circle,
+    practice,
     openCup,
     cup,
     direct,

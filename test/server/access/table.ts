@@ -25,6 +25,8 @@ export function callsOn(scene) {
   const {token} = scene.team;
   const event = {id: scene.event.id, userId: member.id};
   const team = {id: scene.team.id, userId: member.id};
+  const circle = {...team, id: scene.circle.id};
+  const practice = {id: scene.practice.id};
   const chat = {id: scene.team.conversationId, muted: true, seq: 1};
   const direct = {...chat, id: scene.direct.id};
   const [entry, drawnEntry] = [openCup.teams.A, cup.teams.A];
@@ -238,6 +240,25 @@ export function callsOn(scene) {
     ['GET /me/team-invites', ANY_USER],
     ['GET /team-invites', UNLESS_BLOCKED, {token}],
     ['POST /teams/:id/members', UNSEEN, team],
+
+    ['GET /teams', ANY_USER],
+    ['GET /teams/:id/public', UNLESS_BLOCKED, circle],
+    ['GET /teams/:id/public', UNSEEN, team],
+    ['GET /teams/:id/events', ANY_USER, circle],
+    ['GET /teams/:id/events', TEAM_ONLY, team],
+    ['POST /teams/:id/requests', signedIn(OK, 404, 403), circle],
+    ['POST /teams/:id/requests', UNSEEN, team],
+    ['GET /teams/:id/requests', OWNER_ONLY, circle],
+    ['POST /teams/:id/requests/:userId/accept', OWNER_ONLY, circle],
+    ['DELETE /teams/:id/requests/:userId', OWNER_ONLY, circle],
+    ['POST /conversations', UNLESS_BLOCKED, {teamId: circle.id}],
+    ['POST /conversations', UNSEEN, {teamId: team.id}],
+    ['POST /conversations', UNSEEN, {teamId: circle.id, userId: member.id}],
+    ['GET /events/:id/missing-members', HOST_ONLY, event],
+    ['GET /events/:id/missing-members', UNSEEN, practice],
+    ['GET /events/:id', UNSEEN, practice],
+    ['PUT /events/:id/entry', UNSEEN, practice],
+    ['EMIT room:join', UNSEEN, {type: 'event', ...practice}],
 
     ['GET /conversations', ANY_USER],
     ['GET /me/messages/unread', ANY_USER],

@@ -159,7 +159,7 @@ export async function selectHostRecord(
   const record = await db.one<Omit<HostRecord, 'upcoming'>>(sql`
     select case when count(e.id) > 0 then host.created_at end as joined_at,
       count(*) filter (where e.state = 'finished') as events_held
-    from users host left join events e on e.host_id = host.id and not e.hidden
+    from users host left join events e on e.host_id = host.id and ${seesEvent(null)}
     where host.id = ${hostId} and ${seesUser(viewer.id, sql`host.id`)}
     group by host.id`);
   // An event is public if someone who is signed out may see it.

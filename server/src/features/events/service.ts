@@ -185,11 +185,13 @@ async function applyChanges(
   const changed = rules.noteworthyChanges(before, after);
   if (changed.length > 0) {
     const {title, startsAt, endsAt, venueName, feeYen} = after;
+    // The weeks of a series share a title, so the date says which one is meant.
+    const needsDate = after.week > 0 && !changed.includes('time');
     await tellEntrants(tx, [after], () => ({
       kind: 'event-changed',
       fromUserId: viewer.id,
       words: {
-        context: changed.join('-'),
+        context: [...(needsDate ? ['week'] : []), ...changed].join('-'),
         title,
         span: {startsAt, endsAt},
         venueName,
