@@ -49,6 +49,8 @@ const personalStops = ({team, chat, teamLink}) => [
   ['Invite', `/teams/${team}/invite`],
   ['TeamLink', `/team-invites/${teamLink}`],
   ['CreateTeam', '/new-team'],
+  ['FindTeam', '/teams'],
+  ['PublicTeam', `/teams/${team}/public`],
   ['Profile', '/profile'],
   ['ConfirmEmail', null, 'confirmEmail.reminder'],
   ['ChangeEmail', '/settings/email'],
