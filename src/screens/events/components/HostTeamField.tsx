@@ -21,7 +21,6 @@ export function HostTeamField({
   return (
     (owned.length > 0 || Boolean(chosen)) && (
       <>
-        {' '}
         <SelectField
           control={control}
           name="hostTeamId"
