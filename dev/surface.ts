@@ -47,6 +47,7 @@ export const everyServerEvent = (): string[] =>
     'match:updated': true,
     'standings:updated': true,
     'team:changed': true,
+    'spectator-link:switched': true,
     'conversation:changed': true,
     'message:new': true,
     'inbox:changed': true,

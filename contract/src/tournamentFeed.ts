@@ -15,15 +15,24 @@ interface Part extends Revisions {
   parts: number;
 }
 
+export interface SwitchedLink {
+  tournamentId: string;
+  spectatorUrl: string | null;
+}
+
 export interface TournamentServerEvents {
   'tournament:updated': (part: Part & TournamentDetails) => void;
   'match:updated': (part: Part & {matches: Match[]}) => void;
   'standings:updated': (part: Part & {standings: Standing[]}) => void;
   'match:live': (point: Point) => void;
+  'spectator-link:switched': (link: SwitchedLink) => void;
 }
 
 /** The events that carry a revision. */
-export type FeedEvent = Exclude<keyof TournamentServerEvents, 'match:live'>;
+export type FeedEvent = Extract<
+  keyof TournamentServerEvents,
+  `${string}:updated`
+>;
 export type FeedPart = Part & TournamentChange;
 
 /** The events heard so far of the latest change. */

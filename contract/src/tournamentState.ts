@@ -131,7 +131,7 @@ export interface TournamentExtras {
   teamPhotos: Record<string, Image | null>;
   /** For the organiser, who can write to them. */
   teamOwnerIds: Record<string, string | null> | null;
-  /** For the organiser, while the link is on. */
+  /** Null while the link is off. */
   spectatorUrl: string | null;
 }
 

@@ -83,4 +83,5 @@ export const serverPages = ({aki, event, report, spectatorUrl}, language) => [
   ...aboutPages.map(page => aboutPath(page, language)),
   `${LINK_PATH}events/${event}`,
   spectatorUrl,
+  `${spectatorUrl}/screen`,
 ];

@@ -14,6 +14,7 @@ import reports from './reports.json';
 import rules from './rules.json';
 import safety from './safety.json';
 import scoring from './scoring.json';
+import spectators from './spectators.json';
 import teams from './teams.json';
 import timetable from './timetable.json';
 import tournaments from './tournaments.json';
@@ -35,6 +36,7 @@ export const ja = [
   rules,
   safety,
   scoring,
+  spectators,
   teams,
   timetable,
   tournaments,

@@ -1,4 +1,4 @@
-import {applyChange} from '@hitoase/contract/tournamentFeed';
+import {applyChange, type SwitchedLink} from '@hitoase/contract/tournamentFeed';
 import type {
   Tournament,
   TournamentChange,
@@ -45,6 +45,16 @@ export const refetchTournament = (id: string): Promise<void> =>
 export function refetchTournamentLists(): void {
   void queryClient.invalidateQueries({queryKey: tournamentKeys.lists});
   refetchEvents();
+}
+
+export function keepSpectatorLink({
+  tournamentId,
+  spectatorUrl,
+}: SwitchedLink): void {
+  queryClient.setQueryData<Tournament>(
+    tournamentKeys.detail(tournamentId),
+    copy => copy && {...copy, spectatorUrl},
+  );
 }
 
 /** Applies a change to the cached copy, and says whether the copy now has it. */

@@ -14,6 +14,7 @@ import {
   cachedTournament,
   fetchTournament,
   keepChange,
+  keepSpectatorLink,
   refetchTournament,
   tournamentKeys,
 } from './tournamentCache';
@@ -52,6 +53,7 @@ export function useTournament(id: string): {
   useServerEvent('tournament:updated', hear('tournament:updated'));
   useServerEvent('match:updated', hear('match:updated'));
   useServerEvent('standings:updated', hear('standings:updated'));
+  useServerEvent('spectator-link:switched', keepSpectatorLink);
   const inRoom = useRoom(
     {type: 'tournament', id},
     {onJoined: learn, onClosed: () => refetchTournament(id)},

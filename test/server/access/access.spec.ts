@@ -110,6 +110,7 @@ test('every server event reaches only the outsiders who may hear it', async ({
     awayScore: 0,
   });
   await cup.play('A 2-1 B');
+  await cup.call('openSpectatorLink');
   await say(owner.socket, team.conversationId, 'Private words');
   await owner.call(chatRoutes.update, {id: team.conversationId, muted: true});
   await owner.call(notificationRoutes.markRead, {until: event.startsAt});

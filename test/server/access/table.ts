@@ -64,6 +64,7 @@ export function callsOn(scene) {
     ['GET /about/contact', PUBLIC],
     ['GET /open/{*parts}', PUBLIC, {parts: `events/${event.id}`}],
     ['GET /watch/:token', alike(404), {token: cup.id}],
+    ['GET /watch/:token/screen', alike(404), {token: cup.id}],
 
     ['POST /auth/signup', PUBLIC, stranger],
     [
@@ -322,6 +323,7 @@ export const hearers = {
   'match:updated': WATCHERS,
   'match:live': WATCHERS,
   'standings:updated': WATCHERS,
+  'spectator-link:switched': WATCHERS,
   'team:changed': ['blocked'],
   'conversation:changed': ['blocked'],
   'message:new': [],

@@ -1,99 +1,165 @@
-import {
-  languages,
-  toLanguage,
-  type Language,
-} from '@hitoase/contract/languages';
-import type {TournamentChange} from '@hitoase/contract/tournamentState';
-import AsyncLock from 'async-lock';
+import {toLanguage, type Language} from '@hitoase/contract/languages';
+import {pointsOf} from '@hitoase/contract/liveScores';
+import type {LiveScore, Score} from '@hitoase/contract/matches';
 import type {Namespace, Socket} from 'socket.io';
-import {renderView} from '../../platform/http/pages';
+import {earlierSets} from '../../../../translations/tournament/scores';
 import type {Platform} from '../../platform/platform';
 import {accessChanged} from '../../platform/realtime/rooms';
-import {tournamentRevised} from '../tournaments/feed';
-import {readState} from '../tournaments/stateCache';
-import {selectChange} from '../tournaments/state.queries';
-import {boardOf} from './board';
+import {pointScored, tournamentRevised} from '../tournaments/feed';
+import {patchBetween, type Display, type Edition} from './edition';
 import {findLinkOf, type Link} from './queries';
-import {followLink, linkRevoked} from './service';
+import {linkSwitched, type FollowLink} from './service';
+import type {Snapshot, Snapshots} from './snapshots';
 
-const audienceOf = ({token}: Link, language: Language): string =>
-  `${token}:${language}`;
+interface ShownPoint extends Score {
+  matchId: string;
+  tick: number;
+  earlierSets: string;
+}
 
-/** Sends spectator pages their HTML, rendered once per language. */
-export function serveFeed({context, sockets, topics}: Platform): void {
-  const {db, clock} = context;
+/** Those who watch one tournament on this process. */
+interface Crowd {
+  link: Link;
+  /** By room: what those with the same display and language were last sent. */
+  audiences: Map<string, {display: Display; language: Language; sent: Edition}>;
+  timer: NodeJS.Timeout;
+}
+
+/** Time alone changes a board: the day turns, play begins, a score goes stale. */
+const REFRESH_MS = 30_000;
+
+const shownPoint = (matchId: string, live: LiveScore): ShownPoint => ({
+  matchId,
+  tick: live.tick,
+  ...pointsOf(live),
+  earlierSets: earlierSets(live),
+});
+
+const pointsIn = ({state}: Snapshot): ShownPoint[] =>
+  state.matches.flatMap(({id, live}) => (live ? shownPoint(id, live) : []));
+
+/** Keeps open spectator pages up to date. docs/spectators.md has the protocol. */
+export function serveFeed(
+  {context, sockets, rooms, topics}: Platform,
+  followLink: FollowLink,
+  snapshots: Snapshots,
+): void {
+  const {db, log} = context;
   const stands: Namespace = sockets.io.of('/spectators');
-  // So that a newcomer's first board can't land on top of a later change.
-  const turns = new AsyncLock({maxPending: Infinity});
-
-  async function welcome(socket: Socket): Promise<void> {
-    const link = await followLink(context, socket.handshake.auth.token);
-    if (!link) {
-      socket.disconnect();
-      return;
-    }
-    const language = toLanguage(socket.handshake.auth.language);
-    await socket.join([link.id, link.token, audienceOf(link, language)]);
-    await turns.acquire(link.id, async () => {
-      const board = boardOf(
-        await readState(db, link.id),
-        language,
-        clock.now(),
-      );
-      socket.emit('board', renderView('spectators/board', board, language));
-    });
-  }
-
-  /** Sends away those whose link no longer works, and gives the one that does. */
-  async function checkLink({id}: {id: string}): Promise<Link | undefined> {
-    const link = await findLinkOf(db, id);
-    stands
-      .in(id)
-      .except(link?.token ?? [])
-      .disconnectSockets();
-    return link;
-  }
-
-  async function show(link: Link, change: TournamentChange): Promise<void> {
-    const state = await readState(db, link.id);
-    const partial = change.entries ? undefined : change;
-    const view = partial ? 'spectators/changes' : 'spectators/board';
-    for (const language of languages) {
-      const audience = audienceOf(link, language);
-      if (stands.adapter.rooms.has(audience)) {
-        const board = boardOf(state, language, clock.now(), partial);
-        stands.to(audience).emit('board', renderView(view, board, language));
-      }
-    }
-  }
+  const crowds = new Map<string, Crowd>();
 
   // A page whose connection is closed opens another, and is welcomed afresh.
   const startOver = (socket: Socket): unknown => socket.conn.close();
 
+  function show({audiences}: Crowd, snapshot: Snapshot): void {
+    for (const [room, audience] of audiences) {
+      const edition = snapshot.edition(audience.display, audience.language);
+      if (edition.version !== audience.sent.version) {
+        stands.to(room).emit('board', {
+          version: edition.version,
+          points: pointsIn(snapshot),
+          ...patchBetween(audience.sent, edition),
+        });
+      }
+      audience.sent = edition;
+    }
+  }
+
+  /** If an update fails, the crowd starts over, since no later one may come. */
+  async function update(
+    id: string,
+    tell: (crowd: Crowd) => Promise<void>,
+  ): Promise<void> {
+    const crowd = crowds.get(id);
+    try {
+      await (crowd && tell(crowd));
+    } catch (err) {
+      log.warn({err}, 'spectators start over');
+      stands.sockets.forEach(one => one.rooms.has(id) && startOver(one));
+    }
+  }
+
+  const refresh = (id: string, point?: ShownPoint): Promise<void> =>
+    update(id, async crowd => {
+      const snapshot = await snapshots.read(crowd.link);
+      if (point) {
+        stands.to(id).emit('point', point);
+      }
+      show(crowd, snapshot);
+    });
+
+  /** Sends away those whose link no longer works, and shows the rest what is new. */
+  const reload = ({id}: {id: string}): Promise<void> =>
+    update(id, async crowd => {
+      const link = await findLinkOf(db, id);
+      stands
+        .in(id)
+        .except(link?.token ?? [])
+        .disconnectSockets();
+      if (link) {
+        crowd.link = link;
+        show(crowd, await snapshots.read(link));
+      }
+    });
+
+  function crowdAt(link: Link): Crowd {
+    const crowd = crowds.get(link.id) ?? {
+      link,
+      audiences: new Map(),
+      timer: setInterval(() => void refresh(link.id), REFRESH_MS).unref(),
+    };
+    crowds.set(link.id, crowd);
+    return crowd;
+  }
+
+  async function welcome(socket: Socket): Promise<void> {
+    const {auth} = socket.handshake;
+    const display = auth.display === 'screen' ? 'screen' : 'page';
+    const language = toLanguage(auth.language);
+    const found = await followLink(auth.token);
+    await socket.join(found ? [found.id, found.token] : []);
+    // Asked again from inside the room, so that no change slips by in between.
+    const crowd = found && socket.connected && crowdAt(found);
+    const link = crowd && (await followLink(auth.token));
+    if (!link) {
+      socket.disconnect();
+      return;
+    }
+    const snapshot = await snapshots.read(link);
+    show(crowd, snapshot);
+    const room = `${link.id}:${display}:${language}`;
+    const sent = snapshot.edition(display, language);
+    crowd.audiences.set(room, {display, language, sent});
+    void socket.join(room);
+    socket.emit('board', {version: sent.version, points: pointsIn(snapshot)});
+  }
+
   stands.on('connection', socket => {
     welcome(socket).catch(() => startOver(socket));
   });
-  topics.onGap(() => stands.sockets.forEach(startOver));
-  topics.on(linkRevoked, checkLink);
-  topics.on(accessChanged, async room => {
-    if (stands.adapter.rooms.has(room.id)) {
-      await checkLink(room);
-    }
+  stands.adapter.on('delete-room', (room: string) => {
+    const [id = ''] = room.split(':');
+    crowds.get(id)?.audiences.delete(room);
+    clearInterval(crowds.get(room)?.timer);
+    crowds.delete(room);
   });
-  topics.on(tournamentRevised, ({id, revision}) =>
-    turns
-      .acquire(id, async () => {
-        const link = stands.adapter.rooms.has(id) && (await checkLink({id}));
-        if (link) {
-          await show(link, await selectChange(db, id, revision - 1));
-        }
-      })
-      .catch((error: unknown) => {
-        // Later changes bring only their own rounds, so this one can't be skipped.
-        stands.sockets.forEach(
-          socket => socket.rooms.has(id) && startOver(socket),
-        );
-        throw error;
-      }),
-  );
+
+  topics.on(pointScored, async ({id, matchId, live}) => {
+    await snapshots.score({tournamentId: id, matchId, live});
+    await refresh(id, shownPoint(matchId, live));
+  });
+  topics.on(tournamentRevised, reload);
+  topics.on(accessChanged, reload);
+  topics.on(linkSwitched, ({id, spectatorUrl}) => {
+    // So that viewers in the app share only a link that works.
+    rooms.emit({type: 'tournament', id}, 'spectator-link:switched', {
+      tournamentId: id,
+      spectatorUrl,
+    });
+    return reload({id});
+  });
+  topics.onGap(() => {
+    snapshots.clear();
+    stands.sockets.forEach(startOver);
+  });
 }

@@ -3,13 +3,15 @@ import type {Queryable, Transaction} from '../../platform/database/database';
 import {withEvent} from '../tournaments/state.queries';
 import {seesEvent} from '../visibility/queries';
 
+/** A link that works, with its tournament's id and revision. */
 export interface Link {
   id: string;
   token: string;
+  revision: number;
 }
 
 const openLinks = sql`
-  select t.id, t.spectator_token as token from ${withEvent}
+  select t.id, t.spectator_token as token, t.revision from ${withEvent}
   where t.spectator_token is not null and ${seesEvent(null)}`;
 
 export const findLinkByToken = (
@@ -26,11 +28,14 @@ export const findLinkOf = (
 /** A link that is already on keeps its token. */
 export const ensureToken = (
   tx: Transaction,
-  {id, token}: Link,
-): Promise<Link> =>
+  id: string,
+  token: string,
+): Promise<{token: string}> =>
   tx.one(sql`
     update tournaments set spectator_token = coalesce(spectator_token, ${token})
-    where id = ${id} returning id, spectator_token as token`);
+    where id = ${id} returning spectator_token as token`);
 
 export const clearToken = (tx: Transaction, id: string): Promise<number> =>
-  tx.run(sql`update tournaments set spectator_token = null where id = ${id}`);
+  tx.run(sql`
+    update tournaments set spectator_token = null
+    where id = ${id} and spectator_token is not null`);

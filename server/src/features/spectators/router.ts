@@ -1,16 +1,18 @@
 import {tournamentRoutes} from '@hitoase/contract/tournaments';
+import type {RequestHandler} from 'express';
 import {languageOf} from '../../platform/http/api';
 import {sendPage} from '../../platform/http/pages';
 import type {Platform} from '../../platform/platform';
-import {readState} from '../tournaments/stateCache';
 import {SPECTATOR_PATH} from '../tournaments/service';
-import {boardOf} from './board';
+import type {Display} from './edition';
 import {serveFeed} from './feed';
-import {followLink, openLink, revokeLink} from './service';
+import {createLinkFollower, openLink, revokeLink} from './service';
+import {createSnapshots} from './snapshots';
 
 export function mountSpectators(platform: Platform): void {
   const {context, api} = platform;
-  const {db, clock} = context;
+  const followLink = createLinkFollower(context);
+  const snapshots = createSnapshots(context);
 
   api.serve(tournamentRoutes.openSpectatorLink, ({viewer, input}) =>
     openLink(context, viewer.id, input.id),
@@ -19,17 +21,24 @@ export function mountSpectators(platform: Platform): void {
     revokeLink(context, viewer.id, input.id),
   );
 
-  api.router.get(`${SPECTATOR_PATH}:token`, async (request, response) => {
-    const link = await followLink(context, request.params.token);
-    if (!link) {
-      return sendPage(response.status(404), 'spectators/closed', {});
-    }
-    const state = await readState(db, link.id);
-    sendPage(response, 'spectators/page', {
-      ...boardOf(state, languageOf(request), clock.now()),
-      token: link.token,
-    });
-  });
+  const serve =
+    (display: Display): RequestHandler =>
+    async (request, response) => {
+      const link = await followLink(request.params.token);
+      if (!link) {
+        return sendPage(response.status(404), 'spectators/closed', {});
+      }
+      const snapshot = await snapshots.read(link);
+      const edition = snapshot.edition(display, languageOf(request));
+      response.type('html');
+      if (request.acceptsEncodings('gzip')) {
+        response.set('Content-Encoding', 'gzip').send(edition.gzipped());
+      } else {
+        response.send(edition.html());
+      }
+    };
+  api.router.get(`${SPECTATOR_PATH}:token`, serve('page'));
+  api.router.get(`${SPECTATOR_PATH}:token/screen`, serve('screen'));
 
-  serveFeed(platform);
+  serveFeed(platform, followLink, snapshots);
 }

@@ -1,18 +1,42 @@
 import {randomBytes} from 'node:crypto';
+import {setTimeout} from 'node:timers/promises';
 import {z} from 'zod';
 import type {Context} from '../../platform/context';
 import {defineTopic} from '../../platform/realtime/topics';
 import {lockAsOrganiser, spectatorBaseUrl} from '../tournaments/service';
 import {clearToken, ensureToken, findLinkByToken, type Link} from './queries';
 
-export const linkRevoked = defineTopic('spectator-link-revoked');
+export const linkSwitched = defineTopic<{
+  id: string;
+  spectatorUrl: string | null;
+}>('spectator-link-switched');
 
-const sentToken = z.base64url().catch('');
+export type FollowLink = (token: unknown) => Promise<Link | undefined>;
 
-export const followLink = (
-  {db}: Context,
-  token: unknown,
-): Promise<Link | undefined> => findLinkByToken(db, sentToken.parse(token));
+const sentToken = z.base64url().max(64).catch('');
+
+const GATHERING_MS = 5;
+
+/**
+ * Visitors who arrive together share one query. It starts after the last of
+ * them has asked, so nobody is let in by a link that was already off.
+ */
+export function createLinkFollower({db}: Context): FollowLink {
+  const gathering = new Map<string, Promise<Link | undefined>>();
+
+  async function gather(token: string): Promise<Link | undefined> {
+    await setTimeout(GATHERING_MS);
+    gathering.delete(token);
+    return findLinkByToken(db, token);
+  }
+
+  return sent => {
+    const token = sentToken.parse(sent);
+    const link = gathering.get(token) ?? gather(token);
+    gathering.set(token, link);
+    return link;
+  };
+}
 
 export const openLink = (
   {db, site}: Context,
@@ -21,11 +45,13 @@ export const openLink = (
 ): Promise<{url: string}> =>
   db.transaction(async tx => {
     await lockAsOrganiser(tx, userId, id);
-    const {token} = await ensureToken(tx, {
-      id,
-      token: randomBytes(12).toString('base64url'),
-    });
-    return {url: spectatorBaseUrl(site) + token};
+    const fresh = randomBytes(12).toString('base64url');
+    const {token} = await ensureToken(tx, id, fresh);
+    const url = spectatorBaseUrl(site) + token;
+    if (token === fresh) {
+      await linkSwitched.announce(tx, {id, spectatorUrl: url});
+    }
+    return {url};
   });
 
 export const revokeLink = (
@@ -35,6 +61,7 @@ export const revokeLink = (
 ): Promise<void> =>
   db.transaction(async tx => {
     await lockAsOrganiser(tx, userId, id);
-    await clearToken(tx, id);
-    await linkRevoked.announce(tx, {id});
+    if (await clearToken(tx, id)) {
+      await linkSwitched.announce(tx, {id, spectatorUrl: null});
+    }
   });

@@ -98,8 +98,7 @@ export const selectTournament = (
         from team_entries n join teams team on team.id = n.team_id
         where n.tournament_id = t.id and e.host_id = ${viewer.id}
       ) as team_owner_ids,
-      case when e.host_id = ${viewer.id}
-        then ${spectatorBaseUrl} || t.spectator_token end as spectator_url
+      ${spectatorBaseUrl} || t.spectator_token as spectator_url
     from ${withEvent} where t.id = ${id} and ${seesEvent(viewer.id)}`);
 
 interface ChangeRow extends TournamentState {

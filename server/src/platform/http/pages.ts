@@ -1,7 +1,8 @@
+import path from 'node:path';
 import {palettes, tiles} from '@hitoase/contract/colours';
 import type {Language} from '@hitoase/contract/languages';
 import {Eta} from 'eta';
-import express, {Router, type Response} from 'express';
+import express, {Router, type Handler, type Response} from 'express';
 import {formatDate, type DateStyle} from '../../../../translations/formats';
 import {translator} from '../../../../translations/translator';
 import {serverPath} from '../../paths';
@@ -31,7 +32,13 @@ const variables = (colours: Record<string, string>): string =>
     .join(';');
 
 const THEME = `:root{${variables({...tiles, ...palettes.light})}}
-@media (prefers-color-scheme:dark){:root{${variables(palettes.dark)}}}`;
+@media (prefers-color-scheme:dark){:root{${variables(palettes.dark)}}}
+.dark{${variables(palettes.dark)}}`;
+
+const browserBuild = (name: string, folder: string): Handler =>
+  express.static(
+    path.join(require.resolve(`${name}/package.json`), '..', folder),
+  );
 
 export const pageAssets = Router()
   .use((_, response, next) => {
@@ -42,4 +49,7 @@ export const pageAssets = Router()
     response.type('css').send(THEME);
   })
   .use('/fonts', express.static(serverPath('../src/assets/fonts')))
+  .use('/morphdom', browserBuild('morphdom', 'dist'))
+  // Socket.IO's own route compresses its client for each visitor, at Brotli's slowest.
+  .use('/socket.io', browserBuild('socket.io', 'client-dist'))
   .use(express.static(serverPath('views/assets')));

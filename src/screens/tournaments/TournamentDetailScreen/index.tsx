@@ -99,6 +99,7 @@ function TournamentBoard({tournament, query, live, params}: Props): ReactNode {
           organiser={organiser}
           status={status}
           hidden={tournament.hidden}
+          spectatorUrl={tournament.spectatorUrl}
           shareKey={tournament.shareKey}
           live={live}
           organising={organising}

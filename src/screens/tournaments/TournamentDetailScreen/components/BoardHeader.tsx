@@ -1,5 +1,6 @@
 import {sharePath} from '@hitoase/contract/links';
 import type {Tournament} from '@hitoase/contract/tournamentState';
+import Monitor from 'iconsax-react-nativejs/dist/esm/Monitor';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,11 +9,19 @@ import {VisitorMenu} from '../../../../components/safety/VisitorMenu';
 import {ScreenHeader} from '../../../../components/ScreenHeader';
 import {ShareButton} from '../../../../components/ShareButton';
 import {shareLink} from '../../../../device/shareLink';
+import {useSheet} from '../../../../hooks/useSheet';
 import {OrganiserMenu} from './OrganiserMenu';
+import {SpectatorSheet} from './SpectatorSheet';
 
 interface Props extends Pick<
   Tournament,
-  'id' | 'name' | 'organiser' | 'status' | 'hidden' | 'shareKey'
+  | 'id'
+  | 'name'
+  | 'organiser'
+  | 'status'
+  | 'hidden'
+  | 'shareKey'
+  | 'spectatorUrl'
 > {
   live: boolean;
   organising: boolean;
@@ -27,17 +36,25 @@ export const BoardHeader = memo(
     status,
     hidden,
     shareKey,
+    spectatorUrl,
     live,
     organising,
     inCharge,
   }: Props): ReactNode => {
     const {t} = useTranslation();
+    const [spectators, openSpectators] = useSheet();
     const over = status === 'finished' || status === 'cancelled';
     const path = sharePath('tournaments', {id, shareKey});
     const share = {
       icon: Share,
       label: t('tournament.share'),
       onPress: () => shareLink(path, name),
+    };
+    const spectate = {
+      icon: Monitor,
+      label: t('spectators.title'),
+      caption: t('spectators.caption'),
+      onPress: openSpectators,
     };
     return (
       <ScreenHeader
@@ -50,13 +67,16 @@ export const BoardHeader = memo(
         ) : organising ? (
           !hidden && <ShareButton path={path} message={name} />
         ) : (
-          <VisitorMenu
-            kind="tournament"
-            id={id}
-            title={name}
-            host={organiser}
-            first={[share]}
-          />
+          <>
+            <VisitorMenu
+              kind="tournament"
+              id={id}
+              title={name}
+              host={organiser}
+              first={spectatorUrl ? [spectate, share] : [share]}
+            />
+            <SpectatorSheet {...spectators} />
+          </>
         )}
       </ScreenHeader>
     );

@@ -67,8 +67,8 @@ export function OrganiserMenu(): ReactNode {
     },
     !hidden && {
       icon: Monitor,
-      label: t('spectators.title'),
-      caption: t('spectators.caption'),
+      label: i18n.t('spectators.title'),
+      caption: i18n.t('spectators.caption'),
       onPress: openSpectators,
     },
     !hidden && {

@@ -1,7 +1,9 @@
+import Monitor from 'iconsax-react-nativejs/dist/esm/Monitor';
+import Printer from 'iconsax-react-nativejs/dist/esm/Printer';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Linking, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {ActionButton} from '../../../../components/ActionButton';
 import {Sheet} from '../../../../components/sheets/Sheet';
@@ -12,16 +14,21 @@ import {useSpectatorLink} from '../../../../hooks/tournaments/useSpectatorLink';
 import type {SheetState} from '../../../../hooks/useSheet';
 import {useBoard} from '../useBoard';
 
+/** Every viewer can share the link. The organiser also switches it on and off. */
 export function SpectatorSheet(sheet: SheetState): ReactNode {
   const {t} = useTranslation('translation', {
-    keyPrefix: 'tournament.spectators',
+    keyPrefix: 'spectators',
   });
-  const {id, name, spectatorUrl: url} = useBoard().tournament;
+  const {tournament, inCharge} = useBoard();
+  const {id, name, spectatorUrl: url} = tournament;
   const link = useSpectatorLink(id);
   const revoking = {...t('revoke', {returnObjects: true}), destructive: true};
 
   return (
-    <Sheet {...sheet} title={t('title')} message={t('message')}>
+    <Sheet
+      {...sheet}
+      title={t('title')}
+      message={t(url || inCharge ? 'message' : 'closed')}>
       {url && (
         <>
           <View
@@ -43,18 +50,40 @@ export function SpectatorSheet(sheet: SheetState): ReactNode {
             label={t('share')}
             onPress={() => void getDevice().share({message: name, url})}
           />
+          <View className="flex-row gap-3">
+            <ActionButton
+              compact
+              variant="tonal"
+              className="flex-1"
+              icon={Monitor}
+              label={t('bigScreen')}
+              onPress={() => void Linking.openURL(`${url}/screen`)}
+            />
+            <ActionButton
+              compact
+              variant="tonal"
+              className="flex-1"
+              icon={Printer}
+              label={t('print')}
+              onPress={() => void Linking.openURL(`${url}#print`)}
+            />
+          </View>
         </>
       )}
-      <OfflineBanner />
-      <ActionButton
-        needsNetwork
-        variant={url ? 'outline' : 'fill'}
-        label={url ? revoking.action : t('open')}
-        pending={link.pending}
-        onPress={() =>
-          url ? link.confirmThenRun(revoking, false) : link.run(true)
-        }
-      />
+      {inCharge && (
+        <>
+          <OfflineBanner />
+          <ActionButton
+            needsNetwork
+            variant={url ? 'outline' : 'fill'}
+            label={url ? revoking.action : t('open')}
+            pending={link.pending}
+            onPress={() =>
+              url ? link.confirmThenRun(revoking, false) : link.run(true)
+            }
+          />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -1,0 +1,88 @@
+import {japanDay} from '@hitoase/contract/japanTime';
+import type {Language} from '@hitoase/contract/languages';
+import {
+  isBeingPlayed,
+  matchesInPlay,
+  withLive,
+  type Point,
+} from '@hitoase/contract/liveScores';
+import type {TournamentState} from '@hitoase/contract/tournamentState';
+import AsyncLock from 'async-lock';
+import {LRUCache} from 'lru-cache';
+import type {Context} from '../../platform/context';
+import {spectatorBaseUrl} from '../tournaments/service';
+import {readState} from '../tournaments/stateCache';
+import {renderEdition, type Display, type Edition} from './edition';
+import type {Link} from './queries';
+import {boardOf} from './views/board';
+
+/** A tournament as this process last knew it, with the points scored since. */
+export interface Snapshot {
+  link: Link;
+  state: TournamentState;
+  edition(display: Display, language: Language): Edition;
+}
+
+export interface Snapshots {
+  /** Asks the database only if the link has seen a later revision. */
+  read(link: Link): Promise<Snapshot>;
+  score(point: Point): Promise<void>;
+  clear(): void;
+}
+
+export function createSnapshots({db, clock, site}: Context): Snapshots {
+  const kept = new LRUCache<string, Snapshot>({max: 500});
+  // A crowd waits for one read, and so does a point that the read may have missed.
+  const turns = new AsyncLock({maxPending: Infinity});
+
+  async function load(link: Link): Promise<Snapshot> {
+    const rendered = new Map<string, {moment: string; edition: Edition}>();
+    const snapshot: Snapshot = {
+      link,
+      state: await readState(db, link.id),
+      edition(display, language) {
+        const {state} = snapshot;
+        const now = clock.now().getTime();
+        // All that can change a board within one revision. Points aren't in its HTML.
+        const moment = [
+          japanDay(now),
+          isBeingPlayed(state, now),
+          matchesInPlay(state.matches, now).map(({id}) => id),
+        ].join();
+        const last = rendered.get(display + language);
+        if (last?.moment === moment) {
+          return last.edition;
+        }
+        const url = spectatorBaseUrl(site) + link.token;
+        const board = boardOf(state, url, language, now);
+        const edition = renderEdition(board, display);
+        rendered.set(display + language, {moment, edition});
+        return edition;
+      },
+    };
+    kept.set(link.id, snapshot);
+    return snapshot;
+  }
+
+  return {
+    read: link =>
+      turns.acquire(link.id, async () => {
+        const known = kept.get(link.id);
+        return known?.link.token === link.token &&
+          known.state.revision >= link.revision
+          ? known
+          : load(link);
+      }),
+    score: ({tournamentId, matchId, live}) =>
+      turns.acquire(tournamentId, async () => {
+        const known = kept.peek(tournamentId);
+        if (known) {
+          const matches = known.state.matches.map(match =>
+            match.id === matchId ? withLive(match, live) : match,
+          );
+          known.state = {...known.state, matches};
+        }
+      }),
+    clear: () => kept.clear(),
+  };
+}
