@@ -149,7 +149,7 @@ h1 {
   font-weight: 600;
 }
 .court .side {
-  height: 1.95em;
+  height: 1.8em;
 }
 .court .side b {
   font-size: 1.8em;

@@ -41,6 +41,7 @@ function Court({match, width}: {match: Match; width: number}): VNode {
       </header>
       <Sides match={match} width={width} />
       <footer class="soft">
+        <p>{view.referee(match, width)}</p>
         {next && (
           <p>
             <span>

@@ -29,7 +29,7 @@ const MOST_ROWS = 66;
 const tablesAcross = (matches: number, entrants: number): 1 | 2 | 3 =>
   matches <= 16 ? 1 : matches > 76 && entrants <= 12 ? 3 : 2;
 
-const NAME_WIDTHS = {1: 26, 2: 14, 3: 12};
+const NAME_WIDTHS = {1: 26, 2: 16, 3: 12};
 
 export function timetableParts({
   state,
@@ -62,7 +62,7 @@ export function timetableParts({
     home: view.side(match, 'home', width),
     score: scoreText(match),
     away: view.side(match, 'away', width),
-    referee: null,
+    referee: match.refereeTeamId && view.name(match.refereeTeamId, width),
   });
   const rows = matches.map(cellsOf);
 
