@@ -20,6 +20,8 @@ const DATE_UNIT = /^\d[年月日]/;
 const ADDRESS_GOES_ON = /^(?:\/\D|\/$|\.[a-z]|&\w)/;
 /** を is always a particle; the others only after a word, unlike the も of 子ども. */
 const PARTICLE = /を|(?<![ぁ-ん])(?:[はがでにへともやだ]|から|まで|より|って)/;
+/** Names that only seem to hold a particle: 緑が丘, 霞が関, 友だち, クラブだより, 大会について. */
+const LOOKALIKE = /が[丘岡浜]|霞が関|友だち|だより|(?<=.)について$/g;
 const SET_PHRASE = /よろしく|どうぞ|ます|ください/;
 
 /** Japanese runs on from an address with no space between. This cuts it off. */
@@ -36,12 +38,16 @@ function withoutSentence(address: string): string {
     if (ADDRESS_GOES_ON.test(after) && !words.includes('を')) {
       continue;
     }
-    const [name = '', ...sentence] = words.split(PARTICLE);
+    const sentenceAt = words
+      .replace(LOOKALIKE, ({length}) => '_'.repeat(length))
+      .search(PARTICLE);
+    const runsOn = sentenceAt >= 0;
+    const name = runsOn ? words.slice(0, sentenceAt) : words;
     const afterHost = before.split('/').length === 4 && before.endsWith('/');
-    if (SET_PHRASE.test(name) || (afterHost && sentence.length > 0)) {
+    if (SET_PHRASE.test(name) || (afterHost && runsOn)) {
       return before;
     }
-    if (sentence.length > 0) {
+    if (runsOn) {
       return before + name;
     }
   }
@@ -67,6 +73,8 @@ export function splitAtLinks(text: string): string[] {
   }
   return [...parts, text.slice(end)];
 }
+
+export const hasLink = (text: string): boolean => splitAtLinks(text).length > 1;
 
 /** Encodes the Japanese alone, as the rest may be encoded already. */
 export const toUrl = (link: string): string =>

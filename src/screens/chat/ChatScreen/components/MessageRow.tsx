@@ -10,6 +10,7 @@ import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 import {useDates} from '../../../../hooks/useDates';
 import {showPerson, type Someone} from '../../../../store/safety';
+import {hasLink} from '../../../../utils/webLinks';
 import type {BubbleRow} from '../rows';
 import {FailedActions} from './FailedActions';
 import {MessagePhoto} from './MessagePhoto';
@@ -97,6 +98,8 @@ export function MessageRow({
           {message.text ? (
             <Bubble
               {...holdable}
+              // A screen reader can't reach a link inside a button.
+              {...(hasLink(message.text) && {role: 'group'})}
               className={clsx(
                 'rounded-[20px] px-3.5 py-3',
                 mine ? 'rounded-br-md bg-accent' : 'rounded-bl-md bg-card',
