@@ -25,6 +25,14 @@ export type ActionOf<Send extends (input: never) => Promise<unknown>> = Action<
   Awaited<ReturnType<Send>>
 >;
 
+const describeFailure = (error: Error): Pick<Question, 'title' | 'message'> =>
+  hasCode(error, 'unavailable')
+    ? {
+        title: translator.t('states.unanswered'),
+        message: translator.t('states.unansweredMessage'),
+      }
+    : {title: translator.t('states.failed'), message: error.message};
+
 async function withRetryPrompt<Result>(
   send: () => Promise<Result>,
 ): Promise<Result> {
@@ -37,8 +45,7 @@ async function withRetryPrompt<Result>(
       // After a sign-out, it would be sent as nobody, or as the next user.
       currentSession()?.userId === senderId &&
       (await askToConfirm({
-        title: translator.t('states.failed'),
-        message: error.message,
+        ...describeFailure(error),
         action: translator.t('actions.retry'),
         needsNetwork: true,
       }));

@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
-import {ApiError, isTransient} from '../services/apiError';
+import {ApiError, hasCode, isTransient} from '../services/apiError';
 import {trackChanges} from '../utils/trackChanges';
 import {popToast} from '../utils/toast';
 
@@ -19,6 +19,8 @@ export type SchemaForm<Typed extends FieldValues, Parsed> = UseFormReturn<
   Parsed
 > & {
   submit: () => void;
+  /** A save got no answer, so it may have gone through. */
+  unanswered: boolean;
   /** Makes a press of Save wait for work that will still change a value. */
   waitFor: (work: Promise<unknown>) => void;
 };
@@ -37,6 +39,7 @@ export function useSchemaForm<
 ): SchemaForm<Typed, Parsed> {
   const {t} = useTranslation();
   const [changesOf] = useState(() => trackChanges<Parsed>(defaultValues));
+  const [unanswered, setUnanswered] = useState(false);
   const unfinished = useRef<Array<Promise<unknown>>>([]);
   const form: UseFormReturn<Typed, unknown, Parsed> = useForm<
     Typed,
@@ -59,6 +62,9 @@ export function useSchemaForm<
   }, []);
 
   function showRefusal(error: Error): void {
+    if (hasCode(error, 'unavailable')) {
+      setUnanswered(true);
+    }
     const problems = Object.entries(
       error instanceof ApiError ? error.fields : {},
     ).filter(([name]) => name in form.getValues());
@@ -81,6 +87,7 @@ export function useSchemaForm<
   );
   return {
     ...form,
+    unanswered,
     waitFor: work => void unfinished.current.push(work),
     submit: () => void (isSubmitting || submit()),
   };

@@ -55,7 +55,11 @@ test('an event saved again with a mended title is one event', async ({
   await input(page, 'Title').fill('Fustal');
   await loseAnswer(page, `${world.url}/events`);
   await button(page, 'Save').click();
+  await expect(shown(page, /whether that went through/)).toBeVisible();
   await confirm(page, 'Not now');
+  await button(page, 'Back').click();
+  await expect(shown(page, /may have been saved/)).toBeVisible();
+  await confirm(page, 'Keep editing');
 
   await input(page, 'Title').fill('Futsal');
   await button(page, 'Save').click();

@@ -23,7 +23,7 @@ export function FormScreen<Values extends FieldValues, Parsed>({
   children,
 }: Props<Values, Parsed>): ReactNode {
   const {isDirty, isSubmitting} = useFormState({control: form.control});
-  useLeaveGuard(isDirty && !isSubmitting);
+  useLeaveGuard((isDirty || form.unanswered) && !isSubmitting, form.unanswered);
   return (
     <Screen>
       <ScreenHeader title={title} />
