@@ -1,16 +1,21 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {useNavigationState, useRoute} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef} from 'react';
 
-/** For a tab, which stays mounted while it is out of sight. */
+/**
+ * For a tab, which stays mounted while another one shows newer data. Back from
+ * an event is no such return, or browsing would load a long list again and again.
+ */
 export function useRefetchOnReturn(refetch: () => unknown): void {
-  const navigation = useNavigation();
+  const {key} = useRoute();
+  const selected = useNavigationState(
+    ({routes, index}) => routes[index]?.key === key,
+  );
+  const wasSelected = useRef(selected);
   const onReturn = useEffectEvent(refetch);
   useEffect(() => {
-    let hasLeft = false;
-    const stops = [
-      navigation.addListener('blur', () => (hasLeft = true)),
-      navigation.addListener('focus', () => hasLeft && onReturn()),
-    ];
-    return () => stops.forEach(stop => stop());
-  }, [navigation]);
+    if (selected && !wasSelected.current) {
+      onReturn();
+    }
+    wasSelected.current = selected;
+  }, [selected]);
 }
