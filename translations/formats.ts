@@ -17,7 +17,7 @@ export const datePatterns = {
   day: {en: 'EEE d MMM', ja: 'M月d日(E)'},
   dayTime: {en: 'EEE d MMM HH:mm', ja: 'M月d日(E) HH:mm'},
   date: {en: 'd MMM yyyy', ja: 'yyyy年M月d日'},
-  shortDate: {en: 'd MMM yy', ja: 'yyyy/M/d'},
+  shortDay: {en: 'd MMM', ja: 'M月d日'},
   month: {en: 'MMMM yyyy', ja: 'yyyy年M月'},
   weekdayInitial: {en: 'EEEEE', ja: 'EEEEE'},
 };
@@ -28,6 +28,7 @@ const otherYearPatterns: typeof datePatterns = {
   dayTitle: {en: 'EEEE', ja: 'yyyy年M月d日'},
   dayNote: {en: 'd MMM yyyy', ja: 'EEEE'},
   monthDay: datePatterns.date,
+  shortDay: {en: 'd MMM yy', ja: 'yyyy/M/d'},
   day: {en: 'EEE d MMM yyyy', ja: 'yyyy年M月d日(E)'},
   dayTime: {en: 'EEE d MMM yyyy HH:mm', ja: 'yyyy年M月d日(E) HH:mm'},
 };

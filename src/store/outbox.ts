@@ -23,6 +23,8 @@ export interface Unsent extends Pick<
   error?: string;
   /** It has waited so long that the user is asked whether it should still go. */
   overdue?: boolean;
+  /** The server has it. It stays out of the queue, to give back its caption if the photo is rejected. */
+  awaitsVerdict?: boolean;
 }
 
 interface Outbox {
@@ -94,6 +96,9 @@ export const queueDraft = (conversationId: string, text: string | null): void =>
     };
   });
 
+export const isQueued: Matcher = ({failed, awaitsVerdict}) =>
+  !failed && !awaitsVerdict;
+
 export const patchUnsent = (matches: Matcher, changes: Partial<Unsent>): void =>
   void useOutbox.setState(({unsent}) => ({
     unsent: unsent.map(one => (matches(one) ? {...one, ...changes} : one)),
@@ -122,7 +127,7 @@ export const dropUnsent = (matches: Matcher): void =>
 
 /**
  * Drops those that the server has, though their acknowledgement may never have
- * come. A photo that is being checked stays while the queue waits for it.
+ * come. A photo that is being checked stays until its verdict is known.
  */
 export function dropArrived(messages: Message[]): void {
   const arrived: Matcher = ({clientId, failed, overdue}) =>

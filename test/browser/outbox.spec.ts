@@ -3,12 +3,18 @@ import {
   button,
   confirm,
   expect,
+  input,
   shown,
   stored,
   test,
 } from '../harness/browserTest';
 import {log, passMinutes, write} from '../harness/chatPage';
-import {holdScans, pickPictures} from '../harness/images';
+import {
+  decide,
+  holdScans,
+  pickPictures,
+  scanWithDoubts,
+} from '../harness/images';
 import {startLine} from '../harness/line';
 import {startChat, textsOf} from '../harness/teams';
 
@@ -24,9 +30,10 @@ async function openChat(world, openApp) {
 }
 
 async function sendPhoto(page, caption, fileName = 'court.jpg') {
-  await pickPictures(button(page, 'Send a photo'), fileName);
+  await input(page, 'Message').fill(caption);
+  await pickPictures(button(page, 'Add a photo'), fileName);
   await expect(button(page, 'Remove photo')).toBeVisible();
-  await write(page, caption);
+  await button(page, 'Send').click();
 }
 
 test('messages written on a bad line arrive by themselves, once and in order', async ({
@@ -111,6 +118,25 @@ test('neither a moderator nor a refusal holds up later messages', async ({
   await expect(shown(log(page), /didn't pass the check/)).toBeVisible();
   await button(page, 'Try again').click();
   await expect.poll(arrived).toEqual(['Later', 'Turned down']);
+});
+
+test('a caption comes back when a moderator rejects its photo', async ({
+  world,
+  openApp,
+}) => {
+  const {id, page, arrived} = await openChat(world, openApp);
+  scanWithDoubts(world);
+  await sendPhoto(page, 'Meet at this gate', 'unsure.jpg');
+  await write(page, 'Later');
+  await expect.poll(arrived).toEqual(['Later']);
+  await page.goto('about:blank');
+
+  const {rows} = await world.pool.query('select id from images');
+  await decide(world, rows[0], 'reject');
+  await page.goto(`/chats/${id}`);
+
+  await button(log(page), 'Try again').click();
+  await expect.poll(arrived).toEqual(['Later', 'Meet at this gate']);
 });
 
 test('a message that has waited long asks first, and keeps its turn', async ({

@@ -134,10 +134,15 @@ test('a direct chat names its event while that can be seen', async ({
   const {id: eventId} = await hostEvent(host);
   const {id} = await asker.call(chatRoutes.openDirect, {eventId});
   await say(await world.connect(asker), id, 'Can I borrow shoes?');
+  const another = await hostEvent(host, {title: 'Sunday golf'});
+  await asker.call(chatRoutes.openDirect, {eventId: another.id});
   const page = await openApp(host, {path: '/inbox'});
 
   await button(page, /^Player 1.*Friday night futsal/).click();
-  await button(page, /^About the event on .*Friday night futsal/).click();
+  await button(
+    page,
+    /^Started from the event on .*Friday night futsal/,
+  ).click();
   await expect(shown(page, 'Bring indoor shoes.')).toBeVisible();
 
   await world.pool.query('update events set hidden = true');

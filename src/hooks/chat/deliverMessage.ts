@@ -1,5 +1,5 @@
 import {chatCommands, type Message} from '@hitoase/contract/chat';
-import type {Image} from '@hitoase/contract/images';
+import type {Image, ImageStatus} from '@hitoase/contract/images';
 import {translator} from '../../../translations/translator';
 import {getDevice} from '../../device/device';
 import {ApiError, hasCode} from '../../services/apiError';
@@ -65,38 +65,67 @@ async function send(message: Unsent, signal: AbortSignal): Promise<Message> {
  * A photo takes its place only once it is approved, so what follows it waits
  * for the automatic check. It never waits for a moderator.
  */
-async function awaitCheck({id}: Image, signal: AbortSignal): Promise<void> {
+async function awaitCheck(
+  {id}: Image,
+  signal: AbortSignal,
+): Promise<ImageStatus> {
   const deadline = Date.now() + CHECK_WAIT_MS;
   while (!signal.aborted && Date.now() < deadline) {
-    const image = await imagesApi.read({id});
-    if (image.status === 'rejected') {
-      const code = 'photo-not-allowed';
-      throw new ApiError({
-        error: {code, message: translator.t(`errors.${code}`)},
-      });
-    }
-    if (image.inReview) {
-      return;
+    const {status, inReview} = await imagesApi.read({id});
+    // An approved one ends the wait only by taking its place, which aborts.
+    if (status === 'rejected' || inReview) {
+      return status;
     }
     await new Promise<void>(resolve => setTimeout(resolve, CHECK_POLL_MS));
   }
+  return 'pending';
 }
 
-function setAside(message: Unsent, error: Error): void {
-  if (!hasCode(error, 'photo-not-allowed')) {
-    patchUnsent(sameAs(message), {failed: true, error: error.message});
-    popToast(error.message, 'error');
-  } else if (message.text) {
-    // A notification tells of the photo. Its caption stays, as a new message.
+/** A notification tells of the photo. Its caption stays, as a new message. */
+function dropRejectedPhoto(message: Unsent): void {
+  if (message.text) {
     patchUnsent(sameAs(message), {
       clientId: getDevice().createUuid().toLowerCase(),
       image: null,
       photo: undefined,
+      awaitsVerdict: false,
       failed: true,
       error: translator.t('chat.captionKept'),
     });
   } else {
     dropUnsent(sameAs(message));
+  }
+}
+
+function settle(message: Unsent, status: ImageStatus): void {
+  if (status === 'rejected') {
+    dropRejectedPhoto(message);
+  } else if (status === 'approved' || !message.text) {
+    dropUnsent(sameAs(message));
+  } else {
+    patchUnsent(sameAs(message), {photo: undefined, awaitsVerdict: true});
+  }
+}
+
+/** Asks after the captioned photos that left the queue before their verdict. */
+export function fetchVerdicts(): void {
+  for (const message of useOutbox.getState().unsent) {
+    if (message.awaitsVerdict && message.image) {
+      imagesApi.read({id: message.image.id}).then(
+        ({status}) => settle(message, status),
+        (error: unknown) =>
+          isWorthRetrying(error) || dropUnsent(sameAs(message)),
+      );
+    }
+  }
+}
+
+function setAside(message: Unsent, error: Error): void {
+  if (hasCode(error, 'photo-not-allowed')) {
+    dropRejectedPhoto(message);
+  } else {
+    patchUnsent(sameAs(message), {failed: true, error: error.message});
+    popToast(error.message, 'error');
   }
 }
 
@@ -114,9 +143,10 @@ export async function deliverMessage(message: Unsent): Promise<void> {
     const sent = await send(message, left.signal);
     await receiveMessage(sent);
     if (sent.image && !sent.seq) {
-      await awaitCheck(sent.image, left.signal);
+      settle(message, await awaitCheck(sent.image, left.signal));
+    } else {
+      dropUnsent(sameAs(message));
     }
-    dropUnsent(sameAs(message));
   } catch (error) {
     if (left.signal.aborted) {
       return;

@@ -4,14 +4,16 @@ import {drainQueue} from '../../services/drainQueue';
 import {queryClient} from '../../services/queryClient';
 import {
   dropArrived,
+  isQueued,
   patchUnsent,
   useOutbox,
   type Unsent,
 } from '../../store/outbox';
 import {popToast} from '../../utils/toast';
 import {useConnected} from '../live/useConnected';
+import {useServerEvent} from '../live/useServerEvent';
 import {chatKeys, heldThread} from './chatCache';
-import {deliverMessage} from './deliverMessage';
+import {deliverMessage, fetchVerdicts} from './deliverMessage';
 import {threadQuery} from './useThread';
 
 /** After this long, "I'm nearly there" may no longer be true. */
@@ -20,9 +22,7 @@ const OVERDUE_MS = 10 * 60 * 1000;
 const firstIn = (id: string): Unsent | undefined =>
   useOutbox
     .getState()
-    .unsent.find(
-      ({conversationId, failed}) => conversationId === id && !failed,
-    );
+    .unsent.find(one => one.conversationId === id && isQueued(one));
 
 const hasWaitedLong = ({createdAt}: Unsent): boolean =>
   Date.now() - Date.parse(createdAt) > OVERDUE_MS;
@@ -31,7 +31,7 @@ async function markOverdue(id: string): Promise<void> {
   // Nobody is asked about a message of which only the acknowledgement was lost.
   await queryClient.prefetchQuery(threadQuery(id));
   patchUnsent(
-    one => one.conversationId === id && !one.failed && hasWaitedLong(one),
+    one => one.conversationId === id && isQueued(one) && hasWaitedLong(one),
     {overdue: true},
   );
   dropArrived(heldThread(id)?.messages ?? []);
@@ -59,4 +59,6 @@ export function useOutboxDelivery(): void {
   useEffect(() => {
     unsent.forEach(({conversationId}) => void drainChat(conversationId));
   }, [connected, unsent]);
+  useServerEvent('connect', fetchVerdicts);
+  useServerEvent('image:checked', fetchVerdicts);
 }

@@ -9,7 +9,12 @@ import {useConnected} from '../live/useConnected';
 export const useUnsent = (id: string, stored: Message[]): Unsent[] =>
   useOutbox(
     useShallow(({unsent}) =>
-      unsent.filter(one => one.conversationId === id && !holds(stored, one)),
+      unsent.filter(
+        one =>
+          one.conversationId === id &&
+          !one.awaitsVerdict &&
+          !holds(stored, one),
+      ),
     ),
   );
 

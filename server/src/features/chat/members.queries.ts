@@ -81,6 +81,7 @@ export const selectTeamPartner = (
       and (partner.id = t.owner_id and ${seesPublicTeam(userId)}
         or t.owner_id = ${userId} and ${hasApplicant(sql`partner.id`)})`);
 
+/** A chat keeps the event that its first message was written from. */
 export const upsertDirectChat = (
   tx: Transaction,
   userId: string,
@@ -93,7 +94,8 @@ export const upsertDirectChat = (
       values (least(${userId}::uuid, ${partnerId}::uuid),
         greatest(${userId}::uuid, ${partnerId}::uuid), ${eventId})
       on conflict (first_user_id, second_user_id)
-        do update set event_id = excluded.event_id
+        do update set event_id = case when conversations.last_seq = 0
+          then excluded.event_id else conversations.event_id end
       returning id)
     insert into conversation_members as member (conversation_id, user_id, opened_at)
     values ((table chat), ${userId}, ${tx.now}), ((table chat), ${partnerId}, null)

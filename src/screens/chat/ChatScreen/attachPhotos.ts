@@ -1,12 +1,13 @@
 import {translator} from '../../../../translations/translator';
 import {getDevice} from '../../../device/device';
 import type {PickedPhoto} from '../../../device/photos';
-import {changeDraftPhotos} from '../../../store/outbox';
+import {changeDraftPhotos, queueDraft, useOutbox} from '../../../store/outbox';
 import {popToast} from '../../../utils/toast';
 
 async function attach(
   conversationId: string,
   picked: PickedPhoto[],
+  onSent: () => void,
 ): Promise<void> {
   const {photoStore, createUuid} = getDevice();
   try {
@@ -17,14 +18,24 @@ async function attach(
     }
   } catch {
     popToast(translator.t('chat.photoNotKept'), 'error');
+    return;
+  }
+  const hasCaption = useOutbox.getState().drafts[conversationId]?.trim();
+  if (picked.length > 0 && !hasCaption) {
+    queueDraft(conversationId, null);
+    onSent();
   }
 }
 
-/** Lets the user pick photos, and adds them to the chat's draft. */
-export const attachPhotos = (conversationId: string, limit: number): void =>
+/** Picked photos go at once. With text in the box, they wait for Send and it is their caption. */
+export const attachPhotos = (
+  conversationId: string,
+  limit: number,
+  onSent: () => void,
+): void =>
   void getDevice()
     .photos.pick(limit)
     .then(
-      picked => attach(conversationId, picked),
+      picked => attach(conversationId, picked, onSent),
       () => popToast(translator.t('photos.noPicker'), 'error'),
     );

@@ -8,7 +8,9 @@ import {useOutbox} from '../../../store/outbox';
 export function SignOutButton(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'signOut'});
   const signOut = useSignOut();
-  const count = useOutbox(({unsent}) => unsent.length);
+  const count = useOutbox(
+    ({unsent}) => unsent.filter(({awaitsVerdict}) => !awaitsVerdict).length,
+  );
   const question = {
     title: t('title'),
     message: count > 0 ? t('unsent', {count}) : t('message'),

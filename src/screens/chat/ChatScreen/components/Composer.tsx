@@ -2,6 +2,7 @@ import {MESSAGE_MAX, messageText} from '@hitoase/contract/chat';
 import {countCharacters} from '@hitoase/contract/fields';
 import {clsx} from 'clsx';
 import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
+import GalleryAdd from 'iconsax-react-nativejs/dist/esm/GalleryAdd';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -77,16 +78,18 @@ export function Composer({id, onSent}: Props): ReactNode {
       <View className="flex-row items-end gap-2">
         <IconButton
           variant="page"
-          icon={Gallery}
-          label={t('chat.sendPhoto')}
+          icon={text ? GalleryAdd : Gallery}
+          label={t(text ? 'chat.addPhoto' : 'chat.sendPhoto')}
           disabled={!online || photos.length >= PHOTOS_AT_ONCE}
-          onPress={() => attachPhotos(id, PHOTOS_AT_ONCE - photos.length)}
+          onPress={() =>
+            attachPhotos(id, PHOTOS_AT_ONCE - photos.length, onSent)
+          }
         />
         <PlainInput
           ref={input}
           multiline
           aria-label={t('chat.message')}
-          placeholder={t(hasPhotos ? 'chat.caption' : 'chat.message')}
+          placeholder={t(hasPhotos ? 'chat.caption' : 'chat.placeholder')}
           defaultValue={draft}
           onChangeText={typed => keepDraft(id, typed)}
           onKeyPress={event => {

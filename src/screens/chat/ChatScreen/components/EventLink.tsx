@@ -9,7 +9,7 @@ import {Card} from '../../../../components/Card';
 import {Icon} from '../../../../components/Icon';
 import {Typography} from '../../../../components/Typography';
 
-/** Says which event a direct chat was opened from, and leads back to it. */
+/** Says which event a direct chat began from, and leads back to it. */
 export function EventLink({
   event: {id, title, sport, startsAt},
 }: {

@@ -19,10 +19,10 @@ import {Typography} from '../../../../components/Typography';
 import {GUTTER} from '../../../../constants/layout';
 import {useOlderMessages} from '../../../../hooks/chat/useOlderMessages';
 import {useKeepOlderPages} from '../../../../hooks/chat/useThread';
+import {useDates} from '../../../../hooks/useDates';
 import {useSheet} from '../../../../hooks/useSheet';
 import {useOnline} from '../../../../store/connection';
 import type {Thread} from '../../../../utils/thread';
-import {usePastDay} from '../../usePastDay';
 import type {Row} from '../rows';
 import {MessageMenu} from './MessageMenu';
 import {MessageRow} from './MessageRow';
@@ -57,7 +57,7 @@ export function MessageList({
   firstUnreadId,
 }: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'chat'});
-  const pastDay = usePastDay('day', 'date');
+  const {format, nearDay} = useDates();
   const online = useOnline();
   const older = useOlderMessages(id);
   const hasOlder = olderCursor !== null;
@@ -87,7 +87,7 @@ export function MessageList({
       case 'day':
         return (
           <View className="items-center pb-3 pt-1">
-            <Tag label={pastDay(row.at)} />
+            <Tag label={nearDay(row.at) ?? format(row.at, 'day')} />
           </View>
         );
       case 'unread':

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {ActionButton} from '../../../../components/ActionButton';
 import {Card} from '../../../../components/Card';
 import {Typography} from '../../../../components/Typography';
-import {requeue, type Unsent} from '../../../../store/outbox';
+import {isQueued, requeue, type Unsent} from '../../../../store/outbox';
 import {askToDiscard} from '../askToDiscard';
 
 /** Asks whether messages that have waited long should still go. */
@@ -33,7 +33,9 @@ export function OverduePrompt({unsent}: {unsent: Unsent[]}): ReactNode {
             needsNetwork
             label={t('overdue.send')}
             // Those behind them are queued again too, which keeps the order.
-            onPress={() => requeue(one => unsent.includes(one) && !one.failed)}
+            onPress={() =>
+              requeue(one => unsent.includes(one) && isQueued(one))
+            }
             className="flex-1"
           />
         </View>

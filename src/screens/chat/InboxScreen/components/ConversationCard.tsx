@@ -15,8 +15,8 @@ import {Icon} from '../../../../components/Icon';
 import {Typography} from '../../../../components/Typography';
 import {useUnsent} from '../../../../hooks/chat/useUnsent';
 import {useDates} from '../../../../hooks/useDates';
+import {useToday} from '../../../../store/clock';
 import {useMyId} from '../../../../store/session';
-import {usePastDay} from '../../usePastDay';
 
 function usePreview({type, lastMessage}: Conversation): string {
   const {t} = useTranslation();
@@ -51,14 +51,14 @@ function useOutboxMark({
 export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {format} = useDates();
-  const pastDay = usePastDay('monthDay', 'shortDate');
+  const {format, nearDay} = useDates();
+  const today = useToday();
   const preview = usePreview(chat);
   const {id, subject, event, muted, activeAt, unreadCount: count} = chat;
   const when =
-    japanDay(activeAt) === japanDay(Date.now())
+    japanDay(activeAt) === today
       ? format(activeAt, 'time')
-      : pastDay(activeAt);
+      : (nearDay(activeAt) ?? format(activeAt, 'shortDay'));
   const outbox = useOutboxMark(chat);
   const previewTone = count > 0 ? 'ink' : 'soft';
   const marks = [
