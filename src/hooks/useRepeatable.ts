@@ -5,7 +5,8 @@ import {hasCode, isTransient} from '../services/apiError';
 /**
  * For a write whose repeat the server refuses. When the same input got no answer
  * before, that refusal counts as success. Unless the refusal itself proves that
- * things stand as the user asked, give a `verify` that fails if they don't.
+ * things stand as the user asked, give a `verify` that fails if they don't. With
+ * one, the input may have been mended in between.
  */
 export function useRepeatable<Input, Result, Verified = void>(
   send: (input: Input) => Promise<Result>,
@@ -19,7 +20,10 @@ export function useRepeatable<Input, Result, Verified = void>(
       if (hasCode(error, 'unavailable')) {
         unanswered.current = sent;
       }
-      if (unanswered.current !== sent || !hasCode(error, refusal)) {
+      const isRepeat = verify
+        ? unanswered.current !== undefined
+        : unanswered.current === sent;
+      if (!isRepeat || !hasCode(error, refusal)) {
         throw error;
       }
       // Without `verify`, `Verified` is void.

@@ -36,7 +36,7 @@ test.each([
   ['after a lost answer', 'unavailable', 'aki', undefined, 'done'],
   ['after a refusal', 'email-taken', 'aki', undefined, 'email-taken'],
   ['after a server error', 'server-error', 'aki', undefined, 'email-taken'],
-  ['of other input', 'unavailable', 'ren', undefined, 'email-taken'],
+  ['of mended input', 'unavailable', 'ren', undefined, 'done'],
   ['that fails its check', 'unavailable', 'aki', 'forbidden', 'email-taken'],
   ['whose check is lost', 'unavailable', 'aki', 'unavailable', 'unavailable'],
 ])('a refused repeat %s', async (_, first, input, check, outcome) => {
@@ -48,4 +48,15 @@ test.each([
   await expect(result.current('aki')).rejects.toThrow();
 
   expect(await result.current(input).catch(({code}) => code)).toBe(outcome);
+});
+
+test('with nothing to verify it by, a refusal of other input stands', async () => {
+  const send = jest.fn(() => fail('not-found'));
+  send.mockImplementationOnce(() => fail('unavailable'));
+  const {result} = renderHook(() => useRepeatable(send, 'not-found'));
+
+  await expect(result.current('aki')).rejects.toThrow();
+
+  await expect(result.current('ren')).rejects.toThrow();
+  await expect(result.current('aki')).resolves.toBeUndefined();
 });

@@ -50,13 +50,15 @@ test('a refused sign-up keeps the form, and tracking is asked once', async ({
   await input(page, 'Invite code').fill('');
   await loseAnswer(page, '**/auth/signup');
   await button(page, 'Sign up').click();
-  await button(page, 'Try again').click();
+  await confirm(page, 'Not now');
+  await input(page, 'Nickname').fill('じろう');
+  await button(page, 'Sign up').click();
   await button(page, 'Allow').click();
   await expect(shown(page, 'No events yet – host one')).toBeVisible();
 
   await page.getByRole('tab', {name: 'Profile'}).click();
   await page.reload();
-  await expect(shown(page, 'たろう')).toBeVisible();
+  await expect(shown(page, 'じろう')).toBeVisible();
 });
 
 test('a password is reset through the mailbox', async ({world, openApp}) => {

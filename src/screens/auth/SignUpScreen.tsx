@@ -1,5 +1,6 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
 import type {StaticScreenProps} from '@react-navigation/native';
+import isMatch from 'lodash/isMatch';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -12,6 +13,7 @@ import {
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useSignUp} from '../../hooks/account/useSignIn';
+import {useUpdateMe} from '../../hooks/account/useUpdateMe';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {SignUpTerms} from './components/SignUpTerms';
 
@@ -20,6 +22,8 @@ type Props = StaticScreenProps<{inviteCode?: string} | undefined>;
 export function SignUpScreen({route}: Props): ReactNode {
   const {t} = useTranslation();
   const linkedCode = route.params?.inviteCode ?? '';
+  const signUp = useSignUp();
+  const updateMe = useUpdateMe();
   const form = useSchemaForm(
     accountRoutes.signUp.input,
     {
@@ -29,7 +33,14 @@ export function SignUpScreen({route}: Props): ReactNode {
       gender: null,
       inviteCode: linkedCode,
     },
-    useSignUp().attempt,
+    async fields => {
+      const {user} = await signUp.attempt(fields);
+      const {nickname, region, gender = null} = fields;
+      // A try whose answer was lost made the account, and the form was mended since.
+      if (!isMatch(user, {nickname, region, gender})) {
+        await updateMe.attempt({nickname, region, gender});
+      }
+    },
   );
   const {control, setValue} = form;
   // The link may be tapped with the form half filled in.
