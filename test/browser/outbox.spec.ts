@@ -3,6 +3,7 @@ import {
   button,
   confirm,
   expect,
+  expectAccessible,
   input,
   shown,
   stored,
@@ -16,7 +17,7 @@ import {
   scanWithDoubts,
 } from '../harness/images';
 import {startLine} from '../harness/line';
-import {startChat, textsOf} from '../harness/teams';
+import {say, startChat, textsOf} from '../harness/teams';
 
 /** Ren has the team's chat open, on a line that the test can break. */
 async function openChat(world, openApp) {
@@ -63,6 +64,27 @@ test('messages written on a bad line arrive by themselves, once and in order', a
     'Meet at 7',
     'Sorry, make it 8',
   ]);
+});
+
+test('a chat whose messages never loaded can be written in', async ({
+  world,
+  openApp,
+}) => {
+  const {id, aki, ren, akis} = await startChat(world);
+  await say(akis, id, 'See https://example.jp/緑が丘');
+  const line = await startLine(world.url);
+  const page = await openApp(ren, {path: '/inbox', line});
+  await expect(button(page, /^Ueno Pandas/)).toBeVisible();
+
+  line.cut();
+  await button(page, /^Ueno Pandas/).click();
+  await expect(shown(page, "That didn't work")).toBeVisible();
+  await write(page, 'Running late');
+  line.mend();
+
+  await expect.poll(() => textsOf(aki, id)).toContain('Running late');
+  await expect(log(page).getByRole('link')).toHaveText(/緑が丘$/);
+  await expectAccessible(page);
 });
 
 test('a photo outlasts a restart, and later text waits for its check', async ({

@@ -23,10 +23,7 @@ function listedChat(id: string): ConversationDetail | undefined {
 
 /** A chat's details while the user may see it. */
 export function useConversation(id: string): ConversationDetail | undefined {
-  const {data, error} = useQuery({
-    ...conversationQuery(id),
-    placeholderData: () => listedChat(id),
-  });
+  const {data, error} = useQuery(conversationQuery(id));
   useRoom(
     {type: 'conversation', id},
     {
@@ -34,5 +31,5 @@ export function useConversation(id: string): ConversationDetail | undefined {
       onClosed: () => refetchChat(id),
     },
   );
-  return hasCode(error, 'not-found') ? undefined : data;
+  return hasCode(error, 'not-found') ? undefined : (data ?? listedChat(id));
 }

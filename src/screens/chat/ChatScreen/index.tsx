@@ -11,9 +11,11 @@ import {useConversation} from '../../../hooks/chat/useConversation';
 import {useMarkChatRead} from '../../../hooks/chat/useMarkChatRead';
 import {useThread} from '../../../hooks/chat/useThread';
 import {useConnected} from '../../../hooks/live/useConnected';
+import type {Thread} from '../../../utils/thread';
 import {ChatBody} from './components/ChatBody';
 import {ChatHeader} from './components/ChatHeader';
 import {EventLink} from './components/EventLink';
+import {NoMessages} from './components/NoMessages';
 
 const skeleton = (
   <View className="flex-1 justify-end px-5 pb-28">
@@ -26,6 +28,14 @@ const skeleton = (
   </View>
 );
 
+/** A chat can be written in while its messages can't be loaded. */
+const NOT_LOADED: Thread = {
+  messages: [],
+  olderCursor: null,
+  syncedSeq: 0,
+  loadedAt: 0,
+};
+
 export function ChatScreen({
   route,
 }: StaticScreenProps<{id: string}>): ReactNode {
@@ -35,14 +45,16 @@ export function ChatScreen({
   const live = useConnected();
   const {data, error, fetchStatus} = useThread(id);
   const query = {data, error, fetchStatus, refetch: () => refetchChat(id)};
-  const refreshing = useIsRestoring() || fetchStatus === 'fetching';
+  const refreshing = useIsRestoring() || !data || fetchStatus === 'fetching';
   useMarkChatRead(id, data?.syncedSeq);
 
   return (
     <Screen>
       <ChatHeader chat={chat} live={live} />
       {chat?.event && <EventLink event={chat.event} />}
-      <Loaded query={query} skeleton={skeleton}>
+      <Loaded
+        query={{...query, data: data ?? (chat && NOT_LOADED)}}
+        skeleton={skeleton}>
         {thread => (
           <>
             <StaleBanner query={query} />
@@ -52,6 +64,11 @@ export function ChatScreen({
               chat={chat}
               thread={thread}
               refreshing={refreshing}
+              empty={
+                <Loaded query={query} skeleton={skeleton}>
+                  {() => <NoMessages type={chat?.type} />}
+                </Loaded>
+              }
             />
           </>
         )}

@@ -1,10 +1,7 @@
 import type {ConversationDetail} from '@hitoase/contract/chat';
 import type {FlashListRef} from '@shopify/flash-list';
-import Messages2 from 'iconsax-react-nativejs/dist/esm/Messages2';
 import {useEffect, useMemo, useRef, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ScrollBody} from '../../../../components/ScrollBody';
-import {EmptyState} from '../../../../components/states/EmptyState';
+import {View} from 'react-native';
 import {useUnsent} from '../../../../hooks/chat/useUnsent';
 import {dropArrived} from '../../../../store/outbox';
 import {useMyId} from '../../../../store/session';
@@ -20,10 +17,16 @@ interface Props {
   chat?: ConversationDetail;
   thread: Thread;
   refreshing: boolean;
+  empty: ReactNode;
 }
 
-export function ChatBody({id, chat, thread, refreshing}: Props): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'chat.empty'});
+export function ChatBody({
+  id,
+  chat,
+  thread,
+  refreshing,
+  empty,
+}: Props): ReactNode {
   const myId = useMyId();
   const list = useRef<FlashListRef<Row>>(null);
   const unsent = useUnsent(id, thread.messages);
@@ -54,13 +57,7 @@ export function ChatBody({id, chat, thread, refreshing}: Props): ReactNode {
           firstUnreadId={firstUnreadId}
         />
       ) : (
-        <ScrollBody>
-          <EmptyState
-            icon={Messages2}
-            title={t('title')}
-            message={t(chat?.type ?? 'team')}
-          />
-        </ScrollBody>
+        <View className="flex-1">{empty}</View>
       )}
       <OverduePrompt unsent={unsent} />
       <Composer
