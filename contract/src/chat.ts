@@ -53,7 +53,7 @@ export interface Conversation {
   teamId: string | null;
   /** The team, or the other person. */
   subject: {id: string; name: string; photo: Image | null};
-  /** The event from which a direct chat was last opened. */
+  /** The event from which a direct chat began. */
   event: ChatEvent | null;
   memberCount: number;
   muted: boolean;
