@@ -30,7 +30,7 @@ module.exports = {
       ],
     },
     server: {
-      entry: ['src/{main,moderator}.ts'],
+      entry: ['src/{main,moderator,venues}.ts'],
       project: ['src/**'],
       // For translations/, which the build takes in.
       ignoreDependencies: ['i18next'],

@@ -1,7 +1,7 @@
 import type {Language} from './languages';
 
 /** The pages that anyone may read, with no account. */
-export const aboutPages = ['rules', 'privacy', 'contact'] as const;
+export const aboutPages = ['rules', 'privacy', 'contact', 'credits'] as const;
 export type AboutPage = (typeof aboutPages)[number];
 
 export const ABOUT_PATH = '/about/';

@@ -12,6 +12,7 @@ import {seedPeople} from './people';
 import {seedReports} from './reports';
 import {seedTeams} from './teams';
 import {seedTournaments} from './tournaments';
+import {seedVenues} from './venues';
 
 /** Fills an empty database through the API, as its users would. */
 export async function seedIfEmpty(server: DevServer): Promise<void> {
@@ -25,6 +26,7 @@ export async function seedIfEmpty(server: DevServer): Promise<void> {
   const people = await seedPeople(url);
   await confirmEmails(server, people);
   const teams = await seedTeams(people);
+  await seedVenues(server);
   await seedEvents(people);
   await seedCircles(people, teams);
   const cups = await hostCups(people, teams);

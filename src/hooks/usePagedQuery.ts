@@ -2,12 +2,20 @@ import type {Page} from '@hitoase/contract/route';
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type keepPreviousData,
   type QueryKey,
+  type QueryMeta,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import {queryClient} from '../services/queryClient';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+interface CacheOptions {
+  placeholderData?: typeof keepPreviousData;
+  gcTime?: number;
+  meta?: QueryMeta;
+}
 
 const allItems = <Item>({pages}: InfiniteData<Page<Item>>): Item[] =>
   pages.flatMap(({items}) => items);
@@ -37,6 +45,7 @@ export const patchItems = <Item>(
 export const usePagedQuery = <Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  options?: CacheOptions,
 ): PagedQuery<Item> =>
   useInfiniteQuery({
     queryKey,
@@ -45,4 +54,5 @@ export const usePagedQuery = <Item>(
     initialPageParam: undefined,
     getNextPageParam: ({nextCursor}) => nextCursor,
     select: allItems,
+    ...options,
   });

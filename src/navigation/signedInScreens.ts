@@ -28,6 +28,7 @@ import {CreateTournamentScreen} from '../screens/tournaments/CreateTournamentScr
 import {EditTournamentScreen} from '../screens/tournaments/EditTournamentScreen';
 import {PlanScreen} from '../screens/tournaments/PlanScreen';
 import {TournamentDetailScreen} from '../screens/tournaments/TournamentDetailScreen';
+import {VenueMapScreen} from '../screens/venues/VenueMapScreen';
 import {VenuePinScreen} from '../screens/venues/VenuePinScreen';
 import {VenueSearchScreen} from '../screens/venues/VenueSearchScreen';
 import {tabs} from './tabs';
@@ -50,6 +51,12 @@ export const signedInScreens = {
   VenuePin: {
     screen: VenuePinScreen,
     options: {fullScreenGestureEnabled: false},
+  },
+  VenueMap: {
+    screen: VenueMapScreen,
+    options: {fullScreenGestureEnabled: false},
+    // No link: it shows what the screen beneath it has loaded.
+    linking: null,
   },
 
   TournamentDetail: {

@@ -20,6 +20,7 @@ import {
   hostEvent,
   hostTournamentEvent,
 } from '../harness/events';
+import {dragMapUp} from '../harness/venues';
 
 async function signUp(page, nickname) {
   await button(page, 'Create an account').click();
@@ -121,10 +122,7 @@ test('an event is hosted again, for a team and at a dragged pin, then shared', a
   await input(page, 'Search by name or city').fill('Riverbank pitch B');
   await button(page, /^Drop a pin/).click();
   await expect(button(page, 'Prefecture: Tokyo')).toBeVisible();
-  await page.mouse.move(195, 400);
-  await page.mouse.down();
-  await page.mouse.move(195, 280, {steps: 5});
-  await page.mouse.up();
+  await dragMapUp(page, 120);
   await expect(button(page, 'Prefecture: Kanagawa')).toBeVisible();
   await choose(page, 'Prefecture', 'Chiba');
   await button(page, 'Use this place').click();

@@ -19,6 +19,7 @@ const findingStops = ({event, hosted}) => [
   ['Notifications', '/notifications'],
   ['EventDetail', `/events/${event}`, 'actions.more', 'reporting.event'],
   ['EventDetail', `/events/${hosted}`, 'actions.more', 'event.cancel.action'],
+  ['VenueMap', `/events/${event}`, 'venue.openMap'],
   ['Entrants', `/events/${hosted}/entrants`, 'regions.tokyo'],
   ['EditEvent', `/events/${hosted}/edit`],
   ['CreateEvent', '/new-event'],

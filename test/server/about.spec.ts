@@ -21,11 +21,13 @@ test('anyone can read the public pages, in either language', async ({
     'Community rules',
     'What we store',
     'Contact us',
+    'Data credits',
   ]);
   expect(await headings('ja')).toEqual([
     'コミュニティルール',
     '保存する情報',
     'お問い合わせ',
+    'データの出典',
   ]);
   expect(await read(world, '/about/rules', 'ja')).toContain('24時間以内');
 });

@@ -1,12 +1,20 @@
 import {regionCentres, regions} from '@hitoase/contract/regions';
+import prefectures from '../../../server/data/prefectures.json';
 import type {MapColours} from '../../../src/constants/mapColours';
 import {project, type Camera, type Point} from '../../../src/utils/mercator';
 import {translator} from '../../../translations/translator';
 import {drawStreets, type Frame} from './drawStreets';
-import prefectures from './prefectures.json';
 
 const OUTLINE_ZOOM = 10;
-const land = new Path2D(prefectures.join(''));
+
+function toPath(ring: number[][]): string {
+  const points = ring.map(([lng = 0, lat = 0]) =>
+    project({lat, lng}, OUTLINE_ZOOM),
+  );
+  return `M${points.map(({x, y}) => `${x} ${y}`).join('L')}z`;
+}
+
+const land = new Path2D(Object.values(prefectures).flat().map(toPath).join(''));
 
 function drawNames(
   pen: CanvasRenderingContext2D,

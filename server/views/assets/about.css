@@ -42,6 +42,11 @@ section + section {
   border-top: 1px solid var(--line);
 }
 
+.credit {
+  margin-top: 0.5rem;
+  overflow-wrap: anywhere;
+}
+
 .mail {
   min-height: 3.25rem;
   background: var(--accent);

@@ -2,10 +2,9 @@ import type {Coordinates} from '@hitoase/contract/regions';
 import {clsx} from 'clsx';
 import {useEffect, useRef, type ReactNode} from 'react';
 import {View} from 'react-native';
-import Svg, {Circle, Ellipse, Path} from 'react-native-svg';
 import type {MapHandle} from '../../device/map';
-import {useColours} from '../../hooks/useTheme';
 import {MapSurface} from './MapSurface';
+import {VenuePin} from './VenuePin';
 
 interface Props {
   at: Coordinates;
@@ -17,7 +16,7 @@ interface Props {
   className: string;
 }
 
-const STREET_ZOOM = 15;
+export const STREET_ZOOM = 15;
 /** About two metres: a map comes to rest only nearly where it was sent. */
 const DRIFT = 0.00002;
 
@@ -32,7 +31,6 @@ export function PinnedMap({
   onMove,
   className,
 }: Props): ReactNode {
-  const colours = useColours();
   const map = useRef<MapHandle>(null);
   const centre = useRef({lat, lng});
 
@@ -64,19 +62,7 @@ export function PinnedMap({
         still={!onMove}
         onSettle={onMove && report}
       />
-      <View aria-hidden className="pointer-events-none pb-11">
-        <Svg width={40} height={52} viewBox="0 0 40 52">
-          <Ellipse cx={20} cy={48} rx={8} ry={3} fill={colours.shadow} />
-          <Path
-            d="M20 48C13 39 3 31 3 19a17 17 0 0 1 34 0c0 12-10 20-17 29z"
-            fill={colours.accent}
-            stroke={colours['on-tile']}
-            strokeWidth={2}
-            strokeLinejoin="round"
-          />
-          <Circle cx={20} cy={19} r={6} fill={colours['on-tile']} />
-        </Svg>
-      </View>
+      <VenuePin />
     </View>
   );
 }

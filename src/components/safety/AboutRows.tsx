@@ -1,5 +1,6 @@
 import {aboutPages, type AboutPage} from '@hitoase/contract/about';
 import Book1 from 'iconsax-react-nativejs/dist/esm/Book1';
+import Copyright from 'iconsax-react-nativejs/dist/esm/Copyright';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import type {ReactNode} from 'react';
@@ -12,6 +13,7 @@ const icons: Record<AboutPage, Glyph> = {
   rules: Book1,
   privacy: ShieldTick,
   contact: Sms,
+  credits: Copyright,
 };
 
 /** A row for each of the public pages. */

@@ -1,17 +1,20 @@
-import type {Venue} from '@hitoase/contract/venues';
-import {
-  keepPreviousData,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import {VENUE_QUERY_MAX, type Venue} from '@hitoase/contract/venues';
+import {keepPreviousData} from '@tanstack/react-query';
 import {venuesApi} from '../../services/venuesApi';
 import {useOnline} from '../../store/connection';
+import {usePagedQuery, type PagedQuery} from '../usePagedQuery';
 
-export const useVenueSearch = (q: string): UseQueryResult<Venue[]> =>
-  useQuery({
-    queryKey: ['venues', 'search', q],
-    queryFn: async () => (await venuesApi.search({q})).items,
-    // Offline, the last search's results would pass for this one's.
-    placeholderData: useOnline() ? keepPreviousData : undefined,
-    meta: {fleeting: true},
-  });
+export function useVenueSearch(typed: string): PagedQuery<Venue> {
+  const q = [...typed].slice(0, VENUE_QUERY_MAX).join('');
+  return usePagedQuery(
+    ['venues', 'search', q],
+    cursor => venuesApi.search({q, cursor}),
+    {
+      // Offline, the last search's results would pass for this one's.
+      placeholderData: useOnline() ? keepPreviousData : undefined,
+      // Each event that the user hosts changes what comes first.
+      gcTime: 0,
+      meta: {fleeting: true},
+    },
+  );
+}

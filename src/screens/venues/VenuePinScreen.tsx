@@ -5,21 +5,20 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import {useEffect, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../../components/ActionButton';
 import {BottomBar} from '../../components/BottomBar';
-import {useRegionOptions} from '../../components/form/options';
-import {SelectField} from '../../components/form/SelectField';
 import {TextField} from '../../components/form/TextField';
 import {PinnedMap} from '../../components/map/PinnedMap';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {useSuggestedRegion} from '../../hooks/venues/useSuggestedRegion';
+import {usePinRegion} from '../../hooks/venues/usePinRegion';
 import {useVenueRequest} from '../../store/venueRequest';
+import {PinRegionField} from './components/PinRegionField';
 
-const naming = place.pick({name: true, region: true});
+const naming = place.pick({name: true});
 
 export function VenuePinScreen({
   route: {params: start},
@@ -27,26 +26,16 @@ export function VenuePinScreen({
   const {t} = useTranslation('translation', {keyPrefix: 'venue'});
   const navigation = useNavigation();
   const {answer, from} = useVenueRequest();
-  const regions = useRegionOptions();
   const [{lat, lng}, setPin] = useState<Coordinates>(start);
   const inJapan = isInJapan({lat, lng});
-  const suggested = useSuggestedRegion(start, {lat, lng});
-  const {control, setValue, submit} = useSchemaForm(
-    naming,
-    start,
-    async named => {
-      answer?.({...named, lat, lng});
-      if (from) {
-        navigation.dispatch(StackActions.popTo(from.name, from.params));
-      }
-    },
-  );
-
-  useEffect(() => {
-    if (suggested.region) {
-      setValue('region', suggested.region);
+  const pinRegion = usePinRegion(start, {lat, lng});
+  const {region, pending} = pinRegion;
+  const {control, submit} = useSchemaForm(naming, start, async ({name}) => {
+    if (region && from) {
+      answer?.({name, region, lat, lng});
+      navigation.dispatch(StackActions.popTo(from.name, from.params));
     }
-  }, [suggested.region, setValue]);
+  });
 
   return (
     <Screen>
@@ -66,16 +55,11 @@ export function VenuePinScreen({
           placeholder={t('nameExample')}
           max={VENUE_NAME_MAX}
         />
-        <SelectField
-          control={control}
-          name="region"
-          label={t('region')}
-          options={regions}
-        />
+        <PinRegionField {...pinRegion} />
         <ActionButton
           label={t(inJapan ? 'use' : 'outsideJapan')}
-          disabled={!inJapan}
-          pending={suggested.pending}
+          disabled={!inJapan || !region}
+          pending={pending}
           onPress={submit}
         />
       </BottomBar>

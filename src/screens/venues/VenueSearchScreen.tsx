@@ -2,12 +2,14 @@ import {regionCentres} from '@hitoase/contract/regions';
 import type {Venue} from '@hitoase/contract/venues';
 import {useNavigation} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import SearchStatus from 'iconsax-react-nativejs/dist/esm/SearchStatus';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {dotted} from '../../../translations/formats';
 import {Card} from '../../components/Card';
 import {CardSlice} from '../../components/CardSlice';
 import {SearchBox} from '../../components/form/SearchBox';
@@ -50,6 +52,14 @@ export function VenueSearchScreen(): ReactNode {
       zoom: CITY_ZOOM,
     });
 
+  function captionOf({city, used, ...venue}: Venue): string {
+    const prefecture = t(`regions.${venue.region}`);
+    return dotted(
+      used && t('venue.used'),
+      city ? t('venue.address', {city, region: prefecture}) : prefecture,
+    );
+  }
+
   return (
     <Screen>
       <ScreenHeader title={t('venue.label')} />
@@ -72,15 +82,16 @@ export function VenueSearchScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={{paddingHorizontal: GUTTER, paddingBottom}}
+        onEndReached={() =>
+          venues.hasNextPage &&
+          void venues.fetchNextPage({cancelRefetch: false})
+        }
         renderItem={({item: venue, index}) => (
           <CardSlice index={index} of={venues.data}>
             <ListRow
-              leading={<IconDisc icon={Location} />}
+              leading={<IconDisc icon={venue.used ? Clock : Location} />}
               title={venue.name}
-              caption={t('venue.address', {
-                city: venue.city,
-                region: t(`regions.${venue.region}`),
-              })}
+              caption={captionOf(venue)}
               onPress={() => navigation.navigate('VenuePin', venue)}
             />
           </CardSlice>

@@ -62,6 +62,7 @@ export function callsOn(scene) {
     ['GET /about/rules', PUBLIC],
     ['GET /about/privacy', PUBLIC],
     ['GET /about/contact', PUBLIC],
+    ['GET /about/credits', PUBLIC],
     ['GET /open/{*parts}', PUBLIC, {parts: `events/${event.id}`}],
     ['GET /watch/:token', alike(404), {token: cup.id}],
     ['GET /watch/:token/screen', alike(404), {token: cup.id}],

@@ -1,54 +1,105 @@
-import {readFileSync} from 'node:fs';
-import {languages, type Language} from '@hitoase/contract/languages';
-import {region} from '@hitoase/contract/regions';
+import {kmBetween} from '@hitoase/contract/distance';
+import type {Region} from '@hitoase/contract/regions';
 import type {Venue} from '@hitoase/contract/venues';
+import DataLoader from 'dataloader';
+import minBy from 'lodash/minBy';
 import {toHiragana, toRomaji} from 'wanakana';
-import {z} from 'zod';
-import {translator} from '../../../../translations/translator';
-import {serverPath} from '../../paths';
-import {searchForm} from './searchForm';
+import type {Queryable} from '../../platform/database/database';
+import {bundledVenues, type BundledVenue} from './bundled';
+import {placeForm} from './placeNames';
+import {selectImportedVenues, type StoredVenue} from './queries';
+import {createTextIndex, type TextIndex} from './textIndex';
 
-interface ListedVenue extends Omit<Venue, 'name' | 'city'> {
-  words: Record<Language, Pick<Venue, 'name' | 'city'>>;
-  /** Every way to write its name and its city, in search form. */
-  spellings: string[];
-  regionSpellings: string[];
+export interface ListedVenue extends Omit<Venue, 'used'> {
+  english?: Pick<Venue, 'name' | 'city'>;
+  /** Every way to write its name, in search form, a line each. */
+  searchName: string;
+  /** The same, and its city or address. */
+  searchText: string;
 }
 
-const word = z.string().min(1);
-const degrees = z.coerce.number();
-const columns = z.tuple([
-  region,
-  word,
-  word,
-  word,
-  word,
-  word,
-  degrees,
-  degrees,
-]);
+/** Each prefecture's venues, read when they are first searched and then kept. */
+export type VenueList = DataLoader<Region, TextIndex<ListedVenue>>;
 
-function toVenue(line: string, index: number): ListedVenue {
-  const [prefecture, nameJa, reading, nameEn, cityJa, cityEn, lat, lng] =
-    columns.parse(line.split(','));
+/** How far a bundled position may be from an official one of the same name. */
+const SAME_VENUE_KM = 5;
+/** How far it may be from that of a part, such as a park's stadium. */
+const SAME_GROUNDS_KM = 1.5;
+
+const lines = (spellings: string[]): string =>
+  spellings.map(placeForm).join('\n');
+
+export function listStored({
+  id,
+  name,
+  address,
+  region,
+  lat,
+  lng,
+}: StoredVenue): ListedVenue {
+  const searchName = placeForm(name);
+  const searchText = [searchName, placeForm(address)].join('\n');
+  return {id, name, city: address, region, lat, lng, searchName, searchText};
+}
+
+function listBundled(venue: BundledVenue): ListedVenue {
+  const {id, name_ja, reading, name_en, city_ja, city_en} = venue;
+  const names = [name_ja, reading, toRomaji(reading), name_en];
   return {
-    id: String(index + 1),
-    region: prefecture,
-    lat,
-    lng,
-    words: {ja: {name: nameJa, city: cityJa}, en: {name: nameEn, city: cityEn}},
-    spellings: [
-      ...[nameJa, reading, toRomaji(reading), nameEn],
-      ...[cityJa, cityEn, toHiragana(cityEn)],
-    ].map(searchForm),
-    regionSpellings: languages.map(language =>
-      searchForm(translator.getFixedT(language)(`regions.${prefecture}`)),
-    ),
+    id,
+    name: name_ja,
+    city: city_ja,
+    region: venue.region,
+    lat: venue.lat,
+    lng: venue.lng,
+    searchName: lines(names),
+    searchText: lines([...names, city_ja, city_en, toHiragana(city_en)]),
+    english: {name: name_en, city: city_en},
   };
 }
 
-export const listedVenues = readFileSync(serverPath('data/venues.csv'), 'utf8')
-  .trim()
-  .split('\n')
-  .slice(1)
-  .map(toVenue);
+/** A bundled venue takes its official position and address, and is listed once. */
+function merge(bundled: ListedVenue[], imported: ListedVenue[]): ListedVenue[] {
+  const rest = new Set(imported);
+  const corrected = bundled.map(venue => {
+    const [name, city] = [placeForm(venue.name), placeForm(venue.city)];
+    const km = (other: ListedVenue): number => kmBetween(venue, other);
+    const nearby = imported.filter(other => km(other) < SAME_VENUE_KM);
+    // A city's own list calls 富山市総合体育館 just 総合体育館.
+    const same = minBy(
+      nearby.filter(({searchName}) =>
+        [searchName, city + searchName].includes(name),
+      ),
+      km,
+    );
+    const part = minBy(
+      nearby.filter(
+        other => other.searchName.includes(name) && km(other) < SAME_GROUNDS_KM,
+      ),
+      ({searchName}) => searchName.length,
+    );
+    if (same) {
+      rest.delete(same);
+    }
+    const {lat, lng, city: address} = same ?? part ?? venue;
+    const searchText = [venue.searchText, placeForm(address)].join('\n');
+    return {...venue, lat, lng, searchText};
+  });
+  return [...corrected, ...rest];
+}
+
+async function readVenues(
+  db: Queryable,
+  region: Region,
+): Promise<TextIndex<ListedVenue>> {
+  const bundled = bundledVenues.filter(venue => venue.region === region);
+  const imported = await selectImportedVenues(db, region);
+  return createTextIndex(
+    merge(bundled.map(listBundled), imported.map(listStored)),
+  );
+}
+
+export const createVenueList = (db: Queryable): VenueList =>
+  new DataLoader(regions =>
+    Promise.all(regions.map(region => readVenues(db, region))),
+  );

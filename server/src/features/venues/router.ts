@@ -1,20 +1,24 @@
 import {venueRoutes} from '@hitoase/contract/venues';
-import {onlyPage} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import {readUser} from '../accounts/profile';
-import {searchVenues, suggestRegion} from './service';
+import {venuesImported} from './import';
+import {createVenueList} from './list';
+import {suggestRegion} from './outlines';
+import {selectUsedPlaces} from './queries';
+import {searchVenues} from './search';
 
-export function mountVenues({context, api}: Platform): void {
+export function mountVenues({context, api, topics}: Platform): void {
+  const list = createVenueList(context.db);
+  const forget = (): void => void list.clearAll();
+  topics.on(venuesImported, forget);
+  topics.onGap(forget);
+
   api.serve(venueRoutes.search, async ({viewer, input, language}) => {
-    const {q = '', region} = input;
-    const home = region ?? (await readUser(context, viewer)).region;
-    const found = searchVenues(q, home, language);
-    const browsing = region && !q;
-    return onlyPage(
-      browsing ? found.filter(venue => venue.region === region) : found,
-    );
+    const [{region: home}, usedPlaces] = await Promise.all([
+      readUser(context, viewer),
+      selectUsedPlaces(context.db, viewer.id),
+    ]);
+    return searchVenues(list, input, {home, usedPlaces, language});
   });
-  api.serve(venueRoutes.suggestRegion, ({input}) => ({
-    region: suggestRegion(input),
-  }));
+  api.serve(venueRoutes.suggestRegion, ({input}) => suggestRegion(input));
 }
