@@ -12,6 +12,7 @@ import {useDates} from '../../../../hooks/useDates';
 import {showPerson, type Someone} from '../../../../store/safety';
 import {hasLink} from '../../../../utils/webLinks';
 import type {BubbleRow} from '../rows';
+import {EventMessage} from './EventMessage';
 import {FailedActions} from './FailedActions';
 import {MessagePhoto} from './MessagePhoto';
 import {QueuedStatus} from './QueuedStatus';
@@ -55,6 +56,7 @@ export function MessageRow({
 
   const time = format(message.createdAt, 'time');
   const justSent = stored && mine && newest && message.seq;
+  const eventId = stored ? message.eventId : null;
   const photo = stored ? undefined : message.photo;
 
   return (
@@ -79,7 +81,11 @@ export function MessageRow({
           </View>
         )}
         <View
-          className={clsx('shrink gap-1', (photo ?? message.image) && 'w-56')}>
+          className={clsx(
+            'shrink gap-1',
+            (photo ?? message.image) && 'w-56',
+            eventId && 'w-72',
+          )}>
           {photo && (
             <UnsentPhoto
               key={photo.id}
@@ -95,7 +101,10 @@ export function MessageRow({
               {...holdable}
             />
           )}
-          {message.text ? (
+          {eventId ? (
+            <EventMessage eventId={eventId} text={message.text} />
+          ) : null}
+          {message.text && !eventId ? (
             <Bubble
               {...holdable}
               // A screen reader can't reach a link inside a button.
