@@ -35,8 +35,14 @@ module.exports = {
       // For translations/, which the build takes in.
       ignoreDependencies: ['i18next'],
     },
-    // TensorFlow requires it without declaring it.
-    scanner: {ignoreDependencies: ['long']},
+    scanner: {
+      ignoreDependencies: [
+        // TensorFlow requires it without declaring it.
+        'long',
+        // Named in strings.
+        /^@tesseract\.js-data/,
+      ],
+    },
     contract: {includeEntryExports: true},
   },
 };
