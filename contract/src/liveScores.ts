@@ -33,7 +33,7 @@ export interface Point {
 
 const MINUTE_MS = 60_000;
 /** A half of football can pass without a goal, while a set never rests for long. */
-const STALE_MS = {sets: 20 * MINUTE_MS, total: 60 * MINUTE_MS};
+export const STALE_MS = {sets: 20 * MINUTE_MS, total: 60 * MINUTE_MS};
 const LONGEST_PAUSE_MS = 120 * MINUTE_MS;
 
 type Scored = Pick<Match, 'version' | 'live'>;
@@ -52,6 +52,10 @@ export function withLive<Copy extends Scored>(
 /** The points of the set in play, or else the totals. */
 export const pointsOf = ({sets, homeScore, awayScore}: LiveScore): Score =>
   sets?.at(-1) ?? {home: homeScore, away: awayScore};
+
+/** Totals count as one set. */
+export const setsOf = (live: LiveScore): Score[] =>
+  live.sets ?? [pointsOf(live)];
 
 /** False once its score has been left alone for a while. */
 export const isInPlay = ({live, version}: Scored, now: number): boolean =>

@@ -8,6 +8,7 @@ import type {ImageServerEvents} from './images';
 import type {Point} from './liveScores';
 import type {NotificationServerEvents} from './notifications';
 import {returns, type Command} from './route';
+import type {ScorekeeperServerEvents} from './scorekeepers';
 import type {TeamServerEvents} from './teams';
 import type {TournamentServerEvents} from './tournamentFeed';
 
@@ -41,6 +42,7 @@ export interface ServerEvents
     EventServerEvents,
     ImageServerEvents,
     NotificationServerEvents,
+    ScorekeeperServerEvents,
     TeamServerEvents,
     TournamentServerEvents,
     VisibilityServerEvents {

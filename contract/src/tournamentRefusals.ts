@@ -35,6 +35,7 @@ export const tournamentRefusals = {
   'match-not-played': 409,
   'match-not-timed': 409,
   'match-changed': 409,
+  'too-many-scorekeepers': 409,
   'scoring-ended': 409,
   'other-scoreboard': 409,
   'tick-behind': 409,

@@ -74,6 +74,17 @@ export interface ListedTournament extends TournamentSummary {
   organiserId: string | null;
 }
 
+/** All that a card under "Live now" shows of the play, in the caller's language. */
+export interface LiveCard {
+  revision: number;
+  progress: {stage: string; played: string; share: number};
+  inPlayCount: number;
+  /** The first match in play, or else the latest result, or else the first match. */
+  featured: {match: Match; home: string; away: string} | null;
+}
+
+export interface LiveTournament extends ListedTournament, LiveCard {}
+
 export interface TeamTournament extends ListedTournament {
   entryStatus: 'pending' | 'accepted';
   isChampion: boolean;

@@ -24,7 +24,7 @@ import {returns, type Page, type Returns, type Route} from './route';
 import {sport} from './sports';
 import {delayFields, moveFields, timetableFields} from './timetable';
 import type {
-  ListedTournament,
+  LiveTournament,
   TeamEntry,
   TeamTournament,
   Tournament,
@@ -130,6 +130,7 @@ export const tournamentWrites = {
   saveWalkover: write('put', '/matches/:id/walkover', walkoverFields),
   clearResult: write('delete', '/matches/:id/result', seenMatch),
   delay: write('put', '/matches/:id/delay', delayFields),
+  dropLive: write('delete', '/matches/:id/live', seenMatch),
   moveMatch: write('put', '/matches/:id/slot', moveFields),
 };
 
@@ -152,7 +153,7 @@ export const tournamentRoutes = {
     method: 'get',
     path: '/live-tournaments',
     input: z.object({region, sport}).partial(),
-    output: returns<Page<ListedTournament>>(),
+    output: returns<Page<LiveTournament>>(),
   },
   ofTeam: {
     method: 'get',
@@ -206,4 +207,5 @@ export const tournamentNoticeKinds = [
   'tournament-changed',
   'tournament-cancelled',
   'tournament-stopped',
+  'scorekeeper-joined',
 ] as const;

@@ -43,6 +43,11 @@ export const createBrowserDevice = (serverUrl: string): Device => ({
         () => resolve(null),
       ),
     ),
+  keepAwake() {
+    // A browser may refuse, as in a hidden tab.
+    const lock = navigator.wakeLock.request().catch(() => null);
+    return () => void lock.then(held => held?.release());
+  },
   async share({message, url}) {
     showBanner(message, url, () => void navigator.clipboard.writeText(url));
   },

@@ -100,6 +100,28 @@ export async function getUnderWay(
   });
 }
 
+/** Puts the next match in play, in each running tournament that this user organises. */
+export async function startMatches(organiser: Actor): Promise<void> {
+  const {items} = await organiser.call(routes.live, {});
+  for (const {id} of items.filter(one => one.organiserId === organiser.id)) {
+    const {matches, rules} = await organiser.call(routes.read, {id});
+    const match = upcomingMatches(matches).find(next => teamsOf(next)[1]);
+    const sets = [
+      {home: 21, away: 17},
+      {home: 14, away: 11},
+    ];
+    const score =
+      rules.scoring.kind === 'total' ? {homeScore: 2, awayScore: 1} : {sets};
+    if (match) {
+      await organiser.call(routes.scorePoint, {
+        id: match.id,
+        tick: 1,
+        ...score,
+      });
+    }
+  }
+}
+
 export async function seedTournaments(
   {aki, kai, yui}: People,
   teams: SeededTeam[],

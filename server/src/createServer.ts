@@ -10,6 +10,7 @@ import {mountImages} from './features/images/router';
 import {mountLinks} from './features/links/router';
 import {mountNotifications} from './features/notifications/router';
 import {mountSessions} from './features/sessions/router';
+import {mountScorekeepers} from './features/scorekeepers/router';
 import {mountSpectators} from './features/spectators/router';
 import {mountTeams} from './features/teams/router';
 import {mountTournaments} from './features/tournaments/router';
@@ -49,6 +50,7 @@ const features = [
   mountNotifications,
   mountReports,
   mountSessions,
+  mountScorekeepers,
   mountSpectators,
   mountTeams,
   mountTournaments,

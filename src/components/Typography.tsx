@@ -3,6 +3,9 @@ import {memo, type ReactNode} from 'react';
 import {Text, type TextProps} from 'react-native';
 
 const variants = {
+  /** For the scoreboard, with up to two digits and with three. */
+  score: 'text-[88px] leading-[112px] font-semibold',
+  'long-score': 'text-[60px] leading-[112px] font-semibold',
   display: 'text-[32px] leading-[42px] font-bold',
   title: 'text-2xl font-semibold',
   heading: 'text-xl font-semibold',

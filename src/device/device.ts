@@ -39,6 +39,8 @@ export interface Device {
   /** Asks for permission if need be. Null if it is denied or there is no fix. */
   locate(): Promise<Coordinates | null>;
   share(content: {message: string; url: string}): Promise<unknown>;
+  /** Keeps the screen on, until the returned function is called. */
+  keepAwake(): () => void;
   createUuid(): string;
 }
 

@@ -11,6 +11,7 @@ import {useOutboxDelivery} from '../hooks/chat/useOutboxDelivery';
 import {useReceiptDelivery} from '../hooks/live/useReceiptDelivery';
 import {useImageUpdates} from '../hooks/images/useImageUpdates';
 import {useTeamUpdates} from '../hooks/teams/useTeamUpdates';
+import {useScoreDelivery} from '../hooks/tournaments/useScoreDelivery';
 import {TrackingChoiceScreen} from '../screens/auth/TrackingChoiceScreen';
 import {usePreferences} from '../store/preferences';
 import {useMyId} from '../store/session';
@@ -22,6 +23,7 @@ function LiveUpdates(): null {
   useChatUpdates();
   useOutboxDelivery();
   useReceiptDelivery();
+  useScoreDelivery();
   useImageUpdates();
   useTeamUpdates();
   useNoticeDelivery();

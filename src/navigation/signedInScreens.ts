@@ -27,6 +27,9 @@ import {AddEntrantsScreen} from '../screens/tournaments/AddEntrantsScreen';
 import {CreateTournamentScreen} from '../screens/tournaments/CreateTournamentScreen';
 import {EditTournamentScreen} from '../screens/tournaments/EditTournamentScreen';
 import {PlanScreen} from '../screens/tournaments/PlanScreen';
+import {ScoreboardScreen} from '../screens/tournaments/ScoreboardScreen';
+import {ScorekeeperInviteScreen} from '../screens/tournaments/ScorekeeperInviteScreen';
+import {ScorekeepersScreen} from '../screens/tournaments/ScorekeepersScreen';
 import {TournamentDetailScreen} from '../screens/tournaments/TournamentDetailScreen';
 import {VenueMapScreen} from '../screens/venues/VenueMapScreen';
 import {VenuePinScreen} from '../screens/venues/VenuePinScreen';
@@ -70,6 +73,20 @@ export const signedInScreens = {
   },
   AddEntrants: {screen: AddEntrantsScreen, linking: 'tournaments/:id/entrants'},
   TournamentPlan: {screen: PlanScreen, linking: 'tournaments/:id/plan'},
+  // A thumb that slips on a score pad must not leave the screen.
+  Scoreboard: {
+    screen: ScoreboardScreen,
+    linking: 'tournaments/:id/scoreboard/:matchId',
+    options: {fullScreenGestureEnabled: false},
+  },
+  Scorekeepers: {
+    screen: ScorekeepersScreen,
+    linking: 'tournaments/:id/scorekeepers',
+  },
+  ScorekeeperInvite: {
+    screen: ScorekeeperInviteScreen,
+    linking: 'scorekeeper-invites/:token',
+  },
 
   CreateTeam: {screen: CreateTeamScreen, linking: 'new-team'},
   Team: {screen: TeamScreen, linking: 'teams/:id'},

@@ -10,6 +10,7 @@ import {
 } from '../store/preferences';
 import {useReadReceipts} from '../store/readReceipts';
 import {useSafetySheets} from '../store/safety';
+import {useScoreboards} from '../store/scoreboards';
 import {useScoreDrafts} from '../store/scoreDrafts';
 import {useSession, type Session} from '../store/session';
 import {queryClient} from './queryClient';
@@ -20,6 +21,7 @@ const personalStores = [
   useFollowedTeams,
   useOutbox,
   useReadReceipts,
+  useScoreboards,
   useScoreDrafts,
 ];
 

@@ -2,8 +2,15 @@
 import {drawMatches} from '@hitoase/contract/competition/draw';
 import {recompute} from '@hitoase/contract/competition/recompute';
 import {DEFAULT_RULES} from '@hitoase/contract/competition/rules';
-import {entrantsOf, type Tournament} from '@hitoase/contract/tournamentState';
+import {toLanguage} from '@hitoase/contract/languages';
+import {
+  entrantsOf,
+  type LiveTournament,
+  type Tournament,
+} from '@hitoase/contract/tournamentState';
 import type {PersistedClient} from '@tanstack/react-query-persist-client';
+import {liveCardOf} from '../../translations/tournament/liveCard';
+import {translator} from '../../translations/translator';
 
 /** Its draw is made again, which gives the same matches with their sources. */
 function withStages(old: Tournament): Tournament {
@@ -44,10 +51,27 @@ function withStages(old: Tournament): Tournament {
 }
 
 export function upgradeSavedCache(client: PersistedClient): PersistedClient {
-  for (const {queryKey, state} of client.clientState.queries) {
+  const {queries} = client.clientState;
+  for (const {queryKey, state} of queries) {
     const data = state.data as Tournament;
     if (queryKey[0] === 'tournaments' && data.matches && !data.rules) {
       state.data = withStages(data);
+    }
+  }
+  // A card under "Live now" used to be drawn from its whole tournament.
+  const withCard = (listed: LiveTournament): LiveTournament[] => {
+    const whole = queries.find(({queryKey}) => queryKey[2] === listed.id)?.state
+      .data;
+    const language = toLanguage(translator.language);
+    return whole
+      ? [{...listed, ...liveCardOf(whole as Tournament, language, Date.now())}]
+      : [];
+  };
+  for (const {queryKey, state} of queries) {
+    if (queryKey[0] === 'tournaments' && queryKey[2] === 'live') {
+      state.data = (state.data as LiveTournament[]).flatMap(listed =>
+        listed.progress ? listed : withCard(listed),
+      );
     }
   }
   return client;

@@ -20,13 +20,13 @@ function subscribe(listener: () => void): () => void {
   };
 }
 
+/** Anything that follows from the time. Give a number, a string or a boolean. */
+export const useClock = <Answer>(ask: (now: number) => Answer): Answer =>
+  useSyncExternalStore(subscribe, () => ask(Date.now()));
+
 /** The day in Japan, which turns at midnight. */
-export const useToday = (): string =>
-  useSyncExternalStore(subscribe, () => japanDay(Date.now()));
+export const useToday = (): string => useClock(japanDay);
 
 /** Turns true when the moment comes. */
 export const useIsPast = (moment: string | null): boolean =>
-  useSyncExternalStore(
-    subscribe,
-    () => moment !== null && Date.parse(moment) <= Date.now(),
-  );
+  useClock(now => moment !== null && Date.parse(moment) <= now);

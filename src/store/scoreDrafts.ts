@@ -8,9 +8,11 @@ import {
 } from '@hitoase/contract/matches';
 import type {TournamentState} from '@hitoase/contract/tournamentState';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import dropRightWhile from 'lodash/dropRightWhile';
 import isEqual from 'lodash/isEqual';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
+import {NIL, type Scoreboard} from './scoreboards';
 
 export type TypedScore = Record<Side, string>;
 
@@ -55,6 +57,37 @@ export const draftOf = (match: Match): ScoreDraft => ({
   tournamentId: match.tournamentId,
   teamIds: teamsOf(match),
 });
+
+/** A score in play as it would be typed. A set with no point yet is left out. */
+export const typedCount = (
+  sets: Score[],
+  inSets: boolean,
+): Pick<ScoreDraft, 'score' | 'sets'> => ({
+  score: typedScore(sets[0] ?? NIL),
+  sets: inSets ? dropRightWhile(sets, NIL).map(typedScore) : undefined,
+});
+
+export function keepAsDraft(board: Scoreboard): void {
+  const {matchId, tournamentId, version, teamIds, sets, inSets} = board;
+  const count = typedCount(sets, inSets);
+  setScoreDraft(matchId, {
+    ...count,
+    tournamentId,
+    version,
+    teamIds,
+    shootout: null,
+  });
+}
+
+/** Undoes `keepAsDraft` when the count goes on, unless the draft was changed by hand. */
+export function dropDraftOf({matchId, sets, inSets}: Scoreboard): void {
+  const draft = useScoreDrafts.getState()[matchId];
+  if (
+    isEqual({score: draft?.score, sets: draft?.sets}, typedCount(sets, inSets))
+  ) {
+    setScoreDraft(matchId);
+  }
+}
 
 const figures = ({score, sets, shootout, decider}: ScoreDraft): unknown[] => [
   sets ?? score,

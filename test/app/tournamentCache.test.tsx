@@ -1,6 +1,7 @@
 import {
   fetchTournament,
   keepChange,
+  keepPoint,
   tournamentKeys,
 } from '../../src/hooks/tournaments/tournamentCache';
 import {queryClient} from '../../src/services/queryClient';
@@ -23,4 +24,37 @@ test('an answer that a result overtakes still takes a removed photo away', async
   keepChange({tournamentId: 'l', fromRevision: 1, ...result});
 
   expect(await answer).toMatchObject({...result, teamPhotos: {owls: null}});
+});
+
+test('nothing that was read before a point turns it back, and a result ends it', async () => {
+  const scored = (tick, version = 0) => ({
+    id: 'm',
+    version,
+    live: tick && {tick, version},
+  });
+  const hear = tick =>
+    keepPoint({tournamentId: 'l', matchId: 'm', live: scored(tick).live});
+  const change = (revision, match) =>
+    keepChange({
+      tournamentId: 'l',
+      fromRevision: revision - 1,
+      revision,
+      matches: [match],
+    });
+  const shown = () =>
+    queryClient.getQueryData(tournamentKeys.detail('l')).matches[0].live;
+  jest
+    .spyOn(tournamentsApi, 'read')
+    .mockResolvedValue({id: 'l', revision: 1, matches: [scored(1)]});
+
+  const answer = fetchTournament('l');
+  hear(3);
+  hear(2);
+  queryClient.setQueryData(tournamentKeys.detail('l'), await answer);
+  change(2, scored(2));
+  expect(shown().tick).toBe(3);
+
+  change(3, scored(null, 1));
+  hear(4);
+  expect(shown()).toBeNull();
 });

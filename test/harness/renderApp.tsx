@@ -41,6 +41,7 @@ export function createFakeDevice() {
     watchNetwork: () => () => {},
     MapView: ({markers}) => markers?.[0]?.look,
     dateTimePicker: {Inline: () => null},
+    keepAwake: () => () => {},
     locate: async () => null,
     tokenStorage: {
       read: async () => JSON.stringify(session),

@@ -164,7 +164,7 @@ export function tournamentWords(
       ),
     summary: match =>
       dotted(
-        `${words.side(match, 'home')} ${scoreText(match)} ${words.side(match, 'away')}`,
+        `${words.side(match, 'home')} ${match.live ? liveText(match.live) : scoreText(match)} ${words.side(match, 'away')}`,
         words.caption(match),
       ),
     progress() {

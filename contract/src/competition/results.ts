@@ -41,7 +41,7 @@ export const mostSets = (scoring: Scoring): number =>
 export const canBeLevel = (scoring: Scoring): boolean =>
   mostSets(scoring) % 2 === 0;
 
-const setsToWin = (scoring: Scoring): number =>
+export const setsToWin = (scoring: Scoring): number =>
   Math.floor(mostSets(scoring) / 2) + 1;
 
 export const leaderOf = ({home, away}: Score): Side | undefined =>

@@ -1,6 +1,7 @@
 import {blockRoutes} from '@hitoase/contract/blocks';
 import {freeFuturePlaces} from '../features/events/future';
 import {notifyAll} from '../features/notifications/service';
+import {deleteScorekeeperOf} from '../features/scorekeepers/queries';
 import {dropUndrawnEntries} from '../features/tournaments/departures';
 import {refreshViewers} from '../features/visibility/changes';
 import type {Transaction} from '../platform/database/database';
@@ -50,6 +51,7 @@ async function block(
       [blockedId, blockerId],
     ] as const) {
       await dropUndrawnEntries(tx, entrantId, hostId);
+      await deleteScorekeeperOf(tx, entrantId, hostId);
       await freeFuturePlaces(tx, entrantId, hostId);
     }
     const after = await queries.selectPlaces(tx, blockerId, blockedId);

@@ -1,8 +1,7 @@
 import {isGoingAhead, type EventSummary} from '@hitoase/contract/events';
-import {japanDay} from '@hitoase/contract/japanTime';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useIsPast, useToday} from '../../store/clock';
+import {useIsPast} from '../../store/clock';
 import {useMyId} from '../../store/session';
 import {Tag} from '../Tag';
 import {standingOf, standingTones} from './standing';
@@ -11,7 +10,6 @@ import {standingOf, standingTones} from './standing';
 export function EventStatusTag({event}: {event: EventSummary}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'event.standing'});
   const hosting = useMyId() === event.hostId;
-  const today = useToday();
   const started = useIsPast(event.startsAt);
   const closed = useIsPast(event.entriesCloseAt);
   const standing = standingOf(event);
@@ -21,14 +19,10 @@ export function EventStatusTag({event}: {event: EventSummary}): ReactNode {
   if (standing) {
     return <Tag label={t(standing)} tone={standingTones[standing]} />;
   }
-  if (event.isDrawn) {
-    return japanDay(event.startsAt) > today ? (
-      <Tag label={t('drawn')} tone="soft" />
-    ) : (
-      <Tag label={t('running')} tone="success" />
-    );
+  if (event.isDrawn && started) {
+    return <Tag label={t('running')} tone="success" />;
   }
-  if (closed) {
+  if (event.isDrawn || closed) {
     return <Tag label={t('drawn')} tone="soft" />;
   }
   return (

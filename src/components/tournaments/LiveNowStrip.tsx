@@ -1,71 +1,52 @@
-import {
-  hasWon,
-  latestResults,
-  sides,
-  upcomingMatches,
-} from '@hitoase/contract/matches';
-import type {
-  Tournament,
-  TournamentSummary,
-} from '@hitoase/contract/tournamentState';
+import type {LiveCard, LiveTournament} from '@hitoase/contract/tournamentState';
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {sideScore} from '../../../translations/tournament/scores';
 import {GUTTER} from '../../constants/layout';
 import {
   useLiveTournaments,
   type LiveFilters,
 } from '../../hooks/tournaments/useLiveTournaments';
-import {useTournament} from '../../hooks/tournaments/useTournament';
-import {useTournamentView} from '../../hooks/tournaments/useTournamentView';
+import {useLiveCard} from '../../hooks/tournaments/useLiveCard';
+import {usePointsInPlay} from '../../hooks/tournaments/usePointsInPlay';
 import {SportTile} from '../art/SportTile';
 import {Card} from '../Card';
 import {RecycledList} from '../RecycledList';
 import {SectionHeader} from '../SectionHeader';
-import {Bone} from '../states/Skeleton';
 import {Typography} from '../Typography';
 import {Flash} from './Flash';
+import {InPlayMark} from './InPlayMark';
 import {RoundProgress} from './RoundProgress';
-import {sideLook} from './sideLook';
+import {SideLines} from './SideLines';
 
-/** The latest result, or else the first match. Each name has a line to itself. */
-function Happening({tournament}: {tournament: Tournament}): ReactNode {
+type FeaturedProps = NonNullable<LiveCard['featured']> &
+  Pick<LiveCard, 'inPlayCount'>;
+
+function Featured({inPlayCount, ...featured}: FeaturedProps): ReactNode {
   const {t} = useTranslation();
-  const view = useTournamentView(tournament);
-  const {matches} = tournament;
-  const match = latestResults(matches)[0] ?? upcomingMatches(matches)[0];
+  const inPlay = usePointsInPlay(featured.match);
   return (
-    <>
-      {match && (
-        <View className="gap-0.5 overflow-hidden rounded-2xl bg-page px-3 py-2">
-          <Flash match={match} />
-          {sides.map(side => (
-            <View key={side} className="flex-row gap-2">
-              <Typography
-                {...sideLook(match, side)}
-                numberOfLines={1}
-                className="flex-1">
-                {view.side(match, side, 24)}
-              </Typography>
-              <Typography {...sideLook(match, side)}>
-                {sideScore(match, side) ||
-                  (hasWon(match, side) && t('fixtures.walkoverShort'))}
-              </Typography>
-            </View>
-          ))}
+    <View className="grow justify-center overflow-hidden rounded-2xl bg-page px-3 py-1.5">
+      <Flash match={featured.match} />
+      {inPlay && (
+        <View className="flex-row justify-between gap-2">
+          <InPlayMark />
+          <Typography variant="caption" tone="soft">
+            {inPlayCount > 1 &&
+              t('fixtures.moreInPlay', {more: inPlayCount - 1})}
+          </Typography>
         </View>
       )}
-      <RoundProgress of={tournament} />
-    </>
+      <SideLines {...featured} />
+    </View>
   );
 }
 
-function LiveCard({id, name, sport, venue}: TournamentSummary): ReactNode {
+function TournamentCard(card: LiveTournament): ReactNode {
+  const {id, name, sport, venue, progress, inPlayCount} = card;
   const navigation = useNavigation();
-  const {t} = useTranslation();
-  const {data: tournament, fetchStatus} = useTournament(id).query;
+  const featured = useLiveCard(card);
   return (
     <Card
       className="grow gap-2"
@@ -81,17 +62,8 @@ function LiveCard({id, name, sport, venue}: TournamentSummary): ReactNode {
           </Typography>
         </View>
       </View>
-      {tournament ? (
-        <Happening tournament={tournament} />
-      ) : fetchStatus === 'fetching' ? (
-        <Bone className="h-[100px]" />
-      ) : (
-        <View className="min-h-[100px] justify-center rounded-2xl bg-page p-3">
-          <Typography tone="soft" className="text-center">
-            {t('tournament.scoresFailed')}
-          </Typography>
-        </View>
-      )}
+      {featured && <Featured {...featured} inPlayCount={inPlayCount} />}
+      <RoundProgress {...progress} />
     </Card>
   );
 }
@@ -113,7 +85,7 @@ export const LiveNowStrip = memo((filters: LiveFilters): ReactNode => {
               keyExtractor={({id}) => id}
               renderItem={({item}) => (
                 <View className="mr-3 w-[280px] grow">
-                  <LiveCard {...item} />
+                  <TournamentCard {...item} />
                 </View>
               )}
               showsHorizontalScrollIndicator={false}
@@ -122,7 +94,7 @@ export const LiveNowStrip = memo((filters: LiveFilters): ReactNode => {
             />
           </View>
         ) : (
-          <LiveCard {...first} />
+          <TournamentCard {...first} />
         )}
       </View>
     )

@@ -3,7 +3,8 @@ import {clsx} from 'clsx';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {scoreText} from '../../../translations/tournament/scores';
+import {dashed, scoreText} from '../../../translations/tournament/scores';
+import {usePointsInPlay} from '../../hooks/tournaments/usePointsInPlay';
 import {Typography} from '../Typography';
 import {Flash} from './Flash';
 import {sideLook} from './sideLook';
@@ -16,7 +17,10 @@ interface Props extends Record<Side, string> {
 /** The two teams with the score between them. */
 export const Scoreline = memo(({match, ...names}: Props): ReactNode => {
   const {t} = useTranslation('translation', {keyPrefix: 'fixtures'});
-  const noScore = t(match.winnerTeamId ? 'walkoverShort' : 'versus');
+  const points = usePointsInPlay(match);
+  const noResult = points
+    ? dashed(points)
+    : t(match.winnerTeamId ? 'walkoverShort' : 'versus');
   const team = (side: Side): ReactNode => (
     <Typography
       {...sideLook(match, side)}
@@ -31,11 +35,11 @@ export const Scoreline = memo(({match, ...names}: Props): ReactNode => {
         <Flash match={match} />
         <Typography
           variant="label"
-          tone={match.outcome ? 'ink' : 'soft'}
+          tone={match.outcome ? 'ink' : points ? 'error' : 'soft'}
           className="text-center">
           {/* A shoot-out goes under the score, to leave the names their room. */}
           {match.homeScore === null
-            ? noScore
+            ? noResult
             : scoreText(match).replace(' ', '\n')}
         </Typography>
       </View>

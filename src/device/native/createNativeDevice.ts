@@ -5,6 +5,7 @@ import type {Device} from '../device';
 import {crashReporter} from './crashReporter';
 import {dateTimePicker} from './dateTimePicker';
 import {GoogleMap} from './GoogleMap';
+import {keepAwake} from './keepAwake';
 import {keychain} from './keychain';
 import {locate} from './locate';
 import {watchNetwork} from './network';
@@ -21,6 +22,7 @@ export const createNativeDevice = (serverUrl: string): Device => ({
   photos,
   photoStore,
   locate,
+  keepAwake,
   MapView: GoogleMap,
   openSocket: io,
   watchNetwork,

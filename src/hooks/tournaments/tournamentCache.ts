@@ -1,4 +1,9 @@
-import {applyChange, type SwitchedLink} from '@hitoase/contract/tournamentFeed';
+import {withLive, type Point} from '@hitoase/contract/liveScores';
+import {
+  applyChange,
+  applyPoint,
+  type SwitchedLink,
+} from '@hitoase/contract/tournamentFeed';
 import type {
   Tournament,
   TournamentChange,
@@ -8,10 +13,12 @@ import type {QueryKey} from '@tanstack/react-query';
 import pick from 'lodash/pick';
 import {queryClient} from '../../services/queryClient';
 import {tournamentsApi} from '../../services/tournamentsApi';
+import {useHeardScores} from '../../store/heardScores';
 import {refetchEvents} from '../events/eventCache';
 
 export const tournamentKeys = {
   lists: ['tournaments', 'list'],
+  liveNow: ['tournaments', 'list', 'live'],
   detail: (id: string): QueryKey => ['tournaments', 'detail', id],
 };
 
@@ -34,9 +41,13 @@ export async function fetchTournament(id: string): Promise<Tournament> {
   const fetched = await tournamentsApi.read({id});
   const pushed = cachedTournament(id);
   // An event may overtake a slow answer, but carries none of the extras.
-  return pushed && pushed !== before && pushed.revision > fetched.revision
-    ? {...pushed, ...pick(fetched, EXTRAS)}
-    : fetched;
+  const latest =
+    pushed && pushed !== before && pushed.revision > fetched.revision
+      ? {...pushed, ...pick(fetched, EXTRAS)}
+      : fetched;
+  const heard = useHeardScores.getState();
+  const matches = latest.matches.map(match => withLive(match, heard[match.id]));
+  return {...latest, matches};
 }
 
 export const refetchTournament = (id: string): Promise<void> =>
@@ -64,4 +75,16 @@ export function keepChange(change: TournamentChange): boolean {
     copy => copy && applyChange(copy, change),
   );
   return kept !== undefined && kept.revision >= change.revision;
+}
+
+export function keepPoint(point: Point): void {
+  const {tournamentId, matchId, live} = point;
+  useHeardScores.setState(heard => ({
+    [matchId]: withLive({version: live.version, live}, heard[matchId]).live,
+  }));
+  const copy = cachedTournament(tournamentId);
+  const next = copy && applyPoint(copy, point);
+  if (next !== copy) {
+    queryClient.setQueryData(tournamentKeys.detail(tournamentId), next);
+  }
 }

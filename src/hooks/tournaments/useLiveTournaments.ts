@@ -1,4 +1,4 @@
-import type {TournamentSummary} from '@hitoase/contract/tournamentState';
+import type {LiveTournament} from '@hitoase/contract/tournamentState';
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {tournamentsApi} from '../../services/tournamentsApi';
@@ -8,9 +8,9 @@ export type LiveFilters = Parameters<typeof tournamentsApi.live>[0];
 
 export const useLiveTournaments = (
   filters: LiveFilters,
-): UseQueryResult<TournamentSummary[]> =>
+): UseQueryResult<LiveTournament[]> =>
   useQuery({
-    queryKey: [...tournamentKeys.lists, 'live', filters],
+    queryKey: [...tournamentKeys.liveNow, filters],
     queryFn: async () => (await tournamentsApi.live(filters)).items,
     // No room tells of a tournament that has only just been drawn.
     subscribed: useIsFocused(),

@@ -7,25 +7,31 @@ import {
   setsWon,
 } from '@hitoase/contract/competition/results';
 import type {Plan} from '@hitoase/contract/competition/rules';
+import {setsOf} from '@hitoase/contract/liveScores';
 import {score, type Match, type Score} from '@hitoase/contract/matches';
 import dropRightWhile from 'lodash/dropRightWhile';
 import mapValues from 'lodash/mapValues';
 import {useState} from 'react';
 import {hasCode} from '../../services/apiError';
+import {setScoreboard} from '../../store/scoreboards';
 import {
   draftOf,
   setScoreDraft,
+  typedCount,
   unsavedScore,
   useScoreDrafts,
   type ScoreDraft,
   type TypedScore,
 } from '../../store/scoreDrafts';
 import {cachedTournament, refetchTournament} from './tournamentCache';
+import {useScoreboard} from './useScoreboard';
 import {useTournamentWrite} from './useTournamentWrite';
 
 export interface ScoreEntry extends ScoreDraft {
   /** The sets to show: those typed, and a blank one while another can follow. */
   setRows: TypedScore[];
+  /** What is typed so far, for a scoreboard to go on from. */
+  figures?: Score[];
   /** A level score in this match would need a decider. */
   takesDecider: boolean;
   isLevel: boolean;
@@ -56,16 +62,22 @@ export function useScoreEntry(plan: Plan, match: Match): ScoreEntry {
   // would send 0–0.
   const [sentVersion, setSentVersion] = useState<number>();
   const unsaved = useScoreDrafts(drafts => unsavedScore(drafts, match));
-  const draft = unsaved ?? draftOf(match);
-
   const inSets = mostSets(scoring) > 0;
+  const {board} = useScoreboard(plan, match);
+  const counted = board?.sets ?? (match.live && setsOf(match.live));
+  const draft = unsaved ?? {
+    ...draftOf(match),
+    ...(counted && typedCount(counted, inSets)),
+  };
+
   const sets = draft.sets ?? [];
   const goesOn = allowsAnotherSet(scoring, sets.map(numbers));
   const total = inSets ? setsWon(sets.map(numbers)) : numbers(draft.score);
   const isLevel = !leaderOf(total) && !goesOn;
   const shootout = isLevel ? draft.shootout : null;
   const decider = isLevel ? draft.decider : undefined;
-  const issues = [...(inSets ? sets : [draft.score]), shootout ?? {}]
+  const typedSets = inSets ? sets : [draft.score];
+  const issues = [...typedSets, shootout ?? {}]
     .flatMap(Object.values)
     .flatMap(text => score.safeParse(text).error?.issues[0]?.message ?? []);
 
@@ -101,6 +113,7 @@ export function useScoreEntry(plan: Plan, match: Match): ScoreEntry {
       decider: decider?.winner && {...decider, winner: decider.winner},
     }).then(() => {
       keep();
+      setScoreboard(id);
       onSaved();
     }, showRefusal);
   }
@@ -111,6 +124,7 @@ export function useScoreEntry(plan: Plan, match: Match): ScoreEntry {
     decider,
     isLevel,
     setRows: goesOn ? [...sets, BLANK_SET] : sets,
+    figures: typedSets.length > 0 ? typedSets.map(numbers) : undefined,
     takesDecider: !hasTable(plan, match.stage) && canBeLevel(scoring),
     type,
     pending: pending || sentVersion === match.version,

@@ -15,6 +15,7 @@ import {
   fetchTournament,
   keepChange,
   keepSpectatorLink,
+  keepPoint,
   refetchTournament,
   tournamentKeys,
 } from './tournamentCache';
@@ -26,7 +27,7 @@ const CATCH_UP_MS = 500;
 /** One tournament, kept in step with the server, and whether it is. */
 export function useTournament(id: string): {
   query: UseQueryResult<Tournament>;
-  live: boolean;
+  inSync: boolean;
 } {
   const heard = useRef<Heard>({});
   const [newest, setNewest] = useState<Record<string, number>>({});
@@ -54,9 +55,20 @@ export function useTournament(id: string): {
   useServerEvent('match:updated', hear('match:updated'));
   useServerEvent('standings:updated', hear('standings:updated'));
   useServerEvent('spectator-link:switched', keepSpectatorLink);
+  useServerEvent('match:live', keepPoint);
+  useServerEvent(
+    'scorekeepers:changed',
+    ({tournamentId}) => tournamentId === id && refetchTournament(id),
+  );
   const inRoom = useRoom(
     {type: 'tournament', id},
-    {onJoined: learn, onClosed: () => refetchTournament(id)},
+    {
+      onJoined(greeting) {
+        greeting.points?.forEach(keepPoint);
+        learn(greeting);
+      },
+      onClosed: () => refetchTournament(id),
+    },
   );
 
   const query = useQuery({
@@ -68,5 +80,5 @@ export function useTournament(id: string): {
   });
   const catchingUp =
     query.isError || (query.isFetching && isBehind(query.data));
-  return {query, live: inRoom && !catchingUp};
+  return {query, inSync: inRoom && !catchingUp};
 }

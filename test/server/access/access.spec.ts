@@ -3,6 +3,7 @@ import {errorStatuses} from '@hitoase/contract/errors';
 import {eventRoutes} from '@hitoase/contract/events';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {toRequest} from '@hitoase/contract/route';
+import {scorekeeperRoutes} from '@hitoase/contract/scorekeepers';
 import {teamRoutes} from '@hitoase/contract/teams';
 import axios from 'axios';
 import {everyCall, everyServerEvent} from '../../../dev/surface';
@@ -111,6 +112,10 @@ test('every server event reaches only the outsiders who may hear it', async ({
   });
   await cup.play('A 2-1 B');
   await cup.call('openSpectatorLink');
+  await member.call(
+    scorekeeperRoutes.join,
+    await owner.call(scorekeeperRoutes.openLink, cup),
+  );
   await say(owner.socket, team.conversationId, 'Private words');
   await owner.call(chatRoutes.update, {id: team.conversationId, muted: true});
   await owner.call(notificationRoutes.markRead, {until: event.startsAt});

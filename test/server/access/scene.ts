@@ -1,6 +1,7 @@
 import {chatRoutes} from '@hitoase/contract/chat';
 import {eventRoutes} from '@hitoase/contract/events';
 import {favouriteRoutes} from '@hitoase/contract/favourites';
+import {scorekeeperRoutes} from '@hitoase/contract/scorekeepers';
 import {teamRoutes} from '@hitoase/contract/teams';
 import {hostEvent, noticesOf, signUpMany} from '../../harness/events';
 import {approvedPicture} from '../../harness/images';
@@ -130,6 +131,7 @@ export async function setScene(world) {
     message,
     photo,
     chatPhoto,
+    scorekeeperLink: await owner.call(scorekeeperRoutes.openLink, openCup),
     match: await cup.matchOf('A', 'B'),
     notification: (await noticesOf(owner))[0],
     favourite: await owner.call(favouriteRoutes.create, FAVOURITE),

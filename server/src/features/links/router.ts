@@ -7,7 +7,13 @@ import type {Platform} from '../../platform/platform';
 import {toEventCard} from './eventCard';
 import {selectSharedEvent} from './queries';
 
-const subjects = ['events', 'tournaments', 'team-invites', 'sign-up'];
+const subjects = [
+  'events',
+  'tournaments',
+  'team-invites',
+  'scorekeeper-invites',
+  'sign-up',
+];
 const INVITE_CODE = /^sign-up\/(\w{8})$/;
 const sharedLink = z.object({id, share: z.hex()});
 

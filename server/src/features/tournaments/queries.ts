@@ -1,4 +1,5 @@
 import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
+import {STALE_MS, type Point} from '@hitoase/contract/liveScores';
 import type {MatchChange} from '@hitoase/contract/matches';
 import type {Input} from '@hitoase/contract/route';
 import type {tournamentRoutes} from '@hitoase/contract/tournaments';
@@ -14,7 +15,7 @@ import {timePage} from '../../platform/database/pages';
 import type {Admission} from '../../platform/queries';
 import type {Viewer} from '../../platform/viewer';
 import {personFor, seesEvent} from '../visibility/queries';
-import {summaryColumns, withEvent} from './state.queries';
+import {canScore, hasLive, summaryColumns, withEvent} from './state.queries';
 import type {EnteringTeam, NamedTeam} from './transitions/entries';
 
 export interface Locked {
@@ -41,6 +42,15 @@ export const lockTournament: Lock = (tx, userId, id) =>
 export const lockTournamentOfMatch: Lock = (tx, userId, matchId) =>
   tx.one(
     sql`${visibleTournament(userId, ofMatch(matchId))} for no key update of t`,
+  );
+
+export const mayScore = (
+  db: Queryable,
+  userId: string,
+  id: string,
+): Promise<boolean> =>
+  db.exists(
+    sql`select from ${withEvent} where t.id = ${id} and ${canScore(userId)}`,
   );
 
 export const lockTournamentsOfTeams = (
@@ -119,41 +129,56 @@ export const insertTournament = (
 const listedColumns = sql`
   ${summaryColumns}, e.id as event_id, e.host_id as organiser_id`;
 
+interface LiveRow extends ListedTournament {
+  revision: number;
+  points: Array<Pick<Point, 'matchId' | 'live'>>;
+}
+
+export type LiveFilters = Input<typeof tournamentRoutes.live>;
+
 /**
- * Those whose day has come or that have a result. The user's own come first,
- * from any region; then the most recently active.
+ * Those whose day has come or that have a score. The user's own come first,
+ * from any region; then those with a match in play; then the most recently active.
  */
 export function selectLive(
   db: Queryable,
   userId: string,
-  {region, sport}: Input<typeof tournamentRoutes.live>,
+  {region, sport}: LiveFilters,
   now: Date,
-): Promise<ListedTournament[]> {
+): Promise<LiveRow[]> {
+  const lately = new Date(now.getTime() - STALE_MS.total).toISOString();
+  const inPlay = sql`t.id = any(array(table in_play))`;
   const tomorrow = atJapanTime(shiftDay(japanDay(now), 1));
   // Not `exists`, which PostgreSQL may answer by reading every match.
   const hasResult = sql`(select true from matches
     where tournament_id = t.id and entered_at is not null limit 1)`;
-  // These always hold. They let a rare filter use its index, but without a
-  // filter they lead PostgreSQL away from the index of running tournaments.
-  const indexed = sql`and e.state = 'open' and e.for_teams and e.nights in (0, 1, 2)`;
   const latest = (wanted: Sql): Sql => sql`(
     select t.id from ${withEvent}
     where t.status = 'running' and ${seesEvent(userId)} and ${wanted}
-      and (e.starts_at < ${tomorrow} or ${hasResult})
+      and (e.starts_at < ${tomorrow} or ${inPlay} or ${hasResult})
       ${sport ? sql`and e.sport = ${sport}` : empty}
     order by t.changed_at desc limit 10)`;
   const mine = sql`t.id = any(array(table mine))`;
-  const others = sql`${region ? sql`e.region = ${region}` : sql`true`}
-    ${region || sport ? indexed : empty}`;
+  const nearby = region ? sql`e.region = ${region}` : sql`true`;
   return db.all(sql`
     with mine as (
       select tournament_id from events where host_id = ${userId} and for_teams
       union all
       select tournament_id from team_entries join memberships using (team_id)
-      where user_id = ${userId} and seed is not null)
-    select ${listedColumns} from ${withEvent}
-    where t.id = any(array(${latest(mine)} union all ${latest(others)}))
-    order by ${mine} desc, t.changed_at desc
+      where user_id = ${userId} and seed is not null
+      union all
+      select tournament_id from scorekeepers where user_id = ${userId}
+    ), in_play as (
+      select distinct tournament_id from matches
+      where ${hasLive} and live ->> 'scoredAt' > ${lately})
+    select ${listedColumns}, t.revision, array(
+        select json_build_object('matchId', id, 'live', live) from matches
+        where tournament_id = t.id and ${hasLive}) as points
+    from ${withEvent}
+    where t.id = any(array(${latest(mine)}
+      union all ${latest(sql`${nearby} and ${inPlay}`)}
+      union all ${latest(nearby)}))
+    order by ${mine} desc, ${inPlay} desc, t.changed_at desc
     limit 10`);
 }
 

@@ -3,21 +3,26 @@ import {onlyPage, pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import {serveFeed} from './feed';
 import {createTournament, editTournament} from './hosting';
+import {listLive} from './liveNow';
 import {scorePoint} from './points';
 import {
   lockTournamentOfMatch as byMatch,
   selectEnteredTeams,
   selectHistory,
-  selectLive,
   selectOfTeam,
 } from './queries';
-import {organise, readTournament} from './service';
+import {keepScore, organise, readTournament} from './service';
 import {enterTeam, takeTeamOut} from './teams';
 import {cancel} from './transitions/details';
 import {draw, setSeeds, undoDraw} from './transitions/draw';
 import {decideEntry, pullOut} from './transitions/entries';
 import {addGuests, renameGuest} from './transitions/guests';
-import {clearResult, saveScore, saveWalkover} from './transitions/results';
+import {
+  clearResult,
+  dropLive,
+  saveScore,
+  saveWalkover,
+} from './transitions/results';
 import {
   finishEarly,
   resume,
@@ -29,7 +34,7 @@ import {reinstate, withdraw} from './transitions/withdrawals';
 
 export function mountTournaments(platform: Platform): void {
   const {context, api} = platform;
-  const {db, clock} = context;
+  const {db} = context;
 
   api.serve(routes.create, ({viewer, input}) =>
     createTournament(context, viewer, input),
@@ -37,8 +42,8 @@ export function mountTournaments(platform: Platform): void {
   api.serve(routes.read, ({viewer, input}) =>
     readTournament(context, viewer, input.id),
   );
-  api.serve(routes.live, async ({viewer, input}) =>
-    onlyPage(await selectLive(db, viewer.id, input, clock.now())),
+  api.serve(routes.live, async ({viewer, input, language}) =>
+    onlyPage(await listLive(context, viewer.id, input, language)),
   );
   api.serve(routes.ofTeam, async ({viewer, input}) =>
     pageByTime(
@@ -83,16 +88,13 @@ export function mountTournaments(platform: Platform): void {
   api.serve(routes.scorePoint, ({viewer, input}) =>
     scorePoint(context, viewer.id, input),
   );
-  api.serve(routes.saveScore, call =>
-    organise(context, call, saveScore, byMatch),
-  );
+  api.serve(routes.dropLive, call => keepScore(context, call, dropLive));
+  api.serve(routes.saveScore, call => keepScore(context, call, saveScore));
   api.serve(routes.saveWalkover, call =>
-    organise(context, call, saveWalkover, byMatch),
-  );
-  api.serve(routes.clearResult, call =>
-    organise(context, call, clearResult, byMatch),
+    keepScore(context, call, saveWalkover),
   );
   api.serve(routes.delay, call => organise(context, call, delay, byMatch));
+  api.serve(routes.clearResult, call => keepScore(context, call, clearResult));
   api.serve(routes.moveMatch, call =>
     organise(context, call, moveMatch, byMatch),
   );

@@ -7,7 +7,12 @@ import type {Context, Site} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
-import {lockTournament, type Lock} from './queries';
+import {
+  lockTournament,
+  lockTournamentOfMatch,
+  mayScore,
+  type Lock,
+} from './queries';
 import {revise} from './revise';
 import {selectTournament} from './state.queries';
 import {readState, withKnownMatches} from './stateCache';
@@ -49,19 +54,53 @@ type Transition<Fields> = (
   tx: Transaction,
 ) => TournamentState | Promise<TournamentState>;
 
+interface Call<Fields> {
+  viewer: Viewer;
+  input: Fields;
+}
+
+async function apply<Fields>(
+  tx: Transaction,
+  lockedId: string,
+  {viewer, input}: Call<Fields>,
+  transition: Transition<Fields>,
+): Promise<TournamentChange> {
+  const state = await readState(tx, lockedId);
+  if (state.status === 'cancelled' && transition !== cancel) {
+    throw new Refusal('tournament-cancelled');
+  }
+  const wanted = await transition(state, input, tx.now, tx);
+  return revise(tx, state, wanted, viewer.id);
+}
+
 /** Applies a transition on the organiser's word. */
 export const organise = <Fields extends {id: string}>(
   {db}: Context,
-  {viewer, input}: {viewer: Viewer; input: Fields},
+  call: Call<Fields>,
   transition: Transition<Fields>,
   lock?: Lock,
 ): Promise<TournamentChange> =>
   db.transaction(async tx => {
-    const id = await lockAsOrganiser(tx, viewer.id, input.id, lock);
-    const state = await readState(tx, id);
-    if (state.status === 'cancelled' && transition !== cancel) {
-      throw new Refusal('tournament-cancelled');
+    const id = await lockAsOrganiser(tx, call.viewer.id, call.input.id, lock);
+    return apply(tx, id, call, transition);
+  });
+
+/** Changes a match's score, on the word of the organiser or a scorekeeper. */
+export const keepScore = <Fields extends {id: string}>(
+  {db}: Context,
+  call: Call<Fields>,
+  transition: Transition<Fields>,
+): Promise<TournamentChange> =>
+  db.transaction(async tx => {
+    const {viewer, input} = call;
+    const {id, organiserId} = await lockTournamentOfMatch(
+      tx,
+      viewer.id,
+      input.id,
+    );
+    // Asked once the lock is held, so that a removal just before it counts.
+    if (organiserId !== viewer.id && !(await mayScore(tx, viewer.id, id))) {
+      throw new Refusal('organiser-only', {context: 'scoring'});
     }
-    const wanted = await transition(state, input, tx.now, tx);
-    return revise(tx, state, wanted, viewer.id);
+    return apply(tx, id, call, transition);
   });

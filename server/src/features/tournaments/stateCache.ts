@@ -28,3 +28,13 @@ export const readState = (
   id: string,
 ): Promise<TournamentState> =>
   withKnownMatches(id, since => selectState(db, id, since));
+
+/** Needs no query if this process has that revision, but may then lack the latest points. */
+export async function readStateAt(
+  db: Queryable,
+  id: string,
+  revision: number,
+): Promise<TournamentState> {
+  const copy = copies.get(id);
+  return copy?.revision === revision ? copy : readState(db, id);
+}

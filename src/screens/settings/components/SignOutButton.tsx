@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../../../components/ActionButton';
 import {useSignOut} from '../../../hooks/account/useSignOut';
 import {useOutbox} from '../../../store/outbox';
+import {isUnsent, useScoreboards} from '../../../store/scoreboards';
 
 export function SignOutButton(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'signOut'});
@@ -11,9 +12,18 @@ export function SignOutButton(): ReactNode {
   const count = useOutbox(
     ({unsent}) => unsent.filter(({awaitsVerdict}) => !awaitsVerdict).length,
   );
+  const hasScore = useScoreboards(boards =>
+    Object.values(boards).some(
+      board => board && isUnsent(board) && !board.displaced,
+    ),
+  );
+  const losses = [
+    count > 0 && t('unsent', {count}),
+    hasScore && t('unsentScore'),
+  ];
   const question = {
     title: t('title'),
-    message: count > 0 ? t('unsent', {count}) : t('message'),
+    message: losses.filter(Boolean).join('\n') || t('message'),
     action: t('action'),
     needsNetwork: false,
   };

@@ -31,7 +31,7 @@ import {MatchSheet} from './match/MatchSheet';
 import {StandingsTab} from './standings/StandingsTab';
 import {BoardContext} from './useBoard';
 
-type Params = {id: string; tab?: 'fixtures'};
+type Params = {id: string; tab?: 'fixtures'; matchId?: string};
 
 interface Props extends ReturnType<typeof useTournament> {
   tournament: Tournament;
@@ -45,7 +45,12 @@ const firstTabs = {
   cancelled: 'entries',
 } as const;
 
-function TournamentBoard({tournament, query, live, params}: Props): ReactNode {
+function TournamentBoard({
+  tournament,
+  query,
+  inSync,
+  params,
+}: Props): ReactNode {
   const {t} = useTranslation();
   const view = useTournamentView(tournament);
   const {data: myTeams = []} = useMyTeams();
@@ -54,17 +59,22 @@ function TournamentBoard({tournament, query, live, params}: Props): ReactNode {
   const organising = useMyId() === tournament.organiserId;
   const cancelled = status === 'cancelled';
   const inCharge = organising && !cancelled;
+  const canScore = tournament.canScore && !cancelled;
   const [tab, setTab] = useState<Tab>(firstTabs[status]);
   useEffect(() => void (params.tab && setTab('fixtures')), [params]);
 
   const [matchId, setMatchId] = useState<string>();
   const [matchSheet, openMatchSheet] = useSheet();
   const openMatch = useCallback(
-    (match: Match) => {
+    (match: Pick<Match, 'id'>) => {
       setMatchId(match.id);
       openMatchSheet();
     },
     [openMatchSheet],
+  );
+  useEffect(
+    () => void (params.matchId && openMatch({id: params.matchId})),
+    [params, openMatch],
   );
   const [entrantId, setEntrantId] = useState<string>();
   const [entrantSheet, openEntrantSheet] = useSheet();
@@ -84,6 +94,7 @@ function TournamentBoard({tournament, query, live, params}: Props): ReactNode {
         tournament,
         view,
         inCharge,
+        canScore,
         refetch: query.refetch,
         isMine: teamId =>
           followedId
@@ -97,11 +108,10 @@ function TournamentBoard({tournament, query, live, params}: Props): ReactNode {
           id={id}
           name={name}
           organiser={organiser}
-          status={status}
           hidden={tournament.hidden}
           spectatorUrl={tournament.spectatorUrl}
           shareKey={tournament.shareKey}
-          live={live}
+          inSync={inSync}
           organising={organising}
           inCharge={inCharge}
         />
@@ -131,7 +141,7 @@ function TournamentBoard({tournament, query, live, params}: Props): ReactNode {
             />
           </ScrollBody>
         )}
-        {inCharge && <UnsavedScores />}
+        {canScore && <UnsavedScores />}
         {inCharge && <NextStep onStarted={() => setTab('fixtures')} />}
         {entrantId && <EntrantSheet {...entrantSheet} teamId={entrantId} />}
         {opened && (

@@ -9,6 +9,8 @@ export interface Board {
   view: TournamentView;
   /** The user organises it, and it is not cancelled. */
   inCharge: boolean;
+  /** The same, or the user is one of its scorekeepers. */
+  canScore: boolean;
   isMine: (teamId: string | null) => boolean;
   openMatch: (match: Match) => void;
   openEntrant: (teamId: string) => void;

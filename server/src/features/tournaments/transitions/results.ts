@@ -91,3 +91,14 @@ export const clearResult = (
   state: TournamentState,
   seen: Seen,
 ): TournamentState => setResult(state, seen, null, () => NO_RESULT);
+
+/** For a match that was started by mistake. */
+export function dropLive(
+  state: TournamentState,
+  {id, version}: Seen,
+): TournamentState {
+  const match = matchOf(state, id);
+  return match.version === version
+    ? withMatch(state, {...match, live: null})
+    : state;
+}

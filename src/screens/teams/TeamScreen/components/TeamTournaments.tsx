@@ -1,4 +1,3 @@
-import {isAfterToday} from '@hitoase/contract/japanTime';
 import type {TeamTournament} from '@hitoase/contract/tournamentState';
 import {useNavigation} from '@react-navigation/native';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
@@ -15,6 +14,7 @@ import {RowsSkeleton} from '../../../../components/states/Skeleton';
 import {Tag} from '../../../../components/Tag';
 import {useTeamTournaments} from '../../../../hooks/tournaments/useTeamTournaments';
 import {useDates} from '../../../../hooks/useDates';
+import {useIsPast} from '../../../../store/clock';
 
 const tones = {
   pending: 'warning',
@@ -30,7 +30,7 @@ function TournamentRow(tournament: TeamTournament): ReactNode {
   const {format} = useDates();
   const navigation = useNavigation();
   const {id, status, entryStatus, isChampion} = tournament;
-  const drawnEarly = status === 'running' && isAfterToday(tournament.startsAt);
+  const drawnEarly = !useIsPast(tournament.startsAt) && status === 'running';
   const stage = status === 'entry' || drawnEarly ? entryStatus : status;
   const standing = isChampion ? 'champion' : stage;
   return (

@@ -4,26 +4,20 @@ import Monitor from 'iconsax-react-nativejs/dist/esm/Monitor';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {LiveStatus} from '../../../../components/LiveStatus';
 import {VisitorMenu} from '../../../../components/safety/VisitorMenu';
 import {ScreenHeader} from '../../../../components/ScreenHeader';
 import {ShareButton} from '../../../../components/ShareButton';
 import {shareLink} from '../../../../device/shareLink';
 import {useSheet} from '../../../../hooks/useSheet';
+import {BoardStatus} from './BoardStatus';
 import {OrganiserMenu} from './OrganiserMenu';
 import {SpectatorSheet} from './SpectatorSheet';
 
 interface Props extends Pick<
   Tournament,
-  | 'id'
-  | 'name'
-  | 'organiser'
-  | 'status'
-  | 'hidden'
-  | 'shareKey'
-  | 'spectatorUrl'
+  'id' | 'name' | 'organiser' | 'hidden' | 'shareKey' | 'spectatorUrl'
 > {
-  live: boolean;
+  inSync: boolean;
   organising: boolean;
   inCharge: boolean;
 }
@@ -33,17 +27,15 @@ export const BoardHeader = memo(
     id,
     name,
     organiser,
-    status,
     hidden,
     shareKey,
     spectatorUrl,
-    live,
+    inSync,
     organising,
     inCharge,
   }: Props): ReactNode => {
     const {t} = useTranslation();
     const [spectators, openSpectators] = useSheet();
-    const over = status === 'finished' || status === 'cancelled';
     const path = sharePath('tournaments', {id, shareKey});
     const share = {
       icon: Share,
@@ -57,11 +49,7 @@ export const BoardHeader = memo(
       onPress: openSpectators,
     };
     return (
-      <ScreenHeader
-        title={name}
-        subtitle={
-          over ? t(`tournament.tags.${status}`) : <LiveStatus live={live} />
-        }>
+      <ScreenHeader title={name} subtitle={<BoardStatus inSync={inSync} />}>
         {inCharge ? (
           <OrganiserMenu />
         ) : organising ? (

@@ -1,6 +1,7 @@
 import {sharePath} from '@hitoase/contract/links';
 import {hasTable} from '@hitoase/contract/competition/formats';
 import {useNavigation} from '@react-navigation/native';
+import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import CloseCircle from 'iconsax-react-nativejs/dist/esm/CloseCircle';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
@@ -70,6 +71,12 @@ export function OrganiserMenu(): ReactNode {
       label: i18n.t('spectators.title'),
       caption: i18n.t('spectators.caption'),
       onPress: openSpectators,
+    },
+    !hidden && {
+      icon: ClipboardText,
+      label: i18n.t('scorekeepers.title'),
+      caption: i18n.t('scorekeepers.caption'),
+      onPress: () => navigation.navigate('Scorekeepers', {id}),
     },
     !hidden && {
       icon: Share,

@@ -1,3 +1,4 @@
+import {isInPlay} from '@hitoase/contract/liveScores';
 import {teamsOf, upcomingMatches, type Match} from '@hitoase/contract/matches';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import type {ReactNode} from 'react';
@@ -73,7 +74,9 @@ export function Spotlight({className}: {className?: string}): ReactNode {
   const {tournament, isMine} = useBoard();
   const {championTeamId, matches, status} = tournament;
   const [next] = upcomingMatches(
-    matches.filter(match => teamsOf(match).some(isMine)),
+    matches.filter(
+      match => teamsOf(match).some(isMine) && !isInPlay(match, Date.now()),
+    ),
   );
   const card = championTeamId ? (
     <ChampionCard teamId={championTeamId} />

@@ -24,7 +24,7 @@ const icons = {
   moved: Clock,
 };
 
-function ChangeRow({kind, match, createdAt}: MatchChange): ReactNode {
+function ChangeRow({kind, match, author, createdAt}: MatchChange): ReactNode {
   const {t} = useTranslation();
   const {format} = useDates();
   const {tournament, view} = useBoard();
@@ -45,7 +45,11 @@ function ChangeRow({kind, match, createdAt}: MatchChange): ReactNode {
     <ListRow
       leading={<IconDisc icon={icons[kind]} />}
       title={describe()}
-      caption={dotted(t(`match.history.${kind}`), format(createdAt, 'dayTime'))}
+      caption={dotted(
+        t(`match.history.${kind}`),
+        format(createdAt, 'dayTime'),
+        author?.nickname,
+      )}
     />
   );
 }

@@ -14,8 +14,10 @@ import {MenuSheet} from '../../../../components/sheets/MenuSheet';
 import {SheetBody} from '../../../../components/sheets/SheetBody';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
 import {useSheet} from '../../../../hooks/useSheet';
+import {setScoreboard} from '../../../../store/scoreboards';
 import {BoardSheet} from '../components/BoardSheet';
 import {useBoard} from '../useBoard';
+import {DropLiveButton} from './DropLiveButton';
 import {MatchHistory} from './MatchHistory';
 import {MoveButton} from './MoveButton';
 
@@ -28,7 +30,7 @@ interface Props {
 
 export function MatchTools({match, discard, onSaved}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'match'});
-  const {tournament} = useBoard();
+  const {tournament, inCharge} = useBoard();
   const [winners, askWinner] = useSheet();
   const [history, openHistory] = useSheet();
   const walkover = useTournamentWrite('saveWalkover');
@@ -57,6 +59,7 @@ export function MatchTools({match, discard, onSaved}: Props): ReactNode {
 
   function finish(): void {
     discard?.();
+    setScoreboard(match.id);
     onSaved();
   }
 
@@ -70,13 +73,14 @@ export function MatchTools({match, discard, onSaved}: Props): ReactNode {
         pending={walkover.pending}
         onPress={askWinner}
       />
-      <MoveButton match={match} />
+      {inCharge && <MoveButton match={match} />}
       <ActionButton
         compact
         variant="tonal"
         label={t('history.title')}
         onPress={openHistory}
       />
+      {match.live && <DropLiveButton match={match} onDropped={finish} />}
       {match.enteredAt && (
         <ActionButton
           compact

@@ -13,6 +13,7 @@ import {useScoreEntry} from '../../../../hooks/tournaments/useScoreEntry';
 import {useBoard} from '../useBoard';
 import {DeciderChoice} from './DeciderChoice';
 import {MatchTools} from './MatchTools';
+import {ScoreboardButton} from './ScoreboardButton';
 import {ScoreStepper} from './ScoreStepper';
 import {SetScores} from './SetScores';
 import {TeamPanels} from './TeamPanels';
@@ -63,6 +64,9 @@ export function ResultForm({match, onClose}: Props): ReactNode {
       )}
       onClose={onClose}
       actions={actions}>
+      {match.status === 'scheduled' && (
+        <ScoreboardButton match={match} entry={entry} />
+      )}
       {entry.setRows.length > 0 ? (
         <SetScores match={match} entry={entry} />
       ) : (

@@ -1,5 +1,5 @@
 import {japanDay} from '@hitoase/contract/japanTime';
-import type {Match} from '@hitoase/contract/matches';
+import {opposite, type Match, type Side} from '@hitoase/contract/matches';
 import {clsx} from 'clsx';
 import {memo, useDeferredValue, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +13,7 @@ import {Card} from '../../../../components/Card';
 import {ListRow} from '../../../../components/ListRow';
 import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
+import {usePointsInPlay} from '../../../../hooks/tournaments/usePointsInPlay';
 import {useDates} from '../../../../hooks/useDates';
 import {useBoard} from '../useBoard';
 
@@ -23,25 +24,34 @@ const NAME_WIDTH = 28;
 
 interface CellProps extends Partial<NonNullable<Meeting['result']>> {
   match: Match;
+  side: Side;
   when: string | null;
   label: string;
   onOpen: (match: Match) => void;
 }
 
 const Cell = memo(
-  ({match, mark, score, when, label, onOpen}: CellProps): ReactNode => (
-    <Touchable
-      aria-label={label}
-      className="flex-1 items-center justify-center"
-      onPress={() => onOpen(match)}>
-      <Typography
-        variant="dense"
-        tone={mark === '○' ? 'accent-text' : mark ? 'ink' : 'soft'}
-        className="text-center">
-        {mark ? `${mark}\n${score}` : when}
-      </Typography>
-    </Touchable>
-  ),
+  ({match, side, mark, score, when, label, onOpen}: CellProps): ReactNode => {
+    const {t} = useTranslation();
+    const points = usePointsInPlay(match);
+    const unplayed = points
+      ? `${t('fixtures.inPlayShort')}\n${points[side]}–${points[opposite[side]]}`
+      : when;
+    const tone = mark === '○' ? 'accent-text' : mark ? 'ink' : 'soft';
+    return (
+      <Touchable
+        aria-label={label}
+        className="flex-1 items-center justify-center"
+        onPress={() => onOpen(match)}>
+        <Typography
+          variant="dense"
+          tone={points ? 'error' : tone}
+          className="text-center">
+          {mark ? `${mark}\n${score}` : unplayed}
+        </Typography>
+      </Touchable>
+    );
+  },
 );
 
 function Grid({table}: {table: Table}): ReactNode {
@@ -110,11 +120,12 @@ function Grid({table}: {table: Table}): ReactNode {
                   key={opponent.teamId}
                   className={clsx('flex-1', meetings.length === 0 && 'bg-page')}
                   style={cell}>
-                  {meetings.map(({match, result}) => (
+                  {meetings.map(({match, side, result}) => (
                     <Cell
                       key={match.id}
                       {...result}
                       match={match}
+                      side={side}
                       when={whenOf(match)}
                       label={`${row.name}: ${result?.score ?? t('fixtures.versus')} ${opponent.name}`}
                       onOpen={openMatch}

@@ -3,6 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {ScrollBody} from '../../../../components/ScrollBody';
 import {RoundProgress} from '../../../../components/tournaments/RoundProgress';
+import {MatchesInPlay} from '../components/MatchesInPlay';
 import {SectionChips} from '../components/SectionChips';
 import {Spotlight} from '../components/Spotlight';
 import {useBoard} from '../useBoard';
@@ -29,7 +30,7 @@ export function StandingsTab(): ReactNode {
         {tournament.championTeamId ? (
           <Spotlight />
         ) : (
-          <RoundProgress of={tournament} />
+          <RoundProgress {...view.progress()} />
         )}
       </View>
       <SectionChips
@@ -37,7 +38,8 @@ export function StandingsTab(): ReactNode {
         activeKey={table?.key}
         onPick={setChosenKey}
       />
-      <View className="gap-3 px-5 pt-4">
+      {table && <MatchesInPlay among={table.matches} />}
+      <View className="gap-3 px-5 pt-3">
         {Layout && <Layout key={table.key} table={table} />}
         <LatestResults />
       </View>

@@ -1,0 +1,52 @@
+import {mostSets} from '@hitoase/contract/competition/results';
+import type {Plan} from '@hitoase/contract/competition/rules';
+import {setsOf} from '@hitoase/contract/liveScores';
+import {teamsOf, type Match, type Score} from '@hitoase/contract/matches';
+import random from 'lodash/random';
+import {
+  isUnsent,
+  NIL,
+  setScoreboard,
+  useScoreboards,
+  type Scoreboard,
+} from '../../store/scoreboards';
+
+interface Scoring {
+  /** This phone's scoreboard, while the match is its to score. */
+  board?: Scoreboard;
+  /** What this phone counted but could not send, because another has the match. */
+  refusedSets?: Score[];
+  /** Starts scoring, or takes over. Left alone, it goes on from the score in play. */
+  start: (sets?: Score[]) => void;
+}
+
+export function useScoreboard({rules}: Plan, match: Match): Scoring {
+  const {id, tournamentId, version, live} = match;
+  const own = useScoreboards(({[id]: board}) =>
+    board?.version === version ? board : undefined,
+  );
+  const isOvertaken =
+    own && live && live.scoreboardId !== own.id && live.tick >= own.tick;
+  const board = isOvertaken || own?.displaced ? undefined : own;
+
+  return {
+    board,
+    refusedSets: own && !board && isUnsent(own) ? own.sets : undefined,
+    start: (sets = live ? setsOf(live) : [NIL]) =>
+      setScoreboard(id, {
+        id: random(1, 999_999_999),
+        replaces: live?.scoreboardId ?? null,
+        tournamentId,
+        matchId: id,
+        version,
+        teamIds: teamsOf(match),
+        inSets: mostSets(rules.scoring) > 0,
+        sets,
+        earlier: [],
+        tick: (live?.tick ?? 0) + 1,
+        sentTick: 0,
+        endsSwapped: own?.endsSwapped ?? false,
+        displaced: false,
+      }),
+  };
+}

@@ -1,0 +1,82 @@
+import {SCORE_MAX, type Score, type Side} from '@hitoase/contract/matches';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import clamp from 'lodash/clamp';
+import {create} from 'zustand';
+import {createJSONStorage, persist} from 'zustand/middleware';
+
+/** A match that this phone is scoring. */
+export interface Scoreboard {
+  id: number;
+  /** The scoreboard from which this one took over. */
+  replaces: number | null;
+  tournamentId: string;
+  matchId: string;
+  version: number;
+  teamIds: string[];
+  inSets: boolean;
+  /** Where totals count, there is only one. */
+  sets: Score[];
+  /** What Undo goes back to, latest last. */
+  earlier: Score[][];
+  tick: number;
+  /** The last tick that the server has taken. */
+  sentTick: number;
+  endsSwapped: boolean;
+  /** The server said that another phone has the match. */
+  displaced: boolean;
+}
+
+export const NIL: Score = {home: 0, away: 0};
+const UNDO_STEPS = 50;
+
+/** By match. They outlast a restart. */
+export const useScoreboards = create(
+  persist<Record<string, Scoreboard | undefined>>(() => ({}), {
+    name: 'scoreboards',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export const setScoreboard = (matchId: string, board?: Scoreboard): void =>
+  void useScoreboards.setState({[matchId]: board});
+
+export function changeScoreboard(
+  matchId: string,
+  change: (board: Scoreboard) => Partial<Scoreboard>,
+): void {
+  const board = useScoreboards.getState()[matchId];
+  setScoreboard(matchId, board && {...board, ...change(board)});
+}
+
+export const isUnsent = ({tick, sentTick}: Scoreboard): boolean =>
+  tick > sentTick;
+
+const changeSets = (
+  matchId: string,
+  change: (sets: Score[]) => Score[],
+): void =>
+  changeScoreboard(matchId, ({sets, earlier, tick}) => ({
+    sets: change(sets),
+    earlier: [...earlier, sets].slice(-UNDO_STEPS),
+    tick: tick + 1,
+  }));
+
+export const addPoints = (matchId: string, side: Side, points: number): void =>
+  changeSets(matchId, sets => {
+    const set = sets.at(-1) ?? NIL;
+    const score = clamp(set[side] + points, 0, SCORE_MAX);
+    return [...sets.slice(0, -1), {...set, [side]: score}];
+  });
+
+export const startNextSet = (matchId: string): void =>
+  changeSets(matchId, sets => [...sets, NIL]);
+
+export const undo = (matchId: string): void =>
+  changeScoreboard(matchId, ({sets, earlier, tick}) => ({
+    sets: earlier.at(-1) ?? sets,
+    earlier: earlier.slice(0, -1),
+    tick: tick + 1,
+  }));
+
+export const swapEnds = (matchId: string): void =>
+  changeScoreboard(matchId, ({endsSwapped}) => ({endsSwapped: !endsSwapped}));
