@@ -11,8 +11,8 @@ import {readOldNotifications} from './notifications';
 import {seedPeople} from './people';
 import {seedReports} from './reports';
 import {seedTeams} from './teams';
-import {seedTournaments} from './tournaments';
 import {seedVenues} from './venues';
+import {seedTournaments, startMatches} from './tournaments';
 
 /** Fills an empty database through the API, as its users would. */
 export async function seedIfEmpty(server: DevServer): Promise<void> {
@@ -36,6 +36,7 @@ export async function seedIfEmpty(server: DevServer): Promise<void> {
   await seedChats(server, people, teams);
   await seedReports(server, people);
   clock.set(Date.now());
+  await Promise.all([people.aki, people.kai, people.yui].map(startMatches));
   await seedImages(server, people);
   await seedBadges(server, people);
   await readOldNotifications(people);

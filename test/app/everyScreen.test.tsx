@@ -91,6 +91,9 @@ test.each([
   ['team-invites/:link', ['Setagaya FC']],
   ['new-tournament', ['Save']],
   ['tournaments/:league', ['Entries', 'Standings', '1–1', 'History']],
+  ['tournaments/:league', ['vs', 'Start match', 'Finish match']],
+  ['tournaments/:league/scorekeepers', ['Make an invite link', 'Share link']],
+  ['scorekeeper-invites/token', ['Become a scorekeeper']],
   ['tournaments/:league/edit', ['Save']],
   ['tournaments/:knockout', ['Standings', 'Meguro Jets']],
 ])('a phone can draw /%s', async (path, texts) => {

@@ -53,6 +53,7 @@ export async function setTourScene(world) {
     openCup: openCup.id,
     cup: cup.id,
     league: league.id,
+    match: (await league.matchOf('A', 'C')).id,
     spectatorUrl: (await league.call('openSpectatorLink')).url,
     report: (await report(ren, 'user', max)).id,
   };

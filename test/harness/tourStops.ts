@@ -30,13 +30,16 @@ const findingStops = ({event, hosted}) => [
   ['EditFavourite', null, 'favourites.add'],
 ];
 
-const tournamentStops = ({openCup, cup, league}) => [
+const tournamentStops = ({openCup, cup, league, match}) => [
   ['CreateTournament', '/new-tournament'],
   ['TournamentDetail', `/tournaments/${openCup}`, 'entries.enterAnother'],
   ['TournamentDetail', `/tournaments/${cup}`, 'tournament.tabs.standings'],
   ['TournamentDetail', `/tournaments/${league}`, 'fixtures.versus'],
   ['TournamentDetail', null, 'tournament.tabs.standings'],
   ['TournamentDetail', null, 'tournament.manage', 'timetable.title'],
+  ['Scoreboard', `/tournaments/${league}/scoreboard/${match}`],
+  ['Scorekeepers', `/tournaments/${league}/scorekeepers`],
+  ['ScorekeeperInvite', '/scorekeeper-invites/token'],
   ['AddEntrants', `/tournaments/${openCup}/entrants`],
   ['Plan', `/tournaments/${openCup}/plan`, 'plan.customise'],
   ['EditTournament', `/tournaments/${league}/edit`],
