@@ -46,6 +46,8 @@ export const everyServerEvent = (): string[] =>
     'tournament:updated': true,
     'match:updated': true,
     'standings:updated': true,
+    'match:live': true,
+    'scorekeepers:changed': true,
     'team:changed': true,
     'spectator-link:switched': true,
     'conversation:changed': true,

@@ -1,4 +1,4 @@
-import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
+import Back from 'iconsax-react-nativejs/dist/esm/Back';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -22,7 +22,7 @@ export const StepButtons = memo(
         <ActionButton
           compact
           variant="tonal"
-          icon={RotateLeft}
+          icon={Back}
           label={t('undo')}
           disabled={!canUndo}
           className="h-[52px] flex-1"

@@ -25,7 +25,7 @@ export function MatchesInPlay({among}: {among: Match[]}): ReactNode {
     <Card
       key={match.id}
       rows
-      className={clsx(count > 1 && 'w-[280px]')}
+      className={clsx(count > 1 && 'w-64')}
       onPress={() => openMatch(match)}>
       <View className="flex-row items-center justify-between gap-2 py-1">
         <InPlayMark />
