@@ -1,6 +1,8 @@
 import {SCORE_MAX, type Score, type Side} from '@hitoase/contract/matches';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import clamp from 'lodash/clamp';
+import compact from 'lodash/compact';
+import keyBy from 'lodash/keyBy';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
 
@@ -28,6 +30,7 @@ export interface Scoreboard {
 
 export const NIL: Score = {home: 0, away: 0};
 const UNDO_STEPS = 50;
+const BOARDS_KEPT = 8;
 
 /** By match. They outlast a restart. */
 export const useScoreboards = create(
@@ -50,6 +53,14 @@ export function changeScoreboard(
 
 export const isUnsent = ({tick, sentTick}: Scoreboard): boolean =>
   tick > sentTick;
+
+/** Drops the oldest that are sent, as a match that someone else finishes leaves its own behind. */
+export function addScoreboard(added: Scoreboard): void {
+  const kept = compact(Object.values(useScoreboards.getState())).filter(
+    (board, index, {length}) => isUnsent(board) || length - index < BOARDS_KEPT,
+  );
+  useScoreboards.setState(keyBy([...kept, added], 'matchId'), true);
+}
 
 const changeSets = (
   matchId: string,

@@ -1,3 +1,4 @@
+import debounce from 'lodash/debounce';
 import {useEffect} from 'react';
 import {hasCode} from '../../services/apiError';
 import {drainQueue, isWorthRetrying} from '../../services/drainQueue';
@@ -13,6 +14,9 @@ import {keepAsDraft} from '../../store/scoreDrafts';
 import {popToast} from '../../utils/toast';
 import {useServerEvent} from '../live/useServerEvent';
 import {keepPoint, refetchTournament} from './tournamentCache';
+
+/** Sending holds up the screen, so it lets the point be drawn first. */
+const PAINT_FIRST_MS = 80;
 
 function showRefusal(sent: Scoreboard, error: Error): void {
   const board = useScoreboards.getState()[sent.matchId];
@@ -67,5 +71,8 @@ const deliver = (): void =>
 /** Sends each scoreboard's latest score as soon as it can, whatever screen is open. */
 export function useScoreDelivery(): void {
   useServerEvent('connect', deliver);
-  useEffect(() => useScoreboards.subscribe(deliver), []);
+  useEffect(
+    () => useScoreboards.subscribe(debounce(deliver, PAINT_FIRST_MS)),
+    [],
+  );
 }

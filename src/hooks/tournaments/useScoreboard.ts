@@ -4,9 +4,9 @@ import {setsOf} from '@hitoase/contract/liveScores';
 import {teamsOf, type Match, type Score} from '@hitoase/contract/matches';
 import random from 'lodash/random';
 import {
+  addScoreboard,
   isUnsent,
   NIL,
-  setScoreboard,
   useScoreboards,
   type Scoreboard,
 } from '../../store/scoreboards';
@@ -33,7 +33,7 @@ export function useScoreboard({rules}: Plan, match: Match): Scoring {
     board,
     refusedSets: own && !board && isUnsent(own) ? own.sets : undefined,
     start: (sets = live ? setsOf(live) : [NIL]) =>
-      setScoreboard(id, {
+      addScoreboard({
         id: random(1, 999_999_999),
         replaces: live?.scoreboardId ?? null,
         tournamentId,

@@ -31,7 +31,9 @@ export function MatchScoreboard(props: Props): ReactNode {
   const view = useTournamentView(tournament);
   const paddingBottom = useBottomClearance();
   const inPlay = usePointsInPlay(match);
-  const hasBoard = useScoreboards(boards => Boolean(boards[match.id]));
+  const hasBoard = useScoreboards(
+    boards => boards[match.id]?.version === match.version,
+  );
   useFocusEffect(keepAwake);
 
   return (
