@@ -13,9 +13,6 @@ export const inJapan = (moment: Moment): Date =>
 export const japanDay = (moment: Moment): string =>
   inJapan(moment).toISOString().slice(0, 10);
 
-export const isAfterToday = (moment: Moment): boolean =>
-  japanDay(moment) > japanDay(Date.now());
-
 /** The moment that a clock in Japan shows this day and time. */
 export const atJapanTime = (day: string, time = '00:00'): Date =>
   new Date(`${day}T${time}:00+09:00`);

@@ -4,8 +4,8 @@ import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {ActionButton} from '../../../../components/ActionButton';
+import {LinkQrCode} from '../../../../components/LinkQrCode';
 import {Sheet} from '../../../../components/sheets/Sheet';
 import {OfflineBanner} from '../../../../components/states/OfflineBanner';
 import {Typography} from '../../../../components/Typography';
@@ -31,13 +31,7 @@ export function SpectatorSheet(sheet: SheetState): ReactNode {
       message={t(url || inCharge ? 'message' : 'closed')}>
       {url && (
         <>
-          <View
-            accessible
-            role="img"
-            aria-label={t('qrCode')}
-            className="self-center overflow-hidden rounded-3xl border border-line">
-            <QRCode value={url} size={216} quietZone={24} />
-          </View>
+          <LinkQrCode url={url} label={t('qrCode')} />
           <Typography
             selectable
             variant="caption"
