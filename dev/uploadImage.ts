@@ -10,7 +10,7 @@ export async function uploadImage(
   fileName = 'photo.jpg',
 ): Promise<Image> {
   const body = new FormData();
-  body.append('file', new Blob([bytes]), fileName);
+  body.append('file', new Blob([new Uint8Array(bytes)]), fileName);
   const response = await fetch(serverUrl + UPLOAD_PATH, {
     body,
     method: 'POST',

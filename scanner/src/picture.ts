@@ -23,16 +23,17 @@ export const edit = ({data, ...raw}: Picture): Sharp => sharp(data, {raw});
 
 /** RGBA, as a canvas holds it. */
 export interface ImageData {
-  data: Uint8ClampedArray;
+  data: Uint8ClampedArray<ArrayBuffer>;
   width: number;
   height: number;
+  colorSpace: 'srgb';
 }
 
 export async function toImageData(image: Sharp): Promise<ImageData> {
   const {data, width, height} = await toPicture(
     image.toColourspace('srgb').ensureAlpha(),
   );
-  return {data: new Uint8ClampedArray(data), width, height};
+  return {data: new Uint8ClampedArray(data), width, height, colorSpace: 'srgb'};
 }
 
 export const wholeOf = ({width, height}: Picture): Box => ({

@@ -27,6 +27,7 @@ async function openCup(world, {courts, ...form}) {
       startsAt: daysAhead(3, '10:00'),
       matchMinutes: 10,
       courts,
+      referees: true,
     });
   }
   return {...cup, ...(await cup.call('openSpectatorLink'))};

@@ -1,3 +1,4 @@
+import {gunzipSync} from 'node:zlib';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import times from 'lodash/times';
 import {io} from 'socket.io-client';
@@ -111,9 +112,10 @@ test('a result sends only the parts that it changed', async ({world}) => {
   ]);
 
   const html = await htmlOf(url);
+  const changed = String(gunzipSync(parts)).split(/(?=<section)/);
   expect(from).toBe(welcome.version);
-  expect(parts.filter(part => part.includes('id="round-'))).toHaveLength(1);
-  for (const sent of [version, ...parts]) {
+  expect(changed.filter(part => part.includes('id="round-'))).toHaveLength(1);
+  for (const sent of [version, ...changed]) {
     expect(html).toContain(sent);
   }
 });

@@ -47,18 +47,16 @@ export function renderEdition(board: Board, display: Display): Edition {
   return {version, parts, html, gzipped: once(() => gzipSync(html()))};
 }
 
-/** The parts that differ, or nothing if parts came, went or moved. */
+/** The parts that differ, gzipped, or nothing if parts came, went or moved. */
 export function patchBetween(
   before: Edition,
   after: Edition,
-): {from: string; parts: string[]} | undefined {
+): {from: string; parts: Buffer} | undefined {
   const outline = ({parts}: Edition): string => [...parts.keys()].join();
+  const changed = [...after.parts].flatMap(([id, html]) =>
+    html === before.parts.get(id) ? [] : html,
+  );
   return outline(before) === outline(after)
-    ? {
-        from: before.version,
-        parts: [...after.parts].flatMap(([id, html]) =>
-          html === before.parts.get(id) ? [] : html,
-        ),
-      }
+    ? {from: before.version, parts: gzipSync(changed.join(''))}
     : undefined;
 }

@@ -1,5 +1,6 @@
 import {randomBytes} from 'node:crypto';
-import {setTimeout} from 'node:timers/promises';
+import debounce from 'lodash/debounce';
+import noop from 'lodash/noop';
 import {z} from 'zod';
 import type {Context} from '../../platform/context';
 import {defineTopic} from '../../platform/realtime/topics';
@@ -15,26 +16,36 @@ export type FollowLink = (token: unknown) => Promise<Link | undefined>;
 
 const sentToken = z.base64url().max(64).catch('');
 
-const GATHERING_MS = 5;
+/** A crowd is gathered until a lull in its arrivals, but for no longer than this. */
+const GATHERING_MS = 50;
+const LULL_MS = 4;
 
 /**
  * Visitors who arrive together share one query. It starts after the last of
  * them has asked, so nobody is let in by a link that was already off.
  */
 export function createLinkFollower({db}: Context): FollowLink {
-  const gathering = new Map<string, Promise<Link | undefined>>();
-
-  async function gather(token: string): Promise<Link | undefined> {
-    await setTimeout(GATHERING_MS);
-    gathering.delete(token);
-    return findLinkByToken(db, token);
-  }
+  const gathering = new Map<
+    string,
+    {link: ReturnType<FollowLink>; arrive(): void}
+  >();
 
   return sent => {
     const token = sentToken.parse(sent);
-    const link = gathering.get(token) ?? gather(token);
-    gathering.set(token, link);
-    return link;
+    let crowd = gathering.get(token);
+    if (!crowd) {
+      let arrive = noop;
+      const link = new Promise(gathered => {
+        arrive = debounce(gathered, LULL_MS, {maxWait: GATHERING_MS});
+      }).then(() => {
+        gathering.delete(token);
+        return findLinkByToken(db, token);
+      });
+      crowd = {link, arrive};
+      gathering.set(token, crowd);
+    }
+    crowd.arrive();
+    return crowd.link;
   };
 }
 

@@ -32,7 +32,7 @@ const variables = (colours: Record<string, string>): string =>
     .join(';');
 
 const THEME = `:root{${variables({...tiles, ...palettes.light})}}
-@media (prefers-color-scheme:dark){:root{${variables(palettes.dark)}}}
+@media screen and (prefers-color-scheme:dark){:root{${variables(palettes.dark)}}}
 .dark{${variables(palettes.dark)}}`;
 
 const browserBuild = (name: string, folder: string): Handler =>

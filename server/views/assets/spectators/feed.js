@@ -1,4 +1,4 @@
-/* global document, location, matchMedia, DOMParser -- it runs in a browser */
+/* global document, location, matchMedia, DOMParser, DecompressionStream -- it runs in a browser */
 import morphdom from '../morphdom/morphdom-esm.js';
 import {io} from '../socket.io/socket.io.esm.min.js';
 
@@ -32,6 +32,11 @@ const morph = (element, fresh) =>
 
 const parse = html => new DOMParser().parseFromString(html, 'text/html').body;
 
+const gunzip = bytes =>
+  new Response(
+    new Blob([bytes]).stream().pipeThrough(new DecompressionStream('gzip')),
+  ).text();
+
 function showPoints() {
   for (const slot of all('[data-live]')) {
     const text = String(
@@ -48,7 +53,7 @@ function showPoints() {
 
 async function showBoard({version, from, parts}) {
   if (main.dataset.version === from) {
-    for (const part of [...parse(parts.join('')).children]) {
+    for (const part of [...parse(await gunzip(parts)).children]) {
       morph(document.getElementById(part.id), part);
     }
     main.dataset.version = version;

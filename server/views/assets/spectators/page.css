@@ -107,14 +107,15 @@
   .switch {
     display: flex;
     align-items: center;
+    flex-wrap: wrap;
     justify-content: space-between;
-    gap: 1rem;
+    gap: 0 1rem;
     min-height: 2.75rem;
     font-weight: 600;
     white-space: nowrap;
   }
   select {
-    flex: 0 1 20rem;
+    flex: auto;
     min-width: 0;
     height: 2.75rem;
     border: 0;
@@ -186,6 +187,7 @@
     column-gap: 0.25rem;
   }
   .match header {
+    word-break: keep-all;
     grid-column: 1 / -1;
   }
   .match:not(.playing)::after {

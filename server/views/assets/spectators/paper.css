@@ -4,6 +4,9 @@
   margin: 9mm;
 }
 @media print {
+  html {
+    color-scheme: light;
+  }
   body {
     min-height: 0;
     background: none;
@@ -187,7 +190,8 @@
     line-height: 1.05;
     overflow-wrap: normal;
   }
-  .timetable th {
+  .timetable th,
+  .stage {
     white-space: nowrap;
   }
   .timetable tr {

@@ -78,7 +78,7 @@ function Contents(): VNode {
 
 /** The page's script copies the match that the chosen option names. */
 function MyTeam(): VNode {
-  const {state, t, inPlay, waiting} = useBoard();
+  const {state, view, t, inPlay, waiting} = useBoard();
   const coming = [...inPlay, ...waiting];
   return (
     <>
@@ -89,6 +89,7 @@ function MyTeam(): VNode {
           {entrantsOf(state).map(({teamId, teamName}) => (
             <option
               value={teamId}
+              label={view.name(teamId, 28)}
               data-next={
                 coming.find(match => teamsOf(match).includes(teamId))?.number
               }>
@@ -176,7 +177,9 @@ function stageParts(board: Board, schedule: Schedule): Part[] {
         )}
       </>
     );
-    const isAlone = board.view.schedules().length === 1;
+    const {groups, playoffs, consolation} = board.state.rules;
+    const hasOddGroup = groups > 1 && groups % 2 === 1;
+    const isAlone = playoffs.length < 2 && !consolation && !hasOddGroup;
     const isWide = isAlone || rounds.length > MOST_BESIDE.rounds;
     return [{id, kind: `card bracket ${isWide ? 'wide' : ''}`, content}];
   }

@@ -29,7 +29,7 @@ const MOST_ROWS = 66;
 const tablesAcross = (matches: number, entrants: number): 1 | 2 | 3 =>
   matches <= 16 ? 1 : matches > 76 && entrants <= 12 ? 3 : 2;
 
-const NAME_WIDTHS = {1: 26, 2: 16, 3: 12};
+const NAME_WIDTHS = {1: 26, 2: 14, 3: 12};
 
 export function timetableParts({
   state,
@@ -81,7 +81,7 @@ export function timetableParts({
           {some.map(row => (
             <tr>
               {columns.map(key => (
-                <td>{row[key]}</td>
+                <td class={key === 'stage' ? key : undefined}>{row[key]}</td>
               ))}
             </tr>
           ))}
