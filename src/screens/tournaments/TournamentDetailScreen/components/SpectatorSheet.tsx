@@ -41,7 +41,7 @@ export function SpectatorSheet(sheet: SheetState): ReactNode {
           </Typography>
           <ActionButton
             icon={Share}
-            label={t('share')}
+            label={t('shareLink')}
             onPress={() => void getDevice().share({message: name, url})}
           />
           <View className="flex-row gap-3">
