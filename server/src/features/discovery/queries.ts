@@ -108,12 +108,15 @@ export async function selectUpcoming(
  * is ten times as fast as reading all of the month's.
  */
 export const selectDaysWithEvents = (
-  db: Queryable,
+  db: Database,
   viewerId: string,
   {month, ...search}: EventSearch & {month: string},
   now: Date,
 ): Promise<string[]> =>
-  db.column(sql`
+  db.transaction(async tx => {
+    // PostgreSQL would spend far longer compiling a search than running it.
+    await tx.run(sql`set local jit = off`);
+    return tx.column<string>(sql`
     select (midnight at time zone interval '9 hours')::date
     from generate_series(${atJapanTime(`${month}-01`)}::timestamptz,
       ${atJapanTime(shiftDay(`${nextMonth(month)}-01`, -1))}, '24 hours') midnight,
@@ -126,6 +129,7 @@ export const selectDaysWithEvents = (
       order by e.starts_at desc limit 1) latest
     where midnight + interval '24 hours' > ${now}
     order by midnight`);
+  });
 
 export function selectSpots(
   db: Database,
