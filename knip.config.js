@@ -32,8 +32,8 @@ module.exports = {
     server: {
       entry: ['src/{main,moderator,venues}.ts'],
       project: ['src/**'],
-      // For translations/, which the build takes in.
-      ignoreDependencies: ['i18next'],
+      // Served to browsers.
+      ignoreDependencies: ['morphdom'],
     },
     scanner: {
       ignoreDependencies: [

@@ -78,6 +78,7 @@ export async function getUnderWay(
   scores: string,
 ): Promise<void> {
   await organiser.call(routes.draw, {id});
+  await organiser.call(routes.openSpectatorLink, {id});
   for (const score of scores.split(' ')) {
     const sets = score.split(',').map(set => {
       const [home = '', away = ''] = set.split('-');

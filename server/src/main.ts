@@ -4,6 +4,7 @@ import {pino} from 'pino';
 import {createServer} from './createServer';
 import {systemClock} from './platform/clock';
 import {createPool} from './platform/database/pool';
+import {BACKLOG} from './platform/http/backlog';
 import type {ImageScanner} from './platform/imageScanner';
 import {createLimiter} from './platform/limiter';
 import {loadModule} from './platform/loadModule';
@@ -59,7 +60,7 @@ async function main(): Promise<void> {
     },
   });
   server.app.set('trust proxy', settings.PROXY_HOPS);
-  const http = server.app.listen(settings.PORT, settings.HOST);
+  const http = server.app.listen(settings.PORT, settings.HOST, BACKLOG);
   http.keepAliveTimeout = KEEP_ALIVE_MS;
   server.io.attach(http);
   await once(http, 'listening');

@@ -1,4 +1,4 @@
-/* global document, location, matchMedia, DOMParser, DecompressionStream -- it runs in a browser */
+/* global document, location, matchMedia, DOMParser, DecompressionStream, Response -- it runs in a browser */
 import morphdom from '../morphdom/morphdom-esm.js';
 import {io} from '../socket.io/socket.io.esm.min.js';
 
