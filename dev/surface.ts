@@ -40,6 +40,7 @@ export const everyCall = (app: Express): string[] => [
 /** The contract has these only as types, so the compiler keeps this list whole. */
 export const everyServerEvent = (): string[] =>
   Object.keys({
+    'announcement:new': true,
     'event:counts': true,
     'event:changed': true,
     'photos:changed': true,

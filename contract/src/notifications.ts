@@ -8,8 +8,16 @@ import {returns, type Page, type Route} from './route';
 import {teamNoticeKinds} from './teams';
 import {tournamentNoticeKinds} from './tournaments';
 
+/** What a host hears of an event's entrants. */
+export const hostNotificationKinds = [
+  'entrant-joined',
+  'entrant-cancelled',
+] as const;
+
 /** The kinds that are stored and listed behind the bell. */
 const notificationKinds = [
+  'announcement',
+  ...hostNotificationKinds,
   ...eventNoticeKinds,
   ...favouriteNoticeKinds,
   ...imageNoticeKinds,
@@ -29,6 +37,20 @@ export interface NoticeSubject {
   tournamentId?: string;
   teamId?: string;
   conversationId?: string;
+}
+
+// The most specific first: a tournament's notification may name its event too.
+const subjectPaths = [
+  ['conversationId', 'chats'],
+  ['tournamentId', 'tournaments'],
+  ['eventId', 'events'],
+  ['teamId', 'teams'],
+] as const;
+
+/** The link path of a subject's screen, such as `events/<id>`. */
+export function subjectPath(subject: NoticeSubject): string | undefined {
+  const [key, path] = subjectPaths.find(([name]) => subject[name]) ?? [];
+  return key && `${path}/${subject[key]}`;
 }
 
 /** What a push or a banner shows, in its reader's language. */
@@ -62,6 +84,8 @@ export interface Notification extends Notice {
 export interface NoticeSettings {
   mutedKinds: NoticeKind[];
   mutedTeamIds: string[];
+  /** Changes of plan that no push brought are mailed. */
+  wantsMail: boolean;
 }
 
 const pushDevice = z.object({
@@ -108,11 +132,16 @@ export const notificationRoutes = {
     path: '/me/notification-settings/:kind',
     input: z.object({kind: z.enum(noticeKinds), muted: z.boolean()}),
   },
+  setMail: {
+    method: 'put',
+    path: '/me/notification-mail',
+    input: z.object({wantsMail: z.boolean()}),
+  },
   registerDevice: {method: 'post', path: '/me/devices', input: pushDevice},
 } satisfies Record<string, Route>;
 
 export interface NotificationServerEvents {
   'notification:new': (notification: Notification) => void;
-  /** Some have been read, perhaps on another device. */
+  /** Some have been read, perhaps on another device, or a group has grown. */
   'notification:read': () => void;
 }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {AnnouncementServerEvents} from './announcements';
 import type {BadgeServerEvents} from './badges';
 import type {VisibilityServerEvents} from './blocks';
 import type {ChatServerEvents} from './chat';
@@ -37,6 +38,7 @@ export const roomCommands = {
 
 export interface ServerEvents
   extends
+    AnnouncementServerEvents,
     BadgeServerEvents,
     ChatServerEvents,
     EventServerEvents,

@@ -48,6 +48,12 @@ export const createBrowserDevice = (serverUrl: string): Device => ({
     const lock = navigator.wakeLock.request().catch(() => null);
     return () => void lock.then(held => held?.release());
   },
+  async shareFile({name, type, text}) {
+    const link = document.createElement('a');
+    link.href = `data:${type};charset=utf-8,${encodeURIComponent(text)}`;
+    link.download = name;
+    link.click();
+  },
   async share({message, url}) {
     showBanner(message, url, () => void navigator.clipboard.writeText(url));
   },

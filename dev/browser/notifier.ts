@@ -1,14 +1,24 @@
 import type {Notice} from '@hitoase/contract/notifications';
-import type {Notifier} from '../../src/device/notices';
+import type {Notifier, Reminder} from '../../src/device/notices';
 import {clearBanners, showBanner} from './banner';
 
 let tapHandler: ((notice: Notice) => void) | undefined;
+let scheduled: Reminder[] = [];
 
 export const notifier: Notifier = {
   requestPermission: async () => {},
   isAllowed: async () => true,
   openSettings: async () => {},
-  clear: async () => clearBanners(),
+  async clear() {
+    scheduled = [];
+    clearBanners();
+  },
+  async setReminders(reminders) {
+    scheduled = reminders.filter(
+      ({id, at}) => at > Date.now() || scheduled.some(other => other.id === id),
+    );
+  },
+  scheduledIds: async () => scheduled.map(({id}) => id),
   show: async notice =>
     showBanner(notice.title, notice.body, () => tapHandler?.(notice)),
   onTap(handler) {
@@ -16,3 +26,9 @@ export const notifier: Notifier = {
     return () => (tapHandler = undefined);
   },
 };
+
+setInterval(() => {
+  const due = scheduled.filter(({at}) => at <= Date.now());
+  scheduled = scheduled.filter(reminder => !due.includes(reminder));
+  due.forEach(reminder => void notifier.show(reminder));
+}, 1000);

@@ -11,6 +11,7 @@ import {
   sumida,
 } from './tournaments';
 
+export const FUTSAL_CUP = '世田谷ワンデーカップ';
 const FUTSAL_GUESTS = [
   '経堂キッカーズ',
   '三茶ベアーズ',
@@ -43,7 +44,7 @@ export async function hostCups(
   const futsal = await host({
     ...komazawa,
     ...day,
-    name: '世田谷ワンデーカップ',
+    name: FUTSAL_CUP,
     sport: 'futsal',
     maxTeams: 8,
     rules: {

@@ -1,4 +1,5 @@
 import type {DevServer} from '../server/startDevServer';
+import {seedAnnouncements} from './announcements';
 import {seedBadges} from './badges';
 import {seedChats} from './chats';
 import {seedCircles} from './circles';
@@ -37,6 +38,7 @@ export async function seedIfEmpty(server: DevServer): Promise<void> {
   await seedReports(server, people);
   clock.set(Date.now());
   await Promise.all([people.aki, people.kai, people.yui].map(startMatches));
+  await seedAnnouncements(people);
   await seedImages(server, people);
   await seedBadges(server, people);
   await readOldNotifications(people);

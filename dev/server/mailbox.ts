@@ -19,9 +19,15 @@ export async function startMailbox(): Promise<Mailbox> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData(stream, {envelope}, done) {
-      simpleParser(stream).then(({subject = '', text = ''}) => {
+      simpleParser(stream).then(({subject = '', text = '', headerLines}) => {
+        const headers = Object.fromEntries(
+          headerLines.map(({key, line}) => [
+            key,
+            line.slice(key.length + 1).trim(),
+          ]),
+        );
         for (const {address} of envelope.rcptTo) {
-          mails.push({to: address, subject, text});
+          mails.push({to: address, subject, text, headers});
         }
         done();
       }, done);

@@ -1,7 +1,9 @@
 import type {Express} from 'express';
 import type pg from 'pg';
 import {mountAccounts} from './features/accounts/router';
+import {mountAnnouncements} from './features/announcements/router';
 import {mountAppAssociation} from './features/appAssociation/router';
+import {mountAttendance} from './features/attendance/router';
 import {mountChat} from './features/chat/router';
 import {mountDiscovery} from './features/discovery/router';
 import {mountEvents} from './features/events/router';
@@ -39,7 +41,9 @@ import {mountTeamWorkflows} from './workflows/teams';
 const features = [
   mountAbout,
   mountAccounts,
+  mountAnnouncements,
   mountAppAssociation,
+  mountAttendance,
   mountBadges,
   mountChat,
   mountDiscovery,

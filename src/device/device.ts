@@ -41,6 +41,7 @@ export interface Device {
   share(content: {message: string; url: string}): Promise<unknown>;
   /** Keeps the screen on, until the returned function is called. */
   keepAwake(): () => void;
+  shareFile(file: {name: string; type: string; text: string}): Promise<unknown>;
   createUuid(): string;
 }
 

@@ -1,5 +1,12 @@
 import type {Notice, PushDevice} from '@hitoase/contract/notifications';
 
+/** A notification that the phone shows by itself, even while the app is closed. */
+export interface Reminder extends Notice {
+  /** Its event's id, a colon and its time. */
+  id: string;
+  at: number;
+}
+
 /** Shows notices on this phone. */
 export interface Notifier {
   requestPermission(): Promise<unknown>;
@@ -7,7 +14,11 @@ export interface Notifier {
   /** Opens the page of the phone's settings where they can be allowed. */
   openSettings(): Promise<unknown>;
   show(notice: Notice): Promise<unknown>;
-  /** Takes all of the app's notices out of the tray. */
+  /** Replaces the scheduled reminders. Those whose time has passed aren't added. */
+  setReminders(reminders: Reminder[]): Promise<unknown>;
+  /** The ids of the reminders that are still to be shown. */
+  scheduledIds(): Promise<string[]>;
+  /** Takes all of the app's notices out of the tray, and cancels its reminders. */
   clear(): Promise<unknown>;
   /** Also hears the tap that started the app. Returns a way to stop. */
   onTap(handler: (notice: Notice) => void): () => void;

@@ -6,6 +6,7 @@ import {useVisits} from '../hooks/account/useVisits';
 import {useEventUpdates} from '../hooks/events/useEventUpdates';
 import {useSocketConnection} from '../hooks/live/useSocketConnection';
 import {useNoticeDelivery} from '../hooks/notifications/useNoticeDelivery';
+import {useReminders} from '../hooks/notifications/useReminders';
 import {useChatUpdates} from '../hooks/chat/useChatUpdates';
 import {useOutboxDelivery} from '../hooks/chat/useOutboxDelivery';
 import {useReceiptDelivery} from '../hooks/live/useReceiptDelivery';
@@ -27,6 +28,7 @@ function LiveUpdates(): null {
   useImageUpdates();
   useTeamUpdates();
   useNoticeDelivery();
+  useReminders();
   useWaitingLink();
   useLanguageSync();
   useVisits();

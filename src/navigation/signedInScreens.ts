@@ -1,5 +1,6 @@
 import {BadgesScreen} from '../screens/badges/BadgesScreen';
 import {ChatScreen} from '../screens/chat/ChatScreen';
+import {AnnounceScreen} from '../screens/events/AnnounceScreen';
 import {CreateEventScreen} from '../screens/events/CreateEventScreen';
 import {EditEventScreen} from '../screens/events/EditEventScreen';
 import {EntrantsScreen} from '../screens/events/EntrantsScreen';
@@ -46,6 +47,7 @@ export const signedInScreens = {
 
   EventDetail: {screen: EventDetailScreen, linking: 'events/:id', getId},
   EditEvent: {screen: EditEventScreen, linking: 'events/:id/edit', getId},
+  Announce: {screen: AnnounceScreen, linking: 'events/:id/announce', getId},
   Entrants: {screen: EntrantsScreen, linking: 'events/:id/entrants', getId},
   CreateEvent: {screen: CreateEventScreen, linking: 'new-event'},
   Schedule: {screen: ScheduleScreen, linking: 'schedule'},

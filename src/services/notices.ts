@@ -15,6 +15,16 @@ function isSilenced({kind, conversationId}: Notice): boolean {
   return onScreen || mutedKinds.includes(kind);
 }
 
+/** The server's reminder is shown only to those whom this phone won't remind. */
+async function repeatsReminder({kind, eventId}: Notice): Promise<boolean> {
+  return (
+    kind === 'event-reminder' &&
+    (await getDevice().notifier.scheduledIds()).some(id =>
+      id.startsWith(`${eventId}:`),
+    )
+  );
+}
+
 async function present(notice: Notice): Promise<void> {
   const {notifier} = getDevice();
   const silenced = isSilenced(notice);
@@ -24,7 +34,7 @@ async function present(notice: Notice): Promise<void> {
   ) {
     // Or the photo would just vanish from the screen.
     popToast(`${notice.title}\n${notice.body}`, 'error');
-  } else if (!silenced) {
+  } else if (!silenced && !(await repeatsReminder(notice))) {
     await notifier.show(notice);
   }
 }

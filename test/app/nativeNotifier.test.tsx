@@ -47,3 +47,30 @@ test.each([
   await initial;
   expect(open.mock.calls).toEqual([[notice]]);
 });
+
+test('reminders use inexact alarms, and only the unwanted are cancelled', async () => {
+  const {notifee, notifier} = startOn('android');
+  const {AlarmType} = require('@notifee/react-native');
+  notifee.getTriggerNotificationIds.mockResolvedValue(['moved', 'late']);
+  const at = Date.now() + 60_000;
+
+  await Promise.all([
+    notifier.setReminders([
+      {...notice, id: 'late', at: Date.now() - 1},
+      {...notice, id: 'new', at},
+    ]),
+    notifier.clear(),
+  ]);
+
+  expect(notifee.cancelTriggerNotification.mock.calls).toEqual([['moved']]);
+  const {calls, invocationCallOrder} = notifee.createTriggerNotification.mock;
+  expect(calls).toMatchObject([
+    [
+      {id: 'new'},
+      {timestamp: at, alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE}},
+    ],
+  ]);
+  expect(
+    notifee.cancelAllNotifications.mock.invocationCallOrder[0],
+  ).toBeGreaterThan(invocationCallOrder[0]);
+});

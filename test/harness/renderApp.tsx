@@ -17,12 +17,16 @@ const me = {
   region: 'tokyo',
   language: 'en',
 };
+const usualAnswers = {
+  '/me': me,
+  '/me/notification-settings': {mutedKinds: [], mutedTeamIds: []},
+};
 
 /** Answers each request with `answer(config)`: a body, or {error} to refuse. */
 export function answerRequests(answer) {
   axios.defaults.adapter = async config => {
     const data =
-      (await answer(config)) ?? (config.url === '/me' ? me : emptyPage);
+      (await answer(config)) ?? usualAnswers[config.url] ?? emptyPage;
     if (data.error) {
       throw new AxiosError('Refused', undefined, config, null, {data});
     }
@@ -55,6 +59,8 @@ export function createFakeDevice() {
       openSettings: jest.fn(),
       show: jest.fn(),
       clear: jest.fn(),
+      setReminders: jest.fn(),
+      scheduledIds: jest.fn(async () => []),
       onTap: () => () => {},
     },
     push: {

@@ -21,6 +21,8 @@ const findingStops = ({event, hosted}) => [
   ['EventDetail', `/events/${hosted}`, 'actions.more', 'event.cancel.action'],
   ['VenueMap', `/events/${event}`, 'venue.openMap'],
   ['Entrants', `/events/${hosted}/entrants`, 'regions.tokyo'],
+  ['Entrants', `/events/${hosted}/entrants`, 'attendance.tab'],
+  ['Announce', `/events/${hosted}/announce`],
   ['EditEvent', `/events/${hosted}/edit`],
   ['CreateEvent', '/new-event'],
   ['VenueSearch', null, 'venue.label'],

@@ -81,6 +81,7 @@ test('a muted kind is listed but not pushed', async ({world}) => {
   expect(await aki.call(notificationRoutes.settings)).toEqual({
     mutedKinds: ['event-changed'],
     mutedTeamIds: [team.id],
+    wantsMail: true,
   });
 
   await host.call(eventRoutes.edit, {id, feeYen: 500});

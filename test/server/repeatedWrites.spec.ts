@@ -7,6 +7,7 @@ import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {mailedCode} from '../../dev/mailedCode';
 import {PASSWORD} from '../../dev/seed/people';
 import {everyCall} from '../../dev/surface';
+import {unsubscribeUrl} from '../../server/src/features/notifications/unsubscribe';
 import {daysAhead, eventForm, signUpMany} from '../harness/events';
 import {codeOf, expect, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
@@ -173,6 +174,11 @@ test('a write that is sent twice is done once', async ({world}) => {
     kind: 'message',
     muted: true,
   });
+  await twice(aki, 'PUT /me/notification-mail', {wantsMail: true});
+  await twice(aki, 'POST /unsubscribe/:userId/:signature', {
+    userId: aki.id,
+    signature: unsubscribeUrl(world.context, aki.id).split('/').pop(),
+  });
   await twice(aki, 'PUT /me/blocks/:userId', {userId: yui.id});
   await twice(aki, 'DELETE /me/blocks/:userId', {userId: yui.id});
   const favourite = await twice(aki, 'POST /me/favourites', form);
@@ -185,6 +191,17 @@ test('a write that is sent twice is done once', async ({world}) => {
   await twice(yui, 'PUT /events/:id/entry', event);
   await twice(aki, 'PUT /events/:id/entry', event);
   await twice(aki, 'PATCH /events/:id', {...event, feeYen: 0});
+  await twice(aki, 'POST /events/:id/announcements', {
+    ...event,
+    text: 'Gym 2',
+    clientId: randomUUID(),
+  });
+  await twice(aki, 'PATCH /events/:id/attendance/:userId', {
+    ...event,
+    came: true,
+  });
+  await twice(aki, 'POST /events/:id/entrants/:userId/cancel', event);
+  await yui.call(eventRoutes.join, event);
   await twice(aki, 'DELETE /events/:id/entrants/:userId', event);
   await twice(aki, 'DELETE /events/:id/entry', event);
   const chat = await twice(ren, 'POST /conversations', {eventId});

@@ -59,7 +59,9 @@ test('a schedule pages forwards and backwards in time', async ({world}) => {
   expect(await titlesOf(host, 'past')).toEqual(titles.toReversed());
 });
 
-test('those with a place get one reminder, a day before', async ({world}) => {
+test('those with a place get one reminder, a day before or on getting it', async ({
+  world,
+}) => {
   const {id, host, players} = await eventWithEntrants(world, 3, evening(3));
   async function remindersAt(days, time) {
     world.clock.set(daysAhead(days, time));
@@ -76,6 +78,8 @@ test('those with a place get one reminder, a day before', async ({world}) => {
   expect(await remindersAt(2, '20:00')).toEqual([1, 1, 0]);
   await host.call(eventRoutes.edit, {id, ...evening(10)});
   expect(await remindersAt(9, '19:00')).toEqual([2, 2, 0]);
+  await players[0].call(eventRoutes.cancelEntry, {id});
+  expect(await remindersAt(10, '18:00')).toEqual([2, 2, 1]);
 });
 
 test('an event that ended while the server was down is finished, with no late reminder', async ({

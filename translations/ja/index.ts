@@ -6,6 +6,7 @@ import common from './common.json';
 import console from './console.json';
 import discovery from './discovery.json';
 import events from './events.json';
+import hosting from './hosting.json';
 import images from './images.json';
 import names from './names.json';
 import notifications from './notifications.json';
@@ -28,6 +29,7 @@ export const ja = [
   console,
   discovery,
   events,
+  hosting,
   images,
   names,
   notifications,

@@ -7,7 +7,7 @@ import type {Quota} from './quotas';
 const HOSTING_QUOTA: Quota = {name: 'hosting', unconfirmed: 50, confirmed: 150};
 
 interface Request {
-  kind: 'event' | 'tournament' | 'team' | 'favourite';
+  kind: 'event' | 'tournament' | 'team' | 'favourite' | 'announcement';
   userId: string;
   form: {clientId?: string};
   create: (tx: Transaction, id: string) => Promise<unknown>;

@@ -12,6 +12,7 @@ import {watchNetwork} from './network';
 import {notifier} from './notifier';
 import {photos} from './photos';
 import {photoStore} from './photoStore';
+import {shareFile} from './shareFile';
 
 export const createNativeDevice = (serverUrl: string): Device => ({
   serverUrl,
@@ -27,5 +28,6 @@ export const createNativeDevice = (serverUrl: string): Device => ({
   openSocket: io,
   watchNetwork,
   share: content => Share.open({...content, failOnCancel: false}),
+  shareFile,
   createUuid: uuid.v4,
 });

@@ -1,16 +1,18 @@
 import {palettes} from '@hitoase/contract/colours';
 import type {Notice} from '@hitoase/contract/notifications';
 import notifee, {
+  AlarmType,
   AndroidImportance,
   AndroidStyle,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
   type Notification,
 } from '@notifee/react-native';
 import {Linking, Platform} from 'react-native';
 import {translator} from '../../../translations/translator';
-import type {Notifier} from '../notices';
+import type {Notifier, Reminder} from '../notices';
 
 let tapHandler: ((notice: Notice) => void) | undefined;
 // A tap that starts the app comes before anything listens for it.
@@ -52,6 +54,54 @@ const channelOf = ({kind}: Notice): Promise<string> =>
     sound: 'default',
   });
 
+async function toNotification(notice: Notice): Promise<Notification> {
+  const body = literally(notice.body);
+  return {
+    id: notice.id,
+    title: literally(notice.title),
+    body,
+    data: {notice: JSON.stringify(notice)},
+    ios: {sound: 'default', threadId: notice.conversationId ?? 'notices'},
+    android: {
+      channelId: await channelOf(notice),
+      smallIcon: 'ic_notification',
+      color: palettes.light['accent-text'],
+      pressAction: {id: 'default'},
+      showTimestamp: true,
+      style: {type: AndroidStyle.BIGTEXT, text: body},
+    },
+  };
+}
+
+async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  // One that is due but still wanted stays, since Android may show it late.
+  for (const id of await notifee.getTriggerNotificationIds()) {
+    if (!reminders.some(reminder => reminder.id === id)) {
+      await notifee.cancelTriggerNotification(id);
+    }
+  }
+  for (const reminder of reminders) {
+    const notification = await toNotification(reminder);
+    if (reminder.at > Date.now()) {
+      await notifee.createTriggerNotification(notification, {
+        type: TriggerType.TIMESTAMP,
+        timestamp: reminder.at,
+        // An inexact alarm needs no permission, and this kind wakes a dozing phone.
+        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+      });
+    }
+  }
+}
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** Or a reminder that was still being scheduled would outlive a sign-out. */
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const turn = lastTurn.then(work, work);
+  lastTurn = turn;
+  return turn;
+}
+
 export const notifier: Notifier = {
   requestPermission: () => notifee.requestPermission(),
   async isAllowed() {
@@ -62,25 +112,11 @@ export const notifier: Notifier = {
     Platform.OS === 'android'
       ? notifee.openNotificationSettings()
       : Linking.openSettings(),
-  clear: () => notifee.cancelDisplayedNotifications(),
-  async show(notice) {
-    const body = literally(notice.body);
-    await notifee.displayNotification({
-      id: notice.id,
-      title: literally(notice.title),
-      body,
-      data: {notice: JSON.stringify(notice)},
-      ios: {sound: 'default', threadId: notice.conversationId ?? 'notices'},
-      android: {
-        channelId: await channelOf(notice),
-        smallIcon: 'ic_notification',
-        color: palettes.light['accent-text'],
-        pressAction: {id: 'default'},
-        showTimestamp: true,
-        style: {type: AndroidStyle.BIGTEXT, text: body},
-      },
-    });
-  },
+  clear: () => inTurn(() => notifee.cancelAllNotifications()),
+  show: async notice =>
+    notifee.displayNotification(await toNotification(notice)),
+  setReminders: reminders => inTurn(() => replaceReminders(reminders)),
+  scheduledIds: () => inTurn(() => notifee.getTriggerNotificationIds()),
   onTap(handler) {
     tapHandler = handler;
     if (earlyTap) {

@@ -12,6 +12,7 @@ export const eventKeys = {
   all: ['events'],
   /** Every paged list of `EventSummary` goes under this key. */
   lists: ['events', 'list'],
+  schedule: ['events', 'list', 'schedule'],
   detail: (id: string): QueryKey => ['events', 'detail', id],
 };
 

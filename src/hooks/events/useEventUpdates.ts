@@ -22,6 +22,14 @@ export function useEventUpdates(): void {
     // The payload names nobody, so the entrants come over REST.
     refetchSoon(eventKeys.detail(counts.eventId));
   });
+  useServerEvent('membership:removed', () => refetchSoon(eventKeys.schedule));
   useServerEvent('event:changed', () => refetchSoon(eventKeys.all));
-  useServerEvent('notification:new', ({eventId}) => eventId && refetchEvents());
+  useServerEvent('notification:new', ({eventId, tournamentId, teamId}) => {
+    if (eventId) {
+      refetchEvents();
+    } else if (tournamentId || teamId) {
+      // The schedule holds the tournaments of the user's teams, and reminders follow it.
+      refetchSoon(eventKeys.schedule);
+    }
+  });
 }

@@ -4,6 +4,6 @@ import {usePagedQuery, type PagedQuery} from '../usePagedQuery';
 import {eventKeys} from './eventCache';
 
 export const useSchedule = (period: SchedulePeriod): PagedQuery<EventSummary> =>
-  usePagedQuery([...eventKeys.lists, 'schedule', period], cursor =>
+  usePagedQuery([...eventKeys.schedule, period], cursor =>
     eventsApi.schedule({period, cursor}),
   );

@@ -40,7 +40,8 @@ export function useNoticeDelivery(): void {
   useEffect(() => {
     if (tapped) {
       setTapped(undefined);
-      if (tapped.kind !== 'message') {
+      // Messages and the phone's own reminders aren't listed behind the bell.
+      if (tapped.kind !== 'message' && !('at' in tapped)) {
         queueReceipt({type: 'notification', id: tapped.id});
       }
       linkTo(noticePath(tapped) ?? '/notifications');

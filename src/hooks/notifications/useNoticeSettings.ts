@@ -18,6 +18,9 @@ export const useNoticeSettings = (): UseQueryResult<NoticeSettings> =>
 export const useMuteKind = (): ActionOf<typeof notificationsApi.muteKind> =>
   useAction(notificationsApi.muteKind, refetch);
 
+export const useSetMail = (): ActionOf<typeof notificationsApi.setMail> =>
+  useAction(notificationsApi.setMail, refetch);
+
 /** Asked again on each return to the app, as from the phone's settings. */
 export const useNoticesAllowed = (): boolean =>
   useQuery({

@@ -1,4 +1,8 @@
-import {isGoingAhead, type EventFields} from '@hitoase/contract/events';
+import {
+  isGoingAhead,
+  type EventDetail,
+  type EventFields,
+} from '@hitoase/contract/events';
 import {
   StackActions,
   useNavigation,
@@ -7,12 +11,16 @@ import {
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormSkeleton} from '../../components/states/Skeleton';
+import {useOfferAnnouncement} from '../../hooks/announcements/useOfferAnnouncement';
 import {useEditEvent} from '../../hooks/events/useHosting';
 import {useMyId} from '../../store/session';
 import {popToast} from '../../utils/toast';
 import {EventForm} from './components/EventForm';
 import {WithEvent} from './components/WithEvent';
 import {EventDetailScreen} from './EventDetailScreen';
+
+const hasEntrants = ({entrants, hostId}: EventDetail): boolean =>
+  entrants.some(({id}) => id !== hostId);
 
 export function EditEventScreen({
   route,
@@ -22,13 +30,21 @@ export function EditEventScreen({
   const navigation = useNavigation();
   const myId = useMyId();
   const edit = useEditEvent();
+  const offerAnnouncement = useOfferAnnouncement();
   const title = t('edit');
 
   async function save(
     _: EventFields,
     changes: Partial<EventFields>,
   ): Promise<void> {
-    await edit.attempt({...changes, id});
+    const saved = await edit.attempt({...changes, id});
+    if (
+      changes.description &&
+      hasEntrants(saved) &&
+      (await offerAnnouncement(id))
+    ) {
+      return;
+    }
     popToast(t('saved'));
     navigation.dispatch(StackActions.popTo('EventDetail', {id}));
   }

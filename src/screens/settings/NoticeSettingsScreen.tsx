@@ -1,7 +1,10 @@
 import {eventNoticeKinds} from '@hitoase/contract/events';
 import {favouriteNoticeKinds} from '@hitoase/contract/favourites';
 import {imageNoticeKinds} from '@hitoase/contract/images';
-import type {NoticeSettings} from '@hitoase/contract/notifications';
+import {
+  hostNotificationKinds,
+  type NoticeSettings,
+} from '@hitoase/contract/notifications';
 import {reportNoticeKinds} from '@hitoase/contract/reports';
 import {teamNoticeKinds} from '@hitoase/contract/teams';
 import {tournamentNoticeKinds} from '@hitoase/contract/tournaments';
@@ -24,22 +27,29 @@ import {
   KindSwitch,
   TeamSwitch,
 } from './components/noticeSwitches';
+import {MailSettings} from './components/MailSettings';
 import {PermissionCard} from './components/PermissionCard';
 import {RowGroup} from './components/RowGroup';
 
 const groups = [
-  ['events', [...eventNoticeKinds, ...favouriteNoticeKinds]],
+  ['events', ['announcement', ...eventNoticeKinds, ...favouriteNoticeKinds]],
+  ['hosting', hostNotificationKinds],
   ['teams', ['message', ...teamNoticeKinds]],
   ['tournaments', tournamentNoticeKinds],
   ['safety', [...imageNoticeKinds, ...reportNoticeKinds]],
 ] as const;
 
-function Switches({mutedKinds, mutedTeamIds}: NoticeSettings): ReactNode {
+function Switches({
+  mutedKinds,
+  mutedTeamIds,
+  wantsMail,
+}: NoticeSettings): ReactNode {
   const {t} = useTranslation();
   const teams = useMyTeams();
   const favourites = useFavourites();
   return (
     <>
+      <MailSettings on={wantsMail} />
       <Loaded compact query={teams} skeleton={<RowsSkeleton rows={2} />}>
         {items => (
           <RowGroup title={t('noticeSettings.teamChats')}>

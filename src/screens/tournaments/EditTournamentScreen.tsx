@@ -2,6 +2,7 @@ import {chosenEnd} from '@hitoase/contract/tournaments';
 import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useOfferAnnouncement} from '../../hooks/announcements/useOfferAnnouncement';
 import {useTournamentWrite} from '../../hooks/tournaments/useTournamentWrite';
 import {TournamentForm} from './components/TournamentForm';
 import {WithTournament} from './components/WithTournament';
@@ -12,6 +13,7 @@ export function EditTournamentScreen({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const edit = useTournamentWrite('edit');
+  const offerAnnouncement = useOfferAnnouncement();
   const title = t('tournament.edit');
   return (
     <WithTournament id={params.id} title={title}>
@@ -26,6 +28,13 @@ export function EditTournamentScreen({
           }}
           save={async (_, changes) => {
             await edit.attempt({...changes, id: params.id});
+            if (
+              changes.description &&
+              tournament.entries.length > 0 &&
+              (await offerAnnouncement(tournament.eventId))
+            ) {
+              return;
+            }
             navigation.navigate('TournamentDetail', params, {pop: true});
           }}
         />

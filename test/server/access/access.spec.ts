@@ -1,3 +1,4 @@
+import {announcementRoutes} from '@hitoase/contract/announcements';
 import {chatRoutes} from '@hitoase/contract/chat';
 import {errorStatuses} from '@hitoase/contract/errors';
 import {eventRoutes} from '@hitoase/contract/events';
@@ -103,6 +104,7 @@ test('every server event reaches only the outsiders who may hear it', async ({
   expect(new Set(names)).toEqual(new Set(everyServerEvent()));
 
   await owner.call(eventRoutes.edit, {id: event.id, capacity: 12});
+  await owner.call(announcementRoutes.create, {id: event.id, text: 'Gym 2'});
   await cup.call('edit', {maxTeams: 4});
   await cup.call('scorePoint', {
     ...(await cup.matchOf('A', 'B')),

@@ -108,6 +108,17 @@ export function callsOn(scene) {
       ANY_USER,
       {kind: 'message', muted: false},
     ],
+    ['PUT /me/notification-mail', ANY_USER, {wantsMail: true}],
+    [
+      'GET /unsubscribe/:userId/:signature',
+      alike(404),
+      {userId: owner.id, signature: '0'.repeat(64)},
+    ],
+    [
+      'POST /unsubscribe/:userId/:signature',
+      alike(404),
+      {userId: owner.id, signature: '0'.repeat(64)},
+    ],
     ['GET /me/favourites', ANY_USER],
     ['POST /me/favourites', ANY_USER, FAVOURITE],
     ['PATCH /me/favourites/:id', UNSEEN, scene.favourite],
@@ -151,6 +162,12 @@ export function callsOn(scene) {
     ['GET /events/:id/entrants', UNLESS_BLOCKED, event],
     ['GET /events/:id/entrants', HOST_ONLY, {...event, status: 'waitlisted'}],
     ['DELETE /events/:id/entrants/:userId', HOST_ONLY, event],
+    ['POST /events/:id/entrants/:userId/cancel', HOST_ONLY, event],
+    ['GET /events/:id/attendance', HOST_ONLY, event],
+    ['PATCH /events/:id/attendance/:userId', HOST_ONLY, {...event, paid: true}],
+    ['GET /events/:id/announcements', signedIn(403, 404, 403), event],
+    ['GET /events/:id/announcements', UNLESS_BLOCKED, {id: cup.eventId}],
+    ['POST /events/:id/announcements', HOST_ONLY, {...event, text: 'Hello'}],
 
     ['POST /tournaments', ANY_USER, form],
     ['GET /live-tournaments', ANY_USER],
@@ -327,6 +344,8 @@ const WATCHERS = ['unrelated', 'removed'];
 
 /** Which outsiders hear each event, when the owner's doings cause it. */
 export const hearers = {
+  // An event's. A tournament's reaches its watchers.
+  'announcement:new': [],
   'event:counts': WATCHERS,
   'event:changed': WATCHERS,
   'photos:changed': WATCHERS,

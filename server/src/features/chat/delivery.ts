@@ -64,7 +64,7 @@ export async function pushMessage(
   const notices = {en: noticeIn('en'), ja: noticeIn('ja')};
   const due = readers.filter(({id}) => !userId || id === userId);
 
-  const missed = await pushToUsers(
+  const {missed} = await pushToUsers(
     context,
     new Map(due.map(({id, language}) => [id, notices[language]])),
   );

@@ -124,12 +124,13 @@ export const promoteWaiting = (
       where e.id ${among(eventIds)}))
     returning event_id, user_id`);
 
+/** Also makes the reminder due again, for whoever has got a place since it went out. */
 export const recountEntries = (
   tx: Transaction,
   eventIds: string[],
 ): Promise<number> =>
   tx.run(sql`
-    update events e set (joined_count, waitlist_count) = (
+    update events e set reminded = false, (joined_count, waitlist_count) = (
       select count(*) filter (where status = 'joined'),
         count(*) filter (where status = 'waitlisted')
       from entries where event_id = e.id)

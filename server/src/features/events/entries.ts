@@ -1,9 +1,11 @@
+import type {User} from '@hitoase/contract/accounts';
 import {
   isGoingAhead,
   type Entrant,
   type Entry,
   type eventRoutes,
 } from '@hitoase/contract/events';
+import type {hostNotificationKinds} from '@hitoase/contract/notifications';
 import type {Input, Page} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
 import {idsOf} from '../../platform/database/among';
@@ -12,6 +14,7 @@ import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
 import {readUser} from '../accounts/profile';
+import {notifyGrouped} from '../notifications/grouping';
 import {notify, notifyAll} from '../notifications/service';
 import {grantPlaceBadges} from './badges';
 import * as queries from './entries.queries';
@@ -65,12 +68,30 @@ export async function releaseEntries(
   return freedIds.length > 0;
 }
 
+async function tellHost(
+  tx: Transaction,
+  {id, hostId, title, startsAt}: LockedEvent,
+  kind: (typeof hostNotificationKinds)[number],
+  entrant: User,
+): Promise<void> {
+  if (hostId && hostId !== entrant.id) {
+    await notifyGrouped(tx, hostId, {
+      kind,
+      subject: {eventId: id},
+      words: {title, startsAt, nickname: entrant.nickname},
+      fromUserId: entrant.id,
+      groupKey: id,
+      memberId: entrant.id,
+    });
+  }
+}
+
 export async function joinEvent(
   context: Context,
   viewer: Viewer,
   eventId: string,
 ): Promise<Entry> {
-  const {gender} = await readUser(context, viewer);
+  const user = await readUser(context, viewer);
   return changeEvent(context, viewer, eventId, async (tx, event) => {
     const entry = await queries.findEntry(tx, eventId, viewer.id);
     if (entry && rules.isActive(entry)) {
@@ -80,28 +101,35 @@ export async function joinEvent(
       throw new Refusal('removed-from-event');
     }
     rules.assertEntriesOpen(event, tx.now);
-    rules.assertGenderAdmitted(event.genderCondition, gender);
+    rules.assertGenderAdmitted(event.genderCondition, user.gender);
     await queries.upsertEntry(tx, eventId, viewer.id);
     await settlePlaces(tx, [event], event.status === 'full' ? [] : [viewer.id]);
+    await tellHost(tx, event, 'entrant-joined', user);
     return queries.selectEntry(tx, eventId, viewer.id);
   });
 }
 
-export const cancelEntry = (
+export async function cancelEntry(
   context: Context,
   viewer: Viewer,
   eventId: string,
-): Promise<Entry> =>
-  changeEvent(context, viewer, eventId, async (tx, event) => {
+): Promise<Entry> {
+  const user = await readUser(context, viewer);
+  return changeEvent(context, viewer, eventId, async (tx, event) => {
     rules.assertEntriesOpen(event, tx.now);
-    await releaseEntries(tx, [eventId], viewer.id, 'cancelled');
+    if (await releaseEntries(tx, [eventId], viewer.id, 'cancelled')) {
+      await tellHost(tx, event, 'entrant-cancelled', user);
+    }
     return queries.selectEntry(tx, eventId, viewer.id);
   });
+}
 
+/** Someone whose entry is only cancelled can join again. */
 export const removeEntrant = (
   context: Context,
   viewer: Viewer,
   {id, userId}: Input<typeof eventRoutes.removeEntrant>,
+  status: 'removed' | 'cancelled' = 'removed',
 ): Promise<Entry> =>
   changeEvent(context, viewer, id, async (tx, event) => {
     rules.assertHost(event, viewer.id);
@@ -110,11 +138,11 @@ export const removeEntrant = (
     if (userId === viewer.id) {
       throw new Refusal('forbidden');
     }
-    if (await releaseEntries(tx, [id], userId, 'removed')) {
+    if (await releaseEntries(tx, [id], userId, status)) {
       await notify(tx, [userId], {
         kind: 'entrant-removed',
         subject: {eventId: id},
-        words: {title: event.title},
+        words: {title: event.title, startsAt: event.startsAt, context: status},
         fromUserId: event.hostId,
       });
     }

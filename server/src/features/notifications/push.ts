@@ -19,14 +19,15 @@ export const registerDevice = (
     }),
   );
 
-/** Pushes each unmuted notice to its user's devices, and gives back who was missed. */
+/** Pushes each unmuted notice to its user's devices, and says how it went. */
 export async function pushToUsers(
   {db, vault, pushSender, log}: Context,
   notices: Iterable<readonly [userId: string, notice: Notice]>,
-): Promise<Set<string>> {
+): Promise<{reached: Set<string>; missed: Set<string>}> {
+  const reached = new Set<string>();
   const missed = new Set<string>();
   if (!pushSender) {
-    return missed;
+    return {reached, missed};
   }
   const noticesOf = new Map<string, Notice[]>();
   for (const [userId, notice] of notices) {
@@ -44,6 +45,7 @@ export async function pushToUsers(
           for (const notice of noticesOf.get(userId) ?? []) {
             if (!mutedKinds.includes(notice.kind)) {
               await pushSender.send({userId, platform, token, notice});
+              reached.add(userId);
             }
           }
         } catch (error) {
@@ -53,5 +55,5 @@ export async function pushToUsers(
       },
     ),
   );
-  return missed;
+  return {reached, missed};
 }

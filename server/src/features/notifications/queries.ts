@@ -59,16 +59,17 @@ const seesItsCause = seesUser(sql`n.user_id`, sql`n.from_user_id`);
 export const insertBatch = (
   tx: Transaction,
   batchId: string,
-  notifications: Addressed[],
+  notifications: Array<Addressed & {awaitsMail: boolean}>,
 ): Promise<number> =>
   tx.run(sql`
     insert into notifications
       (batch_id, user_id, kind, subject, words, once_key, from_user_id,
-        created_at)
+        awaits_mail, created_at)
     select ${batchId}, u.id, n.kind, coalesce(n.subject, '{}'),
-      coalesce(n.words, '{}'), n."onceKey", n."fromUserId", ${tx.now}
+      coalesce(n.words, '{}'), n."onceKey", n."fromUserId", n."awaitsMail",
+      ${tx.now}
     from jsonb_to_recordset(${JSON.stringify(notifications)}) n (
-        kind text, subject jsonb, words jsonb,
+        kind text, subject jsonb, words jsonb, "awaitsMail" boolean,
         "onceKey" text, "fromUserId" uuid, "userIds" uuid[])
       join users u on u.id = any(n."userIds")
     where ${seesUser(sql`u.id`, sql`n."fromUserId"`)}
@@ -83,8 +84,26 @@ export const selectBatch = (
     from notifications n join users u on u.id = n.user_id
     where n.batch_id = ${batchId} and ${seesItsCause}`);
 
-export const updatePushed = (db: Queryable, ids: string[]): Promise<number> =>
-  db.run(sql`update notifications set pushed = true where id = any(${ids})`);
+/** Those whose device took the push need no mail. */
+export const updatePushed = (
+  db: Queryable,
+  ids: string[],
+  reachedUserIds: string[],
+): Promise<number> =>
+  db.run(sql`
+    update notifications
+    set pushed = true, awaits_mail = awaits_mail and user_id <> all(${reachedUserIds})
+    where id = any(${ids})`);
+
+/** Oldest first. */
+export const selectUnread = (
+  db: Queryable,
+  ids: string[],
+): Promise<NotificationRow[]> =>
+  db.all(sql`
+    select ${columns} from notifications n
+    where n.id = any(${ids}) and not n.read and ${seesItsCause}
+    order by n.created_at, n.id`);
 
 export const selectPage = (
   db: Queryable,

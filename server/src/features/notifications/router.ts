@@ -1,6 +1,7 @@
 import {notificationRoutes} from '@hitoase/contract/notifications';
-import {PUSH_LANE} from '../../platform/jobs';
+import {MAIL_LANE, PUSH_LANE} from '../../platform/jobs';
 import type {Platform} from '../../platform/platform';
+import {mailNotifications, notificationMailJob, queueDueMails} from './mail';
 import {registerDevice} from './push';
 import {countUnread} from './queries';
 import {markRead, notificationsRead} from './reading';
@@ -13,7 +14,12 @@ import {
   pushBatchJob,
   readNotification,
 } from './service';
-import {selectSettings, updateMutedKind} from './settings.queries';
+import {
+  selectSettings,
+  updateMutedKind,
+  updateWantsMail,
+} from './settings.queries';
+import {serveUnsubscribe} from './unsubscribe';
 
 export function mountNotifications(platform: Platform): void {
   const {context, api, sockets, topics, jobs} = platform;
@@ -39,6 +45,10 @@ export function mountNotifications(platform: Platform): void {
   api.serve(notificationRoutes.muteKind, async ({viewer, input}) => {
     await updateMutedKind(context.db, viewer.id, input);
   });
+  api.serve(notificationRoutes.setMail, async ({viewer, input}) => {
+    await updateWantsMail(context.db, viewer.id, input.wantsMail);
+  });
+  serveUnsubscribe(platform);
   api.serve(notificationRoutes.registerDevice, ({viewer, input}) =>
     registerDevice(context, viewer, input),
   );
@@ -48,5 +58,11 @@ export function mountNotifications(platform: Platform): void {
     sockets.emitToUsers([id], 'notification:read'),
   );
   jobs.work(pushBatchJob, ({id}) => pushBatch(context, id), PUSH_LANE);
+  jobs.work(
+    notificationMailJob,
+    due => mailNotifications(context, due),
+    MAIL_LANE,
+  );
+  jobs.everyMinute(() => queueDueMails(context));
   jobs.everyMinute(() => pruneNotifications(context));
 }

@@ -11,6 +11,7 @@ import {pageByTime} from '../../platform/database/pages';
 import {defineJob} from '../../platform/jobs';
 import type {Sockets} from '../../platform/realtime/sockets';
 import {defineTopic} from '../../platform/realtime/topics';
+import {changesPlans} from './changesPlans';
 import {pushToUsers} from './push';
 import * as queries from './queries';
 
@@ -25,10 +26,10 @@ export async function notifyAll(
   notifications: queries.Addressed[],
 ): Promise<void> {
   const id = randomUUID();
-  if (
-    notifications.some(({userIds}) => userIds.length > 0) &&
-    (await queries.insertBatch(tx, id, notifications))
-  ) {
+  const batch = notifications
+    .filter(({userIds}) => userIds.length > 0)
+    .map(item => ({...item, awaitsMail: changesPlans(item)}));
+  if (batch.length > 0 && (await queries.insertBatch(tx, id, batch))) {
     await batchStored.announce(tx, {id});
     await pushBatchJob.enqueue(tx, {id});
   }
@@ -40,7 +41,7 @@ export const notify = (
   notification: queries.NewNotification,
 ): Promise<void> => notifyAll(tx, [{...notification, userIds}]);
 
-function inWords(
+export function inWords(
   {id, kind, subject, words, read, gone, createdAt}: queries.NotificationRow,
   language: Language,
 ): Notification {
@@ -97,13 +98,14 @@ export async function pushBatch(
 ): Promise<void> {
   const batch = await queries.selectBatch(context.db, batchId);
   const waiting = batch.filter(({pushed}) => !pushed);
-  const missed = await pushToUsers(
+  const {reached, missed} = await pushToUsers(
     context,
     waiting.map(row => [row.userId, inWords(row, row.language)] as const),
   );
   await queries.updatePushed(
     context.db,
     waiting.filter(({userId}) => !missed.has(userId)).map(({id}) => id),
+    [...reached],
   );
   if (missed.size > 0) {
     throw new Error(`${missed.size} pushes wait for the next try.`);

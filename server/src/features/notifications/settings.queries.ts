@@ -11,7 +11,7 @@ export const selectSettings = (
   userId: string,
 ): Promise<NoticeSettings> =>
   db.one(sql`
-    select u.muted_kinds, array(
+    select u.muted_kinds, u.wants_mail, array(
       select c.team_id
       from conversation_members member
         join conversations c on c.id = member.conversation_id
@@ -28,3 +28,10 @@ export const updateMutedKind = (
     update users
     set muted_kinds = array_remove(muted_kinds, ${kind}) || ${muted ? [kind] : []}
     where id = ${userId}`);
+
+export const updateWantsMail = (
+  db: Queryable,
+  userId: string,
+  wantsMail: boolean,
+): Promise<number> =>
+  db.run(sql`update users set wants_mail = ${wantsMail} where id = ${userId}`);

@@ -2,7 +2,7 @@ import type {ReportTarget} from '@hitoase/contract/reports';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
 import {conversationsOf, seesMessage} from '../visibility/chat.queries';
-import {ENTRANTS} from '../visibility/entrants.queries';
+import {ENTRANTS, readsAnnouncements} from '../visibility/entrants.queries';
 import {opensImage} from '../visibility/images.queries';
 import {seesEvent, seesImage, seesUser} from '../visibility/queries';
 import type {Evidence} from './evidence';
@@ -31,6 +31,8 @@ const targets = {
       concat_ws(chr(10), e.venue_name,
         (select name from teams where id = e.host_team_id), e.level_note,
         e.age_note, nullif(e.description, ''), e.cancel_reason,
+        (select string_agg(a.text, chr(10) order by a.created_at) from announcements a
+          where a.event_id = e.id and ${readsAnnouncements(viewerId)}),
         (select string_agg(name, ' / ' order by turn) from team_entries
           where tournament_id = e.tournament_id and guest)) as text,
       ${seenImages(viewerId, sql`select image_id from event_photos where event_id = e.id`)}

@@ -5,6 +5,7 @@ import type {Namespace, Socket} from 'socket.io';
 import {earlierSets} from '../../../../translations/tournament/scores';
 import type {Platform} from '../../platform/platform';
 import {accessChanged} from '../../platform/realtime/rooms';
+import {announcementPosted} from '../announcements/service';
 import {pointScored, tournamentRevised} from '../tournaments/feed';
 import {patchBetween, type Display, type Edition} from './edition';
 import {findLinkOf, type Link} from './queries';
@@ -149,6 +150,10 @@ export function serveFeed(
     await refresh(id, shownPoint(matchId, live));
   });
   topics.on(tournamentRevised, reload);
+  topics.on(
+    announcementPosted,
+    async ({tournamentId}) => tournamentId && reload({id: tournamentId}),
+  );
   topics.on(accessChanged, reload);
   topics.on(linkSwitched, ({id, spectatorUrl}) => {
     // So that viewers in the app share only a link that works.

@@ -1,17 +1,23 @@
+import type {Announcement} from '@hitoase/contract/announcements';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {withEvent} from '../tournaments/state.queries';
 import {seesEvent} from '../visibility/queries';
 
-/** A link that works, with its tournament's id and revision. */
+/** A link that works, with its tournament's id, revision and latest announcement. */
 export interface Link {
   id: string;
   token: string;
   revision: number;
+  announcement: Pick<Announcement, 'text' | 'createdAt'> | null;
 }
 
 const openLinks = sql`
-  select t.id, t.spectator_token as token, t.revision from ${withEvent}
+  select t.id, t.spectator_token as token, t.revision,
+    (select json_build_object('text', a.text, 'createdAt', a.created_at)
+      from announcements a where a.event_id = e.id
+      order by a.created_at desc limit 1) as announcement
+  from ${withEvent}
   where t.spectator_token is not null and ${seesEvent(null)}`;
 
 export const findLinkByToken = (

@@ -24,11 +24,14 @@ export interface Snapshot {
 }
 
 export interface Snapshots {
-  /** Asks the database only if the link has seen a later revision. */
+  /** Asks the database only if the link has seen a later revision or announcement. */
   read(link: Link): Promise<Snapshot>;
   score(point: Point): Promise<void>;
   clear(): void;
 }
+
+const announcedAt = ({announcement}: Link): number =>
+  announcement ? Date.parse(announcement.createdAt) : 0;
 
 export function createSnapshots({db, clock, site}: Context): Snapshots {
   const kept = new LRUCache<string, Snapshot>({max: 500});
@@ -54,7 +57,7 @@ export function createSnapshots({db, clock, site}: Context): Snapshots {
           return last.edition;
         }
         const url = spectatorBaseUrl(site) + link.token;
-        const board = boardOf(state, url, language, now);
+        const board = boardOf(state, link.announcement, url, language, now);
         const edition = renderEdition(board, display);
         rendered.set(display + language, {moment, edition});
         return edition;
@@ -69,7 +72,8 @@ export function createSnapshots({db, clock, site}: Context): Snapshots {
       turns.acquire(link.id, async () => {
         const known = kept.get(link.id);
         return known?.link.token === link.token &&
-          known.state.revision >= link.revision
+          known.state.revision >= link.revision &&
+          announcedAt(known.link) >= announcedAt(link)
           ? known
           : load(link);
       }),

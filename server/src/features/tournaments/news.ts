@@ -16,15 +16,8 @@ interface News {
 
 type Reporter = (before: TournamentState, after: TournamentState) => News[];
 
-const TOLD_DETAILS = [
-  'name',
-  'format',
-  'startsAt',
-  'endsAt',
-  'venue',
-  'lat',
-  'lng',
-] as const;
+const TIME_AND_PLACE = ['startsAt', 'endsAt', 'venue', 'lat', 'lng'] as const;
+const TOLD_DETAILS = ['name', 'format', ...TIME_AND_PLACE] as const;
 
 const takingPart = ({entries}: TournamentState): string[] =>
   entries
@@ -71,8 +64,13 @@ const turningPoints: Reporter = (before, after) => {
 
 const edits: Reporter = (before, after) => {
   const {startsAt, venue, feeYen, genderCondition} = after;
+  const moved = TIME_AND_PLACE.some(key => before[key] !== after[key]);
   return [
-    TOLD_DETAILS.some(key => before[key] !== after[key]) && {startsAt, venue},
+    TOLD_DETAILS.some(key => before[key] !== after[key]) && {
+      startsAt,
+      venue,
+      moved,
+    },
     feeYen !== null && feeYen !== before.feeYen && {context: 'fee', feeYen},
     genderCondition !== before.genderCondition && {
       context: 'gender',

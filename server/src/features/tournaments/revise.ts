@@ -1,11 +1,13 @@
 import {isDeepStrictEqual} from 'node:util';
-import type {
-  TournamentChange,
-  TournamentState,
+import {
+  entryOfTeam,
+  type TournamentChange,
+  type TournamentState,
 } from '@hitoase/contract/tournamentState';
 import type {Transaction} from '../../platform/database/database';
 import {countsChanged} from '../events/entries';
 import {detailsChanged} from '../events/service';
+import {closeEntryNotifications} from '../notifications/grouping';
 import {notifyAll} from '../notifications/service';
 import {grantTournamentBadges} from './badges';
 import {changeBetween, type Step} from './changes';
@@ -40,10 +42,22 @@ async function tellTeams(
   );
 }
 
+const pendingTeamIds = ({entries}: TournamentState): string[] =>
+  entries.filter(({status}) => status === 'pending').map(({teamId}) => teamId);
+
+const decidesEntry = ({before, after}: Step): boolean =>
+  pendingTeamIds(before).some(teamId => {
+    const entry = entryOfTeam(after, teamId);
+    return entry && entry.status !== 'pending';
+  });
+
 async function storeDetails(tx: Transaction, steps: Step[]): Promise<void> {
   const eventOf = ({after}: Step): {id: string} => ({id: after.eventId});
   await queries.replaceEntries(tx, steps);
   await queries.updateLinkedEvents(tx, steps);
+  for (const {after} of steps.filter(decidesEntry)) {
+    await closeEntryNotifications(tx, after.id, pendingTeamIds(after));
+  }
   await countsChanged.announceAll(tx, steps.map(eventOf));
   // Of a change to the entries, the event's card shows only the count.
   await detailsChanged.announceAll(

@@ -8,7 +8,7 @@ import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
 import type {Viewer} from '../../platform/viewer';
-import {notify} from '../notifications/service';
+import {notifyGrouped} from '../notifications/grouping';
 import {ownsTeam} from '../teams/queries';
 import {selectOwnedTeamIds} from './departures.queries';
 import * as queries from './queries';
@@ -29,14 +29,16 @@ async function tellOrganiser(
   {id, organiserId}: queries.Locked,
   kind: 'team-entered' | 'team-withdrew',
   {name}: TournamentState,
-  {teamName}: TeamEntry,
+  {teamId, teamName}: TeamEntry,
 ): Promise<void> {
   if (organiserId && organiserId !== fromUserId) {
-    await notify(tx, [organiserId], {
+    await notifyGrouped(tx, organiserId, {
       kind,
       fromUserId,
       subject: {tournamentId: id},
       words: {name, team: teamName},
+      groupKey: `${id}:${fromUserId}`,
+      memberId: teamId,
     });
   }
 }

@@ -203,3 +203,24 @@ button.name {
   fill: var(--on-tile);
   font-weight: 600;
 }
+
+#announcement:empty {
+  display: none;
+}
+.announcement {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  gap: 0 1em;
+  padding: 0.75em 1.25em;
+  border-radius: 1.5em;
+  background: var(--accent);
+  color: var(--on-tile);
+}
+.announcement span {
+  flex: 1 1 20em;
+  order: 1;
+  min-width: 0;
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+}

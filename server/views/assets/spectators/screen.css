@@ -292,3 +292,19 @@ dl div {
   width: 2rem;
   background: var(--accent);
 }
+
+#announcement {
+  grid-column: 1 / -1;
+  margin-top: 1.25rem;
+}
+#announcement p {
+  padding-block: 0.5em;
+}
+/* More would squeeze the tables. The phone's page has all of it. */
+#announcement span {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+  white-space: normal;
+}

@@ -17,10 +17,12 @@ import {
   type TournamentView,
 } from '../../../../../translations/tournament/view';
 import {translator} from '../../../../../translations/translator';
+import type {Link} from '../queries';
 
 /** A tournament as every part of a spectator's display needs it. */
 export interface Board {
   state: TournamentState;
+  announcement: Link['announcement'];
   view: TournamentView;
   t: TFunction;
   language: Language;
@@ -48,6 +50,7 @@ export interface Part {
 
 export function boardOf(
   state: TournamentState,
+  announcement: Board['announcement'],
   url: string,
   language: Language,
   now: number,
@@ -65,6 +68,7 @@ export function boardOf(
   const inPlay = matchesInPlay(playable, now);
   return {
     state,
+    announcement,
     view: tournamentView(state, language, today),
     t: translator.getFixedT(language),
     language,

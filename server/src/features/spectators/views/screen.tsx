@@ -9,6 +9,7 @@ import {bracketLines} from '../../../../../translations/tournament/bracketLines'
 import type {Schedule} from '../../../../../translations/tournament/schedules';
 import type {Table} from '../../../../../translations/tournament/tables';
 import {About, BeforeDraw} from './About';
+import {Announcement} from './Announcement';
 import {useBoard, type Board, type Part} from './board';
 import {Courts, COURTS_ACROSS, matchesOnCourt} from './Courts';
 import {LineBracket} from './LineBracket';
@@ -172,5 +173,6 @@ export function screenParts(board: Board): Part[] {
         </>
       ),
     },
+    {id: 'announcement', content: <Announcement />},
   ];
 }

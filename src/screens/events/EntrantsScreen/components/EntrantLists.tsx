@@ -17,17 +17,25 @@ import {EmptyState} from '../../../../components/states/EmptyState';
 import {RowsSkeleton} from '../../../../components/states/Skeleton';
 import {Tag} from '../../../../components/Tag';
 import {shareLink} from '../../../../device/shareLink';
+import {useAttendance} from '../../../../hooks/events/useAttendance';
 import {useEntrants} from '../../../../hooks/events/useEntrants';
 import {useEventLink} from '../../../../hooks/events/useEventLink';
 import {useSheet} from '../../../../hooks/useSheet';
 import {useMyId} from '../../../../store/session';
+import {AttendanceTicks} from './AttendanceTicks';
+import {AttendanceTotals} from './AttendanceTotals';
 import {EntrantMenu} from './EntrantMenu';
 
-/** Those who have joined. The host also gets the waitlist, and a menu for each person. */
+const tabs = [...entrantStatuses, 'attendance'] as const;
+
+/** Those who have joined. The host also gets the waitlist, check-in and a menu for each person. */
 export function EntrantLists({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation();
   const hosting = useMyId() === event.hostId;
-  const [status, setStatus] = useState<Entrant['status']>('joined');
+  const [tab, setTab] = useState<(typeof tabs)[number]>('joined');
+  const atTheDoor = tab === 'attendance';
+  const status = atTheDoor ? 'joined' : tab;
+  const attendance = useAttendance(event.id, atTheDoor);
   const entrants = useEntrants(event.id, status);
   const [chosen, setChosen] = useState<Entrant>();
   const [menu, openMenu] = useSheet();
@@ -38,16 +46,51 @@ export function EntrantLists({event}: {event: EventDetail}): ReactNode {
   };
   const counts = {joined: event.joinedCount, waitlisted: event.waitlistCount};
 
+  function controlOf(entrant: Entrant): ReactNode {
+    if (atTheDoor) {
+      return (
+        attendance.data && (
+          <AttendanceTicks
+            event={event}
+            entrant={entrant}
+            attendance={attendance.data}
+          />
+        )
+      );
+    }
+    if (entrant.id === event.hostId) {
+      return <Tag tone="price" label={t('event.host')} />;
+    }
+    return (
+      hosting && (
+        <IconButton
+          icon={More}
+          variant="plain"
+          label={t('entrants.manage', {name: entrant.nickname})}
+          onPress={() => {
+            setChosen(entrant);
+            openMenu();
+          }}
+        />
+      )
+    );
+  }
+
   return (
     <>
       {hosting && (
         <ChipTabs
-          tabs={entrantStatuses}
-          active={status}
-          labelOf={tab => t(`entrants.${tab}.tab`, {people: counts[tab]})}
-          onPick={setStatus}
+          tabs={tabs}
+          active={tab}
+          labelOf={name =>
+            name === 'attendance'
+              ? t('attendance.tab')
+              : t(`entrants.${name}.tab`, {people: counts[name]})
+          }
+          onPick={setTab}
         />
       )}
+      {atTheDoor && <AttendanceTotals event={event} query={attendance} />}
       <PagedList
         key={status}
         query={entrants}
@@ -62,26 +105,7 @@ export function EntrantLists({event}: {event: EventDetail}): ReactNode {
         }
         renderItem={({item: entrant, index}) => (
           <CardSlice index={index} of={entrants.data}>
-            <PersonRow
-              person={entrant}
-              control={
-                entrant.id === event.hostId ? (
-                  <Tag tone="price" label={t('event.host')} />
-                ) : (
-                  hosting && (
-                    <IconButton
-                      icon={More}
-                      variant="plain"
-                      label={t('entrants.manage', {name: entrant.nickname})}
-                      onPress={() => {
-                        setChosen(entrant);
-                        openMenu();
-                      }}
-                    />
-                  )
-                )
-              }
-            />
+            <PersonRow person={entrant} control={controlOf(entrant)} />
           </CardSlice>
         )}
       />

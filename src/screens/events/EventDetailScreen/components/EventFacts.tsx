@@ -1,10 +1,11 @@
-import type {EventDetail} from '@hitoase/contract/events';
+import {isGoingAhead, type EventDetail} from '@hitoase/contract/events';
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {minutesInDay} from 'date-fns/constants';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import type {ReactNode} from 'react';
 import {dotted} from '../../../../../translations/formats';
 import {Card} from '../../../../components/Card';
+import {AddToCalendarButton} from '../../../../components/events/AddToCalendarButton';
 import {IconDisc} from '../../../../components/IconDisc';
 import {ListRow} from '../../../../components/ListRow';
 import {VenueFacts} from '../../../../components/venues/VenueFacts';
@@ -25,6 +26,7 @@ export function EventFacts({event}: {event: EventDetail}): ReactNode {
           nearDay(event.startsAt),
           minutes <= minutesInDay && duration(minutes),
         )}
+        control={isGoingAhead(event) && <AddToCalendarButton event={event} />}
       />
       <VenueFacts name={event.venueName} at={event} />
     </Card>

@@ -15,6 +15,7 @@ import {StaleBanner} from '../../../../components/states/StaleBanner';
 import {Typography} from '../../../../components/Typography';
 import {useMyId} from '../../../../store/session';
 import {EntryBar} from './EntryBar';
+import {EventAnnouncements} from './EventAnnouncements';
 import {EventFacts} from './EventFacts';
 import {EventHeader} from './EventHeader';
 import {EventTags} from './EventTags';
@@ -62,6 +63,7 @@ export function EventPage({event, query}: Props): ReactNode {
                 text={t('event.cancel.because', {reason: event.cancelReason})}
               />
             ) : null}
+            <EventAnnouncements event={event} />
             <EventFacts event={event} />
             <PlacesCard event={event} />
             <HostCard event={event} />

@@ -3,6 +3,7 @@ import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AnnouncementBar} from '../../../../components/announcements/AnnouncementBar';
 import {Banner} from '../../../../components/states/Banner';
 import {OfflineBanner} from '../../../../components/states/OfflineBanner';
 import {useBoard} from '../useBoard';
@@ -11,7 +12,7 @@ const PLACE = 'mx-5 mt-3';
 
 export function BoardBanners(): ReactNode {
   const {t} = useTranslation();
-  const {hidden, status, finishedEarly} = useBoard().tournament;
+  const {eventId, hidden, status, finishedEarly} = useBoard().tournament;
   return (
     <>
       {hidden && (
@@ -38,6 +39,7 @@ export function BoardBanners(): ReactNode {
           className={PLACE}
         />
       )}
+      <AnnouncementBar eventId={eventId} lines={2} className={PLACE} />
       {/* Before the draw, the bar of buttons says so. */}
       {status !== 'entry' && <OfflineBanner className={PLACE} />}
     </>

@@ -12,6 +12,7 @@ import Ranking from 'iconsax-react-nativejs/dist/esm/Ranking';
 import RotateLeft from 'iconsax-react-nativejs/dist/esm/RotateLeft';
 import Share from 'iconsax-react-nativejs/dist/esm/Share';
 import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
+import VolumeHigh from 'iconsax-react-nativejs/dist/esm/VolumeHigh';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Glyph} from '../../../../components/Icon';
@@ -56,6 +57,11 @@ export function OrganiserMenu(): ReactNode {
   });
 
   const items = [
+    !hidden && {
+      icon: VolumeHigh,
+      label: i18n.t('announcements.write'),
+      onPress: () => navigation.navigate('Announce', {id: tournament.eventId}),
+    },
     status === 'running' && {
       icon: Clock,
       label: i18n.t('timetable.title'),

@@ -10,6 +10,7 @@ import {View} from 'react-native';
 import {dotted} from '../../../../../translations/formats';
 import {sportGlyphs} from '../../../../components/art/sportGlyphs';
 import {Card} from '../../../../components/Card';
+import {AddToCalendarButton} from '../../../../components/events/AddToCalendarButton';
 import {Fee} from '../../../../components/events/Fee';
 import {IconButton} from '../../../../components/IconButton';
 import {IconDisc} from '../../../../components/IconDisc';
@@ -67,6 +68,18 @@ export function TournamentFacts(): ReactNode {
               tournament.status === 'entry' &&
               t('tournament.deadline', {entriesCloseAt}),
           )}
+          control={
+            ['entry', 'running'].includes(tournament.status) && (
+              <AddToCalendarButton
+                event={{
+                  ...tournament,
+                  id: eventId,
+                  title: tournament.name,
+                  venueName: tournament.venue,
+                }}
+              />
+            )
+          }
         />
         {feeYen !== null && (
           <ListRow

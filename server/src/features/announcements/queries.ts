@@ -1,0 +1,58 @@
+import type {Announcement} from '@hitoase/contract/announcements';
+import type {TimeCursor} from '@hitoase/contract/fields';
+import sql from 'sql-template-tag';
+import type {Queryable, Transaction} from '../../platform/database/database';
+import {timePage} from '../../platform/database/pages';
+import {ENTRANTS, readsAnnouncements} from '../visibility/entrants.queries';
+import {seesEvent} from '../visibility/queries';
+
+const columns = sql`a.id, a.event_id, a.text, a.created_at`;
+
+/** Touches no row if the announcement already says this. */
+export const upsertAnnouncement = (
+  tx: Transaction,
+  authorId: string,
+  {id, eventId, text}: Omit<Announcement, 'createdAt'>,
+): Promise<number> =>
+  tx.run(sql`
+    insert into announcements as a (id, event_id, author_id, text, created_at)
+    values (${id}, ${eventId}, ${authorId}, ${text}, ${tx.now})
+    on conflict (id) do update
+    set text = excluded.text, created_at = excluded.created_at
+    where a.event_id = excluded.event_id and a.text <> excluded.text`);
+
+export const selectAnnouncement = (
+  db: Queryable,
+  id: string,
+): Promise<Announcement> =>
+  db.one(sql`select ${columns} from announcements a where a.id = ${id}`);
+
+export const selectAnnouncements = (
+  db: Queryable,
+  eventId: string,
+  cursor?: TimeCursor,
+): Promise<Announcement[]> =>
+  db.all(sql`
+    select ${columns} from announcements a where a.event_id = ${eventId}
+    ${timePage(cursor, sql`a.created_at`, sql`a.id`, 'desc')}`);
+
+export const selectAccess = (
+  db: Queryable,
+  viewerId: string,
+  eventId: string,
+): Promise<{mayRead: boolean}> =>
+  db.one(sql`
+    select ${readsAnnouncements(viewerId)} as may_read
+    from events e where e.id = ${eventId} and ${seesEvent(viewerId)}`);
+
+/** The host, and all who have joined, wait or play. */
+export const selectAudience = (
+  db: Queryable,
+  eventId: string,
+): Promise<string[]> =>
+  db.column(sql`
+    select host_id from events where id = ${eventId} and host_id is not null
+    union
+    select entrant.user_id from events e join ${ENTRANTS} on entrant.event_id = e.id
+    where e.id = ${eventId} and not entrant.withdrawn
+      and ${seesEvent(sql`entrant.user_id`)}`);

@@ -1,0 +1,31 @@
+import {announcementRoutes} from '@hitoase/contract/announcements';
+import type {Platform} from '../../platform/platform';
+import {selectAnnouncement, selectAudience} from './queries';
+import {
+  announcementPosted,
+  listAnnouncements,
+  postAnnouncement,
+} from './service';
+
+export function mountAnnouncements(platform: Platform): void {
+  const {context, api, topics, rooms, sockets} = platform;
+
+  api.serve(announcementRoutes.list, ({viewer, input}) =>
+    listAnnouncements(context, viewer, input),
+  );
+  api.serve(announcementRoutes.create, ({viewer, input}) =>
+    postAnnouncement(context, viewer, input),
+  );
+
+  topics.on(announcementPosted, async ({id, tournamentId}) => {
+    const announcement = await selectAnnouncement(context.db, id);
+    if (tournamentId) {
+      const room = {type: 'tournament', id: tournamentId} as const;
+      rooms.emit(room, 'announcement:new', announcement);
+    } else {
+      // An event's room also holds people who haven't entered.
+      const audience = await selectAudience(context.db, announcement.eventId);
+      sockets.emitToUsers(audience, 'announcement:new', announcement);
+    }
+  });
+}

@@ -1,0 +1,83 @@
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import type {Transaction} from '../../platform/database/database';
+import * as queries from './grouping.queries';
+import type {NewNotification} from './queries';
+import {notificationsRead} from './reading';
+import {notify} from './service';
+
+const QUIET_MINUTES = 10;
+
+interface GroupedNotification extends Omit<NewNotification, 'onceKey'> {
+  groupKey: string;
+  /** The person or team that it tells of. Each counts once in a group. */
+  memberId: string;
+}
+
+/**
+ * Folds news into the user's unread notification of the same kind and key,
+ * which alerts at most once in ten minutes. Needs its subject locked.
+ */
+export async function notifyGrouped(
+  tx: Transaction,
+  userId: string,
+  {groupKey, memberId, ...news}: GroupedNotification,
+): Promise<void> {
+  const last = await queries.lockGroup(tx, userId, news.kind, groupKey);
+  const isRecent =
+    last && differenceInMinutes(tx.now, last.alertedAt) < QUIET_MINUTES;
+  // Someone who comes and goes in a loop rejoins their group even if it was read.
+  const isRepeat = isRecent && last.memberIds.includes(memberId);
+  const group = last && (!last.read || isRepeat) ? last : undefined;
+
+  const memberIds = [...new Set(group?.memberIds).add(memberId)];
+  const alertedAt = group && isRecent ? group.alertedAt : tx.now;
+  const context = memberIds.length > 1 ? 'several' : undefined;
+  const grouped = {
+    ...news,
+    onceKey: groupKey,
+    words: {
+      ...news.words,
+      context,
+      total: memberIds.length,
+      memberIds,
+      alertedAt,
+    },
+  };
+  // What several people did names none of them, and outlives a block of one.
+  const notification =
+    group && group.fromUserId !== news.fromUserId
+      ? {
+          ...grouped,
+          fromUserId: null,
+          words: {...grouped.words, nickname: undefined},
+        }
+      : grouped;
+
+  if (group && isRecent) {
+    await queries.updateGroup(tx, group.id, notification);
+    await notificationsRead.announce(tx, {id: userId});
+    return;
+  }
+  if (group) {
+    await queries.deleteGroup(tx, group.id);
+  } else if (last) {
+    await queries.closeGroup(tx, last.id);
+  }
+  await notify(tx, [userId], notification);
+}
+
+/** An organiser who has decided all the entries in a notification needn't read it. */
+export async function closeEntryNotifications(
+  tx: Transaction,
+  tournamentId: string,
+  pendingTeamIds: string[],
+): Promise<void> {
+  const [id] = await queries.updateDecidedRead(
+    tx,
+    tournamentId,
+    pendingTeamIds,
+  );
+  if (id) {
+    await notificationsRead.announce(tx, {id});
+  }
+}

@@ -1,0 +1,11 @@
+import {File, Paths} from 'expo-file-system';
+import Share from 'react-native-share';
+import type {Device} from '../device';
+
+export const shareFile: Device['shareFile'] = async ({name, type, text}) => {
+  // The cache is the one folder that react-native-share opens to other Android apps.
+  const file = new File(Paths.cache, name);
+  file.create({overwrite: true});
+  file.write(text);
+  await Share.open({url: file.uri, type, failOnCancel: false});
+};

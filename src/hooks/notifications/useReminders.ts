@@ -1,0 +1,42 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getDevice} from '../../device/device';
+import type {Reminder} from '../../device/notices';
+import {useMyId} from '../../store/session';
+import {reminderTimes} from '../../utils/reminders';
+import {useSchedule} from '../events/useSchedule';
+import {useNoticesAllowed, useNoticeSettings} from './useNoticeSettings';
+
+/** iOS keeps no more than this many for one app. */
+const SCHEDULED_MAX = 64;
+
+/** Keeps the phone's reminders in step with the user's schedule. */
+export function useReminders(): void {
+  const {t} = useTranslation('translation', {
+    keyPrefix: 'notices.event-reminder',
+  });
+  const myId = useMyId();
+  const {data: events} = useSchedule('upcoming');
+  const muted = useNoticeSettings().data?.mutedKinds.includes('event-reminder');
+  // iOS refuses to schedule until it is allowed to notify.
+  const allowed = useNoticesAllowed();
+
+  useEffect(() => {
+    if (!myId || !events || muted === undefined) {
+      return;
+    }
+    const reminders = events.flatMap(event =>
+      reminderTimes(event, myId).map((at): Reminder => ({
+        id: `${event.id}:${at}`,
+        at,
+        kind: 'event-reminder',
+        eventId: event.id,
+        title: t('title', {title: event.title}),
+        body: t('body', {startsAt: event.startsAt, venueName: event.venueName}),
+      })),
+    );
+    void getDevice().notifier.setReminders(
+      allowed && !muted ? reminders.slice(0, SCHEDULED_MAX) : [],
+    );
+  }, [myId, events, muted, allowed, t]);
+}

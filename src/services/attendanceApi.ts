@@ -1,0 +1,4 @@
+import {attendanceRoutes} from '@hitoase/contract/attendance';
+import {createApi} from './http';
+
+export const attendanceApi = createApi(attendanceRoutes);

@@ -1,0 +1,105 @@
+import {readFile} from 'node:fs/promises';
+import {announcementRoutes} from '@hitoase/contract/announcements';
+import {eventRoutes} from '@hitoase/contract/events';
+import {
+  button,
+  confirm,
+  expect,
+  input,
+  loseAnswer,
+  shown,
+  tab,
+  test,
+} from '../harness/browserTest';
+import {eventWithEntrants, fillWithCrowd, hostEvent} from '../harness/events';
+import {hostTournament} from '../harness/tournaments';
+
+test('an announcement to twelve takes three taps from Home, and arrives once', async ({
+  world,
+  openApp,
+}) => {
+  const [host, ren] = [await world.signUp('Aki'), await world.signUp('Ren')];
+  const {id} = await hostEvent(host, {capacity: 12});
+  await fillWithCrowd(world, id, 11);
+  await ren.call(eventRoutes.join, {id});
+  const reader = await openApp(ren, {path: `/events/${id}`});
+  const page = await openApp(host);
+
+  await button(page, /Friday night futsal/).click();
+  await button(page, 'Announce to everyone').click();
+  await expect(input(page, 'Message')).toBeFocused();
+  await page.keyboard.type("Rain, we're in gym 2");
+  await loseAnswer(page, '**/announcements');
+  await button(page, 'Send').click();
+
+  await expect(button(reader, /^Announcement · .*gym 2/)).toBeVisible();
+  await confirm(page, 'Try again');
+  await expect(button(page, /^Announcement · .*gym 2/)).toBeVisible();
+  const told = await world.pool.query(
+    "select from notifications where kind = 'announcement'",
+  );
+  expect(told.rowCount).toBe(12);
+});
+
+test('a host announces a new description, frees a place and checks people in', async ({
+  world,
+  openApp,
+}) => {
+  const {id, host, startsAt} = await eventWithEntrants(world, 3);
+  const page = await openApp(host, {
+    path: `/events/${id}`,
+    timezoneId: 'America/Los_Angeles',
+  });
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Add to calendar').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    `DTSTART:${startsAt.replace(/[-:]|\.000/g, '')}`,
+  );
+
+  await button(page, 'More').click();
+  await button(page, 'Edit event').click();
+  await input(page, 'Description').fill('Bring a white shirt.');
+  await button(page, 'Save').click();
+  await confirm(page, 'Write an announcement');
+  await button(page, 'Send').click();
+  await expect(button(page, /^Announcement · .*white shirt/)).toBeVisible();
+
+  await button(page, /2 of 2 joined/).click();
+  await button(page, 'Options for Player 1').click();
+  await button(page, /Cancel their entry/).click();
+  await confirm(page, 'Cancel entry');
+  await tab(page, 'Check-in').click();
+  for (const name of ['Player 2: Came', 'Player 3: Came', 'Player 3: Paid']) {
+    await page.getByRole('checkbox', {name}).click();
+    await expect(page.getByRole('checkbox', {name})).toBeChecked();
+  }
+  await expect(shown(page, /^(2 of 2|1 of 2|¥1,200)$/)).toHaveText([
+    '2 of 2',
+    '¥1,200',
+    '1 of 2',
+  ]);
+});
+
+test("a tournament's announcement shows live on its page, to spectators and on the big screen", async ({
+  world,
+  openApp,
+  context,
+}) => {
+  const organiser = await world.signUp('Aki');
+  const cup = await hostTournament(organiser, {guests: 'ABCD', drawn: true});
+  const {url} = await cup.call('openSpectatorLink');
+  const pages = [await context.newPage(), await context.newPage()];
+  await pages[0].goto(url);
+  await pages[1].goto(`${url}/screen`);
+  pages.push(
+    await openApp(await world.signUp('Ren'), {path: `/tournaments/${cup.id}`}),
+  );
+  const text = 'The <b>final</b> starts at 14:45';
+
+  await organiser.call(announcementRoutes.create, {id: cup.eventId, text});
+
+  for (const page of pages) {
+    await expect(shown(page, text)).toBeVisible();
+  }
+});

@@ -1,0 +1,110 @@
+import {eventRoutes} from '@hitoase/contract/events';
+import {notificationRoutes} from '@hitoase/contract/notifications';
+import {teamRoutes} from '@hitoase/contract/teams';
+import {tournamentRoutes} from '@hitoase/contract/tournaments';
+import {hostEvent, noticesOf, signUpMany} from '../harness/events';
+import {block} from '../harness/safety';
+import {expect, test} from '../harness/serverTest';
+import {hostTournament} from '../harness/tournaments';
+
+const device = {token: 'phone', platform: 'ios'};
+
+const unreadOf = async user =>
+  (await noticesOf(user)).filter(({read}) => !read).map(({title}) => title);
+
+const readAll = async user =>
+  user.call(notificationRoutes.markRead, {
+    until: (await noticesOf(user))[0].createdAt,
+  });
+
+async function pushedTo(world, user) {
+  await expect.poll(world.jobsLeft).toBe(0);
+  return world.pushes.sentTo(user.id).map(({title}) => title);
+}
+
+test('a host hears of joins and cancellations in groups, unless muted', async ({
+  world,
+}) => {
+  const [host, ...players] = await signUpMany(world, 6);
+  await host.call(notificationRoutes.registerDevice, device);
+  const {id} = await hostEvent(host, {capacity: 12});
+  for (const player of [host, ...players.slice(0, 3)]) {
+    await player.call(eventRoutes.join, {id});
+  }
+  expect(await unreadOf(host)).toEqual(['3 people signed up']);
+  expect(await pushedTo(world, host)).toEqual(['Player 1 signed up']);
+
+  world.clock.advance({minutes: 11});
+  await players[3].call(eventRoutes.join, {id});
+  await block(host, players[3]);
+  expect(await unreadOf(host)).toEqual(['4 people signed up']);
+  expect(await pushedTo(world, host)).toHaveLength(2);
+
+  await readAll(host);
+  await host.call(notificationRoutes.muteKind, {
+    kind: 'entrant-joined',
+    muted: true,
+  });
+  await players[4].call(eventRoutes.join, {id});
+  await players[0].call(eventRoutes.cancelEntry, {id});
+  expect(await unreadOf(host)).toEqual([
+    'Player 1 cancelled',
+    'Player 5 signed up',
+  ]);
+  expect((await pushedTo(world, host)).slice(2)).toEqual([
+    'Player 1 cancelled',
+  ]);
+});
+
+test("an owner's loop neither floods the organiser nor hides another's entry", async ({
+  world,
+}) => {
+  const [organiser, looper, other] = await signUpMany(world, 3);
+  await organiser.call(notificationRoutes.registerDevice, device);
+  const {id} = await hostTournament(organiser, {
+    pending: 'A',
+    owners: {A: other},
+  });
+  const teams = await Promise.all(
+    [...'XY'].map(name =>
+      looper.call(teamRoutes.create, {name, sport: 'futsal'}),
+    ),
+  );
+  async function loop() {
+    for (const team of teams) {
+      const entry = await looper.call(tournamentRoutes.enter, {
+        id,
+        teamId: team.id,
+      });
+      await looper.call(tournamentRoutes.pullOut, {id, entryId: entry.id});
+    }
+  }
+
+  await loop();
+  await loop();
+  expect(await unreadOf(organiser)).toEqual([
+    '2 teams withdrew',
+    '2 new entries',
+    'New entry',
+  ]);
+  await readAll(organiser);
+  await loop();
+
+  expect(await noticesOf(organiser)).toHaveLength(3);
+  expect(await pushedTo(world, organiser)).toHaveLength(3);
+});
+
+test('news of entries counts as read once they are all decided', async ({
+  world,
+}) => {
+  const [organiser, club, other] = await signUpMany(world, 3);
+  const cup = await hostTournament(organiser, {
+    pending: 'ABC',
+    owners: {A: club, B: club, C: other},
+  });
+
+  await cup.call('decideEntry', {...cup.teams.A, status: 'accepted'});
+  expect(await unreadOf(organiser)).toEqual(['New entry', '2 new entries']);
+  await cup.call('decideEntry', {...cup.teams.B, status: 'rejected'});
+  expect(await unreadOf(organiser)).toEqual(['New entry']);
+});
