@@ -53,6 +53,25 @@ test('Home, Calendar, a pin and its list agree on new events', async ({
   }
 });
 
+test("Back from an event doesn't load Home's pages again", async ({
+  world,
+  openApp,
+}) => {
+  await hostEvent(await world.signUp());
+  const page = await openApp(await world.signUp());
+  await cards(page).click();
+  await page.waitForLoadState('networkidle');
+  await expect(shown(page, 'Bring indoor shoes.')).toBeVisible();
+  const paths = [];
+  page.on('request', request => paths.push(new URL(request.url()).pathname));
+
+  await button(page, 'Back').click();
+  await tab(page, 'Inbox').click();
+
+  await expect(shown(page, 'No chats yet')).toBeVisible();
+  expect(paths).not.toContain('/events');
+});
+
 test('open screens follow the clock past midnight and past a start', async ({
   world,
   openApp,

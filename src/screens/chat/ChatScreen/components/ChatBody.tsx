@@ -1,7 +1,7 @@
 import type {ConversationDetail} from '@hitoase/contract/chat';
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {ScrollView} from 'react-native';
 import {useUnsent} from '../../../../hooks/chat/useUnsent';
 import {dropArrived} from '../../../../store/outbox';
 import {useMyId} from '../../../../store/session';
@@ -57,7 +57,7 @@ export function ChatBody({
           firstUnreadId={firstUnreadId}
         />
       ) : (
-        <View className="flex-1">{empty}</View>
+        <ScrollView contentContainerClassName="grow">{empty}</ScrollView>
       )}
       <OverduePrompt unsent={unsent} />
       <Composer

@@ -2,7 +2,6 @@ import type {Conversation} from '@hitoase/contract/chat';
 import Messages2 from 'iconsax-react-nativejs/dist/esm/Messages2';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollBody} from '../../../../components/ScrollBody';
 import {EmptyState} from '../../../../components/states/EmptyState';
 
 export function NoMessages({
@@ -11,9 +10,5 @@ export function NoMessages({
   type?: Conversation['type'];
 }): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'chat.empty'});
-  return (
-    <ScrollBody>
-      <EmptyState icon={Messages2} title={t('title')} message={t(type)} />
-    </ScrollBody>
-  );
+  return <EmptyState icon={Messages2} title={t('title')} message={t(type)} />;
 }
