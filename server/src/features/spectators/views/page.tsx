@@ -10,6 +10,7 @@ import {dotted} from '../../../../../translations/formats';
 import type {Schedule} from '../../../../../translations/tournament/schedules';
 import type {Table} from '../../../../../translations/tournament/tables';
 import {About, BeforeDraw} from './About';
+import {Announcement} from './Announcement';
 import {useBoard, type Board, type Part} from './board';
 import {BlankCrossTable, CrossTable} from './CrossTable';
 import {LineBracket} from './LineBracket';
@@ -245,6 +246,11 @@ function roundParts(
 export function pageParts(board: Board): Part[] {
   const {state, view, t} = board;
   const heading = {id: 'heading', kind: 'wide', content: <Heading />};
+  const announcement = {
+    id: 'announcement',
+    kind: 'wide',
+    content: <Announcement />,
+  };
   const myTeam = {
     id: 'my-team',
     kind: 'card wide',
@@ -254,6 +260,7 @@ export function pageParts(board: Board): Part[] {
   if (state.matches.length === 0) {
     return [
       heading,
+      announcement,
       myTeam,
       {id: 'entrants', kind: 'card wide', content: <BeforeDraw />},
       about,
@@ -262,6 +269,7 @@ export function pageParts(board: Board): Part[] {
   const ranking = finalRanking(board);
   return [
     heading,
+    announcement,
     {id: 'contents', kind: 'wide', content: <Contents />},
     myTeam,
     ...newsParts(board),
