@@ -14,7 +14,7 @@ export function EventAnnouncements({event}: {event: EventDetail}): ReactNode {
   const navigation = useNavigation();
   const {id, myEntry} = event;
   const hosting = useMyId() === event.hostId;
-  const entered = myEntry !== null && myEntry.status !== 'removed';
+  const entered = myEntry && myEntry.status !== 'removed';
   return (
     <>
       {(hosting || entered) && <AnnouncementBar eventId={id} lines={6} />}
