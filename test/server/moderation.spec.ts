@@ -112,8 +112,8 @@ for (const ruling of ['hide', 'suspend']) {
     await cup.play('A 2-1 B');
     await estranged.call(blockRoutes.block, {userId: organiser.id});
     const read = () => owner.call(tournamentRoutes.read, {id: cup.id});
-    const before = await read();
     const {url} = await cup.call('openSpectatorLink');
+    const before = await read();
     const spectator = io(`${world.url}/spectators`, {
       auth: {token: url.split('/').at(-1)},
       transports: ['websocket'],
