@@ -11,6 +11,7 @@ test.each([
   ['2027-03-26T10:00:00Z', '2027-04-02'],
 ])('hosted again at %s, a Friday event falls on %s', (now, day) => {
   expect(repeatOf(event, Date.parse(now))).toEqual({
+    repeatWeeks: null,
     startsAt: `${day}T10:00:00.000Z`,
     endsAt: `${day}T12:00:00.000Z`,
   });
