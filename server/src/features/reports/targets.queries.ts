@@ -52,6 +52,7 @@ const targets = {
   // Anyone may meet a team. Results show its name despite a block or its deletion.
   team: (viewerId, id) => sql`
     select t.id, t.owner_id as author_id, t.name as title, 'team-profile' as kind,
+      t.about as text,
       array(select distinct name from team_entries
         where team_id = t.id and name <> t.name) as earlier_names,
       ${seenImages(viewerId, sql`t.photo_id`)}

@@ -1,4 +1,4 @@
-import type {EventDetail} from '@hitoase/contract/events';
+import {isGoingAhead, type EventDetail} from '@hitoase/contract/events';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -20,6 +20,7 @@ import {EventFacts} from './EventFacts';
 import {EventHeader} from './EventHeader';
 import {EventTags} from './EventTags';
 import {HostCard} from './HostCard';
+import {MissingMembers} from './MissingMembers';
 import {PlacesCard} from './PlacesCard';
 
 interface Props {
@@ -70,6 +71,9 @@ export function EventPage({event, query}: Props): ReactNode {
             <Typography selectable tone="soft">
               <LinkedText text={event.description} />
             </Typography>
+            {event.hostId === myId &&
+              event.hostTeamId !== null &&
+              isGoingAhead(event) && <MissingMembers eventId={event.id} />}
           </View>
         </View>
       </ScrollBody>
