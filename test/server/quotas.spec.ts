@@ -77,6 +77,17 @@ test('hosting stops at its quota across servers, until confirmation or midnight'
   expect((await world.pool.query('select from quota_uses')).rowCount).toBe(1);
 });
 
+test('the later weeks of series have a quota', async ({world}) => {
+  const host = await world.signUp();
+
+  expect(await tally(12, () => hostEvent(host, {repeatWeeks: 13}))).toEqual({
+    ok: 10,
+    'daily-quota': 2,
+  });
+  await hostEvent(host);
+  expect((await world.pool.query('select from events')).rowCount).toBe(131);
+});
+
 test("only ten of a host's events a day alert favourites", async ({world}) => {
   const [fan, host, other] = await signUpMany(world, 3);
   const favourite = {region: 'tokyo', sport: 'futsal', gender: 'any'};
@@ -130,13 +141,22 @@ test("new chats with hosts have a quota, and those with one's own entrants none"
   );
   const {id} = await open(eventId, null, acquaintance);
   await say(await world.connect(acquaintance), id, 'Hello');
+  const yesterdays = await open(events.pop().id);
+  world.clock.advance({days: 1});
+  const todays = await open(events.pop().id);
 
-  expect(await tally(55, index => open(events[index].id))).toEqual({
-    ok: 50,
-    'daily-quota': 5,
+  expect(await tally(53, index => open(events[index].id))).toEqual({
+    ok: 49,
+    'daily-quota': 4,
   });
-  await open(eventId, entrantId);
   expect(await open((await hostEvent(acquaintance)).id)).toMatchObject({id});
+  const socket = await world.connect(writer);
+  const refusalIn = async chat =>
+    (await say(socket, chat.id, 'Hi')).error?.code;
+  expect(await refusalIn(await open(eventId, entrantId))).toBeUndefined();
+  expect(await refusalIn({id})).toBeUndefined();
+  expect(await refusalIn(todays)).toBeUndefined();
+  expect(await refusalIn(yesterdays)).toBe('daily-quota');
 });
 
 test('parallel requests stop at 300 teams', async ({world}) => {

@@ -7,7 +7,6 @@ import type {TimeCursor} from '@hitoase/contract/fields';
 import type {Input, Page} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
 import {pageByTime} from '../../platform/database/pages';
-import type {Quota} from '../../platform/quotas';
 import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
 import type {Vault} from '../../platform/vault';
@@ -15,13 +14,8 @@ import type {Viewer} from '../../platform/viewer';
 import {selectSeqs} from './history.queries';
 import * as queries from './inbox.queries';
 import * as members from './members.queries';
+import {spendNewChatQuota} from './newChats';
 import {openMessage} from './sealedText';
-
-const NEW_CHAT_QUOTA: Quota = {
-  name: 'new-chats',
-  unconfirmed: 50,
-  confirmed: 150,
-};
 
 /** Keeps one user's devices alike. */
 export const inboxChanged = defineTopic<{
@@ -80,15 +74,7 @@ export async function openDirectChat(
       partner.id,
       eventId,
     );
-    const {lastSeq} = await selectSeqs(tx, viewer.id, chat.id);
-    if (partner.isHost && lastSeq === 0) {
-      await context.limiter.spendQuota(
-        tx,
-        NEW_CHAT_QUOTA,
-        viewer.id,
-        partner.id,
-      );
-    }
+    await spendNewChatQuota(context, tx, viewer.id, chat.id);
     await inboxChanged.announce(tx, {id: chat.id, userId: viewer.id});
     return chat;
   });

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import {among} from '../../platform/database/among';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Admission} from '../../platform/queries';
-import {conversationsOf} from '../visibility/chat.queries';
+import {conversationsOf, partnerOf} from '../visibility/chat.queries';
 import {ENTRANTS} from '../visibility/entrants.queries';
 import {seesEvent, seesUser} from '../visibility/queries';
 import {hasApplicant, seesPublicTeam} from '../visibility/teams.queries';
@@ -58,9 +58,9 @@ export const selectPartner = (
   userId: string,
   eventId: string,
   partnerId: string | null,
-): Promise<{id: string; isHost: boolean}> =>
+): Promise<{id: string}> =>
   db.one(sql`
-    select partner.id, partner.id = e.host_id as is_host
+    select partner.id
     from events e join users partner on partner.id = coalesce(${partnerId}, e.host_id)
     where e.id = ${eventId} and ${seesEvent(userId)}
       and ${seesUser(userId, sql`partner.id`)}
@@ -73,9 +73,9 @@ export const selectTeamPartner = (
   userId: string,
   teamId: string | undefined,
   partnerId: string | null,
-): Promise<{id: string; isHost: boolean}> =>
+): Promise<{id: string}> =>
   db.one(sql`
-    select partner.id, partner.id = t.owner_id as is_host
+    select partner.id
     from teams t join users partner on partner.id = coalesce(${partnerId}, t.owner_id)
     where t.id = ${teamId} and ${seesUser(userId, sql`partner.id`)}
       and (partner.id = t.owner_id and ${seesPublicTeam(userId)}
@@ -102,6 +102,20 @@ export const upsertDirectChat = (
     on conflict (conversation_id, user_id)
       do update set opened_at = coalesce(member.opened_at, excluded.opened_at)
     returning conversation_id as id`);
+
+/** Touches an empty direct chat, unless it is with the user's own entrant or applicant. */
+export const lockNewChat = (
+  tx: Transaction,
+  userId: string,
+  id: string,
+): Promise<number> =>
+  tx.run(sql`
+    select from ${conversationsOf(userId)}
+    where c.id = ${id} and c.team_id is null and c.last_seq = 0
+      and not exists (select from events where id = c.event_id and host_id = ${userId})
+      and not exists (select from teams t
+        where t.owner_id = ${userId} and ${hasApplicant(partnerOf(userId))})
+    for no key update of c`);
 
 export const updateMuted = (
   tx: Transaction,

@@ -13,6 +13,8 @@ interface NewMessage extends MessageIds {
   imageId: string | null;
   eventId?: string;
   sentAt: Date;
+  /** Leaves it unsent if it would be its chat's first. */
+  unlessFirst?: boolean;
 }
 
 interface CheckedMessage extends MessageIds {
@@ -41,12 +43,14 @@ export const insertMessage = (
     imageId,
     eventId,
     sentAt,
+    unlessFirst = false,
   }: NewMessage,
 ): Promise<MessageRow | undefined> =>
   db.first(sql`
     with chat as (
       select c.id, c.last_seq from ${conversationsOf(viewer.id)}
-      where c.id = ${conversationId} for no key update of c
+      where c.id = ${conversationId} and not (${unlessFirst} and c.last_seq = 0)
+      for no key update of c
     ), m as (
       insert into messages (id, conversation_id, sender_id, client_id,
         sealed_text, image_id, event_id, created_at, seq)

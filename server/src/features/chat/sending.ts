@@ -7,6 +7,7 @@ import {Refusal} from '../../platform/refusal';
 import {viewerOf, type Viewer} from '../../platform/viewer';
 import {attachImages} from '../images/service';
 import {messagesRemoved} from './delivery';
+import {spendNewChatQuota} from './newChats';
 import {openMessage, sealText} from './sealedText';
 import * as queries from './sending.queries';
 
@@ -22,23 +23,27 @@ async function attachUnlessRejected(
 }
 
 export async function sendMessage(
-  {db, vault, clock}: Context,
+  context: Context,
   viewer: Viewer,
   {text, imageId = null, ...ids}: Input<typeof chatCommands.send>,
 ): Promise<Message> {
+  const {db, vault, clock} = context;
   const id = randomUUID();
   const sealedText = text ? sealText(vault, id, text) : null;
   const message = {...ids, id, sealedText, imageId, sentAt: clock.now()};
-  const stored = imageId
-    ? await db.transaction(async tx => {
-        await attachUnlessRejected(tx, viewer.id, imageId);
-        return queries.insertMessage(tx, viewer, message);
-      })
-    : await queries.insertMessage(db, viewer, message);
-  return openMessage(
-    vault,
-    stored ?? (await queries.selectSent(db, viewer, message)),
-  );
+  // Only a photo or a chat's first message needs a transaction.
+  let stored = imageId
+    ? undefined
+    : await queries.insertMessage(db, viewer, {...message, unlessFirst: true});
+  stored ??= await db.transaction(async tx => {
+    if (imageId) {
+      await attachUnlessRejected(tx, viewer.id, imageId);
+    }
+    await spendNewChatQuota(context, tx, viewer.id, ids.conversationId);
+    return queries.insertMessage(tx, viewer, message);
+  });
+  stored ??= await queries.selectSent(db, viewer, message);
+  return openMessage(vault, stored);
 }
 
 interface EventCard {

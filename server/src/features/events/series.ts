@@ -1,9 +1,16 @@
 // A series is a row of weekly events, each with entries of its own.
 import type {EventFields} from '@hitoase/contract/events';
 import {millisecondsInWeek} from 'date-fns/constants';
+import type {Quota} from '../../platform/quotas';
 import type {LockedEvent, NewEvent} from './queries';
 
 type Changes = Partial<EventFields>;
+
+export const LATER_WEEKS_QUOTA: Quota = {
+  name: 'later-weeks',
+  unconfirmed: 120,
+  confirmed: 300,
+};
 
 /** A change to one of these fields takes the others of its group along. */
 const FIELD_GROUPS = [

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {
   entrantStatuses,
   type EventDetail,
@@ -26,7 +27,7 @@ import {changeEvent} from './lock';
 import {closeToOutsiders} from './membersOnly';
 import * as queries from './queries';
 import * as rules from './rules';
-import {changesForWeek, laterWeeksOf} from './series';
+import {changesForWeek, LATER_WEEKS_QUOTA, laterWeeksOf} from './series';
 import {lockLaterWeeks} from './series.queries';
 
 export const detailsChanged = defineTopic('event-details');
@@ -102,6 +103,7 @@ export async function publishEvent(
 
 /** Gives a new event as many weeks as its form asks for. A mended form may ask for fewer. */
 async function setLaterWeeks(
+  {limiter}: Context,
   tx: Transaction,
   hostId: string,
   id: string,
@@ -111,6 +113,7 @@ async function setLaterWeeks(
   const weeksInAll = repeatWeeks ?? 1;
   for (const event of laterWeeksOf(id, first, weeksInAll)) {
     if (!present.some(({week}) => week === event.week)) {
+      await limiter.spendQuota(tx, LATER_WEEKS_QUOTA, hostId, randomUUID());
       await publishEvent(tx, hostId, event);
     }
   }
@@ -141,7 +144,7 @@ export async function createEvent(
     form: event,
     async create(tx, id) {
       await publishEvent(tx, viewer.id, {...event, id});
-      await setLaterWeeks(tx, viewer.id, id, event);
+      await setLaterWeeks(context, tx, viewer.id, id, event);
       if (event.hostTeamId) {
         await postCards(context, tx, [id]);
       }
@@ -156,7 +159,7 @@ export async function createEvent(
       await context.db.transaction(async tx => {
         await queries.lockEvent(tx, id);
         const present = await lockLaterWeeks(tx, id);
-        await setLaterWeeks(tx, viewer.id, id, event, present);
+        await setLaterWeeks(context, tx, viewer.id, id, event, present);
         // A mended sport or place matches other favourites.
         await alertFavourites(tx, id);
       });
