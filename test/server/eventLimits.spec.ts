@@ -55,6 +55,36 @@ test('a stored event past those limits opens, takes edits and breaks no map', as
   expect(map.items).toMatchObject([{count: 1}]);
 });
 
+test('a stored event that lasts for years is listed for 14 days, and still opens', async ({
+  world,
+}) => {
+  world.clock.set('2040-06-01T09:00:00+09:00');
+  const host = await world.signUp();
+  const startsAt = '2040-06-03T10:00:00+09:00';
+  const {id} = await hostEvent(host, {
+    startsAt,
+    endsAt: '2040-06-03T12:00:00+09:00',
+  });
+  await hostTournament(host, {startsAt, sport: 'tennis'});
+  await world.pool.query(`update events set ends_at = '2999-01-01Z'`);
+  const titles = async search =>
+    (await host.call(discoveryRoutes.list, search)).items.map(
+      ({title}) => title,
+    );
+
+  const dots = await host.call(discoveryRoutes.calendar, {
+    month: '2040-06',
+    sport: 'futsal',
+  });
+  expect(dots.items.at(-1)).toBe('2040-06-17');
+  expect(await titles({date: '2040-06-18'})).toEqual(['Winter Cup']);
+  world.clock.set('2040-06-17T09:59:00+09:00');
+  expect(await titles({})).toHaveLength(2);
+  world.clock.advance({minutes: 2});
+  expect(await titles({})).toEqual(['Winter Cup']);
+  expect(await host.call(eventRoutes.read, {id})).toMatchObject({id});
+});
+
 test('a tournament has the same limits, but may last a year', async ({
   world,
 }) => {

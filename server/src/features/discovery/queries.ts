@@ -13,6 +13,7 @@ import sql, {empty, join, type Sql} from 'sql-template-tag';
 import type {Database, Queryable} from '../../platform/database/database';
 import {PAGE_LIMIT, PAGE_SIZE, timePage} from '../../platform/database/pages';
 import type {Viewer} from '../../platform/viewer';
+import {EVENT_DAYS_MAX, TOURNAMENT_DAYS_MAX} from '../events/limits';
 import {summaryColumns} from '../events/queries';
 import {seesEvent, seesUser} from '../visibility/queries';
 
@@ -52,18 +53,23 @@ const matchDayFrom = (midnight: Date | Sql): Sql => sql`(
 const firstMidnight = ({date = ''}: EventSearch, now: Date): Date =>
   atJapanTime(date > japanDay(now) ? date : japanDay(now));
 
+/** For `events e`. One that was stored with a longer span than the limit is listed only that long. */
+const listedAfter = (moment: Date | Sql): Sql => sql`
+  e.ends_at > ${moment} and e.starts_at + interval '24 hours' * case when e.for_teams
+    then ${TOURNAMENT_DAYS_MAX}::integer else ${EVENT_DAYS_MAX} end > ${moment}`;
+
 /** For `events e`: what the list, the calendar and the map all show. */
 function matchesSearch(viewerId: string, search: EventSearch, now: Date): Sql {
   const {q, region, sport, date, dateTo = date, area} = search;
   const until = dateTo ? atJapanTime(shiftDay(dateTo, 1)) : 'infinity';
   return sql`
-    e.state = 'open' and e.ends_at > ${now} and ${seesEvent(viewerId)}
+    e.state = 'open' and ${listedAfter(now)} and ${seesEvent(viewerId)}
     ${q ? sql`and ${hasWords(q)}` : empty}
     ${region ? sql`and e.region = ${region}` : empty}
     ${sport ? sql`and e.sport = ${sport}` : empty}
     ${search.tournamentsOnly ? sql`and e.for_teams` : empty}
     ${search.beginnersWelcome ? sql`and e.beginners_welcome` : empty}
-    ${date ? sql`and e.ends_at > ${atJapanTime(date)}` : empty}
+    ${date ? sql`and ${listedAfter(atJapanTime(date))}` : empty}
     ${dateTo ? sql`and e.starts_at < ${until}` : empty}
     and (e.match_days is null or ${matchDayFrom(firstMidnight(search, now))} < ${until})
     ${area ? sql`and ${inArea(area)}` : empty}`;
@@ -123,7 +129,7 @@ export const selectDaysWithEvents = (
     lateral (
       select from events e
       where ${matchesSearch(viewerId, search, now)}
-        and e.ends_at > midnight and e.starts_at < midnight + interval '24 hours'
+        and ${listedAfter(sql`midnight`)} and e.starts_at < midnight + interval '24 hours'
         and (e.match_days is null
           or ${matchDayFrom(sql`midnight`)} < midnight + interval '24 hours')
       order by e.starts_at desc limit 1) latest

@@ -5,8 +5,8 @@ import {addYears} from 'date-fns/addYears';
 import {isAfter} from 'date-fns/isAfter';
 import {Refusal} from '../../platform/refusal';
 
-const EVENT_DAYS_MAX = 14;
-const TOURNAMENT_DAYS_MAX = 366;
+export const EVENT_DAYS_MAX = 14;
+export const TOURNAMENT_DAYS_MAX = 366;
 const YEARS_AHEAD_MAX = 2;
 
 type TimeAndPlace = Pick<EventFields, 'startsAt' | 'endsAt' | 'lat' | 'lng'>;
