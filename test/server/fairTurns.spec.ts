@@ -5,6 +5,9 @@ import {favouriteRoutes} from '@hitoase/contract/favourites';
 import {UPLOAD_PATH} from '@hitoase/contract/images';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {uploadImage} from '../../dev/uploadImage';
+import {queueCode} from '../../server/src/features/accounts/codes';
+import {oldAddressMailJob} from '../../server/src/features/accounts/email';
+import {sealQueuedEmail} from '../../server/src/features/accounts/sealedFields';
 import {hostEvent, signUpMany} from '../harness/events';
 import {drawPicture, uploadPicture} from '../harness/images';
 import {expect, test} from '../harness/serverTest';
@@ -59,6 +62,32 @@ test('reset mail leaves while alerts are stuck', async ({world}) => {
     .toMatchObject([{to: fan.email}]);
   expect.soft(await unreadOf(fan)).toBe(0);
   holder.release(true);
+});
+
+test('a code goes before the other mail that is waiting', async ({world}) => {
+  const {email} = await world.signUp();
+  await expect.poll(world.jobsLeft).toBe(0);
+  const {db, vault} = world.context;
+  const sealedEmail = sealQueuedEmail(vault, 'other@example.com');
+  const recovery = new AbortController();
+  const silence = once(recovery.signal, 'abort');
+  const tried = [];
+  world.context.mailer = {
+    send({to}) {
+      tried.push(to);
+      return silence;
+    },
+  };
+
+  await db.transaction(async tx => {
+    for (let count = 0; count < MANY; count++) {
+      await oldAddressMailJob.enqueue(tx, {sealedEmail, language: 'en'});
+    }
+    await queueCode(tx, vault, {purpose: 'confirm', email});
+  });
+
+  await expect.soft.poll(() => tried).toContain(email);
+  recovery.abort();
 });
 
 /** An upload that announces its size and then sends nothing more. */

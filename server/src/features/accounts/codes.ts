@@ -57,8 +57,9 @@ export const queueCode = (
       sealedEmail: sealQueuedEmail(vault, email),
       sealedNewEmail: newEmail && sealQueuedEmail(vault, newEmail),
     },
-    // A rush of sign-ups must not hold up someone who is locked out.
-    purpose === 'confirm' ? 1 : 0,
+    // Someone is waiting for a code, so it goes before other mail. A rush of
+    // sign-ups must not hold up someone who is locked out.
+    purpose === 'confirm' ? -1 : -2,
   );
 
 export async function mailCode(
