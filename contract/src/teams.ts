@@ -168,6 +168,7 @@ export const inviteRoutes = {
 export const teamRefusals = {
   'owner-only': 403,
   'owner-cannot-leave': 409,
+  'cannot-become-owner': 409,
   'team-full': 409,
   'team-region-required': 400,
   'team-sport-fixed': 409,

@@ -33,6 +33,9 @@ test("a team's owner sees, reports and removes members despite a block", async (
   expect(await codeOf(report(blocked, 'user', owner))).toBe('not-found');
 
   for (const userId of idsOf([blocker, blocked, suspended])) {
+    expect(await codeOf(owner.call(teamRoutes.transfer, {id, userId}))).toBe(
+      'cannot-become-owner',
+    );
     await owner.call(teamRoutes.removeMember, {id, userId});
   }
   expect(await seenBy(owner)).toEqual([owner.id]);

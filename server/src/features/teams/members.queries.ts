@@ -31,6 +31,16 @@ export const selectStanding = (
     where t.id = ${teamId} and u.id = ${userId} and u.status = 'active'
       and ${seesUser(userId, sql`t.owner_id`)}`);
 
+/** Ends in a 404 unless the user is a member. A block or a suspension rules them out. */
+export const selectHeir = (
+  db: Queryable,
+  teamId: string,
+  userId: string,
+): Promise<{eligible: boolean}> =>
+  db.one(sql`
+    select ${seesUser(sql`t.owner_id`, userId)} as eligible
+    from teams t where t.id = ${teamId} and ${hasMember(userId)}`);
+
 /** Uses up their invite or request. The counts are those from before they joined. */
 export async function insertMembership(
   tx: Transaction,

@@ -153,9 +153,9 @@ export async function transferTeam(
   team: LockedTeam,
   heirId: string,
 ): Promise<void> {
-  const {member} = await queries.selectStanding(tx, team.id, heirId);
-  if (!member) {
-    throw new Refusal('not-found');
+  const {eligible} = await queries.selectHeir(tx, team.id, heirId);
+  if (!eligible) {
+    throw new Refusal('cannot-become-owner');
   }
   if (heirId !== team.ownerId) {
     await handOver(tx, [{...team, heirId}]);
