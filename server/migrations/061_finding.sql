@@ -1,6 +1,7 @@
 -- One form for every width, case and kana. Events and searches both pass through it.
+-- Normalising can turn one character into 18, so the result is cut above any real text's length.
 create function search_form(text) returns text language sql immutable parallel safe
-return translate(lower(normalize($1, nfkc)),
+return translate(lower(left(normalize($1, nfkc), 3000)),
   'ぁあぃいぅうぇえぉおかがきぎくぐけげこごさざしじすずせぜそぞただちぢっつづてでとどなにぬねのはばぱひびぴふぶぷへべぺほぼぽまみむめもゃやゅゆょよらりるれろゎわゐゑをんゔゕゖ',
   'ァアィイゥウェエォオカガキギクグケゲコゴサザシジスズセゼソゾタダチヂッツヅテデトドナニヌネノハバパヒビピフブプヘベペホボポマミムメモャヤュユョヨラリルレロヮワヰヱヲンヴヵヶ');
 

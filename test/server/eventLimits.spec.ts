@@ -102,3 +102,14 @@ test('a tournament has the same limits, but may last a year', async ({
     expect(await refusalOf(call('edit', changes))).toMatchObject({code});
   }
 });
+
+test('text that swells when normalised adds little to what searches read', async ({
+  world,
+}) => {
+  await hostEvent(await world.signUp(), {description: '\ufdfa'.repeat(2000)});
+
+  const {rows} = await world.pool.query(
+    'select length(search_text) from events',
+  );
+  expect(rows).toEqual([{length: 3000}]);
+});

@@ -206,3 +206,15 @@ test("neither one owner's teams nor declined ones close a tournament", async ({
   );
   expect(await enterNewTeam(other)).toMatchObject({status: 'pending'});
 });
+
+test('an account lays out 20 timetables a minute', async ({world}) => {
+  const startsAt = daysAhead(3, '10:00');
+  const {call} = await hostTournament(await world.signUp(), {
+    guests: 'ABCD',
+    drawn: true,
+  });
+  const fill = () =>
+    call('fillTimetable', {startsAt, matchMinutes: 20, courts: 1});
+
+  expect(await tally(22, fill)).toEqual({ok: 20, 'too-many-requests': 2});
+});

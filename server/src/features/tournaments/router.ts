@@ -1,5 +1,6 @@
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import {onlyPage, pageByTime} from '../../platform/database/pages';
+import type {Limit} from '../../platform/limiter';
 import type {Platform} from '../../platform/platform';
 import {serveFeed} from './feed';
 import {createTournament, editTournament} from './hosting';
@@ -31,6 +32,9 @@ import {
 } from './transitions/stages';
 import {delay, fillTimetable, moveMatch} from './transitions/timetable';
 import {reinstate, withdraw} from './transitions/withdrawals';
+
+/** Laying out a large league holds up the whole process for a moment. */
+const TIMETABLE_LIMIT: Limit = {name: 'timetables', uses: 20, minutes: 1};
 
 export function mountTournaments(platform: Platform): void {
   const {context, api} = platform;
@@ -82,9 +86,10 @@ export function mountTournaments(platform: Platform): void {
   );
   api.serve(routes.finishEarly, call => organise(context, call, finishEarly));
   api.serve(routes.resume, call => organise(context, call, resume));
-  api.serve(routes.fillTimetable, call =>
-    organise(context, call, fillTimetable),
-  );
+  api.serve(routes.fillTimetable, async call => {
+    await context.limiter.spend(TIMETABLE_LIMIT, call.viewer.id);
+    return organise(context, call, fillTimetable);
+  });
   api.serve(routes.scorePoint, ({viewer, input}) =>
     scorePoint(context, viewer.id, input),
   );
