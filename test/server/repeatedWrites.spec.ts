@@ -217,6 +217,12 @@ test('a write that is sent twice is done once', async ({world}) => {
   const {id: teamId} = await twice(ren, 'POST /teams', form);
   const team = {id: teamId, userId: yui.id};
   await twice(ren, 'PATCH /teams/:id', {...team, name: 'Owls'});
+  await twice(ren, 'PATCH /teams/:id', {...team, recruiting: true});
+  await twice(yui, 'POST /teams/:id/requests', team);
+  await twice(ren, 'DELETE /teams/:id/requests/:userId', team);
+  await twice(yui, 'POST /teams/:id/requests', team);
+  await twice(ren, 'POST /teams/:id/requests/:userId/accept', team);
+  await yui.call(teamRoutes.removeMember, team);
   await twice(
     aki,
     'POST /teams/join',
