@@ -10,6 +10,7 @@ import {mountEvents} from './features/events/router';
 import {mountFavourites} from './features/favourites/router';
 import {mountImages} from './features/images/router';
 import {mountLinks} from './features/links/router';
+import {mountNotificationMail} from './features/notificationMail/router';
 import {mountNotifications} from './features/notifications/router';
 import {mountSessions} from './features/sessions/router';
 import {mountScorekeepers} from './features/scorekeepers/router';
@@ -51,6 +52,7 @@ const features = [
   mountFavourites,
   mountImages,
   mountLinks,
+  mountNotificationMail,
   mountNotifications,
   mountReports,
   mountSessions,

@@ -7,7 +7,7 @@ import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {mailedCode} from '../../dev/mailedCode';
 import {PASSWORD} from '../../dev/seed/people';
 import {everyCall} from '../../dev/surface';
-import {unsubscribeUrl} from '../../server/src/features/notifications/unsubscribe';
+import {unsubscribeUrl} from '../../server/src/features/notificationMail/unsubscribe';
 import {daysAhead, eventForm, signUpMany} from '../harness/events';
 import {codeOf, expect, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';

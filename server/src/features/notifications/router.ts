@@ -1,7 +1,6 @@
 import {notificationRoutes} from '@hitoase/contract/notifications';
-import {MAIL_LANE, PUSH_LANE} from '../../platform/jobs';
+import {PUSH_LANE} from '../../platform/jobs';
 import type {Platform} from '../../platform/platform';
-import {mailNotifications, notificationMailJob, queueDueMails} from './mail';
 import {registerDevice} from './push';
 import {countUnread} from './queries';
 import {markRead, notificationsRead} from './reading';
@@ -19,7 +18,6 @@ import {
   updateMutedKind,
   updateWantsMail,
 } from './settings.queries';
-import {serveUnsubscribe} from './unsubscribe';
 
 export function mountNotifications(platform: Platform): void {
   const {context, api, sockets, topics, jobs} = platform;
@@ -48,7 +46,6 @@ export function mountNotifications(platform: Platform): void {
   api.serve(notificationRoutes.setMail, async ({viewer, input}) => {
     await updateWantsMail(context.db, viewer.id, input.wantsMail);
   });
-  serveUnsubscribe(platform);
   api.serve(notificationRoutes.registerDevice, ({viewer, input}) =>
     registerDevice(context, viewer, input),
   );
@@ -58,11 +55,5 @@ export function mountNotifications(platform: Platform): void {
     sockets.emitToUsers([id], 'notification:read'),
   );
   jobs.work(pushBatchJob, ({id}) => pushBatch(context, id), PUSH_LANE);
-  jobs.work(
-    notificationMailJob,
-    due => mailNotifications(context, due),
-    MAIL_LANE,
-  );
-  jobs.everyMinute(() => queueDueMails(context));
   jobs.everyMinute(() => pruneNotifications(context));
 }

@@ -10,9 +10,9 @@ import {
   findRecipient,
   releaseRead,
   type DueMail,
-} from './mail.queries';
-import {selectUnread} from './queries';
-import {inWords} from './service';
+} from './queries';
+import {selectUnread} from '../notifications/queries';
+import {inWords} from '../notifications/service';
 import {unsubscribeUrl} from './unsubscribe';
 
 const UNREAD_MINUTES = 5;

@@ -4,7 +4,7 @@ import {sendPage} from '../../platform/http/pages';
 import type {Platform} from '../../platform/platform';
 import {Refusal} from '../../platform/refusal';
 import type {Vault} from '../../platform/vault';
-import {updateWantsMail} from './settings.queries';
+import {updateWantsMail} from '../notifications/settings.queries';
 
 const PATH = '/unsubscribe/:userId/:signature';
 
