@@ -5,7 +5,7 @@ const ACCENTS_AND_INVISIBLES =
   /[\p{Default_Ignorable_Code_Point}\u0300-\u036f]/gu;
 const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
-const SIGNS = /[\s\p{P}\p{So}~|]+/gu;
+const SIGNS = /[\s\p{P}\p{S}]+/gu;
 const CLAUSE_END = /[。、,!?]|\.\s/;
 
 /** One form for every width, case and kana. */
