@@ -115,7 +115,7 @@ test('a block takes a waiting request from the owner', async ({world}) => {
   expect(await codeOf(owner.call(routes.accept, request))).toBe('not-found');
 });
 
-test('a listing needs a prefecture and clean words, and a moderator can erase it', async ({
+test('a listing needs a prefecture and clean words, and a moderator can read and erase it', async ({
   world,
 }) => {
   const {owner, seeker, id} = await startRecruiting(world);
@@ -127,7 +127,9 @@ test('a listing needs a prefecture and clean words, and a moderator can erase it
   }
 
   const desk = await openDesk(world);
-  await desk.rule(await report(seeker, 'team', {id}), 'reset-name');
+  const sent = await report(seeker, 'team', {id});
+  expect(await desk.read(`reports/${sent.id}`)).toContain(LISTING.about);
+  await desk.rule(sent, 'reset-name');
 
   expect(await owner.call(teamRoutes.read, {id})).toMatchObject({
     recruiting: false,
