@@ -57,7 +57,7 @@ test('the uploader is told where a removed photo was', async ({world}) => {
   }
 });
 
-test('the very file that a moderator approved passes, until they take it down', async ({
+test('the very file that a moderator approved passes, until they remove it or a copy', async ({
   world,
 }) => {
   const [aki, ren] = await signUpMany(world, 2);
@@ -75,7 +75,14 @@ test('the very file that a moderator approved passes, until they take it down', 
   await decide(world, first, 'approve');
 
   await expectStatus(ren, await upload(ren), 'approved');
-  await expectFlag(world, await upload(ren, 60), 'unsure');
+  const copy = await upload(ren, 60);
+  await expectFlag(world, copy, 'unsure');
+  await decide(world, copy, 'reject');
+  const again = await upload(ren);
+  await expectFlag(world, again, 'near-copy');
+
+  await decide(world, again, 'approve');
+  await expectStatus(ren, await upload(ren), 'approved');
   await decide(world, first, 'take-down');
   await expectFlag(world, await upload(ren), 'near-copy');
 });

@@ -1,5 +1,11 @@
-import sql from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
+
+/** Of 64. Unrelated pictures differ in about half. */
+const NEAR_BITS = 8;
+
+const isNear = (fingerprint: string): Sql =>
+  sql`bit_count(fingerprint # ${fingerprint}::bit(64)) <= ${NEAR_BITS}`;
 
 /** A picture that was removed twice stays known, even if one copy is restored. */
 export const insertFingerprints = (
@@ -23,25 +29,24 @@ export const deleteFingerprints = (
 export const hasFingerprintNear = (
   db: Queryable,
   fingerprint: string,
-  bits: number,
 ): Promise<boolean> =>
-  db.exists(sql`
-    select from rejected_fingerprints
-    where bit_count(fingerprint # ${fingerprint}::bit(64)) <= ${bits}`);
+  db.exists(
+    sql`select from rejected_fingerprints where ${isNear(fingerprint)}`,
+  );
 
 export const insertApprovedFile = (
   tx: Transaction,
   digest: Buffer,
+  fingerprint: string,
 ): Promise<number> =>
-  tx.run(
-    sql`insert into approved_files values (${digest}) on conflict do nothing`,
-  );
+  tx.run(sql`
+    insert into approved_files values (${digest}, ${fingerprint}) on conflict do nothing`);
 
-export const deleteApprovedFile = (
+export const deleteApprovedNear = (
   tx: Transaction,
-  digest: Buffer,
+  fingerprint: string,
 ): Promise<number> =>
-  tx.run(sql`delete from approved_files where digest = ${digest}`);
+  tx.run(sql`delete from approved_files where ${isNear(fingerprint)}`);
 
 export const hasApprovedFile = (
   db: Queryable,

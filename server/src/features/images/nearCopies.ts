@@ -8,14 +8,14 @@ import type {Transaction} from '../../platform/database/database';
 import {readCopy} from './files';
 import * as queries from './nearCopies.queries';
 
-/** Of 64. Unrelated pictures differ in about half. */
-const NEAR_BITS = 8;
-
 const digestOf = async (context: Context, id: string): Promise<Buffer> =>
   context.vault.digest(
     'image-file',
     hash('sha256', await readCopy(context, id, 'full')),
   );
+
+const fingerprintOf = async (context: Context, id: string): Promise<string> =>
+  phash(await readCopy(context, id, 'thumbnail'));
 
 /** A lost file must not stop a moderator from deciding on its image. */
 const unlessLost = <Read>(
@@ -31,30 +31,31 @@ export async function rememberApproved(
   tx: Transaction,
   id: string,
 ): Promise<void> {
-  const digest = await unlessLost(context, digestOf(context, id));
-  if (digest) {
-    await queries.insertApprovedFile(tx, digest);
+  const file = await unlessLost(
+    context,
+    Promise.all([digestOf(context, id), fingerprintOf(context, id)]),
+  );
+  if (file) {
+    await queries.insertApprovedFile(tx, ...file);
   }
 }
 
-/** Keeps the fingerprints of a picture and of its mirror image. */
+/** Keeps the fingerprints of a picture and of its mirror image, and ends the approval of its copies. */
 export async function rememberRejected(
   context: Context,
   tx: Transaction,
   id: string,
 ): Promise<void> {
-  const read = await unlessLost(
-    context,
-    Promise.all([digestOf(context, id), readCopy(context, id, 'thumbnail')]),
-  );
-  if (!read) {
+  const picture = await unlessLost(context, readCopy(context, id, 'thumbnail'));
+  if (!picture) {
     return;
   }
-  const [digest, picture] = read;
   const mirrored = await sharp(picture).flop().toBuffer();
   const fingerprints = [await phash(picture), await phash(mirrored)];
   await queries.insertFingerprints(tx, fingerprints, id);
-  await queries.deleteApprovedFile(tx, digest);
+  for (const fingerprint of fingerprints) {
+    await queries.deleteApprovedNear(tx, fingerprint);
+  }
 }
 
 /** Takes up the hidden photos that a migration listed, since SQL can't read their files. */
@@ -71,10 +72,8 @@ export const wasApproved = async (
 ): Promise<boolean> =>
   queries.hasApprovedFile(context.db, await digestOf(context, id));
 
-export async function resemblesRejected(
+export const resemblesRejected = async (
   context: Context,
   id: string,
-): Promise<boolean> {
-  const fingerprint = await phash(await readCopy(context, id, 'thumbnail'));
-  return queries.hasFingerprintNear(context.db, fingerprint, NEAR_BITS);
-}
+): Promise<boolean> =>
+  queries.hasFingerprintNear(context.db, await fingerprintOf(context, id));
