@@ -1,5 +1,6 @@
 import {teamRoutes} from '@hitoase/contract/teams';
 import sharp from 'sharp';
+import {uploadImage} from '../../dev/uploadImage';
 import {
   button,
   choose,
@@ -12,6 +13,7 @@ import {hostEvent} from '../harness/events';
 import {
   decide,
   drawPicture,
+  expectStatus,
   pendingPicture,
   pickPictures,
 } from '../harness/images';
@@ -58,4 +60,25 @@ test('the list of events gains and loses a photo with no refresh', async ({
 
   await decide(world, image, 'take-down');
   await expect(photo).toHaveCount(0);
+});
+
+test('the viewer scrolls a long screenshot at the full width', async ({
+  world,
+  openApp,
+}) => {
+  const aki = await world.signUp();
+  const long = await drawPicture().resize(400, 2800).toBuffer();
+  const image = await uploadImage(world.url, aki, long);
+  await expectStatus(aki, image, 'approved');
+  const {id} = await hostEvent(aki, {photoIds: [image.id]});
+  const page = await openApp(aki, {path: `/events/${id}`});
+  const {width, height} = page.viewportSize();
+
+  await button(page, 'Open photo 1').click();
+  const box = () => page.getByRole('dialog').locator('img').boundingBox();
+  await expect.poll(box).toMatchObject({width, height: width * 7});
+
+  await page.mouse.move(width / 2, height / 2);
+  await page.mouse.wheel(0, 5000);
+  await expect.poll(box).toMatchObject({y: height - width * 7});
 });

@@ -1,7 +1,7 @@
 import type {Image, ImageSize} from '@hitoase/contract/images';
 import {clsx} from 'clsx';
 import GallerySlash from 'iconsax-react-nativejs/dist/esm/GallerySlash';
-import type {ReactNode} from 'react';
+import {useCallback, type ReactNode} from 'react';
 import {Image as Picture, View} from 'react-native';
 import {useImage} from '../../hooks/images/useImage';
 import {Icon} from '../Icon';
@@ -16,7 +16,7 @@ interface Props {
   showsApproval?: boolean;
   /** Drawn over the picture, unless that was rejected. */
   overlay?: (broken: boolean) => ReactNode;
-  onLoad?: () => void;
+  onLoad?: (uri?: string) => void;
   /** Gives its size and corners. */
   className: string;
 }
@@ -33,6 +33,7 @@ export function Photo({
   className,
 }: Props): ReactNode {
   const {status, inReview, uri, broken, onError} = useImage(image, size);
+  const reportLoad = useCallback(() => onLoad?.(uri), [onLoad, uri]);
   return (
     <View className={clsx('overflow-hidden', className)}>
       {uri ? (
@@ -44,7 +45,7 @@ export function Photo({
           // Android would shrink a long screenshot past reading.
           resizeMethod={fit === 'contain' ? 'none' : 'auto'}
           onError={onError}
-          onLoad={onLoad}
+          onLoad={reportLoad}
           accessibilityIgnoresInvertColors
           className="absolute inset-0"
         />

@@ -1,12 +1,13 @@
 import type {Image} from '@hitoase/contract/images';
 import GallerySlash from 'iconsax-react-nativejs/dist/esm/GallerySlash';
-import {useReducer, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {useColours} from '../../hooks/useTheme';
 import {EmptyState} from '../states/EmptyState';
 import {Photo} from './Photo';
 import {PinchToZoom} from './PinchToZoom';
+import {ScrollIfLong} from './ScrollIfLong';
 
 /** A page of the viewer, which has no cover to show in a photo's place. */
 export function WholePhoto({image}: {image: Image}): ReactNode {
@@ -15,7 +16,7 @@ export function WholePhoto({image}: {image: Image}): ReactNode {
   const [attempt, setAttempt] = useState(0);
   // Not `onLoadEnd`, which Android skips after an error, or `onLoadStart`, which
   // iOS can send last.
-  const [loaded, markLoaded] = useReducer(() => true, false);
+  const [loadedUri, setLoadedUri] = useState<string>();
 
   const waiting = (broken: boolean): ReactNode => (
     <View className="absolute inset-0 justify-center">
@@ -37,16 +38,18 @@ export function WholePhoto({image}: {image: Image}): ReactNode {
 
   return (
     <PinchToZoom>
-      <Photo
-        key={attempt}
-        image={image}
-        size="full"
-        fit="contain"
-        badge="cover"
-        overlay={loaded ? undefined : waiting}
-        onLoad={markLoaded}
-        className="flex-1"
-      />
+      <ScrollIfLong uri={loadedUri}>
+        <Photo
+          key={attempt}
+          image={image}
+          size="full"
+          fit="contain"
+          badge="cover"
+          overlay={loadedUri ? undefined : waiting}
+          onLoad={setLoadedUri}
+          className="flex-1"
+        />
+      </ScrollIfLong>
     </PinchToZoom>
   );
 }
