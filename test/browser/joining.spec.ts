@@ -63,7 +63,8 @@ test('acceptance 2: a cancellation promotes the waitlist', async ({
     .toMatchObject([{kind: 'waitlist-promoted'}]);
 
   await button(waiting, 'Back').click();
-  await button(waiting, 'Notifications, 1 unread').click();
+  // Opening its banner has marked it read.
+  await button(waiting, 'Notifications').click();
   await expect(shown(waiting, 'A place opened up')).toBeVisible();
   await button(waiting, 'Back').click();
   await expect(button(waiting, 'Notifications')).toBeVisible();
