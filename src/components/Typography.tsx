@@ -1,6 +1,7 @@
 import {clsx} from 'clsx';
 import {memo, type ReactNode} from 'react';
 import {Text, type TextProps} from 'react-native';
+import {TEXT_SCALE_MAX} from '../constants/layout';
 
 const variants = {
   /** For the scoreboard, with up to two digits and with three. */
@@ -43,7 +44,7 @@ interface Props extends TextProps {
 export const Typography = memo(
   ({variant = 'body', tone = 'ink', className, ...props}: Props): ReactNode => (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={TEXT_SCALE_MAX}
       className={clsx(
         'min-w-0 font-sans',
         variants[variant],

@@ -3,7 +3,7 @@ import {opposite, type Match, type Side} from '@hitoase/contract/matches';
 import {clsx} from 'clsx';
 import {memo, useDeferredValue, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {
   crossTable,
   type Meeting,
@@ -15,6 +15,7 @@ import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 import {usePointsInPlay} from '../../../../hooks/tournaments/usePointsInPlay';
 import {useDates} from '../../../../hooks/useDates';
+import {useTextScale} from '../../../../hooks/useTextScale';
 import {useBoard} from '../useBoard';
 
 /** A larger one is many screens wide, so it waits to be asked for. */
@@ -57,7 +58,7 @@ const Cell = memo(
 function Grid({table}: {table: Table}): ReactNode {
   const {t} = useTranslation();
   const {tournament, view, isMine, openMatch, openEntrant} = useBoard();
-  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const scale = useTextScale();
   const {rows} = table;
   const legs = rows[0]?.stage ? 1 : tournament.rules.legs;
   const height = MEETING_HEIGHT * legs * scale;
