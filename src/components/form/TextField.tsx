@@ -56,8 +56,8 @@ export function TextField<Values extends FieldValues, Parsed>({
           scrollEnabled={!input.multiline}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={clsx(
-            'flex-1 py-2.5 text-[14px] font-medium',
-            input.multiline ? 'min-h-28' : 'min-h-11',
+            'py-2.5 text-[14px] font-medium',
+            input.multiline ? 'min-h-28' : 'min-h-11 flex-1',
           )}
           {...input}
         />

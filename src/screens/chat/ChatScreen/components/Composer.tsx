@@ -6,10 +6,13 @@ import GalleryAdd from 'iconsax-react-nativejs/dist/esm/GalleryAdd';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type TextInput} from 'react-native';
+import {View} from 'react-native';
 import {describeIssue} from '../../../../../translations/translator';
 import {BottomBar} from '../../../../components/BottomBar';
-import {PlainInput} from '../../../../components/form/PlainInput';
+import {
+  PlainInput,
+  type PlainInputHandle,
+} from '../../../../components/form/PlainInput';
 import {IconButton} from '../../../../components/IconButton';
 import {Typography} from '../../../../components/Typography';
 import {useOnline} from '../../../../store/connection';
@@ -46,7 +49,7 @@ const sends = ({key, keyCode, shiftKey, isComposing}: KeyPress): boolean =>
 export function Composer({id, onSent}: Props): ReactNode {
   const {t} = useTranslation();
   const online = useOnline();
-  const input = useRef<TextInput>(null);
+  const input = useRef<PlainInputHandle>(null);
   const photos = useOutbox(({draftPhotos}) => draftPhotos[id]) ?? [];
   const hasPhotos = photos.length > 0;
   const draft = useOutbox(({drafts}) => drafts[id] ?? '');
@@ -99,7 +102,7 @@ export function Composer({id, onSent}: Props): ReactNode {
             }
           }}
           className={clsx(
-            'max-h-32 min-h-11 flex-1 rounded-[22px] border px-4 py-2.5 text-[14px] font-medium web:[field-sizing:content]',
+            'max-h-32 min-h-11 rounded-[22px] border px-4 py-2.5 text-[14px] font-medium',
             issue ? 'border-error' : 'border-outline focus:border-ink',
           )}
         />
