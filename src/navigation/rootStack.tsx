@@ -2,6 +2,7 @@ import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import type {StaticParamList} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ConfirmSheet} from '../components/sheets/ConfirmSheet';
+import {SheetLayer} from '../components/sheets/SheetLayer';
 import {TapShield} from '../components/TapShield';
 import {ForgotPasswordScreen} from '../screens/auth/ForgotPasswordScreen';
 import {NewPasswordScreen} from '../screens/auth/NewPasswordScreen';
@@ -21,7 +22,9 @@ export const rootStack = createNativeStackNavigator({
   layout: ({children, state}) => (
     <>
       <BottomSheetModalProvider>
-        <SignedInShell>{children}</SignedInShell>
+        <SheetLayer className="flex-1">
+          <SignedInShell>{children}</SignedInShell>
+        </SheetLayer>
         <ConfirmSheet />
       </BottomSheetModalProvider>
       <TapShield screenKey={state.routes[state.index]?.key} />

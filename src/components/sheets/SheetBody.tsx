@@ -12,6 +12,7 @@ import {BottomBar} from '../BottomBar';
 import {RefusedFields} from '../form/FieldFrame';
 import {IconButton} from '../IconButton';
 import {Typography} from '../Typography';
+import {SheetLayer} from './SheetLayer';
 
 export interface SheetHeading {
   title: string;
@@ -68,7 +69,7 @@ export function SheetBody({
   });
 
   return (
-    <View
+    <SheetLayer
       role="dialog"
       aria-modal
       aria-label={title}
@@ -115,6 +116,6 @@ export function SheetBody({
           <BottomBar>{actions}</BottomBar>
         </View>
       )}
-    </View>
+    </SheetLayer>
   );
 }

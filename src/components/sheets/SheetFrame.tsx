@@ -11,6 +11,7 @@ import {MOTION_MS} from '../../constants/layout';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
 import type {SheetState} from '../../hooks/useSheet';
 import {shieldTap} from '../../store/tapShield';
+import {SheetId, useSheetId} from './SheetLayer';
 
 const TOP_GAP = 48;
 const MOTION = {duration: MOTION_MS};
@@ -52,6 +53,7 @@ export function SheetFrame({
   children,
 }: SheetState & {children: ReactNode}): ReactNode {
   const {top} = useSafeAreaInsets();
+  const id = useSheetId(open);
   const modal = useRef<BottomSheetModal>(null);
   const presented = useRef(false);
   const latest = useRef({open, onClose});
@@ -100,7 +102,7 @@ export function SheetFrame({
         backdropComponent={Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}>
-        {children}
+        <SheetId value={id}>{children}</SheetId>
       </BottomSheetModal>
     </FrozenWhileClosed>
   );
