@@ -27,9 +27,10 @@ export function useAppStart(device: Device): boolean {
   useEffect(() => {
     installDevice(device);
     prepareSocket();
-    const foreground = AppState.addEventListener('change', state =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const foreground = AppState.addEventListener('change', state => {
+      focusManager.setFocused(state === 'active');
+      useConnection.setState({inBackground: state === 'background'});
+    });
     const stops = [
       () => foreground.remove(),
       focusManager.subscribe(finishSignOuts),

@@ -1,3 +1,4 @@
+import {useConnection} from '../store/connection';
 import {hasCode, isTransient} from './apiError';
 import {getSocket} from './socket';
 
@@ -30,6 +31,7 @@ export async function drainQueue<Item>(queue: Queue<Item>): Promise<void> {
   clearTimeout(retries.get(name));
   try {
     for (let item = first(); item && getSocket().connected; item = first()) {
+      useConnection.setState({sending: true});
       await send(item);
     }
   } catch {
@@ -39,5 +41,6 @@ export async function drainQueue<Item>(queue: Queue<Item>): Promise<void> {
     );
   } finally {
     draining.delete(name);
+    useConnection.setState({sending: draining.size > 0});
   }
 }

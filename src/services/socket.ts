@@ -3,6 +3,7 @@ import type {Command, Output, RawInput} from '@hitoase/contract/route';
 import type {Socket} from 'socket.io-client';
 import {translator} from '../../translations/translator';
 import {getDevice} from '../device/device';
+import {isIdle, useConnection} from '../store/connection';
 import type {Session} from '../store/session';
 import {ApiError} from './apiError';
 import {needsRenewal, renewSession, TIMEOUT_MS} from './http';
@@ -28,7 +29,11 @@ export function prepareSocket(): void {
   });
 
   // Socket.IO retries by itself, except when the server turned it away.
-  const reconnect = (): void => void (currentSession() && socket.connect());
+  function reconnect(): void {
+    if (currentSession() && !isIdle(useConnection.getState())) {
+      socket.connect();
+    }
+  }
   const reconnectLater = (): void => void setTimeout(reconnect, RETRY_MS);
   socket.on('disconnect', reason => {
     if (reason === 'io server disconnect') {

@@ -1,7 +1,8 @@
 import {useEffect} from 'react';
 import {queryClient} from '../../services/queryClient';
 import {getSocket} from '../../services/socket';
-import {useOnline} from '../../store/connection';
+import {isIdle, useConnection, useOnline} from '../../store/connection';
+import {expireThreads} from '../chat/expireThreads';
 import {refreshVisible} from '../safety/refreshVisible';
 import {useServerEvent} from './useServerEvent';
 
@@ -10,9 +11,10 @@ const VISIBILITY_SPREAD_MS = 500;
 
 const catchUp = (): void => void queryClient.invalidateQueries();
 
-/** Keeps the socket connected while online, and refetches what it missed. */
+/** Keeps the socket connected while online and in use, and refetches what it missed. */
 export function useSocketConnection(): void {
   const online = useOnline();
+  const idle = useConnection(isIdle);
 
   useServerEvent('connect', catchUp);
   // Everyone hears a resync at once, so they don't all refetch at once.
@@ -27,9 +29,12 @@ export function useSocketConnection(): void {
   );
 
   useEffect(() => {
-    if (online) {
+    if (idle) {
+      // The app won't hear of a name or a photo that is hidden meanwhile.
+      expireThreads();
+    } else if (online) {
       const socket = getSocket().connect();
       return () => void socket.disconnect();
     }
-  }, [online]);
+  }, [online, idle]);
 }

@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getDevice} from '../../device/device';
 import type {Reminder} from '../../device/notices';
+import {getSocket} from '../../services/socket';
 import {useMyId} from '../../store/session';
 import {reminderTimes} from '../../utils/reminders';
 import {useSchedule} from '../events/useSchedule';
@@ -16,10 +17,21 @@ export function useReminders(): void {
     keyPrefix: 'notices.event-reminder',
   });
   const myId = useMyId();
-  const {data: events} = useSchedule('upcoming');
+  const {data: events, refetch} = useSchedule('upcoming');
   const muted = useNoticeSettings().data?.mutedKinds.includes('event-reminder');
   // iOS refuses to schedule until it is allowed to notify.
   const allowed = useNoticesAllowed();
+
+  // In the background the socket is closed, and only a push tells of a change.
+  useEffect(
+    () =>
+      getDevice().push?.gateway.onReceive(({kind}) => {
+        if (kind !== 'message' && !getSocket().connected) {
+          void refetch();
+        }
+      }),
+    [refetch],
+  );
 
   useEffect(() => {
     if (!myId || !events || muted === undefined) {

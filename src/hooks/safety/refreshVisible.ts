@@ -1,7 +1,6 @@
 import type {VisibilityChange} from '@hitoase/contract/blocks';
 import {holding, queryClient} from '../../services/queryClient';
-import type {Thread} from '../../utils/thread';
-import {chatKeys} from '../chat/chatCache';
+import {expireThreads} from '../chat/expireThreads';
 
 /** Refetches what is on screen, and forgets saved copies that may be affected. */
 export function refreshVisible({
@@ -20,10 +19,6 @@ export function refreshVisible({
   queryClient.removeQueries({
     predicate: query => query.getObserversCount() === 0 && affected(query),
   });
-  // A catch-up renews no name or photo in earlier messages, so these start over.
-  queryClient.setQueriesData<Thread>(
-    {queryKey: chatKeys.threads, predicate: affected},
-    thread => thread && {...thread, loadedAt: 0},
-  );
+  expireThreads(affected);
   return queryClient.invalidateQueries();
 }
