@@ -129,7 +129,7 @@ test('approval shows an image everywhere, until it is taken down', async ({
   const {status, headers} = await get(urls[0]);
   expect([status, headers.get('cache-control')]).toEqual([
     200,
-    'private, no-cache',
+    'private, max-age=300',
   ]);
   const cached = {'If-None-Match': headers.get('etag')};
   expect(await statusOf(urls[0], null, cached)).toBe(304);

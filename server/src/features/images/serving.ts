@@ -34,7 +34,8 @@ export async function serveCopy(
     const etag = `"${url.id}.${url.size}"`;
     response.set({
       ETag: etag,
-      'Cache-Control': 'private, no-cache',
+      // iOS keeps no `no-cache` image, so a recycled row's avatar would blink.
+      'Cache-Control': 'private, max-age=300',
       // The signature gives the right, and no cookie does.
       'Cross-Origin-Resource-Policy': 'cross-origin',
     });
