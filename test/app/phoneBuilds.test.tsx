@@ -107,3 +107,9 @@ test('saved chats stay out of backups and transfers', () => {
     /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/,
   );
 });
+
+test("the Podfile overrides the CLI's old architecture before a podspec is read", () => {
+  expect(fs.readFileSync('ios/Podfile', 'utf8')).toMatch(
+    /^ENV\['RCT_NEW_ARCH_ENABLED'\] = '1'$[^]*^target /m,
+  );
+});
