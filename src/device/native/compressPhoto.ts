@@ -6,8 +6,10 @@ const JPEG_OR_HEIC = /^(\xff\xd8|[^]{4}ftyphei)/;
 
 /** By its first bytes: the pickers go by the name, or call what they don't know JPEG. */
 async function isFromCamera(uri: string): Promise<boolean> {
-  const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
-  return JPEG_OR_HEIC.test(String.fromCharCode(...bytes.subarray(0, 12)));
+  const file = await (await fetch(uri)).blob();
+  // Only the slice crosses into JavaScript. A phone's blob has no `arrayBuffer`.
+  const start = await new Response(file.slice(0, 12)).arrayBuffer();
+  return JPEG_OR_HEIC.test(String.fromCharCode(...new Uint8Array(start)));
 }
 
 /** Saves an upright copy, no larger than the server keeps. */

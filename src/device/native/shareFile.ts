@@ -7,5 +7,11 @@ export const shareFile: Device['shareFile'] = async ({name, type, text}) => {
   const file = new File(Paths.cache, name);
   file.create({overwrite: true});
   file.write(text);
-  await Share.open({url: file.uri, type, failOnCancel: false});
+  await Share.open({
+    url: file.uri,
+    type,
+    // Android's calendars open a file, but take none that is sent to them.
+    showAppsToView: true,
+    failOnCancel: false,
+  });
 };
