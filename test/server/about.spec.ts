@@ -19,12 +19,14 @@ test('anyone can read the public pages, in either language', async ({
 
   expect(await headings('en')).toEqual([
     'Community rules',
+    'Child safety standards',
     'What we store',
     'Contact us',
     'Data credits',
   ]);
   expect(await headings('ja')).toEqual([
     'コミュニティルール',
+    '子どもの安全に関する基準',
     '保存する情報',
     'お問い合わせ',
     'データの出典',
@@ -41,4 +43,16 @@ test("the contact page gives the operator's address, and markup stays text", asy
 
   expect(page).toContain('mailto:&quot;&lt;b&gt;&quot;@example.com');
   expect(page).not.toContain('<b>');
+});
+
+test('the pages say what the stores ask of them', async ({world}) => {
+  expect(await read(world, '/about/rules')).toContain(
+    'no objectionable content and no abusive users',
+  );
+  expect(await read(world, '/about/child-safety')).toContain(
+    `mailto:${world.context.site.contactEmail}`,
+  );
+  const privacy = await read(world, '/about/privacy');
+  expect(privacy).toContain('whatever you choose about crash reports');
+  expect(privacy).toContain('href="/delete-account?language=en"');
 });

@@ -13,6 +13,7 @@ import {idsOf} from '../platform/database/among';
 import type {Transaction} from '../platform/database/database';
 import {onlyPage} from '../platform/database/pages';
 import type {Platform} from '../platform/platform';
+import {serveDeletionPage} from './deletionPage';
 import * as queries from './leaving.queries';
 import {deleteTeams} from './teams';
 
@@ -47,15 +48,21 @@ async function deleteAccount(tx: Transaction, userId: string): Promise<void> {
   await queries.eraseUser(tx, userId);
 }
 
-export function mountLeaving({context, api}: Platform): void {
+export function mountLeaving(platform: Platform): void {
+  const {context, api} = platform;
   const {db, clock} = context;
+
+  async function erase(userId: string): Promise<void> {
+    await db.transaction(tx => deleteAccount(tx, userId));
+    await pruneImages(context);
+  }
 
   api.serve(leavingRoutes.preview, async ({viewer}) =>
     onlyPage(await queries.selectConsequences(db, viewer.id, clock.now())),
   );
   api.serve(leavingRoutes.deleteAccount, async ({viewer, input}) => {
     await confirmPassword(context, viewer.id, input.password, 'password');
-    await db.transaction(tx => deleteAccount(tx, viewer.id));
-    await pruneImages(context);
+    await erase(viewer.id);
   });
+  serveDeletionPage(platform, erase);
 }

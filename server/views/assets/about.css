@@ -53,3 +53,18 @@ section + section {
   color: var(--on-tile);
   font-size: 1rem;
 }
+
+.more {
+  display: inline-block;
+  margin-bottom: -0.75rem;
+  padding-block: 0.75rem;
+}
+
+form {
+  display: grid;
+  gap: 0.75rem;
+}
+.field .problem {
+  color: var(--error);
+  font-weight: 500;
+}

@@ -124,6 +124,48 @@ a {
   background: var(--error);
 }
 
+.field {
+  display: grid;
+  gap: 0.375rem;
+  font-weight: 600;
+}
+.field :is(input, textarea) {
+  width: 100%;
+  min-height: 3rem;
+  padding: 0.75rem 0.875rem;
+  resize: vertical;
+  outline-offset: -1px;
+  border: 1px solid var(--outline);
+  border-radius: 1rem;
+  background: none;
+  color: inherit;
+  font: inherit;
+  font-weight: 500;
+}
+.check {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+  min-height: 3rem;
+  padding: 0 0.5rem;
+}
+:is(.check, .option) input {
+  flex: none;
+  width: 1.25rem;
+  height: 1.25rem;
+  accent-color: var(--accent);
+}
+.banner {
+  padding: 0.75rem 1rem;
+  border-radius: 1rem;
+  background: var(--accent-soft);
+  color: var(--accent-text);
+}
+.banner.problem {
+  background: var(--raised);
+  color: var(--error);
+}
+
 progress {
   width: 100%;
   height: 0.375rem;

@@ -92,40 +92,9 @@ nav a[aria-current='page'] {
   justify-content: center;
 }
 
-.field {
-  display: grid;
-  gap: 0.375rem;
-  font-weight: 600;
-}
-.field :is(input, textarea) {
-  width: 100%;
-  min-height: 3rem;
-  padding: 0.75rem 0.875rem;
-  resize: vertical;
-  outline-offset: -1px;
-  border: 1px solid var(--outline);
-  border-radius: 1rem;
-  background: none;
-  color: inherit;
-  font: inherit;
-  font-weight: 500;
-}
 ::placeholder {
   color: var(--soft);
   font-weight: 400;
-}
-.check {
-  display: flex;
-  align-items: center;
-  gap: 0.5rem;
-  min-height: 3rem;
-  padding: 0 0.5rem;
-}
-:is(.check, .option) input {
-  flex: none;
-  width: 1.25rem;
-  height: 1.25rem;
-  accent-color: var(--accent);
 }
 .options {
   display: grid;
@@ -172,16 +141,9 @@ nav a[aria-current='page'] {
   min-height: 3rem;
 }
 
-.banner {
-  padding: 0.75rem 1rem;
-  border-radius: 1rem;
-  background: var(--accent-soft);
-  color: var(--accent-text);
-}
 .banner span {
   display: block;
 }
-.banner.problem,
 .tag:is(.reject, .take-down, .revoke, .hide, .suspend, .suspended) {
   background: var(--raised);
   color: var(--error);

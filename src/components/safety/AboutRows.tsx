@@ -1,6 +1,7 @@
 import {aboutPages, type AboutPage} from '@hitoase/contract/about';
 import Book1 from 'iconsax-react-nativejs/dist/esm/Book1';
 import Copyright from 'iconsax-react-nativejs/dist/esm/Copyright';
+import SecurityUser from 'iconsax-react-nativejs/dist/esm/SecurityUser';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import type {ReactNode} from 'react';
@@ -11,6 +12,7 @@ import {LinkRow} from '../LinkRow';
 
 const icons: Record<AboutPage, Glyph> = {
   rules: Book1,
+  'child-safety': SecurityUser,
   privacy: ShieldTick,
   contact: Sms,
   credits: Copyright,

@@ -1,27 +1,14 @@
-import {ABOUT_PATH, aboutPages, aboutPath} from '@hitoase/contract/about';
-import {languages} from '@hitoase/contract/languages';
-import {languageOf} from '../../platform/http/api';
-import {renderView} from '../../platform/http/pages';
+import {ABOUT_PATH, aboutPages} from '@hitoase/contract/about';
 import type {Platform} from '../../platform/platform';
 import {selectVenueCredits} from '../venues/queries';
+import {sendAboutPage} from './frame';
 
 export function mountAbout({context, api}: Platform): void {
   for (const page of aboutPages) {
-    api.router.get(ABOUT_PATH + page, async (request, response) => {
-      // The app names its own language, which may not be the browser's.
-      const language =
-        languages.find(known => known === request.query.language) ??
-        languageOf(request);
-      const data = {
-        page,
-        pages: aboutPages,
-        pathOf: aboutPath,
-        otherLanguage: languages.find(other => other !== language),
-        contactEmail: context.site.contactEmail,
-        venueCredits:
-          page === 'credits' ? await selectVenueCredits(context.db) : [],
-      };
-      response.send(renderView('about', data, language));
+    api.router.get(ABOUT_PATH + page, async (_, response) => {
+      const venueCredits =
+        page === 'credits' ? await selectVenueCredits(context.db) : [];
+      sendAboutPage(context, response, 'about', {page, venueCredits});
     });
   }
 }
