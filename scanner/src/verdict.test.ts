@@ -57,10 +57,21 @@ test('a listed word in any reading flags, and no other text is kept', () => {
   expect(JSON.stringify(scan)).not.toContain('山田');
 });
 
-test('a phrase is found across lines', () => {
-  expect(judged({lines: [line('闇バ'), line('イト')]}).findings).toEqual([
-    {cause: 'word', match: '闇バイト'},
-  ]);
+test.each([
+  ['急募/闇バ/イト', '闇バイト', [1, 2]],
+  [
+    '急募/週末/だれでも高収入/DMで/即日払いOK/駅近/私服',
+    '高収入 即日払い',
+    [2, 4],
+  ],
+])('a phrase is found and marked across the lines %s', (text, match, rows) => {
+  const lines = text
+    .split('/')
+    .map((words, row) => ({box: {...quarter, top: row}, readings: [words]}));
+
+  expect(judged({lines}).findings).toEqual(
+    rows.map(row => ({cause: 'word', match, area: {...area, top: row / 300}})),
+  );
 });
 
 test('text that was not read to its end is never approved', () => {

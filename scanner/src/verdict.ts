@@ -30,14 +30,37 @@ const areaOf = (box: Box, {width, height}: Box): Area => ({
 
 const allReadings = ({readings}: Passage): string => readings.join('。');
 
+/** The surest readings run together first, since a phrase may go over several lines. */
+const textOf = (passages: Passage[]): string =>
+  [
+    passages.map(({readings}) => readings[0]).join('\n'),
+    ...passages.map(allReadings),
+  ].join('。');
+
+/** Drops passages from both ends for as long as the rest still passes the test. */
+function trimWhile(
+  passages: Passage[],
+  passes: (rest: Passage[]) => boolean,
+): Passage[] {
+  let rest = passages;
+  // In halving steps, since each test reads all that is left.
+  for (let step = rest.length; step >= 1; step = Math.floor(step / 2)) {
+    while (passes(rest.slice(step))) {
+      rest = rest.slice(step);
+    }
+    while (passes(rest.slice(0, -step))) {
+      rest = rest.slice(0, -step);
+    }
+  }
+  return rest;
+}
+
 function findListed(
   {whole, lines, codes}: Examination,
   {findRead}: WordCheck,
 ): Finding[] {
   const passages = [...lines, ...codes];
-  // A phrase may run over several lines.
-  const prose = lines.map(({readings}) => readings[0]).join('\n');
-  const anywhere = findRead([prose, ...passages.map(allReadings)].join('。'));
+  const anywhere = findRead(textOf(passages));
   if (!anywhere) {
     return [];
   }
@@ -45,7 +68,16 @@ function findListed(
     const listed = findRead(allReadings(passage));
     return listed ? {...listed, area: areaOf(passage.box, whole.box)} : [];
   });
-  return located.length > 0 ? located : [anywhere];
+  if (located.length > 0) {
+    return located;
+  }
+  // No one line holds the phrase, so the lines where it starts and ends are marked.
+  return trimWhile(
+    passages,
+    rest => findRead(textOf(rest))?.match === anywhere.match,
+  )
+    .filter((_, index, {length}) => index === 0 || index === length - 1)
+    .map(({box}) => ({...anywhere, area: areaOf(box, whole.box)}));
 }
 
 export function judge(examination: Examination, wordCheck: WordCheck): Scan {
