@@ -135,6 +135,7 @@ test('several images are approved at once, and the answer says what others see',
     /Approved 2 images. Others can see them now. Approved 1 image that nobody else sees.+1 image had already been decided/,
   );
   expect((await desk.read('audit')).match(/Image approved/g)).toHaveLength(3);
+  expect(await desk.read(`users/${aki.id}`)).not.toContain('Image approved');
 });
 
 test('an upgrade catches up on the photos that were hidden before it', async ({

@@ -54,6 +54,7 @@ export interface Entry extends Pick<
 
 interface Search {
   decisionId?: string;
+  /** For their record, which leaves out approved images: those would bury a warning. */
   userId?: string;
   nickname?: string;
   inForce?: boolean;
@@ -102,7 +103,7 @@ export const selectAuditEntries = (
     from audit_log a left join users u on u.id = a.user_id
     where true
       ${decisionId ? sql`and ${decisionId} in (a.id, first_entry_id)` : empty}
-      ${userId ? sql`and u.id = ${userId}` : empty}
+      ${userId ? sql`and u.id = ${userId} and action <> 'image.approve'` : empty}
       ${nickname ? sql`and ${nicknameHolds(nickname)}` : empty}
       ${inForce ? sql`and in_force and u.id is not null` : empty}
     ${timePage(cursor, sql`a.created_at`, sql`a.id`, 'desc')}`);
