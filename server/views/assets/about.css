@@ -20,6 +20,7 @@ header strong {
 }
 nav .button {
   flex: auto;
+  min-width: min(28%, 6.5rem);
   padding: 0 0.75rem;
 }
 
