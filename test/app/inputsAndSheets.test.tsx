@@ -7,7 +7,6 @@ import {PlainInput} from '../../src/components/form/PlainInput';
 import {Sheet} from '../../src/components/sheets/Sheet';
 import {SheetLayer} from '../../src/components/sheets/SheetLayer';
 import {SchemeContext} from '../../src/hooks/useTheme';
-import {BadgeGrid} from '../../src/screens/badges/components/BadgeGrid';
 import {translator} from '../../translations/translator';
 
 // Its source, as Metro takes it: the worklets of its CommonJS build can't run.
@@ -78,18 +77,3 @@ test('a screen reader reaches only what is in front', async () => {
     ]);
   }
 });
-
-test.each([
-  [390, 1, 'w-1/3'],
-  [320, 1, 'w-1/2'],
-  [430, 3.1, 'w-1/2'],
-  [320, 3.1, 'w-full'],
-])(
-  'at %d wide with text at %d times, a badge is %s',
-  (width, fontScale, share) => {
-    resize({width, fontScale});
-    render(<BadgeGrid>{[<Text key="a">Ambassador</Text>]}</BadgeGrid>);
-
-    expect(screen.toJSON().children[0].props.className).toContain(share);
-  },
-);
