@@ -255,7 +255,7 @@ export const eventRefusals = {
   'removed-from-event': 403,
 } as const;
 
-export const eventNoticeKinds = [
+export const eventNotificationKinds = [
   'waitlist-promoted',
   'event-changed',
   'event-cancelled',

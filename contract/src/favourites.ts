@@ -48,4 +48,4 @@ export const favouriteRefusals = {
   'favourite-exists': 409,
 } as const;
 
-export const favouriteNoticeKinds = ['favourite-match'] as const;
+export const favouriteNotificationKinds = ['favourite-match'] as const;

@@ -69,7 +69,7 @@ export const imageRefusals = {
   'image-unsupported': 415,
 } as const;
 
-export const imageNoticeKinds = ['image-rejected'] as const;
+export const imageNotificationKinds = ['image-rejected'] as const;
 
 export interface ImageServerEvents {
   /** To the uploader. */

@@ -1,12 +1,12 @@
 import {z} from 'zod';
-import {eventNoticeKinds} from './events';
-import {favouriteNoticeKinds} from './favourites';
+import {eventNotificationKinds} from './events';
+import {favouriteNotificationKinds} from './favourites';
 import {byId, instant, text, timeCursor} from './fields';
-import {imageNoticeKinds} from './images';
-import {reportNoticeKinds} from './reports';
+import {imageNotificationKinds} from './images';
+import {reportNotificationKinds} from './reports';
 import {returns, type Page, type Route} from './route';
-import {teamNoticeKinds} from './teams';
-import {tournamentNoticeKinds} from './tournaments';
+import {teamNotificationKinds} from './teams';
+import {tournamentNotificationKinds} from './tournaments';
 
 /** What a host hears of an event's entrants. */
 export const hostNotificationKinds = [
@@ -18,21 +18,21 @@ export const hostNotificationKinds = [
 const notificationKinds = [
   'announcement',
   ...hostNotificationKinds,
-  ...eventNoticeKinds,
-  ...favouriteNoticeKinds,
-  ...imageNoticeKinds,
-  ...reportNoticeKinds,
-  ...teamNoticeKinds,
-  ...tournamentNoticeKinds,
+  ...eventNotificationKinds,
+  ...favouriteNotificationKinds,
+  ...imageNotificationKinds,
+  ...reportNotificationKinds,
+  ...teamNotificationKinds,
+  ...tournamentNotificationKinds,
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
 /** Chat messages are pushed and shown too, but stay out of that list. */
-export const noticeKinds = ['message', ...notificationKinds] as const;
-export type NoticeKind = (typeof noticeKinds)[number];
+export const pushKinds = ['message', ...notificationKinds] as const;
+export type PushKind = (typeof pushKinds)[number];
 
-/** What a tap on a notice opens. */
-export interface NoticeSubject {
+/** What a tap on a notification opens. */
+export interface NotificationSubject {
   eventId?: string;
   tournamentId?: string;
   teamId?: string;
@@ -48,15 +48,15 @@ const subjectPaths = [
 ] as const;
 
 /** The link path of a subject's screen, such as `events/<id>`. */
-export function subjectPath(subject: NoticeSubject): string | undefined {
+export function subjectPath(subject: NotificationSubject): string | undefined {
   const [key, path] = subjectPaths.find(([name]) => subject[name]) ?? [];
   return key && `${path}/${subject[key]}`;
 }
 
 /** What a push or a banner shows, in its reader's language. */
-export interface Notice extends NoticeSubject {
+export interface PushNotification extends NotificationSubject {
   id: string;
-  kind: NoticeKind;
+  kind: PushKind;
   title: string;
   body: string;
 }
@@ -73,7 +73,7 @@ export type GoneReason =
   | 'invite-withdrawn'
   | 'invite-closed';
 
-export interface Notification extends Notice {
+export interface Notification extends PushNotification {
   kind: NotificationKind;
   read: boolean;
   gone: GoneReason | null;
@@ -81,8 +81,8 @@ export interface Notification extends Notice {
 }
 
 /** What gives this user no push and no banner. */
-export interface NoticeSettings {
-  mutedKinds: NoticeKind[];
+export interface NotificationSettings {
+  mutedKinds: PushKind[];
   mutedTeamIds: string[];
   /** Changes of plan that no push brought are mailed. */
   wantsMail: boolean;
@@ -125,12 +125,12 @@ export const notificationRoutes = {
   settings: {
     method: 'get',
     path: '/me/notification-settings',
-    output: returns<NoticeSettings>(),
+    output: returns<NotificationSettings>(),
   },
   muteKind: {
     method: 'put',
     path: '/me/notification-settings/:kind',
-    input: z.object({kind: z.enum(noticeKinds), muted: z.boolean()}),
+    input: z.object({kind: z.enum(pushKinds), muted: z.boolean()}),
   },
   setMail: {
     method: 'put',

@@ -75,7 +75,7 @@ export const reportRefusals = {
   'own-case': 403,
 } as const;
 
-export const reportNoticeKinds = [
+export const reportNotificationKinds = [
   'report-resolved',
   'content-hidden',
   'content-restored',

@@ -179,7 +179,7 @@ export const teamRefusals = {
   'personal-invite-needed': 403,
 } as const;
 
-export const teamNoticeKinds = [
+export const teamNotificationKinds = [
   'team-invited',
   'team-joined',
   'join-requested',

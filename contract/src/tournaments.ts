@@ -193,7 +193,7 @@ export const tournamentRoutes = {
   },
 } satisfies Record<string, Route>;
 
-export const tournamentNoticeKinds = [
+export const tournamentNotificationKinds = [
   'team-entered',
   'team-withdrew',
   'team-withdrawn',

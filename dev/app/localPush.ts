@@ -1,6 +1,6 @@
-import type {Notice} from '@hitoase/contract/notifications';
+import type {PushNotification} from '@hitoase/contract/notifications';
 import {io} from 'socket.io-client';
-import type {Push} from '../../src/device/notices';
+import type {Push} from '../../src/device/notifications';
 
 /** Receives what the dev server's local push sender delivers. */
 export function createLocalPush(serverUrl: string, platform: string): Push {
@@ -22,7 +22,7 @@ export function createLocalPush(serverUrl: string, platform: string): Push {
         socket.connect();
         return Promise.resolve();
       },
-      onReceive(handler: (notice: Notice) => void) {
+      onReceive(handler: (notification: PushNotification) => void) {
         socket.on('push', handler);
         return () => void socket.off('push', handler).disconnect();
       },

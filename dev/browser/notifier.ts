@@ -1,8 +1,8 @@
-import type {Notice} from '@hitoase/contract/notifications';
-import type {Notifier, Reminder} from '../../src/device/notices';
+import type {PushNotification} from '@hitoase/contract/notifications';
+import type {Notifier, Reminder} from '../../src/device/notifications';
 import {clearBanners, showBanner} from './banner';
 
-let tapHandler: ((notice: Notice) => void) | undefined;
+let tapHandler: ((notification: PushNotification) => void) | undefined;
 let scheduled: Reminder[] = [];
 
 export const notifier: Notifier = {
@@ -19,8 +19,10 @@ export const notifier: Notifier = {
     );
   },
   scheduledIds: async () => scheduled.map(({id}) => id),
-  show: async notice =>
-    showBanner(notice.title, notice.body, () => tapHandler?.(notice)),
+  show: async notification =>
+    showBanner(notification.title, notification.body, () =>
+      tapHandler?.(notification),
+    ),
   onTap(handler) {
     tapHandler = handler;
     return () => (tapHandler = undefined);

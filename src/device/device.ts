@@ -3,7 +3,7 @@ import type {ComponentType} from 'react';
 import type {ManagerOptions, Socket, SocketOptions} from 'socket.io-client';
 import type {DateTimePicker} from './dateTimePicker';
 import type {MapSurfaceProps} from './map';
-import type {Notifier, Push} from './notices';
+import type {Notifier, Push} from './notifications';
 import type {Photos} from './photos';
 import type {PhotoStore} from './photoStore';
 
@@ -28,7 +28,7 @@ export interface Device {
   notifier: Notifier;
   photos: Photos;
   photoStore: PhotoStore;
-  /** Without it, notices reach only an open app. */
+  /** Without it, notifications reach only an open app. */
   push?: Push;
   openSocket(
     url: string,

@@ -27,7 +27,7 @@ export interface MapSurfaceProps {
   showsUser?: boolean;
   /** How much of the top and the bottom lies under the app's controls. */
   inset?: number;
-  onSettle?: (camera: Camera) => void;
+  onIdle?: (camera: Camera) => void;
   /** A tap that hit no marker. */
   onPress?: () => void;
 }

@@ -11,7 +11,7 @@ export interface SheetState {
 export function useSheet(): [SheetState, () => void] {
   const [open, setOpen] = useState(false);
   const show = useCallback(() => setOpen(true), []);
-  // A link or a tapped notice would otherwise open its screen under the sheet.
+  // A link or a tapped notification would otherwise open its screen under the sheet.
   const screen = useContext(NavigationContext);
   useEffect(() => screen?.addListener('blur', () => setOpen(false)), [screen]);
   return [{open, onClose: () => setOpen(false)}, show];

@@ -5,7 +5,7 @@ import {useLanguageSync} from '../hooks/account/useLanguageSync';
 import {useVisits} from '../hooks/account/useVisits';
 import {useEventUpdates} from '../hooks/events/useEventUpdates';
 import {useSocketConnection} from '../hooks/live/useSocketConnection';
-import {useNoticeDelivery} from '../hooks/notifications/useNoticeDelivery';
+import {useNotificationDelivery} from '../hooks/notifications/useNotificationDelivery';
 import {useReminders} from '../hooks/notifications/useReminders';
 import {useChatUpdates} from '../hooks/chat/useChatUpdates';
 import {useOutboxDelivery} from '../hooks/chat/useOutboxDelivery';
@@ -27,7 +27,7 @@ function LiveUpdates(): null {
   useScoreDelivery();
   useImageUpdates();
   useTeamUpdates();
-  useNoticeDelivery();
+  useNotificationDelivery();
   useReminders();
   useWaitingLink();
   useLanguageSync();

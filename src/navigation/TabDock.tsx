@@ -15,7 +15,7 @@ import {Touchable} from '../components/Touchable';
 import {Typography} from '../components/Typography';
 import {MOTION_MS} from '../constants/layout';
 import {useUnreadMessages} from '../hooks/chat/useInbox';
-import {useReceivedInvites} from '../hooks/teams/useJoining';
+import {useReceivedInvites} from '../hooks/teams/useReceivedInvites';
 import {useNarrow} from '../hooks/useNarrow';
 import {useColours} from '../hooks/useTheme';
 

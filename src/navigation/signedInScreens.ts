@@ -15,7 +15,7 @@ import {DeleteAccountScreen} from '../screens/safety/DeleteAccountScreen';
 import {ChangeEmailScreen} from '../screens/settings/ChangeEmailScreen';
 import {ChangePasswordScreen} from '../screens/settings/ChangePasswordScreen';
 import {ConfirmEmailScreen} from '../screens/settings/ConfirmEmailScreen';
-import {NoticeSettingsScreen} from '../screens/settings/NoticeSettingsScreen';
+import {NotificationSettingsScreen} from '../screens/settings/NotificationSettingsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {CreateTeamScreen} from '../screens/teams/CreateTeamScreen';
 import {EditTeamScreen} from '../screens/teams/EditTeamScreen';
@@ -37,7 +37,7 @@ import {VenuePinScreen} from '../screens/venues/VenuePinScreen';
 import {VenueSearchScreen} from '../screens/venues/VenueSearchScreen';
 import {tabs} from './tabs';
 
-/** A notice about another event opens a screen of its own, with its own state. */
+/** A notification about another event opens a screen of its own, with its own state. */
 const getId = ({params}: {params?: {id?: string}}): string | undefined =>
   params?.id;
 
@@ -107,8 +107,8 @@ export const signedInScreens = {
   EditProfile: {screen: EditProfileScreen, linking: 'profile/edit'},
   Badges: {screen: BadgesScreen, linking: 'badges'},
   Settings: {screen: SettingsScreen, linking: 'settings'},
-  NoticeSettings: {
-    screen: NoticeSettingsScreen,
+  NotificationSettings: {
+    screen: NotificationSettingsScreen,
     linking: 'settings/notifications',
   },
   // No link: saving returns to the Settings screen beneath it.

@@ -38,7 +38,7 @@ test('a link that reaches the running app opens its event', async () => {
 });
 
 test('started by a tapped notification, the app opens its event', async () => {
-  await renderApp({answer, tappedNotice: {id: 'n1', eventId: 'e1'}});
+  await renderApp({answer, tappedNotification: {id: 'n1', eventId: 'e1'}});
 
   expect(await screen.findByText(event.description)).toBeOnTheScreen();
 });

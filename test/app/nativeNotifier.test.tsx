@@ -2,7 +2,7 @@ jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );
 
-const notice = {
+const notification = {
   id: 'n1',
   kind: 'message',
   title: '<b>FC</b> R&D',
@@ -14,7 +14,10 @@ function startOn(os) {
   require('react-native').Platform.OS = os;
   const {default: notifee, EventType} = require('@notifee/react-native');
   const {notifier} = require('../../src/device/native/notifier');
-  const notification = {id: notice.id, data: {notice: JSON.stringify(notice)}};
+  const notification = {
+    id: notification.id,
+    data: {notification: JSON.stringify(notification)},
+  };
   const [hear] = notifee.onBackgroundEvent.mock.lastCall;
   const press = () => hear({type: EventType.PRESS, detail: {notification}});
   return {notifee, notifier, notification, press};
@@ -22,10 +25,10 @@ function startOn(os) {
 
 test.each([
   ['android', '&lt;b>FC&lt;/b> R&amp;D', '1 &lt; 2<br>OK'],
-  ['ios', notice.title, notice.body],
+  ['ios', notification.title, notification.body],
 ])("people's text stays text on %s", async (os, title, body) => {
   const {notifee, notifier} = startOn(os);
-  await notifier.show(notice);
+  await notifier.show(notification);
   expect(notifee.displayNotification).toHaveBeenCalledWith(
     expect.objectContaining({title, body}),
   );
@@ -45,7 +48,7 @@ test.each([
   const open = jest.fn();
   notifier.onTap(open);
   await initial;
-  expect(open.mock.calls).toEqual([[notice]]);
+  expect(open.mock.calls).toEqual([[notification]]);
 });
 
 test('reminders use inexact alarms, and only the unwanted are cancelled', async () => {
@@ -56,8 +59,8 @@ test('reminders use inexact alarms, and only the unwanted are cancelled', async 
 
   await Promise.all([
     notifier.setReminders([
-      {...notice, id: 'late', at: Date.now() - 1},
-      {...notice, id: 'new', at},
+      {...notification, id: 'late', at: Date.now() - 1},
+      {...notification, id: 'new', at},
     ]),
     notifier.clear(),
   ]);

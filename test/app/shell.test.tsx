@@ -25,17 +25,21 @@ test('allowing tracking switches the crash reporter on', async () => {
   expect(crashReporter.setEnabled.mock.calls).toEqual([[true]]);
 });
 
-test('a notice that comes by socket and by push shows once', async () => {
+test('a notification that comes by socket and by push shows once', async () => {
   const device = await renderApp();
   await emptyHome();
-  const notice = {id: 'n1', kind: 'waitlist-promoted', title: "You're in!"};
+  const notification = {
+    id: 'n1',
+    kind: 'waitlist-promoted',
+    title: "You're in!",
+  };
 
   await act(async () => {
-    device.socket.receive('notification:new', notice);
-    device.deliverPush(notice);
+    device.socket.receive('notification:new', notification);
+    device.deliverPush(notification);
   });
 
-  expect(device.notifier.show.mock.calls).toEqual([[notice]]);
+  expect(device.notifier.show.mock.calls).toEqual([[notification]]);
 });
 
 test('a server error offers a retry', async () => {

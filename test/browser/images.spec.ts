@@ -26,7 +26,7 @@ const loadedPictures = within =>
 test('a photo waits for its check, then appears and goes live', async ({
   world,
   openApp,
-  page: desk,
+  page: moderatorConsole,
 }) => {
   scanWithDoubts(world);
   const aki = await world.signUp('Aki');
@@ -52,16 +52,16 @@ test('a photo waits for its check, then appears and goes live', async ({
   await expect(shown(viewer, 'Bring indoor shoes.')).toBeVisible();
   await expect(button(viewer, /Open photo/)).toBeHidden();
 
-  await signInAsModerator(world, desk);
-  await desk.getByRole('link', {name: 'Flagged'}).click();
-  const flagged = desk.getByRole('article');
+  await signInAsModerator(world, moderatorConsole);
+  await moderatorConsole.getByRole('link', {name: 'Flagged'}).click();
+  const flagged = moderatorConsole.getByRole('article');
   await expect(flagged).toContainText('Event: Friday night futsal');
   await expect(flagged.locator('img')).toHaveCSS('filter', /blur/);
-  await shown(desk, 'Reveal').click();
+  await shown(moderatorConsole, 'Reveal').click();
   await expect(flagged.locator('img')).toHaveCSS('filter', 'none');
-  await expectAccessible(desk);
+  await expectAccessible(moderatorConsole);
   await viewer.route('**/media/**', route => route.abort());
-  await button(desk, 'Approve').click();
+  await button(moderatorConsole, 'Approve').click();
 
   await expect(shown(host, /only you see this/)).toBeHidden();
   await button(viewer, 'Open photo 1').click();
@@ -72,9 +72,9 @@ test('a photo waits for its check, then appears and goes live', async ({
   await button(viewer, 'Open photo 1').click();
   await expect.poll(() => loadedPictures(fullScreen)).toHaveLength(1);
 
-  await desk.getByRole('link', {name: 'Approved'}).click();
-  await button(desk, 'Take down').click();
-  await confirm(desk, 'Take down');
+  await moderatorConsole.getByRole('link', {name: 'Approved'}).click();
+  await button(moderatorConsole, 'Take down').click();
+  await confirm(moderatorConsole, 'Take down');
 
   await expect.poll(() => loadedPictures(viewer)).toEqual([]);
 });

@@ -11,14 +11,14 @@ import {
 } from '../harness/browserTest';
 import {signInAsModerator} from '../harness/consolePage';
 import {hostEvent, signUpMany} from '../harness/events';
-import {openDesk, report} from '../harness/reports';
+import {signInModerator, report} from '../harness/reports';
 import {formTeam, say} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
 
 test('acceptance 11: a reported message that a moderator hides is gone for all', async ({
   world,
   openApp,
-  page: desk,
+  page: moderatorConsole,
 }) => {
   const [aki, ren, yui] = await signUpMany(world, 3);
   const {conversationId: id} = await formTeam(aki, ren, yui);
@@ -38,16 +38,16 @@ test('acceptance 11: a reported message that a moderator hides is gone for all',
   await button(reporter, 'Send report').click();
   await expect(shown(reporter, /Report sent/)).toBeVisible();
 
-  await signInAsModerator(world, desk);
-  await expect(desk.getByRole('main')).toContainText(/Open\s*1/);
-  await expectAccessible(desk);
-  await desk.getByRole('link', {name: 'Cheap shoes'}).click();
-  await expect(shown(desk, 'Every day')).toBeVisible();
-  await expectAccessible(desk);
-  await desk.getByLabel('Note').fill('An advert');
-  await button(desk, 'Hide').click();
+  await signInAsModerator(world, moderatorConsole);
+  await expect(moderatorConsole.getByRole('main')).toContainText(/Open\s*1/);
+  await expectAccessible(moderatorConsole);
+  await moderatorConsole.getByRole('link', {name: 'Cheap shoes'}).click();
+  await expect(shown(moderatorConsole, 'Every day')).toBeVisible();
+  await expectAccessible(moderatorConsole);
+  await moderatorConsole.getByLabel('Note').fill('An advert');
+  await button(moderatorConsole, 'Hide').click();
 
-  await expect(shown(desk, 'No open reports')).toBeVisible();
+  await expect(shown(moderatorConsole, 'No open reports')).toBeVisible();
   await expect(button(reporter, /reviewed your report/)).toBeVisible();
   for (const phone of phones) {
     await expect(shown(phone, /Cheap shoes/)).toBeHidden();
@@ -55,11 +55,11 @@ test('acceptance 11: a reported message that a moderator hides is gone for all',
   }
   await expect(inboxTab).not.toContainText('1');
 
-  await desk.getByRole('link', {name: 'Audit log'}).click();
-  await expect(shown(desk, 'An advert')).toBeVisible();
-  await expectAccessible(desk);
-  await button(desk, 'Restore').click();
-  await confirm(desk, 'Restore');
+  await moderatorConsole.getByRole('link', {name: 'Audit log'}).click();
+  await expect(shown(moderatorConsole, 'An advert')).toBeVisible();
+  await expectAccessible(moderatorConsole);
+  await button(moderatorConsole, 'Restore').click();
+  await confirm(moderatorConsole, 'Restore');
 
   for (const phone of phones) {
     await expect(shown(phone, /Cheap shoes/)).toBeVisible();
@@ -84,15 +84,15 @@ test('a suspension reaches open apps, and so does lifting it', async ({
   });
   await expect(shown(browsing, 'Friday night futsal')).toBeVisible();
   await expect(shown(watching, /^Live$/)).toBeVisible();
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
 
-  await desk.rule(await report(ren, 'user', aki), 'suspend');
+  await moderatorConsole.rule(await report(ren, 'user', aki), 'suspend');
 
   await expect(shown(browsing, 'Friday night futsal')).toBeHidden();
   await expect(shown(watching, 'Winter Cup')).toBeHidden();
   await expect(shown(suspended, /account is suspended/)).toBeVisible();
 
-  await desk.undo();
+  await moderatorConsole.undo();
 
   await expect(shown(browsing, 'Friday night futsal')).toBeVisible();
   await expect(shown(watching, /^Live$/)).toBeVisible();
@@ -108,7 +108,7 @@ test('a suspension reaches open apps, and so does lifting it', async ({
 test('a team is reported from its page, and a moderator decides on a phone', async ({
   world,
   openApp,
-  page: desk,
+  page: moderatorConsole,
 }) => {
   const [aki, ren] = await signUpMany(world, 2);
   const {id} = await formTeam(aki, ren);
@@ -119,20 +119,24 @@ test('a team is reported from its page, and a moderator decides on a phone', asy
   await button(phone, 'Send report').click();
   await expect(shown(phone, /Report sent/)).toBeVisible();
 
-  await desk.setViewportSize({width: 390, height: 844});
-  await signInAsModerator(world, desk);
-  await desk.getByRole('link', {name: 'Ueno Pandas'}).click();
-  await expect(button(desk, 'Choose what to do')).toBeDisabled();
-  await desk.getByRole('checkbox', {name: 'Reset team name'}).check();
-  await desk.getByRole('checkbox', {name: 'Warn the owner'}).check();
-  await button(desk, 'Continue').click();
+  await moderatorConsole.setViewportSize({width: 390, height: 844});
+  await signInAsModerator(world, moderatorConsole);
+  await moderatorConsole.getByRole('link', {name: 'Ueno Pandas'}).click();
+  await expect(button(moderatorConsole, 'Choose what to do')).toBeDisabled();
+  await moderatorConsole
+    .getByRole('checkbox', {name: 'Reset team name'})
+    .check();
+  await moderatorConsole
+    .getByRole('checkbox', {name: 'Warn the owner'})
+    .check();
+  await button(moderatorConsole, 'Continue').click();
   await expect(
-    desk.getByRole('radio', {name: 'Treat people with respect'}),
+    moderatorConsole.getByRole('radio', {name: 'Treat people with respect'}),
   ).toBeChecked();
-  await expectAccessible(desk);
-  await confirm(desk, 'Confirm');
+  await expectAccessible(moderatorConsole);
+  await confirm(moderatorConsole, 'Confirm');
 
-  await expect(desk.getByRole('status')).toContainText(
+  await expect(moderatorConsole.getByRole('status')).toContainText(
     /has been reset.+warning has been sent/s,
   );
   await expect(

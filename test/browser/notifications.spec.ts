@@ -3,11 +3,16 @@ import {notificationRoutes} from '@hitoase/contract/notifications';
 import {inviteRoutes} from '@hitoase/contract/teams';
 import {button, expect, shown, test} from '../harness/browserTest';
 import {banners, inboxTab} from '../harness/chatPage';
-import {eventWithEntrants, noticesOf, signUpMany} from '../harness/events';
+import {
+  eventWithEntrants,
+  notificationsOf,
+  signUpMany,
+} from '../harness/events';
 import {formTeam} from '../harness/teams';
 
 const bell = page => button(page, /^Notifications/);
-const readMarks = async user => (await noticesOf(user)).map(({read}) => read);
+const readMarks = async user =>
+  (await notificationsOf(user)).map(({read}) => read);
 
 test('a notification is read once it has been seen, here or elsewhere', async ({
   world,
@@ -32,7 +37,7 @@ test('a notification is read once it has been seen, here or elsewhere', async ({
 
   await page.goto('/');
   await expect(bell(page)).toHaveAccessibleName('Notifications, 1 unread');
-  const [{createdAt: until}] = await noticesOf(player);
+  const [{createdAt: until}] = await notificationsOf(player);
   await player.call(notificationRoutes.markRead, {until});
   await expect(bell(page)).toHaveAccessibleName('Notifications');
 });

@@ -3,7 +3,7 @@ import {teamRoutes} from '@hitoase/contract/teams';
 import {button, expect, test} from '../harness/browserTest';
 import {hostEvent} from '../harness/events';
 import {approvedPicture, pendingPicture} from '../harness/images';
-import {openDesk, report} from '../harness/reports';
+import {signInModerator, report} from '../harness/reports';
 
 const pictures = (within, {id}) => within.locator(`img[src*="${id}"]`);
 
@@ -30,8 +30,8 @@ test('a hidden photo leaves an open form, profile card and viewer', async ({
     await expect(pictures(within, image)).toHaveCount(1);
   }
 
-  const desk = await openDesk(world);
-  await desk.rule(await report(ren, 'image', image), 'hide');
+  const moderatorConsole = await signInModerator(world);
+  await moderatorConsole.rule(await report(ren, 'image', image), 'hide');
 
   for (const page of [form, card, viewer]) {
     await expect(pictures(page, image)).toHaveCount(0);

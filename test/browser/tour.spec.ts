@@ -77,17 +77,17 @@ for (const [locale, colorScheme] of [
       await inspect(phone, 'TrackingChoice');
       await visit(phone, t, tour.signedInStops(scene));
 
-      const desk = await openApp(undefined, {
+      const moderatorConsole = await openApp(undefined, {
         baseURL: world.url,
         path: '/console',
         viewport: {width: 1280, height: 800},
       });
-      await inspect(desk, 'Console sign-in');
-      await signIn(desk, t, await appointModerator(world));
-      await expect(desk).toHaveURL('/console/reports');
+      await inspect(moderatorConsole, 'Console sign-in');
+      await signIn(moderatorConsole, t, await appointModerator(world));
+      await expect(moderatorConsole).toHaveURL('/console/reports');
       for (const path of tour.serverPages(scene, locale)) {
-        expect((await desk.goto(path)).status(), path).toBe(200);
-        await inspect(desk, path);
+        expect((await moderatorConsole.goto(path)).status(), path).toBe(200);
+        await inspect(moderatorConsole, path);
       }
     });
   });

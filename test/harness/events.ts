@@ -43,7 +43,7 @@ export async function eventWithEntrants(world, entrants, changes = {}) {
 }
 
 /** A user's notifications, newest first. */
-export const noticesOf = async actor =>
+export const notificationsOf = async actor =>
   (await actor.call(notificationRoutes.list, {})).items;
 
 /** Fills an event's places far quicker than sign-ups would. */

@@ -6,7 +6,7 @@ import {expect} from '@playwright/test';
 import sharp from 'sharp';
 import {localScanner} from '../../dev/server/localScanner';
 import {uploadImage} from '../../dev/uploadImage';
-import {settleAsModerator} from '../../server/src/features/images/verdicts';
+import {decideAsModerator} from '../../server/src/features/images/verdicts';
 
 let drawn = 0;
 
@@ -53,7 +53,7 @@ export function pendingPicture(world, actor) {
 
 /** A moderator's 'approve', 'reject' or 'take-down'. */
 export const decide = ({context}, {id}, decision) =>
-  context.db.transaction(tx => settleAsModerator(context, tx, id, decision));
+  context.db.transaction(tx => decideAsModerator(context, tx, id, decision));
 
 /** Answers the photo picker that tapping `opener` opens, in Chromium. */
 export async function pickPictures(opener, ...names) {

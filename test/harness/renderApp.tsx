@@ -39,7 +39,8 @@ export function createFakeDevice() {
   const pushHandlers = new Set();
   return {
     socket,
-    deliverPush: notice => pushHandlers.forEach(handler => handler(notice)),
+    deliverPush: notification =>
+      pushHandlers.forEach(handler => handler(notification)),
     serverUrl: 'https://hitoase.example',
     openSocket: () => socket,
     watchNetwork: () => () => {},
@@ -81,7 +82,7 @@ export function createFakeDevice() {
 export async function renderApp({
   tracking = 'declined',
   answer = () => {},
-  tappedNotice,
+  tappedNotification,
   stored = session,
 } = {}) {
   queryClient.clear();
@@ -93,11 +94,11 @@ export async function renderApp({
   answerRequests(answer);
   const device = createFakeDevice();
   device.tokenStorage.read = async () => JSON.stringify(stored);
-  if (tappedNotice) {
+  if (tappedNotification) {
     device.notifier.onTap = jest
       .fn(() => () => {})
       .mockImplementationOnce(handler => {
-        handler(tappedNotice);
+        handler(tappedNotification);
         return () => {};
       });
   }

@@ -15,22 +15,22 @@ export const wordsOf = ({text}) =>
   text.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ');
 
 /** A new moderator at the console. */
-export async function openDesk(world, nickname?) {
+export async function signInModerator(world, nickname?) {
   const moderator = await appointModerator(world, nickname);
-  const desk = await openConsole(world, moderator);
+  const moderatorConsole = await openConsole(world, moderator);
   return {
-    ...desk,
+    ...moderatorConsole,
     moderator,
-    read: async page => wordsOf(await desk.get(`/console/${page}`)),
+    read: async page => wordsOf(await moderatorConsole.get(`/console/${page}`)),
     rule: ({id}, ruling, form = {}) =>
-      desk.post('/console/reports/decision', {
+      moderatorConsole.post('/console/reports/decision', {
         id,
         ruling,
         until: world.clock.now().toISOString(),
         ...form,
       }),
     ruleOnUser: (user, ruling, form = {}) =>
-      desk.post('/console/users/decision', {
+      moderatorConsole.post('/console/users/decision', {
         id: user.id,
         nickname: user.nickname,
         ruling,
@@ -40,9 +40,12 @@ export async function openDesk(world, nickname?) {
       }),
     /** Undoes the latest hiding or suspension that is in force. */
     async undo(form = {}) {
-      const {text} = await desk.get('/console/audit?inForce=true');
+      const {text} = await moderatorConsole.get('/console/audit?inForce=true');
       const id = text.match(/name="id" value="([\w-]+)"/)?.[1];
-      return {id, ...(await desk.post('/console/audit/undo', {id, ...form}))};
+      return {
+        id,
+        ...(await moderatorConsole.post('/console/audit/undo', {id, ...form})),
+      };
     },
   };
 }

@@ -3,7 +3,7 @@ import {favouriteRoutes} from '@hitoase/contract/favourites';
 import {inviteRoutes} from '@hitoase/contract/teams';
 import {hostEvent} from './events';
 import {approvedPicture, pendingPicture} from './images';
-import {openDesk, report} from './reports';
+import {signInModerator, report} from './reports';
 import {block} from './safety';
 import {formTeam, say, startChat} from './teams';
 import {hostTournament} from './tournaments';
@@ -40,8 +40,11 @@ export async function setTourScene(world) {
   await league.play('A 2-1 B');
 
   await block(aki, max);
-  const desk = await openDesk(world);
-  await desk.rule(await report(ren, 'event', await hostEvent(max)), 'hide');
+  const moderatorConsole = await signInModerator(world);
+  await moderatorConsole.rule(
+    await report(ren, 'event', await hostEvent(max)),
+    'hide',
+  );
 
   return {
     aki,

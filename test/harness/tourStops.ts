@@ -62,7 +62,7 @@ const personalStops = ({team, chat, teamLink}) => [
   ['ChangeEmail', '/settings/email'],
   ['EditProfile', '/profile/edit'],
   ['Badges', '/badges'],
-  ['NoticeSettings', '/settings/notifications'],
+  ['NotificationSettings', '/settings/notifications'],
   ['Settings', '/settings'],
   ['ChangePassword', null, 'changePassword.title'],
   ['BlockedUsers', '/blocked-users'],

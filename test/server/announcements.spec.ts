@@ -1,14 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {announcementRoutes} from '@hitoase/contract/announcements';
 import {eventRoutes} from '@hitoase/contract/events';
-import {eventWithEntrants, noticesOf, signUpMany} from '../harness/events';
+import {
+  eventWithEntrants,
+  notificationsOf,
+  signUpMany,
+} from '../harness/events';
 import {codeOf, expect, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
 
 const text = "Rain, we're in gym 2";
 
 const toldTo = async user =>
-  (await noticesOf(user))
+  (await notificationsOf(user))
     .filter(({kind}) => kind === 'announcement')
     .map(({body}) => body);
 

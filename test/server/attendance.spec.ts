@@ -1,6 +1,6 @@
 import {attendanceRoutes} from '@hitoase/contract/attendance';
 import {eventRoutes} from '@hitoase/contract/events';
-import {eventWithEntrants, noticesOf} from '../harness/events';
+import {eventWithEntrants, notificationsOf} from '../harness/events';
 import {codeOf, expect, test} from '../harness/serverTest';
 
 test('a freed place goes to the next in line, and its holder can join again', async ({
@@ -16,10 +16,12 @@ test('a freed place goes to the next in line, and its holder can join again', as
     {status: 'cancelled'},
   ]);
 
-  expect(await noticesOf(freed)).toMatchObject([
+  expect(await notificationsOf(freed)).toMatchObject([
     {title: 'The host cancelled your entry'},
   ]);
-  expect(await noticesOf(next)).toMatchObject([{kind: 'waitlist-promoted'}]);
+  expect(await notificationsOf(next)).toMatchObject([
+    {kind: 'waitlist-promoted'},
+  ]);
   expect(await freed.call(eventRoutes.join, {id})).toMatchObject({
     status: 'waitlisted',
   });

@@ -12,7 +12,7 @@ import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {
   eventWithEntrants,
   hostEvent,
-  noticesOf,
+  notificationsOf,
   signUpMany,
 } from '../harness/events';
 import {approvedPicture} from '../harness/images';
@@ -43,7 +43,8 @@ for (const blocker of ['host', 'player']) {
     const count = async (route, input?) =>
       (await player.call(route, input)).items.length;
     const noticed = async wanted =>
-      (await noticesOf(player)).filter(({kind}) => kind === wanted).length;
+      (await notificationsOf(player)).filter(({kind}) => kind === wanted)
+        .length;
     const sightings = () =>
       Promise.all([
         count(discoveryRoutes.list, {}),
@@ -84,7 +85,7 @@ test('a block cancels future entries both ways, and gives no cause', async ({
   expect((await player.call(eventRoutes.read, {id: own.id})).joinedCount).toBe(
     0,
   );
-  const [told, ...others] = await noticesOf(player);
+  const [told, ...others] = await notificationsOf(player);
   expect(told).toMatchObject({
     title: 'Your entry has ended',
     body: expect.stringMatching(
@@ -92,7 +93,7 @@ test('a block cancels future entries both ways, and gives no cause', async ({
     ),
   });
   expect(told.eventId).toBeUndefined();
-  expect([...others, ...(await noticesOf(host))]).toMatchObject([
+  expect([...others, ...(await notificationsOf(host))]).toMatchObject([
     {title: '3 people signed up'},
   ]);
   expect(await refusalOf(player.call(eventRoutes.join, {id}))).toEqual(

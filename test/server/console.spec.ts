@@ -29,35 +29,44 @@ test('a moderator reviews flagged images, oldest first, on the record', async ({
   await expectFlag(world, older, 'unsure');
   await expectFlag(world, newer, 'unsure');
 
-  const desk = await openConsole(world, await appointModerator(world, 'Mio'));
+  const moderatorConsole = await openConsole(
+    world,
+    await appointModerator(world, 'Mio'),
+  );
 
-  const {text} = await desk.get('/console/flagged');
+  const {text} = await moderatorConsole.get('/console/flagged');
   expect(text).toMatch(
     new RegExp(`${older.id}.+unsure.+Profile photo.+62%.+${newer.id}`, 's'),
   );
   expect(text).toContain('&lt;b&gt;Aki');
-  const bytes = await desk.get(`/console/images/${older.id}/full`);
+  const bytes = await moderatorConsole.get(`/console/images/${older.id}/full`);
   expect(Object.fromEntries(bytes.headers)).toMatchObject({
     'content-type': 'image/jpeg',
     'cache-control': 'no-store',
   });
 
-  await desk.post(DECISION, {id: older.id, decision: 'approve'});
-  await desk.post(DECISION, {id: newer.id, decision: 'reject'});
-  const late = await desk.post(DECISION, {id: newer.id, decision: 'approve'});
+  await moderatorConsole.post(DECISION, {id: older.id, decision: 'approve'});
+  await moderatorConsole.post(DECISION, {id: newer.id, decision: 'reject'});
+  const late = await moderatorConsole.post(DECISION, {
+    id: newer.id,
+    decision: 'approve',
+  });
 
   expect(late.text).toMatch(/already been decided.+All clear/s);
   await expectStatus(aki, older, 'approved');
   await expectStatus(aki, newer, 'rejected');
-  expect((await desk.get(`/console/images/${newer.id}/full`)).status).toBe(404);
-  const search = name => desk.get(`/console/approved?nickname=${name}`);
+  expect(
+    (await moderatorConsole.get(`/console/images/${newer.id}/full`)).status,
+  ).toBe(404);
+  const search = name =>
+    moderatorConsole.get(`/console/approved?nickname=${name}`);
   expect((await search('ＡＫＩ')).text).toContain(older.id);
   expect((await search('Ren')).text).toContain('No images found');
 
-  await desk.post(DECISION, {id: older.id, decision: 'take-down'});
+  await moderatorConsole.post(DECISION, {id: older.id, decision: 'take-down'});
 
   await expectStatus(aki, older, 'rejected');
-  const log = (await desk.get('/console/audit')).text;
+  const log = (await moderatorConsole.get('/console/audit')).text;
   expect(log.match(/Image [a-z ]+|By [\w ]*\w/g)).toEqual([
     ...['Image taken down', 'By Mio', 'Image rejected', 'By Mio'],
     ...['Image approved', 'By Mio', 'By the operator'],
@@ -68,14 +77,17 @@ test('a chat image stays out of the console until it is reported', async ({
   world,
 }) => {
   const {id, aki, ren, akis} = await startChat(world);
-  const desk = await openConsole(world, await appointModerator(world));
+  const moderatorConsole = await openConsole(
+    world,
+    await appointModerator(world),
+  );
 
   for (const targetType of ['message', 'image']) {
     const image = await approvedPicture(world, aki);
     const message = await say(akis, id, null, {imageId: image.id});
     const inConsole = async () => [
-      (await desk.get('/console/approved')).text.includes(image.id),
-      (await desk.get(`/console/images/${image.id}/full`)).status,
+      (await moderatorConsole.get('/console/approved')).text.includes(image.id),
+      (await moderatorConsole.get(`/console/images/${image.id}/full`)).status,
     ];
     expect(await inConsole()).toEqual([false, 404]);
 
@@ -91,9 +103,12 @@ test('an image whose files are lost can still be rejected', async ({world}) => {
   const image = await pendingPicture(world, aki);
   await expectFlag(world, image, 'unsure');
   await Promise.all((await storedFiles(world)).map(file => rm(file)));
-  const desk = await openConsole(world, await appointModerator(world));
+  const moderatorConsole = await openConsole(
+    world,
+    await appointModerator(world),
+  );
 
-  await desk.post(DECISION, {id: image.id, decision: 'reject'});
+  await moderatorConsole.post(DECISION, {id: image.id, decision: 'reject'});
 
   await expectStatus(aki, image, 'rejected');
 });
@@ -112,16 +127,22 @@ test('nothing happens without the role and the CSRF token', async ({world}) => {
   expect((await user.get(`/console/images/${image.id}/full`)).status).toBe(404);
   expect((await user.post(DECISION, approval)).path).toBe(SIGN_IN);
 
-  const desk = await openConsole(world, await appointModerator(world));
+  const moderatorConsole = await openConsole(
+    world,
+    await appointModerator(world),
+  );
   for (const csrfToken of ['', user.landing.csrfToken]) {
-    const refused = await desk.post(DECISION, {...approval, csrfToken});
+    const refused = await moderatorConsole.post(DECISION, {
+      ...approval,
+      csrfToken,
+    });
     expect(refused.status).toBe(403);
   }
   await expectStatus(aki, image, 'pending');
-  expect(desk.landing.setCookie).toMatch(/HttpOnly; SameSite=Lax/);
-  expect(desk.landing.headers.get('content-security-policy')).toContain(
-    "default-src 'none'",
-  );
+  expect(moderatorConsole.landing.setCookie).toMatch(/HttpOnly; SameSite=Lax/);
+  expect(
+    moderatorConsole.landing.headers.get('content-security-policy'),
+  ).toContain("default-src 'none'");
 });
 
 test('a session ends on sign-out, expiry, a new password or suspension', async ({
@@ -129,17 +150,20 @@ test('a session ends on sign-out, expiry, a new password or suspension', async (
 }) => {
   const change = set => world.pool.query(`update users set ${set}`);
   const endings = [
-    desk => desk.post('/console/sign-out'),
+    moderatorConsole => moderatorConsole.post('/console/sign-out'),
     () => world.clock.advance({hours: 12}),
     () => change(`password_hash = 'new'`),
     () => change(`status = 'suspended'`),
   ];
 
   for (const end of endings) {
-    const desk = await openConsole(world, await appointModerator(world));
-    expect(desk.landing.path).toBe('/console/reports');
-    await end(desk);
-    expect((await desk.get('/console')).path).toBe(SIGN_IN);
+    const moderatorConsole = await openConsole(
+      world,
+      await appointModerator(world),
+    );
+    expect(moderatorConsole.landing.path).toBe('/console/reports');
+    await end(moderatorConsole);
+    expect((await moderatorConsole.get('/console')).path).toBe(SIGN_IN);
   }
 });
 
@@ -148,20 +172,28 @@ test('sign-in and decisions go back to the page, and only within the console', a
 }) => {
   const mio = await appointModerator(world);
   const {id} = await approvedPicture(world, await world.signUp('Aki'));
-  const desk = await openConsole(world, mio);
+  const moderatorConsole = await openConsole(world, mio);
   const asked = {path: '/console/approved', search: '?nickname=Aki'};
   const backOn = ({text}) => text.match(/name="back" value="(.*?)"/)[1];
   const signIn = back =>
-    desk.post(SIGN_IN, {email: mio.email, password: PASSWORD, back});
-  await desk.post('/console/sign-out');
+    moderatorConsole.post(SIGN_IN, {
+      email: mio.email,
+      password: PASSWORD,
+      back,
+    });
+  await moderatorConsole.post('/console/sign-out');
 
-  const door = await desk.get(asked.path + asked.search);
-  const mistyped = await desk.post(SIGN_IN, {back: backOn(door)});
+  const door = await moderatorConsole.get(asked.path + asked.search);
+  const mistyped = await moderatorConsole.post(SIGN_IN, {back: backOn(door)});
   const page = await signIn(backOn(mistyped));
 
   expect(page).toMatchObject(asked);
   expect(
-    await desk.post(DECISION, {id, decision: 'take-down', back: backOn(page)}),
+    await moderatorConsole.post(DECISION, {
+      id,
+      decision: 'take-down',
+      back: backOn(page),
+    }),
   ).toMatchObject({
     ...asked,
     search: '?nickname=Aki&outcome=take-down',
@@ -200,11 +232,11 @@ test.describe(() => {
       promisify(execFile)(process.execPath, [...script, ...words], {env});
 
     await run('grant', mio.email.toUpperCase());
-    const desk = await openConsole(world, mio);
-    expect(desk.landing.path).toBe('/console/reports');
+    const moderatorConsole = await openConsole(world, mio);
+    expect(moderatorConsole.landing.path).toBe('/console/reports');
 
     await run('revoke', mio.email);
-    expect((await desk.get('/console')).path).toBe(SIGN_IN);
+    expect((await moderatorConsole.get('/console')).path).toBe(SIGN_IN);
     await expect(run('grant', 'who@example.com')).rejects.toThrow('no account');
   });
 });

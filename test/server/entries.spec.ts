@@ -4,7 +4,7 @@ import {
   eventWithEntrants,
   fillWithCrowd,
   hostEvent,
-  noticesOf,
+  notificationsOf,
   signUpMany,
 } from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
@@ -102,10 +102,12 @@ test('a removed entrant is told once, is replaced and stays out', async ({
   await host.call(eventRoutes.removeEntrant, removal);
   await removed.call(eventRoutes.cancelEntry, {id});
 
-  expect(await noticesOf(removed)).toMatchObject([
+  expect(await notificationsOf(removed)).toMatchObject([
     {kind: 'entrant-removed', eventId: id},
   ]);
-  expect(await noticesOf(waiting)).toMatchObject([{kind: 'waitlist-promoted'}]);
+  expect(await notificationsOf(waiting)).toMatchObject([
+    {kind: 'waitlist-promoted'},
+  ]);
   expect((await refusalOf(removed.call(eventRoutes.join, {id}))).code).toBe(
     'removed-from-event',
   );

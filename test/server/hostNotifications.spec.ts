@@ -2,7 +2,7 @@ import {eventRoutes} from '@hitoase/contract/events';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {teamRoutes} from '@hitoase/contract/teams';
 import {tournamentRoutes} from '@hitoase/contract/tournaments';
-import {hostEvent, noticesOf, signUpMany} from '../harness/events';
+import {hostEvent, notificationsOf, signUpMany} from '../harness/events';
 import {block} from '../harness/safety';
 import {expect, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
@@ -10,11 +10,13 @@ import {hostTournament} from '../harness/tournaments';
 const device = {token: 'phone', platform: 'ios'};
 
 const unreadOf = async user =>
-  (await noticesOf(user)).filter(({read}) => !read).map(({title}) => title);
+  (await notificationsOf(user))
+    .filter(({read}) => !read)
+    .map(({title}) => title);
 
 const readAll = async user =>
   user.call(notificationRoutes.markRead, {
-    until: (await noticesOf(user))[0].createdAt,
+    until: (await notificationsOf(user))[0].createdAt,
   });
 
 async function pushedTo(world, user) {
@@ -90,7 +92,7 @@ test("an owner's loop neither floods the organiser nor hides another's entry", a
   await readAll(organiser);
   await loop();
 
-  expect(await noticesOf(organiser)).toHaveLength(3);
+  expect(await notificationsOf(organiser)).toHaveLength(3);
   expect(await pushedTo(world, organiser)).toHaveLength(3);
 });
 

@@ -4,7 +4,7 @@ import {
   eventForm,
   eventWithEntrants,
   hostEvent,
-  noticesOf,
+  notificationsOf,
   signUpMany,
 } from '../harness/events';
 import {approvedPicture} from '../harness/images';
@@ -28,18 +28,20 @@ test('capacity 2 to 4 with three waiting promotes and tells the first two', asyn
   });
   for (const promoted of [c, d]) {
     expect((await promoted.call(read, {id})).myEntry.status).toBe('joined');
-    expect(await noticesOf(promoted)).toMatchObject([
+    expect(await notificationsOf(promoted)).toMatchObject([
       {kind: 'waitlist-promoted'},
     ]);
   }
   expect((await e.call(read, {id})).myEntry.waitlistPosition).toBe(1);
-  expect(await noticesOf(e)).toEqual([]);
+  expect(await notificationsOf(e)).toEqual([]);
   expect(await fieldsOf(host.call(edit, {id, capacity: 3}))).toEqual([
     'capacity',
   ]);
 });
 
-test('one save sends one notice that says what changed', async ({world}) => {
+test('one save sends one notification that says what changed', async ({
+  world,
+}) => {
   world.clock.set('2099-03-01T10:00:00+09:00');
   const time = {startsAt: '2099-03-05T10:00Z', endsAt: '2099-03-05T12:00Z'};
   const {id, host, players} = await eventWithEntrants(world, 3, {
@@ -61,9 +63,9 @@ test('one save sends one notice that says what changed', async ({world}) => {
   });
 
   expect(event).toMatchObject({levelNote: 'Easy', lat: 35.7});
-  expect(await noticesOf(host)).toEqual([]);
+  expect(await notificationsOf(host)).toEqual([]);
   for (const player of players) {
-    expect(await noticesOf(player)).toMatchObject([
+    expect(await notificationsOf(player)).toMatchObject([
       {
         kind: 'event-changed',
         body: 'New time: Fri 6 Mar 20:00 – 22:00\nNew fee: ¥1,500',
@@ -130,7 +132,7 @@ test('cancelling tells everyone why, and leaves the event read-only', async ({
     expect((await refusalOf(call)).code).toBe('event-closed');
   }
   for (const player of players) {
-    expect(await noticesOf(player)).toMatchObject([
+    expect(await notificationsOf(player)).toMatchObject([
       {kind: 'event-cancelled', body: expect.stringContaining('Typhoon')},
     ]);
   }

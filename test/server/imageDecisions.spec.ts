@@ -3,7 +3,7 @@ import {accountRoutes} from '@hitoase/contract/accounts';
 import {imageRoutes} from '@hitoase/contract/images';
 import {teamRoutes} from '@hitoase/contract/teams';
 import {uploadImage} from '../../dev/uploadImage';
-import {hostEvent, noticesOf, signUpMany} from '../harness/events';
+import {hostEvent, notificationsOf, signUpMany} from '../harness/events';
 import {
   decide,
   drawPicture,
@@ -14,7 +14,7 @@ import {
   scanWithDoubts,
   uploadPicture,
 } from '../harness/images';
-import {openDesk, report, wordsOf} from '../harness/reports';
+import {signInModerator, report, wordsOf} from '../harness/reports';
 import {expect, test} from '../harness/serverTest';
 import {say, startChat} from '../harness/teams';
 
@@ -53,7 +53,7 @@ test('the uploader is told where a removed photo was', async ({world}) => {
     const image = await pendingPicture(world, aki);
     await post(image.id);
     await decide(world, image, 'reject');
-    expect((await noticesOf(aki))[0].body).toContain(words);
+    expect((await notificationsOf(aki))[0].body).toContain(words);
   }
 });
 
@@ -91,7 +91,7 @@ test('a photo hidden after a report is caught when it comes again, until it is r
   world,
 }) => {
   const {id, aki, ren, akis} = await startChat(world);
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
   const targets = {
     user: avatarId => aki.call(accountRoutes.update, {avatarId}),
     message: imageId => say(akis, id, null, {imageId}),
@@ -103,11 +103,16 @@ test('a photo hidden after a report is caught when it comes again, until it is r
       uploadImage(world.url, aki, await drawPicture(type).toBuffer());
     const image = await upload();
     await expectStatus(aki, image, 'approved');
-    await desk.rule(await report(ren, type, await post(image.id)), 'hide');
+    await moderatorConsole.rule(
+      await report(ren, type, await post(image.id)),
+      'hide',
+    );
 
     await expectFlag(world, await upload(), 'near-copy');
 
-    expect((await desk.undo()).text).toContain('Others can see it again');
+    expect((await moderatorConsole.undo()).text).toContain(
+      'Others can see it again',
+    );
     await expectStatus(aki, await upload(), 'approved');
   }
 });
@@ -124,9 +129,9 @@ test('several images are approved at once, and the answer says what others see',
   await aki.call(accountRoutes.update, {avatarId: ids[2]});
   await aki.call(accountRoutes.update, {avatarId: null});
   await decide(world, {id: ids[3]}, 'reject');
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
 
-  const answer = await desk.post('/console/images/decision', {
+  const answer = await moderatorConsole.post('/console/images/decision', {
     id: ids,
     decision: 'approve',
   });
@@ -134,8 +139,12 @@ test('several images are approved at once, and the answer says what others see',
   expect(wordsOf(answer)).toMatch(
     /Approved 2 images. Others can see them now. Approved 1 image that nobody else sees.+1 image had already been decided/,
   );
-  expect((await desk.read('audit')).match(/Image approved/g)).toHaveLength(3);
-  expect(await desk.read(`users/${aki.id}`)).not.toContain('Image approved');
+  expect(
+    (await moderatorConsole.read('audit')).match(/Image approved/g),
+  ).toHaveLength(3);
+  expect(await moderatorConsole.read(`users/${aki.id}`)).not.toContain(
+    'Image approved',
+  );
 });
 
 test('an upgrade catches up on the photos that were hidden before it', async ({

@@ -28,11 +28,15 @@ test('a rejected image is deleted and its uploader told', async ({world}) => {
 
   const {id} = await uploadPicture(world, aki, 'reject.jpg');
 
-  const notices = [{kind: 'image-rejected', title: 'Your photo was removed'}];
-  await expect.poll(() => world.pushes.sentTo(aki.id)).toMatchObject(notices);
+  const notifications = [
+    {kind: 'image-rejected', title: 'Your photo was removed'},
+  ];
+  await expect
+    .poll(() => world.pushes.sentTo(aki.id))
+    .toMatchObject(notifications);
   await expect
     .poll(() => socket.heard('notification:new'))
-    .toMatchObject(notices);
+    .toMatchObject(notifications);
   await expect
     .poll(() => socket.heard('image:checked'))
     .toEqual([{id, status: 'rejected'}]);

@@ -9,11 +9,11 @@ import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {
   eventWithEntrants,
   hostEvent,
-  noticesOf,
+  notificationsOf,
   signUpMany,
 } from '../harness/events';
 import {approvedPicture, storedFiles} from '../harness/images';
-import {openDesk, report} from '../harness/reports';
+import {signInModerator, report} from '../harness/reports';
 import {block, deleteAccount} from '../harness/safety';
 import {expect, refusalOf, test} from '../harness/serverTest';
 import {formTeam, say, textsOf} from '../harness/teams';
@@ -104,17 +104,17 @@ test('a reported photo outlasts the account, for moderators, until they decide',
   const {id} = await hostEvent(leaver, {photoIds: [photo.id]});
   const [{url}] = (await reporter.call(eventRoutes.read, {id})).photos;
   const filed = await report(reporter, 'image', photo);
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
 
   await deleteAccount(leaver);
 
   const exhibit = `/console/images/${photo.id}/full`;
-  expect((await desk.get(`/console/reports/${filed.id}`)).text).toContain(
-    exhibit,
-  );
-  expect((await desk.get(exhibit)).status).toBe(200);
+  expect(
+    (await moderatorConsole.get(`/console/reports/${filed.id}`)).text,
+  ).toContain(exhibit);
+  expect((await moderatorConsole.get(exhibit)).status).toBe(200);
   expect((await fetch(url)).status).toBe(404);
-  await desk.rule(filed, 'hide');
+  await moderatorConsole.rule(filed, 'hide');
   await expect
     .poll(() => world.sweep().then(() => storedFiles(world)))
     .toEqual([]);
@@ -158,7 +158,7 @@ test('what others share is listed first, then cancelled or passed on', async ({
   expect((await junior.call(tournamentRoutes.read, {id: cup.id})).status).toBe(
     'cancelled',
   );
-  expect((await noticesOf(junior)).map(({title}) => title)).toEqual(
+  expect((await notificationsOf(junior)).map(({title}) => title)).toEqual(
     expect.arrayContaining([
       'Morning run is cancelled',
       'Tournament cancelled',
@@ -228,16 +228,21 @@ test('each of several events, teams and cups gets its own outcome', async ({
       event,
       team,
       cup,
-      told: (await noticesOf(friend)).length,
+      told: (await notificationsOf(friend)).length,
     });
   }
 
   await deleteAccount(leaver);
 
   for (const {friend, event, team, cup, told} of shared) {
-    const subjects = (await noticesOf(friend))
+    const subjects = (await notificationsOf(friend))
       .slice(0, -told)
-      .map(notice => notice.eventId ?? notice.teamId ?? notice.tournamentId);
+      .map(
+        notification =>
+          notification.eventId ??
+          notification.teamId ??
+          notification.tournamentId,
+      );
     expect(subjects.sort()).toEqual([event.id, team.id, cup.id].sort());
     expect(await friend.call(eventRoutes.read, {id: event.id})).toMatchObject({
       waitlistCount: 0,

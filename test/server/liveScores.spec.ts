@@ -1,6 +1,6 @@
 import {scorekeeperRoutes} from '@hitoase/contract/scorekeepers';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
-import {noticesOf} from '../harness/events';
+import {notificationsOf} from '../harness/events';
 import {block} from '../harness/safety';
 import {expect, refusalOf, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
@@ -146,7 +146,9 @@ test('a scorekeeper scores and corrects, and nothing else, until removed', async
     ren.call(routes.saveScore, {...(await match()), homeScore, awayScore: 0});
   await ren.call(scorekeeperRoutes.join, link);
   await ren.call(scorekeeperRoutes.join, link);
-  expect(await noticesOf(aki)).toMatchObject([{kind: 'scorekeeper-joined'}]);
+  expect(await notificationsOf(aki)).toMatchObject([
+    {kind: 'scorekeeper-joined'},
+  ]);
   expect(await aki.call(scorekeeperRoutes.list, {id})).toMatchObject({
     items: [{nickname: 'Ren'}],
     url: link.url,

@@ -6,9 +6,9 @@ import {japanDay} from '@hitoase/contract/japanTime';
 import {LINK_PATH, sharePath} from '@hitoase/contract/links';
 import {monthOf} from '@hitoase/contract/months';
 import {teamRoutes} from '@hitoase/contract/teams';
-import {hostEvent, noticesOf, signUpMany} from '../harness/events';
+import {hostEvent, notificationsOf, signUpMany} from '../harness/events';
 import {approvedPicture} from '../harness/images';
-import {openDesk, report} from '../harness/reports';
+import {signInModerator, report} from '../harness/reports';
 import {block} from '../harness/safety';
 import {codeOf, expect, refusalOf, test} from '../harness/serverTest';
 import {formTeam, textsOf} from '../harness/teams';
@@ -48,7 +48,7 @@ async function waysTo(user, socket, event) {
     chat: () => user.call(chatRoutes.openDirect, {eventId: id}),
     report: () => report(user, 'event', event),
     alert: async () =>
-      (await noticesOf(user)).some(({eventId}) => eventId === id),
+      (await notificationsOf(user)).some(({eventId}) => eventId === id),
   };
   const open = [];
   for (const [name, attempt] of Object.entries(ways)) {
@@ -181,12 +181,12 @@ test('a new owner hosts the practices, and deleting the team cancels them', asyn
   expect(
     (await player.call(eventRoutes.ofTeam, {id: team.id})).items,
   ).toMatchObject([{id, hostId: heir.id, joinedCount: 1}]);
-  expect((await noticesOf(blocked))[0].kind).toBe('entrant-removed');
+  expect((await notificationsOf(blocked))[0].kind).toBe('entrant-removed');
   expect(await codeOf(owner.call(eventRoutes.read, {id}))).toBe('not-found');
 
   await heir.call(teamRoutes.delete, {id: team.id});
 
-  expect((await noticesOf(player)).map(({kind}) => kind)).toContain(
+  expect((await notificationsOf(player)).map(({kind}) => kind)).toContain(
     'event-cancelled',
   );
   expect(await codeOf(player.call(eventRoutes.read, {id}))).toBe('not-found');
@@ -206,9 +206,9 @@ test('hiding a members-only event tells its entrants, and takes its card from th
     expect.stringContaining(event.title),
   ]);
 
-  const desk = await openDesk(world);
-  await desk.rule(await report(reporter, 'event', event), 'hide');
+  const moderatorConsole = await signInModerator(world);
+  await moderatorConsole.rule(await report(reporter, 'event', event), 'hide');
 
-  expect((await noticesOf(member))[0].kind).toBe('event-hidden');
+  expect((await notificationsOf(member))[0].kind).toBe('event-hidden');
   expect(await textsOf(member, team.conversationId)).toEqual([]);
 });

@@ -10,16 +10,17 @@ import {PASSWORD} from '../../dev/seed/people';
 import {
   eventWithEntrants,
   hostEvent,
-  noticesOf,
+  notificationsOf,
   signUpMany,
 } from '../harness/events';
 import {approvedPicture} from '../harness/images';
-import {openDesk, report} from '../harness/reports';
+import {signInModerator, report} from '../harness/reports';
 import {expect, refusalOf, test} from '../harness/serverTest';
 import {say, startChat, textsOf, unreadOf} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
 
-const kindsOf = async user => (await noticesOf(user)).map(({kind}) => kind);
+const kindsOf = async user =>
+  (await notificationsOf(user)).map(({kind}) => kind);
 const listedFor = async user =>
   (await user.call(discoveryRoutes.list, {})).items.map(({id}) => id);
 
@@ -29,11 +30,11 @@ test('hiding the only unread message clears the count and changes the preview', 
   const {id, aki, ren, akis, rens} = await startChat(world);
   await say(rens, id, 'Hello');
   const message = await say(akis, id, 'Cheap shoes');
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
   const inbox = async () => (await ren.call(chatRoutes.list, {})).items;
   expect(await unreadOf(ren)).toBe(1);
 
-  await desk.rule(await report(ren, 'message', message), 'hide');
+  await moderatorConsole.rule(await report(ren, 'message', message), 'hide');
 
   expect(await inbox()).toMatchObject([
     {unreadCount: 0, lastMessage: {text: 'Hello'}},
@@ -42,17 +43,17 @@ test('hiding the only unread message clears the count and changes the preview', 
   expect(await textsOf(aki, id)).toEqual(['Hello']);
   await expect.poll(() => rens.heard('visibility:changed')).toHaveLength(1);
   expect(await kindsOf(ren)).toContain('report-resolved');
-  const [told] = await noticesOf(aki);
+  const [told] = await notificationsOf(aki);
   expect(told.title).toBe('One of your messages was hidden');
   expect(JSON.stringify(told)).not.toMatch(new RegExp(`Ren|${ren.id}`));
 
-  const undone = await desk.undo({note: 'My mistake'});
+  const undone = await moderatorConsole.undo({note: 'My mistake'});
 
   expect(await textsOf(ren, id)).toEqual(['Hello', 'Cheap shoes']);
-  expect((await desk.undo({id: undone.id})).text).toContain(
+  expect((await moderatorConsole.undo({id: undone.id})).text).toContain(
     'already been undone',
   );
-  expect(await desk.read('audit')).toMatch(
+  expect(await moderatorConsole.read('audit')).toMatch(
     /Message restored Aki.+My mistake Message hidden Aki/,
   );
 });
@@ -71,9 +72,9 @@ test('a hidden event is gone for all but its host, and its entrants are told', a
   await expect.poll(() => kindsOf(fan)).toEqual(['favourite-match']);
   const socket = await world.connect(waiting);
   await socket.emitWithAck('room:join', {type: 'event', id});
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
 
-  await desk.rule(await report(fan, 'event', {id}), 'hide');
+  await moderatorConsole.rule(await report(fan, 'event', {id}), 'hide');
 
   await expect
     .poll(() => socket.heard('room:closed'))
@@ -85,10 +86,10 @@ test('a hidden event is gone for all but its host, and its entrants are told', a
   expect(await kindsOf(joined)).toEqual(['event-hidden']);
 
   // A place that frees up meanwhile goes to the waitlist on the event's return.
-  await desk.rule(await report(fan, 'user', joined), 'suspend');
-  await desk.undo();
+  await moderatorConsole.rule(await report(fan, 'user', joined), 'suspend');
+  await moderatorConsole.undo();
   expect(await kindsOf(waiting)).toEqual(['event-hidden']);
-  await desk.undo();
+  await moderatorConsole.undo();
 
   expect(await listedFor(fan)).toEqual([id]);
   expect((await kindsOf(waiting)).sort()).toEqual([
@@ -120,9 +121,9 @@ for (const ruling of ['hide', 'suspend']) {
       reconnection: false,
     });
     await new Promise(shown => spectator.once('board', shown));
-    const desk = await openDesk(world);
+    const moderatorConsole = await signInModerator(world);
 
-    await desk.rule(await report(owner, 'event', cup), ruling);
+    await moderatorConsole.rule(await report(owner, 'event', cup), ruling);
 
     await expect.poll(() => spectator.connected).toBe(false);
     expect((await fetch(url)).status).toBe(404);
@@ -134,7 +135,7 @@ for (const ruling of ['hide', 'suspend']) {
     expect(await kindsOf(owner)).toContain('event-hidden');
     expect(await kindsOf(estranged)).not.toContain('event-hidden');
 
-    await desk.undo();
+    await moderatorConsole.undo();
 
     expect((await fetch(url)).status).toBe(200);
     expect(await read()).toEqual(before);
@@ -156,20 +157,20 @@ for (const targetType of ['image', 'user']) {
     const avatar = async () =>
       (await ren.call(eventRoutes.read, {id})).host.avatar;
     const {url} = await avatar();
-    const desk = await openDesk(world);
+    const moderatorConsole = await signInModerator(world);
 
     const filed = await report(ren, targetType, {image, user: aki}[targetType]);
-    expect((await desk.get(`/console/reports/${filed.id}`)).text).toContain(
-      `/console/images/${image.id}/full`,
-    );
+    expect(
+      (await moderatorConsole.get(`/console/reports/${filed.id}`)).text,
+    ).toContain(`/console/images/${image.id}/full`);
 
-    await desk.rule(filed, 'hide');
+    await moderatorConsole.rule(filed, 'hide');
 
     expect(await avatar()).toBeNull();
     expect((await fetch(url)).status).toBe(404);
     expect(await kindsOf(aki)).toEqual(['content-hidden']);
     await world.sweep();
-    await desk.undo();
+    await moderatorConsole.undo();
     expect((await fetch(url)).status).toBe(200);
   });
 }
@@ -182,12 +183,12 @@ test('a hidden photo outlasts an edit of its event, until its place is filled', 
     Array.from({length: 6}, async () => (await approvedPicture(world, aki)).id),
   );
   const {id} = await hostEvent(aki, {photoIds: [reported]});
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
   async function photosAfterRestoring(photoIds) {
     const filed = await report(await world.signUp(), 'image', {id: reported});
-    await desk.rule(filed, 'hide');
+    await moderatorConsole.rule(filed, 'hide');
     await aki.call(eventRoutes.edit, {id, photoIds});
-    await desk.undo();
+    await moderatorConsole.undo();
     const {photos} = await ren.call(eventRoutes.read, {id});
     return photos.map(photo => photo.id);
   }
@@ -211,12 +212,12 @@ test('suspension takes effect at once, and lifting it restores the content', asy
     await player.call(eventRoutes.join, {id});
   }
   const message = await say(akis, chatId, 'Cheap shoes');
-  const desk = await openDesk(world);
-  await desk.rule(await report(ren, 'event', hidden), 'hide');
+  const moderatorConsole = await signInModerator(world);
+  await moderatorConsole.rule(await report(ren, 'event', hidden), 'hide');
   const signIn = () =>
     world.call(accountRoutes.signIn, {email: aki.email, password: PASSWORD});
 
-  await desk.rule(await report(ren, 'message', message), 'suspend');
+  await moderatorConsole.rule(await report(ren, 'message', message), 'suspend');
 
   const refusal = {status: 403, message: expect.stringContaining('suspended')};
   expect(await refusalOf(aki.call(accountRoutes.me))).toMatchObject(refusal);
@@ -224,14 +225,14 @@ test('suspension takes effect at once, and lifting it restores the content', asy
   await expect.poll(() => akis.connected).toBe(false);
   expect(await listedFor(ren)).toEqual([full.id]);
   expect(await textsOf(ren, chatId)).toEqual([]);
-  expect(await noticesOf(ren)).toEqual(
+  expect(await notificationsOf(ren)).toEqual(
     expect.arrayContaining([
       expect.objectContaining({kind: 'event-hidden', eventId: kept.id}),
       expect.objectContaining({kind: 'waitlist-promoted', eventId: full.id}),
     ]),
   );
 
-  await desk.undo();
+  await moderatorConsole.undo();
 
   await signIn();
   expect((await listedFor(ren)).sort()).toEqual([full.id, kept.id].sort());

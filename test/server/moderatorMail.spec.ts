@@ -1,7 +1,7 @@
 import {appointModerator} from '../harness/console';
 import {hostEvent, signUpMany} from '../harness/events';
 import {expectFlag, pendingPicture} from '../harness/images';
-import {openDesk, report, watchMail} from '../harness/reports';
+import {signInModerator, report, watchMail} from '../harness/reports';
 import {expect, test} from '../harness/serverTest';
 
 const mailAbout = (subject, text) => ({
@@ -52,7 +52,9 @@ test('a moderator is mailed at once, then every 15 minutes at most, at 20 hours 
     mailAbout('overdue', all),
   ]);
   expect(await mailsAfter({days: 60})).toEqual([]);
-  expect(await (await openDesk(world)).read('reports')).toContain('Overdue 2');
+  expect(await (await signInModerator(world)).read('reports')).toContain(
+    'Overdue 2',
+  );
 });
 
 test('every moderator is mailed but the one who was reported', async ({

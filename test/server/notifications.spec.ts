@@ -5,7 +5,7 @@ import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
 import {
   eventWithEntrants,
   hostEvent,
-  noticesOf,
+  notificationsOf,
   signUpMany,
 } from '../harness/events';
 import {block} from '../harness/safety';
@@ -80,7 +80,7 @@ test('one notification is read by its owner alone, on all their devices', async 
   const [yui, other] = await signUpMany(world, 2);
   await promote(world, yui);
   await promote(world, yui);
-  const [{id}] = await noticesOf(yui);
+  const [{id}] = await notificationsOf(yui);
   const socket = await world.connect(yui);
 
   await other.call(notificationRoutes.markOneRead, {id});
@@ -90,7 +90,10 @@ test('one notification is read by its owner alone, on all their devices', async 
   expect(await bellOf(yui)).toBe(2);
 
   await yui.call(notificationRoutes.markOneRead, {id});
-  expect(await noticesOf(yui)).toMatchObject([{read: true}, {read: false}]);
+  expect(await notificationsOf(yui)).toMatchObject([
+    {read: true},
+    {read: false},
+  ]);
   await expect.poll(() => socket.heard('notification:read')).toHaveLength(1);
 });
 
@@ -111,7 +114,7 @@ test('an invite that has ended leaves the count, and says how it ended', async (
   for (const [gone, ...steps] of endings) {
     const invite = {id: (await formTeam(owner)).id, userId: yui.id};
     await owner.call(inviteRoutes.invite, invite);
-    const [invited] = await noticesOf(yui);
+    const [invited] = await notificationsOf(yui);
     expect(invited).toMatchObject({teamId: invite.id, read: false, gone: null});
 
     for (const [user, route] of steps) {
@@ -130,10 +133,10 @@ test('a notification says that its event has gone', async ({world}) => {
 
   await block(host, players[0]);
 
-  expect(await noticesOf(players[0])).toMatchObject([
+  expect(await notificationsOf(players[0])).toMatchObject([
     {gone: 'event-unavailable'},
   ]);
-  expect(await noticesOf(players[1])).toMatchObject([{gone: null}]);
+  expect(await notificationsOf(players[1])).toMatchObject([{gone: null}]);
 });
 
 test('entrants hear of a new sport or gender condition', async ({world}) => {
@@ -146,7 +149,7 @@ test('entrants hear of a new sport or gender condition', async ({world}) => {
     feeYen: 500,
   });
 
-  expect(await noticesOf(players[0])).toMatchObject([
+  expect(await notificationsOf(players[0])).toMatchObject([
     {body: 'New fee: ¥500\nNew sport: Table tennis\nWho can join now: Mixed'},
   ]);
 });
@@ -166,7 +169,7 @@ test('a whole team hears that a block has ended its entry', async ({world}) => {
   await block(organiser, owner);
 
   for (const user of [owner, member]) {
-    expect((await noticesOf(user))[0].body).toContain(
+    expect((await notificationsOf(user))[0].body).toContain(
       'no longer entered in Winter Cup',
     );
   }

@@ -5,7 +5,7 @@ import {japanDay} from '@hitoase/contract/japanTime';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {actorAt} from '../../dev/apiClient';
 import {PASSWORD} from '../../dev/seed/people';
-import {daysAhead, eventWithEntrants, noticesOf} from '../harness/events';
+import {daysAhead, eventWithEntrants, notificationsOf} from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
 import {formTeam} from '../harness/teams';
 
@@ -94,5 +94,5 @@ test('a muted kind is listed but not pushed', async ({world}) => {
   expect(world.pushes.sentTo(aki.id)).toMatchObject([
     {kind: 'event-cancelled'},
   ]);
-  expect(await noticesOf(aki)).toHaveLength(2);
+  expect(await notificationsOf(aki)).toHaveLength(2);
 });

@@ -2,8 +2,8 @@ import {chatRoutes} from '@hitoase/contract/chat';
 import {eventRoutes} from '@hitoase/contract/events';
 import {recruitingRoutes as routes} from '@hitoase/contract/recruiting';
 import {teamRoutes} from '@hitoase/contract/teams';
-import {hostEvent, noticesOf, signUpMany} from '../harness/events';
-import {openDesk, report} from '../harness/reports';
+import {hostEvent, notificationsOf, signUpMany} from '../harness/events';
+import {signInModerator, report} from '../harness/reports';
 import {block} from '../harness/safety';
 import {codeOf, expect, refusalOf, test} from '../harness/serverTest';
 import {formTeam} from '../harness/teams';
@@ -92,12 +92,14 @@ test('the owner hears of a request once, and the applicant hears each answer', a
     requested: false,
     memberCount: 3,
   });
-  expect(await noticesOf(seeker)).toMatchObject([
+  expect(await notificationsOf(seeker)).toMatchObject([
     {title: 'Welcome to the team'},
     {title: 'About your request'},
   ]);
   expect(
-    (await noticesOf(owner)).filter(({kind}) => kind === 'join-requested'),
+    (await notificationsOf(owner)).filter(
+      ({kind}) => kind === 'join-requested',
+    ),
   ).toHaveLength(1);
 
   await owner.call(teamRoutes.removeMember, request);
@@ -126,10 +128,12 @@ test('a listing needs a prefecture and clean words, and a moderator can read and
     expect(Object.keys(fields)).toEqual(Object.keys(change));
   }
 
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
   const sent = await report(seeker, 'team', {id});
-  expect(await desk.read(`reports/${sent.id}`)).toContain(LISTING.about);
-  await desk.rule(sent, 'reset-name');
+  expect(await moderatorConsole.read(`reports/${sent.id}`)).toContain(
+    LISTING.about,
+  );
+  await moderatorConsole.rule(sent, 'reset-name');
 
   expect(await owner.call(teamRoutes.read, {id})).toMatchObject({
     recruiting: false,

@@ -1,9 +1,9 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {eventRoutes} from '@hitoase/contract/events';
 import {teamRoutes} from '@hitoase/contract/teams';
-import {hostEvent, noticesOf, signUpMany} from '../harness/events';
+import {hostEvent, notificationsOf, signUpMany} from '../harness/events';
 import {approvedPicture, pendingPicture, storedFiles} from '../harness/images';
-import {openDesk, report, wordsOf} from '../harness/reports';
+import {signInModerator, report, wordsOf} from '../harness/reports';
 import {expect, test} from '../harness/serverTest';
 import {say, startChat} from '../harness/teams';
 
@@ -23,7 +23,7 @@ test('the queue puts the oldest first, marks them and groups by target', async (
   }
   await report(ren, 'event', events.Oldest, {reason: 'fraud'});
 
-  const queue = await (await openDesk(world)).read('reports');
+  const queue = await (await signInModerator(world)).read('reports');
 
   expect(queue).toContain('Open 4 Due soon 1 Overdue 1');
   expect(queue).toMatch(
@@ -42,15 +42,15 @@ test('the queue goes on over pages', async ({world}) => {
   for (let n = 1; n <= 21; n++) {
     await report(aki, 'event', await hostEvent(host, {title: `Game ${n}`}));
   }
-  const desk = await openDesk(world);
-  const next = desk.landing.text
+  const moderatorConsole = await signInModerator(world);
+  const next = moderatorConsole.landing.text
     .match(/href="(\?.+?)"/)[1]
     .replaceAll('&amp;', '&');
 
-  expect(desk.landing.text.match(/Game \d+/g)).toHaveLength(20);
-  expect((await desk.read(`reports${next}`)).match(/Game \d+/g)).toEqual([
-    'Game 21',
-  ]);
+  expect(moderatorConsole.landing.text.match(/Game \d+/g)).toHaveLength(20);
+  expect(
+    (await moderatorConsole.read(`reports${next}`)).match(/Game \d+/g),
+  ).toEqual(['Game 21']);
 });
 
 test('a report keeps the text as it was, encrypted, until 30 days after its end', async ({
@@ -63,20 +63,22 @@ test('a report keeps the text as it was, encrypted, until 30 days after its end'
   async function pageAfter(days) {
     world.clock.advance({days});
     await world.sweep();
-    return (await openDesk(world)).read(`reports/${filed.id}`);
+    return (await signInModerator(world)).read(`reports/${filed.id}`);
   }
 
   expect(await pageAfter(2)).toMatch(/Cheap shoes.+Sells shoes/);
-  await (await openDesk(world)).rule(filed, 'dismiss', {note: 'Only shoes'});
+  await (
+    await signInModerator(world)
+  ).rule(filed, 'dismiss', {note: 'Only shoes'});
 
   const {rows} = await world.pool
     .query(`select r.sealed_note || sealed_evidence || a.sealed_note as bytes
     from reports r join audit_log a on a.id = decision_id`);
   expect(rows[0].bytes.toString()).not.toContain('shoes');
-  expect(await noticesOf(aki)).toMatchObject([
+  expect(await notificationsOf(aki)).toMatchObject([
     {kind: 'report-resolved', body: expect.stringContaining('took no action')},
   ]);
-  expect(await noticesOf(host)).toEqual([]);
+  expect(await notificationsOf(host)).toEqual([]);
   expect(await pageAfter(29)).toContain('Cheap shoes');
   const erased = await pageAfter(1);
   expect(erased).toMatch(/were erased.+Dismissed 1.+Only shoes/);
@@ -93,11 +95,13 @@ test('a reported photo that its uploader removes stays as evidence, for as long'
   await aki.call(accountRoutes.update, {avatarId: null});
   world.clock.advance({days: 2});
   await world.sweep();
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
 
-  expect((await desk.get(`/console/images/${image.id}/full`)).status).toBe(200);
+  expect(
+    (await moderatorConsole.get(`/console/images/${image.id}/full`)).status,
+  ).toBe(200);
 
-  await desk.rule(filed, 'suspend');
+  await moderatorConsole.rule(filed, 'suspend');
   world.clock.advance({days: 30});
   await expect
     .poll(() => world.sweep().then(() => storedFiles(world)))
@@ -111,7 +115,7 @@ test('of a chat, the page shows the reported message only', async ({world}) => {
   await say(akis, id, 'Said after');
   const filed = await report(ren, 'message', message);
 
-  const page = await (await openDesk(world)).read(`reports/${filed.id}`);
+  const page = await (await signInModerator(world)).read(`reports/${filed.id}`);
 
   expect(page).toMatch(/Cheap shoes.+Ren.+record Aki.+Open 1/);
   expect(page).not.toContain('Said');
@@ -124,7 +128,10 @@ test('of two moderators one decides, and only on the reports that they saw', asy
   const event = await hostEvent(host);
   const first = await report(aki, 'event', event);
   const second = await report(ren, 'event', event);
-  const [mio, ken] = [await openDesk(world), await openDesk(world)];
+  const [mio, ken] = [
+    await signInModerator(world),
+    await signInModerator(world),
+  ];
   await report(yui, 'event', event);
 
   const seen = {until: second.createdAt};
@@ -139,8 +146,8 @@ test('of two moderators one decides, and only on the reports that they saw', asy
   expect(
     (await mio.read('audit')).match(/Event hidden|Report dismissed/g),
   ).toHaveLength(1);
-  const notices = await Promise.all([aki, ren, yui].map(noticesOf));
-  expect(notices.map(({length}) => length)).toEqual([1, 1, 0]);
+  const notifications = await Promise.all([aki, ren, yui].map(notificationsOf));
+  expect(notificationWords.map(({length}) => length)).toEqual([1, 1, 0]);
   expect(await mio.read('reports')).toContain('Open 1');
 });
 
@@ -158,11 +165,11 @@ test('markup stays text in the console', async ({world}) => {
     hostTeamId: team.id,
   });
   const filed = await report(aki, 'event', event, {note: '<i>note'});
-  const desk = await openDesk(world, '<i>moderator');
-  const visit = page => desk.get(`/console/${page}`);
+  const moderatorConsole = await signInModerator(world, '<i>moderator');
+  const visit = page => moderatorConsole.get(`/console/${page}`);
 
   const pages = [await visit('reports'), await visit(`reports/${filed.id}`)];
-  await desk.rule(filed, 'suspend', {note: '<i>ruling'});
+  await moderatorConsole.rule(filed, 'suspend', {note: '<i>ruling'});
   pages.push(
     await visit(`reports/${filed.id}`),
     await visit('audit?nickname=<i>host'),
@@ -180,29 +187,41 @@ test('no ruling or undoing works without the role and the CSRF token', async ({
 }) => {
   const [aki, ren] = await signUpMany(world, 2);
   const filed = await report(aki, 'user', ren);
-  const [desk, former] = [await openDesk(world), await openDesk(world)];
+  const [moderatorConsole, former] = [
+    await signInModerator(world),
+    await signInModerator(world),
+  ];
   await world.pool.query('delete from moderators where user_id = $1', [
     former.moderator.id,
   ]);
   const forgeries = [{csrfToken: ''}, {csrfToken: former.landing.csrfToken}];
 
   for (const forged of forgeries) {
-    expect((await desk.rule(filed, 'dismiss', forged)).status).toBe(403);
+    expect((await moderatorConsole.rule(filed, 'dismiss', forged)).status).toBe(
+      403,
+    );
   }
   expect((await former.rule(filed, 'dismiss')).path).toBe('/console/sign-in');
   expect(await former.read(`reports/${filed.id}`)).not.toContain('Evidence');
-  expect(wordsOf(await desk.rule(filed, 'suspend'))).toContain('Suspended,');
+  expect(wordsOf(await moderatorConsole.rule(filed, 'suspend'))).toContain(
+    'Suspended,',
+  );
   for (const forged of forgeries) {
-    expect((await desk.undo(forged)).status).toBe(403);
+    expect((await moderatorConsole.undo(forged)).status).toBe(403);
   }
-  expect(await desk.read('audit?inForce=true')).toContain('Account suspended');
+  expect(await moderatorConsole.read('audit?inForce=true')).toContain(
+    'Account suspended',
+  );
 });
 
 test('a moderator leaves what is about them to a colleague', async ({
   world,
 }) => {
   const aki = await world.signUp();
-  const [mio, ken] = [await openDesk(world), await openDesk(world)];
+  const [mio, ken] = [
+    await signInModerator(world),
+    await signInModerator(world),
+  ];
   const filed = await report(aki, 'event', await hostEvent(mio.moderator));
   const {id} = await pendingPicture(world, mio.moderator);
   const expectRefused = async answer =>
@@ -223,13 +242,13 @@ test('the only moderator, if reported, learns no names, and a report outlives bo
   world,
 }) => {
   const aki = await world.signUp('Aki');
-  const mio = await openDesk(world, 'Mio');
+  const mio = await signInModerator(world, 'Mio');
   const filed = await report(aki, 'user', mio.moderator, {note: 'Rude to me'});
 
   expect(await mio.read(`reports/${filed.id}`)).not.toMatch(/Aki|Rude|Suspend/);
   expect((await mio.rule(filed, 'suspend')).status).toBe(403);
 
-  const ken = await openDesk(world);
+  const ken = await signInModerator(world);
   await world.pool.query('delete from users where id <> $1', [
     ken.moderator.id,
   ]);

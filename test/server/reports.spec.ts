@@ -1,7 +1,7 @@
 import {reportRoutes} from '@hitoase/contract/reports';
 import {hostEvent} from '../harness/events';
 import {approvedPicture} from '../harness/images';
-import {openDesk, report} from '../harness/reports';
+import {signInModerator, report} from '../harness/reports';
 import {block} from '../harness/safety';
 import {codeOf, expect, test} from '../harness/serverTest';
 import {say, startChat} from '../harness/teams';
@@ -70,11 +70,13 @@ test('what someone sent before blocking you can be reported unseen', async ({
   expect(await codeOf(report(ren, 'message', later))).toBe('not-found');
   const filed = await report(ren, 'message', last);
 
-  const desk = await openDesk(world);
-  const page = await desk.read(`reports/${filed.id}`);
+  const moderatorConsole = await signInModerator(world);
+  const page = await moderatorConsole.read(`reports/${filed.id}`);
   expect(page).toMatch(/You are useless.+Have a nice day.+record Aki.+Suspend/);
   expect(page).not.toContain('Said');
-  expect((await desk.get(`/console/images/${imageId}/full`)).status).toBe(200);
+  expect(
+    (await moderatorConsole.get(`/console/images/${imageId}/full`)).status,
+  ).toBe(200);
 });
 
 test("a tournament's report holds the guests' names, which its organiser typed", async ({
@@ -85,7 +87,7 @@ test("a tournament's report holds the guests' names, which its organiser typed",
 
   const {id} = await report(await world.signUp(), 'event', cup);
 
-  expect(await (await openDesk(world)).read(`reports/${id}`)).toContain(
+  expect(await (await signInModerator(world)).read(`reports/${id}`)).toContain(
     'Rude name / Owls',
   );
 });

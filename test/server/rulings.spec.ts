@@ -1,9 +1,9 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
 import {PASSWORD} from '../../dev/seed/people';
-import {hostEvent, noticesOf, signUpMany} from '../harness/events';
+import {hostEvent, notificationsOf, signUpMany} from '../harness/events';
 import {approvedPicture} from '../harness/images';
-import {openDesk, report, watchMail, wordsOf} from '../harness/reports';
+import {signInModerator, report, watchMail, wordsOf} from '../harness/reports';
 import {codeOf, expect, refusalOf, test} from '../harness/serverTest';
 import {formTeam, say, startChat, textsOf} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
@@ -18,13 +18,13 @@ test('Hide and Suspend go together, and each is undone by itself', async ({
     'message',
     await say(akis, id, 'Cheap shoes'),
   );
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
 
-  expect(wordsOf(await desk.rule(filed, ['suspend', 'hide']))).toMatch(
-    /Hidden,.+Suspended,/,
-  );
+  expect(
+    wordsOf(await moderatorConsole.rule(filed, ['suspend', 'hide'])),
+  ).toMatch(/Hidden,.+Suspended,/);
 
-  const page = await desk.read(`reports/${filed.id}`);
+  const page = await moderatorConsole.read(`reports/${filed.id}`);
   expect(page).toMatch(/Resolved.+Message hidden/);
   expect(page).toMatch(/Resolved.+Account suspended/);
   const {
@@ -32,9 +32,13 @@ test('Hide and Suspend go together, and each is undone by itself', async ({
   } = await world.pool.query(
     'select id from audit_log where in_force order by action',
   );
-  expect((await desk.undo(hiding)).text).toContain('nobody else sees it yet');
+  expect((await moderatorConsole.undo(hiding)).text).toContain(
+    'nobody else sees it yet',
+  );
   expect(await textsOf(ren, id)).toEqual([]);
-  expect((await desk.undo(suspension)).text).toContain('suspension is lifted');
+  expect((await moderatorConsole.undo(suspension)).text).toContain(
+    'suspension is lifted',
+  );
   expect(await textsOf(ren, id)).toEqual(['Hello', 'Cheap shoes']);
 });
 
@@ -49,15 +53,15 @@ test('a suspension from the record names the rule, and its lifting is told', asy
     'update users set email_confirmed_at = case id when $1 then now() end',
     [aki.id],
   );
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
   const mailsAfter = watchMail(world);
   const naming = expect.stringContaining('“Ask before you share”');
-  expect((await desk.get('/console/users?nickname=ａｋ')).text).toContain(
-    `/console/users/${aki.id}`,
-  );
+  expect(
+    (await moderatorConsole.get('/console/users?nickname=ａｋ')).text,
+  ).toContain(`/console/users/${aki.id}`);
 
-  await desk.ruleOnUser(aki, 'suspend', {rule: 'privacy'});
-  await desk.ruleOnUser(unconfirmed, 'suspend');
+  await moderatorConsole.ruleOnUser(aki, 'suspend', {rule: 'privacy'});
+  await moderatorConsole.ruleOnUser(unconfirmed, 'suspend');
 
   for (const call of [
     () => aki.call(accountRoutes.me),
@@ -67,32 +71,40 @@ test('a suspension from the record names the rule, and its lifting is told', asy
     expect((await refusalOf(call())).message).toEqual(naming);
   }
   expect(await mailsAfter()).toMatchObject([{to: aki.email, text: naming}]);
-  expect(await desk.read('users')).toEqual(naming);
+  expect(await moderatorConsole.read('users')).toEqual(naming);
 
-  await desk.undo();
-  await desk.undo();
+  await moderatorConsole.undo();
+  await moderatorConsole.undo();
 
   expect(await mailsAfter()).toMatchObject([
     {to: aki.email, subject: expect.stringContaining('lifted')},
   ]);
-  expect(await noticesOf(aki)).toMatchObject([{kind: 'account-restored'}]);
-  expect((await desk.ruleOnUser(desk.moderator, 'suspend')).status).toBe(403);
+  expect(await notificationsOf(aki)).toMatchObject([
+    {kind: 'account-restored'},
+  ]);
+  expect(
+    (await moderatorConsole.ruleOnUser(moderatorConsole.moderator, 'suspend'))
+      .status,
+  ).toBe(403);
 });
 
 test('a warning names the rule, and a form sent twice warns once', async ({
   world,
 }) => {
   const [aki, ren] = await signUpMany(world, 2);
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
   const seen = {until: aki.createdAt};
 
-  await desk.ruleOnUser(aki, 'warn', seen);
-  expect((await desk.ruleOnUser(aki, 'warn', seen)).text).toContain(
+  await moderatorConsole.ruleOnUser(aki, 'warn', seen);
+  expect((await moderatorConsole.ruleOnUser(aki, 'warn', seen)).text).toContain(
     'Nothing changed',
   );
-  await desk.rule(await report(ren, 'event', await hostEvent(aki)), 'warn');
+  await moderatorConsole.rule(
+    await report(ren, 'event', await hostEvent(aki)),
+    'warn',
+  );
 
-  expect(await noticesOf(aki)).toMatchObject([
+  expect(await notificationsOf(aki)).toMatchObject([
     {
       title: 'A warning about Friday night futsal',
       body: expect.stringContaining('“Keep it about sport”'),
@@ -103,7 +115,7 @@ test('a warning names the rule, and a form sent twice warns once', async ({
     },
   ]);
   expect(
-    (await desk.read(`users/${aki.id}`)).match(/Warning sent/g),
+    (await moderatorConsole.read(`users/${aki.id}`)).match(/Warning sent/g),
   ).toHaveLength(2);
 });
 
@@ -112,21 +124,21 @@ test('a reported nickname is reset, unless it has been changed since', async ({
 }) => {
   const [ren, aki] = [await world.signUp(), await world.signUp('Rude name')];
   await formTeam(ren, aki);
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
   const nickname = async () => (await aki.call(accountRoutes.me)).nickname;
-  expect(JSON.stringify(await noticesOf(ren))).toContain('Rude');
+  expect(JSON.stringify(await notificationsOf(ren))).toContain('Rude');
 
-  await desk.rule(await report(ren, 'user', aki), 'reset-name');
+  await moderatorConsole.rule(await report(ren, 'user', aki), 'reset-name');
 
   expect(await nickname()).toMatch(/^Player \d{4}$/);
-  expect(await noticesOf(aki)).toMatchObject([
+  expect(await notificationsOf(aki)).toMatchObject([
     {title: `Your nickname was reset to ${await nickname()}`},
   ]);
-  expect(JSON.stringify(await noticesOf(ren))).not.toContain('Rude');
+  expect(JSON.stringify(await notificationsOf(ren))).not.toContain('Rude');
 
   const again = await report(ren, 'user', aki);
   await aki.call(accountRoutes.update, {nickname: 'Aki'});
-  expect((await desk.rule(again, 'reset-name')).text).toContain(
+  expect((await moderatorConsole.rule(again, 'reset-name')).text).toContain(
     'already been changed',
   );
   expect(await nickname()).toBe('Aki');
@@ -151,16 +163,16 @@ test("a team's report is about its owner, and its name and photo go everywhere",
     photoId: (await approvedPicture(world, owner)).id,
   });
   await owner.call(inviteRoutes.invite, {...team, userId: fan.id});
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
 
   const filed = await report(fan, 'team', team);
 
   expect(await codeOf(report(owner, 'team', team))).toBe('report-own');
-  expect(await desk.read(`reports/${filed.id}`)).toMatch(
+  expect(await moderatorConsole.read(`reports/${filed.id}`)).toMatch(
     /Team Rude name.+record Owner/,
   );
 
-  await desk.rule(filed, ['hide', 'reset-name']);
+  await moderatorConsole.rule(filed, ['hide', 'reset-name']);
 
   const reset = await owner.call(teamRoutes.read, team);
   expect(reset).toMatchObject({
@@ -169,8 +181,8 @@ test("a team's report is about its owner, and its name and photo go everywhere",
   });
   const seen = JSON.stringify([
     await cup.call('read'),
-    await noticesOf(fan),
-    await noticesOf(organiser),
+    await notificationsOf(fan),
+    await notificationsOf(organiser),
   ]);
   expect(seen).toContain(reset.name);
   expect(seen).not.toContain(name);
@@ -188,12 +200,12 @@ test('a name that only a drawn tournament still shows is reported and reset too'
   await owner.call(teamRoutes.update, {...team, name: 'Pandas'});
   const filed = await report(fan, 'team', team);
   await owner.call(teamRoutes.update, {...team, name: 'Owls'});
-  const desk = await openDesk(world);
-  expect(await desk.read(`reports/${filed.id}`)).toContain(
+  const moderatorConsole = await signInModerator(world);
+  expect(await moderatorConsole.read(`reports/${filed.id}`)).toContain(
     'Pandas In a tournament: Rude name',
   );
 
-  await desk.rule(filed, 'reset-name');
+  await moderatorConsole.rule(filed, 'reset-name');
 
   const {entries} = await cup.call('read');
   expect(entries.map(({teamName}) => teamName).sort()).toEqual(['B', 'Owls']);
@@ -211,21 +223,21 @@ test('hiding says so only if it hid something', async ({world}) => {
     await report(yui, 'image', old),
   ];
   await aki.call(accountRoutes.update, {avatarId: next.id});
-  const desk = await openDesk(world);
+  const moderatorConsole = await signInModerator(world);
 
-  expect(await desk.read(`reports/${reports[0].id}`)).toContain(
+  expect(await moderatorConsole.read(`reports/${reports[0].id}`)).toContain(
     'since been replaced',
   );
-  expect((await desk.rule(reports[0], 'hide')).text).toContain(
+  expect((await moderatorConsole.rule(reports[0], 'hide')).text).toContain(
     'already been replaced',
   );
-  expect((await desk.rule(reports[1], 'hide')).text).toContain(
+  expect((await moderatorConsole.rule(reports[1], 'hide')).text).toContain(
     'already been hidden or deleted',
   );
 
   expect((await aki.call(accountRoutes.me)).avatar.id).toBe(next.id);
-  expect(await noticesOf(aki)).toEqual([]);
-  expect(await desk.read('audit')).toMatch(
+  expect(await notificationsOf(aki)).toEqual([]);
+  expect(await moderatorConsole.read('audit')).toMatch(
     /Already dealt with.+Replaced image blocked/,
   );
 });

@@ -5,7 +5,7 @@ import {
   eventWithEntrants,
   hostEvent,
   hostTournamentEvent,
-  noticesOf,
+  notificationsOf,
   signUpMany,
 } from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
@@ -66,8 +66,8 @@ test('those with a place get one reminder, a day before or on getting it', async
   async function remindersAt(days, time) {
     world.clock.set(daysAhead(days, time));
     await world.sweep();
-    const notices = await Promise.all(players.map(noticesOf));
-    return notices.map(
+    const notifications = await Promise.all(players.map(notificationsOf));
+    return notifications.map(
       own => own.filter(({kind}) => kind === 'event-reminder').length,
     );
   }
@@ -100,7 +100,7 @@ test('an event that ended while the server was down is finished, with no late re
   await expect
     .poll(() => watcher.heard('event:counts').at(-1))
     .toMatchObject({status: 'finished'});
-  expect(await noticesOf(players[0])).toEqual([]);
+  expect(await notificationsOf(players[0])).toEqual([]);
 });
 
 test("a team's tournament is in its members' schedules, and no clock ends it", async ({

@@ -6,7 +6,7 @@ import {daysAhead} from '../harness/events';
 import {codeOf, expect, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
 
-const noticesOf = async user =>
+const notificationsOf = async user =>
   (await user.call(notificationRoutes.list, {})).items
     .filter(({tournamentId}) => tournamentId)
     .map(({body}) => body.replace(/\w{3} \d+ \w{3} /, ''))
@@ -45,7 +45,7 @@ test('a team enters once, by its owner, in its own sport', async ({world}) => {
     {teamName: 'B', seed: 1},
     {teamName: 'C', seed: 2},
   ]);
-  expect(await noticesOf(aki)).toContain('A has left Winter Cup.');
+  expect(await notificationsOf(aki)).toContain('A has left Winter Cup.');
 });
 
 test('the draw happens once, declines those pending, and can be undone', async ({
@@ -62,7 +62,9 @@ test('the draw happens once, declines those pending, and can be undone', async (
 
   expect(second.revision).toBe(first.revision);
   expect((await call('read')).matches).toHaveLength(3);
-  expect(await noticesOf(ren)).toEqual(["D didn't get a place in Winter Cup."]);
+  expect(await notificationsOf(ren)).toEqual([
+    "D didn't get a place in Winter Cup.",
+  ]);
   expect(await codeOf(call('pullOut', teams.A))).toBe('entries-locked');
 
   await call('undoDraw');
@@ -144,7 +146,7 @@ test('members hear of their own team’s day', async ({world}) => {
   await play('B 3-0 C');
   await call('cancel');
 
-  expect(await noticesOf(yui)).toEqual([
+  expect(await notificationsOf(yui)).toEqual([
     'A 1–2 D · Winter Cup',
     'A vs D · Winter Cup',
     'A vs D, 10:00, court 1 · Winter Cup',

@@ -3,7 +3,7 @@ import {teamRoutes} from '@hitoase/contract/teams';
 import {applyChange, gather} from '@hitoase/contract/tournamentFeed';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import {earnedBy} from '../harness/badges';
-import {daysAhead, noticesOf} from '../harness/events';
+import {daysAhead, notificationsOf} from '../harness/events';
 import {approvedPicture} from '../harness/images';
 import {codeOf, expect, refusalOf, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
@@ -298,7 +298,7 @@ test('everyone concerned hears of byes, withdrawals and a reopened draw', async 
     drawn: true,
   });
   const told = async (user, kind) =>
-    (await noticesOf(user))
+    (await notificationsOf(user))
       .filter(one => one.kind === kind)
       .map(({body}) => body);
 

@@ -1,6 +1,6 @@
 import {applyChange} from '@hitoase/contract/tournamentFeed';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
-import {noticesOf} from '../harness/events';
+import {notificationsOf} from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
 
@@ -49,7 +49,8 @@ test('an organiser who plays is not told of their own changes', async ({
 
   await play('A 2-1 D');
 
-  const kindsOf = async user => (await noticesOf(user)).map(({kind}) => kind);
+  const kindsOf = async user =>
+    (await notificationsOf(user)).map(({kind}) => kind);
   expect(await kindsOf(organiser)).toEqual(['team-entered']);
   expect(await kindsOf(rival)).toContain('match-result');
 });

@@ -3,7 +3,12 @@ import {chatRoutes} from '@hitoase/contract/chat';
 import {discoveryRoutes} from '@hitoase/contract/discovery';
 import {eventRoutes} from '@hitoase/contract/events';
 import {favouriteRoutes} from '@hitoase/contract/favourites';
-import {daysAhead, hostEvent, noticesOf, signUpMany} from '../harness/events';
+import {
+  daysAhead,
+  hostEvent,
+  notificationsOf,
+  signUpMany,
+} from '../harness/events';
 import {codeOf, expect, refusalOf, test} from '../harness/serverTest';
 import {formTeam} from '../harness/teams';
 
@@ -41,7 +46,7 @@ test('a series is one event a week, which alerts once and counts once', async ({
     })),
   );
   await expect.poll(world.jobsLeft).toBe(0);
-  expect(await noticesOf(fan)).toMatchObject([
+  expect(await notificationsOf(fan)).toMatchObject([
     {kind: 'favourite-match', eventId: first.id},
   ]);
   // Four series are more events than a day's quota.
@@ -77,7 +82,7 @@ test('an edit or a cancellation reaches the later weeks only if asked to', async
   await host.call(eventRoutes.cancel, {id: third.id, andLater: true});
 
   expect(await listed(host)).toMatchObject([{id: second.id}]);
-  expect(await noticesOf(player)).toMatchObject([
+  expect(await notificationsOf(player)).toMatchObject([
     {kind: 'event-cancelled', eventId: fourth.id},
     {body: expect.stringMatching(/^For \w+ \d+ .*\nNew fee: ¥300$/)},
     {kind: 'event-changed', eventId: fourth.id},

@@ -24,18 +24,18 @@ export function DrawnMap({
   markers,
   still,
   inset = 0,
-  onSettle,
+  onIdle,
   onPress,
 }: MapSurfaceProps): ReactNode {
   const canvas = useRef<HTMLCanvasElement>(null);
   const [camera, setCamera] = useState(initialCamera);
   const gestures = useGestures(setCamera);
   const centre = project(camera, camera.zoom);
-  const settle = useEffectEvent(() => onSettle?.(camera));
+  const reportIdle = useEffectEvent(() => onIdle?.(camera));
 
   useImperativeHandle(ref, () => ({moveTo: setCamera}));
   useEffect(() => {
-    const timer = setTimeout(() => settle(), SETTLE_MS);
+    const timer = setTimeout(() => reportIdle(), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [camera]);
   useLayoutEffect(() => {

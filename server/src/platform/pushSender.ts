@@ -1,11 +1,14 @@
-import type {Notice, PushDevice} from '@hitoase/contract/notifications';
+import type {
+  PushNotification,
+  PushDevice,
+} from '@hitoase/contract/notifications';
 
 export interface Push extends PushDevice {
   userId: string;
-  notice: Notice;
+  notification: PushNotification;
 }
 
-/** Carries a notice to one device. If it throws, the push is tried again. */
+/** Carries a notification to one device. If it throws, the push is tried again. */
 export interface PushSender {
   send(push: Push): Promise<void>;
 }

@@ -21,10 +21,10 @@ export const selectConsequences = (
     select kind, count(*), to_json((array_agg(
       to_jsonb(item) - 'kind' order by "startsAt", name))[1:20]) as affected
     from (
-      select case when e.for_teams then 'tournament' else 'event' end as kind,
+      select case when e.is_tournament then 'tournament' else 'event' end as kind,
         e.id, e.title as name, e.starts_at as "startsAt", null as "heirNickname"
       from events e where e.host_id = ${userId}
-        and (${isAhead(now)} or e.state = 'open' and e.for_teams)
+        and (${isAhead(now)} or e.state = 'open' and e.is_tournament)
       union all
       select 'place', e.id, e.title, e.starts_at, null
       from entries entry join events e on e.id = entry.event_id

@@ -9,7 +9,7 @@ import {
   forfeitRunning,
 } from '../features/tournaments/departures';
 import {refreshHolders} from '../features/visibility/changes';
-import {idsOf} from '../platform/database/among';
+import {idsOf} from '../platform/database/ids';
 import type {Transaction} from '../platform/database/database';
 import {onlyPage} from '../platform/database/pages';
 import type {Platform} from '../platform/platform';

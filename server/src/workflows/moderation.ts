@@ -2,7 +2,7 @@
 import type {Changed, Content, Enforcer} from '../features/console/enforcer';
 import {mountConsole} from '../features/console/router';
 import {suspensionMailJob} from '../features/console/suspensionMail';
-import {settlePlaces} from '../features/events/entries';
+import {fillPlaces} from '../features/events/entries';
 import {freeFuturePlaces} from '../features/events/future';
 import {lockEvent} from '../features/events/queries';
 import {deleteFavouriteAlerts} from '../features/favourites/queries';
@@ -121,7 +121,7 @@ const restore: Enforcer['restore'] = async (tx, content) => {
   await announceReturn(tx, id);
   // The waitlist stood still while the event was hidden.
   if (type === 'event' && !changed.tournamentId) {
-    await settlePlaces(tx, [await lockEvent(tx, id)]);
+    await fillPlaces(tx, [await lockEvent(tx, id)]);
   }
   if (type !== 'message') {
     await refreshEveryone(tx, id);

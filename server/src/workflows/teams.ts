@@ -26,7 +26,7 @@ import {
 } from '../features/tournaments/teams';
 import type {Context} from '../platform/context';
 import {createOrEdit} from '../platform/createOrEdit';
-import {idsOf} from '../platform/database/among';
+import {idsOf} from '../platform/database/ids';
 import type {Transaction} from '../platform/database/database';
 import type {Platform} from '../platform/platform';
 import type {Viewer} from '../platform/viewer';

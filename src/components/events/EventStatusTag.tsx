@@ -4,20 +4,20 @@ import {useTranslation} from 'react-i18next';
 import {useIsPast} from '../../store/clock';
 import {useMyId} from '../../store/session';
 import {Tag} from '../Tag';
-import {standingOf, standingTones} from './standing';
+import {statusTagOf, statusTones} from './statusTag';
 
 /** The one thing most worth knowing about an event, if there is one. */
 export function EventStatusTag({event}: {event: EventSummary}): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'event.standing'});
+  const {t} = useTranslation('translation', {keyPrefix: 'event.statusTags'});
   const hosting = useMyId() === event.hostId;
   const started = useIsPast(event.startsAt);
   const closed = useIsPast(event.entriesCloseAt);
-  const standing = standingOf(event);
+  const tag = statusTagOf(event);
   if (hosting && isGoingAhead(event)) {
     return <Tag label={t('hosting')} tone="accent-text" />;
   }
-  if (standing) {
-    return <Tag label={t(standing)} tone={standingTones[standing]} />;
+  if (tag) {
+    return <Tag label={t(tag)} tone={statusTones[tag]} />;
   }
   if (event.isDrawn && started) {
     return <Tag label={t('running')} tone="success" />;

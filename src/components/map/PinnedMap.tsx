@@ -60,7 +60,7 @@ export function PinnedMap({
         label={label}
         initialCamera={{lat, lng, zoom}}
         still={!onMove}
-        onSettle={onMove && report}
+        onIdle={onMove && report}
       />
       <VenuePin />
     </View>

@@ -1,7 +1,7 @@
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Slash from 'iconsax-react-nativejs/dist/esm/Slash';
 import {useTranslation} from 'react-i18next';
-import {useAskToBlock} from '../../hooks/safety/useBlocking';
+import {useAskToBlock} from '../../hooks/safety/useBlocks';
 import {askToReport, type Reportable, type Someone} from '../../store/safety';
 import type {MenuItem} from '../sheets/MenuSheet';
 

@@ -77,7 +77,7 @@ export function GoogleMap({
   still,
   showsUser,
   inset = 0,
-  onSettle,
+  onIdle,
   onPress,
 }: MapSurfaceProps): ReactNode {
   const map = useRef<MapView>(null);
@@ -102,7 +102,7 @@ export function GoogleMap({
     void map.current
       ?.getCamera()
       .then(({center, zoom = initialCamera.zoom}) =>
-        onSettle?.({lat: center.latitude, lng: center.longitude, zoom}),
+        onIdle?.({lat: center.latitude, lng: center.longitude, zoom}),
       );
 
   return (
@@ -129,7 +129,7 @@ export function GoogleMap({
       showsMyLocationButton={false}
       showsUserLocation={showsUser}
       onMapReady={() => setReady(true)}
-      onRegionChangeComplete={onSettle && reportCamera}
+      onRegionChangeComplete={onIdle && reportCamera}
       onPress={({nativeEvent}) =>
         nativeEvent.action !== 'marker-press' && onPress?.()
       }>

@@ -1,5 +1,5 @@
 import {palettes} from '@hitoase/contract/colours';
-import type {Notice} from '@hitoase/contract/notifications';
+import type {PushNotification} from '@hitoase/contract/notifications';
 import notifee, {
   AlarmType,
   AndroidImportance,
@@ -12,20 +12,20 @@ import notifee, {
 } from '@notifee/react-native';
 import {Linking, Platform} from 'react-native';
 import {translator} from '../../../translations/translator';
-import type {Notifier, Reminder} from '../notices';
+import type {Notifier, Reminder} from '../notifications';
 
-let tapHandler: ((notice: Notice) => void) | undefined;
+let tapHandler: ((notification: PushNotification) => void) | undefined;
 // A tap that starts the app comes before anything listens for it.
-let earlyTap: Notice | undefined;
+let earlyTap: PushNotification | undefined;
 // That tap may come both as an event and as the initial notification.
 const tappedIds = new Set<string | undefined>();
 
 function tap({id, data}: Notification = {}): void {
-  if (typeof data?.notice === 'string' && !tappedIds.has(id)) {
+  if (typeof data?.notification === 'string' && !tappedIds.has(id)) {
     tappedIds.add(id);
-    const notice = JSON.parse(data.notice) as Notice;
-    earlyTap = tapHandler ? undefined : notice;
-    tapHandler?.(notice);
+    const notification = JSON.parse(data.notification) as PushNotification;
+    earlyTap = tapHandler ? undefined : notification;
+    tapHandler?.(notification);
   }
 }
 
@@ -45,25 +45,30 @@ const literally = (text: string): string =>
     : text;
 
 /** Chats have their own channel, so that Android's settings can quieten them alone. */
-const channelOf = ({kind}: Notice): Promise<string> =>
+const channelOf = ({kind}: PushNotification): Promise<string> =>
   notifee.createChannel({
     ...(kind === 'message'
       ? {id: 'messages', name: translator.t('tabs.Inbox')}
-      : {id: 'notices', name: translator.t('notifications.title')}),
+      : {id: 'notifications', name: translator.t('notifications.title')}),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
 
-async function toNotification(notice: Notice): Promise<Notification> {
-  const body = literally(notice.body);
+async function toNotification(
+  notification: PushNotification,
+): Promise<Notification> {
+  const body = literally(notification.body);
   return {
-    id: notice.id,
-    title: literally(notice.title),
+    id: notification.id,
+    title: literally(notification.title),
     body,
-    data: {notice: JSON.stringify(notice)},
-    ios: {sound: 'default', threadId: notice.conversationId ?? 'notices'},
+    data: {notification: JSON.stringify(notification)},
+    ios: {
+      sound: 'default',
+      threadId: notification.conversationId ?? 'notifications',
+    },
     android: {
-      channelId: await channelOf(notice),
+      channelId: await channelOf(notification),
       smallIcon: 'ic_notification',
       color: palettes.light['accent-text'],
       pressAction: {id: 'default'},
@@ -113,8 +118,8 @@ export const notifier: Notifier = {
       ? notifee.openNotificationSettings()
       : Linking.openSettings(),
   clear: () => inTurn(() => notifee.cancelAllNotifications()),
-  show: async notice =>
-    notifee.displayNotification(await toNotification(notice)),
+  show: async notification =>
+    notifee.displayNotification(await toNotification(notification)),
   setReminders: reminders => inTurn(() => replaceReminders(reminders)),
   scheduledIds: () => inTurn(() => notifee.getTriggerNotificationIds()),
   onTap(handler) {

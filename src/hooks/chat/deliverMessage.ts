@@ -97,7 +97,7 @@ function dropRejectedPhoto(message: Unsent): void {
   }
 }
 
-function settle(message: Unsent, status: ImageStatus): void {
+function applyVerdict(message: Unsent, status: ImageStatus): void {
   if (status === 'rejected') {
     dropRejectedPhoto(message);
   } else if (status === 'approved' || !message.text) {
@@ -112,7 +112,7 @@ export function fetchVerdicts(): void {
   for (const message of useOutbox.getState().unsent) {
     if (message.awaitsVerdict && message.image) {
       imagesApi.read({id: message.image.id}).then(
-        ({status}) => settle(message, status),
+        ({status}) => applyVerdict(message, status),
         (error: unknown) =>
           isWorthRetrying(error) || dropUnsent(sameAs(message)),
       );
@@ -143,7 +143,7 @@ export async function deliverMessage(message: Unsent): Promise<void> {
     const sent = await send(message, left.signal);
     await receiveMessage(sent);
     if (sent.image && !sent.seq) {
-      settle(message, await awaitCheck(sent.image, left.signal));
+      applyVerdict(message, await awaitCheck(sent.image, left.signal));
     } else {
       dropUnsent(sameAs(message));
     }

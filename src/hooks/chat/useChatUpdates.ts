@@ -1,7 +1,7 @@
 import type {Message} from '@hitoase/contract/chat';
-import {messageNotice} from '../../../translations/messageNotice';
+import {messageNotification} from '../../../translations/messageNotification';
 import {translator} from '../../../translations/translator';
-import {showNotice} from '../../services/notices';
+import {showNotification} from '../../services/notifications';
 import {queryClient} from '../../services/queryClient';
 import {useMyId} from '../../store/session';
 import {useServerEvent} from '../live/useServerEvent';
@@ -21,7 +21,7 @@ async function showUnlessMuted(message: Message): Promise<void> {
     .catch(() => undefined);
   if (chat && !chat.muted) {
     const teamName = chat.teamId && chat.subject.name;
-    showNotice(messageNotice(translator.t, message, teamName));
+    showNotification(messageNotification(translator.t, message, teamName));
   }
 }
 

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {silenceChat} from '../../services/notices';
+import {silenceChat} from '../../services/notifications';
 import {queueReceipt} from '../../store/readReceipts';
 import {useInView} from '../useInView';
 import {patchRead} from './chatCache';

@@ -1,5 +1,5 @@
 import {chatApi} from '../../services/chatApi';
-import {noticeSettingsKey} from '../../services/notices';
+import {notificationSettingsKey} from '../../services/notifications';
 import {queryClient} from '../../services/queryClient';
 import {useAction, type ActionOf} from '../useAction';
 import {patchMuted} from './chatCache';
@@ -7,5 +7,5 @@ import {patchMuted} from './chatCache';
 export const useMuteChat = (): ActionOf<typeof chatApi.update> =>
   useAction(chatApi.update, ({id, muted}) => {
     patchMuted(id, muted);
-    return queryClient.invalidateQueries({queryKey: noticeSettingsKey});
+    return queryClient.invalidateQueries({queryKey: notificationSettingsKey});
   });

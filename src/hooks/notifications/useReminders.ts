@@ -1,12 +1,15 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getDevice} from '../../device/device';
-import type {Reminder} from '../../device/notices';
+import type {Reminder} from '../../device/notifications';
 import {getSocket} from '../../services/socket';
 import {useMyId} from '../../store/session';
 import {reminderTimes} from '../../utils/reminders';
 import {useSchedule} from '../events/useSchedule';
-import {useNoticesAllowed, useNoticeSettings} from './useNoticeSettings';
+import {
+  useNotificationsAllowed,
+  useNotificationSettings,
+} from './useNotificationSettings';
 
 /** iOS keeps no more than this many for one app. */
 const SCHEDULED_MAX = 64;
@@ -14,13 +17,14 @@ const SCHEDULED_MAX = 64;
 /** Keeps the phone's reminders in step with the user's schedule. */
 export function useReminders(): void {
   const {t} = useTranslation('translation', {
-    keyPrefix: 'notices.event-reminder',
+    keyPrefix: 'notificationWords.event-reminder',
   });
   const myId = useMyId();
   const {data: events, refetch} = useSchedule('upcoming');
-  const muted = useNoticeSettings().data?.mutedKinds.includes('event-reminder');
+  const muted =
+    useNotificationSettings().data?.mutedKinds.includes('event-reminder');
   // iOS refuses to schedule until it is allowed to notify.
-  const allowed = useNoticesAllowed();
+  const allowed = useNotificationsAllowed();
 
   // In the background the socket is closed, and only a push tells of a change.
   useEffect(

@@ -8,7 +8,7 @@ import {
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormSkeleton} from '../../components/states/Skeleton';
-import {useCreateEvent} from '../../hooks/events/useHosting';
+import {useCreateEvent} from '../../hooks/events/useEventActions';
 import {popToast} from '../../utils/toast';
 import {blankDraft, repeatOf} from './components/eventDraft';
 import {EventForm} from './components/EventForm';

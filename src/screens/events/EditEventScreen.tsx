@@ -12,7 +12,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormSkeleton} from '../../components/states/Skeleton';
 import {useOfferAnnouncement} from '../../hooks/announcements/useOfferAnnouncement';
-import {useEditEvent} from '../../hooks/events/useHosting';
+import {useEditEvent} from '../../hooks/events/useEventActions';
 import {useMyId} from '../../store/session';
 import {popToast} from '../../utils/toast';
 import {EventForm} from './components/EventForm';

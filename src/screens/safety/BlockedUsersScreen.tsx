@@ -7,7 +7,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {EmptyState} from '../../components/states/EmptyState';
 import {CardsSkeleton} from '../../components/states/Skeleton';
 import {Typography} from '../../components/Typography';
-import {useBlockedUsers} from '../../hooks/safety/useBlocking';
+import {useBlockedUsers} from '../../hooks/safety/useBlocks';
 import {useFindGame} from '../../hooks/useFindGame';
 import {BlockedCard} from './components/BlockedCard';
 

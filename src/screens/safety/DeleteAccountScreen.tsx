@@ -15,7 +15,7 @@ import {Banner} from '../../components/states/Banner';
 import {Loaded} from '../../components/states/Loaded';
 import {RowsSkeleton} from '../../components/states/Skeleton';
 import {StaleBanner} from '../../components/states/StaleBanner';
-import {useConsequences} from '../../hooks/safety/useLeaving';
+import {useConsequences} from '../../hooks/safety/useDeleteAccount';
 import {useSheet} from '../../hooks/useSheet';
 import {ConsequenceList} from './components/ConsequenceList';
 import {PasswordSheet} from './components/PasswordSheet';

@@ -10,7 +10,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {EmptyState} from '../../components/states/EmptyState';
 import {Bone, Skeleton} from '../../components/states/Skeleton';
-import {useRecruitingTeams} from '../../hooks/teams/useRecruiting';
+import {useRecruitingTeams} from '../../hooks/teams/useRecruitingTeams';
 import {useFilters} from '../../store/filters';
 import {TeamCard} from './components/TeamCard';
 

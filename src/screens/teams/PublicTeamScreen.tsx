@@ -18,7 +18,7 @@ import {
   useDeclineRequest,
   usePublicTeam,
   useRequestToJoin,
-} from '../../hooks/teams/useRecruiting';
+} from '../../hooks/teams/useRecruitingTeams';
 import {useMyId} from '../../store/session';
 import {TeamEvents} from './components/TeamEvents';
 import {TeamPage, TeamPageSkeleton} from './components/TeamPage';

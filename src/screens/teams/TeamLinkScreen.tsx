@@ -12,7 +12,10 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {EmptyState} from '../../components/states/EmptyState';
 import {Loaded} from '../../components/states/Loaded';
-import {useJoinByLink, useLinkedTeam} from '../../hooks/teams/useJoining';
+import {
+  useJoinByLink,
+  useLinkedTeam,
+} from '../../hooks/teams/useReceivedInvites';
 import {useFindGame} from '../../hooks/useFindGame';
 import {Invitation} from './components/Invitation';
 import {TeamPageSkeleton} from './components/TeamPage';

@@ -50,7 +50,7 @@ test('every route and client event gives each outsider their due and no more', a
 }) => {
   const scene = await setScene(world);
   const calls = callsOn(scene);
-  const signInPage = await scene.desk.post('/console/sign-out');
+  const signInPage = await scene.moderatorConsole.post('/console/sign-out');
 
   expect
     .soft(new Set(calls.map(([call]) => call)))

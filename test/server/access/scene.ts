@@ -3,9 +3,9 @@ import {eventRoutes} from '@hitoase/contract/events';
 import {favouriteRoutes} from '@hitoase/contract/favourites';
 import {scorekeeperRoutes} from '@hitoase/contract/scorekeepers';
 import {teamRoutes} from '@hitoase/contract/teams';
-import {hostEvent, noticesOf, signUpMany} from '../../harness/events';
+import {hostEvent, notificationsOf, signUpMany} from '../../harness/events';
 import {approvedPicture} from '../../harness/images';
-import {openDesk, report} from '../../harness/reports';
+import {signInModerator, report} from '../../harness/reports';
 import {block} from '../../harness/safety';
 import {expect} from '../../harness/serverTest';
 import {formTeam, say} from '../../harness/teams';
@@ -92,8 +92,11 @@ export async function setScene(world) {
     userId: removed.id,
   });
   await owner.call(teamRoutes.removeMember, {id: team.id, userId: removed.id});
-  const desk = await openDesk(world);
-  await desk.rule(await report(member, 'user', suspended), 'suspend');
+  const moderatorConsole = await signInModerator(world);
+  await moderatorConsole.rule(
+    await report(member, 'user', suspended),
+    'suspend',
+  );
   await expect
     .poll(() => [
       blocked.socket.heard('room:closed').length,
@@ -117,7 +120,7 @@ export async function setScene(world) {
       : secret,
   );
   return {
-    desk,
+    moderatorConsole,
     owner,
     member,
     event,
@@ -133,7 +136,7 @@ export async function setScene(world) {
     chatPhoto,
     scorekeeperLink: await owner.call(scorekeeperRoutes.openLink, openCup),
     match: await cup.matchOf('A', 'B'),
-    notification: (await noticesOf(owner))[0],
+    notification: (await notificationsOf(owner))[0],
     favourite: await owner.call(favouriteRoutes.create, FAVOURITE),
     /** Nothing that is sent to an outsider may hold one of their `secrets`. */
     outsiders: {

@@ -1,31 +1,31 @@
 import {badgeCodes, type Badge, type BadgeCode} from '@hitoase/contract/badges';
 import sql, {join} from 'sql-template-tag';
-import {among} from '../../platform/database/among';
+import {equalsAny} from '../../platform/database/ids';
 import type {Queryable, Transaction} from '../../platform/database/database';
-import {progressIn, type Measure} from './measures.queries';
+import {progressIn, type Metric} from './metrics.queries';
 
 export interface Grant {
   userId: string;
   code: BadgeCode;
 }
 
-/** Stores the badges of these measures that are due, and returns the new ones. */
+/** Stores the badges of these metrics that are due, and returns the new ones. */
 export async function insertDueBadges(
   tx: Transaction,
   userIds: string[],
-  measures: Measure[],
+  metrics: Metric[],
 ): Promise<Grant[]> {
-  const earners = sql`u.id ${among(userIds)}`;
+  const earners = sql`u.id ${equalsAny(userIds)}`;
   // Or a ninth and a tenth join, made together, would both count nine.
   await tx.run(sql`
     select from users u where ${earners} order by u.id for no key update`);
   return tx.all(sql`
     insert into user_badges (user_id, badge_code, earned_at)
     select u.id, type.code, ${tx.now} from users u, badge_types type
-    where ${earners} and type.measure in (${join(measures)}) and case
+    where ${earners} and type.metric in (${join(metrics)}) and case
       when type.code = any(array(
         select badge_code from user_badges where user_id = u.id)) then false
-      else ${progressIn(measures)} >= type.goal
+      else ${progressIn(metrics)} >= type.goal
     end
     returning user_id, badge_code as code`);
 }

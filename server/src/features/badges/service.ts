@@ -3,7 +3,7 @@ import type {Language} from '@hitoase/contract/languages';
 import {translator} from '../../../../translations/translator';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {defineTopic} from '../../platform/realtime/topics';
-import type {Measure} from './measures.queries';
+import type {Metric} from './metrics.queries';
 import * as queries from './queries';
 
 const GRANTS_PER_ANNOUNCEMENT = 100;
@@ -12,18 +12,18 @@ export const badgesGranted = defineTopic<{id: string; grants: queries.Grant[]}>(
   'badges-granted',
 );
 
-/** Call it once the transaction has raised these measures for these users. */
+/** Call it once the transaction has raised these metrics for these users. */
 export async function grantBadges(
   tx: Transaction,
   userIds: Array<string | null>,
-  ...measures: Measure[]
+  ...metrics: Metric[]
 ): Promise<void> {
   // A host or organiser who deleted their account is null.
   const earnerIds = userIds.filter(id => id !== null);
   if (earnerIds.length === 0) {
     return;
   }
-  const grants = await queries.insertDueBadges(tx, earnerIds, measures);
+  const grants = await queries.insertDueBadges(tx, earnerIds, metrics);
   const announcements = [];
   while (grants[0]) {
     announcements.push({

@@ -1,6 +1,6 @@
 import type {Language} from '@hitoase/contract/languages';
-import type {Notice} from '@hitoase/contract/notifications';
-import {messageNotice} from '../../../../translations/messageNotice';
+import type {PushNotification} from '@hitoase/contract/notifications';
+import {messageNotification} from '../../../../translations/messageNotification';
 import {translator} from '../../../../translations/translator';
 import type {Context} from '../../platform/context';
 import {defineJob} from '../../platform/jobs';
@@ -59,14 +59,14 @@ export async function pushMessage(
   }
   const {readers, teamName, ...row} = alert;
   const message = openMessage(context.vault, row);
-  const noticeIn = (language: Language): Notice =>
-    messageNotice(translator.getFixedT(language), message, teamName);
-  const notices = {en: noticeIn('en'), ja: noticeIn('ja')};
+  const notificationIn = (language: Language): PushNotification =>
+    messageNotification(translator.getFixedT(language), message, teamName);
+  const notifications = {en: notificationIn('en'), ja: notificationIn('ja')};
   const due = readers.filter(({id}) => !userId || id === userId);
 
   const {missed} = await pushToUsers(
     context,
-    new Map(due.map(({id, language}) => [id, notices[language]])),
+    new Map(due.map(({id, language}) => [id, notifications[language]])),
   );
   if (userId && missed.size > 0) {
     throw new Error('A push waits for the next try.');

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import {among} from '../../platform/database/among';
+import {equalsAny} from '../../platform/database/ids';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Admission} from '../../platform/queries';
 import {conversationsOf, partnerOf} from '../visibility/chat.queries';
@@ -17,7 +17,7 @@ export const deleteTeamChats = (
   tx: Transaction,
   teamIds: string[],
 ): Promise<number> =>
-  tx.run(sql`delete from conversations where team_id ${among(teamIds)}`);
+  tx.run(sql`delete from conversations where team_id ${equalsAny(teamIds)}`);
 
 /** A newcomer can read what came before, but none of it counts as unread. */
 export const insertTeamChatMember = (
@@ -40,10 +40,10 @@ export const deleteChatMembers = (
   tx.run(sql`
     with waiting as (
       delete from messages
-      where conversation_id ${among(ids)} and seq is null
-        and sender_id ${among(userIds)})
+      where conversation_id ${equalsAny(ids)} and seq is null
+        and sender_id ${equalsAny(userIds)})
     delete from conversation_members
-    where conversation_id ${among(ids)} and user_id ${among(userIds)}`);
+    where conversation_id ${equalsAny(ids)} and user_id ${equalsAny(userIds)}`);
 
 export const selectMemberIds = (db: Queryable, id: string): Promise<string[]> =>
   db.column(sql`

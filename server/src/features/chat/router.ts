@@ -1,7 +1,7 @@
 import {chatCommands, chatRoutes} from '@hitoase/contract/chat';
 import {PUSH_LANE} from '../../platform/jobs';
 import type {Platform} from '../../platform/platform';
-import {imageSettledJob} from '../images/verdicts';
+import {imageDecidedJob} from '../images/verdicts';
 import {
   emitMessage,
   messagePosted,
@@ -14,7 +14,7 @@ import {selectGreeting} from './history.queries';
 import * as inbox from './inbox';
 import {countUnread} from './inbox.queries';
 import {visibleChat, selectMemberIds} from './members.queries';
-import {sendMessage, settleImageMessages} from './sending';
+import {sendMessage, releaseImageMessages} from './sending';
 
 export function mountChat(platform: Platform): void {
   const {context, api, sockets, rooms, topics, jobs} = platform;
@@ -61,6 +61,6 @@ export function mountChat(platform: Platform): void {
     const userIds = await selectMemberIds(context.db, id);
     sockets.emitToUsers(userIds, 'conversation:changed', {conversationId: id});
   });
-  jobs.work(imageSettledJob, ({id}) => settleImageMessages(context, id));
+  jobs.work(imageDecidedJob, ({id}) => releaseImageMessages(context, id));
   jobs.work(pushMessageJob, push => pushMessage(context, push), PUSH_LANE);
 }

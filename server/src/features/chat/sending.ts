@@ -71,7 +71,7 @@ export async function sendEventCard(
 }
 
 /** An approved image's messages take their place; a rejected one's go. */
-export const settleImageMessages = (
+export const releaseImageMessages = (
   {db}: Context,
   imageId: string,
 ): Promise<void> =>

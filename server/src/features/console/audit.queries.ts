@@ -7,7 +7,7 @@ import type {Decision} from '../images/verdicts';
 import type {Content, Profile} from './enforcer';
 
 /** Something hidden, or a user suspended. */
-export interface Measure {
+export interface Sanction {
   type: Content['type'] | 'user';
   id: string;
   userId: string | null;
@@ -31,7 +31,7 @@ export interface NewEntry {
   /** Whose content or account it was. */
   userId: string | null;
   sealedNote?: Buffer;
-  /** It records a measure that can still be undone. */
+  /** It records a sanction that can still be undone. */
   inForce?: boolean;
   /** Of the decision that this entry is a later part of. */
   firstEntryId?: string;
@@ -80,11 +80,11 @@ export const insertAuditEntry = (
     values (coalesce(${id}, gen_random_uuid()), ${moderatorId}, ${action},
       ${targetId}, ${userId}, ${sealedNote}, ${inForce}, ${firstEntryId}, ${tx.now})`);
 
-/** Gives the entry's measure to the first who asks. */
-export const endMeasure = (
+/** Gives the entry's sanction to the first who asks. */
+export const endSanction = (
   tx: Transaction,
   id: string,
-): Promise<Measure | undefined> =>
+): Promise<Sanction | undefined> =>
   tx.first(sql`
     update audit_log set in_force = false where id = ${id} and in_force
     returning split_part(action, '.', 1) as type, target_id as id, user_id`);

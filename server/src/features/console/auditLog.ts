@@ -4,23 +4,23 @@ import {pageByTime} from '../../platform/database/pages';
 import {selectAuditEntries} from './audit.queries';
 import {withNotes} from './auditNotes';
 import {undoEntry} from './decisions';
-import {withOutcomes, type Desk} from './desk';
+import {withOutcomes, type ModeratorHandlers} from './handlers';
 import type {Enforcer} from './enforcer';
 import {backOf, listQuery, notedForm} from './forms';
 
 export function auditLog(
   context: Context,
-  desk: Desk,
+  handlers: ModeratorHandlers,
   enforcer: Enforcer,
 ): Router {
   const {db, vault} = context;
 
-  const list = desk.page('audit', async ({query}) => {
+  const list = handlers.page('audit', async ({query}) => {
     const asked = listQuery.parse(query);
     const entries = withNotes(vault, await selectAuditEntries(db, asked));
     return {...asked, ...pageByTime(entries, ({createdAt}) => createdAt)};
   });
-  const undo = desk.form(async ({body}, moderator) => {
+  const undo = handlers.form(async ({body}, moderator) => {
     const order = {...notedForm.parse(body), moderator};
     const outcome = await undoEntry(context, enforcer, order);
     return withOutcomes(backOf(body) ?? '/console/audit', [outcome]);

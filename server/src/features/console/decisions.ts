@@ -6,7 +6,7 @@ import type {Vault} from '../../platform/vault';
 import {openReport} from '../reports/evidence';
 import {lockOpenReports} from '../reports/queries';
 import {resolveReports} from '../reports/service';
-import {endMeasure} from './audit.queries';
+import {endSanction} from './audit.queries';
 import {recordWithNote} from './auditNotes';
 import {
   caseOfReports,
@@ -17,7 +17,7 @@ import {
   type Ruling,
 } from './cases';
 import type {Enforcer} from './enforcer';
-import {takeMeasures, undoMeasure, type Result} from './measures';
+import {takeSanctions, undoSanction, type Result} from './sanctions';
 import type {Outcome} from './outcomes';
 import type {Moderator} from './queries';
 import {hasEntrySince, lockUser} from './users.queries';
@@ -106,7 +106,7 @@ export const decideReport = (
     const inCase = caseOfReports(report, reports);
     assertPossible(rulings, inCase, moderator);
 
-    const results = await takeMeasures(tx, enforcer, inCase, rulings, rule);
+    const results = await takeSanctions(tx, enforcer, inCase, rulings, rule);
     const decisionId =
       (await record(tx, vault, order, results)) ??
       (await recordWithNote(tx, vault, {
@@ -139,7 +139,7 @@ export const decideUser = (
     if (await hasEntrySince(tx, id, order.until)) {
       return ['record-late'];
     }
-    const results = await takeMeasures(tx, enforcer, inCase, ruling, rule);
+    const results = await takeSanctions(tx, enforcer, inCase, ruling, rule);
     await record(tx, vault, order, results);
     return outcomesOf(results);
   });
@@ -151,12 +151,12 @@ export const undoEntry = (
   order: Order,
 ): Promise<Outcome> =>
   db.transaction(async tx => {
-    const measure = await endMeasure(tx, order.id);
-    if (!measure) {
+    const sanction = await endSanction(tx, order.id);
+    if (!sanction) {
       return 'not-in-force';
     }
-    assertImpartial(order.moderator, measure.userId);
-    const result = await undoMeasure(tx, enforcer, measure);
+    assertImpartial(order.moderator, sanction.userId);
+    const result = await undoSanction(tx, enforcer, sanction);
     await record(tx, vault, order, [result]);
     return result.outcome;
   });

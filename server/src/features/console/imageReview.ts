@@ -5,10 +5,10 @@ import type {Context} from '../../platform/context';
 import {PAGE_SIZE, pageByTime} from '../../platform/database/pages';
 import {Refusal} from '../../platform/refusal';
 import {copyAddress, readCopy} from '../images/files';
-import {decisions, settleAsModerator, type Decision} from '../images/verdicts';
+import {decisions, decideAsModerator, type Decision} from '../images/verdicts';
 import {insertAuditEntry} from './audit.queries';
 import {assertImpartial} from './decisions';
-import {withOutcomes, type Desk} from './desk';
+import {withOutcomes, type ModeratorHandlers} from './handlers';
 import {backOf, listQuery, repeated} from './forms';
 import * as queries from './images.queries';
 import type {Outcome} from './outcomes';
@@ -27,7 +27,7 @@ export const decideImage = (
   decision: Decision,
 ): Promise<Outcome> =>
   context.db.transaction(async tx => {
-    if (!(await settleAsModerator(context, tx, id, decision))) {
+    if (!(await decideAsModerator(context, tx, id, decision))) {
       return 'late';
     }
     const {userId, shown} = await queries.selectDecided(tx, id);
@@ -41,20 +41,23 @@ export const decideImage = (
     return decision === 'approve' && !shown ? 'approve-unseen' : decision;
   });
 
-export function imageReview(context: Context, desk: Desk): Router {
+export function imageReview(
+  context: Context,
+  handlers: ModeratorHandlers,
+): Router {
   const {db} = context;
 
-  const flagged = desk.page('flagged', async ({query}) => {
+  const flagged = handlers.page('flagged', async ({query}) => {
     const {cursor} = listQuery.parse(query);
     const rows = await queries.selectFlagged(db, cursor);
     return {cursor, ...pageByTime(rows, ({createdAt}) => createdAt)};
   });
-  const approved = desk.page('approved', async ({query}) => {
+  const approved = handlers.page('approved', async ({query}) => {
     const {cursor, nickname} = listQuery.parse(query);
     const rows = await queries.selectApproved(db, nickname, cursor);
     return {nickname, cursor, ...pageByTime(rows, ({createdAt}) => createdAt)};
   });
-  const decide = desk.form(async ({body}, moderator) => {
+  const decide = handlers.form(async ({body}, moderator) => {
     const {id: ids, decision} = decisionForm.parse(body);
     const outcomes: Outcome[] = [];
     for (const id of ids) {

@@ -11,7 +11,7 @@ import {selectAuditEntries} from './audit.queries';
 import {withNotes} from './auditNotes';
 import {caseOfReports, likelyRules, rulings, rulingsFor} from './cases';
 import {assertImpartial, decideReport} from './decisions';
-import {withOutcomes, type Desk} from './desk';
+import {withOutcomes, type ModeratorHandlers} from './handlers';
 import type {Enforcer} from './enforcer';
 import {listQuery, notedForm, repeated} from './forms';
 import type {Moderator} from './queries';
@@ -75,19 +75,19 @@ async function loadCase(
 
 export function reportReview(
   context: Context,
-  desk: Desk,
+  handlers: ModeratorHandlers,
   enforcer: Enforcer,
 ): Router {
-  const queue = desk.page('reports', async ({query}, moderator) => {
+  const queue = handlers.page('reports', async ({query}, moderator) => {
     const {cursor} = listQuery.parse(query);
     const rows = await queries.selectQueue(context.db, moderator, cursor);
     const items = rows.map(row => openReport(context.vault, row));
     return pageByTime(items, ({createdAt}) => createdAt);
   });
-  const report = desk.page('report', ({params}, moderator) =>
+  const report = handlers.page('report', ({params}, moderator) =>
     loadCase(context, moderator, byId.parse(params).id),
   );
-  const decide = desk.form(async ({body}, moderator) => {
+  const decide = handlers.form(async ({body}, moderator) => {
     const order = {...rulingForm.parse(body), moderator};
     const outcomes = await decideReport(context, enforcer, order);
     const page = outcomes.includes('decided')

@@ -12,7 +12,7 @@ import {MAIL_LANE} from '../../platform/jobs';
 import type {Platform} from '../../platform/platform';
 import {explain, Refusal} from '../../platform/refusal';
 import {auditLog} from './auditLog';
-import {createDesk} from './desk';
+import {createHandlers} from './handlers';
 import type {Enforcer} from './enforcer';
 import {backOf} from './forms';
 import {imageReview} from './imageReview';
@@ -58,9 +58,9 @@ export function mountConsole(
   enforcer: Enforcer,
 ): void {
   const {db, clock} = context;
-  const desk = createDesk(context);
+  const handlers = createHandlers(context);
 
-  const leave = desk.form(async request => {
+  const leave = handlers.form(async request => {
     await signOut(context, request);
     return '/console/sign-in';
   });
@@ -90,10 +90,10 @@ export function mountConsole(
       ),
     )
     .post('/sign-out', leave)
-    .use(reportReview(context, desk, enforcer))
-    .use(userRecords(context, desk, enforcer))
-    .use(auditLog(context, desk, enforcer))
-    .use(imageReview(context, desk))
+    .use(reportReview(context, handlers, enforcer))
+    .use(userRecords(context, handlers, enforcer))
+    .use(auditLog(context, handlers, enforcer))
+    .use(imageReview(context, handlers))
     .use(() => {
       throw new Refusal('not-found');
     })

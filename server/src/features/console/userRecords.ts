@@ -9,7 +9,7 @@ import {selectAuditEntries} from './audit.queries';
 import {withNotes} from './auditNotes';
 import {caseOfUser, rulings, rulingsFor} from './cases';
 import {assertImpartial, decideUser} from './decisions';
-import {withOutcomes, type Desk} from './desk';
+import {withOutcomes, type ModeratorHandlers} from './handlers';
 import type {Enforcer} from './enforcer';
 import {listQuery, notedForm, repeated} from './forms';
 import {findAuthor, selectUsers} from './users.queries';
@@ -23,17 +23,17 @@ const rulingForm = notedForm.extend({
 
 export function userRecords(
   context: Context,
-  desk: Desk,
+  handlers: ModeratorHandlers,
   enforcer: Enforcer,
 ): Router {
   const {db, vault, clock} = context;
 
-  const list = desk.page('users', async ({query}) => {
+  const list = handlers.page('users', async ({query}) => {
     const {nickname, cursor} = listQuery.parse(query);
     const rows = await selectUsers(db, nickname, cursor);
     return {nickname, ...pageByTime(rows, ({createdAt}) => createdAt)};
   });
-  const record = desk.page('user', async ({params}, moderator) => {
+  const record = handlers.page('user', async ({params}, moderator) => {
     const {id} = byId.parse(params);
     assertImpartial(moderator, id);
     const until = clock.now().toISOString();
@@ -51,7 +51,7 @@ export function userRecords(
       ),
     };
   });
-  const decide = desk.form(async ({body}, moderator) => {
+  const decide = handlers.form(async ({body}, moderator) => {
     const order = {...rulingForm.parse(body), moderator};
     return withOutcomes(
       `/console/users/${order.id}`,

@@ -55,7 +55,7 @@ const firstMidnight = ({date = ''}: EventSearch, now: Date): Date =>
 
 /** For `events e`. One that was stored with a longer span than the limit is listed only that long. */
 const listedAfter = (moment: Date | Sql): Sql => sql`
-  e.ends_at > ${moment} and e.starts_at + interval '24 hours' * case when e.for_teams
+  e.ends_at > ${moment} and e.starts_at + interval '24 hours' * case when e.is_tournament
     then ${TOURNAMENT_DAYS_MAX}::integer else ${EVENT_DAYS_MAX} end > ${moment}`;
 
 /** For `events e`: what the list, the calendar and the map all show. */
@@ -67,7 +67,7 @@ function matchesSearch(viewerId: string, search: EventSearch, now: Date): Sql {
     ${q ? sql`and ${hasWords(q)}` : empty}
     ${region ? sql`and e.region = ${region}` : empty}
     ${sport ? sql`and e.sport = ${sport}` : empty}
-    ${search.tournamentsOnly ? sql`and e.for_teams` : empty}
+    ${search.tournamentsOnly ? sql`and e.is_tournament` : empty}
     ${search.beginnersWelcome ? sql`and e.beginners_welcome` : empty}
     ${date ? sql`and ${listedAfter(atJapanTime(date))}` : empty}
     ${dateTo ? sql`and e.starts_at < ${until}` : empty}

@@ -1,7 +1,7 @@
 import type {EventSummary} from '@hitoase/contract/events';
 import type {Language} from '@hitoase/contract/languages';
 import sql from 'sql-template-tag';
-import {among} from '../../platform/database/among';
+import {equalsAny} from '../../platform/database/ids';
 import type {Transaction} from '../../platform/database/database';
 
 interface Card extends Pick<EventSummary, 'title' | 'startsAt' | 'venueName'> {
@@ -23,7 +23,7 @@ export const selectCards = (
       join teams t on t.id = e.host_team_id and t.owner_id = e.host_id
       join conversations c on c.team_id = t.id
       join users host on host.id = e.host_id
-    where e.id ${among(eventIds)} and e.state = 'open' and e.starts_at > ${tx.now}
+    where e.id ${equalsAny(eventIds)} and e.state = 'open' and e.starts_at > ${tx.now}
     order by c.id, e.starts_at`);
 
 export const takePendingCards = (

@@ -7,7 +7,7 @@ import type {
 } from '@hitoase/contract/events';
 import type {Input} from '@hitoase/contract/route';
 import sql, {type Sql} from 'sql-template-tag';
-import {among} from '../../platform/database/among';
+import {equalsAny} from '../../platform/database/ids';
 import type {
   Lookup,
   Queryable,
@@ -60,7 +60,7 @@ export const selectEntrantIds = (
 ): Promise<Lookup> =>
   tx.lookup(sql`
     select event_id, user_id from entries
-    where event_id ${among(eventIds)} and status = any(${statuses})`);
+    where event_id ${equalsAny(eventIds)} and status = any(${statuses})`);
 
 const entryOf = (eventId: string, userId: string): Sql => sql`
   select ${entryColumns} from entries entry
@@ -102,7 +102,7 @@ export const endEntries = (
 ): Promise<string[]> =>
   tx.column(sql`
     update entries set status = ${status}
-    where event_id ${among(eventIds)} and user_id = ${userId} and ${ACTIVE_ENTRY}
+    where event_id ${equalsAny(eventIds)} and user_id = ${userId} and ${ACTIVE_ENTRY}
     returning event_id`);
 
 /** Gives free places to those who have waited longest, and returns them. */
@@ -121,7 +121,7 @@ export const promoteWaiting = (
           select count(*) from entries
           where event_id = e.id and status = 'joined')
       ) waiting
-      where e.id ${among(eventIds)}))
+      where e.id ${equalsAny(eventIds)}))
     returning event_id, user_id`);
 
 /** Also makes the reminder due again, for whoever has got a place since it went out. */
@@ -134,4 +134,4 @@ export const recountEntries = (
       select count(*) filter (where status = 'joined'),
         count(*) filter (where status = 'waitlisted')
       from entries where event_id = e.id)
-    where e.id ${among(eventIds)}`);
+    where e.id ${equalsAny(eventIds)}`);

@@ -8,7 +8,7 @@ import {
 import type {hostNotificationKinds} from '@hitoase/contract/notifications';
 import type {Input, Page} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
-import {idsOf} from '../../platform/database/among';
+import {idsOf} from '../../platform/database/ids';
 import type {Transaction} from '../../platform/database/database';
 import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
@@ -27,7 +27,7 @@ const ENTRANTS_PER_PAGE = 100;
 export const countsChanged = defineTopic('event-counts');
 
 /** Fills free places from the waitlist, until the start, and tells the counts. */
-export async function settlePlaces(
+export async function fillPlaces(
   tx: Transaction,
   events: LockedEvent[],
   joinerIds: string[] = [],
@@ -63,7 +63,7 @@ export async function releaseEntries(
 ): Promise<boolean> {
   const freedIds = await queries.endEntries(tx, eventIds, userId, status);
   if (freedIds.length > 0) {
-    await settlePlaces(tx, await lockEvents(tx, freedIds));
+    await fillPlaces(tx, await lockEvents(tx, freedIds));
   }
   return freedIds.length > 0;
 }
@@ -103,7 +103,7 @@ export async function joinEvent(
     rules.assertEntriesOpen(event, tx.now);
     rules.assertGenderAdmitted(event.genderCondition, user.gender);
     await queries.upsertEntry(tx, eventId, viewer.id);
-    await settlePlaces(tx, [event], event.status === 'full' ? [] : [viewer.id]);
+    await fillPlaces(tx, [event], event.status === 'full' ? [] : [viewer.id]);
     await tellHost(tx, event, 'entrant-joined', user);
     return queries.selectEntry(tx, eventId, viewer.id);
   });

@@ -7,7 +7,7 @@ import {visibleEvent} from '../visibility/queries';
 import {lockEvent, type LockedEvent} from './queries';
 
 // A rush for one event waits here; waiting on its row would drain the pool.
-const turns = new AsyncLock({maxPending: Infinity});
+const locks = new AsyncLock({maxPending: Infinity});
 
 /** Runs a change under the lock of an event that the viewer can see. */
 export const changeEvent = <Result>(
@@ -16,7 +16,7 @@ export const changeEvent = <Result>(
   eventId: string,
   change: (tx: Transaction, event: LockedEvent) => Promise<Result>,
 ): Promise<Result> =>
-  turns.acquire(eventId, () =>
+  locks.acquire(eventId, () =>
     db.transaction(async tx => {
       const event = await lockEvent(tx, eventId);
       if (!(await tx.exists(visibleEvent(viewer.id, eventId)))) {

@@ -6,7 +6,7 @@ import {
   type EventSummary,
 } from '@hitoase/contract/events';
 import sql, {type Sql} from 'sql-template-tag';
-import {among} from '../../platform/database/among';
+import {equalsAny} from '../../platform/database/ids';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {
@@ -118,7 +118,7 @@ export const updateCancelled = (
 ): Promise<number> =>
   tx.run(sql`
     update events set state = 'cancelled', cancel_reason = ${reason}
-    where id ${among(ids)}`);
+    where id ${equalsAny(ids)}`);
 
 export const selectPhotoIds = (
   tx: Transaction,
@@ -173,7 +173,7 @@ export const selectEvent = (
 const locking = (ids: string[], now: Date): Sql => sql`
   select e.id, e.host_id, e.tournament_id, e.joined_count, e.waitlist_count,
     e.week, ${fieldColumns}, ${statusAt(now)}
-  from events e where e.id ${among(ids)} order by e.id for no key update`;
+  from events e where e.id ${equalsAny(ids)} order by e.id for no key update`;
 
 export const lockEvent = (tx: Transaction, id: string): Promise<LockedEvent> =>
   tx.one(locking([id], tx.now));
@@ -190,4 +190,4 @@ export const selectCounts = (
 ): Promise<EventCounts[]> =>
   db.all(sql`
     select e.id as event_id, e.joined_count, e.waitlist_count, ${statusAt(now)}
-    from events e where e.id ${among(ids)}`);
+    from events e where e.id ${equalsAny(ids)}`);

@@ -1,5 +1,5 @@
 import {eventRoutes} from '@hitoase/contract/events';
-import {idsOf} from '../../platform/database/among';
+import {idsOf} from '../../platform/database/ids';
 import {onlyPage, pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import {visibleEvent} from '../visibility/queries';

@@ -8,7 +8,7 @@ import {
 import type {Input} from '@hitoase/contract/route';
 import type {Context} from '../../platform/context';
 import {createOrEdit} from '../../platform/createOrEdit';
-import {idsOf} from '../../platform/database/among';
+import {idsOf} from '../../platform/database/ids';
 import type {Transaction} from '../../platform/database/database';
 import {defineTopic} from '../../platform/realtime/topics';
 import {Refusal} from '../../platform/refusal';
@@ -20,7 +20,7 @@ import {notifyAll} from '../notifications/service';
 import {ownsTeam} from '../teams/queries';
 import {grantVarietyBadges} from './badges';
 import {postCards} from './chatCards';
-import {countsChanged, settlePlaces} from './entries';
+import {countsChanged, fillPlaces} from './entries';
 import {selectEntrantIds} from './entries.queries';
 import {assertWithinLimits} from './limits';
 import {changeEvent} from './lock';
@@ -67,13 +67,13 @@ export async function setPhotos(
 async function tellEntrants(
   tx: Transaction,
   events: queries.LockedEvent[],
-  noticeOf: (event: queries.LockedEvent) => NewNotification,
+  notificationOf: (event: queries.LockedEvent) => NewNotification,
 ): Promise<void> {
   const entrantsOf = await selectEntrantIds(tx, idsOf(events), entrantStatuses);
   await notifyAll(
     tx,
     events.map(event => ({
-      ...noticeOf(event),
+      ...notificationOf(event),
       subject: {eventId: event.id},
       userIds: entrantsOf(event.id).filter(userId => userId !== event.hostId),
     })),
@@ -204,7 +204,7 @@ async function applyChanges(
       },
     }));
   }
-  await settlePlaces(tx, [after]);
+  await fillPlaces(tx, [after]);
   await grantVarietyBadges(tx, before, after);
   await detailsChanged.announce(tx, {id});
   return after;
@@ -240,7 +240,7 @@ export async function callOffEvents(
   await queries.updateCancelled(tx, idsOf(events), reason);
   await tellEntrants(tx, events, ({hostId, title, startsAt}) => ({
     kind: 'event-cancelled',
-    // Without the host's own words, the notice outlives their account.
+    // Without the host's own words, the notification outlives their account.
     fromUserId: reason ? hostId : null,
     words: {title, startsAt, ...(reason && {context: 'reason', reason})},
   }));

@@ -1,5 +1,5 @@
 import {japanDay} from '@hitoase/contract/japanTime';
-import {idsOf} from '../../platform/database/among';
+import {idsOf} from '../../platform/database/ids';
 import type {Database, Transaction} from '../../platform/database/database';
 import {grantBadges} from '../badges/service';
 import {notifyAll} from '../notifications/service';

@@ -1,5 +1,5 @@
 // What a change to a team does to its members-only events.
-import {idsOf} from '../../platform/database/among';
+import {idsOf} from '../../platform/database/ids';
 import type {Transaction} from '../../platform/database/database';
 import {notify} from '../notifications/service';
 import {releaseEntries} from './entries';

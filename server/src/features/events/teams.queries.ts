@@ -2,7 +2,7 @@ import type {EventSummary} from '@hitoase/contract/events';
 import type {TimeCursor} from '@hitoase/contract/fields';
 import type {Person} from '@hitoase/contract/people';
 import sql from 'sql-template-tag';
-import {among} from '../../platform/database/among';
+import {equalsAny} from '../../platform/database/ids';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
 import type {Viewer} from '../../platform/viewer';
@@ -62,7 +62,7 @@ export const lockMembersOnlyEvents = async (
     tx,
     await tx.column(sql`
       select id from events
-      where host_team_id ${among(teamIds)} and members_only and state = 'open'
+      where host_team_id ${equalsAny(teamIds)} and members_only and state = 'open'
       order by id for no key update`),
   );
 
@@ -72,7 +72,7 @@ export const updateHostsToOwners = (
 ): Promise<number> =>
   tx.run(sql`
     update events e set host_id = t.owner_id
-    from teams t where t.id = e.host_team_id and e.id ${among(eventIds)}`);
+    from teams t where t.id = e.host_team_id and e.id ${equalsAny(eventIds)}`);
 
 export const selectEntrantsBlockedWithHost = (
   tx: Transaction,

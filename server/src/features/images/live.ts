@@ -9,7 +9,7 @@ import {
 } from './live.queries';
 import {selectUses} from './uses.queries';
 
-export const imageSettled = defineTopic<ImageCheck & {uploaderId: string}>(
+export const imageDecided = defineTopic<ImageCheck & {uploaderId: string}>(
   'image-settled',
 );
 
@@ -64,7 +64,7 @@ export function relayImageChanges({
   topics.on(imageFlagged, ({id, uploaderId}) =>
     sockets.emitToUsers([uploaderId], 'image:flagged', {id}),
   );
-  topics.on(imageSettled, async ({id, status, uploaderId}) => {
+  topics.on(imageDecided, async ({id, status, uploaderId}) => {
     sockets.emitToUsers([uploaderId], 'image:checked', {id, status});
     if (status === 'approved') {
       await tellViewers(id, uploaderId);

@@ -14,7 +14,7 @@ import {readCopy} from './files';
 import {imageFlagged} from './live';
 import {resemblesRejected, wasApproved} from './nearCopies';
 import {findUnscanned, updateScan, type Flag} from './queries';
-import {settleImage} from './verdicts';
+import {recordVerdict} from './verdicts';
 
 type Outcome =
   {scan?: Scan; decision: 'approve' | 'reject'} | {scan?: Scan; flag: Flag};
@@ -114,7 +114,7 @@ export async function scanImage(
   await context.db.transaction(async tx => {
     if (await updateScan(tx, id, outcome)) {
       await ('decision' in outcome
-        ? settleImage(tx, id, outcome.decision)
+        ? recordVerdict(tx, id, outcome.decision)
         : imageFlagged.announce(tx, {id, uploaderId: image.uploaderId}));
     }
   });

@@ -13,7 +13,7 @@ export interface ImageUse {
 
 // A place that is missing here loses its images to the sweep. One without
 // the `release_image` trigger keeps them for ever.
-const USES = sql`(
+const IMAGE_REFERENCES = sql`(
   select p.image_id, 'event' as type, e.id, e.title as name, e.hidden
   from event_photos p join events e on e.id = p.event_id
   union all
@@ -39,7 +39,7 @@ export const AWAITS_RULING = sql`image.id in (
 
 /** A query for the first few `ImageUse`s of an image. */
 export const usesOf = (imageId: Sql | string): Sql => sql`
-  select place.type, place.id, place.name, place.hidden from ${USES} place
+  select place.type, place.id, place.name, place.hidden from ${IMAGE_REFERENCES} place
   where place.image_id = ${imageId} limit 100`;
 
 export const selectUses = (db: Queryable, id: string): Promise<ImageUse[]> =>

@@ -1,12 +1,12 @@
 import {keysOf} from '@hitoase/contract/keysOf';
-import type {NoticeSubject} from '@hitoase/contract/notifications';
+import type {NotificationSubject} from '@hitoase/contract/notifications';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {defineJob} from '../../platform/jobs';
 import {notify} from '../notifications/service';
 import {refreshHolders} from '../visibility/changes';
 import {deleteFilesJob} from './files';
-import {imageSettled} from './live';
+import {imageDecided} from './live';
 import {rememberApproved, rememberRejected} from './nearCopies';
 import {updateStatus} from './queries';
 import {promoteIfApproved, selectUses, type ImageUse} from './uses.queries';
@@ -21,9 +21,9 @@ export type Decision = keyof typeof transitions;
 export const decisions = keysOf(transitions);
 
 /** Follows each change of an image's status. Chat works it, for its messages. */
-export const imageSettledJob = defineJob<{id: string}>('image-settled');
+export const imageDecidedJob = defineJob<{id: string}>('image-settled');
 
-const subjectOf = ([use]: ImageUse[]): NoticeSubject =>
+const subjectOf = ([use]: ImageUse[]): NotificationSubject =>
   use && use.type !== 'avatar' ? {[`${use.type}Id`]: use.id} : {};
 
 /** Picks the words that say where a photo was. */
@@ -39,7 +39,7 @@ const placeOf = ([use]: ImageUse[]): {
 });
 
 /** The one way that a status changes. False if another decision came first. */
-export async function settleImage(
+export async function recordVerdict(
   tx: Transaction,
   id: string,
   decision: Decision,
@@ -64,23 +64,23 @@ export async function settleImage(
   } else {
     await promoteIfApproved(tx, id);
   }
-  await imageSettled.announce(tx, {id, status: to, uploaderId});
-  await imageSettledJob.enqueue(tx, {id});
+  await imageDecided.announce(tx, {id, status: to, uploaderId});
+  await imageDecidedJob.enqueue(tx, {id});
   return true;
 }
 
 /** A moderator's decision also counts for later copies of the picture. */
-export async function settleAsModerator(
+export async function decideAsModerator(
   context: Context,
   tx: Transaction,
   id: string,
   decision: Decision,
 ): Promise<boolean> {
-  const settled = await settleImage(tx, id, decision);
-  if (settled) {
+  const decided = await recordVerdict(tx, id, decision);
+  if (decided) {
     const remember =
       decision === 'approve' ? rememberApproved : rememberRejected;
     await remember(context, tx, id);
   }
-  return settled;
+  return decided;
 }

@@ -26,16 +26,16 @@ interface EventCard {
 function describePlaces(event: SharedEvent, now: Date, t: TFunction): string {
   const {status, isTournament, entriesCloseAt} = event;
   if (status === 'cancelled' || status === 'finished') {
-    return t(`event.standing.${status}`);
+    return t(`event.statusTags.${status}`);
   }
   if (event.isDrawn || (entriesCloseAt && new Date(entriesCloseAt) <= now)) {
-    return t('event.standing.drawn');
+    return t('event.statusTags.drawn');
   }
   if (!isTournament && new Date(event.startsAt) <= now) {
     return t('event.started');
   }
   if (status === 'full') {
-    return t(isTournament ? 'event.full' : 'event.standing.full');
+    return t(isTournament ? 'event.full' : 'event.statusTags.full');
   }
   return t(isTournament ? 'sharedEvent.teamsLeft' : 'event.placesLeft', {
     count: event.capacity - event.joinedCount,

@@ -1,5 +1,5 @@
 import type {Language} from '@hitoase/contract/languages';
-import type {NoticeKind} from '@hitoase/contract/notifications';
+import type {PushKind} from '@hitoase/contract/notifications';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 
@@ -12,7 +12,7 @@ interface Recipient {
   nickname: string;
   language: Language;
   sealedEmail: Buffer;
-  mutedKinds: NoticeKind[];
+  mutedKinds: PushKind[];
 }
 
 /** For a batch of users with a notification that old: all that each has waiting. */

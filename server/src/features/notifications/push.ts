@@ -1,4 +1,7 @@
-import type {Notice, PushDevice} from '@hitoase/contract/notifications';
+import type {
+  PushNotification,
+  PushDevice,
+} from '@hitoase/contract/notifications';
 import type {Context} from '../../platform/context';
 import {sealedColumn} from '../../platform/vault';
 import type {Caller} from '../../platform/viewer';
@@ -19,21 +22,26 @@ export const registerDevice = (
     }),
   );
 
-/** Pushes each unmuted notice to its user's devices, and says how it went. */
+/** Pushes each unmuted notification to its user's devices, and says how it went. */
 export async function pushToUsers(
   {db, vault, pushSender, log}: Context,
-  notices: Iterable<readonly [userId: string, notice: Notice]>,
+  notifications: Iterable<
+    readonly [userId: string, notification: PushNotification]
+  >,
 ): Promise<{reached: Set<string>; missed: Set<string>}> {
   const reached = new Set<string>();
   const missed = new Set<string>();
   if (!pushSender) {
     return {reached, missed};
   }
-  const noticesOf = new Map<string, Notice[]>();
-  for (const [userId, notice] of notices) {
-    noticesOf.set(userId, [...(noticesOf.get(userId) ?? []), notice]);
+  const notificationsOf = new Map<string, PushNotification[]>();
+  for (const [userId, notification] of notifications) {
+    notificationsOf.set(userId, [
+      ...(notificationsOf.get(userId) ?? []),
+      notification,
+    ]);
   }
-  const devices = await selectDevices(db, [...noticesOf.keys()]);
+  const devices = await selectDevices(db, [...notificationsOf.keys()]);
   await Promise.all(
     devices.map(
       async ({userId, sessionId, sealedToken, platform, mutedKinds}) => {
@@ -42,9 +50,9 @@ export async function pushToUsers(
           return;
         }
         try {
-          for (const notice of noticesOf.get(userId) ?? []) {
-            if (!mutedKinds.includes(notice.kind)) {
-              await pushSender.send({userId, platform, token, notice});
+          for (const notification of notificationsOf.get(userId) ?? []) {
+            if (!mutedKinds.includes(notification.kind)) {
+              await pushSender.send({userId, platform, token, notification});
               reached.add(userId);
             }
           }

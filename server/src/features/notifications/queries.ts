@@ -2,8 +2,8 @@ import type {TimeCursor} from '@hitoase/contract/fields';
 import type {Language} from '@hitoase/contract/languages';
 import type {
   GoneReason,
-  NoticeKind,
-  NoticeSubject,
+  PushKind,
+  NotificationSubject,
   NotificationKind,
 } from '@hitoase/contract/notifications';
 import sql from 'sql-template-tag';
@@ -13,9 +13,9 @@ import {seesUser} from '../visibility/queries';
 import {GONE_REASON} from './gone.queries';
 
 export interface NewNotification {
-  /** Its words are `notices.<kind>.title` and `.body`. */
+  /** Its words are `notificationWords.<kind>.title` and `.body`. */
   kind: NotificationKind;
-  subject?: NoticeSubject;
+  subject?: NotificationSubject;
   /** Fills the gaps in those words. Stored as plain text. */
   words?: Record<string, unknown>;
   /** Whose doing it is: those who don't see this user are not told. */
@@ -184,7 +184,7 @@ export async function replaceDevice(
 export const selectDevices = (
   db: Queryable,
   userIds: string[],
-): Promise<Array<DeviceRow & {userId: string; mutedKinds: NoticeKind[]}>> =>
+): Promise<Array<DeviceRow & {userId: string; mutedKinds: PushKind[]}>> =>
   db.all(sql`
     select d.session_id, d.sealed_token, d.platform, s.user_id, u.muted_kinds
     from devices d

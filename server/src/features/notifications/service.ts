@@ -46,7 +46,7 @@ export function inWords(
   language: Language,
 ): Notification {
   const t = translator.getFixedT(language);
-  const title = t(`notices.${kind}.title`, words);
+  const title = t(`notificationWords.${kind}.title`, words);
   // A changed event's context, such as "time-fee", gives a line for each change.
   const lines =
     kind === 'event-changed'
@@ -54,7 +54,9 @@ export function inWords(
           .split('-')
           .map(context => ({...words, context}))
       : [words];
-  const body = lines.map(line => t(`notices.${kind}.body`, line)).join('\n');
+  const body = lines
+    .map(line => t(`notificationWords.${kind}.body`, line))
+    .join('\n');
   return {id, kind, ...subject, title, body, read, gone, createdAt};
 }
 

@@ -1,5 +1,5 @@
 import type {
-  NoticeSettings,
+  NotificationSettings,
   notificationRoutes,
 } from '@hitoase/contract/notifications';
 import type {Input} from '@hitoase/contract/route';
@@ -9,7 +9,7 @@ import type {Queryable} from '../../platform/database/database';
 export const selectSettings = (
   db: Queryable,
   userId: string,
-): Promise<NoticeSettings> =>
+): Promise<NotificationSettings> =>
   db.one(sql`
     select u.muted_kinds, u.wants_mail, array(
       select c.team_id

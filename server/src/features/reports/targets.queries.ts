@@ -27,7 +27,7 @@ const isInChargeOf = (viewerId: string, userId: string): Sql => sql`
 const targets = {
   event: (viewerId, id) => sql`
     select e.id, e.host_id as author_id, e.title,
-      case when e.for_teams then 'tournament' else 'event' end as kind,
+      case when e.is_tournament then 'tournament' else 'event' end as kind,
       concat_ws(chr(10), e.venue_name,
         (select name from teams where id = e.host_team_id), e.level_note,
         e.age_note, nullif(e.description, ''), e.cancel_reason,

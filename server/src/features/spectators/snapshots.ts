@@ -36,7 +36,7 @@ const announcedAt = ({announcement}: Link): number =>
 export function createSnapshots({db, clock, site}: Context): Snapshots {
   const kept = new LRUCache<string, Snapshot>({max: 500});
   // A crowd waits for one read, and so does a point that the read may have missed.
-  const turns = new AsyncLock({maxPending: Infinity});
+  const locks = new AsyncLock({maxPending: Infinity});
 
   async function load(link: Link): Promise<Snapshot> {
     const rendered = new Map<string, {moment: string; edition: Edition}>();
@@ -69,7 +69,7 @@ export function createSnapshots({db, clock, site}: Context): Snapshots {
 
   return {
     read: link =>
-      turns.acquire(link.id, async () => {
+      locks.acquire(link.id, async () => {
         const known = kept.get(link.id);
         return known?.link.token === link.token &&
           known.state.revision >= link.revision &&
@@ -78,7 +78,7 @@ export function createSnapshots({db, clock, site}: Context): Snapshots {
           : load(link);
       }),
     score: ({tournamentId, matchId, live}) =>
-      turns.acquire(tournamentId, async () => {
+      locks.acquire(tournamentId, async () => {
         const known = kept.peek(tournamentId);
         if (known) {
           const matches = known.state.matches.map(match =>

@@ -5,7 +5,7 @@ import type {
   ReceivedInvite,
 } from '@hitoase/contract/teams';
 import sql, {type Sql} from 'sql-template-tag';
-import {among} from '../../platform/database/among';
+import {equalsAny} from '../../platform/database/ids';
 import type {
   Lookup,
   Queryable,
@@ -90,7 +90,7 @@ export const selectInviteeIds = (
   teamIds: string[],
 ): Promise<Lookup> =>
   db.lookup(sql`
-    select team_id, user_id from team_invites where team_id ${among(teamIds)}`);
+    select team_id, user_id from team_invites where team_id ${equalsAny(teamIds)}`);
 
 export const deleteInvite = (
   tx: Transaction,
@@ -105,7 +105,7 @@ export const deleteInvites = (
   teamIds: string[],
 ): Promise<Lookup> =>
   tx.lookup(sql`
-    delete from team_invites where team_id ${among(teamIds)}
+    delete from team_invites where team_id ${equalsAny(teamIds)}
     returning team_id, user_id`);
 
 export const insertLink = (
@@ -137,7 +137,7 @@ export const deleteLinks = (
   tx: Transaction,
   teamIds: string[],
 ): Promise<number> =>
-  tx.run(sql`delete from team_links where team_id ${among(teamIds)}`);
+  tx.run(sql`delete from team_links where team_id ${equalsAny(teamIds)}`);
 
 export const deleteExpiredLinks = (db: Queryable, now: Date): Promise<number> =>
   db.run(sql`delete from team_links where expires_at <= ${now}`);

@@ -19,7 +19,7 @@ import {closeInviteNotifications} from '../notifications/reading';
 import {notify} from '../notifications/service';
 import * as queries from './invites.queries';
 import {addMember, asOwner, assertOwner, teamChanged} from './members';
-import {selectStanding} from './members.queries';
+import {selectMemberStatus} from './members.queries';
 import {lockTeam, selectTeam} from './queries';
 
 const WAITING_INVITES_MAX = 150;
@@ -40,7 +40,7 @@ export const invitePerson = (
   {id, userId}: TeamAndUser,
 ): Promise<void> =>
   asOwner(context, ownerId, id, async (tx, team) => {
-    if ((await selectStanding(tx, id, userId)).member) {
+    if ((await selectMemberStatus(tx, id, userId)).member) {
       throw new Refusal('already-member');
     }
     const before = await queries.insertInvite(tx, id, userId, ownerId);
@@ -89,12 +89,12 @@ export const joinTeam = (
 ): Promise<TeamDetail> =>
   db.transaction(async tx => {
     const team = await lockTeam(tx, id);
-    const standing = await selectStanding(tx, id, viewer.id);
-    if (!standing.member) {
-      if (!standing.invited && by === 'invite') {
+    const status = await selectMemberStatus(tx, id, viewer.id);
+    if (!status.member) {
+      if (!status.invited && by === 'invite') {
         throw new Refusal('not-found');
       }
-      if (!standing.invited && standing.removed) {
+      if (!status.invited && status.removed) {
         throw new Refusal('personal-invite-needed');
       }
       await addMember(tx, id, viewer.id);
@@ -103,7 +103,7 @@ export const joinTeam = (
         kind: 'team-joined',
         fromUserId: viewer.id,
         subject: {teamId: id},
-        words: {team: team.name, name: standing.nickname},
+        words: {team: team.name, name: status.nickname},
         onceKey: `${id}:${viewer.id}:${japanDay(tx.now)}`,
       });
     }

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import {among} from '../../platform/database/among';
+import {equalsAny} from '../../platform/database/ids';
 import type {
   Lookup,
   Queryable,
@@ -8,7 +8,7 @@ import type {
 import {seesUser} from '../visibility/queries';
 import {hasMember} from './queries';
 
-interface Standing {
+interface MemberStatus {
   nickname: string;
   member: boolean;
   invited: boolean;
@@ -16,11 +16,11 @@ interface Standing {
 }
 
 /** Ends in a 404 unless the user and the team's owner see each other. */
-export const selectStanding = (
+export const selectMemberStatus = (
   db: Queryable,
   teamId: string,
   userId: string,
-): Promise<Standing> =>
+): Promise<MemberStatus> =>
   db.one(sql`
     select u.nickname, ${hasMember(userId)} as member,
       exists (select from team_invites
@@ -72,7 +72,7 @@ export const deleteMemberships = (
 ): Promise<Lookup> =>
   tx.lookup(sql`
     delete from memberships
-    where team_id ${among(teamIds)} and user_id ${among(userIds)}
+    where team_id ${equalsAny(teamIds)} and user_id ${equalsAny(userIds)}
     returning team_id, user_id`);
 
 export const insertRemoval = (
@@ -88,4 +88,4 @@ export const selectMemberIds = (
   teamIds: string[],
 ): Promise<Lookup> =>
   db.lookup(sql`
-    select team_id, user_id from memberships where team_id ${among(teamIds)}`);
+    select team_id, user_id from memberships where team_id ${equalsAny(teamIds)}`);

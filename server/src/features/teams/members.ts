@@ -1,5 +1,5 @@
 import type {Context} from '../../platform/context';
-import {idsOf} from '../../platform/database/among';
+import {idsOf} from '../../platform/database/ids';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {accessChanged} from '../../platform/realtime/rooms';
 import {defineTopic} from '../../platform/realtime/topics';

@@ -1,6 +1,6 @@
 import type {Team, TeamDetail, TeamFields} from '@hitoase/contract/teams';
 import sql, {type Sql} from 'sql-template-tag';
-import {among, idsOf} from '../../platform/database/among';
+import {equalsAny, idsOf} from '../../platform/database/ids';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {imageFor, personColumns, seesParticipant} from '../visibility/queries';
@@ -88,11 +88,11 @@ export const keepOnlyNames = (
   ids: string[],
 ): Promise<number> =>
   tx.run(sql`
-    with removals as (delete from team_removals where team_id ${among(ids)}),
-      requests as (delete from join_requests where team_id ${among(ids)})
+    with removals as (delete from team_removals where team_id ${equalsAny(ids)}),
+      requests as (delete from join_requests where team_id ${equalsAny(ids)})
     update teams set owner_id = null, photo_id = null, next_photo_id = null,
       recruiting_since = null, region = null, about = null
-    where id ${among(ids)}`);
+    where id ${equalsAny(ids)}`);
 
 /** Every change to a team, its members or its invites holds this lock. */
 export const lockTeam = (tx: Transaction, id: string): Promise<LockedTeam> =>

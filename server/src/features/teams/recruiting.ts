@@ -8,7 +8,7 @@ import type {Viewer} from '../../platform/viewer';
 import {closeInviteNotifications} from '../notifications/reading';
 import {notify} from '../notifications/service';
 import {addMember, asOwner, assertOwner, teamChanged} from './members';
-import {selectStanding} from './members.queries';
+import {selectMemberStatus} from './members.queries';
 import {lockTeam} from './queries';
 import * as queries from './recruiting.queries';
 
@@ -46,7 +46,11 @@ export const requestToJoin = (
   db.transaction(async tx => {
     await lockTeam(tx, id);
     const team = await queries.selectPublicTeam(tx, viewer, id);
-    const {member, removed, nickname} = await selectStanding(tx, id, viewer.id);
+    const {member, removed, nickname} = await selectMemberStatus(
+      tx,
+      id,
+      viewer.id,
+    );
     if (member) {
       throw new Refusal('already-member', {context: 'self'});
     }
@@ -73,7 +77,7 @@ export const acceptRequest = (
   {id, userId}: TeamAndUser,
 ): Promise<void> =>
   asOwner(context, ownerId, id, async (tx, team) => {
-    if ((await selectStanding(tx, id, userId)).member) {
+    if ((await selectMemberStatus(tx, id, userId)).member) {
       return;
     }
     if (!(await queries.deleteRequest(tx, id, userId))) {

@@ -1,6 +1,6 @@
 import {recruitingRoutes} from '@hitoase/contract/recruiting';
 import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
-import {idsOf} from '../../platform/database/among';
+import {idsOf} from '../../platform/database/ids';
 import {onlyPage, pageByTime} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import * as invites from './invites';

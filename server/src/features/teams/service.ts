@@ -1,5 +1,5 @@
 import type {TeamFields} from '@hitoase/contract/teams';
-import {idsOf} from '../../platform/database/among';
+import {idsOf} from '../../platform/database/ids';
 import type {Transaction} from '../../platform/database/database';
 import {Refusal} from '../../platform/refusal';
 import {deleteTeamChats, insertTeamChat} from '../chat/members.queries';

@@ -1,5 +1,5 @@
 import {nextMatchOf, teamsOf, type Match} from '@hitoase/contract/matches';
-import type {tournamentNoticeKinds} from '@hitoase/contract/tournaments';
+import type {tournamentNotificationKinds} from '@hitoase/contract/tournaments';
 import {
   entryOfTeam,
   type TournamentState,
@@ -8,7 +8,7 @@ import {scoreline, teamName} from '../../../../translations/tournament/scores';
 import {changedMatches, historyBetween, sameSlot, sameTeams} from './changes';
 
 interface News {
-  kind: (typeof tournamentNoticeKinds)[number];
+  kind: (typeof tournamentNotificationKinds)[number];
   teamIds: string[];
   /** `context` picks a variant of the notification's words. */
   words?: Record<string, unknown>;

@@ -9,7 +9,7 @@ import type {
   TournamentDetails,
 } from '@hitoase/contract/tournamentState';
 import sql, {empty, type Sql} from 'sql-template-tag';
-import {among} from '../../platform/database/among';
+import {equalsAny} from '../../platform/database/ids';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
 import type {Admission} from '../../platform/queries';
@@ -61,7 +61,7 @@ export const lockTournamentsOfTeams = (
   tx.column(sql`
     select id from tournaments
     where (${evenIfOver} or status in ('entry', 'running')) and id in (
-      select tournament_id from team_entries where team_id ${among(teamIds)})
+      select tournament_id from team_entries where team_id ${equalsAny(teamIds)})
     order by id for no key update`);
 
 /** Taken before a tournament's lock, as renaming and deleting a team do. */
@@ -102,7 +102,9 @@ export const selectOrganiserIds = (
   db: Queryable,
   ids: string[],
 ): Promise<Array<string | null>> =>
-  db.column(sql`select host_id from events where tournament_id ${among(ids)}`);
+  db.column(
+    sql`select host_id from events where tournament_id ${equalsAny(ids)}`,
+  );
 
 export const selectEnteredTeams = (
   db: Queryable,
@@ -162,7 +164,7 @@ export function selectLive(
   const nearby = region ? sql`e.region = ${region}` : sql`true`;
   return db.all(sql`
     with mine as (
-      select tournament_id from events where host_id = ${userId} and for_teams
+      select tournament_id from events where host_id = ${userId} and is_tournament
       union all
       select tournament_id from team_entries join memberships using (team_id)
       where user_id = ${userId} and seed is not null

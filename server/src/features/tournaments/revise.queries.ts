@@ -2,7 +2,7 @@
 // its ids outright too, as PostgreSQL plans for 100 rows from any JSON.
 import {entrantsOf} from '@hitoase/contract/tournamentState';
 import sql, {raw, type Sql} from 'sql-template-tag';
-import {among, idsOf} from '../../platform/database/among';
+import {equalsAny, idsOf} from '../../platform/database/ids';
 import type {Transaction} from '../../platform/database/database';
 import {historyBetween, type Step} from './changes';
 
@@ -28,8 +28,8 @@ const matchColumns =
   annulled, winner_team_id, entered_at, starts_at, court, referee_team_id,
   version`);
 
-const amongRevised = (steps: Step[]): Sql =>
-  among(steps.map(({after}) => after.id));
+const equalsAnyRevised = (steps: Step[]): Sql =>
+  equalsAny(steps.map(({after}) => after.id));
 
 export function updateTournaments(
   tx: Transaction,
@@ -68,7 +68,7 @@ export function updateTournaments(
       standings_revision = coalesce(next.standings_revision, t.standings_revision),
       changed_at = ${tx.now}
     from json_populate_recordset(null::tournaments, ${JSON.stringify(rows)}) next
-    where t.id = next.id and t.id ${amongRevised(steps)}`);
+    where t.id = next.id and t.id ${equalsAnyRevised(steps)}`);
 }
 
 export function updateLinkedEvents(
@@ -104,7 +104,7 @@ export function updateLinkedEvents(
       level_note = next.level_note, capacity = next.capacity,
       joined_count = next.joined_count, state = next.state
     from json_populate_recordset(null::events, ${JSON.stringify(rows)}) next
-    where e.id = next.id and e.id ${among(idsOf(rows))}`);
+    where e.id = next.id and e.id ${equalsAny(idsOf(rows))}`);
 }
 
 export async function replaceEntries(
@@ -114,7 +114,7 @@ export async function replaceEntries(
   const entries = steps.flatMap(({after}) => after.entries);
   await tx.run(sql`
     delete from team_entries
-    where tournament_id ${amongRevised(steps)} and id <> all(${idsOf(entries)})`);
+    where tournament_id ${equalsAnyRevised(steps)} and id <> all(${idsOf(entries)})`);
   return tx.run(sql`
     insert into team_entries as kept (id, tournament_id, team_id, guest,
       ${entryColumns()})
@@ -133,7 +133,9 @@ export const deleteMatches = (
   tx: Transaction,
   steps: Step[],
 ): Promise<number> =>
-  tx.run(sql`delete from matches where tournament_id ${amongRevised(steps)}`);
+  tx.run(
+    sql`delete from matches where tournament_id ${equalsAnyRevised(steps)}`,
+  );
 
 export function upsertMatches(
   tx: Transaction,

@@ -6,7 +6,7 @@ import type {
   TournamentState,
 } from '@hitoase/contract/tournamentState';
 import sql, {type Sql} from 'sql-template-tag';
-import {among} from '../../platform/database/among';
+import {equalsAny} from '../../platform/database/ids';
 import type {Queryable} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {photosOf} from '../events/queries';
@@ -65,7 +65,7 @@ const stateColumns = (since: number): Sql => sql`
   ${matchesWhere(sql`revision > ${since} or ${hasLive}`)}`;
 
 const statesOf = (ids: string[], since = 0): Sql =>
-  sql`select ${stateColumns(since)} from ${withEvent} where t.id ${among(ids)}`;
+  sql`select ${stateColumns(since)} from ${withEvent} where t.id ${equalsAny(ids)}`;
 
 export const selectState = (
   db: Queryable,

@@ -65,7 +65,7 @@ const RECONNECT_MS = 500;
 export function createTopics(pool: pg.Pool, log: Logger): Topics {
   const handlers = new Map<string, Array<Handler<Announcement>>>();
   const gapHandlers: Array<Handler<void>> = [];
-  const turns = new AsyncLock({maxPending: Infinity});
+  const locks = new AsyncLock({maxPending: Infinity});
   let client: pg.Client | undefined;
   let retry: NodeJS.Timeout | undefined;
   let stopped = false;
@@ -76,7 +76,7 @@ export function createTopics(pool: pg.Pool, log: Logger): Topics {
 
   async function dispatch(json: string): Promise<void> {
     const [name, payload] = JSON.parse(json) as [string, Announcement];
-    await turns.acquire(`${name}:${payload.id}`, () =>
+    await locks.acquire(`${name}:${payload.id}`, () =>
       Promise.all(handlersOf(name).map(async handler => handler(payload))),
     );
   }
@@ -121,7 +121,7 @@ export function createTopics(pool: pg.Pool, log: Logger): Topics {
       if (waiting.push(payload) === 1) {
         // The rest of this commit's announcements come in meanwhile.
         await setImmediate();
-        await turns.acquire(topic.name, () => handler(waiting.splice(0)));
+        await locks.acquire(topic.name, () => handler(waiting.splice(0)));
       }
     });
   }

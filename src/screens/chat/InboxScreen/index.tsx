@@ -9,7 +9,7 @@ import {CardsSkeleton} from '../../../components/states/Skeleton';
 import {TopBar} from '../../../components/TopBar';
 import {Typography} from '../../../components/Typography';
 import {useInbox} from '../../../hooks/chat/useInbox';
-import {useReceivedInvites} from '../../../hooks/teams/useJoining';
+import {useReceivedInvites} from '../../../hooks/teams/useReceivedInvites';
 import {ConversationCard} from './components/ConversationCard';
 import {InviteCard} from './components/InviteCard';
 import {VanishedButton} from './components/VanishedButton';

@@ -82,7 +82,7 @@ export function EventMap({home, size}: Props): ReactNode {
         markers={pins.map(toMarker)}
         showsUser={located}
         inset={bottom}
-        onSettle={setCamera}
+        onIdle={setCamera}
         onPress={close}
       />
       <View

@@ -13,7 +13,7 @@ import {IconDisc} from '../../../components/IconDisc';
 import {Tag} from '../../../components/Tag';
 import {Typography} from '../../../components/Typography';
 import {useDates} from '../../../hooks/useDates';
-import {noticePath} from '../../../utils/noticePath';
+import {notificationPath} from '../../../utils/notificationPath';
 
 interface Props {
   notification: Notification;
@@ -28,7 +28,7 @@ export function NotificationCard({notification, isNew}: Props): ReactNode {
   const {format, nearDay} = useDates();
   const linkTo = useLinkTo();
   const {title, body, gone, createdAt} = notification;
-  const path = !gone && noticePath(notification);
+  const path = !gone && notificationPath(notification);
   return (
     <Card
       className="mb-3 flex-row items-start gap-3"

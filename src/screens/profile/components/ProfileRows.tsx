@@ -38,8 +38,8 @@ export function ProfileRows(): ReactNode {
       />
       <LinkRow
         icon={Notification}
-        title={t('noticeSettings.title')}
-        onPress={() => navigation.navigate('NoticeSettings')}
+        title={t('notificationSettings.title')}
+        onPress={() => navigation.navigate('NotificationSettings')}
       />
       <LinkRow
         icon={Forbidden}

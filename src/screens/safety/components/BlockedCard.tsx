@@ -5,7 +5,7 @@ import {ActionButton} from '../../../components/ActionButton';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
-import {useUnblock} from '../../../hooks/safety/useBlocking';
+import {useUnblock} from '../../../hooks/safety/useBlocks';
 import {popToast} from '../../../utils/toast';
 
 export function BlockedCard({user}: {user: BlockedUser}): ReactNode {

@@ -5,7 +5,7 @@ import {ActionButton} from '../../../components/ActionButton';
 import {PasswordField} from '../../../components/form/PasswordField';
 import {SubmitButton} from '../../../components/form/SubmitButton';
 import {Sheet} from '../../../components/sheets/Sheet';
-import {useDeleteAccount} from '../../../hooks/safety/useLeaving';
+import {useDeleteAccount} from '../../../hooks/safety/useDeleteAccount';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
 import type {SheetState} from '../../../hooks/useSheet';
 import {popToast} from '../../../utils/toast';

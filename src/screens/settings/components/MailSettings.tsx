@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {LinkRow} from '../../../components/LinkRow';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {useMe} from '../../../hooks/account/useMe';
-import {useSetMail} from '../../../hooks/notifications/useNoticeSettings';
+import {useSetMail} from '../../../hooks/notifications/useNotificationSettings';
 import {RowGroup} from './RowGroup';
 
 export function MailSettings({on}: {on: boolean}): ReactNode {

@@ -6,12 +6,14 @@ import {Card} from '../../../components/Card';
 import {IconDisc} from '../../../components/IconDisc';
 import {ListRow} from '../../../components/ListRow';
 import {getDevice} from '../../../device/device';
-import {useNoticesAllowed} from '../../../hooks/notifications/useNoticeSettings';
+import {useNotificationsAllowed} from '../../../hooks/notifications/useNotificationSettings';
 
 /** Shown only while the phone keeps this app's notifications off. */
 export function PermissionCard(): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'noticeSettings'});
-  const allowed = useNoticesAllowed();
+  const {t} = useTranslation('translation', {
+    keyPrefix: 'notificationSettings',
+  });
+  const allowed = useNotificationsAllowed();
   return (
     !allowed && (
       <Card role="alert" className="gap-2">

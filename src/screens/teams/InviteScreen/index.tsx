@@ -11,7 +11,7 @@ import {Loaded} from '../../../components/states/Loaded';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {RowsSkeleton} from '../../../components/states/Skeleton';
 import {StaleBanner} from '../../../components/states/StaleBanner';
-import {useOpenInvites} from '../../../hooks/teams/useInviting';
+import {useOpenInvites} from '../../../hooks/teams/useSentInvites';
 import {Candidates} from './components/Candidates';
 import {LinkCard} from './components/LinkCard';
 import {SearchResults} from './components/SearchResults';

@@ -13,7 +13,7 @@ import {ScreenHeader} from '../../../components/ScreenHeader';
 import {Loaded} from '../../../components/states/Loaded';
 import {StaleBanner} from '../../../components/states/StaleBanner';
 import {InviteAnswer} from '../../../components/teams/InviteAnswer';
-import {useReceivedInvites} from '../../../hooks/teams/useJoining';
+import {useReceivedInvites} from '../../../hooks/teams/useReceivedInvites';
 import {useTeam} from '../../../hooks/teams/useTeam';
 import {useMyId} from '../../../store/session';
 import {Invitation} from '../components/Invitation';

@@ -9,9 +9,9 @@ import {EventHours} from '../../../../components/events/EventHours';
 import {JoinButton} from '../../../../components/events/JoinButton';
 import {MembersOnlyTag} from '../../../../components/events/MembersOnlyTag';
 import {
-  standingOf,
-  standingTones,
-} from '../../../../components/events/standing';
+  statusTagOf,
+  statusTones,
+} from '../../../../components/events/statusTag';
 import {Tag} from '../../../../components/Tag';
 import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
@@ -21,7 +21,7 @@ import {useIsPast} from '../../../../store/clock';
 function Summary({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation();
   const count = event.laterWeeks;
-  const standing = standingOf(event);
+  const tag = statusTagOf(event);
   return (
     <View className="gap-2">
       <View>
@@ -38,11 +38,8 @@ function Summary({event}: {event: EventDetail}): ReactNode {
           <Places event={event} />
         </View>
         <MembersOnlyTag event={event} />
-        {standing && (
-          <Tag
-            label={t(`event.standing.${standing}`)}
-            tone={standingTones[standing]}
-          />
+        {tag && (
+          <Tag label={t(`event.statusTags.${tag}`)} tone={statusTones[tag]} />
         )}
       </View>
     </View>

@@ -14,7 +14,7 @@ import {
 } from '../../../../components/sheets/MenuSheet';
 import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
 import {useFreePlace} from '../../../../hooks/events/useAttendance';
-import {useRemoveEntrant} from '../../../../hooks/events/useHosting';
+import {useRemoveEntrant} from '../../../../hooks/events/useEventActions';
 import type {SheetState} from '../../../../hooks/useSheet';
 
 interface Props extends SheetState {

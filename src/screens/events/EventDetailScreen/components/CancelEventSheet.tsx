@@ -10,7 +10,7 @@ import {ChoiceField} from '../../../../components/form/ChoiceField';
 import {SubmitButton} from '../../../../components/form/SubmitButton';
 import {TextField} from '../../../../components/form/TextField';
 import {Sheet} from '../../../../components/sheets/Sheet';
-import {useCancelEvent} from '../../../../hooks/events/useHosting';
+import {useCancelEvent} from '../../../../hooks/events/useEventActions';
 import {useSchemaForm} from '../../../../hooks/useSchemaForm';
 import type {SheetState} from '../../../../hooks/useSheet';
 import {useScopeOptions} from '../../components/useScopeOptions';

@@ -13,7 +13,7 @@ import {useIsPast} from '../../../../store/clock';
 import {useFindGame} from '../../../../hooks/useFindGame';
 import {useMyId} from '../../../../store/session';
 import {CancelEntryButton} from './CancelEntryButton';
-import {StandingBanner} from './StandingBanner';
+import {StatusBanner} from './StatusBanner';
 
 const isAvailable = (event: EventDetail): boolean =>
   isGoingAhead(event) && event.myEntry?.status !== 'removed';
@@ -67,7 +67,7 @@ export function EntryBar({event}: {event: EventDetail}): ReactNode {
   const hosting = useMyId() === event.hostId;
   return (
     <BottomBar>
-      <StandingBanner event={event} />
+      <StatusBanner event={event} />
       <View className="flex-row items-center gap-3">
         <View className="flex-[2]">
           <Fee large yen={event.feeYen} />

@@ -8,7 +8,7 @@ import {Tag} from '../../../../components/Tag';
 import {
   useInvite,
   useWithdrawInvite,
-} from '../../../../hooks/teams/useInviting';
+} from '../../../../hooks/teams/useSentInvites';
 import {popToast} from '../../../../utils/toast';
 
 function CandidateRow({

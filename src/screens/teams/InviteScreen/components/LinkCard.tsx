@@ -11,7 +11,7 @@ import {shareLink} from '../../../../device/shareLink';
 import {
   useCreateLink,
   useRevokeLinks,
-} from '../../../../hooks/teams/useInviting';
+} from '../../../../hooks/teams/useSentInvites';
 import {useTeam} from '../../../../hooks/teams/useTeam';
 import {useDates} from '../../../../hooks/useDates';
 import {popToast} from '../../../../utils/toast';

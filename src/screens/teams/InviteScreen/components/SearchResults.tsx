@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../../components/states/EmptyState';
 import {Loaded} from '../../../../components/states/Loaded';
 import {RowsSkeleton} from '../../../../components/states/Skeleton';
-import {useCandidates} from '../../../../hooks/teams/useInviting';
+import {useCandidates} from '../../../../hooks/teams/useSentInvites';
 import {Candidates} from './Candidates';
 
 interface Props {

@@ -14,7 +14,7 @@ import {
   useAcceptRequest,
   useApplicants,
   useDeclineRequest,
-} from '../../../../hooks/teams/useRecruiting';
+} from '../../../../hooks/teams/useRecruitingTeams';
 
 function ApplicantCard({
   teamId,

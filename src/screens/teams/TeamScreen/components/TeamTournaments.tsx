@@ -32,7 +32,7 @@ function TournamentRow(tournament: TeamTournament): ReactNode {
   const {id, status, entryStatus, isChampion} = tournament;
   const drawnEarly = !useIsPast(tournament.startsAt) && status === 'running';
   const stage = status === 'entry' || drawnEarly ? entryStatus : status;
-  const standing = isChampion ? 'champion' : stage;
+  const tag = isChampion ? 'champion' : stage;
   return (
     <ListRow
       leading={<IconDisc icon={Cup} accent={isChampion} />}
@@ -41,9 +41,7 @@ function TournamentRow(tournament: TeamTournament): ReactNode {
         format(tournament.startsAt, 'day'),
         t(`tournamentFormats.${tournament.format}`),
       )}
-      note={
-        <Tag tone={tones[standing]} label={t(`tournament.tags.${standing}`)} />
-      }
+      note={<Tag tone={tones[tag]} label={t(`tournament.tags.${tag}`)} />}
       onPress={() => navigation.navigate('TournamentDetail', {id})}
     />
   );

@@ -1,5 +1,5 @@
 import type {Favourite} from '@hitoase/contract/favourites';
-import type {NoticeKind} from '@hitoase/contract/notifications';
+import type {PushKind} from '@hitoase/contract/notifications';
 import type {Team} from '@hitoase/contract/teams';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +9,7 @@ import {SwitchRow} from '../../../components/SwitchRow';
 import {useMuteChat} from '../../../hooks/chat/useMuteChat';
 import {useUpdateFavourite} from '../../../hooks/favourites/useFavourites';
 import {useFavouriteWords} from '../../../hooks/favourites/useFavouriteWords';
-import {useMuteKind} from '../../../hooks/notifications/useNoticeSettings';
+import {useMuteKind} from '../../../hooks/notifications/useNotificationSettings';
 
 export function TeamSwitch({
   team,
@@ -53,14 +53,14 @@ export function KindSwitch({
   kind,
   muted,
 }: {
-  kind: NoticeKind;
+  kind: PushKind;
   muted: boolean;
 }): ReactNode {
   const {t} = useTranslation();
   const {run, pending} = useMuteKind();
   return (
     <SwitchRow
-      title={t(`noticeKinds.${kind}`)}
+      title={t(`notificationKinds.${kind}`)}
       on={!muted}
       pending={pending}
       onChange={on => run({kind, muted: !on})}

@@ -13,7 +13,7 @@ import {csrfTokenFor, moderatorOf} from './sessions';
 type Work<Result> = (request: Request, moderator: Moderator) => Promise<Result>;
 
 /** Makes the handlers that only a moderator reaches; others are sent to sign in. */
-export interface Desk {
+export interface ModeratorHandlers {
   /** Shows a template of views/console, inside the navigation. */
   page(view: string, load: Work<object>): RequestHandler;
   /** Takes a form, and goes on to the address that `act` gives. */
@@ -36,7 +36,7 @@ const signInPath = (back?: string): string =>
     ? `/console/sign-in?back=${encodeURIComponent(back)}`
     : '/console/sign-in';
 
-export function createDesk(context: Context): Desk {
+export function createHandlers(context: Context): ModeratorHandlers {
   async function loadWaiting(moderator: Moderator): Promise<object> {
     const now = context.clock.now();
     const tallies = await countReports(context.db, moderator, now);

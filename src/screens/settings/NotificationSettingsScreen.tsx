@@ -1,13 +1,13 @@
-import {eventNoticeKinds} from '@hitoase/contract/events';
-import {favouriteNoticeKinds} from '@hitoase/contract/favourites';
-import {imageNoticeKinds} from '@hitoase/contract/images';
+import {eventNotificationKinds} from '@hitoase/contract/events';
+import {favouriteNotificationKinds} from '@hitoase/contract/favourites';
+import {imageNotificationKinds} from '@hitoase/contract/images';
 import {
   hostNotificationKinds,
-  type NoticeSettings,
+  type NotificationSettings,
 } from '@hitoase/contract/notifications';
-import {reportNoticeKinds} from '@hitoase/contract/reports';
-import {teamNoticeKinds} from '@hitoase/contract/teams';
-import {tournamentNoticeKinds} from '@hitoase/contract/tournaments';
+import {reportNotificationKinds} from '@hitoase/contract/reports';
+import {teamNotificationKinds} from '@hitoase/contract/teams';
+import {tournamentNotificationKinds} from '@hitoase/contract/tournaments';
 import {useQueryClient} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -20,30 +20,33 @@ import {RowsSkeleton} from '../../components/states/Skeleton';
 import {StaleBanner} from '../../components/states/StaleBanner';
 import {Typography} from '../../components/Typography';
 import {useFavourites} from '../../hooks/favourites/useFavourites';
-import {useNoticeSettings} from '../../hooks/notifications/useNoticeSettings';
+import {useNotificationSettings} from '../../hooks/notifications/useNotificationSettings';
 import {useMyTeams} from '../../hooks/teams/useMyTeams';
 import {
   FavouriteSwitch,
   KindSwitch,
   TeamSwitch,
-} from './components/noticeSwitches';
+} from './components/notificationSwitches';
 import {MailSettings} from './components/MailSettings';
 import {PermissionCard} from './components/PermissionCard';
 import {RowGroup} from './components/RowGroup';
 
 const groups = [
-  ['events', ['announcement', ...eventNoticeKinds, ...favouriteNoticeKinds]],
+  [
+    'events',
+    ['announcement', ...eventNotificationKinds, ...favouriteNotificationKinds],
+  ],
   ['hosting', hostNotificationKinds],
-  ['teams', ['message', ...teamNoticeKinds]],
-  ['tournaments', tournamentNoticeKinds],
-  ['safety', [...imageNoticeKinds, ...reportNoticeKinds]],
+  ['teams', ['message', ...teamNotificationKinds]],
+  ['tournaments', tournamentNotificationKinds],
+  ['safety', [...imageNotificationKinds, ...reportNotificationKinds]],
 ] as const;
 
 function Switches({
   mutedKinds,
   mutedTeamIds,
   wantsMail,
-}: NoticeSettings): ReactNode {
+}: NotificationSettings): ReactNode {
   const {t} = useTranslation();
   const teams = useMyTeams();
   const favourites = useFavourites();
@@ -52,7 +55,7 @@ function Switches({
       <MailSettings on={wantsMail} />
       <Loaded compact query={teams} skeleton={<RowsSkeleton rows={2} />}>
         {items => (
-          <RowGroup title={t('noticeSettings.teamChats')}>
+          <RowGroup title={t('notificationSettings.teamChats')}>
             {items.map(team => (
               <TeamSwitch
                 key={team.id}
@@ -73,7 +76,7 @@ function Switches({
         )}
       </Loaded>
       {groups.map(([group, kinds]) => (
-        <RowGroup key={group} title={t(`noticeSettings.groups.${group}`)}>
+        <RowGroup key={group} title={t(`notificationSettings.groups.${group}`)}>
           {kinds.map(kind => (
             <KindSwitch
               key={kind}
@@ -87,10 +90,12 @@ function Switches({
   );
 }
 
-export function NoticeSettingsScreen(): ReactNode {
-  const {t} = useTranslation('translation', {keyPrefix: 'noticeSettings'});
+export function NotificationSettingsScreen(): ReactNode {
+  const {t} = useTranslation('translation', {
+    keyPrefix: 'notificationSettings',
+  });
   const queryClient = useQueryClient();
-  const query = useNoticeSettings();
+  const query = useNotificationSettings();
   return (
     <Screen>
       <ScreenHeader title={t('title')} />

@@ -7,9 +7,9 @@ import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  standingOf,
-  standingTones,
-} from '../../../../components/events/standing';
+  statusTagOf,
+  statusTones,
+} from '../../../../components/events/statusTag';
 import {Banner} from '../../../../components/states/Banner';
 
 const icons = {
@@ -22,15 +22,15 @@ const icons = {
   waitlisted: Timer1,
 };
 
-export function StandingBanner({event}: {event: EventDetail}): ReactNode {
+export function StatusBanner({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'event.banner'});
-  const standing = standingOf(event);
+  const tag = statusTagOf(event);
   return (
-    standing && (
+    tag && (
       <Banner
-        icon={icons[standing]}
-        tone={standingTones[standing]}
-        text={t(standing, {position: event.myEntry?.waitlistPosition})}
+        icon={icons[tag]}
+        tone={statusTones[tag]}
+        text={t(tag, {position: event.myEntry?.waitlistPosition})}
       />
     )
   );

@@ -6,7 +6,7 @@ const placesHeld = sql`
   where entry.user_id = u.id and entry.status = 'joined'
     and e.host_id is distinct from u.id and e.state <> 'cancelled'`;
 
-/** The measures that can be counted at any time, for `users u`. */
+/** The metrics that can be counted at any time, for `users u`. */
 const counts = {
   invites: sql`select count(*) from users friend where friend.invited_by = u.id`,
   'events-joined': sql`select count(*) from ${placesHeld}`,
@@ -20,8 +20,8 @@ const counts = {
         where event_id = e.id and status = 'joined' and user_id <> u.id)`,
 };
 
-/** The measures that stand at 0 until the moment that they happen. */
-type Deed =
+/** The metrics that stand at 0 until the moment that they happen. */
+type Milestone =
   | 'signed-up-early'
   | 'team-created'
   | 'team-joined'
@@ -31,17 +31,17 @@ type Deed =
   | 'tournament-finished'
   | 'favourite-saved';
 
-export type Measure = keyof typeof counts | Deed;
+export type Metric = keyof typeof counts | Milestone;
 
 const countOf = new Map(Object.entries(counts));
 
 /**
- * How far `users u` is towards `badge_types type`, for these measures and 0
- * for the rest. A deed that is named counts as done.
+ * How far `users u` is towards `badge_types type`, for these metrics and 0
+ * for the rest. A milestone that is named counts as done.
  */
-export const progressIn = (measures = [...countOf.keys()]): Sql => sql`
-  case type.measure ${join(
-    measures.map(
+export const progressIn = (metrics = [...countOf.keys()]): Sql => sql`
+  case type.metric ${join(
+    metrics.map(
       name => sql`when ${name} then (${countOf.get(name) ?? raw('1')})`,
     ),
     ' ',

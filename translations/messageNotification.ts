@@ -1,5 +1,5 @@
 import type {Message} from '@hitoase/contract/chat';
-import type {Notice} from '@hitoase/contract/notifications';
+import type {PushNotification} from '@hitoase/contract/notifications';
 import type {TFunction} from 'i18next';
 import {splitGraphemes} from 'unicode-segmenter/grapheme';
 
@@ -7,11 +7,11 @@ import {splitGraphemes} from 'unicode-segmenter/grapheme';
 const PREVIEW_LENGTH = 120;
 
 /** What the server's push and the app's own banner say about a message. */
-export function messageNotice(
+export function messageNotification(
   t: TFunction,
   {id, conversationId, senderNickname: name, text}: Message,
   teamName: string | null,
-): Notice {
+): PushNotification {
   const characters = [...splitGraphemes(text ?? t('chat.photo'))];
   const preview =
     characters.slice(0, PREVIEW_LENGTH).join('') +

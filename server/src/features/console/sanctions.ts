@@ -1,12 +1,12 @@
 import type {CommunityRule} from '@hitoase/contract/reports';
 import type {Transaction} from '../../platform/database/database';
 import {notify} from '../notifications/service';
-import type {Measure, NewEntry} from './audit.queries';
+import type {Sanction, NewEntry} from './audit.queries';
 import type {Case, Ruling} from './cases';
 import type {Content, Enforcer} from './enforcer';
 import type {Outcome} from './outcomes';
 
-/** What a measure came to. Only one that changed something has an audit entry. */
+/** What a sanction came to. Only one that changed something has an audit entry. */
 export interface Result {
   outcome: Outcome;
   entry?: Pick<NewEntry, 'action' | 'targetId' | 'userId' | 'inForce'>;
@@ -30,7 +30,7 @@ async function hide(
       };
 }
 
-export async function takeMeasures(
+export async function takeSanctions(
   tx: Transaction,
   enforcer: Enforcer,
   {userId, contents, profile, about}: Case,
@@ -74,10 +74,10 @@ export async function takeMeasures(
   return results;
 }
 
-export async function undoMeasure(
+export async function undoSanction(
   tx: Transaction,
   enforcer: Enforcer,
-  {type, id, userId}: Measure,
+  {type, id, userId}: Sanction,
 ): Promise<Result> {
   const entry = {targetId: id, userId};
   if (type === 'user') {

@@ -1,6 +1,6 @@
 import type {EventSummary} from '@hitoase/contract/events';
 
-export const standingTones = {
+export const statusTones = {
   cancelled: 'error',
   hidden: 'error',
   removed: 'error',
@@ -11,10 +11,10 @@ export const standingTones = {
 } as const;
 
 /** What became of an event, or else of the viewer's entry in it. */
-export function standingOf({
+export function statusTagOf({
   status,
   myEntry,
-}: EventSummary): keyof typeof standingTones | undefined {
+}: EventSummary): keyof typeof statusTones | undefined {
   if (status === 'finished' && myEntry?.status === 'waitlisted') {
     return 'missed';
   }

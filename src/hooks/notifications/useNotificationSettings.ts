@@ -1,19 +1,20 @@
-import type {NoticeSettings} from '@hitoase/contract/notifications';
+import type {NotificationSettings} from '@hitoase/contract/notifications';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {getDevice} from '../../device/device';
-import {noticeSettingsKey} from '../../services/notices';
+import {notificationSettingsKey} from '../../services/notifications';
 import {notificationsApi} from '../../services/notificationsApi';
 import {queryClient} from '../../services/queryClient';
 import {useAction, type ActionOf} from '../useAction';
 
 const refetch = (): Promise<void> =>
-  queryClient.invalidateQueries({queryKey: noticeSettingsKey});
+  queryClient.invalidateQueries({queryKey: notificationSettingsKey});
 
-export const useNoticeSettings = (): UseQueryResult<NoticeSettings> =>
-  useQuery({
-    queryKey: noticeSettingsKey,
-    queryFn: () => notificationsApi.settings(),
-  });
+export const useNotificationSettings =
+  (): UseQueryResult<NotificationSettings> =>
+    useQuery({
+      queryKey: notificationSettingsKey,
+      queryFn: () => notificationsApi.settings(),
+    });
 
 export const useMuteKind = (): ActionOf<typeof notificationsApi.muteKind> =>
   useAction(notificationsApi.muteKind, refetch);
@@ -22,9 +23,9 @@ export const useSetMail = (): ActionOf<typeof notificationsApi.setMail> =>
   useAction(notificationsApi.setMail, refetch);
 
 /** Asked again on each return to the app, as from the phone's settings. */
-export const useNoticesAllowed = (): boolean =>
+export const useNotificationsAllowed = (): boolean =>
   useQuery({
-    queryKey: ['notices-allowed'],
+    queryKey: ['notifications-allowed'],
     queryFn: () => getDevice().notifier.isAllowed(),
     networkMode: 'always',
     meta: {fleeting: true},

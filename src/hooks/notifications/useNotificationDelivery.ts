@@ -1,16 +1,16 @@
-import type {Notice} from '@hitoase/contract/notifications';
+import type {PushNotification} from '@hitoase/contract/notifications';
 import {useLinkTo} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {getDevice} from '../../device/device';
-import type {Push} from '../../device/notices';
-import {showNotice} from '../../services/notices';
+import type {Push} from '../../device/notifications';
+import {showNotification} from '../../services/notifications';
 import {notificationsApi} from '../../services/notificationsApi';
 import {queryClient} from '../../services/queryClient';
 import {queueReceipt} from '../../store/readReceipts';
-import {noticePath} from '../../utils/noticePath';
+import {notificationPath} from '../../utils/notificationPath';
 import {useServerEvent} from '../live/useServerEvent';
-import {useNoticeSettings} from './useNoticeSettings';
+import {useNotificationSettings} from './useNotificationSettings';
 import {notificationKeys} from './useNotifications';
 
 async function register(push: Push): Promise<void> {
@@ -22,18 +22,18 @@ async function register(push: Push): Promise<void> {
 const refetchNotifications = (): Promise<void> =>
   queryClient.invalidateQueries({queryKey: notificationKeys.all});
 
-/** Shows the notices that come over the socket or as pushes, and opens them on a tap. */
-export function useNoticeDelivery(): void {
+/** Shows the notifications that come over the socket or as pushes, and opens them on a tap. */
+export function useNotificationDelivery(): void {
   const {notifier, push} = getDevice();
   const linkTo = useLinkTo();
-  const [tapped, setTapped] = useState<Notice>();
+  const [tapped, setTapped] = useState<PushNotification>();
   const registration = useMutation({mutationFn: register});
-  // Keeps the muted kinds in the cache, where `showNotice` reads them.
-  useNoticeSettings();
+  // Keeps the muted kinds in the cache, where `showNotification` reads them.
+  useNotificationSettings();
 
   useEffect(() => {
     void notifier.requestPermission();
-    return push?.gateway.onReceive(showNotice);
+    return push?.gateway.onReceive(showNotification);
   }, [notifier, push]);
   // Through state: a tap that starts the app comes before the navigator is ready.
   useEffect(() => notifier.onTap(setTapped), [notifier]);
@@ -44,13 +44,13 @@ export function useNoticeDelivery(): void {
       if (tapped.kind !== 'message' && !('at' in tapped)) {
         queueReceipt({type: 'notification', id: tapped.id});
       }
-      linkTo(noticePath(tapped) ?? '/notifications');
+      linkTo(notificationPath(tapped) ?? '/notifications');
     }
   }, [tapped, linkTo]);
 
   useServerEvent('connect', () => push && registration.mutate(push));
   useServerEvent('notification:new', notification => {
-    showNotice(notification);
+    showNotification(notification);
     return refetchNotifications();
   });
   useServerEvent('notification:read', refetchNotifications);
