@@ -117,6 +117,30 @@ test('a photo hidden after a report is caught when it comes again, until it is r
   }
 });
 
+test('the console says why an image waits and where it is used, and marks the word', async ({
+  world,
+}) => {
+  const aki = await world.signUp();
+  const area = {left: 0.25, top: 0.5, width: 0.5, height: 0.125};
+  world.context.scanner = {
+    scan: async () => ({
+      verdict: 'unsure',
+      scores: {Neutral: 1},
+      findings: [{cause: 'word', match: '闇バイト', area}],
+    }),
+  };
+  const image = await uploadPicture(world, aki);
+  const {title} = await hostEvent(aki, {photoIds: [image.id]});
+  await expectFlag(world, image, 'unsure');
+
+  const page = await (await signInModerator(world)).get('/console/flagged');
+
+  expect(wordsOf(page)).toContain('It contains 闇バイト');
+  expect(wordsOf(page)).toContain(`Event: ${title}`);
+  expect(wordsOf(page)).not.toContain('Neutral');
+  expect(page.text).toContain('x="25%" y="50%" width="50%" height="12.5%"');
+});
+
 test('several images are approved at once, and the answer says what others see', async ({
   world,
 }) => {
