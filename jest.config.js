@@ -24,7 +24,7 @@ module.exports = {
       ],
     },
   ],
-  // Jest would leave one of two cores idle.
-  maxWorkers: 2,
+  // Jest would leave one core idle.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

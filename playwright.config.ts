@@ -4,7 +4,8 @@ export default defineConfig({
   testDir: 'test',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // Tests spend about a third of their time waiting.
+  workers: '150%',
   timeout: 90_000,
   expect: {timeout: 15_000},
   reporter: 'list',

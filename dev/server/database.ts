@@ -34,10 +34,7 @@ async function administer(
   }
 }
 
-export const ensureDatabase = (
-  url: string,
-  template = 'template0',
-): Promise<void> =>
+export const ensureDatabase = (url: string): Promise<void> =>
   administer(url, async (admin, name) => {
     const {rowCount} = await admin.query(
       'select from pg_database where datname = $1',
@@ -45,7 +42,7 @@ export const ensureDatabase = (
     );
     if (!rowCount) {
       await admin.query(
-        `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+        `create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`,
       );
     }
   });

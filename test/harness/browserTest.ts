@@ -1,7 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
+import express from 'express';
 import {chromiumOptions} from '../../dev/chromium';
 import {listenOnLoopback} from '../../dev/listenOnLoopback';
 import {previewApp} from '../../dev/preview';
+import {createPhones} from './phones';
 import {expect, test as serverTest} from './serverTest';
 
 export {expect};
@@ -53,26 +55,34 @@ export async function pickTime(page, label, dayAndTime) {
 export const test = serverTest.extend({
   launchOptions: [chromiumOptions(), {scope: 'worker'}],
 
+  /** The app's address stays the same from test to test, and `serverUrl` says where its server is. */
+  preview: [
+    async ({browser}, provide) => {
+      const app = express()
+        .get('/blank', (_, response) =>
+          response.send('<link rel="icon" href="data:,">'),
+        )
+        .use((...call) => previewApp('production', preview.serverUrl)(...call));
+      const {http, url} = await listenOnLoopback(app);
+      const preview = {serverUrl: '', phones: createPhones(browser, url)};
+      await provide(preview);
+      http.close();
+    },
+    {scope: 'worker'},
+  ],
+
   /**
    * `openApp(actor?, {path, now, line, ...})` gives each user a phone of their own,
    * signed in if an actor is given. An error in any page's console fails the test.
    */
-  openApp: async ({browser, world}, provide) => {
-    const preview = await listenOnLoopback(previewApp('production', world.url));
-    const phones = [];
+  openApp: async ({preview, world, locale, colorScheme}, provide) => {
     const errors = [];
+    preview.serverUrl = world.url;
 
     await provide(async (actor, {path = '/', now, line, ...options} = {}) => {
-      const session = JSON.stringify({...actor?.tokens, userId: actor?.id});
-      const phone = await browser.newContext({
-        baseURL: preview.url,
-        viewport: {width: 390, height: 844},
-        reducedMotion: 'reduce',
-        ...options,
-      });
-      phones.push(phone);
+      const page = await preview.phones.take({locale, colorScheme, ...options});
       if (line) {
-        await phone.route('/settings.js', route =>
+        await page.context().route('/settings.js', route =>
           route.fulfill({
             contentType: 'text/javascript',
             body: `SERVER_URL = '${line.url}';`,
@@ -81,7 +91,7 @@ export const test = serverTest.extend({
       }
       if (now) {
         // Playwright's own clock breaks the Date subclass that tells Japan time.
-        await phone.addInitScript(
+        await page.context().addInitScript(
           shift => {
             const realNow = Date.now;
             Date.now = () => realNow() + shift;
@@ -89,7 +99,6 @@ export const test = serverTest.extend({
           Date.parse(now) - Date.now(),
         );
       }
-      const page = await phone.newPage();
       page.on('pageerror', error => errors.push(error.stack));
       page.on('console', message => {
         // Chromium reports refusals and lost connections here too.
@@ -102,22 +111,20 @@ export const test = serverTest.extend({
           errors.push(message.text());
         }
       });
-      // `storageState` would open another window to do this.
-      const signIn =
-        actor &&
-        (await page.addInitScript(
-          `localStorage.session = ${JSON.stringify(session)}`,
-        ));
-      await page.goto(path);
-      await signIn?.dispose();
       if (actor) {
-        await button(page, /Don't allow|許可しない/).click();
+        await page.evaluate(items => void Object.assign(localStorage, items), {
+          session: JSON.stringify({...actor.tokens, userId: actor.id}),
+          preferences: JSON.stringify({state: {tracking: 'declined'}}),
+        });
+      }
+      await page.goto(path);
+      if (actor) {
+        await page.getByRole('heading').first().waitFor();
       }
       return page;
     });
 
-    await Promise.all(phones.map(phone => phone.close()));
-    preview.http.close();
+    await preview.phones.putAllBack();
     expect(errors).toEqual([]);
   },
 });

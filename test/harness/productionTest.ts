@@ -5,7 +5,7 @@ import {createInterface} from 'node:readline';
 import {test as base} from '@playwright/test';
 import {dropDatabase, ensureDatabase} from '../../dev/server/database';
 import {startMailbox} from '../../dev/server/mailbox';
-import {newDatabaseUrl} from './world';
+import {newDatabaseUrl} from './database';
 
 export {expect} from '@playwright/test';
 

@@ -6,7 +6,8 @@ import pg from 'pg';
 import {ensureDatabase} from '../../dev/server/database';
 import {createMovableClock} from '../../dev/server/movableClock';
 import {mediaDirOf} from '../../dev/server/startDevServer';
-import {newDatabaseUrl, startWorld} from './world';
+import {newDatabaseUrl} from './database';
+import {startWorld} from './world';
 
 const fileOf = name => path.join(__dirname, '../released/v1', name);
 const read = name => readFileSync(fileOf(name), 'utf8');

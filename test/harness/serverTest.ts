@@ -1,7 +1,6 @@
 import {test as base} from '@playwright/test';
-import {databaseName, dropDatabase} from '../../dev/server/database';
-import {startDevServer} from '../../dev/server/startDevServer';
-import {newDatabaseUrl, startWorld} from './world';
+import {createReusableDatabase} from './database';
+import {startWorld} from './world';
 
 export {expect} from '@playwright/test';
 
@@ -10,21 +9,23 @@ export const test = base.extend<
     serverParts: object;
     world: Awaited<ReturnType<typeof startWorld>>;
   },
-  {template: string}
+  {database: Awaited<ReturnType<typeof createReusableDatabase>>}
 >({
-  /** A migrated database, which is quicker to copy than to make again. */
-  template: [
+  database: [
     async ({}, provide) => {
-      const databaseUrl = newDatabaseUrl();
-      await (await startDevServer({databaseUrl})).close();
-      await provide(databaseName(databaseUrl));
-      await dropDatabase(databaseUrl);
+      const database = await createReusableDatabase();
+      await provide(database);
+      await database.drop();
     },
     {scope: 'worker'},
   ],
   serverParts: [{}, {option: true}],
-  world: async ({serverParts, template}, provide) => {
-    const world = await startWorld({template, ...serverParts});
+  world: async ({serverParts, database}, provide) => {
+    const world = await startWorld({
+      databaseUrl: database.url,
+      cleanUp: database.reset,
+      ...serverParts,
+    });
     await provide(world);
     await world.close();
   },

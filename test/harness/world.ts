@@ -1,28 +1,20 @@
 import {spawn} from 'node:child_process';
-import {randomUUID} from 'node:crypto';
 import {rm} from 'node:fs/promises';
 import {createInterface} from 'node:readline';
 import {pino} from 'pino';
 import {actorAt, callerAt} from '../../dev/apiClient';
 import {connectSocket} from '../../dev/connectSocket';
-import {
-  dropDatabase,
-  ensureDatabase,
-  siblingUrl,
-} from '../../dev/server/database';
+import {dropDatabase} from '../../dev/server/database';
 import {startDevServer} from '../../dev/server/startDevServer';
 import {signUpAt} from '../../dev/signUpAt';
-
-export const newDatabaseUrl = () =>
-  siblingUrl(`hitoase_test_${randomUUID().slice(0, 8)}`);
+import {newDatabaseUrl} from './database';
 
 /** A server on a database of its own, and the means to act as its users. */
 export async function startWorld({
-  template,
   databaseUrl = newDatabaseUrl(),
+  cleanUp = dropDatabase,
   ...options
 }) {
-  await ensureDatabase(databaseUrl, template);
   const server = await startDevServer({
     databaseUrl,
     log: pino({level: 'error'}),
@@ -77,7 +69,7 @@ export async function startWorld({
       // Whatever is cut off from here on is no fault of the server's.
       server.context.log.level = 'silent';
       await server.close();
-      await dropDatabase(databaseUrl);
+      await cleanUp(databaseUrl);
       await rm(server.context.site.mediaDir, {recursive: true, force: true});
     },
   };

@@ -209,9 +209,7 @@ test('sign-in and decisions go back to the page, and only within the console', a
 test.describe(() => {
   const key = randomBytes(32);
   test.use({
-    // The template was written with other keys.
     serverParts: {
-      template: undefined,
       keys: {encryption: new Map([[1, key]]), index: key},
     },
   });
