@@ -2,7 +2,10 @@ import {japanDay} from '@hitoase/contract/japanTime';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from './database/database';
 
-/** The row stays locked until the commit, so parallel uses are counted in turn. */
+/**
+ * The row stays locked until the commit, so parallel uses are counted in turn.
+ * Names are stored as digests, since they may hold the id of a user who later leaves.
+ */
 export const upsertUse = (
   tx: Transaction,
   userId: string,
@@ -11,9 +14,9 @@ export const upsertUse = (
 ): Promise<{used: number; isConfirmed: boolean}> =>
   tx.one(sql`
     insert into quota_uses as uses (user_id, quota, day, subjects)
-    values (${userId}, ${quota}, ${japanDay(tx.now)}, array[${subject}])
+    values (${userId}, md5(${quota}), ${japanDay(tx.now)}, array[md5(${subject})])
     on conflict (user_id, quota, day) do update
-    set subjects = array_remove(uses.subjects, ${subject}) || excluded.subjects
+    set subjects = array_remove(uses.subjects, excluded.subjects[1]) || excluded.subjects
     returning cardinality(subjects) as used,
       (select email_confirmed_at is not null from users where id = user_id) as is_confirmed`);
 
