@@ -4,8 +4,8 @@ export default defineConfig({
   testDir: 'test',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // Tests spend about a third of their time waiting.
-  workers: '150%',
+  // Three keep two cores busy, and stay within PostgreSQL's 100 connections.
+  workers: 3,
   timeout: 90_000,
   expect: {timeout: 15_000},
   reporter: 'list',

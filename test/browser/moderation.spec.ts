@@ -83,7 +83,7 @@ test('a suspension reaches open apps, and so does lifting it', async ({
     path: `/tournaments/${cup.id}`,
   });
   await expect(shown(browsing, 'Friday night futsal')).toBeVisible();
-  await expect(shown(watching, /^Live$/)).toBeVisible();
+  await expect(shown(watching, 'Winter Cup')).toBeVisible();
   const moderatorConsole = await signInModerator(world);
 
   await moderatorConsole.rule(await report(ren, 'user', aki), 'suspend');
@@ -95,7 +95,7 @@ test('a suspension reaches open apps, and so does lifting it', async ({
   await moderatorConsole.undo();
 
   await expect(shown(browsing, 'Friday night futsal')).toBeVisible();
-  await expect(shown(watching, /^Live$/)).toBeVisible();
+  await expect(shown(watching, 'Winter Cup')).toBeVisible();
   await watching.getByRole('tab', {name: 'Standings'}).click();
   await cup.play('A 2-1 B');
   await expect(shown(watching, '1 of 3 played')).toBeVisible();

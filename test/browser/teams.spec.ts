@@ -7,6 +7,7 @@ import {
   expect,
   input,
   shown,
+  tab,
   test,
 } from '../harness/browserTest';
 import {formTeam} from '../harness/teams';
@@ -95,5 +96,6 @@ test('an invite link survives sign-up, and a removal while away closes the chat'
 
   await expect(shown(page, "You're no longer in this team.")).toBeVisible();
   await expect(shown(page, 'Leave Ueno Pandas?')).toBeHidden();
+  await tab(page, 'Inbox').click();
   await expect(shown(page, 'No chats yet')).toBeVisible();
 });

@@ -119,7 +119,7 @@ export const test = serverTest.extend({
       }
       await page.goto(path);
       if (actor) {
-        await page.getByRole('heading').first().waitFor();
+        await page.getByRole('heading').or(tab(page)).first().waitFor();
       }
       return page;
     });
