@@ -2,7 +2,7 @@ import type {LaunchOptions} from '@playwright/test';
 import which from 'which';
 
 const SWITCHED_OFF = [
-  // Each window would spend a second preparing its address bar.
+  // These would cost each window a second to prepare an unused address bar.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   // This list replaces Playwright's, so it too must keep Chromium off the network.

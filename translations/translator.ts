@@ -55,7 +55,7 @@ for (const style of keysOf(datePatterns)) {
   );
 }
 
-/** Words a field schema's issue, such as `tooLong:60` or `listedHost:bad.example`. */
+/** Translates a field schema's issue, such as `tooLong:60` or `listedHost:bad.example`. */
 export function describeIssue(t: TFunction, issue: string): string {
   const [key, detail] = issue.split(/:(.*)/);
   return t(`issues.${key as keyof Messages['issues']}`, {

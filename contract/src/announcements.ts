@@ -13,11 +13,11 @@ export interface Announcement {
   createdAt: string;
 }
 
-/** A finished event still takes one, for the prize-giving or the lost property. */
+/** A host can still announce after the event, such as about prizes or lost property. */
 export const takesAnnouncements = ({status}: {status: EventStatus}): boolean =>
   status !== 'cancelled' && status !== 'hidden';
 
-/** A tournament goes by its event's id here. */
+/** For a tournament, `:id` is the id of its event. */
 export const announcementRoutes = {
   list: {
     method: 'get',

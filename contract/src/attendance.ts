@@ -11,7 +11,7 @@ export type Attendance = Record<Tick, string[]>;
 
 const entrant = byId.extend({userId: id});
 
-/** All for the host alone. */
+/** Only the host may call these. */
 export const attendanceRoutes = {
   read: {
     method: 'get',

@@ -23,7 +23,7 @@ export const blockRoutes = {
 export const blockRefusals = {'block-self': 400} as const;
 
 export interface VisibilityChange {
-  /** The person, event or image that it concerns. Without one, it may be any. */
+  /** The person, event or image that changed. Without an id, anything may have. */
   subjectId?: string;
   /** What an app that holds no copy of the subject refetches. By default, everything. */
   otherwise?: 'nothing' | 'overviews';

@@ -34,7 +34,7 @@ export interface MessagePage extends Page<Message> {
   lastSeq: number;
   /** With `after`: messages up to it that were hidden or erased. */
   removedIds: string[];
-  /** Their seqs. Any other seq that an app lacks is a message that came back. */
+  /** The seqs of the removed messages. Any other seq that the app lacks was restored. */
   removedSeqs: number[];
   /** The viewer has read the conversation up to here. */
   readSeq: number;
@@ -153,7 +153,7 @@ export const chatRefusals = {
 
 export interface ChatServerEvents {
   'message:new': (message: Message) => void;
-  /** Messages have gone from it: catch up. */
+  /** Some messages were hidden or erased, so the app should catch up. */
   'conversation:changed': (change: {conversationId: string}) => void;
   /** The user opened, read or muted it, perhaps on another device. */
   'inbox:changed': (change: {

@@ -7,7 +7,7 @@ const LINE_BREAK = /\r\n|[\n\v\f\r\x85\p{Zl}\p{Zp}]/gu;
 const INVISIBLE =
   /([\t\n]|\u{1f3f4}[\u{e0030}-\u{e007a}]{3,5}\u{e007f}|[\p{Extended_Pictographic}\p{Emoji_Modifier}]\ufe0f?\u200d(?=\p{Extended_Pictographic})|[\p{Script=Arabic}\p{Diacritic}]\p{Join_Control}(?=\p{Lo})|[\p{Emoji}\p{Ideographic}]\p{Variation_Selector})|[\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\ufffc]/gu;
 
-/** Burmese, which needs the most, puts six on a letter. */
+/** No script needs more than six marks on one letter. Burmese uses the most. */
 const MARKS_PAST_SIX =
   /([\p{M}\p{Grapheme_Extend}]{6})[\p{M}\p{Grapheme_Extend}]+/gu;
 

@@ -11,7 +11,7 @@ const favouriteFields = z.object({
   region,
   sport,
   gender: z.enum(genderConditions),
-  /** Whether a match is notified. A new favourite's is on. */
+  /** Whether to notify the user of matching events. It starts switched on. */
   notify: z.boolean().optional(),
 });
 export type FavouriteFields = z.output<typeof favouriteFields>;

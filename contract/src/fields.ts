@@ -115,7 +115,7 @@ export const email = sized(
 export const password = (min: number): z.ZodString =>
   sized(storable(128).normalize('NFKC'), min, 128);
 
-/** Counts before it reads, so that a huge list costs no error for each item. */
+/** Checks the length first, so that a huge list doesn't give an error per item. */
 export const listOf = <Item extends z.ZodType>(
   item: Item,
   max: number,
@@ -149,7 +149,7 @@ export const flag = z.union([z.boolean(), z.stringbool()]);
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
-/** Where a list ordered by time goes on: the last row's time and id. */
+/** The cursor of a list ordered by time: the last row's time and id. */
 export const timeCursor = z
   .string()
   .transform(value => value.split('_'))

@@ -5,7 +5,7 @@ import {addHours} from 'date-fns/addHours';
 
 export type Moment = Date | string | number;
 
-/** What a clock in Japan shows, for date-fns to read. It is not that moment. */
+/** A date shifted so that date-fns reads Japan's clock from it. Never store it. */
 export const inJapan = (moment: Moment): Date =>
   new UTCDateMini(addHours(moment, 9));
 

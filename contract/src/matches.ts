@@ -74,7 +74,7 @@ export type Source =
   | {
       kind: 'winner' | 'loser';
       matchId: string;
-      /** Nobody comes if the other side loses. */
+      /** The place is filled only if this side is the loser. */
       onlySide?: Side;
     };
 
@@ -116,7 +116,7 @@ export interface Match extends Fixture, Pairing, MatchResult, Slot {
 export interface MatchChange {
   revision: number;
   kind: 'result' | 'corrected' | 'cleared' | 'moved';
-  /** As the change left it. */
+  /** The match after the change. */
   match: Match;
   /** Who made the change. Only the organiser is told. */
   author: Person | null;
@@ -160,7 +160,7 @@ export const walkoverFields = seenMatch.extend({winnerTeamId: id});
 export const teamsOf = ({homeTeamId, awayTeamId}: Pairing): string[] =>
   [homeTeamId, awayTeamId].filter(teamId => teamId !== null);
 
-/** Its teams are known, and neither a bye nor a withdrawal has settled it. */
+/** Both teams are known, and no bye or withdrawal has decided the match. */
 export const takesResult = (match: Match): boolean =>
   teamsOf(match).length === 2 &&
   !match.annulled &&

@@ -10,7 +10,8 @@ type FindListed = (text: string) => Listed | undefined;
 
 const issues = {word: 'listedWord', host: 'listedHost'};
 
-// Only the server has the list, and zod can't hand a value to a refinement.
+// A module variable, because zod can't pass a value to a refinement. Only the
+// server sets it, since only the server has the word list.
 let findListed: FindListed | undefined;
 
 /** Marks a field that strangers read. The server refuses a listed word in it. */

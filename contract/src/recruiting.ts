@@ -19,7 +19,7 @@ export interface Applicant extends Person {
 const byApplicant = byId.extend({userId: id});
 
 export const recruitingRoutes = {
-  /** Those that began to recruit last come first. */
+  /** The teams that most recently began recruiting come first. */
   list: {
     method: 'get',
     path: '/teams',
@@ -48,7 +48,7 @@ export const recruitingRoutes = {
     path: '/teams/:id/requests/:userId/accept',
     input: byApplicant,
   },
-  /** With one's own id, this is withdrawing. */
+  /** An applicant withdraws their request by passing their own id. */
   decline: {
     method: 'delete',
     path: '/teams/:id/requests/:userId',

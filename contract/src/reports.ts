@@ -43,7 +43,7 @@ export interface Report extends ReportTarget {
 
 /** What one sender wrote in one chat before a block or suspension hid it. */
 export interface VanishedMessages {
-  /** Of the last message. Reporting it reports those before it too. */
+  /** The last message's id. A report on it covers the earlier messages too. */
   id: string;
   /** Null in a direct chat. */
   teamName: string | null;

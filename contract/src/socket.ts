@@ -19,7 +19,7 @@ const room = z.object({
 });
 export type Room = z.output<typeof room>;
 
-/** How things stand on joining, so nothing between fetch and join is missed. */
+/** The state at the time of joining, so that nothing between fetch and join is missed. */
 export interface RoomGreeting {
   counts?: EventCounts;
   revision?: number;

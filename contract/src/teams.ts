@@ -103,7 +103,7 @@ export const teamRoutes = {
     output: returns<TeamDetail>(),
   },
   delete: {method: 'delete', path: '/teams/:id', input: byId},
-  /** With one's own id, this is leaving. */
+  /** A member leaves the team by passing their own id. */
   removeMember: {
     method: 'delete',
     path: '/teams/:id/members/:userId',
@@ -126,7 +126,7 @@ export const inviteRoutes = {
     output: returns<OpenInvites>(),
   },
   invite: {method: 'put', path: '/teams/:id/invites/:userId', input: byMember},
-  /** With one's own id, this is declining. */
+  /** The invited person declines by passing their own id. */
   withdraw: {
     method: 'delete',
     path: '/teams/:id/invites/:userId',

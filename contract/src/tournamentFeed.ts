@@ -63,7 +63,7 @@ export function mergeMatches(
   const kept = later.drawRevision === copy.drawRevision ? copy.matches : [];
   const byId = new Map(kept.map(match => [match.id, match]));
   for (const match of later.matches) {
-    // A point makes no revision, so the copy may hold a later one.
+    // A point doesn't raise the revision, so the cached match may have a newer score.
     byId.set(match.id, withLive(match, byId.get(match.id)?.live));
   }
   const merged = [...byId.values()];

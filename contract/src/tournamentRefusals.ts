@@ -58,6 +58,6 @@ export const tournamentRefusals = {
 export interface Problem {
   code: keyof typeof tournamentRefusals;
   field?: string;
-  /** Fills the gaps in the refusal's message. */
+  /** Values for the placeholders in the refusal's message. */
   words?: Record<string, string | number>;
 }

@@ -17,7 +17,10 @@ export interface TeamEntry {
   /** Only a name that the organiser typed. Its `teamId` is no team's. */
   guest: boolean;
   status: 'pending' | 'accepted' | 'rejected';
-  /** The draw rejected it as still pending. If that is undone, it can enter again. */
+  /**
+   * It was rejected for being still pending at the draw. It can enter again if
+   * the draw is undone.
+   */
   missedDraw: boolean;
   /** From 1, among the accepted. */
   seed: number | null;
@@ -25,9 +28,9 @@ export interface TeamEntry {
   nameRank: number | null;
   /** It left after the draw. */
   withdrawn: boolean;
-  /** It left after the play-offs started, so its group stands as it was. */
+  /** It withdrew after the play-offs started, so its group's table is unchanged. */
   withdrawnInPlayoffs: boolean;
-  /** Its matches in the league that it left are struck out. */
+  /** Its matches in the league that it withdrew from no longer count. */
   annulled: boolean;
 }
 
@@ -41,7 +44,7 @@ export interface Standing {
   won: number;
   drawn: number;
   lost: number;
-  /** With sets, the points inside them. */
+  /** Goals, or the points over all sets. */
   goalsFor: number;
   goalsAgainst: number;
   setsFor: number;
@@ -68,7 +71,7 @@ export interface TournamentSummary {
   venue: string;
 }
 
-/** By these ids an app finds its copies of one that a moderator withdraws. */
+/** The ids let the app find its cached copies when a moderator hides the tournament. */
 export interface ListedTournament extends TournamentSummary {
   eventId: string;
   organiserId: string | null;
@@ -154,7 +157,7 @@ export interface Revisions {
   revision: number;
 }
 
-/** What differs between two revisions. Of the matches, only those that do. */
+/** What differs between two revisions. `matches` holds only the changed ones. */
 export type TournamentChange = Revisions & Partial<TournamentState>;
 
 type WithEntries = Pick<TournamentDetails, 'entries'>;

@@ -69,7 +69,7 @@ export type TournamentFields = z.output<typeof tournamentFields>;
 const byEntry = byId.extend({entryId: id});
 const teamOrder = byId.extend({teamIds: listOf(id, ENTRANTS_MAX)});
 
-/** A write that answers with its change, so its sender needs no socket. */
+/** Each write answers with its change, so that the sender sees it without a socket. */
 const write = <Input extends z.ZodType>(
   method: Route['method'],
   path: string,

@@ -1,6 +1,6 @@
 const SHOWN_MS = 6000;
 
-/** Stands for what the phone's system would draw over the app. */
+/** Imitates the notification banner that a phone draws over the app. */
 export function showBanner(
   title: string,
   body: string,

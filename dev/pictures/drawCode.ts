@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import {prepareZXingModule, writeBarcode} from 'zxing-wasm/writer';
 import {flatten, layer, nth} from './canvas';
 
-// Without a binary of its own, it would fetch one from a CDN.
+// zxing would fetch its wasm binary from a CDN unless it is given one.
 const binary = readFileSync(
   require.resolve('zxing-wasm/writer/zxing_writer.wasm'),
 );

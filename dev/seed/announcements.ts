@@ -3,7 +3,7 @@ import {eventRoutes, isGoingAhead} from '@hitoase/contract/events';
 import {FUTSAL_CUP} from './cups';
 import type {People} from './people';
 
-/** One for the next game that Aki has joined, and hers for the cup that is under way. */
+/** Posts an announcement in Aki's next game, and one by Aki in her running cup. */
 export async function seedAnnouncements(people: People): Promise<void> {
   const {aki} = people;
   const {items} = await aki.call(eventRoutes.schedule, {});

@@ -44,7 +44,7 @@ export const AROUND_BALL = {left: 456, top: 208, width: 480, height: 480};
 // From here on, lengths are in picture heights, and x counts from the middle.
 const HORIZON = 0.3;
 const BALL = {x: 0.12, y: 0.56, radius: 0.17};
-/** Of the court and the ball's seams, in radians. */
+/** The rotation of the court and the ball's seams, in radians. */
 const TURN = 0.5;
 
 function mix(from: number, to: number, amount: number): number {

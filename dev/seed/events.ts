@@ -13,13 +13,13 @@ import {teamRoutes} from '@hitoase/contract/teams';
 import meetups from './meetups.json';
 import type {People} from './people';
 
-/** The seed's clock stands a week back, so these days are still ahead of it. */
+/** The seed's clock starts a week ago, so it can create events this far in the past. */
 const DAYS_PAST = 6;
 const DAYS_AHEAD = 45;
 
 interface Meetup {
   host: keyof People;
-  /** They come every time; the rest fill it up. */
+  /** These people join every date. Others fill the remaining places. */
   regulars?: Array<keyof People>;
   /** Why its next date is cancelled. */
   calledOff?: string;

@@ -29,7 +29,7 @@ async function startPool<Result>(
     // A small heap is collected sooner.
     resourceLimits: {maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 16},
   });
-  // Unheard, a crash between two scans would end the server.
+  // Without a listener, a crash between two scans would end the server.
   pool.on('error', (error: Error) => process.emitWarning(error));
   const blank = await sharp({
     create: {width: 32, height: 32, channels: 3, background: 'white'},
@@ -40,7 +40,7 @@ async function startPool<Result>(
   return pool;
 }
 
-/** Reading is the slow step, so it gets the cores that looking leaves. */
+/** Reading text is the slow step, so it gets every core but the classifier's. */
 export const startWorkers = async (
   cores = availableParallelism(),
 ): Promise<Workers> => ({

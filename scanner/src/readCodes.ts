@@ -3,7 +3,7 @@ import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
 import {boxAround, edit, toImageData, type Picture} from './picture';
 import type {Passage} from './examination';
 
-// Without a binary of its own, it would fetch one from a CDN.
+// zxing would fetch its wasm binary from a CDN unless it is given one.
 const binary = await readFile(
   new URL(import.meta.resolve('zxing-wasm/reader/zxing_reader.wasm')),
 );

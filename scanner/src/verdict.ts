@@ -43,7 +43,7 @@ function trimWhile(
   passes: (rest: Passage[]) => boolean,
 ): Passage[] {
   let rest = passages;
-  // In halving steps, since each test reads all that is left.
+  // The steps halve, because each test has to read all the remaining text.
   for (let step = rest.length; step >= 1; step = Math.floor(step / 2)) {
     while (passes(rest.slice(step))) {
       rest = rest.slice(step);

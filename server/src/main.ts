@@ -71,7 +71,7 @@ async function main(): Promise<void> {
   http.prependListener('request', (_, response) =>
     response.setHeader('Connection', 'close'),
   );
-  // Those with a request under way fall idle only later.
+  // Repeated, because a connection with a request under way becomes idle only later.
   setInterval(() => http.closeIdleConnections(), 1000);
   await server.close();
   // A scanner or a push sender may hold threads open.

@@ -5,7 +5,7 @@ import {usePreferences} from '../store/preferences';
 import {ThemeScope} from './ThemeScope';
 import {Toasts} from './Toasts';
 
-/** The theme, and the centred column that every screen stands in. */
+/** The theme, and the centred column that holds every screen. */
 export function AppFrame({children}: PropsWithChildren): ReactNode {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = usePreferences(preferences => preferences.theme);

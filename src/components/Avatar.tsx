@@ -6,7 +6,6 @@ import {splitGraphemes} from 'unicode-segmenter/grapheme';
 import {Photo} from './images/Photo';
 import {Typography} from './Typography';
 
-/** A person or a team. */
 type Subject =
   | {id: string; nickname: string; avatar: Image | null}
   | {id: string; name: string; photo?: Image | null};

@@ -36,8 +36,8 @@ export function PagedList<Item extends {id: string}>({
   const paddingBottom = useBottomClearance();
   const refreshControl = usePullToRefresh(query.refetch);
   const {data, hasNextPage, isError, fetchStatus, fetchNextPage} = query;
-  // The list reports its end once, and a refresh would swallow or cancel the
-  // next page. So the length at which it did is remembered until more has come.
+  // The list's length when it reached its end. The list reports that only once,
+  // and a refresh can cancel the next page, so it is kept until more rows arrive.
   const [endReachedAt, setEndReachedAt] = useState<number>();
   const pageDue =
     hasNextPage &&

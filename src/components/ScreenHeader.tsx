@@ -7,7 +7,6 @@ import {Typography} from './Typography';
 interface Props {
   title?: string;
   subtitle?: ReactNode;
-  /** Buttons on the right. */
   children?: ReactNode;
 }
 

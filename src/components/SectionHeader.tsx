@@ -5,7 +5,6 @@ import {Typography} from './Typography';
 interface Props {
   title: string;
   note?: string;
-  /** Buttons at the end of the line. */
   children?: ReactNode;
 }
 

@@ -20,7 +20,8 @@ export function TapShield({screenKey}: {screenKey?: string}): ReactNode {
   const anchor = useRef<View>(null);
   const [origin, setOrigin] = useState({pageX: 0, pageY: 0});
 
-  // Before the new screen is drawn, as the second tap may be waiting already.
+  // A layout effect, because the second tap may be waiting before the new screen
+  // is drawn.
   useLayoutEffect(() => shieldTap(), [screenKey]);
   useEffect(() => {
     if (at) {

@@ -48,7 +48,7 @@ export function useAppStart(device: Device): boolean {
       usePreferences.persist.rehydrate(),
       restoreSession(),
     ]).then(() => {
-      // A backup, for one, restores the choices without the sign-in.
+      // The choices can exist without a sign-in, such as after a backup is restored.
       if (!currentSession()) {
         setChoicesAside();
       }

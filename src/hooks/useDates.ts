@@ -17,7 +17,7 @@ interface Dates {
   nearDay: (moment: Moment) => string | undefined;
 }
 
-/** Words dates in Japan time and in the user's language. */
+/** Formats dates in Japan time and in the user's language. */
 export function useDates(): Dates {
   const {t, i18n} = useTranslation('translation', {keyPrefix: 'days'});
   const language = toLanguage(i18n.language);

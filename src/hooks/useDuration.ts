@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-/** Words a number of minutes, as "1 hour 30 min". */
+/** Formats a number of minutes, as "1 hour 30 min". */
 export function useDuration(): (minutes: number) => string {
   const {t} = useTranslation('translation', {keyPrefix: 'event'});
   return minutes =>

@@ -2,8 +2,8 @@ import {useNavigationState, useRoute} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
 
 /**
- * For a tab, which stays mounted while another one shows newer data. Back from
- * an event is no such return, or browsing would load a long list again and again.
+ * Refetches when the user switches back to this tab. Going back from an event
+ * doesn't count, or browsing would reload a long list again and again.
  */
 export function useRefetchOnReturn(refetch: () => unknown): void {
   const {key} = useRoute();

@@ -3,10 +3,10 @@ import {useRef} from 'react';
 import {hasCode, isTransient} from '../services/apiError';
 
 /**
- * For a write whose repeat the server refuses. When the same input got no answer
- * before, that refusal counts as success. Unless the refusal itself proves that
- * things stand as the user asked, give a `verify` that fails if they don't. With
- * one, the input may have been mended in between.
+ * For a write whose repeat the server refuses. If the same input got no answer
+ * before, that refusal counts as success. Pass `verify` when the refusal alone
+ * doesn't prove that the write happened; it must throw if it didn't. With
+ * `verify`, the input may differ between the tries.
  */
 export function useRepeatable<Input, Result, Verified = void>(
   send: (input: Input) => Promise<Result>,

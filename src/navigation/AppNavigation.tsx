@@ -31,7 +31,7 @@ export function AppNavigation(): ReactNode {
       ref={navigationRef}
       theme={theme}
       linking={linking}
-      // A question is about its screen, which the server's news can close.
+      // A live update can close a screen, and its confirmation sheet must close with it.
       onStateChange={withdrawQuestion}
       documentTitle={{enabled: false}}
     />

@@ -9,7 +9,7 @@ function isFromBehind(
   {routes, index}: NavigationState,
   {type, source, target}: NavigationAction,
 ): boolean {
-  // The navigator's own actions have a target, and new params move nobody.
+  // Allow the navigator's own actions, which have a target, and changes of params.
   if (!source || target || type === 'SET_PARAMS') {
     return false;
   }

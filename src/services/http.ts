@@ -95,7 +95,7 @@ type Api<Routes extends Record<string, Route>> = {
 export const createApi = <Routes extends Record<string, Route>>(
   routes: Routes,
 ): Api<Routes> =>
-  // `fromEntries` forgets which function goes with which name.
+  // The cast restores the key types that `fromEntries` loses.
   Object.fromEntries(
     Object.entries(routes).map(([name, route]) => [
       name,

@@ -39,7 +39,7 @@ async function present(notification: PushNotification): Promise<void> {
     notification.kind === 'image-rejected' &&
     (silenced || !(await notifier.isAllowed()))
   ) {
-    // Or the photo would just vanish from the screen.
+    // Without the toast, the photo would vanish from the screen unexplained.
     popToast(`${notification.title}\n${notification.body}`, 'error');
   } else if (!silenced && !(await repeatsReminder(notification))) {
     await notifier.show(notification);

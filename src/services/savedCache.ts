@@ -44,7 +44,7 @@ let latest: PersistedClient;
 async function persistClient(client: PersistedClient): Promise<void> {
   latest = client;
   await new Promise<void>(resolve => setTimeout(resolve, PAINT_FIRST_MS));
-  // Not `client`, which may be from before a sign-out.
+  // Save `latest`, since `client` may be from before a sign-out.
   await storage.persistClient(latest);
 }
 

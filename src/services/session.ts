@@ -16,7 +16,7 @@ import {useSession, type Session} from '../store/session';
 import {queryClient} from './queryClient';
 import {cacheOptions} from './savedCache';
 
-// Metro loads a module at its first use, so a store can't see to this itself.
+// Listed here because Metro loads modules lazily: an unused store couldn't erase itself.
 const personalStores = [
   useFollowedTeams,
   useOutbox,

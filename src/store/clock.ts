@@ -24,7 +24,7 @@ function subscribe(listener: () => void): () => void {
 export const useClock = <Answer>(ask: (now: number) => Answer): Answer =>
   useSyncExternalStore(subscribe, () => ask(Date.now()));
 
-/** The day in Japan, which turns at midnight. */
+/** Today's date in Japan. It renders again at midnight. */
 export const useToday = (): string => useClock(japanDay);
 
 /** Turns true when the moment comes. */

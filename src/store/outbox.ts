@@ -111,7 +111,7 @@ export const requeue = (matches: Matcher): void =>
       ...unsent.filter(message => !matches(message)),
       ...unsent.filter(matches).map(message => ({
         ...message,
-        // The server deletes an upload that stays unused for a day.
+        // Upload the photo again, since the server deletes one that is unused for a day.
         image: message.photo ? null : message.image,
         createdAt: new Date(Date.now()).toISOString(),
         failed: false,

@@ -54,7 +54,7 @@ export function changeScoreboard(
 export const isUnsent = ({tick, sentTick}: Scoreboard): boolean =>
   tick > sentTick;
 
-/** Drops the oldest that are sent, as a match that someone else finishes leaves its own behind. */
+/** Also drops the oldest sent scoreboards, which pile up when others finish the matches. */
 export function addScoreboard(added: Scoreboard): void {
   const kept = compact(Object.values(useScoreboards.getState())).filter(
     (board, index, {length}) => isUnsent(board) || length - index < BOARDS_KEPT,

@@ -7,11 +7,11 @@ export interface Tap {
 
 let lastTap: Tap | undefined;
 
-/** Where `TapShield` stands, while it is up. */
+/** The position of `TapShield` while it is shown. */
 export const useTapShield = create<{at?: Tap}>(() => ({}));
 
 export function recordTap({pageX, pageY}: Tap): Tap | undefined {
-  // A press by keyboard has no place.
+  // A press by keyboard has no position.
   lastTap = pageX || pageY ? {pageX, pageY} : undefined;
   return lastTap;
 }

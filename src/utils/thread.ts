@@ -52,7 +52,7 @@ export function withCatchUp(
   asked: Thread,
   {items, removedIds, readSeq, lastSeq: syncedSeq}: MessagePage,
 ): Thread {
-  // The page brings back those of its stretch, and those waiting, that remain.
+  // Drop the messages that the page covers. It includes those that still exist.
   const isOutdated = ({id, seq}: Message): boolean =>
     seq
       ? removedIds.includes(id) || (seq > asked.syncedSeq && seq <= syncedSeq)

@@ -14,7 +14,7 @@ export function trackChanges<Values extends object>(
         changed.add(name);
       }
     }
-    // `fromEntries` forgets the names.
+    // The cast restores the key types that `fromEntries` loses.
     return Object.fromEntries(
       fields.filter(([name]) => changed.has(name)),
     ) as Partial<Values>;

@@ -54,7 +54,7 @@ function withoutSentence(address: string): string {
   return address;
 }
 
-/** Text and web addresses by turns, beginning with text. */
+/** Alternating text and web addresses, beginning with text. */
 export function splitAtLinks(text: string): string[] {
   const parts: string[] = [];
   // linkify-it's own search misses an address that follows a Japanese word.

@@ -74,7 +74,7 @@ export function advance(
     return beaten ? feeder[`${beaten}TeamId`] : null;
   }
 
-  // One that played on before it withdrew keeps the walkovers on its way.
+  // A team that withdrew after playing a later match keeps its earlier walkovers.
   const turnsUp = (teamId: string, match: Match): boolean =>
     !left.some(entry => entry.teamId === teamId) ||
     state.matches.some(

@@ -25,7 +25,7 @@ function fixturesByStage(
     ? [firstMatchLosers(first)]
     : playoffs.map((_, index) => seedPlayoff(plan, entrants, index + 1));
   const laterRules = {...DEFAULT_RULES, thirdPlace: thirdPlace && !consolation};
-  // Of four entrants, the third-place match is the consolation.
+  // With four entrants, the consolation match would repeat the third-place match.
   const repeatsThirdPlace = consolation && thirdPlace && entrants === 4;
   return [
     first,
@@ -90,7 +90,7 @@ export function drawMatches(
 
 const japanese = new Intl.Collator('ja');
 
-/** The tournament as its draw leaves it, but for what `recompute` works out. */
+/** Applies the draw. `recompute` then fills in the teams and the standings. */
 export function withDraw(
   state: TournamentState,
   newId: NewId,

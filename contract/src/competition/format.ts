@@ -7,8 +7,8 @@ export type NewId = () => string;
 /** All that differs between a league and a knockout. */
 export interface Format {
   /**
-   * Its matches count towards a table. So a level score stands, a walkover has
-   * a score, and a withdrawn entrant's matches can be struck out.
+   * True for a league. There a match can end level, a walkover has a score, and a
+   * withdrawn entrant's matches can be annulled.
    */
   hasTable: boolean;
   /** The rules that a tournament can't have when this is its first stage. */
@@ -23,6 +23,6 @@ export interface Format {
   pair(entrants: Source[], rules: Rules, newId: NewId): Fixture[];
   /** Orders and ranks the rows of one group or bracket. */
   rank(state: TournamentState, rows: Standing[], matches: Match[]): Standing[];
-  /** Where a whole stage's standings would leave everyone if it ended now. */
+  /** Everyone's final rank if the stage ended with these standings. */
   place(state: TournamentState, rows: Standing[]): Placing[];
 }

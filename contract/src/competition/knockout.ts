@@ -57,9 +57,10 @@ const pair: Format['pair'] = (entrants, {thirdPlace}, newId) => {
 };
 
 /**
- * Those who lose their first match. After a bye that is in the second round, so
- * a place may be filled only if one side loses. Such places are seeded last,
- * where an empty one is a bye. A beaten finalist is the runner-up, and has none.
+ * The consolation bracket's entrants: those who lose their first match. After a
+ * bye, the first match is in round two, so that place is filled only if the team
+ * with the bye loses. Such places are seeded last, where an empty one becomes a
+ * bye. The loser of the final is the runner-up and gets no place.
  */
 export function firstMatchLosers(bracket: Fixture[]): Source[] {
   const losers = bracket.flatMap(fixture => {

@@ -7,9 +7,9 @@ import {placesAbove} from './playoffs';
 import {ENTRANTS_MAX} from './rules';
 
 /**
- * Everyone's final rank. A later stage in which something was played orders its
- * own entrants: a play-off within its part of the line, and the consolation
- * bracket below those who won a match or played for third place.
+ * Everyone's final rank. Once a later stage has a result, it decides the order of
+ * its own entrants. A play-off orders the ranks that it was played for. The
+ * consolation bracket ranks below all who won a match or played for third place.
  */
 export function placingsOf(state: TournamentState): Placing[] {
   const {rules, matches, standings} = state;

@@ -15,7 +15,7 @@ type Shape = Pick<Plan, 'format'> & Partial<Rules>;
 const FEWEST_FOR_GROUPS = 6;
 const groupsFor = (entrants: number): number => Math.ceil(entrants / 4);
 
-/** A play-off for each place. One left over at the end joins the place above. */
+/** One play-off for each group place. A single entrant left over joins the last one. */
 function playoffsByPlace(entrants: number): Playoff[] {
   const groups = groupsFor(entrants);
   return range(0, entrants - 1, groups).map(above => {
@@ -80,7 +80,7 @@ export interface Workload {
   /** How many matches one entrant plays. */
   fewest: number;
   most: number;
-  /** How many matches' time the whole takes. */
+  /** The length of the whole tournament, counted in match slots. */
   waves: number;
 }
 
@@ -120,7 +120,7 @@ function runsOfStage(matches: Match[], stage: number): number[] {
     : Object.values(countBy(starts, 'seed'));
 }
 
-/** Takes a plan that fits. */
+/** The plan must fit this many entrants. */
 export function workloadOf(
   plan: Plan,
   entrants: number,

@@ -1,4 +1,5 @@
-// After the groups everyone stands in one line, and each play-off takes the next few.
+// After the groups, all entrants are ranked in one list. The first play-off takes
+// the top few, the second takes the next few, and so on.
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import type {PlaceSource} from '../matches';
@@ -7,7 +8,7 @@ import {formatOf, formats} from './formats';
 import {groupSizes} from './league';
 import type {Plan, Rules} from './rules';
 
-/** How many of the line go to the play-offs above this stage. */
+/** How many entrants go to the play-offs above this stage. */
 export const placesAbove = ({playoffs}: Rules, stage: number): number =>
   sumBy(
     playoffs.filter((_, index) => index + 1 < stage),
@@ -19,7 +20,7 @@ export interface PlayoffPlace {
   hasBye: boolean;
 }
 
-/** Where each of the line goes, for as many as go on. */
+/** The play-off that each qualifier goes to, from the best qualifier down. */
 export const playoffPlaces = ({playoffs}: Rules): PlayoffPlace[] =>
   playoffs.flatMap(({format, size}, index) =>
     range(size).map(seed => ({
@@ -29,8 +30,9 @@ export const playoffPlaces = ({playoffs}: Rules): PlayoffPlace[] =>
   );
 
 /**
- * The line before anyone has played. A place is known by its group's letter,
- * unless a cut or a bye makes records decide between the groups.
+ * The overall ranking as placeholders, before any match is played. A place is
+ * named by its group, such as A1, unless records must be compared across the
+ * groups to decide who qualifies or gets a bye.
  */
 export function lineOf(rules: Rules, entrants: number): PlaceSource[] {
   const sizes = groupSizes(entrants, rules.groups);
@@ -75,7 +77,7 @@ export function seedPlayoff(
   return separate(known).map((place, index) => ({...place, seed: index + 1}));
 }
 
-/** Takes what `rowsByPlace` gives for the groups. */
+/** The standing at one place. `byPlace` comes from `rowsByPlace`. */
 export const rowAt = (
   byPlace: Standing[][],
   {place, group, rank}: PlaceSource,

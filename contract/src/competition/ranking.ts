@@ -16,7 +16,7 @@ import type {Statistic, Tiebreak} from './rules';
 type Merit = [numerator: number, denominator: number];
 
 interface Criterion {
-  /** Null for those that a table has no need to explain. */
+  /** Null for a criterion that the table doesn't explain, such as points. */
   name: Standing['aheadOn'];
   meritsOf(tied: Standing[]): Merit[];
 }

@@ -34,7 +34,7 @@ function standingsOf(state: TournamentState, matches: Match[]): Standing[] {
   });
 }
 
-/** Takes a state whose matches and standings are the first stage's alone. */
+/** `first` must hold only the first stage's matches and standings. */
 function advanceLaterStage(first: TournamentState, drawn: Match[]): Match[] {
   const byPlace = first.playoffsStarted
     ? rowsByPlace(first, first.standings)
@@ -60,7 +60,7 @@ function advanceLaterStage(first: TournamentState, drawn: Match[]): Match[] {
   );
 }
 
-/** Back to before the play-offs started. Who has left since has left the groups. */
+/** Undoes the start of the play-offs. Withdrawals since then now count in the groups. */
 const beforePlayoffs = (state: TournamentState): TournamentState => ({
   ...state,
   playoffsStarted: false,

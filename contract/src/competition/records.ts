@@ -6,7 +6,7 @@ import type {Rules} from './rules';
 export const countsInRecords = ({outcome, annulled}: Match): boolean =>
   outcome !== null && outcome !== 'bye' && outcome !== 'void' && !annulled;
 
-/** With sets, the points inside them. */
+/** A side's goals, or its points over all sets. */
 const scoredBy = (match: Match, side: Side): number =>
   match.sets ? sumBy(match.sets, side) : (match[`${side}Score`] ?? 0);
 

@@ -141,7 +141,7 @@ export function scoreProblem(
     : undefined;
 }
 
-/** Takes a score in which `scoreProblem` finds nothing. */
+/** The score must have passed `scoreProblem`. */
 export function playedResult(match: Match, entered: Entered): MatchResult {
   const {sets = null, shootout = null, decider = null} = entered;
   const {home, away} = totalOf(entered);

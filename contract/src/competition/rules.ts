@@ -47,7 +47,7 @@ const points = wholeNumber(-POINTS_MAX, POINTS_MAX);
 const rules = z.strictObject({
   groups: wholeNumber(1, ENTRANTS_MAX / 2),
   legs: wholeNumber(1, 2),
-  /** Null for all of the group. */
+  /** Null means that each entrant plays everyone else in its group. */
   matchesEach: wholeNumber(1, ENTRANTS_MAX - 1).nullable(),
   playoffs: listOf(playoff, ENTRANTS_MAX / 2),
   thirdPlace: z.boolean(),

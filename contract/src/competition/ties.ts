@@ -47,7 +47,7 @@ function tiesOver(
     ).length > 1;
 
   const inGroups = tiesBy(rows, 'name').filter(tie => matters(tie, true));
-  // Who is compared across the groups is known only once each group is settled.
+  // Ties inside a group come first, as they decide who is compared across groups.
   return inGroups.length > 0
     ? inGroups
     : byPlace

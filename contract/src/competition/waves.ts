@@ -14,7 +14,7 @@ export const playersOf = (matches: Match[], match: Match): string[] =>
       : `loser of ${feeder.id}`;
   });
 
-/** The matches that have to be played first. Most of a league's have none to look for. */
+/** The matches that must be played before this one. A match of seeds has none. */
 export const prerequisitesOf = (matches: Match[], match: Match): Match[] =>
   match.homeSource?.kind === 'seed'
     ? []

@@ -15,7 +15,7 @@ import {useGestures} from './useGestures';
 
 const SETTLE_MS = 120;
 
-/** Stands for Google's map, with no network. */
+/** A stand-in for Google's map that needs no network. */
 export function DrawnMap({
   ref,
   initialCamera,
@@ -40,7 +40,7 @@ export function DrawnMap({
   }, [camera]);
   useLayoutEffect(() => {
     const element = canvas.current as HTMLCanvasElement;
-    // It reports the first size too, before the next paint.
+    // The observer also fires once at the start, which draws the first frame.
     const sizes = new ResizeObserver(() =>
       drawMap(element, camera, mapColours[scheme]),
     );

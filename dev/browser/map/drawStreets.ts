@@ -47,7 +47,7 @@ export function drawStreets(
   const parks = new Path2D();
   const layers = grids
     .filter(({block}) => block * scale >= SMALLEST_BLOCK)
-    // Eight steps no longer follow the bend of a much larger block.
+    // Only the two finest grids are drawn: larger blocks would look angular.
     .slice(0, 2)
     .map(grid => {
       const {block} = grid;

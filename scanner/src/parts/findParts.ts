@@ -3,7 +3,7 @@ import {tilesOf} from '../tiles';
 import {findInsets} from './insets';
 import {splitAtSeams} from './seams';
 
-/** Of the picture's shorter side. */
+/** The smallest part to check, as a share of the picture's shorter side. */
 const SMALLEST_SHARE = 1 / 6;
 const SMALLEST_SIDE = 120;
 const PHOTO_SHAPE = 4 / 3;
@@ -55,7 +55,8 @@ export async function findParts(picture: Picture): Promise<Box[]> {
     )
     .flatMap(inset =>
       splitAtSeams(picture, inset, smallest)
-        // With no straight edge and no page around it, it is a player against the sky.
+        // Detail with no straight edge or page around it is just part of the
+        // photo, such as a player against the sky.
         .filter(part => part !== inset || isOnPage),
     );
   const cells = [...splitAtSeams(picture, whole, smallest), ...insets].filter(

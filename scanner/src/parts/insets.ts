@@ -9,7 +9,7 @@ import {
 } from '../picture';
 
 const PIXELS = 300_000;
-/** Above JPEG's noise on a flat colour, and above the slope of a wallpaper. */
+/** The least change that counts as detail. JPEG noise and gradients stay below it. */
 const DETAIL = 4;
 /** Leaves a patch's edges inside its box, where they are found as seams. */
 const MARGIN = 10;

@@ -10,8 +10,9 @@ const NOISE = 20;
 /** A jump is this many times the change right beside it. */
 const SHARPNESS = 4;
 
-// The share of a line that must jump for it to be a seam. A net or a hoarding
-// is straight too, so only a line where a seam is likely gets the benefit.
+// The share of a line that must change colour for it to be a seam. Nets and
+// hoardings are straight too, so the lower share applies only where a seam is
+// likely.
 const LIKELY_SHARE = 0.5;
 const UNLIKELY_SHARE = 0.85;
 
@@ -89,7 +90,7 @@ function stretches(
       candidates.push({offset, share});
     }
   }
-  // A seam shows on neighbouring lines too: the clearest stands for them.
+  // A seam shows on neighbouring lines too, so only the clearest line is kept.
   const cuts = [0, length];
   for (const {offset} of candidates.sort((a, b) => b.share - a.share)) {
     if (cuts.every(cut => Math.abs(cut - offset) > 3)) {

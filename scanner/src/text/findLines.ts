@@ -12,7 +12,7 @@ const STEP = 32;
 const LIKELY_TEXT = 0.3;
 const FEWEST_PIXELS = 30;
 
-// Each worker is one core's share already.
+// There is already one worker for each core.
 env.wasm.numThreads = 1;
 const detector = await InferenceSession.create(
   await readFile(models.detectionPath),

@@ -7,7 +7,7 @@ import {readLine} from '../text/readLine';
 
 /** A long picture is read one phone screen at a time. */
 const SCREEN_SHAPE = 2;
-/** Short of the scan's deadline, since another try would read no faster. */
+/** Reading stops before the scan's deadline, since a retry would be no faster. */
 const READING_MS = 40_000;
 
 /** Downwards, then from the left. Columns go from the right. */

@@ -16,8 +16,8 @@ interface Request {
 }
 
 /**
- * Makes one record for each `clientId`, and gives its id. After a lost answer,
- * the same form changes nothing, and a mended form edits the record.
+ * Makes one record for each `clientId`, and returns its id. A retry with the same
+ * form changes nothing, and a retry with a changed form edits the record.
  */
 export async function createOrEdit(
   {db, vault, limiter}: Context,

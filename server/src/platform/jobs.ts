@@ -15,7 +15,7 @@ export interface Job<Payload> {
   name: string;
   /** Among a lane's waiting jobs, the lowest `priority` runs first. */
   enqueue(tx: Queryable, payload: Payload, priority?: number): Promise<unknown>;
-  /** For a write that is a single statement. */
+  /** `enqueue` as SQL, for a write that is a single statement. */
   enqueuing(payload: Payload): Effect;
 }
 
@@ -82,7 +82,7 @@ export function createJobs(pgPool: pg.Pool, {db, clock, log}: Context): Jobs {
       lanes.set(lane, {
         ...lanes.get(lane),
         [job.name]: async (payload, helpers) => {
-          // Only `job` enqueues under this name, so the payload is its own.
+          // The cast is safe, since only `job` enqueues under this name.
           await handler(
             payload as Parameters<typeof handler>[0],
             helpers.job.attempts,

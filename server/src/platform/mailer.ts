@@ -28,7 +28,8 @@ export function createSmtpMailer(url: string, from: string): Mailer {
   return {
     send: mail =>
       transport.sendMail({...mail, from}).catch((error: SmtpError) => {
-        // The mail server's own words name the address, and would be logged.
+        // The mail server's own message names the address, which must stay out of
+        // the log.
         throw new Error(
           `Mail failed: ${error.code} ${error.responseCode ?? ''}`,
         );

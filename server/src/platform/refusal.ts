@@ -11,14 +11,14 @@ import {describeIssue, translator} from '../../../translations/translator';
 interface RefusalDetails {
   /** The input that a form should mark. */
   field?: string;
-  /** Fills the gaps in the message. */
+  /** Values for the placeholders in the message. */
   words?: Record<string, string | number>;
   /** Picks a variant of the message, if it has one. */
   context?: string;
   cause?: unknown;
 }
 
-/** A "no" that the caller is meant to read. */
+/** An expected error, with a code and a message for the user. */
 export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
@@ -28,7 +28,7 @@ export class Refusal extends Error {
   }
 }
 
-/** Words any error for its caller, and logs those that are our fault. */
+/** Turns any error into a translated answer, and logs those that are our fault. */
 export function explain(
   error: unknown,
   language: Language,

@@ -15,8 +15,8 @@ export async function runLane(
         ...options,
         parsedCronItems: [],
         noHandleSignals: true,
-        // Unbatched, an outcome that can't be recorded ends the whole process.
-        // Batched, it ends only this runner.
+        // Without batching, a failure to record a job's outcome ends the whole
+        // process. With it, only this runner ends.
         preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
       });
       // `runner.promise` reports whatever goes wrong in stopping.

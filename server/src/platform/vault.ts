@@ -14,7 +14,7 @@ export interface Keys {
 }
 
 export interface Vault {
-  /** `owner` names the row and column; the result opens nowhere else. */
+  /** `owner` names the row and column. The result can't be decrypted under another. */
   seal(plain: string | Buffer, owner: string): Buffer;
   open(sealed: Buffer, owner: string): Buffer;
   /** Logs what can't be read and gives null, so that it spoils nothing else. */

@@ -15,7 +15,7 @@ export interface Caller extends Viewer {
 export interface Authenticator {
   /** Refuses a missing or expired token and a suspended account. */
   identify(accessToken: string): Promise<Caller>;
-  /** Those of the sessions that have not ended, of accounts still active. */
+  /** The ids of the sessions that have not ended and whose accounts are active. */
   stillValid(sessionIds: string[]): Promise<string[]>;
 }
 

@@ -12,7 +12,7 @@ export interface Place {
   startsAt: string;
 }
 
-/** Ends in a 404 if there is no such user. A block from their side is no bar. */
+/** Ends in a 404 if there is no such user. It works even if they blocked first. */
 export const insertBlock = (
   tx: Transaction,
   blockerId: string,
@@ -46,7 +46,7 @@ export const selectBlocked = (
     where b.blocker_id = ${blockerId}
     ${timePage(cursor, sql`b.created_at`, sql`u.id`, 'desc')}`);
 
-/** What this person, and the members of their teams, have entered of a host's. */
+/** The places that this person and their teams' members hold in a host's events. */
 export const selectPlaces = (
   tx: Transaction,
   hostId: string,

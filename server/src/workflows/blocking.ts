@@ -11,12 +11,13 @@ import type {Platform} from '../platform/platform';
 import {Refusal} from '../platform/refusal';
 import * as queries from './blocking.queries';
 
-// By pair: each change makes the other person's app load everything again.
+// Limited per pair of users, because each unblock makes the other's app reload
+// everything.
 const UNBLOCK_LIMIT: Limit = {name: 'unblocks', uses: 20, minutes: 60};
 
 const placeKey = ({eventId, userId}: queries.Place): string => eventId + userId;
 
-/** So that nobody turns up in vain. The words name neither the host nor a cause. */
+/** Notifies those who lost a place, without naming the host or the cause. */
 function tellOfLostPlaces(
   tx: Transaction,
   before: queries.Place[],

@@ -26,7 +26,7 @@ function fingerprintOf(keys: Keys, id: number): Buffer {
 const firstOrMost = (fits: boolean[]): boolean =>
   fits[0] !== false || fits.filter(Boolean).length > fits.length / 2;
 
-/** One record alone under a key, beside others that open, counts as damaged. */
+/** An unknown key id on just one record, beside known keys, is taken for damage. */
 function keyIdsInUse(keys: Keys, samples: queries.Sample[]): number[] {
   const ids = samples.map(({keyId}) => keyId);
   const hasKnownKey = ids.some(id => keys.encryption.has(id));

@@ -64,7 +64,7 @@ export async function eraseUser(
   await tx.run(sql`
     update messages set sealed_text = null, image_id = null
     where sender_id = ${userId}`);
-  // Hosts put their names and numbers in these.
+  // Hosts often write their names and phone numbers in these fields.
   await tx.run(sql`
     update events
     set description = '', level_note = null, age_note = null, cancel_reason = null

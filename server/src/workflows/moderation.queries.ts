@@ -29,14 +29,14 @@ const updates = {
     update messages set hidden = ${hidden}
     where id = ${id} and hidden <> ${hidden} and sender_id is not null
     returning sender_id as author_id`,
-  // One that has been replaced has no place to come back to.
+  // An image that has since been replaced can't be restored.
   image: (id, hidden) => sql`
     update images set hidden = ${hidden} where id = ${id} and hidden <> ${hidden}
       and status = 'approved' and (${hidden} or exists (${usesOf(id)}))
     returning uploader_id as author_id, not exists (${usesOf(id)}) as replaced`,
 } satisfies Record<string, (id: string, hidden: boolean) => Sql>;
 
-/** Gives nothing back if it was so already, or is gone. */
+/** Returns nothing if the content was already in that state, or is gone. */
 export const updateHidden = (
   tx: Transaction,
   {type, id}: Content,
@@ -67,7 +67,7 @@ export const selectImagesIn = (
       union all select image_id from event_photos where event_id = ${id}
       union all select image_id from messages where id = ${id})`);
 
-/** A null rule lifts the suspension. 0 if it was so already. */
+/** A null rule lifts the suspension. Returns 0 if nothing changed. */
 export const updateSuspension = (
   tx: Transaction,
   userId: string,
@@ -77,7 +77,7 @@ export const updateSuspension = (
     update users set status = ${rule ? 'suspended' : 'active'}, suspended_for = ${rule}
     where id = ${userId} and status = ${rule ? 'active' : 'suspended'}`);
 
-/** This event, or this host's, as far as they are published now. */
+/** Locks this event, or all of this host's events, if they are published. */
 export async function lockPublishedEvents(
   tx: Transaction,
   eventOrHostId: string,

@@ -7,7 +7,7 @@ interface Named extends Changed {
   name: string;
   /** A drawn tournament keeps the name that the team had then. */
   entryNames: string[];
-  /** Its author's. A deleted team has none. */
+  /** The language of the user or the team's owner. Null for a deleted team. */
   language: Language | null;
 }
 
@@ -37,7 +37,7 @@ export const updateName = (
       : sql`update teams set name = ${name} where id = ${id}`,
   );
 
-/** Gives the users who had one. */
+/** Returns the ids of the users whose notifications were deleted. */
 export const deleteNotificationsNaming = (
   tx: Transaction,
   {type, id}: Profile,

@@ -28,7 +28,7 @@ export function BadgeCelebration(): ReactNode {
   return (
     <View
       aria-hidden
-      // Its own height keeps a leaving badge from jumping as the next one comes.
+      // The minimum height stops a leaving badge from jumping as the next one enters.
       className="pointer-events-none absolute inset-x-5 min-h-14 items-center"
       style={{bottom: bottom + BOTTOM_OFFSET}}>
       {badge && (

@@ -18,7 +18,7 @@ export function DateChip(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'filters'});
   const {format} = useDates();
   const filters = useFilters();
-  // A range belongs to the weekend's chip.
+  // A date range is shown by the weekend chip instead.
   const date = filters.dateTo ? undefined : filters.date;
   const [sheet, openSheet] = useSheet();
   const today = useToday();

@@ -12,7 +12,7 @@ interface Props {
 
 const JUMP_DAYS = 30;
 
-/** "+30 days", and the way back, which lifts the date filter. */
+/** The "+30 days" button, and the one that goes back by clearing the date filter. */
 export function DayJump({variant, awayFromToday, onJump}: Props): ReactNode {
   const {t} = useTranslation();
 

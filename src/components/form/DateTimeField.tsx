@@ -16,7 +16,7 @@ interface Props<Values extends FieldValues, Parsed> extends FieldProps<
   Values,
   Parsed
 > {
-  /** Hears of a new value just before the form takes it. */
+  /** Called with a new value just before the form takes it. */
   onPick?: (moment: string) => void;
 }
 

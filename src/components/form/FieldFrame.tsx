@@ -27,7 +27,7 @@ export interface FieldProps<
 }
 
 interface Props extends Labelled {
-  /** Stands at the end of the label's line. */
+  /** Shown at the end of the label's line. */
   note?: ReactNode;
   error?: FieldError;
   children: ReactNode;
@@ -54,7 +54,7 @@ export function FieldFrame({
   children,
 }: Props): ReactNode {
   const {t} = useTranslation();
-  // The server words its own refusals.
+  // The server's messages are already translated.
   const problem =
     error?.message &&
     (error.type === 'server' ? error.message : describeIssue(t, error.message));

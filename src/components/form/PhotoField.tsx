@@ -32,7 +32,7 @@ interface Props<Values extends FieldValues, Parsed> extends Omit<
 
 const TILE = 'h-24 w-[48%] min-[360px]:w-[31%]';
 
-/** Stands for an unfinished upload. It is no id, so the form can't save without it. */
+/** The value of an unfinished upload. It isn't a valid id, so the form can't be saved. */
 const UNFINISHED = 'unfinished';
 
 export function PhotoField<Values extends FieldValues, Parsed>({
@@ -65,7 +65,8 @@ export function PhotoField<Values extends FieldValues, Parsed>({
     );
 
   useEffect(() => {
-    // Null would remove the old photo; a hidden or rejected one leaves it be.
+    // A hidden or rejected photo keeps its id here, since null would remove the
+    // old photo.
     const value = max ? ids : (ids[0] ?? images[0]?.id ?? null);
     if (String(value ?? '') !== String(field.value ?? '')) {
       field.onChange(value);

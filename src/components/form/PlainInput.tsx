@@ -22,8 +22,8 @@ import {TEXT_SCALE_MAX} from '../../constants/layout';
 import {SchemeContext, useColours} from '../../hooks/useTheme';
 import {SizedByText} from './SizedByText';
 
-// It lifts its sheet over the keyboard, and throws on blur in a browser. Its
-// ref is a `TextInput`, though typed as Gesture Handler's.
+// The sheet's own input lifts the sheet over the keyboard, but throws on blur in
+// a browser. Its ref is a `TextInput`, though typed as Gesture Handler's.
 const SheetInput =
   Platform.OS === 'web'
     ? TextInput

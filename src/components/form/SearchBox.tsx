@@ -10,7 +10,7 @@ interface Props {
   onSearch: (query: string) => void;
 }
 
-/** Reports its text, less outer spaces, as it is typed. */
+/** Reports its trimmed text as it is typed. */
 export function SearchBox({label, onSearch}: Props): ReactNode {
   const [focused, setFocused] = useState(false);
   return (

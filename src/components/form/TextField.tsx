@@ -9,7 +9,7 @@ import {PlainInput, type PlainInputProps} from './PlainInput';
 
 export interface TextFieldProps<Values extends FieldValues, Parsed>
   extends FieldProps<Values, Parsed>, PlainInputProps {
-  /** Shows a counter. The schema does the refusing. */
+  /** Shows a counter. The schema enforces the limit. */
   max?: number;
   trailing?: ReactNode;
 }
@@ -41,7 +41,7 @@ export function TextField<Values extends FieldValues, Parsed>({
       label={label}
       hint={hint}
       optional={optional}
-      // Beside the text, it would narrow every line.
+      // A multiline field's counter goes above it, where it doesn't narrow the lines.
       note={input.multiline && counter}
       error={error}>
       <View className={fieldBox(error, focused)}>

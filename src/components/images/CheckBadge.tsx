@@ -32,7 +32,7 @@ interface Props {
   variant: BadgeStyle;
 }
 
-/** Lies over a photo, and tells its uploader how its check stands. */
+/** Lies over a photo, and shows its uploader the status of its check. */
 export function CheckBadge({status, variant}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'photos.status'});
   const explained =

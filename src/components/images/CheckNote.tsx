@@ -9,7 +9,7 @@ interface Props {
   className?: string;
 }
 
-/** Says how the check stands, beside a pending photo too small to hold the words. */
+/** The status of the check, beside a pending photo too small to hold the words. */
 export function CheckNote({image, className}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'photos'});
   const inReview = useInReview([image]);

@@ -12,12 +12,12 @@ interface Props {
   size?: ImageSize;
   fit?: 'cover' | 'contain';
   badge?: BadgeStyle;
-  /** Says Approved too, and not only Checking and Removed. */
+  /** Shows the Approved label as well as Checking and Removed. */
   showsApproval?: boolean;
   /** Drawn over the picture, unless that was rejected. */
   overlay?: (broken: boolean) => ReactNode;
   onLoad?: (uri?: string) => void;
-  /** Gives its size and corners. */
+  /** Must set the size and corners. */
   className: string;
 }
 

@@ -14,7 +14,7 @@ interface Props {
   upload: Upload;
   onRetry: (upload: Upload) => void;
   onRemove: (upload: Upload) => void;
-  /** Gives its size. */
+  /** Must set the size. */
   className: string;
 }
 

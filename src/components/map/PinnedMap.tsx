@@ -12,7 +12,7 @@ interface Props {
   zoom?: number;
   /** Lets the user drag the map under the pin. Without it, the map is still. */
   onMove?: (to: Coordinates) => void;
-  /** Gives it its size and corners. */
+  /** Must set the size and corners. */
   className: string;
 }
 

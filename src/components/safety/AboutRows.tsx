@@ -18,7 +18,6 @@ const icons: Record<AboutPage, Glyph> = {
   credits: Copyright,
 };
 
-/** A row for each of the public pages. */
 export function AboutRows(): ReactNode {
   const {t} = useTranslation();
   return aboutPages.map(page => (

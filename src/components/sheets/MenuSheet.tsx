@@ -16,7 +16,7 @@ export interface MenuItem {
 interface Props extends SheetProps {
   items: MenuItem[];
   children?: ReactNode;
-  /** For what could be long enough to push the items out of sight. */
+  /** Goes under the items, so that long content can't push them out of sight. */
   footer?: ReactNode;
 }
 

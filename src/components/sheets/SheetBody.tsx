@@ -27,7 +27,7 @@ interface Props extends SheetHeading {
 }
 
 const GAP = 14;
-/** Under an input, for its error. */
+/** The space kept under an input for its error message. */
 const ERROR_ROOM = 32;
 
 export function SheetBody({
@@ -43,7 +43,7 @@ export function SheetBody({
   const content = useRef<View>(null);
   const sheetHeight = useRef(0);
   const [refused] = useState(() => new Set<View>());
-  // A sheet is sized by what scrolls, so the bar lies over a space left in that.
+  // A sheet takes its height from its scroll view, so that leaves a space for the bar.
   const [barHeight, setBarHeight] = useState(0);
   const paddingBottom = actions ? barHeight + GAP : bottom + GUTTER;
 

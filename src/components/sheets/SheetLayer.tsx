@@ -11,7 +11,7 @@ import {create} from 'zustand';
 /** The front one is last. */
 const useOpenSheets = create<{ids: string[]}>(() => ({ids: []}));
 
-/** The sheet that a component stands in. A screen has none. */
+/** The sheet that contains a component, if any. */
 export const SheetId = createContext<string | undefined>(undefined);
 
 /** Names a sheet, and counts it among the open ones while it is open. */
@@ -38,7 +38,8 @@ export function SheetLayer(props: ViewProps): ReactNode {
   const covered = useOpenSheets(({ids}) => ids.at(-1) !== id);
   return (
     <View
-      // Or hiding it would make a native view, and move all that it holds there.
+      // Otherwise hiding it would create a native view and move all its children
+      // into that.
       collapsable={false}
       accessibilityElementsHidden={covered}
       importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}

@@ -9,7 +9,6 @@ interface Props {
   text: string;
   tone: Tone;
   className?: string;
-  /** A button at the end. */
   children?: ReactNode;
 }
 

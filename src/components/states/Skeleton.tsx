@@ -42,7 +42,7 @@ const rowBones = (
   </>
 );
 
-/** Stands for a card of `ListRow`s. */
+/** The skeleton of a card of `ListRow`s. */
 export const RowsSkeleton = ({rows = 4}: {rows?: number}): ReactNode => (
   <Skeleton>
     <Card className="gap-4">
@@ -55,7 +55,7 @@ export const RowsSkeleton = ({rows = 4}: {rows?: number}): ReactNode => (
   </Skeleton>
 );
 
-/** Stands for a list whose rows are each a card. */
+/** The skeleton of a list of cards. */
 export const CardsSkeleton = (): ReactNode => (
   <Skeleton>
     {Array.from({length: 4}, (_, row) => (

@@ -100,7 +100,7 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
 
 let lastTurn: Promise<unknown> = Promise.resolve();
 
-/** Or a reminder that was still being scheduled would outlive a sign-out. */
+/** Runs one call at a time, so that a reminder being scheduled can't outlive a sign-out. */
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   const turn = lastTurn.then(work, work);
   lastTurn = turn;

@@ -3,7 +3,10 @@ import {hasCode} from '../../services/apiError';
 import {useAction, type ActionOf} from '../useAction';
 import {useRepeatable} from '../useRepeatable';
 
-/** Only the current password is refused as a change to itself. */
+/**
+ * Tests a password by changing it to itself: only the current one gets
+ * `password-unchanged`.
+ */
 const assertIsCurrent: typeof accountsApi.changePassword = ({password}) =>
   accountsApi
     .changePassword({currentPassword: password, password})

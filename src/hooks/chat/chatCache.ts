@@ -88,7 +88,7 @@ export async function receiveMessage(message: Message): Promise<void> {
   const {conversationId: id, seq} = message;
   await awaitFirstPage(id);
   patchThread(id, thread => withLiveMessage(thread, message));
-  // After the screen has the stored message, or its bubble would blink.
+  // Scheduled after the stored message is rendered, so that its bubble doesn't blink.
   notifyManager.schedule(() => dropArrived([message]));
   await catchUpTo(id, seq ?? 0);
 }

@@ -72,7 +72,7 @@ async function awaitCheck(
   const deadline = Date.now() + CHECK_WAIT_MS;
   while (!signal.aborted && Date.now() < deadline) {
     const {status, inReview} = await imagesApi.read({id});
-    // An approved one ends the wait only by taking its place, which aborts.
+    // Approval doesn't end the loop. The message's arrival does, by aborting the signal.
     if (status === 'rejected' || inReview) {
       return status;
     }
@@ -107,7 +107,7 @@ function applyVerdict(message: Unsent, status: ImageStatus): void {
   }
 }
 
-/** Asks after the captioned photos that left the queue before their verdict. */
+/** Fetches the verdicts of captioned photos that left the queue still unchecked. */
 export function fetchVerdicts(): void {
   for (const message of useOutbox.getState().unsent) {
     if (message.awaitsVerdict && message.image) {
@@ -129,7 +129,10 @@ function setAside(message: Unsent, error: Error): void {
   }
 }
 
-/** Takes the message out of the queue, sent or refused, or throws if that may change. */
+/**
+ * Removes the message from the queue once it is sent or refused. Throws if it
+ * should be retried.
+ */
 export async function deliverMessage(message: Unsent): Promise<void> {
   // It leaves the outbox when it is deleted, when it arrives, and at a sign-out.
   const left = new AbortController();

@@ -3,7 +3,7 @@ import {queryClient} from '../../services/queryClient';
 import type {Thread} from '../../utils/thread';
 import {chatKeys} from './chatCache';
 
-/** A catch-up renews no name or photo in earlier messages, so these start over. */
+/** Makes these threads load afresh, since a catch-up renews no older names or photos. */
 export function expireThreads(predicate?: QueryFilters['predicate']): void {
   const queries = queryClient
     .getQueryCache()
@@ -12,7 +12,7 @@ export function expireThreads(predicate?: QueryFilters['predicate']): void {
     queryClient.setQueryData<Thread>(
       queryKey,
       thread => thread && {...thread, loadedAt: 0},
-      // Or an unopened chat would never grow old enough to leave the phone.
+      // Keep the old time, so that an unopened chat still ages out of the saved cache.
       {updatedAt: state.dataUpdatedAt},
     );
   }

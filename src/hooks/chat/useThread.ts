@@ -87,7 +87,7 @@ async function fetchMissed(id: string, after: number): Promise<MessagePage> {
   return missed;
 }
 
-/** Fetches just what was missed, unless that can't mend what is held. */
+/** Fetches only the missed messages if that is enough, and otherwise reloads the thread. */
 async function synchronise(id: string, signal: AbortSignal): Promise<Thread> {
   const asked = heldThread(id);
   if (!asked || !canCatchUp(asked)) {

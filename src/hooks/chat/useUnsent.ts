@@ -5,7 +5,7 @@ import {useOutbox, type Unsent} from '../../store/outbox';
 import {holds} from '../../utils/thread';
 import {useConnected} from '../live/useConnected';
 
-/** A chat's unsent messages, less those that the server is known to have. */
+/** A chat's unsent messages, without those that the server is known to have. */
 export const useUnsent = (id: string, stored: Message[]): Unsent[] =>
   useOutbox(
     useShallow(({unsent}) =>
@@ -18,7 +18,7 @@ export const useUnsent = (id: string, stored: Message[]): Unsent[] =>
     ),
   );
 
-/** Whether a chat's queue is waiting, for the line or for the user's answer. */
+/** Whether a chat's queue is waiting for a connection or for the user's answer. */
 export function useQueueWaiting(id: string): boolean {
   const connected = useConnected();
   const stalled = useDeliveries(deliveries => deliveries[id]?.stalled);

@@ -34,7 +34,7 @@ const over = (region: Region): Camera => ({
   zoom: REGION_ZOOM,
 });
 
-/** Nearly, because a map comes to rest only close to where it was sent. */
+/** Approximate, because a map stops only near the position that it was sent to. */
 const isSameView = (a: Camera, b: Camera): boolean =>
   Math.hypot(a.lat - b.lat, a.lng - b.lng, a.zoom - b.zoom) < 0.005;
 

@@ -17,7 +17,7 @@ export const useCreateEvent = (): ActionOf<typeof eventsApi.create> =>
 export const useEditEvent = (): ActionOf<typeof eventsApi.edit> =>
   useAction(eventsApi.edit, keepEvent);
 
-/** An event also closes by finishing. */
+/** `event-closed` can also mean that the event finished, so check that it was cancelled. */
 async function readCancelled({id}: {id: string}): Promise<EventDetail> {
   const event = await eventsApi.read({id});
   if (event.status !== 'cancelled') {

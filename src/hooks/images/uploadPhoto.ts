@@ -18,7 +18,7 @@ export async function uploadPhoto(
       throw new Error(translator.t('photos.unreadable'));
     });
   const image = await imagesApi.upload(form, signal, onProgress);
-  // Anything else may be transparent, and so unlike the server's copy.
+  // Only a JPEG is reused. Other formats may be transparent, unlike the server's copy.
   if (type === 'image/jpeg') {
     queryClient.setQueryData(imageKeys.ownCopy(image.id), uri);
   }

@@ -4,9 +4,9 @@ import {hasCode} from '../../services/apiError';
 import {latestImageQuery} from './imageCache';
 
 interface CurrentImages {
-  /** Less those that have since been hidden from the viewer. */
+  /** The images, without those since hidden from the viewer. */
   visible: Image[];
-  /** Less the rejected ones too, which their uploader sees marked as removed. */
+  /** The visible images, without the rejected ones. */
   usable: Image[];
 }
 

@@ -28,7 +28,7 @@ export function useImage(given: Image, size: ImageSize): LiveImage {
   const {data: ownCopy} = useQuery({
     queryKey: imageKeys.ownCopy(given.id),
     queryFn: () => imagesApi.downloadAsDataUri(image.url ?? given.url),
-    // After the query above, which renews both the URL and the access token.
+    // Waits for the query above, which renews both the URL and the access token.
     enabled: image.status === 'pending' && !latest.isFetching,
     staleTime: 'static',
   });

@@ -10,7 +10,7 @@ export function refreshVisible({
   const affected = holding(subjectId);
   if (otherwise && !queryClient.getQueryCache().getAll().some(affected)) {
     return queryClient.invalidateQueries({
-      // An answer on its way may hold the subject, and an overview may count it.
+      // A request under way may return the subject, and an overview may count it.
       predicate: ({state, meta}) =>
         state.fetchStatus === 'fetching' ||
         (otherwise === 'overviews' && meta?.overview === true),

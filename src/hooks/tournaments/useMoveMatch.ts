@@ -6,7 +6,7 @@ import {hasCode} from '../../services/apiError';
 import {askToConfirm} from '../../store/confirmation';
 import {useTournamentWrite} from './useTournamentWrite';
 
-/** Its own days count, and so does any day on which a match is already set. */
+/** Whether the day is outside the tournament's dates and has no match on it yet. */
 function isOutsideDays(
   {startsAt, endsAt, matches}: TournamentState,
   moment: string,
@@ -19,8 +19,9 @@ function isOutsideDays(
 }
 
 /**
- * Asks before a move that looks like a slip: to another day or court than the
- * tournament has, or into a clash, with which swapping two matches begins.
+ * Moves a match, but asks first if the day or court is outside the tournament's,
+ * or if the move makes a clash. Clashes are allowed, since swapping two matches
+ * starts with one.
  */
 export function useMoveMatch(
   tournament: TournamentState,

@@ -12,7 +12,7 @@ import {
 } from '../../store/scoreboards';
 
 interface Scoring {
-  /** This phone's scoreboard, while the match is its to score. */
+  /** Set while this phone is the one scoring the match. */
   board?: Scoreboard;
   /** What this phone counted but could not send, because another has the match. */
   refusedSets?: Score[];

@@ -36,7 +36,7 @@ export function SignUpScreen({route}: Props): ReactNode {
     async fields => {
       const {user} = await signUp.attempt(fields);
       const {nickname, region, gender = null} = fields;
-      // A try whose answer was lost made the account, and the form was mended since.
+      // An earlier try may have made the account before the user changed these fields.
       if (!isMatch(user, {nickname, region, gender})) {
         await updateMe.attempt({nickname, region, gender});
       }

@@ -62,7 +62,7 @@ function AnnouncementForm({
   );
 }
 
-/** A tournament comes by its event's id. */
+/** For a tournament, `id` is the id of its event. */
 export function AnnounceScreen({
   route,
 }: StaticScreenProps<{id: string; about?: 'description'}>): ReactNode {

@@ -30,7 +30,7 @@ export function HomeScreen(): ReactNode {
         <FilterBar />
       </View>
       <EventsByDay
-        // Other filters start again from the top.
+        // A change of filters scrolls back to the top.
         key={JSON.stringify(filters)}
         query={{...events, refetch}}
         day={filters.date}

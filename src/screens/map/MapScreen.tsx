@@ -11,7 +11,7 @@ export function MapScreen(): ReactNode {
   return (
     <View
       className="flex-1 justify-center bg-page"
-      // A tab that is out of sight measures nothing.
+      // A hidden tab reports a size of zero.
       onLayout={({nativeEvent: {layout}}) => layout.width && setSize(layout)}>
       <Loaded query={me} skeleton={<View className="flex-1 bg-raised" />}>
         {({region}) => size && <EventMap home={region} size={size} />}

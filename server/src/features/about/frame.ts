@@ -10,7 +10,7 @@ export const chosenLanguage = (request: Request): Language =>
   languages.find(known => known === request.query.language) ??
   languageOf(request);
 
-/** Sends a view that stands in views/about-frame.eta. */
+/** Sends a view inside the frame of views/about-frame.eta. */
 export function sendAboutPage(
   {site}: Context,
   response: Response,

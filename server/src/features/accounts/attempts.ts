@@ -4,7 +4,7 @@ import type {Limit} from '../../platform/limiter';
 interface Attempt {
   ip: string;
   ipLimit: Limit;
-  /** Names the account that is tried. */
+  /** The rate-limit key of the account. */
   key: string;
   limits: Limit[];
 }

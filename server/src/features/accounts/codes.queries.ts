@@ -9,7 +9,10 @@ export interface StoredCode {
   tries: number;
 }
 
-/** Gives the account at this address, if any. The lock waits out a change of address. */
+/**
+ * Stores a code for the account at this address, if there is one. The lock waits
+ * for a change of address that is under way.
+ */
 export const replaceCode = (
   db: Queryable,
   emailIndex: Buffer,

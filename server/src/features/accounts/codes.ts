@@ -12,7 +12,7 @@ import {countTry, replaceCode, type StoredCode} from './codes.queries';
 import {indexEmail, openQueuedEmail, sealQueuedEmail} from './sealedFields';
 
 const CODE_TRIES = 5;
-/** They span about half an hour, after which nobody is waiting for the mail. */
+/** The attempts span about half an hour. After that nobody is waiting for the mail. */
 const MAIL_ATTEMPTS = 8;
 
 export const CODE_LIMIT: Limit = {
@@ -26,7 +26,7 @@ interface CodeRequest {
   purpose: CodePurpose;
   /** The address that the account has now. */
   email: string;
-  /** Where the code goes, if not there. It proves no other address. */
+  /** For a change of address: the code is mailed here, and confirms only this address. */
   newEmail?: string;
 }
 

@@ -54,7 +54,7 @@ export async function requestEmailChange(
   if (newEmail === email) {
     throw new Refusal('email-unchanged', {field: 'email'});
   }
-  // Before the look-up, or this would be a quick way to find who has an account.
+  // Counted before the look-up, so that nobody can quickly test who has an account.
   await limiter.spend(CODE_LIMIT, `change:${viewer.id}`);
   if (await findAccount(db, indexEmail(vault, newEmail))) {
     throw emailInUse();

@@ -4,7 +4,7 @@ import sql, {type Sql} from 'sql-template-tag';
 export const placeInNickname = (typed: string): Sql =>
   sql`strpos(folded_nickname, (select fold_nickname(${typed})))`;
 
-/** For `users`: the text is some part of the nickname. The pieces are indexed. */
+/** For `users`: the nickname contains the text. `nickname_pieces` has an index. */
 export function nicknameHolds(typed: string): Sql {
   const sought = sql`fold_nickname(${typed})`;
   return sql`${placeInNickname(typed)} > 0
@@ -12,8 +12,9 @@ export function nicknameHolds(typed: string): Sql {
 }
 
 /**
- * A query for the ids of those whose nickname holds the text. Of thousands it
- * gives a few hundred, with the region's namesakes and names that start with it.
+ * A query for the ids of users whose nickname contains the text. It stops at a
+ * few hundred, and prefers exact matches in the region and names that start with
+ * the text.
  */
 export const likelyNamesakes = (typed: string, region: Sql): Sql => sql`
   (select id from users

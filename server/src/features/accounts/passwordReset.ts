@@ -36,7 +36,7 @@ export async function confirmReset(
 ): Promise<void> {
   const {db, vault, limiter} = context;
   const wrongCode = new Refusal('reset-code-wrong', {field: 'code'});
-  // First, so that a weak password costs none of the code's tries.
+  // Checked first, so that a weak password doesn't use up one of the code's tries.
   assertHardToGuess(password);
   const stored = await checkCode(context, {purpose: 'reset', email}, code);
   if (!stored) {

@@ -63,7 +63,7 @@ export const findAccount = (
 export const selectSecret = (db: Queryable, id: string): Promise<Secret> =>
   db.one(sql`select id, password_hash from users where id = ${id}`);
 
-/** Holds off a reset until the transaction ends; 0 if one came first. */
+/** Blocks a password reset until the commit. Returns 0 if the password has changed. */
 export const lockPassword = (
   tx: Transaction,
   {id, passwordHash}: Secret,

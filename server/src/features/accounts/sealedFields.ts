@@ -7,7 +7,7 @@ const GENDER_LENGTH = 8;
 export const indexEmail = (vault: Vault, email: string): Buffer =>
   vault.digest('email', email);
 
-/** Names an address in a rate limit. */
+/** The rate-limit key for an e-mail address. */
 export const emailKey = (vault: Vault, email: string): string =>
   indexEmail(vault, email).toString('hex');
 

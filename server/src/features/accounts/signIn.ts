@@ -20,7 +20,10 @@ export const GUESS_LIMIT: Limit = {
   minutes: 15,
   shared: true,
 };
-/** Counts right passwords too, which would otherwise use up the IP's tries. */
+/**
+ * This counts correct passwords too, so that one account can't use up a shared
+ * IP's limit.
+ */
 const ACCOUNT_LIMIT: Limit = {name: 'sign-in-account', uses: 100, minutes: 15};
 const IP_LIMIT: Limit = {...GUESS_LIMIT, name: 'sign-in-ip', uses: 1000};
 

@@ -26,7 +26,7 @@ export async function signUp(
   {language, ip}: Origin,
 ): Promise<SignedIn> {
   const {db, vault} = context;
-  // First, so that a weak password costs no try.
+  // Checked first, so that a weak password doesn't count against the rate limit.
   assertHardToGuess(form.password);
   await countAttempt(context, {
     ip,

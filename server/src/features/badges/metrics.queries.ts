@@ -20,7 +20,7 @@ const counts = {
         where event_id = e.id and status = 'joined' and user_id <> u.id)`,
 };
 
-/** The metrics that stand at 0 until the moment that they happen. */
+/** Metrics for things that happen once, and so can't be counted from the tables. */
 type Milestone =
   | 'signed-up-early'
   | 'team-created'
@@ -36,8 +36,8 @@ export type Metric = keyof typeof counts | Milestone;
 const countOf = new Map(Object.entries(counts));
 
 /**
- * How far `users u` is towards `badge_types type`, for these metrics and 0
- * for the rest. A milestone that is named counts as done.
+ * The progress of `users u` towards `badge_types type`. It is 0 for a metric that
+ * isn't listed, and 1 for a listed milestone.
  */
 export const progressIn = (metrics = [...countOf.keys()]): Sql => sql`
   case type.metric ${join(

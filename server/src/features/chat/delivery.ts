@@ -17,7 +17,7 @@ interface MessagePush {
   userId?: string;
 }
 
-/** Its id is the conversation's, so each chat's messages are emitted in order. */
+/** `id` is the conversation's, so that each chat's messages are emitted in order. */
 export const messagePosted = defineTopic<{id: string; messageId: string}>(
   'message-posted',
 );
@@ -25,7 +25,7 @@ export const messagePosted = defineTopic<{id: string; messageId: string}>(
 export const messagesRemoved = defineTopic('messages-removed');
 export const pushMessageJob = defineJob<MessagePush>('push-message');
 
-/** Readers are looked up for each message, so no removal can be overtaken. */
+/** Looks the readers up for each message, so that a removed member never gets one. */
 export async function emitMessage(
   context: Context,
   sockets: Sockets,

@@ -11,7 +11,7 @@ export async function listMessages(
   viewer: Viewer,
   {id, cursor, after, limit}: Input<typeof chatRoutes.messages>,
 ): Promise<MessagePage> {
-  // Read first: every message up to it has been committed by then.
+  // `lastSeq` is read before the messages, so that all messages up to it are committed.
   const {lastSeq, readSeq} = await queries.selectSeqs(db, viewer.id, id);
   const catchingUp = after !== undefined;
   // One more than a page tells whether another follows.

@@ -103,7 +103,10 @@ export const upsertDirectChat = (
       do update set opened_at = coalesce(member.opened_at, excluded.opened_at)
     returning conversation_id as id`);
 
-/** Touches an empty direct chat, unless it is with the user's own entrant or applicant. */
+/**
+ * Locks a direct chat that has no messages yet, and returns 1. Returns 0 for any
+ * other chat, and for one with the user's own entrant or applicant.
+ */
 export const lockNewChat = (
   tx: Transaction,
   userId: string,

@@ -13,7 +13,7 @@ interface NewMessage extends MessageIds {
   imageId: string | null;
   eventId?: string;
   sentAt: Date;
-  /** Leaves it unsent if it would be its chat's first. */
+  /** Store nothing if this would be the chat's first message. */
   unlessFirst?: boolean;
 }
 

@@ -33,7 +33,7 @@ export interface NewEntry {
   sealedNote?: Buffer;
   /** It records a sanction that can still be undone. */
   inForce?: boolean;
-  /** Of the decision that this entry is a later part of. */
+  /** The first entry of the same decision, if this entry is a later one. */
   firstEntryId?: string;
 }
 
@@ -54,7 +54,7 @@ export interface Entry extends Pick<
 
 interface Search {
   decisionId?: string;
-  /** For their record, which leaves out approved images: those would bury a warning. */
+  /** Lists one user's record. Approved images are left out, as they would bury a warning. */
   userId?: string;
   nickname?: string;
   inForce?: boolean;
@@ -80,7 +80,7 @@ export const insertAuditEntry = (
     values (coalesce(${id}, gen_random_uuid()), ${moderatorId}, ${action},
       ${targetId}, ${userId}, ${sealedNote}, ${inForce}, ${firstEntryId}, ${tx.now})`);
 
-/** Gives the entry's sanction to the first who asks. */
+/** Ends the entry's sanction and returns it. A second call returns nothing. */
 export const endSanction = (
   tx: Transaction,
   id: string,

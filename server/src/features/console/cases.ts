@@ -13,7 +13,7 @@ export interface Case {
   userId: string | null;
   contents: Content[];
   profile?: Profile;
-  /** Fills the gaps in a warning's title. */
+  /** Values for the placeholders in a warning's title. */
   about?: {context: string; title?: string};
 }
 

@@ -20,7 +20,7 @@ export interface Changed {
   replaced?: boolean;
 }
 
-/** Each carries out all that follows, and gives nothing if nothing changed. */
+/** Each method also applies the consequences. It returns nothing if nothing changed. */
 export interface Enforcer {
   hide(tx: Transaction, content: Content): Promise<Changed | undefined>;
   /** `shown` is false while a suspension or another hiding still covers it. */

@@ -22,7 +22,7 @@ export interface ModeratorHandlers {
 
 const outcomeList = repeated(z.enum(outcomes));
 
-/** The same page with its search, saying these outcomes in place of any others. */
+/** The same address, with its `outcome` parameters replaced by these. */
 export function withOutcomes(address: string, said: Outcome[]): string {
   const [path = '', search] = address.split('?');
   const query = new URLSearchParams(search);

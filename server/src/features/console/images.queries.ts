@@ -57,7 +57,10 @@ export const selectFlagged = (
     ${underReview(sql`images`)} where ${FLAGGED}
     ${timePage(cursor, sql`image.created_at`, sql`image.id`, 'asc')}`);
 
-/** A name too rare to fill a page from this many is quick to find by its users. */
+/**
+ * How many of the newest images a search tries first. If a name can't fill a page
+ * from these, it is rare enough to find quickly through its users.
+ */
 const LATEST_TRIED = sql`1000`;
 
 export async function selectApproved(

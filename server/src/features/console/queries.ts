@@ -5,7 +5,7 @@ import type {Account} from '../accounts/queries';
 export interface Moderator {
   id: string;
   nickname: string;
-  /** Their own id, while there is another moderator to decide about them. */
+  /** The moderator's own id, if another moderator exists to decide reports about them. */
   recusedId: string | null;
 }
 

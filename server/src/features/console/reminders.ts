@@ -7,7 +7,7 @@ import {openEmail} from '../accounts/sealedFields';
 import {dueSoonSince, overdueSince} from './deadlines';
 import * as queries from './reminders.queries';
 
-/** Between two mails of one stage. */
+/** The shortest gap between two mails of the same stage. */
 const QUIET_MINUTES = 15;
 
 // The most urgent comes first, so that nothing is counted under two.
@@ -21,7 +21,7 @@ const queues = ['reports', 'flagged'] as const;
 
 interface Reminder {
   moderatorId: string;
-  /** Jobs that version 1.0 left in the queue have none. */
+  /** Missing from jobs that version 1.0 left in the queue. */
   stage?: (typeof stages)[number]['name'];
   due: Record<queries.Waiting['queue'], number>;
 }
@@ -52,7 +52,7 @@ async function enqueueReminders(
 export const remindModerators = ({db}: Context): Promise<void> =>
   db.transaction(async tx => {
     const moderatorIds = await queries.selectModeratorIds(tx);
-    // The reminder waits for someone to read it.
+    // With no moderators, the reminders stay due until there is one.
     if (moderatorIds.length === 0) {
       return;
     }

@@ -65,7 +65,7 @@ async function loadCase(
         .slice(0, RECORD_SHOWN),
     ),
     decisions: withNotes(vault, decisions),
-    // The reported never learn who it was, even as the only moderator.
+    // A reported moderator never sees who reported them, even as the only moderator.
     anonymous: authorId === moderator.id,
     rulings: rulingsFor(caseOfReports(first, reports), moderator.id),
     communityRules,

@@ -10,7 +10,7 @@ import {dueSoonSince, overdueSince} from './deadlines';
 import {REVIEWABLE} from './images.queries';
 import type {Moderator} from './queries';
 
-/** The oldest open report on a target, standing for all of them. */
+/** One row of the queue: the oldest open report on a target, with totals for all. */
 interface Queued extends Sealed {
   createdAt: string;
   count: number;
@@ -21,7 +21,7 @@ interface Queued extends Sealed {
 interface Filed extends Sealed, OpenReport, Pick<Report, 'status'> {
   reporter: string | null;
   decisionId: string | null;
-  /** Of all the reports in its case, also those beyond the limit. */
+  /** The number of reports in the case, including those past the query's limit. */
   total: number;
   lastAt: string;
 }

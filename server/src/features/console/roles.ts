@@ -17,7 +17,7 @@ export const changeRole = (
     if (!account) {
       throw new Error(`${email} has no account. Sign up in the app first.`);
     }
-    // The operator vouches for the address, to which reminders are mailed.
+    // Reminders are mailed to this address, and the operator vouches for it.
     if (change === 'grant') {
       await markEmailConfirmed(tx, account.id);
     }

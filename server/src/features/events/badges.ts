@@ -3,7 +3,7 @@ import {grantBadges} from '../badges/service';
 import {selectEntrantIds} from './entries.queries';
 import type {LockedEvent} from './queries';
 
-/** The events' counts and statuses are those from before these users got a place. */
+/** `events` must have their counts and statuses from before these users got a place. */
 export async function grantPlaceBadges(
   tx: Transaction,
   events: LockedEvent[],

@@ -5,7 +5,7 @@ import type {Transaction} from '../../platform/database/database';
 import {sendEventCard} from '../chat/sending';
 import {selectCards, takePendingCards} from './chatCards.queries';
 
-/** So a week's card comes on the day after the week before was played. */
+/** Six days, so that a week's card is posted the day after the previous week's game. */
 const DAYS_AHEAD = 6;
 
 /** Shows a team's events in its chat. */

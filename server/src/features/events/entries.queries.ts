@@ -30,7 +30,7 @@ export const entryColumns = sql`
 const hostOf = (eventId: string): Sql =>
   sql`(select host_id from events where id = ${eventId})`;
 
-/** `entries entry` with `users person`, less those hidden from the viewer. */
+/** `entries entry` with `users person`, without those hidden from the viewer. */
 export const entrantsOf = (
   viewer: Viewer,
   eventId: string,

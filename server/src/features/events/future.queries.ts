@@ -5,7 +5,10 @@ import type {Transaction} from '../../platform/database/database';
 export const isAhead = (now: Date): Sql =>
   sql`e.state = 'open' and e.starts_at > ${now}`;
 
-/** All of one host's, so that a join under way is waited for, or else all the user's. */
+/**
+ * Locks the user's future events. With a host, it locks all of that host's future
+ * events instead, so that it waits for a join under way.
+ */
 export const lockFutureEntered = (
   tx: Transaction,
   userId: string,

@@ -11,7 +11,7 @@ const YEARS_AHEAD_MAX = 2;
 
 type TimeAndPlace = Pick<EventFields, 'startsAt' | 'endsAt' | 'lat' | 'lng'>;
 
-/** An edit passes `before`: what it leaves as it was may lie past a limit. */
+/** For an edit, pass `before`: unchanged fields aren't checked against the limits. */
 export function assertWithinLimits(
   kind: 'event' | 'tournament',
   event: TimeAndPlace,

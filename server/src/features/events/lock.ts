@@ -6,7 +6,7 @@ import type {Viewer} from '../../platform/viewer';
 import {visibleEvent} from '../visibility/queries';
 import {lockEvent, type LockedEvent} from './queries';
 
-// A rush for one event waits here; waiting on its row would drain the pool.
+// Requests for one event queue here, since waiting on its row lock would drain the pool.
 const locks = new AsyncLock({maxPending: Infinity});
 
 /** Runs a change under the lock of an event that the viewer can see. */

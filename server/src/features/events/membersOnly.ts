@@ -10,7 +10,7 @@ import {selectEvent, type LockedEvent} from './queries';
 import {assertHost} from './rules';
 import {hasOutsiders, selectMissingMembers} from './teams.queries';
 
-/** For an edit that keeps an event to a team. It may cost nobody their place. */
+/** For an edit that makes an event members-only. Refuses if a non-member has entered. */
 export async function closeToOutsiders(
   tx: Transaction,
   before: LockedEvent,

@@ -89,7 +89,7 @@ const noteworthy = {
   gender: ['genderCondition'],
 } as const;
 
-/** Those of an edit's changes that entrants are told of. */
+/** The changes in an edit that entrants are notified of. */
 export const noteworthyChanges = (
   before: LockedEvent,
   after: LockedEvent,

@@ -92,7 +92,7 @@ export const selectMatchingUsers = (
       ${afterUserId ? sql`and user_id > ${afterUserId}` : empty}
     order by user_id limit ${limit}`);
 
-/** These name an event to people who have nothing else to do with it. */
+/** Deleted because they show the event's title to people who never entered it. */
 export const deleteFavouriteAlerts = (
   tx: Transaction,
   eventId: string,

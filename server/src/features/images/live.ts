@@ -17,7 +17,7 @@ export const imageFlagged = defineTopic<{id: string; uploaderId: string}>(
   'image-flagged',
 );
 
-/** Takes the team's id. */
+/** `id` is the team's. */
 export const teamPhotoChanged = defineTopic('team-photo-changed');
 
 export function relayImageChanges({
@@ -34,7 +34,8 @@ export function relayImageChanges({
     }
   }
 
-  // Lists have no room. This is rare: most photos are approved before Save.
+  // Event lists have no socket room, so this goes to everyone. It is rare,
+  // because most photos are approved before the event is saved.
   async function tellLists(eventId: string, hostId: string): Promise<void> {
     const blocked = await selectBlockedWith(db, hostId);
     sockets.io

@@ -14,7 +14,7 @@ export interface Upload {
 const MEGABYTE = 2 ** 20;
 /** The app compresses photos to well under this. */
 const SMALL_BYTES = 2 * MEGABYTE;
-/** A sender that is silent for this long loses its place. */
+/** An upload that sends nothing for this long is dropped. */
 const SILENCE_MS = 30_000;
 
 // In memory: the original never reaches the disk.

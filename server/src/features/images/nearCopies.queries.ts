@@ -1,7 +1,7 @@
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 
-/** Of 64. Unrelated pictures differ in about half. */
+/** How many of 64 fingerprint bits may differ. Unrelated pictures differ in about half. */
 const NEAR_BITS = 8;
 
 const isNear = (fingerprint: string): Sql =>

@@ -58,7 +58,7 @@ export async function rememberRejected(
   }
 }
 
-/** Takes up the hidden photos that a migration listed, since SQL can't read their files. */
+/** Fingerprints the hidden photos that a migration listed, since SQL can't read files. */
 export const rememberEarlierHidden = (context: Context): Promise<void> =>
   context.db.transaction(async tx => {
     for (const id of await queries.claimUnfingerprinted(tx)) {

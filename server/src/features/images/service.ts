@@ -71,7 +71,8 @@ export async function attachImages(
   if (imageIds.length === 0) {
     return [];
   }
-  // A sweep that began before this commit can't see the new reference.
+  // Keep them a minute, since a sweep that is already running can't see the new
+  // reference.
   const keptUntil = addMinutes(tx.now, 1);
   const images = await updateKeptUntil(tx, userId, imageIds, keptUntil);
   if (images.length < new Set(imageIds).size) {

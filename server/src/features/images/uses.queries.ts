@@ -50,7 +50,7 @@ export const shownToOthers = (id: string): Sql => sql`
   select from images image where id = ${id} and ${seesImage(null)}
     and exists (select from (${usesOf(id)}) place where not place.hidden)`;
 
-/** If the image is approved, it replaces the avatar or team photos that it waits behind. */
+/** If the image is approved, makes it the avatar or team photo that it was chosen for. */
 export const promoteIfApproved = (
   tx: Transaction,
   id: string | null,

@@ -20,7 +20,7 @@ const transitions = {
 export type Decision = keyof typeof transitions;
 export const decisions = keysOf(transitions);
 
-/** Follows each change of an image's status. Chat works it, for its messages. */
+/** Runs after each change of an image's status. The chat feature handles it. */
 export const imageDecidedJob = defineJob<{id: string}>('image-settled');
 
 const subjectOf = ([use]: ImageUse[]): NotificationSubject =>

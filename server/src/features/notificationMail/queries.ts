@@ -15,7 +15,10 @@ interface Recipient {
   mutedKinds: PushKind[];
 }
 
-/** For a batch of users with a notification that old: all that each has waiting. */
+/**
+ * Claims all waiting notifications of a batch of users who have one from before
+ * `createdBy`.
+ */
 export const claimDueMails = (
   tx: Transaction,
   createdBy: Date,
@@ -29,7 +32,10 @@ export const claimDueMails = (
       returning user_id, id)
     select user_id, json_agg(id) as notification_ids from claimed group by user_id`);
 
-/** Or a read one would hurry its user's newer ones into the mail. */
+/**
+ * Read notifications need no mail. Left waiting, one would make the user's newer
+ * ones go out early.
+ */
 export const releaseRead = (db: Queryable): Promise<number> =>
   db.run(sql`
     update notifications set awaits_mail = false where awaits_mail and read`);

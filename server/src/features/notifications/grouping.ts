@@ -25,7 +25,7 @@ export async function notifyGrouped(
   const last = await queries.lockGroup(tx, userId, news.kind, groupKey);
   const isRecent =
     last && differenceInMinutes(tx.now, last.alertedAt) < QUIET_MINUTES;
-  // Someone who comes and goes in a loop rejoins their group even if it was read.
+  // Someone who keeps joining and leaving stays in one group, even after it was read.
   const isRepeat = isRecent && last.memberIds.includes(memberId);
   const group = last && (!last.read || isRepeat) ? last : undefined;
 
@@ -43,7 +43,7 @@ export async function notifyGrouped(
       alertedAt,
     },
   };
-  // What several people did names none of them, and outlives a block of one.
+  // A group about several people names none of them, so blocking one doesn't hide it.
   const notification =
     group && group.fromUserId !== news.fromUserId
       ? {

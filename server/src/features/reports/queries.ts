@@ -34,7 +34,7 @@ export interface OpenReport extends ReportTarget, Pick<Report, 'reason'> {
   createdAt: string;
 }
 
-/** The open reports on this report's target, as far as they were made by then. */
+/** Locks the open reports on this report's target that were made by `until`. */
 export const lockOpenReports = (
   tx: Transaction,
   id: string,

@@ -26,7 +26,7 @@ interface Crowd {
   timer: NodeJS.Timeout;
 }
 
-/** Time alone changes a board: the day turns, play begins, a score goes stale. */
+/** A board also changes with time: at midnight, at the start, and as a score goes stale. */
 const REFRESH_MS = 30_000;
 
 const shownPoint = (matchId: string, live: LiveScore): ShownPoint => ({
@@ -39,7 +39,7 @@ const shownPoint = (matchId: string, live: LiveScore): ShownPoint => ({
 const pointsIn = ({state}: Snapshot): ShownPoint[] =>
   state.matches.flatMap(({id, live}) => (live ? shownPoint(id, live) : []));
 
-/** Keeps open spectator pages up to date. docs/spectators.md has the protocol. */
+/** Keeps open spectator pages up to date. docs/api.md has the protocol. */
 export function serveFeed(
   {context, sockets, rooms, topics}: Platform,
   followLink: FollowLink,
@@ -49,7 +49,7 @@ export function serveFeed(
   const stands: Namespace = sockets.io.of('/spectators');
   const crowds = new Map<string, Crowd>();
 
-  // A page whose connection is closed opens another, and is welcomed afresh.
+  // The page reconnects by itself, and is then sent the current state.
   const startOver = (socket: Socket): unknown => socket.conn.close();
 
   function show({audiences}: Crowd, snapshot: Snapshot): void {
@@ -66,7 +66,7 @@ export function serveFeed(
     }
   }
 
-  /** If an update fails, the crowd starts over, since no later one may come. */
+  /** If an update fails, every page reconnects, since no later update may come to fix it. */
   async function update(
     id: string,
     tell: (crowd: Crowd) => Promise<void>,
@@ -89,7 +89,7 @@ export function serveFeed(
       show(crowd, snapshot);
     });
 
-  /** Sends away those whose link no longer works, and shows the rest what is new. */
+  /** Disconnects the pages whose link no longer works, and updates the rest. */
   const reload = ({id}: {id: string}): Promise<void> =>
     update(id, async crowd => {
       const link = await findLinkOf(db, id);

@@ -16,7 +16,7 @@ export type FollowLink = (token: unknown) => Promise<Link | undefined>;
 
 const sentToken = z.base64url().max(64).catch('');
 
-/** A crowd is gathered until a lull in its arrivals, but for no longer than this. */
+/** Arrivals are batched until they pause, but for no longer than this. */
 const GATHERING_MS = 50;
 const LULL_MS = 4;
 

@@ -60,7 +60,7 @@ export const selectOpenInvites = (
       order by invite.created_at desc
     ) invitee`);
 
-/** The newest few; answering them brings up any older ones. */
+/** The newest few invites. Older ones appear as these are answered. */
 export const selectReceived = (
   db: Queryable,
   viewer: Viewer,

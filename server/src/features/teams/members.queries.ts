@@ -47,7 +47,7 @@ export async function insertMembership(
   teamId: string,
   userId: string,
 ): Promise<{memberCount: number; teamCount: number}> {
-  // A statement of its own, so that the next one counts what it waited for.
+  // The lock is its own statement, so that the next one sees joins that it waited for.
   await tx.run(sql`select from users where id = ${userId} for no key update`);
   return tx.one(sql`
     with invite as (

@@ -17,7 +17,7 @@ import {
   type LockedTeam,
 } from './queries';
 
-/** Their ids fit in one announcement. */
+/** All the members' ids must fit in one topic message, which holds 8 kB. */
 const MEMBERS_MAX = 200;
 const TEAMS_MAX = 300;
 

@@ -36,7 +36,7 @@ export async function editTeam(
     throw new Refusal('team-sport-fixed', {field: 'sport'});
   }
   if (photoId !== undefined) {
-    // The present photo may be an earlier owner's.
+    // The current photo may have been uploaded by an earlier owner.
     const isNew = photoId && photoId !== team.photoId;
     await attachImages(tx, team.ownerId, isNew ? [photoId] : []);
     await queries.updatePhoto(tx, id, photoId);

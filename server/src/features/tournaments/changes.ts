@@ -16,7 +16,7 @@ import type {
 } from '@hitoase/contract/tournamentState';
 
 interface ChangedMatch {
-  /** A new match stands for its own past. */
+  /** The match before the change. For a new match, this is the match itself. */
   was: Match;
   match: Match;
 }

@@ -10,7 +10,7 @@ export const tournamentRevised = defineTopic<{id: string; revision: number}>(
   'tournament-revised',
 );
 
-/** Its id is the tournament's. It carries the score, so no process has to load it. */
+/** `id` is the tournament's. The score is included, so that no process has to load it. */
 export const pointScored = defineTopic<
   {id: string} & Pick<Point, 'matchId' | 'live'>
 >('point-scored');
@@ -53,7 +53,7 @@ export function serveFeed({context, sockets, rooms, topics}: Platform): void {
       emitted.set(roomName(room), change.revision);
     }
     for (const [name, part] of eventsOf(change)) {
-      // `eventsOf` pairs each name with its part, which a loop's types forget.
+      // The cast is safe: `eventsOf` pairs each name with its payload.
       rooms.emit(room, name, part as never);
     }
   });

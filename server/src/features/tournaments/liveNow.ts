@@ -6,7 +6,6 @@ import type {Context} from '../../platform/context';
 import {selectLive, type LiveFilters} from './queries';
 import {readStateAt} from './stateCache';
 
-/** The cards under "Live now". */
 export async function listLive(
   {db, clock}: Context,
   userId: string,

@@ -136,7 +136,7 @@ const nextMatches: Reporter = (before, after) => {
   });
 };
 
-/** What a change means to the teams, whose members are told. Guests have none. */
+/** The notifications that a change gives to the teams' members. */
 export const newsBetween: Reporter = (before, after) =>
   [entryChanges, turningPoints, edits, results, nextMatches].flatMap(report =>
     report(before, after),

@@ -64,7 +64,7 @@ export const lockTournamentsOfTeams = (
       select tournament_id from team_entries where team_id ${equalsAny(teamIds)})
     order by id for no key update`);
 
-/** Taken before a tournament's lock, as renaming and deleting a team do. */
+/** Lock the team before the tournament. Renaming and deleting use the same order. */
 export const lockOwnTeam = (
   tx: Transaction,
   ownerId: string,

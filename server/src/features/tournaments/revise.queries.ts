@@ -1,5 +1,5 @@
-// The writes here need the tournaments' rows locked first. Each update names
-// its ids outright too, as PostgreSQL plans for 100 rows from any JSON.
+// Lock the tournaments' rows before calling these. Each update also lists its
+// ids, because PostgreSQL plans as if any JSON input had 100 rows.
 import {entrantsOf} from '@hitoase/contract/tournamentState';
 import sql, {raw, type Sql} from 'sql-template-tag';
 import {equalsAny, idsOf} from '../../platform/database/ids';

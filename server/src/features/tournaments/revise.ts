@@ -59,7 +59,7 @@ async function storeDetails(tx: Transaction, steps: Step[]): Promise<void> {
     await closeEntryNotifications(tx, after.id, pendingTeamIds(after));
   }
   await countsChanged.announceAll(tx, steps.map(eventOf));
-  // Of a change to the entries, the event's card shows only the count.
+  // A change to the entries alone affects only the count on the event's card.
   await detailsChanged.announceAll(
     tx,
     steps
@@ -114,7 +114,7 @@ function stepTo(before: TournamentState, wanted: TournamentState): Step {
   return {before, after, change: changeBetween(before, after)};
 }
 
-/** Takes a locked tournament and what a transition made of it. */
+/** Saves the state that a transition returned. The tournament must be locked. */
 export async function revise(
   tx: Transaction,
   before: TournamentState,

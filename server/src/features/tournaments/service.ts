@@ -46,7 +46,7 @@ export async function lockAsOrganiser(
   return id;
 }
 
-/** Gives the state that a request asks for. Most are pure, and leave `tx` alone. */
+/** Returns the state after a request. Most transitions are pure and don't use `tx`. */
 type Transition<Fields> = (
   state: TournamentState,
   input: Fields,
@@ -73,7 +73,7 @@ async function apply<Fields>(
   return revise(tx, state, wanted, viewer.id);
 }
 
-/** Applies a transition on the organiser's word. */
+/** Applies a transition that only the organiser may make. */
 export const organise = <Fields extends {id: string}>(
   {db}: Context,
   call: Call<Fields>,
@@ -85,7 +85,7 @@ export const organise = <Fields extends {id: string}>(
     return apply(tx, id, call, transition);
   });
 
-/** Changes a match's score, on the word of the organiser or a scorekeeper. */
+/** Applies a change of score, which the organiser or a scorekeeper may make. */
 export const keepScore = <Fields extends {id: string}>(
   {db}: Context,
   call: Call<Fields>,

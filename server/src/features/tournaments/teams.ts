@@ -63,14 +63,14 @@ export const enterTeam = (
     ) {
       throw new Refusal('entries-locked');
     }
-    // `enter` has appended it, or thrown.
+    // `enter` either appends the entry or throws.
     const entry = entered.entries.at(-1) as TeamEntry;
     await revise(tx, state, entered);
     await tellOrganiser(tx, viewer.id, locked, 'team-entered', state, entry);
     return entry;
   });
 
-/** Takes a team out, on the word of its owner or of the organiser. */
+/** Takes a team out. Its owner or the organiser may do this. */
 export const takeTeamOut = (
   {db}: Context,
   {
@@ -99,7 +99,7 @@ export const takeTeamOut = (
     return revise(tx, state, wanted, viewer.id);
   });
 
-/** Takes teams out of those not yet drawn, and refuses while one plays in any. */
+/** Removes teams from undrawn tournaments. Refuses while one plays in a drawn one. */
 export const withdrawDeletedTeams = (
   tx: Transaction,
   teamIds: string[],

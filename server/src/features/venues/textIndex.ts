@@ -3,7 +3,7 @@ export interface TextIndex<Item> {
   containing(word: string): Item[];
 }
 
-/** PostgreSQL can't store it, so no text holds it. */
+/** PostgreSQL can't store NUL, so no text contains it. */
 const SEPARATOR = '\0';
 
 /** Joins the items' texts, since one long string is far quicker to search than many short ones. */

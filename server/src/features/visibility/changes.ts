@@ -13,7 +13,7 @@ const subjectChanged = defineTopic<VisibilityChange & {id: string}>(
   'visibility-of-subject',
 );
 
-/** As many as fit in one announcement. */
+/** As many ids as fit in one topic message, which holds 8 kB. */
 const READERS_AT_ONCE = 150;
 
 /** These users' sockets leave closed rooms, and their apps load all afresh. */
@@ -49,7 +49,7 @@ export async function refreshHolders(
   );
 }
 
-/** For what comes back, which no app holds. */
+/** For something restored. No app has a copy of it, so all of them refetch. */
 export const refreshEveryone = (
   tx: Transaction,
   subjectId: string,

@@ -1,4 +1,3 @@
-// Who may see which chats and messages.
 import {subDays} from 'date-fns/subDays';
 import sql, {type Sql} from 'sql-template-tag';
 import {seesEvent, seesImage, seesUser} from './queries';

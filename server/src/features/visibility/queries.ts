@@ -60,7 +60,10 @@ export const seesImage = (viewerId: Id): Sql => sql`(
     and ${seesUser(viewerId, sql`image.uploader_id`)}
   or image.status = 'pending' and image.uploader_id = ${viewerId})`;
 
-/** For `images image`. The pass's key is secret, and the id has one length. */
+/**
+ * For `images image`. A plain hash is safe here, since the key is secret and the
+ * id has a fixed length.
+ */
 export const imageSignature = ({imagePass}: PassHolder): Sql =>
   sql`encode(sha256(${imagePass.key}::bytea || uuid_send(image.id)), 'hex')`;
 

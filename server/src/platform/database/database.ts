@@ -3,7 +3,7 @@ import sql, {type Sql} from 'sql-template-tag';
 import type {Clock} from '../clock';
 import {Refusal} from '../refusal';
 
-/** The ids that belong to another, such as the members of a team. */
+/** Maps an id to related ids, such as a team to its members. */
 export type Lookup = (id: string) => string[];
 
 /**
@@ -17,7 +17,7 @@ export interface Queryable {
   one<Row>(query: Sql): Promise<Row>;
   /** The first column of every row. */
   column<Value>(query: Sql): Promise<Value[]>;
-  /** The second column, by the first. */
+  /** Groups the second column's values by the first column. */
   lookup(query: Sql): Promise<Lookup>;
   exists(query: Sql): Promise<boolean>;
   /** How many rows the statement touched. */
@@ -65,7 +65,7 @@ function camelCase(name: string): string {
 
 function toRecords<Row>({fields, rows}: Rows): Row[] {
   const keys = fields.map(({name}) => camelCase(name));
-  // Grown key by key, a wide record would become a slow hash table.
+  // Rows are copied from this, since V8 makes a wide object slow if it grows key by key.
   const blank = Object.fromEntries(keys.map(key => [key, null]));
   return rows.map(row => {
     const record: Record<string, unknown> = {...blank};

@@ -1,6 +1,9 @@
 import sql, {type Sql} from 'sql-template-tag';
 
-/** Follows a column. PostgreSQL keeps the plan for one id, but plans afresh for each list. */
+/**
+ * Use as `where id ${equalsAny(ids)}`. A single id is compared with `=`, because
+ * PostgreSQL reuses that plan but plans `= any(…)` again for each list.
+ */
 export const equalsAny = (ids: string[]): Sql =>
   ids.length === 1 ? sql`= ${ids[0]}` : sql`= any(${ids})`;
 

@@ -9,7 +9,7 @@ export const PAGE_LIMIT = raw(`limit ${PAGE_SIZE + 1}`);
 
 type Order = [time: Sql, id: Sql, direction: 'asc' | 'desc'];
 
-/** Adds to a `where` clause. */
+/** An `and …` condition for the rows after the cursor. */
 export function pastCursor(
   cursor: TimeCursor,
   ...[time, id, direction]: Order
@@ -18,7 +18,7 @@ export function pastCursor(
   return cursor ? sql`and (${time}, ${id}) ${beyond} (${join(cursor)})` : empty;
 }
 
-/** Follows a `where` clause, and leaves the rows that `pageByTime` takes. */
+/** The cursor condition, order and limit for `pageByTime`. Put it after a `where` clause. */
 export function timePage(cursor: TimeCursor, ...order: Order): Sql {
   const [time, id, direction] = order;
   return sql`${pastCursor(cursor, ...order)}

@@ -17,7 +17,8 @@ export function closeWhenSilent(client: pg.Client): void {
     if (socket.bytesWritten > answered) {
       socket.destroy(new Error('The database did not answer.'));
     } else if (client.listenerCount('notification') > 0) {
-      // A listener asks nothing by itself. A failure comes as an error event.
+      // A LISTEN connection sends no queries, so ping it. A failure raises an
+      // error event.
       client.query('').catch(() => {});
     }
   });
@@ -26,7 +27,7 @@ export function closeWhenSilent(client: pg.Client): void {
 export function createPool(connectionString: string, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
-    // Each job lane keeps one to listen on.
+    // Each job lane keeps one of these connections for LISTEN.
     max: 18,
     connectionTimeoutMillis: 5000,
   });

@@ -18,10 +18,10 @@ import {languageOf} from './api';
 import {createHealthCheck} from './health';
 import {pageAssets, sendPage} from './pages';
 
-// Loose, because a whole venue shares one address.
+// The limit is high, because a whole venue shares one IP address.
 const ADDRESS_LIMIT: Limit = {name: 'address', uses: 30_000, minutes: 1};
 
-// Half the default's time on a large league, for a few more bytes.
+// This level halves the time to compress a large league, for a few more bytes.
 const quickCompression = compression({
   level: 1,
   brotli: {params: {[constants.BROTLI_PARAM_QUALITY]: 1}},
@@ -70,7 +70,7 @@ const answerError: ErrorRequestHandler = (error, request, response, next) => {
   response.status(status).json(body);
 };
 
-// The route's pattern stands for the URL, which may hold a token.
+// Logs the route's pattern and not the URL, which may hold a token.
 const logEntry = (
   request: Request,
   response: Response,

@@ -19,7 +19,7 @@ async function tryWriting(folder: string): Promise<void> {
 }
 
 export function createHealthCheck({db, site}: Context): RequestHandler {
-  // Anyone may ask, so callers share the write that is under way.
+  // The route is public, so concurrent callers share one test write.
   let writing: Promise<void> | undefined;
   return async (_, response) => {
     await ping(db);

@@ -22,7 +22,7 @@ export interface Topic<Payload extends Announcement> {
   name: string;
   announce(tx: Queryable, payload: Payload): Promise<unknown>;
   announceAll(tx: Queryable, payloads: Payload[]): Promise<unknown>;
-  /** For a write that is a single statement. */
+  /** `announce` as SQL, for a write that is a single statement. */
   announcing(payload: Payload): Effect;
 }
 
@@ -49,7 +49,7 @@ export interface Topics {
     topic: Topic<Payload>,
     handler: Handler<Payload>,
   ): void;
-  /** One run at a time takes all that has come since the last, to load it together. */
+  /** Like `on`, but the handler gets all waiting payloads at once, to load them together. */
   onAll<Payload extends Announcement>(
     topic: Topic<Payload>,
     handler: Handler<Payload[]>,
@@ -108,7 +108,7 @@ export function createTopics(pool: pg.Pool, log: Logger): Topics {
   const on: Topics['on'] = (topic, handler) =>
     handlers.set(topic.name, [
       ...handlersOf(topic.name),
-      // Only this topic's payloads are announced under its name.
+      // The cast is safe, since only this topic's payloads are sent under its name.
       handler as Handler<Announcement>,
     ]);
 
@@ -119,7 +119,7 @@ export function createTopics(pool: pg.Pool, log: Logger): Topics {
     const waiting: Payload[] = [];
     on(topic, async payload => {
       if (waiting.push(payload) === 1) {
-        // The rest of this commit's announcements come in meanwhile.
+        // Wait a moment, so that the rest of this commit's messages join the batch.
         await setImmediate();
         await locks.acquire(topic.name, () => handler(waiting.splice(0)));
       }

@@ -6,7 +6,7 @@ export interface WordList {
 }
 
 export interface ListedWord {
-  /** A text must hold all of them. */
+  /** A text matches only if it contains every part. */
   parts: string[];
   /** It counts only with no other letter before or after it. */
   alone: boolean;

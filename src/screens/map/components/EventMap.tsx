@@ -31,7 +31,7 @@ interface Props {
   size: Size;
 }
 
-/** Of the screen's height, above its middle: clear of the pin's events. */
+/** How far above the middle an open pin sits, as a share of the screen's height. */
 const OPEN_PIN_LIFT = 0.22;
 const UNDER_CHIPS = 140;
 

@@ -14,7 +14,7 @@ export function EmailReminder({me}: {me: User}): ReactNode {
   const open = (): void =>
     navigation.navigate('ConfirmEmail', {
       email: me.email,
-      // The one that was mailed at sign-up.
+      // The code that was mailed at sign-up may still work.
       hasCode:
         differenceInMinutes(Date.now(), me.createdAt) < codeMinutes.confirm,
     });

@@ -11,7 +11,7 @@ interface Props {
   onChange: () => void;
 }
 
-/** Where a code goes, set apart so that a typo is seen and mended. */
+/** Shows where a code is sent, so that the user can spot a typo. */
 export function AddressCard({email, onChange}: Props): ReactNode {
   const {t} = useTranslation();
   return (

@@ -13,7 +13,10 @@ interface Props {
   onChange: (entrants: number) => void;
 }
 
-/** The field, courts and match length that the plans' figures are worked out for. */
+/**
+ * Sets the entrants, courts and match length from which each plan's figures are
+ * worked out.
+ */
 export function DayRow({entrants, maxTeams, onChange}: Props): ReactNode {
   const {t} = useTranslation();
   const day = useMatchDay();

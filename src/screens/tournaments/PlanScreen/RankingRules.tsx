@@ -22,7 +22,7 @@ import type {RuleProps} from './ruleProps';
 
 const endings = ['win', 'draw', 'loss', 'forfeit'] as const;
 
-/** A table's points and tie-breaks, which can still be mended after the draw. */
+/** A table's points and tie-breaks, which can still be changed after the draw. */
 export function RankingRules({plan, onChange}: RuleProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'plan'});
   const words = usePlanWords(plan);

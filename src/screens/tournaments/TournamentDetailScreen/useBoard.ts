@@ -9,7 +9,7 @@ export interface Board {
   view: TournamentView;
   /** The user organises it, and it is not cancelled. */
   inCharge: boolean;
-  /** The same, or the user is one of its scorekeepers. */
+  /** The user is its organiser or a scorekeeper, and it is not cancelled. */
   canScore: boolean;
   isMine: (teamId: string | null) => boolean;
   openMatch: (match: Match) => void;
@@ -19,5 +19,5 @@ export interface Board {
 
 export const BoardContext = createContext<Board | null>(null);
 
-/** Only for the parts of the screen, which are always inside its context. */
+/** The cast is safe: every part of the screen is rendered inside this context. */
 export const useBoard = (): Board => useContext(BoardContext) as Board;

@@ -8,7 +8,7 @@ import {useBoard, type Board} from './board';
 import {InPlayMark, Sides} from './MatchCard';
 
 export const COURTS_ACROSS = 4;
-/** With one court across, two, and so on. */
+/** The width of a name with one court across, with two, and so on. */
 const NAME_WIDTHS = [48, 30, 26, 22];
 
 /** Every match in play, and the coming one on each idle court. With no timetable, the next few. */

@@ -17,7 +17,7 @@ import {Entrant} from './Entrant';
 
 interface Line {
   name: string;
-  /** A placeholder has none. */
+  /** Missing while the entrant isn't known. */
   row?: TableRow;
   /** Null where the two don't meet. */
   cells: ComponentChildren[];

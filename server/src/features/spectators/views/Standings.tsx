@@ -11,7 +11,7 @@ import {Entrant} from './Entrant';
 interface Props {
   table: Table;
   columns: Column[];
-  /** Names are cut to it. */
+  /** The width to which names are shortened. */
   width?: number;
 }
 

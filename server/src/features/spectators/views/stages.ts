@@ -15,7 +15,7 @@ export const tablesOf = ({view}: Board, {key}: Schedule): Table[] =>
       ({layout, rows}) => layout === 'table' && String(rows[0]?.stage) === key,
     );
 
-/** The stages that are being played, or were last, and then the others. */
+/** Splits the stages into the current ones and the rest. */
 export const splitStages = ({state, view}: Board): [Schedule[], Schedule[]] =>
   partition(
     view.schedules(),

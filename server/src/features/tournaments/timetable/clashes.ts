@@ -28,7 +28,7 @@ export const overlap = (
   b: Booking,
 ): boolean => !endsBy(state, a, b) && !endsBy(state, b, a);
 
-/** Why a booking can't stand beside these others, if it can't. */
+/** How a booking clashes with the others, if it does. */
 export function clashOf(
   state: TournamentState,
   booking: Booking,

@@ -21,7 +21,7 @@ export function assertRunning({status}: TournamentState): void {
   }
 }
 
-/** Takes the matches that a change would pull the ground from. */
+/** Refuses if any of these matches has a result, which the change would invalidate. */
 export function assertNoResult(matches: Match[]): void {
   const done = matches.find(({enteredAt}) => enteredAt);
   if (done) {

@@ -6,7 +6,10 @@ import {sameMatch, sameResult, sameTeams} from '../changes';
 import {keepTimetable} from '../timetable/upkeep';
 import {assertNoResult} from './guards';
 
-/** No result may pass to another team, and one in a play-off fixes all their places. */
+/**
+ * A match with a result must keep its teams. One play-off result fixes the
+ * entrants of all the play-offs.
+ */
 function assertResultsStand(was: Match, match: Match, all: Match[]): void {
   if (!sameTeams(was, match)) {
     const fromGroups = match.homeSource?.kind === 'place';
@@ -14,7 +17,7 @@ function assertResultsStand(was: Match, match: Match, all: Match[]): void {
   }
 }
 
-/** Completes what a transition gave. If that changes nothing, there is no revision. */
+/** Recomputes the state that a transition returned. An unchanged state keeps its revision. */
 export function nextRevision(
   before: TournamentState,
   wanted: TournamentState,

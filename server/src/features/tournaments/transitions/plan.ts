@@ -14,7 +14,10 @@ import range from 'lodash/range';
 import {Refusal} from '../../../platform/refusal';
 import {assertNoProblem} from './guards';
 
-/** The rules with these changes, if the format has them and some field could play them. */
+/**
+ * Applies changes to the rules. Refuses rules that the format lacks, or that no
+ * number of entrants could play.
+ */
 export function mergeRules(
   {
     format,
@@ -37,7 +40,7 @@ export function mergeRules(
   return rules;
 }
 
-/** The draw fixes the plan, but a table's order can be mended while it is open. */
+/** The draw fixes the plan, but ranking rules can change while a table is open. */
 export function assertPlanCanChange(state: TournamentState, plan: Plan): void {
   const changed = keysOf(plan.rules).filter(
     name => !isEqual(plan.rules[name], state.rules[name]),

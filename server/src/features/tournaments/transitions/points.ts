@@ -69,7 +69,7 @@ export function nextLive(
   ) {
     throw new Refusal('other-scoreboard');
   }
-  // Without a version, only its tick tells a new score from a late one.
+  // A score sent without a version can be told from a late one only by its tick.
   const toBeat = sent.version === undefined ? last : current;
   if (toBeat && tick <= toBeat.tick) {
     throw new Refusal('tick-behind', {words: {tick: toBeat.tick}});

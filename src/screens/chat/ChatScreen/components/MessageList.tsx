@@ -144,7 +144,8 @@ export function MessageList({
           setScrolledBack(away);
         }}
         ListHeaderComponent={
-          // Of one height with or without its button, so that nothing jumps.
+          // The height is the same with or without the button, so that the list
+          // doesn't jump.
           <View className="h-11">
             {hasOlder && (
               <ActionButton

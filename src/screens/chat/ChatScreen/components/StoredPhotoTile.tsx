@@ -6,7 +6,7 @@ import {useStoredPhotoUri} from '../../../../hooks/chat/useStoredPhotoUri';
 
 interface Props {
   id: string;
-  /** Gives its size and corners. */
+  /** Must set the size and corners. */
   className: string;
   children?: ReactNode;
 }

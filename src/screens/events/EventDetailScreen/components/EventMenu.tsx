@@ -9,7 +9,6 @@ import {MenuButton} from '../../../../components/sheets/MenuButton';
 import {useSheet} from '../../../../hooks/useSheet';
 import {CancelEventSheet} from './CancelEventSheet';
 
-/** The host's More button. */
 export function EventMenu({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import {SheetFrame} from '../../../../components/sheets/SheetFrame';
 import type {SheetState} from '../../../../hooks/useSheet';
 import {BoardContext, useBoard} from '../useBoard';
 
-/** A sheet's body is drawn outside the screen, so the board goes with it. */
+/** A sheet is rendered outside the screen's tree, so it needs the board's context again. */
 export function BoardSheet({
   children,
   ...sheet

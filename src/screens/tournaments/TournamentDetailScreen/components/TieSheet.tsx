@@ -26,7 +26,7 @@ function TieForm({tie, onClose}: Props): ReactNode {
   const save = useTournamentWrite('setTieOrder');
   const [tied] = useState(tie.map(({teamId}) => teamId));
   const [tapped, setTapped] = useState<string[]>([]);
-  // The last one needs no tap.
+  // The last entrant's place follows from the others, so it needs no tap.
   const isWhole = tapped.length >= tied.length - 1;
   const teamIds = isWhole ? union(tapped, tied) : tapped;
 

@@ -12,7 +12,6 @@ interface Props extends ScoreInputProps {
   small?: boolean;
 }
 
-/** A score that is typed or stepped. */
 export function ScoreStepper({label, text, small, onChange}: Props): ReactNode {
   const {t} = useTranslation();
   const value = score.safeParse(text).data ?? 0;

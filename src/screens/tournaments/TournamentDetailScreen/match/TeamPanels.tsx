@@ -10,7 +10,7 @@ import {useBoard} from '../useBoard';
 
 interface Props {
   match: Match;
-  /** What stands under each team's name. */
+  /** Shown under each team's name. */
   children: (side: Side, team: string) => ReactNode;
 }
 

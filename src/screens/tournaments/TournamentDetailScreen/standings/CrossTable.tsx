@@ -74,7 +74,7 @@ function Grid({table}: {table: Table}): ReactNode {
   const lineOf = (teamId: string): string =>
     clsx('flex-row border-t border-line', isMine(teamId) && 'bg-accent-soft');
 
-  // It stands under the table, which is drawn first.
+  // Deferred, so that the standings above it are drawn first.
   return useDeferredValue(
     <Card rows className="flex-row">
       <View className="w-28">

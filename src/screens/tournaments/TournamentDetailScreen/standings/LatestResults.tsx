@@ -14,7 +14,7 @@ export function LatestResults(): ReactNode {
   const {t} = useTranslation();
   const {tournament, view, openMatch} = useBoard();
   const latest = latestResults(tournament.matches).slice(0, SHOWN);
-  // It stands under the table, which is drawn first.
+  // Deferred, so that the standings above it are drawn first.
   return useDeferredValue(
     latest.length > 0 && (
       <View>

@@ -8,13 +8,13 @@ import {Avatar} from '../../../../components/Avatar';
 import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 
-/** All that a row shows. One that read the board would redraw at every result. */
+/** Passed as props, because a row that called `useBoard` would redraw at every result. */
 export interface TeamStanding {
   row: TableRow;
   photo?: Image | null;
   mine: boolean;
   onOpen: (teamId: string) => void;
-  /** Hears how tall the row has to be for its whole name. */
+  /** Called with the height that the row needs to show its whole name. */
   onMeasure: (height: number) => void;
 }
 
