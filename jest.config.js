@@ -20,7 +20,7 @@ module.exports = {
         '<rootDir>/test/harness/librarySetup.js',
       ],
       transformIgnorePatterns: [
-        'node_modules/(?!@?react-native|@react-navigation|@notifee|@gorhom|@shopify|@iconify|iconsax|nativewind|supercluster|kdbush|standard-navigation)',
+        'node_modules/(?!@?react-native|@react-navigation|@notifee|@gorhom|@shopify|@iconify|expo-|iconsax|nativewind|supercluster|kdbush|standard-navigation)',
       ],
     },
   ],

@@ -21,8 +21,9 @@ module.exports = {
         'socket.io',
         'sql-template-tag',
         'zxing-wasm',
-        // A test has to use NativeWind's own copy.
+        // Tests have to use NativeWind's and React Native's own copies.
         'react-native-css-interop',
+        'whatwg-fetch',
         // Named in strings.
         /-loader$/,
         'babel-jest',
