@@ -14,13 +14,14 @@ function startOn(os) {
   require('react-native').Platform.OS = os;
   const {default: notifee, EventType} = require('@notifee/react-native');
   const {notifier} = require('../../src/device/native/notifier');
-  const notification = {
+  const shown = {
     id: notification.id,
     data: {notification: JSON.stringify(notification)},
   };
   const [hear] = notifee.onBackgroundEvent.mock.lastCall;
-  const press = () => hear({type: EventType.PRESS, detail: {notification}});
-  return {notifee, notifier, notification, press};
+  const press = () =>
+    hear({type: EventType.PRESS, detail: {notification: shown}});
+  return {notifee, notifier, shown, press};
 }
 
 test.each([
@@ -39,8 +40,10 @@ test.each([
   {asEvent: false, asInitial: true},
   {asEvent: true, asInitial: true},
 ])('the tap that starts the app opens once: %j', async heard => {
-  const {notifee, notifier, notification, press} = startOn('android');
-  const initial = Promise.resolve(heard.asInitial ? {notification} : null);
+  const {notifee, notifier, shown, press} = startOn('android');
+  const initial = Promise.resolve(
+    heard.asInitial ? {notification: shown} : null,
+  );
   notifee.getInitialNotification.mockReturnValue(initial);
   if (heard.asEvent) {
     await press();
