@@ -223,6 +223,25 @@ test('a search finds titles, venues and descriptions in any width, case or kana'
   expect(await titles(host, {q: 'バド'})).toEqual([]);
 });
 
+test('the calendar has every day of a common word, and of a rare one', async ({
+  world,
+}) => {
+  const host = await world.signUp();
+  await hold(host, 'Game', '06-01T19:00', '06-01T21:00');
+  const columns = `host_id, title, sport, starts_at, ends_at, venue_name, lat, lng,
+    region, fee_yen, capacity, gender_condition, description, created_at`;
+  await world.pool.query(
+    `insert into events (${columns}) select ${columns} from events, generate_series(1, 2000)`,
+  );
+  await hold(host, '朝の Game', '06-09T07:00', '06-09T09:00');
+
+  expect(await dots(host, {q: 'game'})).toEqual(['2040-06-01', '2040-06-09']);
+  for (const q of ['朝の', '朝', '朝 game']) {
+    expect(await dots(host, {q}), q).toEqual(['2040-06-09']);
+    expect(await titles(host, {q}), q).toEqual(['朝の Game']);
+  }
+});
+
 test('a range of days takes in both ends, and may not run backwards', async ({
   world,
 }) => {

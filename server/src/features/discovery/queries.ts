@@ -9,13 +9,17 @@ import type {EventSummary} from '@hitoase/contract/events';
 import type {TimeCursor} from '@hitoase/contract/fields';
 import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {nextMonth} from '@hitoase/contract/months';
-import sql, {empty, join, type Sql} from 'sql-template-tag';
+import sql, {empty, join, raw, type Sql} from 'sql-template-tag';
 import type {Database, Queryable} from '../../platform/database/database';
 import {PAGE_LIMIT, PAGE_SIZE, timePage} from '../../platform/database/pages';
 import type {Viewer} from '../../platform/viewer';
 import {EVENT_DAYS_MAX, TOURNAMENT_DAYS_MAX} from '../events/limits';
 import {summaryColumns} from '../events/queries';
 import {seesEvent, seesUser} from '../visibility/queries';
+
+/** So many are read in a few milliseconds. */
+const FEW_EVENTS = 2000;
+const LIMIT_TO_FEW = raw(`limit ${FEW_EVENTS}`);
 
 const inArea = ([west, south, east, north]: Area): Sql =>
   sql`e.lat between ${south} and ${north} and e.lng between ${west} and ${east}`;
@@ -37,9 +41,10 @@ const hasWords = (q: string): Sql =>
  * The events that could match a search, from the index of their text. At 100,000
  * events that is many times faster than reading them all. Without `offset 0`,
  * PostgreSQL may choose another index and work out each event's pairs afresh.
+ * A single character makes no pair, so the index can't help with it.
  */
-const candidatesFor = ({q}: EventSearch): Sql =>
-  q
+const candidatesFor = ({q = ''}: EventSearch): Sql =>
+  /\S\S/u.test(q)
     ? sql`(select * from events where state = 'open'
         and character_pairs(search_text) @> (select character_pairs(search_form(${q})))
         offset 0)`
@@ -100,13 +105,26 @@ export async function selectUpcoming(
   if (search.q) {
     // A common word fills the page from the soonest events, ten times faster.
     const rows = await pageOf(
-      sql`(select * from events where state = 'open' order by starts_at, id limit 2000)`,
+      sql`(select * from events where state = 'open' order by starts_at, id ${LIMIT_TO_FEW})`,
     );
     if (rows[PAGE_SIZE]?.matchDayStartsAt === null) {
       return rows;
     }
   }
   return pageOf(candidatesFor(search));
+}
+
+/** The events that hold a search's words, unless they are many. */
+async function selectIdsIfRare(
+  db: Queryable,
+  {q}: EventSearch,
+): Promise<string[] | undefined> {
+  if (!q) {
+    return undefined;
+  }
+  const ids = await db.column<string>(sql`
+    select e.id from ${candidatesFor({q})} e where ${hasWords(q)} ${LIMIT_TO_FEW}`);
+  return ids.length < FEW_EVENTS ? ids : undefined;
 }
 
 /**
@@ -122,14 +140,19 @@ export const selectDaysWithEvents = (
   db.transaction(async tx => {
     // PostgreSQL would spend far longer compiling a search than running it.
     await tx.run(sql`set local jit = off`);
+    // A rare word would be sought to the end of every day, which takes ten times as long.
+    const rareIds = await selectIdsIfRare(tx, search);
     return tx.column<string>(sql`
+    with found as ${rareIds ? sql`materialized` : empty} (
+      select e.starts_at, e.ends_at, e.is_tournament, e.match_days from events e
+      where ${matchesSearch(viewerId, search, now)}
+        ${rareIds ? sql`and e.id = any(${rareIds})` : empty})
     select (midnight at time zone interval '9 hours')::date
     from generate_series(${atJapanTime(`${month}-01`)}::timestamptz,
       ${atJapanTime(shiftDay(`${nextMonth(month)}-01`, -1))}, '24 hours') midnight,
     lateral (
-      select from events e
-      where ${matchesSearch(viewerId, search, now)}
-        and ${listedAfter(sql`midnight`)} and e.starts_at < midnight + interval '24 hours'
+      select from found e
+      where ${listedAfter(sql`midnight`)} and e.starts_at < midnight + interval '24 hours'
         and (e.match_days is null
           or ${matchDayFrom(sql`midnight`)} < midnight + interval '24 hours')
       order by e.starts_at desc limit 1) latest
