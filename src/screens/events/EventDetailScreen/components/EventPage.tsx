@@ -67,10 +67,12 @@ export function EventPage({event, query}: Props): ReactNode {
             <EventAnnouncements event={event} />
             <EventFacts event={event} />
             <PlacesCard event={event} />
+            {event.description ? (
+              <Typography selectable tone="soft">
+                <LinkedText text={event.description} />
+              </Typography>
+            ) : null}
             <HostCard event={event} />
-            <Typography selectable tone="soft">
-              <LinkedText text={event.description} />
-            </Typography>
             {event.hostId === myId &&
               event.hostTeamId !== null &&
               isGoingAhead(event) && <MissingMembers eventId={event.id} />}
