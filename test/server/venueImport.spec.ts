@@ -94,6 +94,45 @@ test('an official position replaces that of a bundled venue', async ({
   });
 });
 
+test("an official name may leave out the owner, but another owner's namesake moves nothing", async ({
+  world,
+}) => {
+  await load(world, [
+    '市立総合体育館,東京都町田市南成瀬5-12,35.5333,139.4777',
+    '県営運動公園,岩手県盛岡市みたけ1-10-1,39.7377,141.1188',
+    '総合体育館,東京都台東区今戸1-1,35.7177,139.8044',
+    '市総合運動公園,長崎県諫早市宇都町1,32.8444,130.0444',
+  ]);
+  const user = await world.signUp();
+  const latOf = async q => (await search(user, q))[0].lat;
+
+  expect(await search(user, '町田 総合体育館')).toMatchObject([{lat: 35.5333}]);
+  expect(await search(user, '盛岡 県営運動公園')).toMatchObject([
+    {lat: 39.7377},
+  ]);
+  expect(await latOf('Sumida City Gymnasium')).not.toBe(35.7177);
+  expect(await search(user, '諫早 総合運動公園')).toHaveLength(2);
+});
+
+test("Sapporo's venues are found in kana, in English and by a street's number", async ({
+  world,
+}) => {
+  await load(world, [
+    '若葉体育館,北海道札幌市北区北二十四条西5-1-2,43.09,141.34',
+    '青葉体育館,北海道札幌市北区北10条西3-1,43.07,141.35',
+  ]);
+  const user = await world.signUp();
+
+  for (const [q, names] of Object.entries({
+    'さっぽろ 若葉': ['若葉体育館'],
+    'Sapporo gym': ['若葉体育館', '青葉体育館'],
+    '札幌市北区北24条西5丁目1-2': ['若葉体育館'],
+    札幌市北区北十条西3丁目: ['青葉体育館'],
+  })) {
+    expect(await search(user, q), q).toMatchObject(names.map(name => ({name})));
+  }
+});
+
 test('an imported venue is found by its name, its ward or its pasted address', async ({
   world,
 }) => {
@@ -148,4 +187,8 @@ test('a bad row is named by its line, and a bad file by its cause', () => {
   expect(() => parseOpenData('名称,住所,緯度')).toThrow(
     'no column headed 経度',
   );
+  for (const separator of ['\t', ';']) {
+    const file = csv(HEADER, GYM).replaceAll(',', separator);
+    expect(() => parseOpenData(file)).toThrow('tabs or semicolons');
+  }
 });

@@ -73,6 +73,7 @@ test('a prefecture or a ward is found in kana and in romaji', async ({
   const user = await world.signUp();
   const areas = {
     神奈川県: ['かながわ', 'カナガワケン', 'Kanagawa Prefecture'],
+    北海道: ['ほっかいどう', 'Hokkaidō'],
     東京都: ['とうきょう', 'Tōkyō-to'],
     世田谷区: [
       'Setagaya-ku',

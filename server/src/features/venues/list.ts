@@ -6,7 +6,7 @@ import minBy from 'lodash/minBy';
 import {toHiragana, toRomaji} from 'wanakana';
 import type {Queryable} from '../../platform/database/database';
 import {bundledVenues, type BundledVenue} from './bundled';
-import {placeForm} from './placeNames';
+import {placeForm, prefectureOf} from './placeNames';
 import {selectImportedVenues, type StoredVenue} from './queries';
 import {createTextIndex, type TextIndex} from './textIndex';
 
@@ -58,18 +58,35 @@ function listBundled(venue: BundledVenue): ListedVenue {
   };
 }
 
+/**
+ * Whether two names differ at most in how they name the owner, as in
+ * 町田市立総合体育館, 市総合体育館 and, in that city's own list, 総合体育館.
+ */
+function isSameName(venue: ListedVenue, official: ListedVenue): boolean {
+  const city = venue.city.slice(0, -1);
+  const prefecture = prefectureOf(venue.name)?.japanese ?? '';
+  const withoutOwner = (name: string): string =>
+    placeForm(
+      name
+        // 県 stays, since a prefecture and its capital can each have a 総合体育館.
+        .replace(prefecture, prefecture.slice(-1))
+        .replace(/(?<=[都道府県市区町村])[立営]/, '')
+        .replace(new RegExp(`^(${city})?[市区町村]*`), ''),
+    );
+  return official.city.includes(venue.city)
+    ? withoutOwner(official.name) === withoutOwner(venue.name)
+    : official.searchName === placeForm(venue.name);
+}
+
 /** A bundled venue takes its official position and address, and is listed once. */
 function merge(bundled: ListedVenue[], imported: ListedVenue[]): ListedVenue[] {
   const rest = new Set(imported);
   const corrected = bundled.map(venue => {
-    const [name, city] = [placeForm(venue.name), placeForm(venue.city)];
+    const name = placeForm(venue.name);
     const km = (other: ListedVenue): number => kmBetween(venue, other);
     const nearby = imported.filter(other => km(other) < SAME_VENUE_KM);
-    // A city's own list calls 富山市総合体育館 just 総合体育館.
     const same = minBy(
-      nearby.filter(({searchName}) =>
-        [searchName, city + searchName].includes(name),
-      ),
+      nearby.filter(other => isSameName(venue, other)),
       km,
     );
     const part = minBy(

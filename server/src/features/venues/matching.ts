@@ -1,4 +1,5 @@
 import type {Region} from '@hitoase/contract/regions';
+import compact from 'lodash/compact';
 import flatMap from 'lodash/flatMap';
 import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
@@ -8,47 +9,51 @@ import {citiesByRomaji, placeForm, prefectures} from './placeNames';
 import type {TextIndex} from './textIndex';
 
 export interface SearchWord {
-  /** As typed, and as the city that it spells out, in search form. */
+  /** As typed, and as the city or facility that it spells out, in search form. */
   forms: string[];
   /** Those whose names start with it. Anywhere else, 京都 would find all of 東京都. */
   regions: Region[];
   isFacility: boolean;
 }
 
-/** What a sports park has, though its name doesn't say so. */
+/** What a sports park has, though its name doesn't say so. Each with its other spellings. */
 const FACILITIES = [
-  ...['体育館', 'たいいくかん', '陸上競技場', '競技場', '野球場'],
-  ...['テニスコート', 'グラウンド', 'プール'],
-  ...['gym', 'gymnasium', 'stadium', 'pool'],
+  ['体育館', 'たいいくかん', 'gym', 'gymnasium'],
+  ['陸上競技場'],
+  ['競技場', 'stadium'],
+  ['野球場'],
+  ['テニスコート'],
+  ['グラウンド'],
+  ['プール', 'pool'],
 ];
-const facilityForms = FACILITIES.map(placeForm);
+const facilityForms = FACILITIES.map(spellings => spellings.map(placeForm));
 const PARK = /公園|緑地|運動場|パーク/;
 
 // Japanese has no spaces, yet 駒沢公園 and 東京都世田谷区駒沢 should find 駒沢オリンピック公園.
 const WORD_BREAK = new RegExp(
-  `[\\s,、]+|(?=公園|こうえん|${FACILITIES.join('|')})|(?<=東京都|北海道|..[府県郡市区町村])[立営]?`,
+  `[\\s,、]+|(?=公園|こうえん|${FACILITIES.flat().join('|')})|(?<=東京都|北海道|..[府県郡市区町村])[立営]?`,
 );
 /** Parts of a pasted address that no venue has. */
 const NOISE =
   /^日本、|〒?\d{3}-\d{4}\b|(?<=\s)(ku|shi|ken|city|ward|prefecture|japan)\b/gi;
 
-function toWord(form: string): SearchWord {
-  const romaji = placeForm(toRomaji(form.normalize('NFC')));
-  const city = citiesByRomaji.get(romaji);
+function toWord(typed: string): SearchWord {
+  const form = placeForm(typed);
+  // Not from the search form, in which さっぽろ has lost its small っ.
+  const romaji = placeForm(toRomaji(typed));
+  const facility = facilityForms.find(forms => forms.includes(form))?.[0];
   return {
-    forms: city ? [form, city] : [form],
+    forms: uniq(compact([form, citiesByRomaji.get(romaji), facility])),
     regions: prefectures
       .filter(({spellings}) => spellings.some(name => name.startsWith(romaji)))
       .map(({region}) => region),
-    isFacility: facilityForms.includes(form),
+    isFacility: Boolean(facility),
   };
 }
 
 export const parseQuery = (query: string): SearchWord[] =>
-  uniq(
-    query.normalize('NFKC').replace(NOISE, '').split(WORD_BREAK).map(placeForm),
-  )
-    .filter(Boolean)
+  uniq(query.normalize('NFKC').replace(NOISE, '').split(WORD_BREAK))
+    .filter(placeForm)
     .map(toWord);
 
 const hasAll = (text: string, words: SearchWord[]): boolean =>

@@ -68,9 +68,7 @@ function findColumns(header: string[]): Record<Column, number> {
     .filter(column => columns[column] < 0 && column !== 'prefecture')
     .map(column => headers[column].join(' or '));
   if (missing.length > 0) {
-    throw new Error(
-      `The file has no column headed ${missing.join(', nor ')}. It must be CSV, with commas between the columns.`,
-    );
+    throw new Error(`The file has no column headed ${missing.join(', nor ')}.`);
   }
   return columns;
 }
@@ -115,8 +113,13 @@ export function parseOpenData(csv: string): VenueRow[] {
     readLines(csv),
     ({cells}) => !cells.some(cell => knownHeaders.includes(cell)),
   );
-  const width = header?.cells.length;
-  const columns = findColumns(header?.cells ?? []);
+  if (!header) {
+    throw new Error(
+      'The file has no line of headers with commas between them, such as 名称,住所,緯度,経度. If it has tabs or semicolons, save it as comma-separated CSV.',
+    );
+  }
+  const width = header.cells.length;
+  const columns = findColumns(header.cells);
   const venues: VenueRow[] = [];
   const problems: string[] = [];
   for (const {number, cells} of rows) {

@@ -5,6 +5,8 @@ import {searchForm} from './searchForm';
 
 /** What may follow a number in an address, where others write a hyphen. */
 const BLOCK_UNITS = /(?<=\d)(丁目|番地?|号|[ー−ノ])/g;
+/** Hokkaido's towns number their streets, in digits or in kanji. */
+const GRID_NUMBER = /\d{1,2}(?=条)/g;
 
 const suffixReadings: Record<string, string[]> = {
   都: ['to'],
@@ -16,9 +18,20 @@ const suffixReadings: Record<string, string[]> = {
   村: ['mura', 'son'],
 };
 
-/** The search form, in which 1丁目2番3号 and 1-2-3 are also alike. */
+/** Up to 99. */
+function kanjiNumeral(digits: string): string {
+  const units = ['', ...'一二三四五六七八九'];
+  const tens = Math.floor(Number(digits) / 10);
+  return [
+    tens > 1 ? units[tens] : '',
+    tens > 0 ? '十' : '',
+    units[Number(digits) % 10],
+  ].join('');
+}
+
+/** The search form, in which 1丁目2番3号 and 1-2-3 are also alike, as are 北24条 and 北二十四条. */
 export const placeForm = (text: string): string =>
-  searchForm(text).replace(BLOCK_UNITS, '');
+  searchForm(text).replace(GRID_NUMBER, kanjiNumeral).replace(BLOCK_UNITS, '');
 
 /** Setagaya and Setagaya-ku, for 世田谷区. */
 const romanisations = (japanese: string, english: string): string[] =>
