@@ -263,12 +263,24 @@ test('a write that is sent twice is done once', async ({world}) => {
   for (const [call, input] of [
     ['PUT /matches/:id/delay', {startsAt: form.endsAt}],
     ['PUT /matches/:id/slot', {court: 2}],
+    ['PUT /matches/:id/live', {tick: 1, homeScore: 1, awayScore: 0}],
+    ['DELETE /matches/:id/live'],
     ['PUT /matches/:id/result', {homeScore: 2, awayScore: 1}],
     ['PUT /matches/:id/walkover', {winnerTeamId: teams.A.teamId}],
     ['DELETE /matches/:id/result'],
   ]) {
     await twice(aki, call, {...(await matchOf('A', 'B')), ...input});
   }
+  await twice(
+    ren,
+    'POST /tournaments/scorekeepers',
+    await twice(aki, 'POST /tournaments/:id/scorekeeper-link', {id}),
+  );
+  await twice(aki, 'DELETE /tournaments/:id/scorekeeper-link', {id});
+  await twice(aki, 'DELETE /tournaments/:id/scorekeepers/:userId', {
+    id,
+    userId: ren.id,
+  });
   await twice(aki, 'POST /tournaments/:id/cancel', {id});
 
   const cup = await hostTournament(aki, {
