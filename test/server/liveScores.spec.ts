@@ -1,11 +1,10 @@
 import {scorekeeperRoutes} from '@hitoase/contract/scorekeepers';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
+import times from 'lodash/times';
 import {notificationsOf} from '../harness/events';
 import {block} from '../harness/safety';
-import {expect, refusalOf, test} from '../harness/serverTest';
+import {codeOf, expect, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
-
-const codeOf = async call => (await refusalOf(call)).code;
 
 async function startCup(world, form = {}) {
   const [aki, ren] = [await world.signUp('Aki'), await world.signUp('Ren')];
@@ -51,6 +50,38 @@ test('a point reaches the room and every read, and counts for nothing', async ({
     live: {tick: 2, homeScore: 2},
   });
   expect((await call('matchHistory', {id: matchId})).items).toEqual([]);
+});
+
+test('a crowd that joins at once shares its queries, and each gets their own answer', async ({
+  world,
+}) => {
+  const [cup, other] = [await startCup(world), await startCup(world)];
+  const [first, second] = [await cup.point(1), await other.point(2)];
+  await block(cup.aki, cup.ren);
+  const crowd = await Promise.all(
+    times(10, () => [
+      [cup.aki, cup.id, {points: [first]}],
+      [cup.ren, cup.id, {error: {code: 'not-found'}}],
+      [cup.ren, other.id, {points: [second]}],
+    ])
+      .flat()
+      .map(async ([user, id, answer]) => ({
+        socket: await world.connect(user),
+        id,
+        answer,
+      })),
+  );
+  let queries = 0;
+  world.pool.on('acquire', () => queries++);
+
+  const answers = await Promise.all(
+    crowd.map(({socket, id}) =>
+      socket.emitWithAck('room:join', {type: 'tournament', id}),
+    ),
+  );
+
+  expect(answers).toMatchObject(crowd.map(({answer}) => answer));
+  expect(queries).toBeLessThan(crowd.length);
 });
 
 test('a late or repeated tick never turns a score back or reopens a match', async ({

@@ -9,11 +9,17 @@ export const ping = (db: Queryable): Promise<number> => db.run(sql`select 1`);
 /** A query that gives a row if the user may see the subject. */
 export type Admission = (userId: Sql | string, id: Sql | string) => Sql;
 
+/** A user in the room of a subject. */
+export interface Place {
+  userId: string;
+  id: string;
+}
+
 /** The positions, from 0, of the places that their users may no longer hold. */
 export const selectBarred = (
   db: Queryable,
   admission: Admission,
-  places: Array<{userId: string; id: string}>,
+  places: Place[],
 ): Promise<number[]> =>
   db.column(sql`
     select position - 1 from unnest(

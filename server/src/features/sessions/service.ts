@@ -1,8 +1,8 @@
 import {familyOf, type Tokens} from '@hitoase/contract/accounts';
-import DataLoader from 'dataloader';
 import {subDays} from 'date-fns/subDays';
 import {subMinutes} from 'date-fns/subMinutes';
 import type {Context} from '../../platform/context';
+import {batched} from '../../platform/database/batched';
 import type {Transaction} from '../../platform/database/database';
 import {accessChanged} from '../../platform/realtime/rooms';
 import {Refusal} from '../../platform/refusal';
@@ -27,21 +27,17 @@ export function assertActive({
 
 export function createAuthenticator(context: Context): Authenticator {
   const {db, vault, clock} = context;
-  // Requests that arrive in one turn of the event loop share one query.
-  const sessions = new DataLoader(
-    async (hashes: readonly Buffer[]) => {
-      const since = subMinutes(clock.now(), ACCESS_MINUTES);
-      const found = await queries.selectSessionsByAccess(db, hashes, since);
-      return hashes.map(hash =>
-        found.find(({accessHash}) => accessHash.equals(hash)),
-      );
-    },
-    {cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100},
-  );
+  const findSession = batched(async (hashes: Buffer[]) => {
+    const since = subMinutes(clock.now(), ACCESS_MINUTES);
+    const found = await queries.selectSessionsByAccess(db, hashes, since);
+    return hashes.map(hash =>
+      found.find(({accessHash}) => accessHash.equals(hash)),
+    );
+  });
 
   return {
     async identify(accessToken) {
-      const session = await sessions.load(hashToken(vault, accessToken));
+      const session = await findSession(hashToken(vault, accessToken));
       if (!session) {
         throw new Refusal('unauthenticated');
       }

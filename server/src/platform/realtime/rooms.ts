@@ -4,8 +4,10 @@ import {
   type RoomGreeting,
   type ServerEvents,
 } from '@hitoase/contract/socket';
+import memoize from 'lodash/memoize';
+import {batched} from '../database/batched';
 import type {Queryable} from '../database/database';
-import {selectBarred, type Admission} from '../queries';
+import {selectBarred, type Admission, type Place} from '../queries';
 import {Refusal} from '../refusal';
 import type {Authenticator} from '../viewer';
 import {
@@ -21,6 +23,28 @@ interface RoomRules {
   /** Runs once the socket is in the room. */
   greet?(id: string): Promise<RoomGreeting>;
 }
+
+/** A room's rules for one socket at a time. Those that join together share their queries. */
+interface OfferedRoom {
+  admits: Admission;
+  mayJoin(place: Place): Promise<boolean>;
+  greet(id: string): Promise<RoomGreeting | undefined>;
+}
+
+const withBatching = (db: Queryable, rules: RoomRules): OfferedRoom => ({
+  admits: rules.admits,
+  mayJoin: batched(async (places: Place[]) => {
+    const barred = await selectBarred(db, rules.admits, places);
+    return places.map((_, index) => !barred.includes(index));
+  }),
+  greet: batched((ids: string[]) => {
+    // A room that fails must not fail the others.
+    const greetOnce = memoize(async (id: string) =>
+      rules.greet?.(id).catch((error: Error) => error),
+    );
+    return Promise.all(ids.map(id => greetOnce(id)));
+  }),
+});
 
 export interface Rooms {
   offer(type: Room['type'], rules: RoomRules): void;
@@ -47,7 +71,7 @@ export function createRooms(
   auth: Authenticator,
 ): Rooms {
   const {io} = sockets;
-  const offered = new Map<Room['type'], RoomRules>();
+  const offered = new Map<Room['type'], OfferedRoom>();
 
   async function leaveClosedRooms(audience: UserSocket[]): Promise<void> {
     for (const [type, {admits}] of offered) {
@@ -91,11 +115,11 @@ export function createRooms(
 
   sockets.serve(roomCommands.join, async ({viewer, input: room, socket}) => {
     const rules = offered.get(room.type);
-    if (!rules || !(await db.exists(rules.admits(viewer.id, room.id)))) {
+    if (!rules || !(await rules.mayJoin({userId: viewer.id, id: room.id}))) {
       throw new Refusal('not-found');
     }
     await socket.join(roomName(room));
-    return {...room, ...(await rules.greet?.(room.id))};
+    return {...room, ...(await rules.greet(room.id))};
   });
   sockets.serve(roomCommands.leave, async ({input: room, socket}) => {
     await socket.leave(roomName(room));
@@ -115,7 +139,7 @@ export function createRooms(
   });
 
   return {
-    offer: (type, rules) => offered.set(type, rules),
+    offer: (type, rules) => offered.set(type, withBatching(db, rules)),
     isWatched: room => io.sockets.adapter.rooms.has(roomName(room)),
     emit: (room, name, ...payload) =>
       io.to(roomName(room)).emit<keyof ServerEvents>(name, ...payload),

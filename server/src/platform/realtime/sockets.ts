@@ -3,6 +3,7 @@ import type {Command, Input, Output} from '@hitoase/contract/route';
 import type {Room, ServerEvents} from '@hitoase/contract/socket';
 import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
 import type {Context} from '../context';
+import {batched} from '../database/batched';
 import type {Limit} from '../limiter';
 import {explain, Refusal} from '../refusal';
 import {viewerOf, type Authenticator, type Viewer} from '../viewer';
@@ -68,6 +69,11 @@ export function createSockets(context: Context, auth: Authenticator): Sockets {
     maxHttpBufferSize: 256 * 1024,
   });
 
+  const isSignedIn = batched(async (sessionIds: string[]) => {
+    const valid = await auth.stillValid(sessionIds);
+    return sessionIds.map(id => valid.includes(id));
+  });
+
   async function admit(socket: UserSocket): Promise<void> {
     const token: unknown = socket.handshake.auth.token;
     const caller = await auth.identify(typeof token === 'string' ? token : '');
@@ -82,7 +88,7 @@ export function createSockets(context: Context, auth: Authenticator): Sockets {
   ): Promise<unknown> {
     await limiter.spend(COMMAND_LIMIT, socket.data.userId);
     await previous;
-    const [valid] = await auth.stillValid([socket.data.sessionId]);
+    const valid = await isSignedIn(socket.data.sessionId);
     const command = commands.get(name);
     if (!valid || !command) {
       throw new Refusal(valid ? 'not-found' : 'unauthenticated');
