@@ -65,6 +65,10 @@ export const isInPlay = ({live, version}: Scored, now: number): boolean =>
 export const matchesInPlay = (matches: Match[], now: number): Match[] =>
   upcomingMatches(matches.filter(match => isInPlay(match, now)));
 
+/** The matches that have yet to begin, soonest first. */
+export const waitingMatches = (matches: Match[], now: number): Match[] =>
+  upcomingMatches(matches.filter(match => !isInPlay(match, now)));
+
 /** Whether a point, a result or a starting time lies in the last two hours. */
 export const isBeingPlayed = (
   state: Pick<TournamentState, 'status' | 'startsAt' | 'matches'>,

@@ -1,11 +1,10 @@
 import {japanDay} from '@hitoase/contract/japanTime';
 import type {Language} from '@hitoase/contract/languages';
-import {matchesInPlay} from '@hitoase/contract/liveScores';
-import {upcomingMatches, type Match} from '@hitoase/contract/matches';
+import {matchesInPlay, waitingMatches} from '@hitoase/contract/liveScores';
+import type {Match} from '@hitoase/contract/matches';
 import type {TournamentState} from '@hitoase/contract/tournamentState';
 import type {TFunction} from 'i18next';
 import compact from 'lodash/compact';
-import difference from 'lodash/difference';
 import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 import {createContext, type ComponentChildren} from 'preact';
@@ -78,7 +77,7 @@ export function boardOf(
     days: days.join(' – '),
     isOneDay,
     inPlay,
-    waiting: difference(upcomingMatches(playable), inPlay),
+    waiting: waitingMatches(playable, now),
     shortTime: memoize(
       (startsAt: string | null) =>
         startsAt &&

@@ -1,7 +1,8 @@
 // Reorders a timetable so that as few as possible play twice running.
 import {playersOf, prerequisitesOf} from '@hitoase/contract/competition/waves';
-import {feederOf, sides, type Match} from '@hitoase/contract/matches';
+import {feederOf, sides, teamsOf, type Match} from '@hitoase/contract/matches';
 import groupBy from 'lodash/groupBy';
+import intersection from 'lodash/intersection';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
@@ -13,6 +14,8 @@ interface Seat {
   related: Seat[];
   earlier: Seat[];
   later: Seat[];
+  /** How many of its players are in a match that ends just before the first wave. */
+  playersInPlay: number;
 }
 
 /** The search runs inside a request, so it gives up after some tens of milliseconds. */
@@ -20,7 +23,13 @@ const MOST_TRIES = 60_000;
 /** How often a swap that costs one rest is taken, to get out of a dead end. */
 const SETBACK_CHANCE = 0.01;
 
-function seatsOf(all: Match[], waves: Match[][], courts: number): Seat[] {
+function seatsOf(
+  all: Match[],
+  waves: Match[][],
+  courts: number,
+  inPlay: Match[],
+): Seat[] {
+  const playing = inPlay.flatMap(teamsOf);
   const seats = waves.flatMap((matches, wave) =>
     range(courts).map((court): Seat => ({
       match: matches[court],
@@ -28,6 +37,7 @@ function seatsOf(all: Match[], waves: Match[][], courts: number): Seat[] {
       related: [],
       earlier: [],
       later: [],
+      playersInPlay: 0,
     })),
   );
   const taken = seats.flatMap(seat =>
@@ -43,6 +53,7 @@ function seatsOf(all: Match[], waves: Match[][], courts: number): Seat[] {
     const sharing = playersOf(all, match).flatMap(
       player => byPlayer[player] ?? [],
     );
+    seat.playersInPlay = intersection(playersOf(all, match), playing).length;
     const feeders = sides.map(side => feederOf(all, match, side));
     const earlier = new Set(prerequisitesOf(all, match));
     for (const other of taken.filter(one => earlier.has(one.match))) {
@@ -60,9 +71,13 @@ function seatsOf(all: Match[], waves: Match[][], courts: number): Seat[] {
   return seats;
 }
 
+const costOfOpening = ({wave, playersInPlay}: Seat): number =>
+  wave === 0 ? playersInPlay : 0;
+
 /** How many of its players would play twice running. Infinite where it can't be played. */
-function costOf({wave, related, earlier, later}: Seat): number {
-  let cost = 0;
+function costOf(seat: Seat): number {
+  const {wave, related, earlier, later} = seat;
+  let cost = costOfOpening(seat);
   for (const other of related) {
     if (other.wave === wave) {
       return Infinity;
@@ -84,13 +99,15 @@ export function withRests(
   all: Match[],
   waves: Match[][],
   courts: number,
+  inPlay: Match[],
 ): Match[][] {
-  const seats = seatsOf(all, waves, courts);
+  const seats = seatsOf(all, waves, courts, inPlay);
   let seed = 1;
   const random = (): number =>
     (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
   const pick = (): Seat => seats[Math.floor(random() * seats.length)] as Seat;
-  let cost = sumBy(seats, costOf) / 2;
+  // Two seats that follow each other both count it, while a match in play has no seat.
+  let cost = (sumBy(seats, costOf) + sumBy(seats, costOfOpening)) / 2;
   let best = {cost, order: seats.map(({wave}) => wave)};
 
   const tries = Math.min(2 * seats.length ** 3, MOST_TRIES);

@@ -36,6 +36,14 @@ const twiceRunning = state =>
   wavesOf(state)
     .map(wave => wave.flatMap(teamsOf))
     .flatMap((teams, index, all) => intersection(teams, all[index + 1]));
+const begun = (state, number) => ({
+  ...state,
+  matches: state.matches.map(match =>
+    match.number === number
+      ? {...match, live: {version: match.version, scoredAt: START}}
+      : match,
+  ),
+});
 const semiFinals = {groups: 2, playoffs: [{format: 'knockout', size: 4}]};
 
 test('whatever happens, nobody and no court is booked twice, and no match before its feeders', () => {
@@ -150,6 +158,39 @@ test('running late, or a new start, moves what is unplayed, and only once', () =
     '03-08T00:50',
     '03-08T01:10',
   ]);
+});
+
+test('running late leaves a match in play where it is', () => {
+  const state = begun(timed(drawn('knockout', 4), 1), 1);
+  const [playing, next] = upcomingMatches(state.matches);
+  const twiceLate = ({id}) => {
+    const late = {id, startsAt: '2027-03-01T01:35:00.000Z'};
+    return clockOf(apply(apply(state, delay, late), delay, late));
+  };
+
+  expect(twiceLate(next)).toBe('10:00 10:35 10:55');
+  expect(twiceLate(playing)).toBe('10:35 10:55 11:15');
+});
+
+test('filling in again keeps a match in play, starts after it, and rests its teams', () => {
+  const state = begun(timed(drawn('league', 8), 2, {referees: true}), 2);
+  const playing = state.matches.find(({live}) => live);
+  const refilled = timed(state, 1, {referees: true, gapMinutes: 5});
+
+  expect(upcomingMatches(refilled.matches)[0]).toEqual(playing);
+  expect(clockOf(refilled)).toMatch(/^10:00 10:25 10:50/);
+  expect(wavesOf(refilled)).toHaveLength(28);
+  expect(new Set(refilled.matches.map(({number}) => number)).size).toBe(28);
+  expect(twiceRunning(refilled)).toEqual([]);
+});
+
+test('a match that began before there was a timetable comes first in it', () => {
+  const state = timed(begun(drawn('league', 6), 4), 1);
+
+  expect(wavesOf(state)[0]).toMatchObject([
+    {number: 4, court: 1, startsAt: START},
+  ]);
+  expect(twiceRunning(state)).toEqual([]);
 });
 
 test('a team that is put back gets free slots, and the play-offs wait for it', () => {

@@ -1,6 +1,7 @@
 import {playingRounds} from '@hitoase/contract/competition/draw';
 import {intoWaves} from '@hitoase/contract/competition/waves';
 import {japanDay} from '@hitoase/contract/japanTime';
+import {matchesInPlay, waitingMatches} from '@hitoase/contract/liveScores';
 import {upcomingMatches, type Match} from '@hitoase/contract/matches';
 import type {MoveFields, TimetableFields} from '@hitoase/contract/timetable';
 import type {TournamentState} from '@hitoase/contract/tournamentState';
@@ -8,6 +9,8 @@ import {addHours} from 'date-fns/addHours';
 import {addMilliseconds} from 'date-fns/addMilliseconds';
 import {differenceInMilliseconds} from 'date-fns/differenceInMilliseconds';
 import {max} from 'date-fns/max';
+import difference from 'lodash/difference';
+import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import {Refusal} from '../../../platform/refusal';
 import {assertWithinLimits} from '../../events/limits';
@@ -21,7 +24,25 @@ import {matchOf, withMatch} from './results';
 
 const HOURS_IN_WEEK = 7 * 24;
 
-/** Gives a time and a court to every match that is still to be played, and numbers them in that order. */
+/** Matches in play keep their slots. One that has none gets the first time, on a free court. */
+function withSlots(inPlay: Match[], startsAt: string): Map<Match, Match> {
+  const freeCourts = difference(
+    range(1, inPlay.length + 1),
+    inPlay.map(({court}) => court),
+  );
+  return new Map(
+    inPlay.map(match => [
+      match,
+      {
+        ...match,
+        startsAt: match.startsAt ?? startsAt,
+        court: match.court ?? freeCourts.shift() ?? null,
+      },
+    ]),
+  );
+}
+
+/** Gives a time and a court to every match that has not begun, and numbers them in that order. */
 export function fillTimetable(
   state: TournamentState,
   {startsAt, ...timetable}: TimetableFields,
@@ -30,19 +51,26 @@ export function fillTimetable(
   assertRunning(state);
   const {matches} = state;
   const {courts, matchMinutes, weekly} = timetable;
-  const toPlay = upcomingMatches(matches);
-  const numbers = sortBy(toPlay.map(({number}) => number));
-  const sessions = weekly
-    ? playingRounds(matches).map(upcomingMatches)
-    : [toPlay];
-  const timed = new Map<Match, Match>();
+  const inPlay = matchesInPlay(matches, now.getTime());
+  const waiting = (some: Match[]): Match[] =>
+    waitingMatches(some, now.getTime());
+  const numbers = sortBy(waiting(matches).map(({number}) => number));
+  const sessions = (weekly ? playingRounds(matches) : [matches]).map(waiting);
+  const timed = withSlots(inPlay, startsAt);
   let free = new Date(startsAt);
+  // The rest start once those in play are due to end, if they would overlap.
+  for (const {start} of sortBy(bookingsOf([...timed.values()]), 'start')) {
+    if (start < nextStart(free, timetable).getTime()) {
+      free = max([free, nextStart(new Date(start), timetable)]);
+    }
+  }
 
   for (const [week, session] of sessions.filter(some => some[0]).entries()) {
     const waves = withRests(
       matches,
       intoWaves(matches, courts, session),
       courts,
+      week === 0 ? inPlay : [],
     );
     const first = max([free, addHours(startsAt, week * HOURS_IN_WEEK)]);
     waveStarts(first, waves.length, timetable).forEach((start, wave) => {
@@ -73,15 +101,13 @@ function shiftUnplayed(
   state: TournamentState,
   from: string,
   to: string,
-  onlyDay?: string,
+  isMoved: (match: Match, startsAt: string) => boolean = () => true,
 ): TournamentState {
   const shift = differenceInMilliseconds(to, from);
   return {
     ...state,
     matches: state.matches.map(match =>
-      match.startsAt &&
-      !match.enteredAt &&
-      (!onlyDay || japanDay(match.startsAt) === onlyDay)
+      match.startsAt && !match.enteredAt && isMoved(match, match.startsAt)
         ? {
             ...match,
             startsAt: addMilliseconds(match.startsAt, shift).toISOString(),
@@ -103,18 +129,29 @@ export function followStart(
     : shiftUnplayed(state, from, state.startsAt);
 }
 
-/** Running late. It names one match's new time, so that a repeat moves nothing twice. */
+/**
+ * Running late. It names one match's new time, so that a repeat moves nothing
+ * twice. Any other match that is in play stays.
+ */
 export function delay(
   state: TournamentState,
   {id, startsAt}: Pick<MoveFields, 'id' | 'startsAt'>,
+  now: Date,
 ): TournamentState {
   assertRunning(state);
   const from = matchOf(state, id).startsAt;
   if (!from) {
     throw new Refusal('match-not-timed');
   }
-  const onlyDay = state.timetable?.weekly ? japanDay(from) : undefined;
-  return shiftUnplayed(state, from, startsAt, onlyDay);
+  const inPlay = matchesInPlay(state.matches, now.getTime());
+  return shiftUnplayed(
+    state,
+    from,
+    startsAt,
+    (match, time) =>
+      (match.id === id || !inPlay.includes(match)) &&
+      (!state.timetable?.weekly || japanDay(time) === japanDay(from)),
+  );
 }
 
 export function moveMatch(

@@ -1,5 +1,6 @@
 import {sharePath} from '@hitoase/contract/links';
 import {hasTable} from '@hitoase/contract/competition/formats';
+import {waitingMatches} from '@hitoase/contract/liveScores';
 import {useNavigation} from '@react-navigation/native';
 import ClipboardText from 'iconsax-react-nativejs/dist/esm/ClipboardText';
 import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
@@ -67,7 +68,7 @@ export function OrganiserMenu(): ReactNode {
       label: i18n.t('timetable.title'),
       onPress: openTimetable,
     },
-    matches.some(({outcome, startsAt}) => !outcome && startsAt) && {
+    waitingMatches(matches, Date.now()).some(({startsAt}) => startsAt) && {
       icon: Timer1,
       label: i18n.t('timetable.delay.title'),
       onPress: openDelay,

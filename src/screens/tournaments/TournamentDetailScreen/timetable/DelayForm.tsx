@@ -1,4 +1,4 @@
-import {upcomingMatches} from '@hitoase/contract/matches';
+import {waitingMatches} from '@hitoase/contract/liveScores';
 import {addMinutes} from 'date-fns/addMinutes';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,14 +10,16 @@ import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWri
 import {NumberRow} from '../../components/rows';
 import {useBoard} from '../useBoard';
 
-/** Moves all that is unplayed. A negative delay takes one back. */
+/** Moves all that has yet to begin. A negative delay takes one back. */
 export function DelayForm({onClose}: {onClose: () => void}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'timetable.delay'});
   const {tournament} = useBoard();
   const delay = useTournamentWrite('delay');
   const [minutes, setMinutes] = useState(10);
   // As it was when the sheet opened, so that a second try asks for the same time.
-  const [next] = useState(upcomingMatches(tournament.matches)[0]);
+  const [next] = useState(
+    () => waitingMatches(tournament.matches, Date.now())[0],
+  );
   const {id = '', number, startsAt: from} = next ?? {};
   const startsAt = addMinutes(
     from ?? tournament.startsAt,

@@ -1,5 +1,5 @@
 import {hasTable} from '@hitoase/contract/competition/formats';
-import {upcomingMatches} from '@hitoase/contract/matches';
+import {waitingMatches} from '@hitoase/contract/liveScores';
 import {timetableFields} from '@hitoase/contract/timetable';
 import range from 'lodash/range';
 import type {ReactNode} from 'react';
@@ -30,7 +30,7 @@ export function TimetableForm({onClose}: {onClose: () => void}): ReactNode {
     timetableFields,
     {
       ...(timetable ?? {...planned, breakAt: null, breakMinutes: 60}),
-      startsAt: upcomingMatches(matches)[0]?.startsAt ?? startsAt,
+      startsAt: waitingMatches(matches, Date.now())[0]?.startsAt ?? startsAt,
     },
     fields => fill.attempt({...fields, id}).then(onClose),
   );
