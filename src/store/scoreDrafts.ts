@@ -12,7 +12,7 @@ import dropRightWhile from 'lodash/dropRightWhile';
 import isEqual from 'lodash/isEqual';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
-import {NIL, type Scoreboard} from './scoreboards';
+import {NIL, setScoreboard, type Scoreboard} from './scoreboards';
 
 export type TypedScore = Record<Side, string>;
 
@@ -79,6 +79,12 @@ export function keepAsDraft(board: Scoreboard): void {
   });
 }
 
+/** Keeps its count as an unsaved score, which the tournament's screen names. */
+export function closeScoreboard(board: Scoreboard): void {
+  keepAsDraft(board);
+  setScoreboard(board.matchId);
+}
+
 /** Undoes `keepAsDraft` when the count goes on, unless the draft was changed by hand. */
 export function dropDraftOf({matchId, sets, inSets}: Scoreboard): void {
   const draft = useScoreDrafts.getState()[matchId];
@@ -99,18 +105,20 @@ const belongsTo = ({teamIds}: ScoreDraft, match?: Match): boolean =>
   takesResult(match) &&
   (!teamIds || isEqual(teamIds, teamsOf(match)));
 
-/** The match's draft, unless it got through, as a save whose answer was lost does. */
+/** A save whose answer was lost gets through, and leaves its draft behind. */
+export const isSaved = (draft: ScoreDraft, match?: Match): boolean =>
+  match?.outcome === 'played' &&
+  belongsTo(draft, match) &&
+  isEqual(figures(draft), figures(draftOf(match)));
+
 export function unsavedScore(
   drafts: Drafts,
   match: Match,
 ): ScoreDraft | undefined {
   const draft = drafts[match.id];
-  const waits =
-    draft &&
-    belongsTo(draft, match) &&
-    (match.outcome !== 'played' ||
-      !isEqual(figures(draft), figures(draftOf(match))));
-  return waits ? draft : undefined;
+  return draft && belongsTo(draft, match) && !isSaved(draft, match)
+    ? draft
+    : undefined;
 }
 
 /** The drafts whose match has other teams by now, or won't be played. */

@@ -20,8 +20,8 @@ async function score(page, teams) {
   }
 }
 
-async function startMatch(page) {
-  await button(page, /^C vs B/).click();
+async function startMatch(page, teams = 'C vs B') {
+  await button(page, new RegExp(teams)).click();
   await button(page, 'Start match').click();
   await expect(shown(page, 'Viewers have this score.')).toBeVisible();
 }
@@ -115,6 +115,25 @@ test('a scorekeeper joins by link, takes a match over, and is removed', async ({
   await button(first, 'Remove').click();
   await confirm(first, 'Remove');
   await expect(shown(second, "This match can't be scored")).toBeVisible();
+});
+
+test('a count is named, not lost, when a correction gives its match other teams', async ({
+  world,
+  openApp,
+}) => {
+  const aki = await world.signUp('Aki');
+  const {id, play} = await hostTournament(aki, {guests: 'ABC', drawn: true});
+  await play('B 1-0 C');
+  const page = await openApp(aki, {path: `/tournaments/${id}`});
+  await startMatch(page, 'A vs B');
+  await score(page, 'AAB');
+  await expect(shown(page, 'Viewers have this score.')).toBeVisible();
+
+  await play('C 1-0 B');
+  await expect(shown(page, /^Who plays this match has changed/)).toBeVisible();
+  await expect(pad(page, 'C', 0)).toBeDisabled();
+  await button(page, 'Back').click();
+  await expect(shown(page, /A 2–1 B/)).toBeVisible();
 });
 
 test('Live is said only while there is play', async ({world, openApp}) => {

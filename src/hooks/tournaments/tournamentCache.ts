@@ -1,4 +1,5 @@
 import {withLive, type Point} from '@hitoase/contract/liveScores';
+import type {Match} from '@hitoase/contract/matches';
 import {
   applyChange,
   applyPoint,
@@ -35,6 +36,12 @@ const EXTRAS = [
 
 export const cachedTournament = (id: string): Tournament | undefined =>
   queryClient.getQueryData(tournamentKeys.detail(id));
+
+export const cachedMatch = (
+  tournamentId: string,
+  matchId: string,
+): Match | undefined =>
+  cachedTournament(tournamentId)?.matches.find(({id}) => id === matchId);
 
 export async function fetchTournament(id: string): Promise<Tournament> {
   const before = cachedTournament(id);

@@ -10,7 +10,7 @@ import {
   useScoreboards,
   type Scoreboard,
 } from '../../store/scoreboards';
-import {keepAsDraft} from '../../store/scoreDrafts';
+import {closeScoreboard} from '../../store/scoreDrafts';
 import {popToast} from '../../utils/toast';
 import {useServerEvent} from '../live/useServerEvent';
 import {keepPoint, refetchTournament} from './tournamentCache';
@@ -26,9 +26,7 @@ function showRefusal(sent: Scoreboard, error: Error): void {
   if (hasCode(error, 'other-scoreboard', 'tick-behind')) {
     setScoreboard(board.matchId, {...board, displaced: true});
   } else {
-    // The count is kept as an unsaved score, which the tournament's screen names.
-    keepAsDraft(board);
-    setScoreboard(board.matchId);
+    closeScoreboard(board);
     popToast(error.message, 'error');
   }
   void refetchTournament(board.tournamentId);

@@ -23,7 +23,7 @@ import {
   type ScoreDraft,
   type TypedScore,
 } from '../../store/scoreDrafts';
-import {cachedTournament, refetchTournament} from './tournamentCache';
+import {cachedMatch, refetchTournament} from './tournamentCache';
 import {useScoreboard} from './useScoreboard';
 import {useTournamentWrite} from './useTournamentWrite';
 
@@ -94,8 +94,7 @@ export function useScoreEntry(plan: Plan, match: Match): ScoreEntry {
     if (hasCode(error, 'match-changed')) {
       // Having been shown the current score, the organiser may save over it.
       await refetchTournament(tournamentId);
-      const {matches = []} = cachedTournament(tournamentId) ?? {};
-      type({version: (matches.find(now => now.id === id) ?? draft).version});
+      type({version: (cachedMatch(tournamentId, id) ?? draft).version});
     }
     setRefusal(error.message);
     setSentVersion(undefined);

@@ -19,6 +19,7 @@ import {
   refetchTournament,
   tournamentKeys,
 } from './tournamentCache';
+import {useCloseStrandedScoreboards} from './useCloseStrandedScoreboards';
 
 /** Long enough for the rest of a change's events to arrive. */
 const GATHERING_MS = 250;
@@ -78,6 +79,7 @@ export function useTournament(id: string): {
     // A covered screen is redrawn when it returns to the front.
     notifyOnChangeProps: useIsFocused() ? undefined : [],
   });
+  useCloseStrandedScoreboards(query.data?.matches);
   const catchingUp =
     query.isError || (query.isFetching && isBehind(query.data));
   return {query, inSync: inRoom && !catchingUp};

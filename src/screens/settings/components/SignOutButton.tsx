@@ -3,8 +3,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '../../../components/ActionButton';
 import {useSignOut} from '../../../hooks/account/useSignOut';
+import {cachedMatch} from '../../../hooks/tournaments/tournamentCache';
 import {useOutbox} from '../../../store/outbox';
 import {isUnsent, useScoreboards} from '../../../store/scoreboards';
+import {isSaved, useScoreDrafts} from '../../../store/scoreDrafts';
 
 export function SignOutButton(): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'signOut'});
@@ -12,14 +14,22 @@ export function SignOutButton(): ReactNode {
   const count = useOutbox(
     ({unsent}) => unsent.filter(({awaitsVerdict}) => !awaitsVerdict).length,
   );
-  const hasScore = useScoreboards(boards =>
+  const hasUnsentScore = useScoreboards(boards =>
     Object.values(boards).some(
       board => board && isUnsent(board) && !board.displaced,
     ),
   );
+  const hasUnsavedScore = useScoreDrafts(drafts =>
+    Object.entries(drafts).some(
+      ([matchId, draft]) =>
+        draft &&
+        !isSaved(draft, cachedMatch(draft.tournamentId ?? '', matchId)),
+    ),
+  );
   const losses = [
     count > 0 && t('unsent', {count}),
-    hasScore && t('unsentScore'),
+    hasUnsentScore && t('unsentScore'),
+    hasUnsavedScore && t('unsavedScore'),
   ];
   const question = {
     title: t('title'),
