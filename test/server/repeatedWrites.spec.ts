@@ -353,5 +353,10 @@ test('a write that is sent twice is done once', async ({world}) => {
 
   expect(differences).toEqual(repeatsThatDiffer);
   // Each request is meant to mail a new code, and each upload is a new image.
-  expect([...untried].sort()).toEqual(['POST /auth/reset', 'POST /media']);
+  // The deletion page is an HTML form for the reset and the deletion above.
+  expect([...untried].sort()).toEqual([
+    'POST /auth/reset',
+    'POST /delete-account',
+    'POST /media',
+  ]);
 });
