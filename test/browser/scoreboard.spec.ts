@@ -21,7 +21,7 @@ async function score(page, teams) {
 }
 
 async function startMatch(page, teams = 'C vs B') {
-  await button(page, new RegExp(teams)).click();
+  await button(page, new RegExp(`^${teams}`)).click();
   await button(page, 'Start match').click();
   await expect(shown(page, 'Viewers have this score.')).toBeVisible();
 }
@@ -125,7 +125,7 @@ test('a count is named, not lost, when a correction gives its match other teams'
   const {id, play} = await hostTournament(aki, {guests: 'ABC', drawn: true});
   await play('B 1-0 C');
   const page = await openApp(aki, {path: `/tournaments/${id}`});
-  await startMatch(page, 'A vs B');
+  await startMatch(page, 'A – B');
   await score(page, 'AAB');
   await expect(shown(page, 'Viewers have this score.')).toBeVisible();
 
