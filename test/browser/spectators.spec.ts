@@ -123,6 +123,30 @@ test('the page remembers my team, and follows its match point by point', async (
   await expect(next).toContainText('Winner of match 2');
 });
 
+test("a long caption doesn't break an earlier set's score in two", async ({
+  world,
+  openApp,
+}) => {
+  const {url, call} = await openCup(world, {
+    guests: longNames(3),
+    rules: {scoring: {kind: 'sets', bestOf: 3}},
+    courts: 1,
+  });
+  const [{id}] = (await call('read')).matches;
+  const sets = times(2, () => ({home: 21, away: 17}));
+  await call('scorePoint', {id, tick: 1, sets});
+  const page = await openApp(undefined, {path: url});
+
+  const lines = await shown(page, '21–17')
+    .first()
+    .evaluate(score => {
+      const text = score.ownerDocument.createRange();
+      text.selectNodeContents(score);
+      return text.getClientRects().length;
+    });
+  expect(lines).toBe(1);
+});
+
 test('the big screen fits 1080p, cuts no name twice, and turns its pages', async ({
   world,
   openApp,

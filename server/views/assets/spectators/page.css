@@ -187,6 +187,8 @@
     column-gap: 0.25rem;
   }
   .match header {
+    flex-wrap: wrap;
+    row-gap: 0.125rem;
     word-break: keep-all;
     grid-column: 1 / -1;
   }

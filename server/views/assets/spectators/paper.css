@@ -49,6 +49,8 @@
     grid-template: max-content max-content / repeat(6, minmax(0, 1fr));
     gap: 2.5mm 3mm;
     min-height: 98vh;
+    /* The page's edge would cut a table's last line off. */
+    padding-inline: 0.4mm;
   }
   main > .wide,
   .across-1,
