@@ -51,17 +51,6 @@ test("a refused permission leads to the phone's settings", async () => {
   );
 });
 
-test('signing out warns of a result that is typed but not saved', async () => {
-  await renderApp();
-  await openFromProfile('Settings');
-  await act(async () => setScoreDraft('match', draftOf({version: 1})));
-
-  await fireEventAsync.press(await screen.findByText('Sign out'));
-
-  expect(await screen.findByText(/result hasn't been saved/)).toBeTruthy();
-  await fireEventAsync.press(screen.getByText('Not now'));
-});
-
 test('a muted kind shows no banner, and signing out clears the rest and all drafts', async () => {
   const {socket, notifier} = await renderApp({answer});
   await screen.findByText('No events yet – host one');

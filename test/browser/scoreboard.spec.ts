@@ -117,7 +117,7 @@ test('a scorekeeper joins by link, takes a match over, and is removed', async ({
   await expect(shown(second, "This match can't be scored")).toBeVisible();
 });
 
-test('a count is named, not lost, when a correction gives its match other teams', async ({
+test('neither a correction to its teams nor signing out drops a count silently', async ({
   world,
   openApp,
 }) => {
@@ -134,6 +134,10 @@ test('a count is named, not lost, when a correction gives its match other teams'
   await expect(pad(page, 'C', 0)).toBeDisabled();
   await button(page, 'Back').click();
   await expect(shown(page, /A 2–1 B/)).toBeVisible();
+
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await expect(shown(page, /^A result hasn't been saved yet/)).toBeVisible();
 });
 
 test('Live is said only while there is play', async ({world, openApp}) => {
