@@ -61,6 +61,7 @@ export const everyServerEvent = (): string[] =>
     'notification:new': true,
     'notification:read': true,
     'badge:earned': true,
+    'badge:revoked': true,
     'visibility:changed': true,
     resync: true,
   } satisfies Record<keyof ServerEvents, true>);

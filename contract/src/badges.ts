@@ -50,4 +50,5 @@ export const badgeRoutes = {
 
 export interface BadgeServerEvents {
   'badge:earned': (badge: {code: BadgeCode}) => void;
+  'badge:revoked': (badge: {code: BadgeCode}) => void;
 }

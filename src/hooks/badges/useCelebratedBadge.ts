@@ -1,5 +1,6 @@
 import type {Badge, BadgeCode} from '@hitoase/contract/badges';
 import {useMutation} from '@tanstack/react-query';
+import difference from 'lodash/difference';
 import {useEffect, useState} from 'react';
 import {badgesApi} from '../../services/badgesApi';
 import {queryClient} from '../../services/queryClient';
@@ -14,6 +15,9 @@ const celebratedKey = ['celebrated-badges'];
 const celebrated = (): BadgeCode[] =>
   queryClient.getQueryData(celebratedKey) ?? [];
 
+const refetchBadges = (): Promise<void> =>
+  queryClient.invalidateQueries({queryKey: badgesKey});
+
 /** Each new badge in turn and once, also those earned while the app was closed. */
 export function useCelebratedBadge(): Badge | undefined {
   const [shown, setShown] = useState<Badge>();
@@ -22,9 +26,20 @@ export function useCelebratedBadge(): Badge | undefined {
   // A saved list may call a badge new that another device has shown since.
   const badges = isSuccess && fetchStatus === 'idle' ? data : undefined;
 
-  useServerEvent('badge:earned', () =>
-    queryClient.invalidateQueries({queryKey: badgesKey}),
-  );
+  useServerEvent('badge:earned', refetchBadges);
+  useServerEvent('badge:revoked', refetchBadges);
+  useEffect(() => {
+    // One that was taken back is celebrated again when it is next earned.
+    const missing = badges?.flatMap(({code, earnedAt}) =>
+      earnedAt ? [] : code,
+    );
+    if (missing?.some(code => celebrated().includes(code))) {
+      queryClient.setQueryData(
+        celebratedKey,
+        difference(celebrated(), missing),
+      );
+    }
+  }, [badges]);
   useEffect(() => {
     // The server has not heard that these were shown.
     badges

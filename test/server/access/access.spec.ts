@@ -113,6 +113,8 @@ test('every server event reaches only the outsiders who may hear it', async ({
     awayScore: 0,
   });
   await cup.play('A 2-1 B');
+  await cup.call('finishEarly');
+  await cup.call('resume');
   await cup.call('openSpectatorLink');
   await member.call(
     scorekeeperRoutes.join,

@@ -369,6 +369,7 @@ export const hearers = {
   'notification:new': [],
   'notification:read': [],
   'badge:earned': [],
+  'badge:revoked': [],
   'visibility:changed': [],
   resync: ['unrelated', 'blocked', 'removed'],
 };

@@ -30,6 +30,17 @@ export async function insertDueBadges(
     returning user_id, badge_code as code`);
 }
 
+/** Returns those who had it. */
+export const deleteBadge = (
+  tx: Transaction,
+  userIds: string[],
+  code: BadgeCode,
+): Promise<string[]> =>
+  tx.column(sql`
+    delete from user_badges
+    where badge_code = ${code} and user_id ${equalsAny(userIds)}
+    returning user_id`);
+
 export const takePioneerPlace = (tx: Transaction): Promise<number> =>
   tx.run(sql`
     update pioneer_places set remaining = remaining - 1 where remaining > 0`);

@@ -2,7 +2,7 @@ import {badgeRoutes} from '@hitoase/contract/badges';
 import {onlyPage} from '../../platform/database/pages';
 import type {Platform} from '../../platform/platform';
 import {updateSeen} from './queries';
-import {badgesGranted, listBadges} from './service';
+import {badgeRevoked, badgesGranted, listBadges} from './service';
 
 export function mountBadges({context, api, sockets, topics}: Platform): void {
   api.serve(badgeRoutes.list, async ({viewer, language}) =>
@@ -17,4 +17,7 @@ export function mountBadges({context, api, sockets, topics}: Platform): void {
       sockets.emitToUsers([userId], 'badge:earned', {code});
     }
   });
+  topics.on(badgeRevoked, ({id, code}) =>
+    sockets.emitToUsers([id], 'badge:revoked', {code}),
+  );
 }

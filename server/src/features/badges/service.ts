@@ -1,4 +1,4 @@
-import type {Badge} from '@hitoase/contract/badges';
+import type {Badge, BadgeCode} from '@hitoase/contract/badges';
 import type {Language} from '@hitoase/contract/languages';
 import {translator} from '../../../../translations/translator';
 import type {Queryable, Transaction} from '../../platform/database/database';
@@ -10,6 +10,10 @@ const GRANTS_PER_ANNOUNCEMENT = 100;
 
 export const badgesGranted = defineTopic<{id: string; grants: queries.Grant[]}>(
   'badges-granted',
+);
+
+export const badgeRevoked = defineTopic<{id: string; code: BadgeCode}>(
+  'badge-revoked',
 );
 
 /** Call it once the transaction has raised these metrics for these users. */
@@ -32,6 +36,18 @@ export async function grantBadges(
     });
   }
   await badgesGranted.announceAll(tx, announcements);
+}
+
+export async function revokeBadge(
+  tx: Transaction,
+  userIds: string[],
+  code: BadgeCode,
+): Promise<void> {
+  const holderIds = await queries.deleteBadge(tx, userIds, code);
+  await badgeRevoked.announceAll(
+    tx,
+    holderIds.map(id => ({id, code})),
+  );
 }
 
 export async function grantPioneer(

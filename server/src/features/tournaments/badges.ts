@@ -1,7 +1,7 @@
 import {entrantsOf} from '@hitoase/contract/tournamentState';
 import compact from 'lodash/compact';
 import type {Transaction} from '../../platform/database/database';
-import {grantBadges} from '../badges/service';
+import {grantBadges, revokeBadge} from '../badges/service';
 import type {Step} from './changes';
 import {selectOrganiserIds, selectPlayers, type Lineup} from './queries';
 import {replaceTitles} from './titles.queries';
@@ -34,7 +34,8 @@ export async function grantTournamentBadges(
   }
   for (const champion of champions) {
     const winnerIds = await playersOf(tx, [champion]);
-    await replaceTitles(tx, champion.id, winnerIds);
+    const dethronedIds = await replaceTitles(tx, champion.id, winnerIds);
+    await revokeBadge(tx, dethronedIds, 'champion');
     await grantBadges(tx, winnerIds, 'tournament-won');
   }
   if (finishedIds.length > 0) {
