@@ -1,5 +1,5 @@
 import {usualRules} from '@hitoase/contract/competition/sportRules';
-import {sides} from '@hitoase/contract/matches';
+import {sides, teamsOf} from '@hitoase/contract/matches';
 import fc from 'fast-check';
 import {drawn, matchDays, play} from '../../test/harness/matchDay';
 import {bracketLines} from './bracketLines';
@@ -78,6 +78,28 @@ test('a table says what separated level rows, and its cross table has each resul
     ['', '△0–0', '○3–2'],
     ['△0–0', '', '○1–0'],
     ['×2–3', '×0–1', ''],
+  ]);
+});
+
+test('a league’s round follows how much is played, in whatever order', () => {
+  const state = drawn('league', 4);
+  const lastFirst = state.matches.toReversed();
+  const reordered = {
+    ...state,
+    matches: state.matches.map(match => ({
+      ...match,
+      number: lastFirst.indexOf(match) + 1,
+    })),
+  };
+  const results = lastFirst.map(match => teamsOf(match).join(' 1-0 '));
+  const after = count =>
+    viewOf(play(reordered, ...results.slice(0, count))).progress().stage;
+
+  expect([1, 2, 5, 6].map(after)).toEqual([
+    'Round 1 of 3',
+    'Round 2 of 3',
+    'Round 3 of 3',
+    'Round 3 of 3',
   ]);
 });
 

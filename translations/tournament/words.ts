@@ -49,6 +49,13 @@ export interface TournamentWords extends PlanWords {
 
 const GROUP_LETTERS = 'ABCDEFGHIJKLMNOP';
 
+/** Goes by how many of a league's matches are done, as a timetable may mix its rounds. */
+function roundReached(matches: Match[]): number {
+  const rounds = sortBy(matches.map(({round}) => round));
+  const done = matches.filter(({status}) => status === 'done');
+  return Number(rounds[done.length] ?? rounds.at(-1));
+}
+
 export function tournamentWords(
   state: TournamentState,
   language: Language,
@@ -180,7 +187,12 @@ export function tournamentWords(
         hasTable(state, match.stage)
           ? dotted(
               rules.playoffs.length > 0 && words.stage(match.stage),
-              t('roundOf', {round: match.round, rounds: roundsOf(match.stage)}),
+              t('roundOf', {
+                round: roundReached(
+                  counted.filter(({stage}) => stage === match.stage),
+                ),
+                rounds: roundsOf(match.stage),
+              }),
             )
           : words.phase(match);
       return {
