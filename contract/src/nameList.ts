@@ -13,11 +13,13 @@ export interface ListedName {
   name: string;
 }
 
-const BULLET = /^(?:[・･•·●○◯◦■□▪◆◇▶▷►→※✓✔☑✅*＊\-－‐–—]\ufe0f?|[★☆] ) ?/u;
+const BULLET =
+  /^(?:[・･•·●○◯〇◎◦⚫⚪■□▪▫◾◽◼◻◆◇▶▷►→※✓✔☑✅*＊\-－‐–—]\ufe0f?|[★☆] ) ?/u;
 /** "1.", "1)", "(1)", "①", "1️⃣" and "No.1", but not the start of "1.5軍". */
 const NUMBERING =
   /^(?:[①-⑳㉑-㉟❶-❿⑴-⒛]|🔟|\d\ufe0f?\u20e3|[(（[［【][\d０-９]{1,3}[)）\]］】]|[\d０-９]{1,3}(?:[)）]|[.．:：、，](?![\d０-９]))|(?:no[.．]? ?|#)\d{1,3}[.:]? ) ?/iu;
-const BARE_NUMBER = /^([\d０-９]{1,3})(?:[.．:：、，]| [-–] | )/;
+const BARE_NUMBER =
+  /^([\d０-９]{1,3})(?:[.．:：、，]|[・･,](?![\d０-９])| [-–] | )/;
 const NUMBER_CELL = /^\s*[\d０-９]+[ \u3000]*\t/;
 
 /** "1 Ants" is numbering only in a list that counts on, unlike "3 Amigos". */
