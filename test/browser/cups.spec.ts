@@ -1,7 +1,9 @@
+import {badgeRoutes} from '@hitoase/contract/badges';
 import {japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {upcomingMatches} from '@hitoase/contract/matches';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import {entryOfTeam} from '@hitoase/contract/tournamentState';
+import {earnedBy} from '../harness/badges';
 import {
   button,
   choose,
@@ -213,21 +215,67 @@ test('a typed score doesn’t pass to another team, and a walkover stays one', a
   expect((await matchOf('B', 'C')).outcome).toBe('walkover');
 });
 
-test('a team made from a tournament keeps its sport and is entered', async ({
+test('a team made from a tournament, also by its organiser, keeps its sport and is entered', async ({
   world,
   openApp,
 }) => {
-  const {id} = await hostTournament(await world.signUp());
-  const page = await openApp(await world.signUp(), {
-    path: `/tournaments/${id}`,
-  });
+  const owners = {Owls: await world.signUp(), Hosts: await world.signUp()};
+  const {id} = await hostTournament(owners.Hosts);
 
-  await button(page, 'Enter a team').click();
-  await confirm(page, 'Create team');
-  await input(page, 'Team name').fill('Owls');
+  for (const [team, owner] of Object.entries(owners)) {
+    const page = await openApp(owner, {path: `/tournaments/${id}`});
+    await button(page, 'Enter a team').click();
+    await confirm(page, 'Create team');
+    await input(page, 'Team name').fill(team);
+    await button(page, 'Save').click();
+
+    await expect(button(page, new RegExp(`^${team}.*Your team`))).toBeVisible();
+  }
+});
+
+test('editing the details leaves the format and its groups alone', async ({
+  world,
+  openApp,
+}) => {
+  const aki = await world.signUp('Aki');
+  const plan = {format: 'league', rules: {groups: 2}};
+  const {id, call} = await hostTournament(aki, plan);
+  const page = await openApp(aki, {path: `/tournaments/${id}/edit`});
+
+  await input(page, 'Name').fill('Spring Cup');
+  await expect(radio(page, 'Knockout')).toHaveCount(0);
   await button(page, 'Save').click();
 
-  await expect(button(page, 'Options for Owls')).toBeVisible();
+  await expect
+    .poll(() => call('read'))
+    .toMatchObject({name: 'Spring Cup', ...plan});
+});
+
+test('a Champion badge goes with a correction, and is celebrated again when it is won', async ({
+  world,
+  openApp,
+}) => {
+  const ren = await world.signUp('Ren');
+  const {play} = await hostTournament(await world.signUp(), {
+    accepted: 'AB',
+    owners: {A: ren},
+    drawn: true,
+  });
+  const others = await earnedBy(ren);
+  for (const code of others) {
+    await ren.call(badgeRoutes.markSeen, {code});
+  }
+  const page = await openApp(ren, {path: '/badges'});
+  const celebration = shown(page, 'New badge');
+
+  await play('A 1-0 B');
+  await expect(celebration).toBeVisible();
+  await expect(shown(page, `${others.length + 1} of 21 earned`)).toBeVisible();
+  await play('A 0-1 B');
+  await expect(shown(page, `${others.length} of 21 earned`)).toBeVisible();
+  await expect(celebration).toBeHidden();
+  await play('A 1-0 B');
+  await expect(celebration).toBeVisible();
 });
 
 test('anyone can follow a guest as their team', async ({world, openApp}) => {

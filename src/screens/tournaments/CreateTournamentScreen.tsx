@@ -10,6 +10,7 @@ export function CreateTournamentScreen(): ReactNode {
   const create = useCreateTournament();
   return (
     <TournamentForm
+      asksFormat
       title={t('tournament.host')}
       defaults={{
         name: '',

@@ -31,6 +31,8 @@ interface Props {
   title: string;
   defaults: DefaultValues<RawInput<typeof tournamentRoutes.create>>;
   photos?: Image[];
+  /** Later the format changes on the plan screen, which shows the rules that go with it. */
+  asksFormat?: boolean;
   save: (
     fields: TournamentFields,
     changes: Partial<TournamentFields>,
@@ -41,6 +43,7 @@ export function TournamentForm({
   title,
   defaults,
   photos = [],
+  asksFormat,
   save,
 }: Props): ReactNode {
   const {t} = useTranslation();
@@ -62,16 +65,18 @@ export function TournamentForm({
         max={TITLE_MAX}
       />
       <SportField control={control} name="sport" />
-      <ChoiceField
-        control={control}
-        name="format"
-        label={t('tournament.form.format')}
-        hint={t(`tournament.explained.${format}`)}
-        options={tournamentFormats.map(value => ({
-          value,
-          label: t(`tournamentFormats.${value}`),
-        }))}
-      />
+      {asksFormat && (
+        <ChoiceField
+          control={control}
+          name="format"
+          label={t('tournament.form.format')}
+          hint={t(`tournament.explained.${format}`)}
+          options={tournamentFormats.map(value => ({
+            value,
+            label: t(`tournamentFormats.${value}`),
+          }))}
+        />
+      )}
       <TextField
         control={control}
         name="maxTeams"

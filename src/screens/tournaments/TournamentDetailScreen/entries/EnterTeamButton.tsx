@@ -37,24 +37,22 @@ export function EnterTeamButton(): ReactNode {
 
   return (
     <>
-      {(!inCharge || eligible.length > 0) && (
-        <ActionButton
-          needsNetwork
-          compact={inCharge}
-          variant={inCharge || hasEntered ? 'outline' : 'fill'}
-          label={t(
-            isClosed
-              ? 'errors.entries-locked'
-              : hasEntered
-                ? 'entries.enterAnother'
-                : 'entries.enter',
-          )}
-          disabled={isClosed}
-          className="grow"
-          pending={enter.pending}
-          onPress={openSheet}
-        />
-      )}
+      <ActionButton
+        needsNetwork
+        compact={inCharge}
+        variant={inCharge || hasEntered ? 'outline' : 'fill'}
+        label={t(
+          isClosed
+            ? 'errors.entries-locked'
+            : hasEntered
+              ? 'entries.enterAnother'
+              : 'entries.enter',
+        )}
+        disabled={isClosed}
+        className="grow"
+        pending={enter.pending}
+        onPress={openSheet}
+      />
       <Sheet
         {...sheet}
         title={t('entries.enter')}
