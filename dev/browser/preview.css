@@ -29,6 +29,11 @@
   overflow: clip;
 }
 
+/* Unlike a phone, a browser scrolls hidden overflow to reach a field, which lifts a sheet. */
+#app [style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}
+
 #app {
   display: flex;
   height: 100%;

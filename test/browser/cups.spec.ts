@@ -187,6 +187,35 @@ test('the organiser orders a dead heat, and decides a level final by janken', as
   await expect(button(page, /^D 0–0 B.*B won at janken/)).toBeVisible();
 });
 
+test('the result sheet stays at the bottom as it grows by a set', async ({
+  world,
+  openApp,
+}) => {
+  const aki = await world.signUp('Aki');
+  const {id} = await hostTournament(aki, {
+    format: 'league',
+    rules: {scoring: {kind: 'sets', bestOf: 3}},
+    guests: 'AB',
+    drawn: true,
+  });
+  const page = await openApp(aki, {
+    path: `/tournaments/${id}`,
+    reducedMotion: 'no-preference',
+  });
+  const sheet = page.getByRole('dialog');
+
+  await button(page, /Match 1$/).click();
+  for (const [index, points] of ['21', '17', '19', '21', '21', '9'].entries()) {
+    await sheet.getByRole('textbox').nth(index).fill(points);
+  }
+  // A trial waits until the sheet has stopped moving.
+  await button(sheet, 'Save result').click({trial: true});
+
+  await expect
+    .poll(() => sheet.boundingBox().then(({y, height}) => y + height))
+    .toBeCloseTo(page.viewportSize().height, -1);
+});
+
 test('a typed score doesn’t pass to another team, and a walkover stays one', async ({
   world,
   openApp,
