@@ -18,6 +18,8 @@ import type {TournamentWords} from './words';
 
 export interface Round {
   title: string;
+  /** Only a bracket's rounds have one. */
+  shortTitle?: string;
   /** Names the one entrant that has no match in this round of a league. */
   resting?: string;
   matches: Match[];
@@ -75,6 +77,7 @@ export function schedulesOf(
       const [idle, another] = difference(entrants, round.flatMap(teamsOf));
       return {
         title: words.round(round[0]),
+        shortTitle: isList ? undefined : words.shortRound(round[0]),
         resting:
           idle && !another
             ? t('fixtures.resting', {team: teamName(state, idle)})

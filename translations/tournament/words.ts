@@ -26,6 +26,8 @@ export interface TournamentWords extends PlanWords {
   group(of: Pick<Match, 'stage' | 'group'>): string;
   /** Its round within its stage: "Round 2", or "Semi-finals". */
   round(match: Match): string;
+  /** A bracket's round, cut to head a narrow column: "SF". */
+  shortRound(match: Match): string;
   /** Its round, with the group or stage where there are several. */
   phase(match: Match): string;
   /** Given a width in Latin letters, a name is cut to it but still stands out. */
@@ -66,6 +68,8 @@ export function tournamentWords(
   const roundsOf = memoize((stage: number) =>
     roundCount(matches.filter(match => match.stage === stage)),
   );
+  const teamsLeft = ({stage, round}: Match): number =>
+    2 ** (roundsOf(stage) - round + 1);
   const names = state.entries.map(entry => entry.teamName);
   const namesAt = memoize((width: number) => shortNames(names, width));
   const inGroups = ({stage}: {stage: number}): boolean =>
@@ -89,7 +93,7 @@ export function tournamentWords(
         : words.stage(of.stage),
     round(match) {
       const {stage, round} = match;
-      const teams = 2 ** (roundsOf(stage) - round + 1);
+      const teams = teamsLeft(match);
       const first =
         placesAbove(rules, stage) + (isThirdPlaceMatch(matches, match) ? 3 : 1);
       if (hasTable(state, stage)) {
@@ -98,6 +102,11 @@ export function tournamentWords(
       return teams === 2 && first > 1
         ? t('placeMatch', {first})
         : t('stage', {round, teams, context: String(teams) as '2'});
+    },
+    shortRound(match) {
+      const teams = teamsLeft(match);
+      const context = String(teams) as '2';
+      return t('shortStage', {round: match.round, teams, context});
     },
     phase(match) {
       const {stage} = match;

@@ -7,7 +7,7 @@ import type {Rules} from './rules';
 
 type Pair = [home: Source, away: Source];
 
-const swapped = ([home, away]: Pair): Pair => [away, home];
+const swapSides = ([home, away]: Pair): Pair => [away, home];
 
 /** Deals the seeds into groups: A B C C B A. */
 function snake<Seed>(seeds: Seed[], groups: number): Seed[][] {
@@ -37,7 +37,7 @@ function roundRobin(entrants: Source[], matchesEach: number): Pair[] {
       const other = step === 0 ? middle : ring.at((turn - step) % ring.length);
       const pairs: Pair[] = one && other ? [[one, other]] : [];
       // Swapping every other pair makes each entrant alternate home and away.
-      return (step || turn) % 2 === 0 ? pairs : pairs.map(swapped);
+      return (step || turn) % 2 === 0 ? pairs : pairs.map(swapSides);
     }),
   );
 }
@@ -61,7 +61,7 @@ function groupRounds(members: Source[], {legs, matchesEach}: Rules): Pair[][] {
   const leg = intoRounds(
     roundRobin(members, matchesEach ?? members.length - 1),
   );
-  return legs === 1 ? leg : [...leg, ...leg.map(pairs => pairs.map(swapped))];
+  return legs === 1 ? leg : [...leg, ...leg.map(pairs => pairs.map(swapSides))];
 }
 
 export const league: Format = {

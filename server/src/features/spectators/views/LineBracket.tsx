@@ -122,22 +122,15 @@ export function LineBracket({schedule, width, folded}: Props): VNode | null {
       ))}
     </div>
   );
-  const roundTitles = schedule.rounds.map((_, index) => {
-    const teams = 2 ** (final.x - index);
-    return (
-      <text
-        class="note"
-        {...at({x: (index + 1) / columns, y: 0})}
-        dy="-.7em"
-        text-anchor="end">
-        {t('fixtures.shortStage', {
-          round: index + 1,
-          teams,
-          context: String(teams) as '2',
-        })}
-      </text>
-    );
-  });
+  const roundTitles = schedule.rounds.map(({shortTitle}, index) => (
+    <text
+      class="note"
+      {...at({x: (index + 1) / columns, y: 0})}
+      dy="-.7em"
+      text-anchor="end">
+      {shortTitle}
+    </text>
+  ));
 
   return (
     <div class="lines">
