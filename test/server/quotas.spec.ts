@@ -4,6 +4,9 @@ import {favouriteRoutes} from '@hitoase/contract/favourites';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {inviteRoutes, teamRoutes} from '@hitoase/contract/teams';
 import {tournamentRoutes} from '@hitoase/contract/tournaments';
+import chunk from 'lodash/chunk';
+import countBy from 'lodash/countBy';
+import range from 'lodash/range';
 import {actorAt} from '../../dev/apiClient';
 import {startDevServer} from '../../dev/server/startDevServer';
 import {
@@ -22,15 +25,13 @@ const confirmAddress = ({pool}, {id}) =>
 const createTeam = owner =>
   owner.call(teamRoutes.create, {name: 'Pandas', sport: 'futsal'});
 
-/** Makes the calls at once, and counts them by `ok` or their refusal's code. */
+/** Makes the calls 24 at once, and counts them by `ok` or their refusal's code. */
 async function tally(length, call) {
-  const counts = {};
-  const calls = Array.from({length}, (_, index) => call(index));
-  for (const {reason} of await Promise.allSettled(calls)) {
-    const outcome = reason?.code ?? 'ok';
-    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  const outcomes = [];
+  for (const wave of chunk(range(length), 24)) {
+    outcomes.push(...(await Promise.allSettled(wave.map(one => call(one)))));
   }
-  return counts;
+  return countBy(outcomes, ({reason}) => reason?.code ?? 'ok');
 }
 
 /** An event with this many entrants, and their ids. */

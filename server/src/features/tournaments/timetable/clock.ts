@@ -12,7 +12,7 @@ const nextDayAt = (moment: Date, time: string): Date =>
   atJapanTime(shiftDay(japanDay(moment), 1), time);
 
 /** This start, or the end of the day's break if the match would run into it. */
-export function aroundBreak(
+function aroundBreak(
   start: Date,
   {matchMinutes, breakAt, breakMinutes}: Timetable,
 ): Date {
