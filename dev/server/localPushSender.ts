@@ -3,7 +3,7 @@ import type {Namespace, Server} from 'socket.io';
 import type {Push, PushSender} from '../../server/src/platform/pushSender';
 
 export interface LocalPushSender extends PushSender {
-  sentTo(userId: string): Array<Push['notification']>;
+  sentTo(userId: string): Array<Push['notice']>;
   router: Router;
   /** Delivers to the dev entries' gateways, over a namespace of their own. */
   deliverThrough(io: Server): void;
@@ -13,16 +13,14 @@ export function createLocalPushSender(): LocalPushSender {
   const pushes: Push[] = [];
   let gateways: Namespace | undefined;
 
-  const sentTo = (userId: unknown): Array<Push['notification']> =>
-    pushes
-      .filter(push => push.userId === userId)
-      .map(({notification}) => notification);
+  const sentTo = (userId: unknown): Array<Push['notice']> =>
+    pushes.filter(push => push.userId === userId).map(({notice}) => notice);
 
   return {
     sentTo,
     send(push) {
       pushes.push(push);
-      gateways?.to(push.token).emit('push', push.notification);
+      gateways?.to(push.token).emit('push', push.notice);
       return Promise.resolve();
     },
     deliverThrough(io) {

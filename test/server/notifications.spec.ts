@@ -55,6 +55,23 @@ test('a notification is stored, emitted and pushed once', async ({world}) => {
   expect(await yui.call(notificationRoutes.countUnread)).toEqual({count: 0});
 });
 
+test("an operator's push sender gets the fields that 1.0.0 gave it", async ({
+  world,
+}) => {
+  const pushes = [];
+  world.context.pushSender = {send: async push => pushes.push(push)};
+  const yui = await world.signUp('Yui');
+  await yui.call(notificationRoutes.registerDevice, device);
+
+  const eventId = await promote(world, yui);
+
+  await expect
+    .poll(() => pushes)
+    .toMatchObject([
+      {...device, userId: yui.id, notice: {eventId, title: "You're in!"}},
+    ]);
+});
+
 test('a device belongs to its latest sign-in, until that ends', async ({
   world,
 }) => {

@@ -5,7 +5,8 @@ import type {
 
 export interface Push extends PushDevice {
   userId: string;
-  notification: PushNotification;
+  /** Operators' own senders read it by this name. */
+  notice: PushNotification;
 }
 
 /** Carries a notification to one device. If it throws, the push is tried again. */

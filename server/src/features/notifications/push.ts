@@ -52,7 +52,12 @@ export async function pushToUsers(
         try {
           for (const notification of notificationsOf.get(userId) ?? []) {
             if (!mutedKinds.includes(notification.kind)) {
-              await pushSender.send({userId, platform, token, notification});
+              await pushSender.send({
+                userId,
+                platform,
+                token,
+                notice: notification,
+              });
               reached.add(userId);
             }
           }
