@@ -7,7 +7,7 @@ import axios from 'axios';
 import {Linking} from 'react-native';
 import {registerCSS, setupAllComponents} from 'react-native-css-interop/test';
 import {queryClient} from '../../src/services/queryClient';
-import {renderApp} from '../harness/renderApp';
+import {renderApp, textOutsideText} from '../harness/renderApp';
 
 // Its source, as Metro takes it: the worklets of its CommonJS build can't run.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
@@ -49,12 +49,6 @@ const measureOurViews = () =>
   screen.UNSAFE_root.findAll(
     ({props}) => props?.className && props.onLayout,
   ).forEach(view => view.props.onLayout(LAYOUT));
-
-/** A phone throws on these, where a browser shows them. */
-const textOutsideText = node =>
-  typeof node === 'string'
-    ? [node]
-    : (node.type !== 'Text' && node.children?.flatMap(textOutsideText)) || [];
 
 const signedOut = ['sign-in', 'sign-up', 'forgot-password', 'new-password/a'];
 

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {reportCrash} from '../../src/services/crashReports';
-import {renderApp} from '../harness/renderApp';
+import {renderApp, textOutsideText} from '../harness/renderApp';
 
 const emptyHome = () => screen.findByText('No events yet – host one');
 
@@ -54,4 +54,16 @@ test('a server error offers a retry', async () => {
   fireEvent.press(retry);
 
   expect(await emptyHome()).toBeOnTheScreen();
+});
+
+test.each([
+  ['Home', 'No events yet – host one'],
+  ['Profile', 'No teams yet'],
+])("a phone can draw a new user's %s", async (tab, text) => {
+  await renderApp({});
+
+  fireEvent.press(await screen.findByLabelText(tab));
+  await screen.findByText(text);
+
+  expect([screen.toJSON()].flat().flatMap(textOutsideText)).toEqual([]);
 });

@@ -34,6 +34,12 @@ export function answerRequests(answer) {
   };
 }
 
+/** A phone throws on these, where a browser shows them. */
+export const textOutsideText = node =>
+  typeof node === 'string'
+    ? [node]
+    : (node.type !== 'Text' && node.children?.flatMap(textOutsideText)) || [];
+
 export function createFakeDevice() {
   const socket = new MemorySocket();
   const pushHandlers = new Set();

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
-import People from 'iconsax-react-nativejs/dist/esm/People';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Mark} from '../../../components/art/Mark';
@@ -8,24 +7,24 @@ import {IconButton} from '../../../components/IconButton';
 import {TopBar} from '../../../components/TopBar';
 import {Typography} from '../../../components/Typography';
 import {useUnreadNotifications} from '../../../hooks/notifications/useUnreadNotifications';
+import {useNarrow} from '../../../hooks/useNarrow';
+import {FindTeamButton} from './FindTeamButton';
 import {HostButton} from './HostButton';
+
+const WIDTH_WITH_MARK = 375;
 
 export const HomeHeader = memo((): ReactNode => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const count = useUnreadNotifications();
+  const narrow = useNarrow(WIDTH_WITH_MARK);
   return (
     <TopBar raised>
-      <Mark size={34} />
+      {!narrow && <Mark size={34} />}
       <Typography role="heading" variant="heading" className="flex-1">
         {t('appName')}
       </Typography>
-      <IconButton
-        variant="page"
-        icon={People}
-        label={t('recruiting.find')}
-        onPress={() => navigation.navigate('FindTeam')}
-      />
+      <FindTeamButton />
       <IconButton
         variant="page"
         icon={Notification}

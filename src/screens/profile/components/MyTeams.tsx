@@ -38,7 +38,6 @@ export function MyTeams(): ReactNode {
             </FirstFew>
             {teams.length === 0 && (
               <>
-                {' '}
                 <ListRow
                   leading={<IconDisc icon={People} />}
                   title={t('teams.none')}
