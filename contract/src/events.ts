@@ -88,6 +88,8 @@ export interface EventSummary
   entriesCloseAt: string | null;
   /** In a search, the match day for which a weekly tournament is listed. */
   matchDayStartsAt?: string | null;
+  /** In the schedule: its tournament has accepted one of the viewer's teams. */
+  myTeamAccepted?: boolean;
   myEntry: Entry | null;
 }
 

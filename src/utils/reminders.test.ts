@@ -13,7 +13,12 @@ const both = ['09T19:00', '10T04:30'];
 test.each([
   ['someone with a place', {}, both],
   ['the host', {hostId: 'me', myEntry: null}, both],
-  ["a team's player", {isTournament: true, myEntry: null}, both],
+  ["a team's player", {myTeamAccepted: true, myEntry: null}, both],
+  [
+    'a team whose entry is pending',
+    {isTournament: true, myTeamAccepted: false, myEntry: null},
+    [],
+  ],
   [
     'a start that moved within its day',
     {startsAt: at('10T20:00')},

@@ -11,9 +11,9 @@ const SERVER_REMINDS_WITHIN_MINUTES = 2;
 
 /** When to remind a user of an event in their schedule. Some times may have passed. */
 export function reminderTimes(event: EventSummary, userId: string): number[] {
-  const {startsAt, myEntry, hostId, isTournament} = event;
+  const {startsAt, myEntry, hostId, myTeamAccepted} = event;
   const takesPart =
-    isTournament || hostId === userId || myEntry?.status === 'joined';
+    hostId === userId || myEntry?.status === 'joined' || myTeamAccepted;
   if (!takesPart || !isGoingAhead(event)) {
     return [];
   }

@@ -10,6 +10,7 @@ import {
 } from '../harness/events';
 import {expect, refusalOf, test} from '../harness/serverTest';
 import {formTeam} from '../harness/teams';
+import {hostTournament} from '../harness/tournaments';
 
 const evening = days => ({
   title: `Day ${days}`,
@@ -120,4 +121,21 @@ test("a team's tournament is in its members' schedules, and no clock ends it", a
     const {code} = await refusalOf(organiser.call(eventRoutes[name], {id}));
     expect(code).toBe('event-is-tournament');
   }
+});
+
+test("a schedule says whether one's team has been accepted", async ({
+  world,
+}) => {
+  const [organiser, owner] = await signUpMany(world, 2);
+  const cup = await hostTournament(organiser, {
+    accepted: 'A',
+    pending: 'B',
+    owners: {B: owner},
+  });
+  const schedule = async () =>
+    (await owner.call(eventRoutes.schedule, {period: 'upcoming'})).items;
+
+  expect(await schedule()).toMatchObject([{myTeamAccepted: false}]);
+  await cup.call('decideEntry', {...cup.teams.B, status: 'accepted'});
+  expect(await schedule()).toMatchObject([{myTeamAccepted: true}]);
 });

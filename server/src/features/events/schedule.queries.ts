@@ -20,7 +20,11 @@ export function selectSchedule(
     or e.state = 'open' and e.tournament_id is not null)`;
   const upcoming = period === 'upcoming';
   return db.all(sql`
-    select ${summaryColumns(viewer, now)} from events e
+    select ${summaryColumns(viewer, now)},
+      exists (select from team_entries entry join memberships m using (team_id)
+        where entry.tournament_id = e.tournament_id and m.user_id = ${viewer.id}
+          and entry.status = 'accepted' and not entry.withdrawn) as my_team_accepted
+    from events e
     where e.id = any(array(
         select id from events where host_id = ${viewer.id}
         union all
