@@ -6,6 +6,7 @@ import {
   notificationsOf,
   signUpMany,
 } from '../harness/events';
+import {report, signInModerator} from '../harness/reports';
 import {codeOf, expect, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
 
@@ -98,4 +99,22 @@ test("a tournament's is public, and its teams are told once", async ({
   await expect
     .poll(() => socket.heard('announcement:new'))
     .toMatchObject([{text}]);
+});
+
+test('it is stored encrypted, and a report still quotes it', async ({
+  world,
+}) => {
+  const {id, host, players} = await eventWithEntrants(world, 1);
+  await host.call(announcementRoutes.create, {id, text: 'Door code: plum'});
+  const filed = await report(players[0], 'event', {id});
+
+  const {rows} = await world.pool.query(`
+    select encode(sealed_text, 'escape') from announcements
+    union all select words::text from notifications where kind = 'announcement'`);
+  expect(rows).toHaveLength(2);
+  expect(JSON.stringify(rows)).not.toContain('Door code');
+  const moderator = await signInModerator(world);
+  expect(await moderator.read(`reports/${filed.id}`)).toContain(
+    'Door code: plum',
+  );
 });

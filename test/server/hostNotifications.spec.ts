@@ -3,8 +3,9 @@ import {notificationRoutes} from '@hitoase/contract/notifications';
 import {teamRoutes} from '@hitoase/contract/teams';
 import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {hostEvent, notificationsOf, signUpMany} from '../harness/events';
-import {block} from '../harness/safety';
+import {block, deleteAccount} from '../harness/safety';
 import {expect, test} from '../harness/serverTest';
+import {formTeam} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
 
 const device = {token: 'phone', platform: 'ios'};
@@ -109,4 +110,34 @@ test('news of entries counts as read once they are all decided', async ({
   expect(await unreadOf(organiser)).toEqual(['New entry', '2 new entries']);
   await cup.call('decideEntry', {...cup.teams.B, status: 'rejected'});
   expect(await unreadOf(organiser)).toEqual(['New entry']);
+});
+
+test('a host hears once of the places that leaving the team or Hitoase frees', async ({
+  world,
+}) => {
+  const [host, ...members] = await signUpMany(world, 4);
+  const [leaver, removed, deleted] = members;
+  const {id} = await formTeam(host, ...members);
+  await hostEvent(host, {
+    hostTeamId: id,
+    membersOnly: true,
+    repeatWeeks: 3,
+    capacity: 5,
+  });
+  for (const week of (await host.call(eventRoutes.ofTeam, {id})).items) {
+    await Promise.all(
+      members.map(member => member.call(eventRoutes.join, week)),
+    );
+  }
+  await readAll(host);
+
+  await leaver.call(teamRoutes.removeMember, {id, userId: leaver.id});
+  await host.call(teamRoutes.removeMember, {id, userId: removed.id});
+  await deleteAccount(deleted);
+
+  expect(await unreadOf(host)).toEqual([
+    "An entrant deleted their account and won't be coming",
+    "Player 1 left the team and won't be coming",
+  ]);
+  expect((await notificationsOf(host))[0].body).toContain('2 later weeks');
 });

@@ -5,6 +5,7 @@ import {eventRoutes} from '@hitoase/contract/events';
 import {favouriteRoutes} from '@hitoase/contract/favourites';
 import {
   daysAhead,
+  eventWithEntrants,
   hostEvent,
   notificationsOf,
   signUpMany,
@@ -139,4 +140,43 @@ test("a team's chat gets the first week's card at once, and each other six days 
   expect(await cardsOn(3)).toEqual([first.id]);
   expect(await cardsOn(4)).toEqual([first.id, second.id]);
   expect(await cardsOn(12)).toEqual([first.id, second.id]);
+});
+
+test('an entrant of several weeks hears once of an edit or a cancellation of them all', async ({
+  world,
+}) => {
+  const [host, regular, guest] = await signUpMany(world, 3);
+  const {id} = await hostEvent(host, {repeatWeeks: 4});
+  const weeks = await listed(host);
+  for (const week of weeks) {
+    await regular.call(eventRoutes.join, week);
+  }
+  await guest.call(eventRoutes.join, weeks[2]);
+
+  await host.call(eventRoutes.edit, {id, feeYen: 300, andLater: true});
+  world.clock.advance({minutes: 1});
+  await host.call(eventRoutes.cancel, {id: weeks[2].id, andLater: true});
+
+  const about = (week, body) => ({
+    eventId: weeks[week].id,
+    body: expect.stringMatching(body),
+  });
+  expect(await notificationsOf(regular)).toMatchObject([
+    about(2, /\nThe same goes for 1 later week\.$/),
+    about(0, /^For .*\nNew fee: ¥300\nThe same goes for 3 later weeks\.$/),
+  ]);
+  expect(await notificationsOf(guest)).toMatchObject([
+    about(2, /^It was planned for .*$/),
+    about(2, /¥300$/),
+  ]);
+});
+
+test('a promotion says which week it is for', async ({world}) => {
+  const {id, players} = await eventWithEntrants(world, 3, {repeatWeeks: 2});
+
+  await players[0].call(eventRoutes.cancelEntry, {id});
+
+  expect(await notificationsOf(players[2])).toMatchObject([
+    {body: expect.stringMatching(/futsal on .*19:00, and it's yours/)},
+  ]);
 });

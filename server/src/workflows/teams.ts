@@ -4,6 +4,7 @@ import {
   type TeamDetail,
   type TeamFields,
 } from '@hitoase/contract/teams';
+import {tellHostsOfLeaver} from '../features/events/entries';
 import {
   callOffMembersOnlyEvents,
   freeMembersOnlyPlaces,
@@ -17,6 +18,7 @@ import {
   removeMember,
   transferTeam,
 } from '../features/teams/members';
+import {selectMemberStatus} from '../features/teams/members.queries';
 import {lockTeam, selectTeam, type LockedTeam} from '../features/teams/queries';
 import {saveListing} from '../features/teams/recruiting';
 import {closeTeams, createTeam, editTeam} from '../features/teams/service';
@@ -56,7 +58,11 @@ const endMembership = (
       await assertOwner(tx, callerId, id);
       await removeMember(tx, team, userId);
     }
-    await freeMembersOnlyPlaces(tx, id, userId);
+    const freed = await freeMembersOnlyPlaces(tx, id, userId);
+    if (callerId === userId) {
+      const {nickname} = await selectMemberStatus(tx, id, userId);
+      await tellHostsOfLeaver(tx, freed, {id: userId, nickname});
+    }
   });
 
 const updateTeam = (

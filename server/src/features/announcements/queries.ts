@@ -5,33 +5,50 @@ import type {Queryable, Transaction} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
 import {ENTRANTS, readsAnnouncements} from '../visibility/entrants.queries';
 import {seesEvent} from '../visibility/queries';
+import type {SealedAnnouncement} from './sealedText';
 
-const columns = sql`a.id, a.event_id, a.text, a.created_at`;
+export type AnnouncementRow = Omit<Announcement, 'text'> & SealedAnnouncement;
 
-/** Touches no row if the announcement already says this. */
+const columns = sql`
+  a.id, a.event_id as "eventId", a.created_at as "createdAt",
+  encode(a.sealed_text, 'base64') as "sealedText"`;
+
+/** For `events e`: its `AnnouncementRow`s. */
+export const ANNOUNCEMENTS = sql`(
+  select ${columns} from announcements a where a.event_id = e.id) announcement`;
+
+export const lockAnnouncement = (
+  tx: Transaction,
+  id: string,
+): Promise<AnnouncementRow | undefined> =>
+  tx.first(
+    sql`select ${columns} from announcements a where a.id = ${id} for update`,
+  );
+
+/** Touches no row if the id is that of another event's announcement. */
 export const upsertAnnouncement = (
   tx: Transaction,
   authorId: string,
-  {id, eventId, text}: Omit<Announcement, 'createdAt'>,
+  {id, eventId, sealedText}: Omit<AnnouncementRow, 'createdAt'>,
 ): Promise<number> =>
   tx.run(sql`
-    insert into announcements as a (id, event_id, author_id, text, created_at)
-    values (${id}, ${eventId}, ${authorId}, ${text}, ${tx.now})
+    insert into announcements as a (id, event_id, author_id, sealed_text, created_at)
+    values (${id}, ${eventId}, ${authorId}, decode(${sealedText}, 'base64'), ${tx.now})
     on conflict (id) do update
-    set text = excluded.text, created_at = excluded.created_at
-    where a.event_id = excluded.event_id and a.text <> excluded.text`);
+    set sealed_text = excluded.sealed_text, created_at = excluded.created_at
+    where a.event_id = excluded.event_id`);
 
 export const selectAnnouncement = (
   db: Queryable,
   id: string,
-): Promise<Announcement> =>
+): Promise<AnnouncementRow> =>
   db.one(sql`select ${columns} from announcements a where a.id = ${id}`);
 
 export const selectAnnouncements = (
   db: Queryable,
   eventId: string,
   cursor?: TimeCursor,
-): Promise<Announcement[]> =>
+): Promise<AnnouncementRow[]> =>
   db.all(sql`
     select ${columns} from announcements a where a.event_id = ${eventId}
     ${timePage(cursor, sql`a.created_at`, sql`a.id`, 'desc')}`);

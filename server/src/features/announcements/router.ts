@@ -1,10 +1,11 @@
 import {announcementRoutes} from '@hitoase/contract/announcements';
 import type {Platform} from '../../platform/platform';
-import {selectAnnouncement, selectAudience} from './queries';
+import {selectAudience} from './queries';
 import {
   announcementPosted,
   listAnnouncements,
   postAnnouncement,
+  readAnnouncement,
 } from './service';
 
 export function mountAnnouncements(platform: Platform): void {
@@ -18,7 +19,7 @@ export function mountAnnouncements(platform: Platform): void {
   );
 
   topics.on(announcementPosted, async ({id, tournamentId}) => {
-    const announcement = await selectAnnouncement(context.db, id);
+    const announcement = await readAnnouncement(context, id);
     if (tournamentId) {
       const room = {type: 'tournament', id: tournamentId} as const;
       rooms.emit(room, 'announcement:new', announcement);

@@ -17,6 +17,7 @@ import {assertHost} from '../events/rules';
 import {readEvent} from '../events/service';
 import {notify} from '../notifications/service';
 import * as queries from './queries';
+import {openAnnouncement, sealAnnouncement} from './sealedText';
 
 const ANNOUNCEMENT_QUOTA: Quota = {
   name: 'announcements',
@@ -29,6 +30,12 @@ export const announcementPosted = defineTopic<{
   tournamentId: string | null;
 }>('announcement-posted');
 
+export const readAnnouncement = async (
+  {db, vault}: Context,
+  id: string,
+): Promise<Announcement> =>
+  openAnnouncement(vault, await queries.selectAnnouncement(db, id));
+
 export async function postAnnouncement(
   context: Context,
   viewer: Viewer,
@@ -37,14 +44,21 @@ export async function postAnnouncement(
   const event = await readEvent(context, viewer, form.id);
   const {id: eventId, title, tournamentId} = event;
   const {text} = form;
+  const {vault} = context;
   assertHost(event, viewer.id);
   if (!takesAnnouncements(event)) {
     throw new Refusal('event-closed');
   }
 
   async function post(tx: Transaction, id: string): Promise<void> {
+    const earlier = await queries.lockAnnouncement(tx, id);
+    const announcement = sealAnnouncement(vault, id, text);
     if (
-      !(await queries.upsertAnnouncement(tx, viewer.id, {id, eventId, text}))
+      (earlier && openAnnouncement(vault, earlier).text === text) ||
+      !(await queries.upsertAnnouncement(tx, viewer.id, {
+        ...announcement,
+        eventId,
+      }))
     ) {
       return;
     }
@@ -62,7 +76,7 @@ export async function postAnnouncement(
       {
         kind: 'announcement',
         subject: {eventId, tournamentId: tournamentId ?? undefined},
-        words: {title, text},
+        words: {title, announcement},
         fromUserId: viewer.id,
       },
     );
@@ -76,12 +90,12 @@ export async function postAnnouncement(
     create: post,
     edit: id => context.db.transaction(tx => post(tx, id)),
   });
-  return queries.selectAnnouncement(context.db, announcementId);
+  return readAnnouncement(context, announcementId);
 }
 
 /** Newest first. */
 export async function listAnnouncements(
-  {db}: Context,
+  {db, vault}: Context,
   viewer: Viewer,
   {id, cursor}: Input<typeof announcementRoutes.list>,
 ): Promise<Page<Announcement>> {
@@ -89,8 +103,9 @@ export async function listAnnouncements(
   if (!mayRead) {
     throw new Refusal('forbidden');
   }
+  const rows = await queries.selectAnnouncements(db, id, cursor);
   return pageByTime(
-    await queries.selectAnnouncements(db, id, cursor),
+    rows.map(row => openAnnouncement(vault, row)),
     ({createdAt}) => createdAt,
   );
 }

@@ -19,6 +19,7 @@ import {notify, notifyAll} from '../notifications/service';
 import {grantPlaceBadges} from './badges';
 import * as queries from './entries.queries';
 import {changeEvent} from './lock';
+import {notifyOncePerSeries} from './notifications';
 import {lockEvents, selectEvent, type LockedEvent} from './queries';
 import * as rules from './rules';
 
@@ -39,10 +40,10 @@ export async function fillPlaces(
   await grantPlaceBadges(tx, ahead, id => [...joinerIds, ...promotedIn(id)]);
   await notifyAll(
     tx,
-    ahead.map(({id, title, hostId}) => ({
+    ahead.map(({id, title, startsAt, seriesId, hostId}) => ({
       kind: 'waitlist-promoted',
       subject: {eventId: id},
-      words: {title},
+      words: {title, ...(seriesId && {context: 'week', startsAt})},
       fromUserId: hostId,
       userIds: promotedIn(id),
     })),
@@ -54,19 +55,39 @@ export async function fillPlaces(
   );
 }
 
-/** Ends a user's active entries and gives each place to the next. False if there were none. */
+/** Ends a user's active entries, gives each place to the next, and returns those events. */
 export async function releaseEntries(
   tx: Transaction,
   eventIds: string[],
   userId: string,
   status: 'cancelled' | 'removed',
-): Promise<boolean> {
+): Promise<LockedEvent[]> {
   const freedIds = await queries.endEntries(tx, eventIds, userId, status);
-  if (freedIds.length > 0) {
-    await fillPlaces(tx, await lockEvents(tx, freedIds));
+  if (freedIds.length === 0) {
+    return [];
   }
-  return freedIds.length > 0;
+  const freed = await lockEvents(tx, freedIds);
+  await fillPlaces(tx, freed);
+  return freed;
 }
+
+/** For entries that ended with a membership or an account. Only a former member is named. */
+export const tellHostsOfLeaver = (
+  tx: Transaction,
+  freed: LockedEvent[],
+  member?: Pick<User, 'id' | 'nickname'>,
+): Promise<void> =>
+  notifyOncePerSeries(tx, freed, ({hostId, title, startsAt}) => ({
+    kind: 'entrant-cancelled',
+    words: {
+      context: member ? 'left' : 'gone',
+      nickname: member?.nickname,
+      title,
+      startsAt,
+    },
+    fromUserId: member?.id,
+    userIds: hostId ? [hostId] : [],
+  }));
 
 async function tellHost(
   tx: Transaction,
@@ -117,7 +138,8 @@ export async function cancelEntry(
   const user = await readUser(context, viewer);
   return changeEvent(context, viewer, eventId, async (tx, event) => {
     rules.assertEntriesOpen(event, tx.now);
-    if (await releaseEntries(tx, [eventId], viewer.id, 'cancelled')) {
+    const freed = await releaseEntries(tx, [eventId], viewer.id, 'cancelled');
+    if (freed.length > 0) {
       await tellHost(tx, event, 'entrant-cancelled', user);
     }
     return queries.selectEntry(tx, eventId, viewer.id);
@@ -138,7 +160,8 @@ export const removeEntrant = (
     if (userId === viewer.id) {
       throw new Refusal('forbidden');
     }
-    if (await releaseEntries(tx, [id], userId, status)) {
+    const freed = await releaseEntries(tx, [id], userId, status);
+    if (freed.length > 0) {
       await notify(tx, [userId], {
         kind: 'entrant-removed',
         subject: {eventId: id},

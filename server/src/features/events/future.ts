@@ -1,7 +1,7 @@
 import type {Transaction} from '../../platform/database/database';
 import {releaseEntries} from './entries';
 import {lockFutureEntered, lockFutureHosted} from './future.queries';
-import {lockEvents} from './queries';
+import {lockEvents, type LockedEvent} from './queries';
 import {callOffEvents} from './service';
 
 /**
@@ -12,9 +12,9 @@ export async function freeFuturePlaces(
   tx: Transaction,
   userId: string,
   hostId?: string,
-): Promise<void> {
+): Promise<LockedEvent[]> {
   const ids = await lockFutureEntered(tx, userId, hostId);
-  await releaseEntries(tx, ids, userId, 'cancelled');
+  return releaseEntries(tx, ids, userId, 'cancelled');
 }
 
 /** The entrants are told, and given no reason. */

@@ -26,7 +26,11 @@ export type LockedEvent = EventFields &
     | 'status'
     | 'joinedCount'
     | 'waitlistCount'
-  > & {week: number};
+  > & {
+    /** The id of its series' first event. Null if it doesn't repeat. */
+    seriesId: string | null;
+    week: number;
+  };
 
 const FIRST_ENTRANTS = 5;
 
@@ -172,7 +176,9 @@ export const selectEvent = (
 
 const locking = (ids: string[], now: Date): Sql => sql`
   select e.id, e.host_id, e.tournament_id, e.joined_count, e.waitlist_count,
-    e.week, ${fieldColumns}, ${statusAt(now)}
+    e.week, ${fieldColumns}, ${statusAt(now)},
+    coalesce(e.first_event_id,
+      (select e.id from events later where later.first_event_id = e.id limit 1)) as series_id
   from events e where e.id ${equalsAny(ids)} order by e.id for no key update`;
 
 export const lockEvent = (tx: Transaction, id: string): Promise<LockedEvent> =>

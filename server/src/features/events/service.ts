@@ -16,7 +16,6 @@ import type {Viewer} from '../../platform/viewer';
 import {alertFavourites} from '../favourites/alerts';
 import {attachImages} from '../images/service';
 import type {NewNotification} from '../notifications/queries';
-import {notifyAll} from '../notifications/service';
 import {ownsTeam} from '../teams/queries';
 import {grantVarietyBadges} from './badges';
 import {postCards} from './chatCards';
@@ -25,10 +24,13 @@ import {selectEntrantIds} from './entries.queries';
 import {assertWithinLimits} from './limits';
 import {changeEvent} from './lock';
 import {closeToOutsiders} from './membersOnly';
+import {notifyOncePerSeries} from './notifications';
 import * as queries from './queries';
 import * as rules from './rules';
 import {changesForWeek, LATER_WEEKS_QUOTA, laterWeeksOf} from './series';
 import {lockLaterWeeks} from './series.queries';
+
+type EditedEvent = queries.LockedEvent & {changed: string[]};
 
 export const detailsChanged = defineTopic('event-details');
 
@@ -64,20 +66,16 @@ export async function setPhotos(
 }
 
 /** Tells everyone joined or waiting, except the host, whose doing it is. */
-async function tellEntrants(
+async function tellEntrants<Event extends queries.LockedEvent>(
   tx: Transaction,
-  events: queries.LockedEvent[],
-  notificationOf: (event: queries.LockedEvent) => NewNotification,
+  events: Event[],
+  notificationOf: (event: Event) => NewNotification,
 ): Promise<void> {
   const entrantsOf = await selectEntrantIds(tx, idsOf(events), entrantStatuses);
-  await notifyAll(
-    tx,
-    events.map(event => ({
-      ...notificationOf(event),
-      subject: {eventId: event.id},
-      userIds: entrantsOf(event.id).filter(userId => userId !== event.hostId),
-    })),
-  );
+  await notifyOncePerSeries(tx, events, event => ({
+    ...notificationOf(event),
+    userIds: entrantsOf(event.id).filter(userId => userId !== event.hostId),
+  }));
 }
 
 /** Puts an event on the lists, on its own or for a tournament. */
@@ -173,7 +171,7 @@ async function applyChanges(
   viewer: Viewer,
   before: queries.LockedEvent,
   changes: Partial<EventFields>,
-): Promise<queries.LockedEvent> {
+): Promise<EditedEvent> {
   const {id} = before;
   const after = {...before, ...changes};
   rules.assertHost(before, viewer.id);
@@ -184,30 +182,29 @@ async function applyChanges(
   await closeToOutsiders(tx, before, after);
   await queries.updateEvent(tx, after);
   await setPhotos(tx, viewer.id, id, changes);
-
-  const changed = rules.noteworthyChanges(before, after);
-  if (changed.length > 0) {
-    const {title, startsAt, endsAt, venueName, feeYen} = after;
-    // The weeks of a series share a title, so the date says which one is meant.
-    const needsDate = after.week > 0 && !changed.includes('time');
-    await tellEntrants(tx, [after], () => ({
-      kind: 'event-changed',
-      fromUserId: viewer.id,
-      words: {
-        context: [...(needsDate ? ['week'] : []), ...changed].join('-'),
-        title,
-        span: {startsAt, endsAt},
-        venueName,
-        feeYen,
-        sport: after.sport,
-        genderCondition: after.genderCondition,
-      },
-    }));
-  }
   await fillPlaces(tx, [after]);
   await grantVarietyBadges(tx, before, after);
   await detailsChanged.announce(tx, {id});
-  return after;
+  return {...after, changed: rules.noteworthyChanges(before, after)};
+}
+
+function changeNotification(event: EditedEvent): NewNotification {
+  const {changed, title, startsAt, endsAt, venueName, feeYen} = event;
+  // The weeks of a series share a title, so the date says which one is meant.
+  const needsDate = event.seriesId && !changed.includes('time');
+  return {
+    kind: 'event-changed',
+    fromUserId: event.hostId,
+    words: {
+      context: [...(needsDate ? ['week'] : []), ...changed].join('-'),
+      title,
+      span: {startsAt, endsAt},
+      venueName,
+      feeYen,
+      sport: event.sport,
+      genderCondition: event.genderCondition,
+    },
+  };
 }
 
 export const editEvent = (
@@ -217,14 +214,16 @@ export const editEvent = (
 ): Promise<EventDetail> =>
   changeEvent(context, viewer, id, async (tx, before) => {
     const edited = await applyChanges(tx, viewer, before, changes);
+    const weeks = [edited];
     for (const later of andLater ? await lockLaterWeeks(tx, id) : []) {
-      await applyChanges(
-        tx,
-        viewer,
-        later,
-        changesForWeek(later, edited, changes),
-      );
+      const itsChanges = changesForWeek(later, edited, changes);
+      weeks.push(await applyChanges(tx, viewer, later, itsChanges));
     }
+    await tellEntrants(
+      tx,
+      weeks.filter(({changed}) => changed.length > 0),
+      changeNotification,
+    );
     if (edited.hostTeamId !== before.hostTeamId) {
       await postCards(context, tx, [id]);
     }

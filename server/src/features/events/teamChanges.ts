@@ -15,9 +15,9 @@ export async function freeMembersOnlyPlaces(
   tx: Transaction,
   teamId: string,
   userId: string,
-): Promise<void> {
+): Promise<LockedEvent[]> {
   const events = await queries.lockMembersOnlyEvents(tx, [teamId]);
-  await releaseEntries(
+  return releaseEntries(
     tx,
     idsOf(notStarted(events, tx.now)),
     userId,

@@ -12,7 +12,7 @@ import {
   type DueMail,
 } from './queries';
 import {selectUnread} from '../notifications/queries';
-import {inWords} from '../notifications/service';
+import {inWords} from '../notifications/inWords';
 import {unsubscribeUrl} from './unsubscribe';
 
 const UNREAD_MINUTES = 5;
@@ -45,7 +45,7 @@ export async function mailNotifications(
   }
   const notifications = (await selectUnread(db, notificationIds))
     .filter(({kind}) => !user.mutedKinds.includes(kind))
-    .map(row => inWords(row, user.language));
+    .map(row => inWords(vault, row, user.language));
   const latest = notifications.at(-1);
   if (!latest) {
     return;

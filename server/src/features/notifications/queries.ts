@@ -9,6 +9,7 @@ import type {
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
+import type {SealedAnnouncement} from '../announcements/sealedText';
 import {seesUser} from '../visibility/queries';
 import {GONE_REASON} from './gone.queries';
 
@@ -16,8 +17,13 @@ export interface NewNotification {
   /** Its words are `notificationWords.<kind>.title` and `.body`. */
   kind: NotificationKind;
   subject?: NotificationSubject;
-  /** Fills the gaps in those words. Stored as plain text. */
-  words?: Record<string, unknown>;
+  /** Fills the gaps in those words. Stored as plain text, except an announcement. */
+  words?: {
+    [gap: string]: unknown;
+    announcement?: SealedAnnouncement;
+    /** The same goes for so many later weeks of a series. */
+    laterWeeks?: number;
+  };
   /** Whose doing it is: those who don't see this user are not told. */
   fromUserId?: string | null;
   /** Nobody gets two notifications of one kind with the same key. */

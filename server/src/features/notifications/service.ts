@@ -4,7 +4,6 @@ import type {Language} from '@hitoase/contract/languages';
 import type {Notification} from '@hitoase/contract/notifications';
 import type {Page} from '@hitoase/contract/route';
 import {subDays} from 'date-fns/subDays';
-import {translator} from '../../../../translations/translator';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {pageByTime} from '../../platform/database/pages';
@@ -12,6 +11,7 @@ import {defineJob} from '../../platform/jobs';
 import type {Sockets} from '../../platform/realtime/sockets';
 import {defineTopic} from '../../platform/realtime/topics';
 import {changesPlans} from './changesPlans';
+import {inWords} from './inWords';
 import {pushToUsers} from './push';
 import * as queries from './queries';
 
@@ -41,54 +41,35 @@ export const notify = (
   notification: queries.NewNotification,
 ): Promise<void> => notifyAll(tx, [{...notification, userIds}]);
 
-export function inWords(
-  {id, kind, subject, words, read, gone, createdAt}: queries.NotificationRow,
-  language: Language,
-): Notification {
-  const t = translator.getFixedT(language);
-  const title = t(`notificationWords.${kind}.title`, words);
-  // A changed event's context, such as "time-fee", gives a line for each change.
-  const lines =
-    kind === 'event-changed'
-      ? String(words.context)
-          .split('-')
-          .map(context => ({...words, context}))
-      : [words];
-  const body = lines
-    .map(line => t(`notificationWords.${kind}.body`, line))
-    .join('\n');
-  return {id, kind, ...subject, title, body, read, gone, createdAt};
-}
-
 export const readNotification = async (
-  {db}: Context,
+  {db, vault}: Context,
   userId: string,
   id: string,
   language: Language,
 ): Promise<Notification> =>
-  inWords(await queries.selectNotification(db, userId, id), language);
+  inWords(vault, await queries.selectNotification(db, userId, id), language);
 
 export async function listNotifications(
-  {db}: Context,
+  {db, vault}: Context,
   userId: string,
   cursor: TimeCursor,
   language: Language,
 ): Promise<Page<Notification>> {
   const rows = await queries.selectPage(db, userId, cursor);
   return pageByTime(
-    rows.map(row => inWords(row, language)),
+    rows.map(row => inWords(vault, row, language)),
     ({createdAt}) => createdAt,
   );
 }
 
 export async function emitBatch(
-  {db}: Context,
+  {db, vault}: Context,
   sockets: Sockets,
   batchId: string,
 ): Promise<void> {
   for (const row of await queries.selectBatch(db, batchId)) {
     if (sockets.isConnected(row.userId)) {
-      const notification = inWords(row, row.language);
+      const notification = inWords(vault, row, row.language);
       sockets.emitToUsers([row.userId], 'notification:new', notification);
     }
   }
@@ -102,7 +83,9 @@ export async function pushBatch(
   const waiting = batch.filter(({pushed}) => !pushed);
   const {reached, missed} = await pushToUsers(
     context,
-    waiting.map(row => [row.userId, inWords(row, row.language)] as const),
+    waiting.map(
+      row => [row.userId, inWords(context.vault, row, row.language)] as const,
+    ),
   );
   await queries.updatePushed(
     context.db,

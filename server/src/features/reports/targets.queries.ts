@@ -1,6 +1,7 @@
 import type {ReportTarget} from '@hitoase/contract/reports';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable} from '../../platform/database/database';
+import {ANNOUNCEMENTS, type AnnouncementRow} from '../announcements/queries';
 import {conversationsOf, seesMessage} from '../visibility/chat.queries';
 import {ENTRANTS, readsAnnouncements} from '../visibility/entrants.queries';
 import {opensImage} from '../visibility/images.queries';
@@ -11,6 +12,7 @@ interface TargetRow extends Evidence {
   id: string;
   authorId: string | null;
   sealedText?: Buffer | null;
+  announcements?: AnnouncementRow[] | null;
 }
 
 const seenImages = (viewerId: string, ids: Sql): Sql => sql`
@@ -31,10 +33,10 @@ const targets = {
       concat_ws(chr(10), e.venue_name,
         (select name from teams where id = e.host_team_id), e.level_note,
         e.age_note, nullif(e.description, ''), e.cancel_reason,
-        (select string_agg(a.text, chr(10) order by a.created_at) from announcements a
-          where a.event_id = e.id and ${readsAnnouncements(viewerId)}),
         (select string_agg(name, ' / ' order by turn) from team_entries
           where tournament_id = e.tournament_id and guest)) as text,
+      (select json_agg(announcement order by "createdAt")
+        from ${ANNOUNCEMENTS} where ${readsAnnouncements(viewerId)}) as announcements,
       ${seenImages(viewerId, sql`select image_id from event_photos where event_id = e.id`)}
     from events e
     where ${id} in (e.id, e.tournament_id) and ${seesEvent(viewerId)}`,

@@ -1,6 +1,7 @@
 import type {ReportTarget} from '@hitoase/contract/reports';
 import type {Transaction} from '../../platform/database/database';
 import type {Vault} from '../../platform/vault';
+import {openAnnouncement} from '../announcements/sealedText';
 import {openText} from '../chat/sealedText';
 import type {Evidence} from './evidence';
 import {selectTarget} from './targets.queries';
@@ -57,9 +58,13 @@ export async function readTarget(
     return vanished;
   }
   const seen = await selectTarget(tx, reporterId, target);
-  const {id: targetId, authorId, sealedText, ...evidence} = seen;
+  const {id: targetId, authorId, sealedText, announcements, ...evidence} = seen;
   if (sealedText) {
     evidence.text = openText(vault, targetId, sealedText);
+  }
+  if (announcements) {
+    const texts = announcements.map(row => openAnnouncement(vault, row).text);
+    evidence.text = [evidence.text, ...texts].join('\n');
   }
   const contentId = isProfile(target.targetType)
     ? evidence.imageIds[0]

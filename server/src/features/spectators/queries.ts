@@ -1,6 +1,6 @@
-import type {Announcement} from '@hitoase/contract/announcements';
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
+import {ANNOUNCEMENTS, type AnnouncementRow} from '../announcements/queries';
 import {withEvent} from '../tournaments/state.queries';
 import {seesEvent} from '../visibility/queries';
 
@@ -9,14 +9,13 @@ export interface Link {
   id: string;
   token: string;
   revision: number;
-  announcement: Pick<Announcement, 'text' | 'createdAt'> | null;
+  announcement: AnnouncementRow | null;
 }
 
 const openLinks = sql`
   select t.id, t.spectator_token as token, t.revision,
-    (select json_build_object('text', a.text, 'createdAt', a.created_at)
-      from announcements a where a.event_id = e.id
-      order by a.created_at desc limit 1) as announcement
+    (select to_json(announcement) from ${ANNOUNCEMENTS}
+      order by "createdAt" desc limit 1) as announcement
   from ${withEvent}
   where t.spectator_token is not null and ${seesEvent(null)}`;
 

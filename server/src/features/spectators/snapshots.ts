@@ -10,6 +10,7 @@ import type {TournamentState} from '@hitoase/contract/tournamentState';
 import AsyncLock from 'async-lock';
 import {LRUCache} from 'lru-cache';
 import type {Context} from '../../platform/context';
+import {openAnnouncement} from '../announcements/sealedText';
 import {spectatorBaseUrl} from '../tournaments/service';
 import {readState} from '../tournaments/stateCache';
 import {renderEdition, type Display, type Edition} from './edition';
@@ -33,13 +34,15 @@ export interface Snapshots {
 const announcedAt = ({announcement}: Link): number =>
   announcement ? Date.parse(announcement.createdAt) : 0;
 
-export function createSnapshots({db, clock, site}: Context): Snapshots {
+export function createSnapshots({db, clock, site, vault}: Context): Snapshots {
   const kept = new LRUCache<string, Snapshot>({max: 500});
   // A crowd waits for one read, and so does a point that the read may have missed.
   const locks = new AsyncLock({maxPending: Infinity});
 
   async function load(link: Link): Promise<Snapshot> {
     const rendered = new Map<string, {moment: string; edition: Edition}>();
+    const announcement =
+      link.announcement && openAnnouncement(vault, link.announcement);
     const snapshot: Snapshot = {
       link,
       state: await readState(db, link.id),
@@ -57,7 +60,7 @@ export function createSnapshots({db, clock, site}: Context): Snapshots {
           return last.edition;
         }
         const url = spectatorBaseUrl(site) + link.token;
-        const board = boardOf(state, link.announcement, url, language, now);
+        const board = boardOf(state, announcement, url, language, now);
         const edition = renderEdition(board, display);
         rendered.set(display + language, {moment, edition});
         return edition;

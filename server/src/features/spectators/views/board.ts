@@ -1,3 +1,4 @@
+import type {Announcement} from '@hitoase/contract/announcements';
 import {japanDay} from '@hitoase/contract/japanTime';
 import type {Language} from '@hitoase/contract/languages';
 import {matchesInPlay, waitingMatches} from '@hitoase/contract/liveScores';
@@ -16,12 +17,11 @@ import {
   type TournamentView,
 } from '../../../../../translations/tournament/view';
 import {translator} from '../../../../../translations/translator';
-import type {Link} from '../queries';
 
 /** A tournament as every part of a spectator's display needs it. */
 export interface Board {
   state: TournamentState;
-  announcement: Link['announcement'];
+  announcement: Announcement | null;
   view: TournamentView;
   t: TFunction;
   language: Language;
