@@ -3,7 +3,7 @@ import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import type {People} from './people';
 import type {SeededTeam} from './teams';
 import {
-  getUnderWay,
+  startTournament,
   host,
   hoursAfter,
   komazawa,
@@ -83,13 +83,13 @@ export async function hostCups(
 
   return {
     async play() {
-      await getUnderWay(
+      await startTournament(
         yui,
         badminton,
         resumesAt,
         '21-17,21-15 18-21,21-19,21-12 14-21,20-22',
       );
-      await getUnderWay(
+      await startTournament(
         aki,
         futsal,
         resumesAt,

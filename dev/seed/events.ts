@@ -29,7 +29,7 @@ interface Meetup {
   event: Omit<EventFields, 'startsAt' | 'endsAt'>;
 }
 
-async function hold(
+async function seedMeetup(
   people: People,
   {host, regulars = [], hours, event}: Meetup,
   day: string,
@@ -74,7 +74,12 @@ export async function seedEvents(people: People): Promise<void> {
     for (const [index, meetup] of (meetups as Meetup[]).entries()) {
       if (meetup.weekday === weekday && week % meetup.everyWeeks === 0) {
         const appeal = [0.75, 1.25, 0.3, 0.55][index % 4] ?? 1;
-        const {id} = await hold(people, meetup, day, appeal / (1 + week / 2));
+        const {id} = await seedMeetup(
+          people,
+          meetup,
+          day,
+          appeal / (1 + week / 2),
+        );
         if (meetup.calledOff && week === 0 && ahead >= 0) {
           await people[meetup.host].call(eventRoutes.cancel, {
             id,

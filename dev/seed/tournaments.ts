@@ -71,7 +71,7 @@ export function playingHours(): {startsAt: string; resumesAt: string} {
 }
 
 /** Draws, plays the first matches and times the rest. */
-export async function getUnderWay(
+export async function startTournament(
   organiser: Actor,
   id: string,
   resumesAt: string,
@@ -179,6 +179,11 @@ export async function seedTournaments(
   });
 
   clock.set(hoursAfter(startsAt, 1.5));
-  await getUnderWay(kai, cup, resumesAt, '21-17');
-  await getUnderWay(aki, league, resumesAt, '3-1 2-2 0-1 4-2 1-1 2-3 2-0 1-2');
+  await startTournament(kai, cup, resumesAt, '21-17');
+  await startTournament(
+    aki,
+    league,
+    resumesAt,
+    '3-1 2-2 0-1 4-2 1-1 2-3 2-0 1-2',
+  );
 }

@@ -13,7 +13,7 @@ export const databaseName = (url: string): string =>
 export const siblingUrl = (name: string, url = databaseUrl): string =>
   Object.assign(new URL(url), {pathname: name}).href;
 
-async function administer(
+async function withAdminClient(
   url: string,
   work: (admin: pg.Client, name: string) => Promise<unknown>,
 ): Promise<void> {
@@ -35,7 +35,7 @@ async function administer(
 }
 
 export const ensureDatabase = (url: string): Promise<void> =>
-  administer(url, async (admin, name) => {
+  withAdminClient(url, async (admin, name) => {
     const {rowCount} = await admin.query(
       'select from pg_database where datname = $1',
       [name],
@@ -48,6 +48,6 @@ export const ensureDatabase = (url: string): Promise<void> =>
   });
 
 export const dropDatabase = (url: string): Promise<void> =>
-  administer(url, (admin, name) =>
+  withAdminClient(url, (admin, name) =>
     admin.query(`drop database ${pg.escapeIdentifier(name)} with (force)`),
   );

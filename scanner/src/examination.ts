@@ -17,7 +17,7 @@ export interface Passage {
   readings: string[];
 }
 
-export interface Sight {
+export interface VisualScan {
   whole: View;
   parts: View[];
   codes: Passage[];
@@ -31,4 +31,4 @@ export interface Transcript {
 }
 
 /** All that the steps found in one picture. */
-export type Examination = Sight & Transcript;
+export type Examination = VisualScan & Transcript;

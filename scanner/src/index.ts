@@ -4,11 +4,11 @@ import {availableParallelism} from 'node:os';
 import {Piscina} from 'piscina';
 import sharp from 'sharp';
 import type {ImageScanner} from '../../server/src/platform/imageScanner';
-import type {Sight, Transcript} from './examination';
+import type {VisualScan, Transcript} from './examination';
 import {judge} from './verdict';
 
 interface Workers {
-  look: Piscina<Uint8Array, Sight>;
+  look: Piscina<Uint8Array, VisualScan>;
   read: Piscina<Uint8Array, Transcript>;
 }
 

@@ -13,7 +13,7 @@ const REJECT_EXPLICIT = 0.99;
 const UNSURE_EXPLICIT = 0.3;
 const UNSURE_SUGGESTIVE = 0.5;
 /** A part was resized and compressed once more, which can take a third off its scores. */
-const PART_BAR = 2 / 3;
+const PART_THRESHOLD_FACTOR = 2 / 3;
 
 const explicit = ({Porn, Hentai}: Scores): number => Porn + Hentai;
 
@@ -83,7 +83,7 @@ function findListed(
 export function judge(examination: Examination, wordCheck: WordCheck): Scan {
   const {whole, parts, fullyRead} = examination;
   const doubted = [whole, ...parts].filter(view =>
-    isDoubtful(view.scores, view === whole ? 1 : PART_BAR),
+    isDoubtful(view.scores, view === whole ? 1 : PART_THRESHOLD_FACTOR),
   );
   const findings: Finding[] = [
     ...doubted.map((view): Finding =>

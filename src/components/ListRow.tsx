@@ -1,7 +1,7 @@
 import ArrowRight2 from 'iconsax-react-nativejs/dist/esm/ArrowRight2';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useNarrow} from '../hooks/useNarrow';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 import {Typography, type Tone} from './Typography';
@@ -31,7 +31,7 @@ export function ListRow({
   arrow = !control,
   onPress,
 }: Props): ReactNode {
-  const crowded = useNarrow() && caption && note && arrow;
+  const crowded = useIsNarrow() && caption && note && arrow;
   const content = (
     <>
       {leading}

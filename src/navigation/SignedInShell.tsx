@@ -2,7 +2,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {BadgeCelebration} from '../components/badges/BadgeCelebration';
 import {SafetySheets} from '../components/safety/SafetySheets';
 import {useLanguageSync} from '../hooks/account/useLanguageSync';
-import {useVisits} from '../hooks/account/useVisits';
+import {useRecordVisits} from '../hooks/account/useRecordVisits';
 import {useEventUpdates} from '../hooks/events/useEventUpdates';
 import {useSocketConnection} from '../hooks/live/useSocketConnection';
 import {useNotificationDelivery} from '../hooks/notifications/useNotificationDelivery';
@@ -31,7 +31,7 @@ function LiveUpdates(): null {
   useReminders();
   useWaitingLink();
   useLanguageSync();
-  useVisits();
+  useRecordVisits();
   useSocketConnection();
   return null;
 }

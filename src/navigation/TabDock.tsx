@@ -16,7 +16,7 @@ import {Typography} from '../components/Typography';
 import {MOTION_MS} from '../constants/layout';
 import {useUnreadMessages} from '../hooks/chat/useInbox';
 import {useReceivedInvites} from '../hooks/teams/useReceivedInvites';
-import {useNarrow} from '../hooks/useNarrow';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {useColours} from '../hooks/useTheme';
 
 const icons = {Home: Home2, Calendar, Map: Map1, Inbox: Message, Profile};
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({tab: {flexBasis: 44}});
 
 function DockTab({name, active, count, onPress}: TabProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'tabs'});
-  const narrow = useNarrow();
+  const narrow = useIsNarrow();
   const width = useAnimatedStyle(
     () => ({flexGrow: withTiming(active ? 12 : 1, {duration: MOTION_MS})}),
     [active],

@@ -13,7 +13,7 @@ export const queryClient = new QueryClient({
 });
 
 /** Picks the queries whose data holds this id anywhere. */
-export const holding =
+export const containsId =
   (id: string) =>
   ({state}: Query): boolean =>
     JSON.stringify(state.data ?? null).includes(id);

@@ -5,12 +5,14 @@ import {accountsApi} from './accountsApi';
 import {currentSession, forgetSession} from './session';
 
 /** Starts the key of each sign-out that the server has yet to hear of. */
-const UNTOLD = 'signed-out:';
+const PENDING_KEY_PREFIX = 'signed-out:';
 
 async function tellServer(): Promise<void> {
   for (const key of await AsyncStorage.getAllKeys()) {
-    if (key.startsWith(UNTOLD)) {
-      await accountsApi.revoke({refreshToken: key.slice(UNTOLD.length)});
+    if (key.startsWith(PENDING_KEY_PREFIX)) {
+      await accountsApi.revoke({
+        refreshToken: key.slice(PENDING_KEY_PREFIX.length),
+      });
       await AsyncStorage.removeItem(key);
     }
   }
@@ -23,7 +25,10 @@ export const finishSignOuts = (): void => void tellServer().catch(() => {});
 export async function signOut(): Promise<void> {
   const session = currentSession();
   if (session) {
-    await AsyncStorage.setItem(UNTOLD + familyOf(session.refreshToken), '');
+    await AsyncStorage.setItem(
+      PENDING_KEY_PREFIX + familyOf(session.refreshToken),
+      '',
+    );
     finishSignOuts();
     getDevice().push?.abandonToken();
     await forgetSession();

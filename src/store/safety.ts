@@ -3,7 +3,7 @@ import type {ReportTarget} from '@hitoase/contract/reports';
 import {create} from 'zustand';
 
 /** Of someone who has left a chat, only the name is known. */
-export type Someone = Pick<Person, 'id' | 'nickname'> & Partial<Person>;
+export type PartialPerson = Pick<Person, 'id' | 'nickname'> & Partial<Person>;
 
 export interface Reportable {
   kind: ReportTarget['targetType'] | 'tournament' | 'vanished';
@@ -13,13 +13,13 @@ export interface Reportable {
 /** A sheet keeps its subject while it slides away. */
 interface SafetySheets {
   showing?: 'person' | 'report';
-  person?: Someone;
+  person?: PartialPerson;
   reported?: Reportable;
 }
 
 export const useSafetySheets = create<SafetySheets>(() => ({}));
 
-export const showPerson = (person: Someone): void =>
+export const showPerson = (person: PartialPerson): void =>
   useSafetySheets.setState({showing: 'person', person});
 
 export const askToReport = (reported: Reportable): void =>

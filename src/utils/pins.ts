@@ -50,7 +50,7 @@ export const areaAround = (a: Area, b: Area): Area => [
   Math.max(a[3], b[3]),
 ];
 
-function absorb(pin: MapSpot, {count, sport, area}: MapSpot): void {
+function mergeIntoPin(pin: MapSpot, {count, sport, area}: MapSpot): void {
   pin.count += count;
   pin.sport = pin.sport === sport ? sport : null;
   pin.area = areaAround(pin.area, area);
@@ -64,7 +64,7 @@ export function clusterSpots(spots: MapSpot[], zoom: number): MapSpot[] {
     maxZoom: level,
     radius: PIN_SPACING,
     extent: 256 * 2 ** (zoom - level),
-    reduce: absorb,
+    reduce: mergeIntoPin,
   })
     .load(
       spots.map(spot => ({

@@ -16,7 +16,7 @@ export interface Thread {
 export const startOf = ({olderCursor}: Thread): number =>
   Number(olderCursor ?? 1);
 
-export const holds = (
+export const includesMessage = (
   messages: Message[],
   {clientId}: Pick<Message, 'clientId'>,
 ): boolean => messages.some(message => message.clientId === clientId);

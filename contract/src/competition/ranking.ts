@@ -53,7 +53,7 @@ const by = (
 ): Criterion => ({name, meritsOf: tied => tied.map(meritOf)});
 
 /** The organiser's order, and failing that the names at the draw. */
-const lastResorts = (state: TournamentState): Criterion[] => [
+const finalTiebreaks = (state: TournamentState): Criterion[] => [
   {
     name: 'organiser',
     meritsOf(tied) {
@@ -95,7 +95,7 @@ export function rankGroup(
   matches: Match[],
 ): Standing[] {
   const {rules} = state;
-  function amongThemselves(tied: Standing[]): Standing[] {
+  function headToHeadRecords(tied: Standing[]): Standing[] {
     const ids = new Set<string | null>(tied.map(({teamId}) => teamId));
     const meetings = matches.filter(
       ({homeTeamId, awayTeamId}) => ids.has(homeTeamId) && ids.has(awayTeamId),
@@ -107,11 +107,11 @@ export function rankGroup(
     ...rules.tiebreaks.map(name => ({
       name,
       meritsOf: (tied: Standing[]) =>
-        (isHeadToHead(name) ? amongThemselves(tied) : tied).map(row =>
+        (isHeadToHead(name) ? headToHeadRecords(tied) : tied).map(row =>
           merits[statisticOf(name)](row, 1),
         ),
     })),
-    ...lastResorts(state),
+    ...finalTiebreaks(state),
   ];
   const [annulled, counted] = partition(rows, ({teamId, stage}) => {
     const entry = entryOfTeam(state, teamId);
@@ -143,7 +143,7 @@ export function rowsByPlace(
       .map(name =>
         by(name, row => merits[statisticOf(name)](row, row.played || 1)),
       ),
-    ...lastResorts(state),
+    ...finalTiebreaks(state),
   ];
   const groups = Object.values(groupBy(sortBy(rows, hasLeft), 'group'));
   return zip(...groups).map(equals =>

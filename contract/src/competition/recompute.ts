@@ -71,7 +71,7 @@ const beforePlayoffs = (state: TournamentState): TournamentState => ({
   ),
 });
 
-function conclude(state: TournamentState): TournamentState {
+function withFinalPlacings(state: TournamentState): TournamentState {
   if (!state.finishedEarly && !allDone(state.matches)) {
     return {...state, status: 'running', placings: [], championTeamId: null};
   }
@@ -112,7 +112,7 @@ export function recompute(state: TournamentState): TournamentState {
     return recompute(beforePlayoffs(state));
   }
   const later = rest.map(drawn => advanceLaterStage(first, drawn));
-  return conclude({
+  return withFinalPlacings({
     ...state,
     matches: [matches, ...later].flat(),
     standings: [

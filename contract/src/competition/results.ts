@@ -82,17 +82,17 @@ export function walkoverResult(
   };
 }
 
-type Entered = Omit<ScoreFields, 'id' | 'version'>;
+type EnteredScore = Omit<ScoreFields, 'id' | 'version'>;
 
-const totalOf = ({sets, homeScore, awayScore}: Entered): Score =>
+const totalOf = ({sets, homeScore, awayScore}: EnteredScore): Score =>
   sets ? setsWon(sets) : {home: Number(homeScore), away: Number(awayScore)};
 
-const winnerOf = (entered: Entered): Side | undefined =>
+const winnerOf = (entered: EnteredScore): Side | undefined =>
   leaderOf(entered.shootout ?? totalOf(entered)) ?? entered.decider?.winner;
 
 type Played = Plan & {sport: Sport};
 
-function setsProblem(plan: Played, {sets}: Entered): Problem | undefined {
+function setsProblem(plan: Played, {sets}: EnteredScore): Problem | undefined {
   const {scoring} = plan.rules;
   const problem = (code: Problem['code'], index = 0): Problem => ({
     code,
@@ -122,7 +122,7 @@ function setsProblem(plan: Played, {sets}: Entered): Problem | undefined {
 export function scoreProblem(
   plan: Played,
   stage: number,
-  entered: Entered,
+  entered: EnteredScore,
 ): Problem | undefined {
   const {shootout, decider} = entered;
   const problem = setsProblem(plan, entered);
@@ -142,7 +142,7 @@ export function scoreProblem(
 }
 
 /** The score must have passed `scoreProblem`. */
-export function playedResult(match: Match, entered: Entered): MatchResult {
+export function playedResult(match: Match, entered: EnteredScore): MatchResult {
   const {sets = null, shootout = null, decider = null} = entered;
   const {home, away} = totalOf(entered);
   const winner = winnerOf(entered);

@@ -13,7 +13,7 @@ import {project} from '../../../src/utils/mercator';
 import {drawMap} from './drawMap';
 import {useGestures} from './useGestures';
 
-const SETTLE_MS = 120;
+const IDLE_AFTER_MS = 120;
 
 /** A stand-in for Google's map that needs no network. */
 export function DrawnMap({
@@ -35,7 +35,7 @@ export function DrawnMap({
 
   useImperativeHandle(ref, () => ({moveTo: setCamera}));
   useEffect(() => {
-    const timer = setTimeout(() => reportIdle(), SETTLE_MS);
+    const timer = setTimeout(() => reportIdle(), IDLE_AFTER_MS);
     return () => clearTimeout(timer);
   }, [camera]);
   useLayoutEffect(() => {

@@ -10,7 +10,7 @@ import {
   type Rendering,
 } from './readers';
 
-const SURE = 0.88;
+const SURE_CONFIDENCE = 0.88;
 const LATIN_WORD = /[a-z]{3}/i;
 
 /** Ways to show a line to the reader, the likeliest first. */
@@ -33,7 +33,7 @@ function* renderingsOf(greys: Picture[]): Generator<Rendering> {
 
 /** A short reading of a long line has missed most of it. */
 const isSure = ({text, confidence}: Reading, line: Line): boolean =>
-  confidence >= SURE &&
+  confidence >= SURE_CONFIDENCE &&
   text.replaceAll(' ', '').length >= Math.floor(line.length / line.thickness);
 
 /** What a line may say: each reading up to the first sure one, the surest first. */

@@ -1,10 +1,10 @@
 import {classify} from '../classifier';
-import type {Sight, View} from '../examination';
+import type {VisualScan, View} from '../examination';
 import {findParts} from '../parts/findParts';
 import {decode, wholeOf} from '../picture';
 import {readCodes} from '../readCodes';
 
-export default async function look(jpeg: Uint8Array): Promise<Sight> {
+export default async function look(jpeg: Uint8Array): Promise<VisualScan> {
   const picture = await decode(jpeg);
   const whole = await classify(picture, wholeOf(picture));
   const parts: View[] = [];

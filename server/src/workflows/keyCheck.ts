@@ -23,7 +23,7 @@ function fingerprintOf(keys: Keys, id: number): Buffer {
 }
 
 /** The oldest record may be damaged, and later ones written under a wrong key. */
-const firstOrMost = (fits: boolean[]): boolean =>
+const oldestOrMostFit = (fits: boolean[]): boolean =>
   fits[0] !== false || fits.filter(Boolean).length > fits.length / 2;
 
 /** An unknown key id on just one record, beside known keys, is taken for damage. */
@@ -46,14 +46,14 @@ function assertKeysFit(
   }));
   for (const id of keys.encryption.keys()) {
     const under = opened.filter(({keyId}) => keyId === id);
-    if (!firstOrMost(under.map(({text}) => text !== undefined))) {
+    if (!oldestOrMostFit(under.map(({text}) => text !== undefined))) {
       throw wrongKey(id);
     }
   }
   const found = opened.flatMap(({text, emailIndex}) =>
     text && emailIndex ? emailIndex.equals(indexEmail(vault, text)) : [],
   );
-  if (!firstOrMost(found)) {
+  if (!oldestOrMostFit(found)) {
     throw wrongKey(INDEX_KEY_ID);
   }
 }

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import type {Changed, Profile} from '../features/console/enforcer';
 import type {Transaction} from '../platform/database/database';
 
-interface Named extends Changed {
+interface NamedProfile extends Changed {
   name: string;
   /** A drawn tournament keeps the name that the team had then. */
   entryNames: string[];
@@ -14,7 +14,7 @@ interface Named extends Changed {
 export const lockNamed = (
   tx: Transaction,
   {type, id}: Profile,
-): Promise<Named | undefined> =>
+): Promise<NamedProfile | undefined> =>
   tx.first(
     type === 'user'
       ? sql`select id as author_id, nickname as name, language,

@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Typography} from '../Typography';
 
-export const VEIL = 'flex-1 items-center justify-center gap-1.5 bg-scrim pt-3';
+export const OVERLAY_CLASSES =
+  'flex-1 items-center justify-center gap-1.5 bg-scrim pt-3';
 
 /** Lies over a photo while it is uploaded. `progress` runs from 0 to 1. */
 export function UploadProgress({progress}: {progress: number}): ReactNode {
@@ -15,7 +16,7 @@ export function UploadProgress({progress}: {progress: number}): ReactNode {
       role="progressbar"
       aria-label={t('photos.uploading')}
       aria-valuenow={percent}
-      className={VEIL}>
+      className={OVERLAY_CLASSES}>
       <Typography variant="tag" tone="on-cover">
         {percent}%
       </Typography>

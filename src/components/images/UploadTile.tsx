@@ -8,7 +8,7 @@ import {Icon} from '../Icon';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
 import {RemovePhotoButton} from './RemovePhotoButton';
-import {UploadProgress, VEIL} from './UploadProgress';
+import {UploadProgress, OVERLAY_CLASSES} from './UploadProgress';
 
 interface Props {
   upload: Upload;
@@ -30,7 +30,7 @@ export function UploadTile({
     <View className={clsx('overflow-hidden rounded-2xl bg-outline', className)}>
       <Picture source={{uri: upload.uri}} className="absolute inset-0" />
       {upload.error ? (
-        <Touchable className={VEIL} onPress={() => onRetry(upload)}>
+        <Touchable className={OVERLAY_CLASSES} onPress={() => onRetry(upload)}>
           <Icon glyph={Refresh} tone="on-cover" />
           <Typography variant="tag" tone="on-cover">
             {t('actions.retry')}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useCurrentImages} from '../../hooks/images/useCurrentImages';
 import type {SheetState} from '../../hooks/useSheet';
-import type {Someone} from '../../store/safety';
+import type {PartialPerson} from '../../store/safety';
 import {useMyId} from '../../store/session';
 import {CornerGlow} from '../art/CornerGlow';
 import {Avatar} from '../Avatar';
@@ -18,7 +18,7 @@ import {useSafetyItems} from './useSafetyItems';
 export function PersonSheet({
   person,
   ...sheet
-}: SheetState & {person: Someone}): ReactNode {
+}: SheetState & {person: PartialPerson}): ReactNode {
   const {t} = useTranslation();
   const {report, block} = useSafetyItems();
   const {id, nickname, region} = person;

@@ -15,7 +15,7 @@ import {SubmitButton} from '../form/SubmitButton';
 import {TextField} from '../form/TextField';
 import {Sheet} from '../sheets/Sheet';
 
-const answers = reportRoutes.create.input.pick({reason: true, note: true});
+const reportSchema = reportRoutes.create.input.pick({reason: true, note: true});
 
 const targetTypes = {
   event: 'event',
@@ -34,7 +34,7 @@ export function ReportSheet({
 }: SheetState & Reportable): ReactNode {
   const {t} = useTranslation();
   const report = useReport();
-  const form = useSchemaForm(answers, {note: ''}, async values => {
+  const form = useSchemaForm(reportSchema, {note: ''}, async values => {
     await report.attempt({
       ...values,
       targetType: targetTypes[kind],

@@ -2,12 +2,16 @@ import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Slash from 'iconsax-react-nativejs/dist/esm/Slash';
 import {useTranslation} from 'react-i18next';
 import {useAskToBlock} from '../../hooks/safety/useBlocks';
-import {askToReport, type Reportable, type Someone} from '../../store/safety';
+import {
+  askToReport,
+  type Reportable,
+  type PartialPerson,
+} from '../../store/safety';
 import type {MenuItem} from '../sheets/MenuSheet';
 
 interface SafetyItems {
   report: (reported: Reportable) => MenuItem;
-  block: (person: Someone, onBlocked?: () => void) => MenuItem;
+  block: (person: PartialPerson, onBlocked?: () => void) => MenuItem;
 }
 
 /** Report and Block, as every menu offers them. */

@@ -4,7 +4,7 @@ import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {widthOf} from '../../../translations/tournament/shortNames';
-import {useNarrow} from '../../hooks/useNarrow';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {Icon, type Glyph} from '../Icon';
 import {Touchable} from '../Touchable';
 import {Typography} from '../Typography';
@@ -31,7 +31,7 @@ export function OptionSheet<Value>({
   onPick,
   ...sheet
 }: Props<Value>): ReactNode {
-  const columnWidth = useNarrow(375) ? 12 : 16;
+  const columnWidth = useIsNarrow(375) ? 12 : 16;
   const paired =
     options.length > SHORT_LIST &&
     options.every(({label}) => widthOf(label) <= columnWidth);

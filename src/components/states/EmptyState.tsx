@@ -2,7 +2,7 @@ import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useNarrow} from '../../hooks/useNarrow';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {ActionButton} from '../ActionButton';
 import {Icon, type Glyph} from '../Icon';
 import {IconDisc} from '../IconDisc';
@@ -29,7 +29,7 @@ export function EmptyState({
 }: Props): ReactNode {
   const {height} = useWindowDimensions();
   const {top, bottom} = useSafeAreaInsets();
-  const narrow = useNarrow();
+  const narrow = useIsNarrow();
   const short = height - top - bottom < ROOM_TO_STACK;
 
   if (compact && short) {

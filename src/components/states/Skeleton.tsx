@@ -10,11 +10,11 @@ import Animated, {
 import {Card} from '../Card';
 
 /** One grey shape of a skeleton; the class gives its size. */
-export const Bone = ({className}: {className: string}): ReactNode => (
+export const SkeletonBlock = ({className}: {className: string}): ReactNode => (
   <View className={clsx('rounded-[20px] bg-raised', className)} />
 );
 
-/** Pulses the bones inside it while their content loads. */
+/** Pulses the blocks inside it while their content loads. */
 export function Skeleton({children}: PropsWithChildren): ReactNode {
   const {t} = useTranslation();
   const opacity = useSharedValue(1);
@@ -34,10 +34,10 @@ export function Skeleton({children}: PropsWithChildren): ReactNode {
 
 const rowBones = (
   <>
-    <Bone className="h-10 w-10" />
+    <SkeletonBlock className="h-10 w-10" />
     <View className="flex-1 gap-2">
-      <Bone className="h-3.5 w-1/2" />
-      <Bone className="h-3 w-3/4" />
+      <SkeletonBlock className="h-3.5 w-1/2" />
+      <SkeletonBlock className="h-3 w-3/4" />
     </View>
   </>
 );
@@ -70,8 +70,8 @@ export const FormSkeleton = (): ReactNode => (
   <Skeleton>
     {Array.from({length: 3}, (_, field) => (
       <View key={field} className="gap-2 pt-1">
-        <Bone className="h-3.5 w-24" />
-        <Bone className="h-12" />
+        <SkeletonBlock className="h-3.5 w-24" />
+        <SkeletonBlock className="h-12" />
       </View>
     ))}
   </Skeleton>

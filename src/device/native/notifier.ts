@@ -29,14 +29,14 @@ function tap({id, data}: Notification = {}): void {
   }
 }
 
-function hear({type, detail}: Event): void {
+function handleEvent({type, detail}: Event): void {
   if (type === EventType.PRESS) {
     tap(detail.notification);
   }
 }
 
-notifee.onForegroundEvent(hear);
-notifee.onBackgroundEvent(event => Promise.resolve(hear(event)));
+notifee.onForegroundEvent(handleEvent);
+notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
 
 /** On Android, notifee reads every text as HTML. */
 const literally = (text: string): string =>

@@ -120,7 +120,7 @@ export function fetchVerdicts(): void {
   }
 }
 
-function setAside(message: Unsent, error: Error): void {
+function handleRefusal(message: Unsent, error: Error): void {
   if (hasCode(error, 'photo-not-allowed')) {
     dropRejectedPhoto(message);
   } else {
@@ -158,7 +158,7 @@ export async function deliverMessage(message: Unsent): Promise<void> {
     if (stalled) {
       throw error;
     }
-    setAside(message, error as Error);
+    handleRefusal(message, error as Error);
   } finally {
     stopWatching();
     patchDelivery(message.conversationId, {stalled, upload: undefined});

@@ -36,7 +36,7 @@ export function useKeepOlderPages(id: string, scrolledBack: boolean): void {
 }
 
 /** The seq that a fresh copy must reach: the last one read, or the reader's place. */
-function startWanted(id: string, {readSeq, lastSeq}: MessagePage): number {
+function firstSeqToLoad(id: string, {readSeq, lastSeq}: MessagePage): number {
   const held = heldThread(id);
   const lastRead = Math.max(readSeq, lastSeq - CATCH_UP_REACH, 1);
   return held && scrolledBackIds.has(id)
@@ -47,8 +47,8 @@ function startWanted(id: string, {readSeq, lastSeq}: MessagePage): number {
 async function loadAfresh(id: string): Promise<Thread> {
   const newest = await chatApi.messages({id});
   let {items: messages, nextCursor: cursor} = newest;
-  while (cursor && Number(cursor) > startWanted(id, newest)) {
-    const lacking = Number(cursor) - startWanted(id, newest);
+  while (cursor && Number(cursor) > firstSeqToLoad(id, newest)) {
+    const lacking = Number(cursor) - firstSeqToLoad(id, newest);
     const limit = Math.min(lacking, MESSAGES_PER_PAGE_MAX);
     const older = await chatApi.messages({id, cursor, limit});
     messages = [...older.items, ...messages];

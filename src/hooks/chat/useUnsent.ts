@@ -2,7 +2,7 @@ import type {Message} from '@hitoase/contract/chat';
 import {useShallow} from 'zustand/react/shallow';
 import {useDeliveries} from '../../store/deliveries';
 import {useOutbox, type Unsent} from '../../store/outbox';
-import {holds} from '../../utils/thread';
+import {includesMessage} from '../../utils/thread';
 import {useConnected} from '../live/useConnected';
 
 /** A chat's unsent messages, without those that the server is known to have. */
@@ -13,7 +13,7 @@ export const useUnsent = (id: string, stored: Message[]): Unsent[] =>
         one =>
           one.conversationId === id &&
           !one.awaitsVerdict &&
-          !holds(stored, one),
+          !includesMessage(stored, one),
       ),
     ),
   );

@@ -29,7 +29,7 @@ const ALL_JAPAN: Area = [122, 20, 155, 46];
 const REGION_ZOOM = 10.5;
 const NEARBY_ZOOM = 11.5;
 
-const over = (region: Region): Camera => ({
+const regionCamera = (region: Region): Camera => ({
   ...regionCentres[region],
   zoom: REGION_ZOOM,
 });
@@ -41,7 +41,7 @@ const isSameView = (a: Camera, b: Camera): boolean =>
 async function overEventsOf(region: Region, size: Size): Promise<Camera> {
   const {items} = await discoveryApi.map({region, area: ALL_JAPAN.join()});
   if (items.length === 0) {
-    return over(region);
+    return regionCamera(region);
   }
   const fitted = cameraToFit(
     items.map(({area}) => area).reduce(areaAround),
@@ -55,7 +55,7 @@ export function useMapCamera(home: Region, size: Size): MapCamera {
   const {t} = useTranslation();
   const {region} = useFilters();
   const map = useRef<MapHandle>(null);
-  const [camera, setCamera] = useState(over(region ?? home));
+  const [camera, setCamera] = useState(regionCamera(region ?? home));
   const [located, setLocated] = useState(false);
 
   async function findUser(): Promise<Camera | null> {
@@ -66,7 +66,7 @@ export function useMapCamera(home: Region, size: Size): MapCamera {
 
   const startAt = useEffectEvent((user: Camera | null) => {
     // A fix can take seconds, and by then the user may be looking elsewhere.
-    const untouched = !region && isSameView(camera, over(home));
+    const untouched = !region && isSameView(camera, regionCamera(home));
     if (user && untouched && isInJapan(user)) {
       map.current?.moveTo(user);
     }
@@ -75,7 +75,7 @@ export function useMapCamera(home: Region, size: Size): MapCamera {
 
   const fitUnlessMoved = useEffectEvent(
     (asked: Region, before: Camera, fitted: Camera) => {
-      const untouched = [before, over(asked)].some(view =>
+      const untouched = [before, regionCamera(asked)].some(view =>
         isSameView(camera, view),
       );
       if (asked === region && untouched) {
@@ -85,7 +85,7 @@ export function useMapCamera(home: Region, size: Size): MapCamera {
   );
   const showRegion = useEffectEvent((asked: Region) => {
     // The capital shows at once, and stays if the server can't be reached.
-    map.current?.moveTo(over(asked));
+    map.current?.moveTo(regionCamera(asked));
     overEventsOf(asked, size).then(
       fitted => fitUnlessMoved(asked, camera, fitted),
       () => {},
@@ -95,14 +95,14 @@ export function useMapCamera(home: Region, size: Size): MapCamera {
 
   const showHome = useEffectEvent(() => {
     if (!region) {
-      map.current?.moveTo(over(home));
+      map.current?.moveTo(regionCamera(home));
     }
   });
   useEffect(() => showHome(), [home]);
 
   async function goToUser(): Promise<void> {
     const user = await findUser();
-    map.current?.moveTo(user ?? over(home));
+    map.current?.moveTo(user ?? regionCamera(home));
     if (!user) {
       popToast(t('map.noLocation', {region: t(`regions.${home}`)}), 'info');
     }

@@ -3,7 +3,7 @@ import {watchRoom} from '../../services/rooms';
 import {patchCounts, refetchEvents} from './eventCache';
 
 /** A card that only flies past during a scroll joins no room. */
-const SETTLE_MS = 300;
+const JOIN_DELAY_MS = 300;
 
 /** Keeps an event's cached counts live while its card is in view. */
 export function useLiveCounts(id: string): void {
@@ -17,7 +17,7 @@ export function useLiveCounts(id: string): void {
           onClosed: refetchEvents,
         },
       );
-    }, SETTLE_MS);
+    }, JOIN_DELAY_MS);
     return () => {
       clearTimeout(timer);
       leave?.();

@@ -1,7 +1,7 @@
 import type {Image, RejectedImage} from '@hitoase/contract/images';
 import type {DefinedInitialDataOptions, QueryKey} from '@tanstack/react-query';
 import {imagesApi} from '../../services/imagesApi';
-import {holding, queryClient} from '../../services/queryClient';
+import {containsId, queryClient} from '../../services/queryClient';
 
 export const imageKeys = {
   all: ['images'],
@@ -26,4 +26,4 @@ export const latestImageQuery = (
 
 /** Refetches every record and list that holds the image. */
 export const refetchHolders = (id: string): Promise<void> =>
-  queryClient.invalidateQueries({predicate: holding(id)});
+  queryClient.invalidateQueries({predicate: containsId(id)});

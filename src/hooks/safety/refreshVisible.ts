@@ -1,5 +1,5 @@
 import type {VisibilityChange} from '@hitoase/contract/blocks';
-import {holding, queryClient} from '../../services/queryClient';
+import {containsId, queryClient} from '../../services/queryClient';
 import {expireThreads} from '../chat/expireThreads';
 
 /** Refetches what is on screen, and forgets saved copies that may be affected. */
@@ -7,7 +7,7 @@ export function refreshVisible({
   subjectId = '',
   otherwise,
 }: VisibilityChange = {}): Promise<void> {
-  const affected = holding(subjectId);
+  const affected = containsId(subjectId);
   if (otherwise && !queryClient.getQueryCache().getAll().some(affected)) {
     return queryClient.invalidateQueries({
       // A request under way may return the subject, and an overview may count it.

@@ -1,7 +1,7 @@
 import type {BlockedUser} from '@hitoase/contract/blocks';
 import {useTranslation} from 'react-i18next';
 import {blocksApi} from '../../services/safetyApi';
-import type {Someone} from '../../store/safety';
+import type {PartialPerson} from '../../store/safety';
 import {popToast} from '../../utils/toast';
 import {useAction, type ActionOf} from '../useAction';
 import {usePagedQuery, type PagedQuery} from '../usePagedQuery';
@@ -12,7 +12,7 @@ export const useBlockedUsers = (): PagedQuery<BlockedUser> =>
 
 /** Says what a block does, and blocks on a yes. */
 export function useAskToBlock(): (
-  person: Someone,
+  person: PartialPerson,
   onBlocked?: () => void,
 ) => void {
   const {t} = useTranslation('translation', {keyPrefix: 'blocking'});

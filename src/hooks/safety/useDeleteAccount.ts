@@ -23,7 +23,7 @@ export const useConsequences = (): UseQueryResult<Page<Consequence>> =>
   });
 
 /** A deletion whose answer was lost ends the sign-in, but so does a new password. */
-async function admitDoubt(error: unknown): Promise<never> {
+async function warnIfUnconfirmed(error: unknown): Promise<never> {
   if (!currentSession() && !hasCode(error, 'account-suspended')) {
     erasePersonalStores();
     await forgetSession(translator.t('leaving.unconfirmed'));
@@ -39,5 +39,5 @@ export function useDeleteAccount(): typeof leavingApi.deleteAccount {
       discardChoices(myId);
     }
   });
-  return form => attempt(form).catch(admitDoubt);
+  return form => attempt(form).catch(warnIfUnconfirmed);
 }

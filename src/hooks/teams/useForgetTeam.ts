@@ -1,7 +1,7 @@
 import type {Team} from '@hitoase/contract/teams';
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {holding, queryClient} from '../../services/queryClient';
+import {containsId, queryClient} from '../../services/queryClient';
 import {popToast} from '../../utils/toast';
 import {forgetChat} from '../chat/chatCache';
 import {eventKeys} from '../events/eventCache';
@@ -37,7 +37,7 @@ export function useForgetTeam(): (
     queryClient.removeQueries({
       queryKey: eventKeys.all,
       type: 'inactive',
-      predicate: holding('"membersOnly":true'),
+      predicate: containsId('"membersOnly":true'),
     });
     void refetchTeams();
   };

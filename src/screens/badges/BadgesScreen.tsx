@@ -7,7 +7,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollBody} from '../../components/ScrollBody';
 import {Loaded} from '../../components/states/Loaded';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
-import {Bone, Skeleton} from '../../components/states/Skeleton';
+import {SkeletonBlock, Skeleton} from '../../components/states/Skeleton';
 import {StaleBanner} from '../../components/states/StaleBanner';
 import {useBadges} from '../../hooks/badges/useBadges';
 import {BadgeCard} from './components/BadgeCard';
@@ -18,9 +18,9 @@ const skeleton = (
     <BadgeGrid>
       {badgeCodes.map(code => (
         <Card key={code} className="items-center gap-2.5">
-          <Bone className="h-16 w-16" />
-          <Bone className="h-3.5 w-3/4" />
-          <Bone className="h-3 w-full" />
+          <SkeletonBlock className="h-16 w-16" />
+          <SkeletonBlock className="h-3.5 w-3/4" />
+          <SkeletonBlock className="h-3 w-full" />
         </Card>
       ))}
     </BadgeGrid>

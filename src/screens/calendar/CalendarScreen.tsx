@@ -15,7 +15,7 @@ import {useEventDays} from '../../hooks/discovery/useEventDays';
 import {useEventList} from '../../hooks/discovery/useEventList';
 import {useShownMonth} from '../../hooks/discovery/useShownMonth';
 import {useToday} from '../../store/clock';
-import {useNarrow} from '../../hooks/useNarrow';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {useRefetchOnReturn} from '../../hooks/useRefetchOnReturn';
 import {setFilters, useFilters} from '../../store/filters';
 
@@ -23,7 +23,7 @@ import {setFilters, useFilters} from '../../store/filters';
 const ROOM_FOR_PILLS = 350;
 
 export function CalendarScreen(): ReactNode {
-  const narrow = useNarrow(ROOM_FOR_PILLS);
+  const narrow = useIsNarrow(ROOM_FOR_PILLS);
   const today = useToday();
   const {date = today, ...filters} = useFilters();
   const [month, turnTo] = useShownMonth(date);

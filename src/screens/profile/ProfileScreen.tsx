@@ -6,7 +6,7 @@ import {Screen} from '../../components/Screen';
 import {ScrollBody} from '../../components/ScrollBody';
 import {Loaded} from '../../components/states/Loaded';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
-import {Bone, Skeleton} from '../../components/states/Skeleton';
+import {SkeletonBlock, Skeleton} from '../../components/states/Skeleton';
 import {StaleBanner} from '../../components/states/StaleBanner';
 import {useMe} from '../../hooks/account/useMe';
 import {BadgesTile} from './components/BadgesTile';
@@ -20,14 +20,14 @@ const skeleton = (
   <Skeleton>
     <View className="flex-row items-center gap-3.5">
       <View className="h-[72px] w-[72px] rounded-full bg-raised" />
-      <Bone className="h-6 w-32" />
+      <SkeletonBlock className="h-6 w-32" />
     </View>
     <View className="h-[118px] flex-row gap-3">
-      <Bone className="flex-1" />
-      <Bone className="flex-1" />
+      <SkeletonBlock className="flex-1" />
+      <SkeletonBlock className="flex-1" />
     </View>
-    <Bone className="my-1 h-6 w-24" />
-    <Bone className="h-[122px]" />
+    <SkeletonBlock className="my-1 h-6 w-24" />
+    <SkeletonBlock className="h-[122px]" />
   </Skeleton>
 );
 

@@ -9,16 +9,16 @@ import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {EmptyState} from '../../components/states/EmptyState';
-import {Bone, Skeleton} from '../../components/states/Skeleton';
+import {SkeletonBlock, Skeleton} from '../../components/states/Skeleton';
 import {useRecruitingTeams} from '../../hooks/teams/useRecruitingTeams';
 import {useFilters} from '../../store/filters';
 import {TeamCard} from './components/TeamCard';
 
 const skeleton = (
   <Skeleton>
-    <Bone className="h-36" />
-    <Bone className="h-36" />
-    <Bone className="h-36" />
+    <SkeletonBlock className="h-36" />
+    <SkeletonBlock className="h-36" />
+    <SkeletonBlock className="h-36" />
   </Skeleton>
 );
 

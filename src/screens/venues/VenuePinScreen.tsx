@@ -18,7 +18,7 @@ import {usePinRegion} from '../../hooks/venues/usePinRegion';
 import {useVenueRequest} from '../../store/venueRequest';
 import {PinRegionField} from './components/PinRegionField';
 
-const naming = place.pick({name: true});
+const nameSchema = place.pick({name: true});
 
 export function VenuePinScreen({
   route: {params: start},
@@ -30,7 +30,7 @@ export function VenuePinScreen({
   const inJapan = isInJapan({lat, lng});
   const pinRegion = usePinRegion(start, {lat, lng});
   const {region, pending} = pinRegion;
-  const {control, submit} = useSchemaForm(naming, start, async ({name}) => {
+  const {control, submit} = useSchemaForm(nameSchema, start, async ({name}) => {
     if (region && from) {
       answer?.({name, region, lat, lng});
       navigation.dispatch(StackActions.popTo(from.name, from.params));

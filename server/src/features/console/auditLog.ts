@@ -6,7 +6,7 @@ import {withNotes} from './auditNotes';
 import {undoEntry} from './decisions';
 import {withOutcomes, type ModeratorHandlers} from './handlers';
 import type {Enforcer} from './enforcer';
-import {backOf, listQuery, notedForm} from './forms';
+import {returnPathOf, listQuery, notedForm} from './forms';
 
 export function auditLog(
   context: Context,
@@ -23,7 +23,7 @@ export function auditLog(
   const undo = handlers.form(async ({body}, moderator) => {
     const order = {...notedForm.parse(body), moderator};
     const outcome = await undoEntry(context, enforcer, order);
-    return withOutcomes(backOf(body) ?? '/console/audit', [outcome]);
+    return withOutcomes(returnPathOf(body) ?? '/console/audit', [outcome]);
   });
 
   return Router().get('/audit', list).post('/audit/undo', undo);

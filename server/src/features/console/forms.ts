@@ -25,7 +25,7 @@ const withBack = z.object({
 });
 
 /** The page that a form or a query asks to go back to, if it is one of the console's. */
-export const backOf = (fields: unknown): string | undefined =>
+export const returnPathOf = (fields: unknown): string | undefined =>
   withBack.safeParse(fields).data?.back;
 
 export const listQuery = z.object({

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import type {Context} from '../../platform/context';
 import {sendPage} from '../../platform/http/pages';
 import {deadlineOf} from './deadlines';
-import {backOf, NOTE_MAX, repeated} from './forms';
+import {returnPathOf, NOTE_MAX, repeated} from './forms';
 import {countFlagged} from './images.queries';
 import {outcomes, type Outcome} from './outcomes';
 import type {Moderator} from './queries';
@@ -72,7 +72,7 @@ export function createHandlers(context: Context): ModeratorHandlers {
         303,
         moderator
           ? await act(request, moderator)
-          : signInPath(backOf(request.body)),
+          : signInPath(returnPathOf(request.body)),
       );
     },
   };

@@ -9,7 +9,7 @@ import {decisions, decideAsModerator, type Decision} from '../images/verdicts';
 import {insertAuditEntry} from './audit.queries';
 import {assertImpartial} from './decisions';
 import {withOutcomes, type ModeratorHandlers} from './handlers';
-import {backOf, listQuery, repeated} from './forms';
+import {returnPathOf, listQuery, repeated} from './forms';
 import * as queries from './images.queries';
 import type {Outcome} from './outcomes';
 import type {Moderator} from './queries';
@@ -64,7 +64,7 @@ export function imageReview(
       outcomes.push(await decideImage(context, moderator, id, decision));
     }
     const list = decision === 'take-down' ? 'approved' : 'flagged';
-    return withOutcomes(backOf(body) ?? `/console/${list}`, outcomes);
+    return withOutcomes(returnPathOf(body) ?? `/console/${list}`, outcomes);
   });
 
   return Router()

@@ -12,7 +12,7 @@ import type {Scan} from '../../platform/imageScanner';
 import {nicknameHolds, placeInNickname} from '../accounts/nicknames.queries';
 import {FLAGGED, type Flag} from '../images/queries';
 import {
-  AWAITS_RULING,
+  IN_OPEN_REPORT,
   REPORTED,
   shownToOthers,
   usesOf,
@@ -39,7 +39,7 @@ const APPROVED_FOR_REVIEW = sql`image.status = 'approved' and (
 
 /** For `images image`: a moderator may open it. */
 export const REVIEWABLE = sql`case when image.uploader_id is null
-  then image.status = 'approved' and ${AWAITS_RULING}
+  then image.status = 'approved' and ${IN_OPEN_REPORT}
   else image.status = 'pending' or ${APPROVED_FOR_REVIEW} end`;
 
 const underReview = (images: Sql): Sql => sql`

@@ -11,14 +11,14 @@ import {REVIEWABLE} from './images.queries';
 import type {Moderator} from './queries';
 
 /** One row of the queue: the oldest open report on a target, with totals for all. */
-interface Queued extends Sealed {
+interface QueueRow extends Sealed {
   createdAt: string;
   count: number;
   reasons: ReportReason[];
   author: string | null;
 }
 
-interface Filed extends Sealed, OpenReport, Pick<Report, 'status'> {
+interface CaseReportRow extends Sealed, OpenReport, Pick<Report, 'status'> {
   reporter: string | null;
   decisionId: string | null;
   /** The number of reports in the case, including those past the query's limit. */
@@ -46,7 +46,7 @@ export const selectQueue = (
   db: Queryable,
   moderator: Moderator,
   cursor: TimeCursor,
-): Promise<Queued[]> =>
+): Promise<QueueRow[]> =>
   db.all(sql`
     select queued.*, r.sealed_note, r.sealed_evidence,
       (select nickname from users where id = r.author_id) as author
@@ -61,7 +61,10 @@ export const selectQueue = (
     order by queued.created_at, id`);
 
 /** A report's case: all that are open on its target, or were resolved with it. */
-export const selectCase = (db: Queryable, id: string): Promise<Filed[]> =>
+export const selectCase = (
+  db: Queryable,
+  id: string,
+): Promise<CaseReportRow[]> =>
   db.all(sql`
     select r.*, count(*) over () as total, max(created_at) over () as last_at,
       (select nickname from users where id = r.reporter_id) as reporter

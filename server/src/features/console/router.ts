@@ -14,7 +14,7 @@ import {explain, Refusal} from '../../platform/refusal';
 import {auditLog} from './auditLog';
 import {createHandlers} from './handlers';
 import type {Enforcer} from './enforcer';
-import {backOf} from './forms';
+import {returnPathOf} from './forms';
 import {imageReview} from './imageReview';
 import {deleteExpiredSessions} from './queries';
 import {mailReminder, reminderJob, remindModerators} from './reminders';
@@ -74,17 +74,17 @@ export function mountConsole(
     .get('/', (_, response) => response.redirect('/console/reports'))
     .get('/sign-in', ({query}, response) =>
       sendPage(response, 'console/sign-in', {
-        back: backOf(query),
+        back: returnPathOf(query),
         csrfToken: csrfTokenFor(context, response),
       }),
     )
     .post('/sign-in', (request, response) =>
       signIn(context, request, response).then(
-        () => response.redirect(303, backOf(request.body) ?? '/console'),
+        () => response.redirect(303, returnPathOf(request.body) ?? '/console'),
         (error: unknown) =>
           sendRefusal(response, error, 'console/sign-in', {
             csrfToken: csrfTokenFor(context, response),
-            back: backOf(request.body),
+            back: returnPathOf(request.body),
             typed: request.body as unknown,
           }),
       ),

@@ -17,7 +17,10 @@ import {
   updateFavourite,
 } from './queries';
 
-function assertUnlike(others: Favourite[], wanted: FavouriteFields): void {
+function assertNotDuplicate(
+  others: Favourite[],
+  wanted: FavouriteFields,
+): void {
   const isSame = ({region, sport, gender}: Favourite): boolean =>
     region === wanted.region &&
     sport === wanted.sport &&
@@ -35,7 +38,7 @@ async function addFavourite(
   if (saved.length >= FAVOURITES_MAX) {
     throw new Refusal('favourite-limit', {words: {limit: FAVOURITES_MAX}});
   }
-  assertUnlike(saved, favourite);
+  assertNotDuplicate(saved, favourite);
   await grantBadges(tx, [favourite.userId], 'favourite-saved');
   await insertFavourite(tx, favourite);
 }
@@ -69,7 +72,7 @@ export const changeFavourite = (
       throw new Refusal('not-found');
     }
     const after = {...before, ...changes};
-    assertUnlike(
+    assertNotDuplicate(
       saved.filter(other => other !== before),
       after,
     );

@@ -18,7 +18,7 @@ const fingerprintOf = async (context: Context, id: string): Promise<string> =>
   phash(await readCopy(context, id, 'thumbnail'));
 
 /** A lost file must not stop a moderator from deciding on its image. */
-const unlessLost = <Read>(
+const ignoreReadError = <Read>(
   {log}: Context,
   reading: Promise<Read>,
 ): Promise<Read | void> =>
@@ -31,7 +31,7 @@ export async function rememberApproved(
   tx: Transaction,
   id: string,
 ): Promise<void> {
-  const file = await unlessLost(
+  const file = await ignoreReadError(
     context,
     Promise.all([digestOf(context, id), fingerprintOf(context, id)]),
   );
@@ -46,7 +46,10 @@ export async function rememberRejected(
   tx: Transaction,
   id: string,
 ): Promise<void> {
-  const picture = await unlessLost(context, readCopy(context, id, 'thumbnail'));
+  const picture = await ignoreReadError(
+    context,
+    readCopy(context, id, 'thumbnail'),
+  );
   if (!picture) {
     return;
   }

@@ -34,7 +34,7 @@ const IMAGE_REFERENCES = sql`(
 export const REPORTED = sql`exists (select from reports where image_ids @> array[image.id])`;
 
 /** For `images image`. Such an image outlasts its uploader's account. */
-export const AWAITS_RULING = sql`image.id in (
+export const IN_OPEN_REPORT = sql`image.id in (
   select unnest(image_ids) from reports where status = 'open')`;
 
 /** A query for the first few `ImageUse`s of an image. */
@@ -75,7 +75,7 @@ export async function deleteUnused(tx: Transaction): Promise<string[]> {
   return tx.column(sql`
     delete from images where id = any(array(
       (select id from images image
-        where uploader_id is null and not ${AWAITS_RULING} limit 1000)
+        where uploader_id is null and not ${IN_OPEN_REPORT} limit 1000)
       union all
       select id from unnest(${ids}::uuid[]) image (id)
       where (select count(*) from (${usesOf(sql`image.id`)}) used) = 0))

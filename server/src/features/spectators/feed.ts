@@ -46,17 +46,17 @@ export function serveFeed(
   snapshots: Snapshots,
 ): void {
   const {db, log} = context;
-  const stands: Namespace = sockets.io.of('/spectators');
+  const namespace: Namespace = sockets.io.of('/spectators');
   const crowds = new Map<string, Crowd>();
 
   // The page reconnects by itself, and is then sent the current state.
-  const startOver = (socket: Socket): unknown => socket.conn.close();
+  const forceReconnect = (socket: Socket): unknown => socket.conn.close();
 
   function show({audiences}: Crowd, snapshot: Snapshot): void {
     for (const [room, audience] of audiences) {
       const edition = snapshot.edition(audience.display, audience.language);
       if (edition.version !== audience.sent.version) {
-        stands.to(room).emit('board', {
+        namespace.to(room).emit('board', {
           version: edition.version,
           points: pointsIn(snapshot),
           ...patchBetween(audience.sent, edition),
@@ -76,7 +76,9 @@ export function serveFeed(
       await (crowd && tell(crowd));
     } catch (err) {
       log.warn({err}, 'spectators start over');
-      stands.sockets.forEach(one => one.rooms.has(id) && startOver(one));
+      namespace.sockets.forEach(
+        one => one.rooms.has(id) && forceReconnect(one),
+      );
     }
   }
 
@@ -84,7 +86,7 @@ export function serveFeed(
     update(id, async crowd => {
       const snapshot = await snapshots.read(crowd.link);
       if (point) {
-        stands.to(id).emit('point', point);
+        namespace.to(id).emit('point', point);
       }
       show(crowd, snapshot);
     });
@@ -93,7 +95,7 @@ export function serveFeed(
   const reload = ({id}: {id: string}): Promise<void> =>
     update(id, async crowd => {
       const link = await findLinkOf(db, id);
-      stands
+      namespace
         .in(id)
         .except(link?.token ?? [])
         .disconnectSockets();
@@ -135,10 +137,10 @@ export function serveFeed(
     socket.emit('board', {version: sent.version, points: pointsIn(snapshot)});
   }
 
-  stands.on('connection', socket => {
-    welcome(socket).catch(() => startOver(socket));
+  namespace.on('connection', socket => {
+    welcome(socket).catch(() => forceReconnect(socket));
   });
-  stands.adapter.on('delete-room', (room: string) => {
+  namespace.adapter.on('delete-room', (room: string) => {
     const [id = ''] = room.split(':');
     crowds.get(id)?.audiences.delete(room);
     clearInterval(crowds.get(room)?.timer);
@@ -165,6 +167,6 @@ export function serveFeed(
   });
   topics.onGap(() => {
     snapshots.clear();
-    stands.sockets.forEach(startOver);
+    namespace.sockets.forEach(forceReconnect);
   });
 }

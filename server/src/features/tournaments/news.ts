@@ -17,9 +17,9 @@ interface News {
 type Reporter = (before: TournamentState, after: TournamentState) => News[];
 
 const TIME_AND_PLACE = ['startsAt', 'endsAt', 'venue', 'lat', 'lng'] as const;
-const TOLD_DETAILS = ['name', 'format', ...TIME_AND_PLACE] as const;
+const NOTIFIED_FIELDS = ['name', 'format', ...TIME_AND_PLACE] as const;
 
-const takingPart = ({entries}: TournamentState): string[] =>
+const activeTeamIds = ({entries}: TournamentState): string[] =>
   entries
     .filter(({status, withdrawn}) => status !== 'rejected' && !withdrawn)
     .map(({teamId}) => teamId);
@@ -36,9 +36,9 @@ const entryChanges: Reporter = (before, after) =>
       : [];
   });
 
-const turningPoints: Reporter = (before, after) => {
+const statusChanges: Reporter = (before, after) => {
   const {status, drawRevision, finishedEarly} = after;
-  const teamIds = takingPart(after);
+  const teamIds = activeTeamIds(after);
   if (status === 'cancelled' && before.status !== status) {
     return [{kind: 'tournament-cancelled', teamIds}];
   }
@@ -66,7 +66,7 @@ const edits: Reporter = (before, after) => {
   const {startsAt, venue, feeYen, genderCondition} = after;
   const moved = TIME_AND_PLACE.some(key => before[key] !== after[key]);
   return [
-    TOLD_DETAILS.some(key => before[key] !== after[key]) && {
+    NOTIFIED_FIELDS.some(key => before[key] !== after[key]) && {
       startsAt,
       venue,
       moved,
@@ -78,7 +78,7 @@ const edits: Reporter = (before, after) => {
     },
   ].flatMap(words =>
     words
-      ? {kind: 'tournament-changed', teamIds: takingPart(after), words}
+      ? {kind: 'tournament-changed', teamIds: activeTeamIds(after), words}
       : [],
   );
 };
@@ -96,7 +96,9 @@ const results: Reporter = (before, after) =>
     .map(({kind, was, match}) => ({
       kind: 'match-result',
       teamIds: teamsOf(match.outcome ? match : was).filter(
-        id => takingPart(before).includes(id) && takingPart(after).includes(id),
+        id =>
+          activeTeamIds(before).includes(id) &&
+          activeTeamIds(after).includes(id),
       ),
       words: {
         context: resultContext(match) ?? kind,
@@ -112,7 +114,7 @@ const nextMatches: Reporter = (before, after) => {
   const touched = new Set(
     changedMatches(before, after).flatMap(({match}) => teamsOf(match)),
   );
-  for (const teamId of takingPart(after).filter(id => touched.has(id))) {
+  for (const teamId of activeTeamIds(after).filter(id => touched.has(id))) {
     const was = nextMatchOf(before.matches, teamId);
     const next = nextMatchOf(after.matches, teamId);
     if (
@@ -138,6 +140,6 @@ const nextMatches: Reporter = (before, after) => {
 
 /** The notifications that a change gives to the teams' members. */
 export const newsBetween: Reporter = (before, after) =>
-  [entryChanges, turningPoints, edits, results, nextMatches].flatMap(report =>
+  [entryChanges, statusChanges, edits, results, nextMatches].flatMap(report =>
     report(before, after),
   );

@@ -76,7 +76,7 @@ async function storeDetails(tx: Transaction, steps: Step[]): Promise<void> {
  * The one way tournaments change. Stores their next revisions, pushes them and
  * tells the teams, all but the change's author.
  */
-async function takeSteps(
+async function saveSteps(
   tx: Transaction,
   proposed: Step[],
   authorId?: string,
@@ -122,7 +122,7 @@ export async function revise(
   authorId?: string,
 ): Promise<TournamentChange> {
   const step = stepTo(before, wanted);
-  await takeSteps(tx, [step], authorId);
+  await saveSteps(tx, [step], authorId);
   return step.change;
 }
 
@@ -134,7 +134,7 @@ export async function reviseEach(
 ): Promise<void> {
   if (ids.length > 0) {
     const states = await selectStates(tx, ids);
-    await takeSteps(
+    await saveSteps(
       tx,
       states.map(state => stepTo(state, transition(state))),
     );

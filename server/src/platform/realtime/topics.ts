@@ -13,12 +13,12 @@ import {
 } from '../queries';
 
 /** Ids only, under 8 kB: each process loads what changed for itself. */
-interface Announcement {
+interface TopicPayload {
   id: string;
 }
 
 /** Tells every server process of a change, if and when it commits. */
-export interface Topic<Payload extends Announcement> {
+export interface Topic<Payload extends TopicPayload> {
   name: string;
   announce(tx: Queryable, payload: Payload): Promise<unknown>;
   announceAll(tx: Queryable, payloads: Payload[]): Promise<unknown>;
@@ -26,7 +26,7 @@ export interface Topic<Payload extends Announcement> {
   announcing(payload: Payload): Effect;
 }
 
-export function defineTopic<Payload extends Announcement = Announcement>(
+export function defineTopic<Payload extends TopicPayload = TopicPayload>(
   name: string,
 ): Topic<Payload> {
   const encode = (payload: Payload): string => JSON.stringify([name, payload]);
@@ -44,17 +44,17 @@ export function defineTopic<Payload extends Announcement = Announcement>(
 type Handler<Payload> = (payload: Payload) => Promise<unknown> | void;
 
 export interface Topics {
-  /** A topic's handler takes announcements with the same id one at a time. */
-  on<Payload extends Announcement>(
+  /** Messages with the same id are handled one at a time, in order. */
+  on<Payload extends TopicPayload>(
     topic: Topic<Payload>,
     handler: Handler<Payload>,
   ): void;
   /** Like `on`, but the handler gets all waiting payloads at once, to load them together. */
-  onAll<Payload extends Announcement>(
+  onAll<Payload extends TopicPayload>(
     topic: Topic<Payload>,
     handler: Handler<Payload[]>,
   ): void;
-  /** Runs when listening resumes, since announcements were lost meanwhile. */
+  /** Runs when listening resumes, since messages were lost meanwhile. */
   onGap(handler: Handler<void>): void;
   start(): Promise<void>;
   stop(): Promise<void>;
@@ -63,19 +63,19 @@ export interface Topics {
 const RECONNECT_MS = 500;
 
 export function createTopics(pool: pg.Pool, log: Logger): Topics {
-  const handlers = new Map<string, Array<Handler<Announcement>>>();
+  const handlers = new Map<string, Array<Handler<TopicPayload>>>();
   const gapHandlers: Array<Handler<void>> = [];
   const locks = new AsyncLock({maxPending: Infinity});
   let client: pg.Client | undefined;
   let retry: NodeJS.Timeout | undefined;
   let stopped = false;
 
-  const handlersOf = (name: string): Array<Handler<Announcement>> =>
+  const handlersOf = (name: string): Array<Handler<TopicPayload>> =>
     handlers.get(name) ?? [];
   const report = (err: unknown): void => log.error({err}, 'live update failed');
 
   async function dispatch(json: string): Promise<void> {
-    const [name, payload] = JSON.parse(json) as [string, Announcement];
+    const [name, payload] = JSON.parse(json) as [string, TopicPayload];
     await locks.acquire(`${name}:${payload.id}`, () =>
       Promise.all(handlersOf(name).map(async handler => handler(payload))),
     );
@@ -109,10 +109,10 @@ export function createTopics(pool: pg.Pool, log: Logger): Topics {
     handlers.set(topic.name, [
       ...handlersOf(topic.name),
       // The cast is safe, since only this topic's payloads are sent under its name.
-      handler as Handler<Announcement>,
+      handler as Handler<TopicPayload>,
     ]);
 
-  function onAll<Payload extends Announcement>(
+  function onAll<Payload extends TopicPayload>(
     topic: Topic<Payload>,
     handler: Handler<Payload[]>,
   ): void {

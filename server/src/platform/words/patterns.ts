@@ -36,7 +36,7 @@ export function misreadPattern(word: string): string {
   return pattern.replaceAll('は ?', 'は ?(?:[ぁ-ん\\w] ?)?');
 }
 
-export const standingAlone = (pattern: string): string =>
+export const wholeWordPattern = (pattern: string): string =>
   `(?<!\\p{L} ?)(?:${pattern})(?! ?\\p{L})`;
 
 /** Finds a host and its subdomains, in either spelling of an international name. */

@@ -7,7 +7,7 @@ import {
   hostPattern,
   misreadPattern,
   phrasePattern,
-  standingAlone,
+  wholeWordPattern,
   wordPattern,
 } from './patterns';
 import {parseWordList, type WordList} from './wordList';
@@ -32,7 +32,9 @@ function wordFinder(
     match: parts.join(' '),
     patterns: parts
       .map(part => toPattern(fold(part)))
-      .map(source => new RegExp(alone ? standingAlone(source) : source, 'u')),
+      .map(
+        source => new RegExp(alone ? wholeWordPattern(source) : source, 'u'),
+      ),
   }));
   return text => {
     const folded = harmless.reduce(

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Screen} from '../../../components/Screen';
 import {Loaded} from '../../../components/states/Loaded';
-import {Bone, Skeleton} from '../../../components/states/Skeleton';
+import {SkeletonBlock, Skeleton} from '../../../components/states/Skeleton';
 import {StaleBanner} from '../../../components/states/StaleBanner';
 import {refetchChat} from '../../../hooks/chat/chatCache';
 import {useConversation} from '../../../hooks/chat/useConversation';
@@ -20,10 +20,10 @@ import {NoMessages} from './components/NoMessages';
 const skeleton = (
   <View className="flex-1 justify-end px-5 pb-28">
     <Skeleton>
-      <Bone className="h-16 w-2/3" />
-      <Bone className="h-10 w-1/2" />
-      <Bone className="h-16 w-2/3 self-end" />
-      <Bone className="h-10 w-1/3" />
+      <SkeletonBlock className="h-16 w-2/3" />
+      <SkeletonBlock className="h-10 w-1/2" />
+      <SkeletonBlock className="h-16 w-2/3 self-end" />
+      <SkeletonBlock className="h-10 w-1/3" />
     </Skeleton>
   </View>
 );

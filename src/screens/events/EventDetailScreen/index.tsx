@@ -5,17 +5,17 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import {useEffect, type ReactNode} from 'react';
-import {Bone, Skeleton} from '../../../components/states/Skeleton';
+import {SkeletonBlock, Skeleton} from '../../../components/states/Skeleton';
 import {WithEvent} from '../components/WithEvent';
 import {EventPage} from './components/EventPage';
 
 const skeleton = (
   <Skeleton>
-    <Bone className="h-32" />
-    <Bone className="h-6 w-40" />
-    <Bone className="h-8 w-3/4" />
-    <Bone className="h-60" />
-    <Bone className="h-20" />
+    <SkeletonBlock className="h-32" />
+    <SkeletonBlock className="h-6 w-40" />
+    <SkeletonBlock className="h-8 w-3/4" />
+    <SkeletonBlock className="h-60" />
+    <SkeletonBlock className="h-20" />
   </Skeleton>
 );
 

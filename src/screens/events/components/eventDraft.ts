@@ -35,7 +35,7 @@ export const blankDraft: EventDraft = {
   photos: [],
 };
 
-const later = (moment: string, ms: number): string =>
+const shiftedBy = (moment: string, ms: number): string =>
   new Date(Date.parse(moment) + ms).toISOString();
 
 const midnightOf = (moment: string): number =>
@@ -49,8 +49,8 @@ export function repeatOf(event: EventDetail, now: number): EventDraft {
     ...event,
     membersOnly: event.membersOnly && event.hostTeamId !== null,
     repeatWeeks: null,
-    startsAt: later(event.startsAt, shift),
-    endsAt: later(event.endsAt, shift),
+    startsAt: shiftedBy(event.startsAt, shift),
+    endsAt: shiftedBy(event.endsAt, shift),
   };
 }
 
@@ -68,9 +68,9 @@ export function endAfterMove(
 ): string {
   if (!endChosen) {
     const length = Date.parse(endsAt) - Date.parse(startsAt);
-    return later(newStart, length > 0 ? length : USUAL_LENGTH_MS);
+    return shiftedBy(newStart, length > 0 ? length : USUAL_LENGTH_MS);
   }
   return startsAt && japanDay(startsAt) === japanDay(endsAt)
-    ? later(endsAt, midnightOf(newStart) - midnightOf(startsAt))
+    ? shiftedBy(endsAt, midnightOf(newStart) - midnightOf(startsAt))
     : endsAt;
 }

@@ -9,7 +9,7 @@ import {PhotoViewer} from '../../../components/images/PhotoViewer';
 import {LinkedText} from '../../../components/LinkedText';
 import {ReportTeamButton} from '../../../components/safety/ReportTeamButton';
 import {ScrollBody} from '../../../components/ScrollBody';
-import {Bone, Skeleton} from '../../../components/states/Skeleton';
+import {SkeletonBlock, Skeleton} from '../../../components/states/Skeleton';
 import {Tag} from '../../../components/Tag';
 import {Touchable} from '../../../components/Touchable';
 import {Typography} from '../../../components/Typography';
@@ -25,9 +25,9 @@ interface Props {
 
 export const TeamPageSkeleton = (): ReactNode => (
   <Skeleton>
-    <Bone className="mx-5 h-64" />
-    <Bone className="mx-5 h-6 w-32" />
-    <Bone className="mx-5 h-44" />
+    <SkeletonBlock className="mx-5 h-64" />
+    <SkeletonBlock className="mx-5 h-6 w-32" />
+    <SkeletonBlock className="mx-5 h-44" />
   </Skeleton>
 );
 

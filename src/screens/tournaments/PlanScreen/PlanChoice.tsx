@@ -14,7 +14,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ActionButton} from '../../../components/ActionButton';
 import {Card} from '../../../components/Card';
-import {Misfit} from '../components/Misfit';
+import {PlanFitWarning} from '../components/PlanFitWarning';
 import {RuleRows} from '../components/RuleRows';
 import {DayRow} from './DayRow';
 import {PlanCard} from './PlanCard';
@@ -63,7 +63,7 @@ export function PlanChoice({tournament, onChoose, ...props}: Props): ReactNode {
           <PlanCard chosen name="custom" plan={plan} entrants={entrants} />
         )}
       </View>
-      <Misfit plan={plan} entrants={entrants} onUse={onChange} />
+      <PlanFitWarning plan={plan} entrants={entrants} onUse={onChange} />
       <Card rows>
         {hasSemiFinals(plan, entrants) && (
           <ToggleRow

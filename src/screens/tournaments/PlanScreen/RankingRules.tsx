@@ -20,7 +20,7 @@ import {useSheet} from '../../../hooks/useSheet';
 import {NumberRow} from '../components/rows';
 import type {RuleProps} from './ruleProps';
 
-const endings = ['win', 'draw', 'loss', 'forfeit'] as const;
+const outcomes = ['win', 'draw', 'loss', 'forfeit'] as const;
 
 /** A table's points and tie-breaks, which can still be changed after the draw. */
 export function RankingRules({plan, onChange}: RuleProps): ReactNode {
@@ -36,7 +36,7 @@ export function RankingRules({plan, onChange}: RuleProps): ReactNode {
     <>
       <SectionHeader title={t('points.title')} />
       <Card rows>
-        {endings.map(ending => (
+        {outcomes.map(ending => (
           <NumberRow
             key={ending}
             title={t(`points.${ending}`)}

@@ -11,7 +11,7 @@ import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {LoadedScreen} from '../../../components/states/LoadedScreen';
-import {Bone} from '../../../components/states/Skeleton';
+import {SkeletonBlock} from '../../../components/states/Skeleton';
 import {useTournament} from '../../../hooks/tournaments/useTournament';
 import {MatchScoreboard} from './MatchScoreboard';
 
@@ -28,7 +28,7 @@ export function ScoreboardScreen({
     );
 
   return (
-    <LoadedScreen query={query} skeleton={<Bone className="h-96" />}>
+    <LoadedScreen query={query} skeleton={<SkeletonBlock className="h-96" />}>
       {tournament => {
         const {canScore, status, matches} = tournament;
         const match = matches.find(one => one.id === matchId);

@@ -24,7 +24,7 @@ interface Line {
 }
 
 /** Beyond this, columns are too narrow for names on paper. */
-const MOST_NAMED = 12;
+const NAMED_COLUMNS_MAX = 12;
 
 function Grid({title, lines}: {title: string; lines: Line[]}): VNode {
   const {view, t} = useBoard();
@@ -37,7 +37,7 @@ function Grid({title, lines}: {title: string; lines: Line[]}): VNode {
     <>
       <h2>{heading}</h2>
       <div class="scroller" tabindex={0} role="group" aria-label={heading}>
-        <table class={lines.length > MOST_NAMED ? 'crowded' : undefined}>
+        <table class={lines.length > NAMED_COLUMNS_MAX ? 'crowded' : undefined}>
           <thead>
             <tr>
               <td />

@@ -13,7 +13,7 @@ import {sideScore} from '../../../../../translations/tournament/scores';
 import {useBoard} from './board';
 import {Entrant} from './Entrant';
 
-const fateOf = (match: Match, side: Side): string =>
+const resultClassOf = (match: Match, side: Side): string =>
   hasWon(match, side) ? ' won' : hasLost(match, side) ? ' lost' : '';
 
 /** Marks the place where the page's script writes one part of a score in play. */
@@ -29,7 +29,7 @@ export const liveSlot = (
 export function Sides({match, width}: {match: Match; width?: number}): VNode[] {
   const {view, inPlay} = useBoard();
   return sides.map(side => (
-    <p class={`side${fateOf(match, side)}`}>
+    <p class={`side${resultClassOf(match, side)}`}>
       <Entrant teamId={match[`${side}TeamId`]}>
         {view.side(match, side, width)}
       </Entrant>

@@ -21,9 +21,9 @@ import {Champion, Status} from './Status';
 import {timetableParts} from './timetable';
 
 /** With more matches, only the rounds being played start unfolded. */
-const MOST_UNFOLDED = 32;
+const UNFOLDED_MATCHES_MAX = 32;
 /** A larger group or bracket takes the whole width of a desktop or of paper. */
-const MOST_BESIDE = {rows: 4, rounds: 4};
+const HALF_WIDTH_MAX = {rows: 4, rounds: 4};
 
 function Heading(): VNode {
   const {state, view, t, days, qrCode} = useBoard();
@@ -153,7 +153,7 @@ function newsParts({state, t, inPlay, waiting}: Board): Part[] {
 
 const standingsPart = ({view}: Board, table: Table): Part => ({
   id: `table-${table.key}`,
-  kind: table.rows.length > MOST_BESIDE.rows ? 'card wide' : 'card opening',
+  kind: table.rows.length > HALF_WIDTH_MAX.rows ? 'card wide' : 'card opening',
   content: (
     <>
       <Standings table={table} columns={view.columns()} />
@@ -181,7 +181,7 @@ function stageParts(board: Board, schedule: Schedule): Part[] {
     const {groups, playoffs, consolation} = board.state.rules;
     const hasOddGroup = groups > 1 && groups % 2 === 1;
     const isAlone = playoffs.length < 2 && !consolation && !hasOddGroup;
-    const isWide = isAlone || rounds.length > MOST_BESIDE.rounds;
+    const isWide = isAlone || rounds.length > HALF_WIDTH_MAX.rounds;
     return [{id, kind: `card bracket ${isWide ? 'wide' : ''}`, content}];
   }
   if (key === 'single') {
@@ -194,7 +194,7 @@ function stageParts(board: Board, schedule: Schedule): Part[] {
     ];
   }
   if (tables.length === 0) {
-    const kind = `paper cross ${rounds.length >= MOST_BESIDE.rows ? 'wide' : ''}`;
+    const kind = `paper cross ${rounds.length >= HALF_WIDTH_MAX.rows ? 'wide' : ''}`;
     return [
       {id, kind, content: <BlankCrossTable title={title} matches={matches} />},
     ];
@@ -203,7 +203,7 @@ function stageParts(board: Board, schedule: Schedule): Part[] {
     standingsPart(board, table),
     {
       id: `cross-${table.key}`,
-      kind: `card cross ${table.rows.length > MOST_BESIDE.rows ? 'wide' : ''}`,
+      kind: `card cross ${table.rows.length > HALF_WIDTH_MAX.rows ? 'wide' : ''}`,
       content: <CrossTable table={table} />,
     },
   ]);
@@ -227,7 +227,7 @@ function roundParts(
       content: (
         <details
           open={
-            state.matches.length <= MOST_UNFOLDED ||
+            state.matches.length <= UNFOLDED_MATCHES_MAX ||
             matches.some(match => current.includes(match))
           }>
           <summary>

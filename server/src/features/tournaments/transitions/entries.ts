@@ -127,8 +127,8 @@ export function enter(
       words: {limit: ENTRIES_MAX.ofOwner},
     });
   }
-  const standing = state.entries.filter(({status}) => status !== 'rejected');
-  if (standing.length >= ENTRIES_MAX.ofTournament) {
+  const notRejected = state.entries.filter(({status}) => status !== 'rejected');
+  if (notRejected.length >= ENTRIES_MAX.ofTournament) {
     throw new Refusal('too-many-entries');
   }
   return withEntries(state, [...state.entries, newEntry(state, team)]);

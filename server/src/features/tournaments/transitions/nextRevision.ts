@@ -10,7 +10,7 @@ import {assertNoResult} from './guards';
  * A match with a result must keep its teams. One play-off result fixes the
  * entrants of all the play-offs.
  */
-function assertResultsStand(was: Match, match: Match, all: Match[]): void {
+function assertResultsKeepTeams(was: Match, match: Match, all: Match[]): void {
   if (!sameTeams(was, match)) {
     const fromGroups = match.homeSource?.kind === 'place';
     assertNoResult(fromGroups ? all.filter(({stage}) => stage) : [match]);
@@ -35,7 +35,7 @@ export function nextRevision(
       if (sameMatch(was, match) && !dropsLive) {
         return was;
       }
-      assertResultsStand(was, match, after.matches);
+      assertResultsKeepTeams(was, match, after.matches);
       return sameTeams(was, match) && sameResult(was, match) && !dropsLive
         ? match
         : {...match, version: was.version + 1, live: null};

@@ -17,7 +17,7 @@ import {Refusal} from '../../../platform/refusal';
 import {sameResult} from '../changes';
 import {assertNoProblem, assertNoResult} from './guards';
 
-type Seen = Pick<Match, 'id' | 'version'>;
+type MatchVersion = Pick<Match, 'id' | 'version'>;
 
 export function matchOf({matches}: TournamentState, id: string): Match {
   const found = matches.find(match => match.id === id);
@@ -40,7 +40,7 @@ export const withMatch = (
 
 function setResult(
   state: TournamentState,
-  {id, version}: Seen,
+  {id, version}: MatchVersion,
   enteredAt: string | null,
   resultOf: (match: Match) => MatchResult,
 ): TournamentState {
@@ -77,7 +77,7 @@ export const saveScore = (
 
 export const saveWalkover = (
   state: TournamentState,
-  {winnerTeamId, ...seen}: Seen & {winnerTeamId: string},
+  {winnerTeamId, ...seen}: MatchVersion & {winnerTeamId: string},
   now: Date,
 ): TournamentState =>
   setResult(state, seen, now.toISOString(), match => {
@@ -89,13 +89,13 @@ export const saveWalkover = (
 
 export const clearResult = (
   state: TournamentState,
-  seen: Seen,
+  seen: MatchVersion,
 ): TournamentState => setResult(state, seen, null, () => NO_RESULT);
 
 /** For a match that was started by mistake. */
 export function dropLive(
   state: TournamentState,
-  {id, version}: Seen,
+  {id, version}: MatchVersion,
 ): TournamentState {
   const match = matchOf(state, id);
   return match.version === version

@@ -10,7 +10,7 @@ import {LiveStatus} from '../../../../components/LiveStatus';
 import {TopBar} from '../../../../components/TopBar';
 import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
-import {useNarrow} from '../../../../hooks/useNarrow';
+import {useIsNarrow} from '../../../../hooks/useIsNarrow';
 import {showPerson} from '../../../../store/safety';
 import {useMyId} from '../../../../store/session';
 import {MuteButton} from './MuteButton';
@@ -25,7 +25,7 @@ function Details({chat, live}: Required<Props>): ReactNode {
   const navigation = useNavigation();
   const mine = chat.ownerId === useMyId();
   // The owner's Invite button takes the room that the count needs.
-  const crowded = useNarrow() && mine;
+  const crowded = useIsNarrow() && mine;
   const {teamId: id, memberCount: count} = chat;
   const partner = chat.members.find(member => member.id === chat.subject.id);
   const openSubject = (): void =>

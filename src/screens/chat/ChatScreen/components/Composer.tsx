@@ -40,7 +40,7 @@ const COUNTER_FROM = MESSAGE_MAX * 0.9;
  * Enter also confirms a Japanese conversion, so it sends only where the
  * keyboard says that none is under way. A phone's Return starts a new line.
  */
-const sends = ({key, keyCode, shiftKey, isComposing}: KeyPress): boolean =>
+const isSendKey = ({key, keyCode, shiftKey, isComposing}: KeyPress): boolean =>
   key === 'Enter' &&
   !shiftKey &&
   isComposing === false &&
@@ -96,7 +96,7 @@ export function Composer({id, onSent}: Props): ReactNode {
           defaultValue={draft}
           onChangeText={typed => keepDraft(id, typed)}
           onKeyPress={event => {
-            if (sends(event.nativeEvent)) {
+            if (isSendKey(event.nativeEvent)) {
               event.preventDefault();
               send();
             }

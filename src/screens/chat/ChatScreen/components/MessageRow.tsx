@@ -9,7 +9,7 @@ import {LinkedText} from '../../../../components/LinkedText';
 import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 import {useDates} from '../../../../hooks/useDates';
-import {showPerson, type Someone} from '../../../../store/safety';
+import {showPerson, type PartialPerson} from '../../../../store/safety';
 import {hasLink} from '../../../../utils/webLinks';
 import type {BubbleRow} from '../rows';
 import {EventMessage} from './EventMessage';
@@ -24,7 +24,7 @@ interface Props {
   onHold: (message: Message) => void;
 }
 
-function Sender({person}: {person: Someone}): ReactNode {
+function Sender({person}: {person: PartialPerson}): ReactNode {
   const {t} = useTranslation();
   return (
     <Touchable

@@ -9,13 +9,13 @@ import {Card} from '../../../../components/Card';
 import {CapacityRing} from '../../../../components/events/CapacityRing';
 import {Icon} from '../../../../components/Icon';
 import {Typography} from '../../../../components/Typography';
-import {useNarrow} from '../../../../hooks/useNarrow';
+import {useIsNarrow} from '../../../../hooks/useIsNarrow';
 
 export function PlacesCard({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'event'});
   const navigation = useNavigation();
   const {id, joinedCount, waitlistCount, capacity, entrants} = event;
-  const faces = useNarrow() ? 1 : 3;
+  const faces = useIsNarrow() ? 1 : 3;
   const left = capacity - joinedCount;
   const full =
     waitlistCount > 0 ? t('fullAndWaiting', {count: waitlistCount}) : t('full');

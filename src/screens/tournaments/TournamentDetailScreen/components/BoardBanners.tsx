@@ -40,7 +40,7 @@ export function BoardBanners(): ReactNode {
         />
       )}
       <AnnouncementBar eventId={eventId} lines={2} className={PLACE} />
-      {/* Before the draw, the bar of buttons says so. */}
+      {/* Before the draw, the bottom bar says that the phone is offline. */}
       {status !== 'entry' && <OfflineBanner className={PLACE} />}
     </>
   );

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {
-  Bone,
+  SkeletonBlock,
   RowsSkeleton,
   Skeleton,
 } from '../../../../components/states/Skeleton';
@@ -8,8 +8,8 @@ import {
 export const BoardSkeleton = (): ReactNode => (
   <>
     <Skeleton>
-      <Bone className="h-10" />
-      <Bone className="h-16" />
+      <SkeletonBlock className="h-10" />
+      <SkeletonBlock className="h-16" />
     </Skeleton>
     <RowsSkeleton rows={6} />
   </>

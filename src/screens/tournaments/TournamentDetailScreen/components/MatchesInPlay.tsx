@@ -15,11 +15,11 @@ import {useBoard} from '../useBoard';
 const NAME_WIDTH = 24;
 
 /** A card for each of these matches that is in play, the user's own first. */
-export function MatchesInPlay({among}: {among: Match[]}): ReactNode {
+export function MatchesInPlay({matches}: {matches: Match[]}): ReactNode {
   const {view, isMine, openMatch} = useBoard();
-  const count = useClock(now => matchesInPlay(among, now).length);
+  const count = useClock(now => matchesInPlay(matches, now).length);
   const cards = sortBy(
-    matchesInPlay(among, Date.now()),
+    matchesInPlay(matches, Date.now()),
     match => !teamsOf(match).some(isMine),
   ).map(match => (
     <Card

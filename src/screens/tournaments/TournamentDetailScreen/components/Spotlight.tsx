@@ -10,7 +10,7 @@ import {Icon} from '../../../../components/Icon';
 import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 import {useDates} from '../../../../hooks/useDates';
-import {useNarrow} from '../../../../hooks/useNarrow';
+import {useIsNarrow} from '../../../../hooks/useIsNarrow';
 import {useBoard} from '../useBoard';
 
 const LIME_CARD =
@@ -21,7 +21,7 @@ function NextMatchCard({match}: {match: Match}): ReactNode {
   const {format, nearDay} = useDates();
   const {view, isMine, openMatch} = useBoard();
   const {startsAt, homeTeamId} = match;
-  const crowded = useNarrow(375) && startsAt;
+  const crowded = useIsNarrow(375) && startsAt;
   const opponent = view.side(match, isMine(homeTeamId) ? 'away' : 'home');
   return (
     <Touchable className={LIME_CARD} onPress={() => openMatch(match)}>
@@ -53,7 +53,7 @@ function NextMatchCard({match}: {match: Match}): ReactNode {
 function ChampionCard({teamId}: {teamId: string}): ReactNode {
   const {t} = useTranslation();
   const {tournament} = useBoard();
-  const narrow = useNarrow();
+  const narrow = useIsNarrow();
   return (
     <View aria-live="polite" className={LIME_CARD}>
       <Icon glyph={Cup} tone="on-tile" size={40} bold />

@@ -18,7 +18,7 @@ import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 import {useTournamentView} from '../../../../hooks/tournaments/useTournamentView';
 import {useTournamentWrite} from '../../../../hooks/tournaments/useTournamentWrite';
-import {Misfit} from '../../components/Misfit';
+import {PlanFitWarning} from '../../components/PlanFitWarning';
 import {TeamAvatar} from '../components/TeamAvatar';
 import {LineBracket} from '../fixtures/LineBracket';
 import {BoardContext, useBoard} from '../useBoard';
@@ -99,7 +99,7 @@ export function DrawPreview(): ReactNode {
     <>
       <ScrollBody onRefresh={refetch}>
         <PlanRow />
-        <Misfit
+        <PlanFitWarning
           plan={tournament}
           entrants={order.length}
           pending={edit.pending}

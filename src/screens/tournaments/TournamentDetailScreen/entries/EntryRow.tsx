@@ -7,7 +7,7 @@ import {dotted} from '../../../../../translations/formats';
 import {IconButton} from '../../../../components/IconButton';
 import {ListRow} from '../../../../components/ListRow';
 import {MenuSheet} from '../../../../components/sheets/MenuSheet';
-import {useNarrow} from '../../../../hooks/useNarrow';
+import {useIsNarrow} from '../../../../hooks/useIsNarrow';
 import {useSheet} from '../../../../hooks/useSheet';
 import {useOnline} from '../../../../store/connection';
 import {TeamAvatar} from '../components/TeamAvatar';
@@ -27,7 +27,7 @@ export function EntryRow({entry}: {entry: TeamEntry}): ReactNode {
   const disabled = !useOnline() || pending;
   const {teamId, teamName: team, seed, status, withdrawn} = entry;
   const deciding = inCharge && status === 'pending';
-  const crowded = useNarrow() && deciding;
+  const crowded = useIsNarrow() && deciding;
 
   const controls = deciding
     ? items

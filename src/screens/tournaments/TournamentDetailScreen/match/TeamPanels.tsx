@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {IconDisc} from '../../../../components/IconDisc';
 import {Typography} from '../../../../components/Typography';
-import {useNarrow} from '../../../../hooks/useNarrow';
+import {useIsNarrow} from '../../../../hooks/useIsNarrow';
 import {TeamAvatar} from '../components/TeamAvatar';
 import {useBoard} from '../useBoard';
 
@@ -16,7 +16,7 @@ interface Props {
 
 export function TeamPanels({match, children}: Props): ReactNode {
   const {view} = useBoard();
-  const narrow = useNarrow();
+  const narrow = useIsNarrow();
   return (
     <View className="flex-row gap-3">
       {sides.map(side => {

@@ -9,7 +9,7 @@ import type {
 } from '../../../../../translations/tournament/tables';
 import {Card} from '../../../../components/Card';
 import {Typography} from '../../../../components/Typography';
-import {useNarrow} from '../../../../hooks/useNarrow';
+import {useIsNarrow} from '../../../../hooks/useIsNarrow';
 import {useBoard} from '../useBoard';
 import {CrossTable} from './CrossTable';
 import {SlidingRows} from './SlidingRows';
@@ -50,7 +50,7 @@ const Figures = ({
 export function LeagueTable({table}: {table: Table}): ReactNode {
   const {t, i18n} = useTranslation('translation', {keyPrefix: 'standings'});
   const {tournament, view, inCharge} = useBoard();
-  const stacked = useNarrow(ONE_LINE_WIDTH);
+  const stacked = useIsNarrow(ONE_LINE_WIDTH);
   const shape = {columns: view.columns(), stacked};
   const {unit} = termsOf(tournament);
 

@@ -5,12 +5,12 @@ import {dotted} from '../../../../../translations/formats';
 import type {Table} from '../../../../../translations/tournament/tables';
 import {Card} from '../../../../components/Card';
 import {Tag} from '../../../../components/Tag';
-import {useNarrow} from '../../../../hooks/useNarrow';
+import {useIsNarrow} from '../../../../hooks/useIsNarrow';
 import {SlidingRows} from './SlidingRows';
 
 export function Placings({table}: {table: Table}): ReactNode {
   const {t, i18n} = useTranslation('translation', {keyPrefix: 'standings'});
-  const narrow = useNarrow();
+  const narrow = useIsNarrow();
   return (
     <Card rows>
       <SlidingRows

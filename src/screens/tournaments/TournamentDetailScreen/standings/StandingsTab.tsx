@@ -38,7 +38,7 @@ export function StandingsTab(): ReactNode {
         activeKey={table?.key}
         onPick={setChosenKey}
       />
-      {table && <MatchesInPlay among={table.matches} />}
+      {table && <MatchesInPlay matches={table.matches} />}
       <View className="gap-3 px-5 pt-3">
         {Layout && <Layout key={table.key} table={table} />}
         <LatestResults />

@@ -2,7 +2,7 @@ import {useWindowDimensions} from 'react-native';
 import {useTextScale} from './useTextScale';
 
 /** Whether the screen is short of this width, or large text makes it so. */
-export function useNarrow(needed = 360): boolean {
+export function useIsNarrow(needed = 360): boolean {
   const {width} = useWindowDimensions();
   return width / useTextScale() < needed;
 }

@@ -6,7 +6,7 @@ import {useOnline} from '../../store/connection';
 import {meKey} from './useMe';
 
 /** Keeps the streak: tells the server each time the app comes to the front. */
-export function useVisits(): void {
+export function useRecordVisits(): void {
   const online = useOnline();
   const {mutate} = useMutation({
     mutationFn: () => accountsApi.visit(),

@@ -16,7 +16,12 @@ interface Props {
 }
 
 /** Says why a plan doesn't fit the entrants, if so, and offers the nearest that does. */
-export function Misfit({plan, entrants, pending, onUse}: Props): ReactNode {
+export function PlanFitWarning({
+  plan,
+  entrants,
+  pending,
+  onUse,
+}: Props): ReactNode {
   const {t} = useTranslation();
   const problem = fitProblem(plan.rules, entrants);
   const rules = nearestFit(plan.rules, entrants);
