@@ -5,13 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/IconButton';
 import {Touchable} from '../../../components/Touchable';
 import {Typography} from '../../../components/Typography';
-import {useNarrow} from '../../../hooks/useNarrow';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 
 /** In words wherever they fit, since no icon says this by itself. */
 export function FindTeamButton(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const narrow = useNarrow();
+  const narrow = useIsNarrow();
   const label = t('recruiting.find');
   const open = (): void => navigation.navigate('FindTeam');
   return narrow ? (

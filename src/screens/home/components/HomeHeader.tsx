@@ -7,7 +7,7 @@ import {IconButton} from '../../../components/IconButton';
 import {TopBar} from '../../../components/TopBar';
 import {Typography} from '../../../components/Typography';
 import {useUnreadNotifications} from '../../../hooks/notifications/useUnreadNotifications';
-import {useNarrow} from '../../../hooks/useNarrow';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {FindTeamButton} from './FindTeamButton';
 import {HostButton} from './HostButton';
 
@@ -17,7 +17,7 @@ export const HomeHeader = memo((): ReactNode => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const count = useUnreadNotifications();
-  const narrow = useNarrow(WIDTH_WITH_MARK);
+  const narrow = useIsNarrow(WIDTH_WITH_MARK);
   return (
     <TopBar raised>
       {!narrow && <Mark size={34} />}
