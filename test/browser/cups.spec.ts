@@ -160,6 +160,27 @@ test('a list names its bad lines, a plan that doesn’t fit offers one that does
   await expect(button(groupA, 'Cats')).toBeVisible();
 });
 
+test('a level set is refused under its own row', async ({world, openApp}) => {
+  const aki = await world.signUp('Aki');
+  const {id} = await hostTournament(aki, {
+    sport: 'badminton',
+    rules: {scoring: {kind: 'sets', bestOf: 3}},
+    guests: 'AB',
+    drawn: true,
+  });
+  const page = await openApp(aki, {path: `/tournaments/${id}`});
+  const topOf = async locator => (await locator.boundingBox()).y;
+
+  await button(page, /Match 1$/).click();
+  await input(page, 'A, Game 1').fill('20');
+  await input(page, 'B, Game 1').fill('20');
+  await button(page, 'Save result').click();
+
+  expect(await topOf(shown(page, 'Game 1 is level.'))).toBeLessThan(
+    await topOf(input(page, 'A, Game 2')),
+  );
+});
+
 test('the organiser orders a dead heat, and decides a level final by janken', async ({
   world,
   openApp,

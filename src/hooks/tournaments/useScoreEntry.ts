@@ -4,15 +4,16 @@ import {
   canBeLevel,
   leaderOf,
   mostSets,
+  scoreProblem,
   setsWon,
 } from '@hitoase/contract/competition/results';
-import type {Plan} from '@hitoase/contract/competition/rules';
 import {setsOf} from '@hitoase/contract/liveScores';
 import {score, type Match, type Score} from '@hitoase/contract/matches';
+import type {Tournament} from '@hitoase/contract/tournaments';
 import dropRightWhile from 'lodash/dropRightWhile';
 import mapValues from 'lodash/mapValues';
 import {useState} from 'react';
-import {hasCode} from '../../services/apiError';
+import {ApiError, hasCode} from '../../services/apiError';
 import {setScoreboard} from '../../store/scoreboards';
 import {
   draftOf,
@@ -43,6 +44,8 @@ export interface ScoreEntry extends ScoreDraft {
   issue?: string;
   pending: boolean;
   refusal?: string;
+  /** The number of the set that the refusal is about. */
+  refusedSet?: number;
 }
 
 const BLANK_SET = {home: '', away: ''};
@@ -52,11 +55,11 @@ const numbers = (typed: TypedScore): Score =>
   mapValues(typed, text => score.safeParse(text).data ?? 0);
 
 /** The score being typed for a match, which is kept until it is saved. */
-export function useScoreEntry(plan: Plan, match: Match): ScoreEntry {
+export function useScoreEntry(plan: Tournament, match: Match): ScoreEntry {
   const {id, tournamentId} = match;
   const {scoring} = plan.rules;
   const {attempt, pending} = useTournamentWrite('saveScore');
-  const [refusal, setRefusal] = useState<string>();
+  const [refusal, setRefusal] = useState<Error>();
   const [triedToSave, setTriedToSave] = useState(false);
   // The draft goes a moment before the saved match arrives. A second tap then
   // would send 0–0.
@@ -96,7 +99,7 @@ export function useScoreEntry(plan: Plan, match: Match): ScoreEntry {
       await refetchTournament(tournamentId);
       type({version: (cachedMatch(tournamentId, id) ?? draft).version});
     }
-    setRefusal(error.message);
+    setRefusal(error);
     setSentVersion(undefined);
   }
 
@@ -127,7 +130,14 @@ export function useScoreEntry(plan: Plan, match: Match): ScoreEntry {
     takesDecider: !hasTable(plan, match.stage) && canBeLevel(scoring),
     type,
     pending: pending || sentVersion === match.version,
-    refusal,
+    refusal: refusal?.message,
+    refusedSet:
+      refusal instanceof ApiError && refusal.fields.sets
+        ? Number(
+            scoreProblem(plan, match.stage, {sets: sets.map(numbers)})?.words
+              ?.number,
+          )
+        : undefined,
     discard: unsaved && (() => keep()),
     // An empty box is no mistake while the user is still typing.
     issue: issues.find(issue => triedToSave || issue !== 'required'),

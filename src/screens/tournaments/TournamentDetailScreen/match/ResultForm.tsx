@@ -31,7 +31,7 @@ export function ResultForm({match, onClose}: Props): ReactNode {
 
   const actions = (
     <>
-      {entry.refusal && (
+      {entry.refusal && !entry.refusedSet && (
         <Banner icon={Danger} tone="error" text={entry.refusal} />
       )}
       <View className="flex-row gap-2">

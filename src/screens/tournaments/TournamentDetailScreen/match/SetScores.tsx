@@ -1,5 +1,6 @@
 import {termsOf} from '@hitoase/contract/competition/sportRules';
 import {sides, type Match} from '@hitoase/contract/matches';
+import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -14,7 +15,8 @@ interface Props {
 }
 
 /** A line of two boxes for each set. The next line appears while the match can go on. */
-export function SetScores({match, entry: {setRows, type}}: Props): ReactNode {
+export function SetScores({match, entry}: Props): ReactNode {
+  const {setRows, type, refusal, refusedSet} = entry;
   const {t} = useTranslation('translation', {keyPrefix: 'match'});
   const {tournament, view} = useBoard();
   const terms = termsOf(tournament);
@@ -30,8 +32,9 @@ export function SetScores({match, entry: {setRows, type}}: Props): ReactNode {
       </View>
       {setRows.map((typed, index) => {
         const set = t('set', {...terms, number: index + 1});
+        const isRefused = refusedSet === index + 1;
         return (
-          <View key={index} className="flex-row items-center gap-2">
+          <View key={index} className="flex-row flex-wrap items-center gap-2">
             <Typography variant="tag" tone="soft" className="w-[68px]">
               {set}
             </Typography>
@@ -40,7 +43,10 @@ export function SetScores({match, entry: {setRows, type}}: Props): ReactNode {
                 key={side}
                 label={t('setScoreOf', {team: view.side(match, side), set})}
                 text={typed[side]}
-                className="h-14 flex-1 border-outline bg-card text-[28px]"
+                className={clsx(
+                  'h-14 flex-1 bg-card text-[28px]',
+                  isRefused ? 'border-error' : 'border-outline',
+                )}
                 onChange={text =>
                   type({
                     sets: setRows.map((other, at) =>
@@ -50,6 +56,15 @@ export function SetScores({match, entry: {setRows, type}}: Props): ReactNode {
                 }
               />
             ))}
+            {isRefused && (
+              <Typography
+                role="alert"
+                variant="caption"
+                tone="error"
+                className="w-full pl-[76px]">
+                {refusal}
+              </Typography>
+            )}
           </View>
         );
       })}
