@@ -17,7 +17,7 @@ export const genders = ['male', 'female', 'other'] as const;
 export type Gender = (typeof genders)[number];
 
 export interface User extends Person {
-  /** What `avatar` goes back to if a new one that awaits its check is withdrawn. */
+  /** The avatar that others see while a new one waits for its check. */
   currentAvatar: Person['avatar'];
   email: string;
   emailConfirmed: boolean;

@@ -57,7 +57,7 @@ export interface MapSpot extends Coordinates {
 }
 
 const SQUARES_ACROSS = 32;
-/** About three metres. */
+/** In degrees, which is about three metres. */
 const SMALLEST_SQUARE = 2 ** -15;
 
 /** In degrees. A power of two, so that panning leaves the squares in place. */

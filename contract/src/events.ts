@@ -155,7 +155,7 @@ export const eventRoutes = {
     input: eventFields
       .extend({
         clientId: id.optional(),
-        /** That many weekly events in all. */
+        /** The number of weekly events to create, including the first. */
         repeatWeeks: optionalNumber(wholeNumber(2, REPEAT_WEEKS_MAX)),
       })
       .refine(({membersOnly, hostTeamId}) => !membersOnly || hostTeamId, {

@@ -32,13 +32,13 @@ export interface Point {
 }
 
 const MINUTE_MS = 60_000;
-/** A half of football can pass without a goal, while a set never rests for long. */
+/** How long a live score stays fresh. A half of football can pass without a goal. */
 export const STALE_MS = {sets: 20 * MINUTE_MS, total: 60 * MINUTE_MS};
 const LONGEST_PAUSE_MS = 120 * MINUTE_MS;
 
 type Scored = Pick<Match, 'version' | 'live'>;
 
-/** Takes a score that was heard of, unless the match has moved on from it. */
+/** Applies a live score to the match, unless the match already has a newer one. */
 export function withLive<Copy extends Scored>(
   match: Copy,
   live?: LiveScore | null,

@@ -22,7 +22,7 @@ const BARE_NUMBER =
   /^([\d０-９]{1,3})(?:[.．:：、，]|[・･,](?![\d０-９])| [-–] | )/;
 const NUMBER_CELL = /^\s*[\d０-９]+[ \u3000]*\t/;
 
-/** "1 Ants" is numbering only in a list that counts on, unlike "3 Amigos". */
+/** The 1 of "1 Ants" is a line number only if a neighbouring line continues the count. */
 function countsOn(lines: string[], index: number): boolean {
   const [before, own, after] = [-1, 0, 1].map(offset =>
     Number(
@@ -61,7 +61,7 @@ export const nameKey = (name: string): string =>
 
 export interface CheckedName extends ListedName {
   problem?: 'name-repeated' | 'no-place-left';
-  /** What the name's schema says against it, for `describeIssue`. */
+  /** The schema's error for this name, to pass to `describeIssue`. */
   issue?: string;
 }
 

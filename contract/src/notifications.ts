@@ -142,6 +142,6 @@ export const notificationRoutes = {
 
 export interface NotificationServerEvents {
   'notification:new': (notification: Notification) => void;
-  /** Some have been read, perhaps on another device, or a group has grown. */
+  /** Some notifications were read, perhaps on another device, or a grouped one has grown. */
   'notification:read': () => void;
 }

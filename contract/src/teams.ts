@@ -34,7 +34,7 @@ export interface Member extends Person {
 export interface TeamDetail extends Team {
   /** The owner first, then in order of joining. */
   members: Member[];
-  /** What `photo` goes back to if a new one that awaits its check is withdrawn. */
+  /** The photo that others see while a new one waits for its check. */
   currentPhoto: Image | null;
 }
 

@@ -36,19 +36,19 @@ export type FeedEvent = Extract<
 export type FeedPart = Part & TournamentChange;
 
 /** The events heard so far of the latest change. */
-export type Heard = Partial<Record<FeedEvent, TournamentChange>>;
+export type ReceivedParts = Partial<Record<FeedEvent, TournamentChange>>;
 
 /** Gathers a change's events, so that none of it shows until all of it can. */
-export function gather(
-  before: Heard,
+export function collectPart(
+  before: ReceivedParts,
   event: FeedEvent,
   {parts, ...part}: FeedPart,
-): {heard: Heard; whole?: TournamentChange} {
+): {heard: ReceivedParts; whole?: TournamentChange} {
   const sameChange = Object.values(before).every(
     ({fromRevision, revision}) =>
       fromRevision === part.fromRevision && revision === part.revision,
   );
-  const heard: Heard = {...(sameChange && before), [event]: part};
+  const heard: ReceivedParts = {...(sameChange && before), [event]: part};
   const pieces = Object.values(heard);
   return pieces.length === parts
     ? {heard, whole: pieces.reduce((all, piece) => ({...all, ...piece}))}

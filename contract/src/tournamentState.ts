@@ -14,7 +14,7 @@ export interface TeamEntry {
   teamId: string;
   /** Unique in the tournament. A team's stays as it was at the draw. */
   teamName: string;
-  /** Only a name that the organiser typed. Its `teamId` is no team's. */
+  /** A guest is only a name that the organiser typed. Its `teamId` belongs to no team. */
   guest: boolean;
   status: 'pending' | 'accepted' | 'rejected';
   /**

@@ -5,7 +5,7 @@ import type {People} from './people';
 
 const STREAK_DAYS = 6;
 
-/** Gives Aki a streak, and spares everyone a week's worth of celebrations. */
+/** Gives Aki a login streak, and marks everyone's seeded badges as already seen. */
 export async function seedBadges(
   server: DevServer,
   {aki}: People,

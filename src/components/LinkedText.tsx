@@ -6,7 +6,7 @@ import {splitAtLinks, toUrl} from '../utils/webLinks';
 
 interface Props {
   text: string;
-  /** A link takes the touch, so what is around it never hears a long press. */
+  /** A link takes the touch from its parent, so it has to handle the long press itself. */
   onLongPress?: () => void;
 }
 

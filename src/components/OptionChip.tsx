@@ -8,7 +8,7 @@ interface Props<Value> {
   title: string;
   /** On the chip while nothing is picked, in place of the title. */
   idleLabel?: string;
-  /** The option that picks nothing. */
+  /** The label of the option that clears the choice. */
   anyLabel?: string;
   options: Array<Option<Value>>;
   value?: Value;

@@ -73,7 +73,7 @@ export function useAction<Input, Result>(
   });
   const run: Action<Input, Result>['run'] = (input, onDone) => {
     mutateAsync(input).then(onDone, (error: Error) => {
-      // The retry prompt has said it already.
+      // A transient error is already shown by the retry prompt.
       if (!isTransient(error)) {
         popToast(error.message, 'error');
       }

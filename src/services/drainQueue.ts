@@ -14,7 +14,7 @@ const RETRY_MS = 5000;
 const draining = new Set<string>();
 const retries = new Map<string, ReturnType<typeof setTimeout>>();
 
-/** No answer came, or the answer was "not now". */
+/** No answer came, or the refusal is a temporary one. */
 export const isWorthRetrying = (error: unknown): boolean =>
   isTransient(error) || hasCode(error, 'too-many-requests', 'unauthenticated');
 

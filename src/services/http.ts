@@ -57,7 +57,7 @@ async function refresh(session: Session): Promise<void> {
 
 let refreshing: Promise<void> | undefined;
 
-/** Whether a refresh decides what happens next: a new token, or sign-in. */
+/** Whether to try a refresh, which gives a new token or else ends the sign-in. */
 export const needsRenewal = (error: unknown): error is ApiError =>
   hasCode(error, 'unauthenticated', 'account-suspended');
 

@@ -19,7 +19,7 @@ function isSilenced({kind, conversationId}: PushNotification): boolean {
   return onScreen || mutedKinds.includes(kind);
 }
 
-/** The server's reminder is shown only to those whom this phone won't remind. */
+/** Whether this is the server's reminder of an event that the phone has scheduled itself. */
 async function repeatsReminder({
   kind,
   eventId,

@@ -12,18 +12,18 @@ import dropRightWhile from 'lodash/dropRightWhile';
 import isEqual from 'lodash/isEqual';
 import {create} from 'zustand';
 import {createJSONStorage, persist} from 'zustand/middleware';
-import {NIL, setScoreboard, type Scoreboard} from './scoreboards';
+import {ZERO_SCORE, setScoreboard, type Scoreboard} from './scoreboards';
 
 export type TypedScore = Record<Side, string>;
 
-/** Drafts from version 1.0.0 have only the first three. */
+/** Drafts from version 1.0.0 have only `version`, `score` and `shootout`. */
 export interface ScoreDraft {
   /** The version of the match that was on screen when typing began. */
   version: number;
   score: TypedScore;
   shootout: TypedScore | null;
   sets?: TypedScore[];
-  /** Its winner is picked after its method. */
+  /** Partial, because the user picks the method before the winner. */
   decider?: Pick<Decider, 'method'> & Partial<Decider>;
   tournamentId?: string;
   teamIds?: string[];
@@ -63,8 +63,8 @@ export const typedCount = (
   sets: Score[],
   inSets: boolean,
 ): Pick<ScoreDraft, 'score' | 'sets'> => ({
-  score: typedScore(sets[0] ?? NIL),
-  sets: inSets ? dropRightWhile(sets, NIL).map(typedScore) : undefined,
+  score: typedScore(sets[0] ?? ZERO_SCORE),
+  sets: inSets ? dropRightWhile(sets, ZERO_SCORE).map(typedScore) : undefined,
 });
 
 export function keepAsDraft(board: Scoreboard): void {

@@ -28,7 +28,7 @@ export interface Scoreboard {
   displaced: boolean;
 }
 
-export const NIL: Score = {home: 0, away: 0};
+export const ZERO_SCORE: Score = {home: 0, away: 0};
 const UNDO_STEPS = 50;
 const BOARDS_KEPT = 8;
 
@@ -74,13 +74,13 @@ const changeSets = (
 
 export const addPoints = (matchId: string, side: Side, points: number): void =>
   changeSets(matchId, sets => {
-    const set = sets.at(-1) ?? NIL;
+    const set = sets.at(-1) ?? ZERO_SCORE;
     const score = clamp(set[side] + points, 0, SCORE_MAX);
     return [...sets.slice(0, -1), {...set, [side]: score}];
   });
 
 export const startNextSet = (matchId: string): void =>
-  changeSets(matchId, sets => [...sets, NIL]);
+  changeSets(matchId, sets => [...sets, ZERO_SCORE]);
 
 export const undo = (matchId: string): void =>
   changeScoreboard(matchId, ({sets, earlier, tick}) => ({

@@ -3,7 +3,7 @@ import {atJapanTime, japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {addMinutes} from 'date-fns/addMinutes';
 import {subHours} from 'date-fns/subHours';
 
-// A fixed hour wakes nobody, and a start that moves within its day can't repeat it.
+// A fixed hour wakes nobody, and doesn't repeat if the start moves within its day.
 const EVENING_BEFORE = '19:00';
 const HOURS_BEFORE = 2;
 /** The server's own reminder has reached a late joiner by then. */

@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {createServer} from 'node:net';
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {eventRoutes} from '@hitoase/contract/events';
-import {applyChange, gather} from '@hitoase/contract/tournamentFeed';
+import {applyChange, collectPart} from '@hitoase/contract/tournamentFeed';
 import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import pg from 'pg';
 import {callerAt} from '../../dev/apiClient';
@@ -33,7 +33,7 @@ async function watch(url, user, eventId, league) {
     'standings:updated',
   ]) {
     socket.on(name, part => {
-      const gathered = gather(heard, name, part);
+      const gathered = collectPart(heard, name, part);
       heard = gathered.heard;
       seen.league = gathered.whole
         ? applyChange(seen.league, gathered.whole)

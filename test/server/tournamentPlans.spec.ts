@@ -1,6 +1,6 @@
 import {eventRoutes} from '@hitoase/contract/events';
 import {teamRoutes} from '@hitoase/contract/teams';
-import {applyChange, gather} from '@hitoase/contract/tournamentFeed';
+import {applyChange, collectPart} from '@hitoase/contract/tournamentFeed';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import {earnedBy} from '../harness/badges';
 import {daysAhead, notificationsOf} from '../harness/events';
@@ -36,7 +36,7 @@ test('a cup of guests runs from its groups to its champion, and a viewer keeps u
   let copy = await ren.call(routes.read, {id});
   let heard = {};
   socket.onAny((name, part) => {
-    const gathered = gather(heard, name, part);
+    const gathered = collectPart(heard, name, part);
     heard = gathered.heard;
     copy = gathered.whole ? applyChange(copy, gathered.whole) : copy;
   });

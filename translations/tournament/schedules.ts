@@ -31,14 +31,17 @@ export interface Schedule {
   title: string;
   layout: 'list' | 'bracket';
   rounds: Round[];
-  /** It stands beside its bracket, in none of the rounds. */
+  /** Shown beside the bracket, and not in any of its rounds. */
   thirdPlace?: Match;
 }
 
-type Some = [Match, ...Match[]];
+type NonEmptyMatches = [Match, ...Match[]];
 
-export const splitBy = (matches: Match[], key: keyof Match): Some[] =>
-  Object.values(groupBy(matches, key)) as Some[];
+export const splitBy = (
+  matches: Match[],
+  key: keyof Match,
+): NonEmptyMatches[] =>
+  Object.values(groupBy(matches, key)) as NonEmptyMatches[];
 
 /** A timetable may mix a league's rounds, to give everyone a rest. */
 function areMixed(rounds: Round[]): boolean {
@@ -66,7 +69,7 @@ export function schedulesOf(
       matches: some,
     }));
 
-  function scheduleOf(matches: Some): Schedule {
+  function scheduleOf(matches: NonEmptyMatches): Schedule {
     const [{stage}] = matches;
     const isList = hasTable(state, stage);
     const entrants = isList ? uniq(matches.flatMap(teamsOf)) : [];

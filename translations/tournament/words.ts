@@ -30,7 +30,7 @@ export interface TournamentWords extends PlanWords {
   shortRound(match: Match): string;
   /** Its round, with the group or stage where there are several. */
   phase(match: Match): string;
-  /** Given a width in Latin letters, a name is cut to it but still stands out. */
+  /** With a width in Latin letters, the name is shortened but stays distinct. */
   name(teamId: string | null, width?: number): string;
   /** The team, or where it will come from: "Winner of match 3". */
   side(match: Match, side: Side, width?: number): string;
@@ -40,7 +40,7 @@ export interface TournamentWords extends PlanWords {
   referee(match: Match, width?: number): string | null;
   /** How it ended, with its sets, or the winner where the score doesn't tell. */
   ending(match: Match): string | null;
-  /** "In play", or how a score that was left in play stood. Null without one. */
+  /** "In play", or the last score if it has gone stale. Null without a live score. */
   playState(match: Match, now: number): string | null;
   /** The title, then when and where it is played, or else how it ended. */
   caption(match: Match): string;

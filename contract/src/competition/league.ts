@@ -11,9 +11,9 @@ const swapSides = ([home, away]: Pair): Pair => [away, home];
 
 /** Deals the seeds into groups: A B C C B A. */
 function snake<Seed>(seeds: Seed[], groups: number): Seed[][] {
-  const turns = [...range(groups), ...range(groups).reverse()];
+  const groupOrder = [...range(groups), ...range(groups).reverse()];
   return range(groups).map(group =>
-    seeds.filter((_, index) => turns[index % turns.length] === group),
+    seeds.filter((_, index) => groupOrder[index % groupOrder.length] === group),
   );
 }
 
@@ -27,17 +27,19 @@ export const groupSizes = (entrants: number, groups: number): number[] =>
 function roundRobin(entrants: Source[], matchesEach: number): Pair[] {
   const ring = [...entrants];
   const middle = ring.length % 2 === 0 ? ring.pop() : undefined;
-  // To play fewer, an even group leaves out turns, and an odd one the widest pairs.
-  const turns = range(middle ? matchesEach : ring.length);
+  // For fewer matches, an even group plays fewer rotations, and an odd one drops
+  // the pairs that are furthest apart.
+  const rotations = range(middle ? matchesEach : ring.length);
   const steps = range((middle ? ring.length + 1 : matchesEach + 2) / 2);
 
-  return turns.flatMap(turn =>
+  return rotations.flatMap(rotation =>
     steps.flatMap(step => {
-      const one = ring.at((turn + step) % ring.length);
-      const other = step === 0 ? middle : ring.at((turn - step) % ring.length);
+      const one = ring.at((rotation + step) % ring.length);
+      const other =
+        step === 0 ? middle : ring.at((rotation - step) % ring.length);
       const pairs: Pair[] = one && other ? [[one, other]] : [];
       // Swapping every other pair makes each entrant alternate home and away.
-      return (step || turn) % 2 === 0 ? pairs : pairs.map(swapSides);
+      return (step || rotation) % 2 === 0 ? pairs : pairs.map(swapSides);
     }),
   );
 }

@@ -55,7 +55,7 @@ export const setsWon = (sets: Score[]): Score => ({
 const isDecided = (scoring: Scoring, sets: Score[]): boolean =>
   Math.max(...Object.values(setsWon(sets))) >= setsToWin(scoring);
 
-/** Sets end at a majority, while a team tie may be played out. */
+/** A match of sets ends once a side has a majority. All rubbers may be played. */
 export const allowsAnotherSet = (scoring: Scoring, sets: Score[]): boolean =>
   sets.length < mostSets(scoring) &&
   (scoring.kind === 'rubbers' || !isDecided(scoring, sets));

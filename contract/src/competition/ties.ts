@@ -10,7 +10,7 @@ import {hasTable} from './formats';
 import {playoffPlaces} from './playoffs';
 import {rowsByPlace} from './ranking';
 
-/** Each run of neighbouring rows that only these reasons separate. */
+/** Groups neighbouring rows that are separated only by one of these reasons. */
 export function tiesBy(
   rows: Standing[],
   ...reasons: Array<Standing['aheadOn']>
@@ -25,7 +25,7 @@ export function tiesBy(
   return runs.filter(run => run.length > 1);
 }
 
-/** The ties of a league stage whose entrants would not all get the same prize. */
+/** The ties that matter: those whose entrants would get different values from `prizeAt`. */
 function tiesOver(
   state: TournamentState,
   stage: number,

@@ -11,7 +11,7 @@ import {
 const PIXELS = 300_000;
 /** The least change that counts as detail. JPEG noise and gradients stay below it. */
 const DETAIL = 4;
-/** Leaves a patch's edges inside its box, where they are found as seams. */
+/** This margin keeps a patch's edges inside its box, so that they are found as seams. */
 const MARGIN = 10;
 
 /** The patches of detail that a plain or blurred background surrounds. */

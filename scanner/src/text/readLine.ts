@@ -23,7 +23,8 @@ function* renderingsOf(greys: Picture[]): Generator<Rendering> {
     const most = Math.max(...pictures.map(inkIn));
     yield* (
       pictures
-        // With much less ink, it holds only the holes in the letters.
+        // A version with much less ink has only the holes in the letters, so it
+        // is dropped.
         .filter(picture => inkIn(picture) > most / 4)
         .map(picture => ({picture, mode}))
     );

@@ -45,6 +45,6 @@ async function loadReader(
 }
 
 export const readJapanese = await loadReader('jpn');
-/** Takes a column that is laid on its side. */
+/** Expects a vertical column that has been rotated to lie flat. */
 export const readVertical = await loadReader('jpn_vert');
 export const readEnglish = await loadReader('eng');

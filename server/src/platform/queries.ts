@@ -15,8 +15,8 @@ export interface Place {
   id: string;
 }
 
-/** The positions, from 0, of the places that their users may no longer hold. */
-export const selectBarred = (
+/** The indexes of the pairs whose user may no longer see the room's subject. */
+export const selectDeniedIndexes = (
   db: Queryable,
   admission: Admission,
   places: Place[],
@@ -45,7 +45,7 @@ export const addJob = (name: string, json: string, priority: number): Effect =>
 export const perform = (db: Queryable, effect: Effect): Promise<number> =>
   db.run(sql`select from ${effect}`);
 
-/** Left alone, a crashed process would keep its jobs locked for four hours. */
+/** Without this, a crashed process's jobs would stay locked for four hours. */
 export const unlockAbandonedJobs = (db: Queryable): Promise<number> =>
   db.run(sql`
     select graphile_worker.force_unlock_workers(array(

@@ -39,7 +39,7 @@ export const selectConsequences = (
     ) item
     group by kind order by array_position(${consequenceKinds}::text[], kind)`);
 
-/** Until the commit, nothing new can refer to the user. */
+/** Locks the user, so that nothing new can refer to them until the commit. */
 export const lockLeaver = (tx: Transaction, userId: string): Promise<unknown> =>
   tx.one(sql`select from users where id = ${userId} for update`);
 

@@ -1,7 +1,7 @@
 import {leavingRoutes} from '@hitoase/contract/leaving';
 import {confirmPassword} from '../features/accounts/ownPassword';
 import {tellHostsOfLeaver} from '../features/events/entries';
-import {callOffFutureEvents, freeFuturePlaces} from '../features/events/future';
+import {cancelFutureEvents, freeFuturePlaces} from '../features/events/future';
 import {pruneImages} from '../features/images/service';
 import {endAllSessions} from '../features/sessions/service';
 import {dropMembers, handOver} from '../features/teams/members';
@@ -42,7 +42,7 @@ async function deleteAccount(tx: Transaction, userId: string): Promise<void> {
   await endAllSessions(tx, userId);
   // Cancelled first, so that nobody is promoted or given a walkover in them.
   await cancelUnfinished(tx, userId);
-  await callOffFutureEvents(tx, userId);
+  await cancelFutureEvents(tx, userId);
   await tellHostsOfLeaver(tx, await freeFuturePlaces(tx, userId));
   await leaveTeams(tx, userId);
   await refreshHolders(tx, userId);

@@ -25,7 +25,7 @@ import {accessChanged} from '../platform/realtime/rooms';
 import * as queries from './moderation.queries';
 import {resetName} from './nameReset';
 
-/** In words that don't say whether the event or its host was the cause. */
+/** The message doesn't say whether the event or its host was the cause. */
 const tellEntrants = (
   tx: Transaction,
   kind: 'event-hidden' | 'event-restored',

@@ -6,7 +6,7 @@ import {
 } from '@hitoase/contract/teams';
 import {tellHostsOfLeaver} from '../features/events/entries';
 import {
-  callOffMembersOnlyEvents,
+  cancelMembersOnlyEvents,
   freeMembersOnlyPlaces,
   handOverMembersOnlyEvents,
 } from '../features/events/teamChanges';
@@ -33,7 +33,7 @@ import type {Transaction} from '../platform/database/database';
 import type {Platform} from '../platform/platform';
 import type {Viewer} from '../platform/viewer';
 
-/** What an edit must be told of the fields that a new team may leave out. */
+/** When a retry becomes an edit, these clear the optional fields that it left out. */
 const BLANKS = {photoId: null, recruiting: false, region: null, about: null};
 
 export async function deleteTeams(
@@ -41,7 +41,7 @@ export async function deleteTeams(
   teams: LockedTeam[],
 ): Promise<void> {
   await withdrawDeletedTeams(tx, idsOf(teams));
-  await callOffMembersOnlyEvents(tx, idsOf(teams));
+  await cancelMembersOnlyEvents(tx, idsOf(teams));
   await closeTeams(tx, teams);
 }
 

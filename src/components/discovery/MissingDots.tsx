@@ -5,7 +5,7 @@ import {ActionButton} from '../ActionButton';
 import {Banner} from '../states/Banner';
 import type {QueryState} from '../states/Loaded';
 
-/** A month whose dots did not load would pass for one without events. */
+/** Says that the dots didn't load, so that the month isn't taken for one without events. */
 export function MissingDots({
   query: {data, error, fetchStatus, refetch},
 }: {

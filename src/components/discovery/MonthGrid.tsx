@@ -104,7 +104,8 @@ export function MonthGrid({month, ...picking}: Props): ReactNode {
       <View
         aria-busy={busyDays.isLoading}
         role="radiogroup"
-        // Seven days a thumb wide: on a small phone they take up the gutter.
+        // Each day must be 44 points wide, so on a small phone the grid extends
+        // into the gutter.
         className="w-full min-w-[308px] self-center"
         aria-label={format(atJapanTime(`${month}-01`), 'month')}>
         <View aria-hidden className="flex-row py-1.5">

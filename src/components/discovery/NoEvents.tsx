@@ -7,12 +7,12 @@ import {clearFilters, isFiltered, useFilters} from '../../store/filters';
 import {sportGlyphs} from '../art/sportGlyphs';
 import {EmptyState} from '../states/EmptyState';
 
-/** An empty prefecture, or a calendar's empty day, calls for a host and not for fewer filters. */
+/** For an empty prefecture or day, it suggests hosting and not removing filters. */
 export function NoEvents({ofDay}: {ofDay?: boolean}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {region, date, dateTo, ...others} = useFilters();
-  // Under a prefecture, the offer of all Japan follows and must be in sight.
+  // Compact under a prefecture, so that the "all Japan" offer below stays in sight.
   const compact = ofDay || Boolean(region);
   return isFiltered(others) || (date && !ofDay) ? (
     <EmptyState

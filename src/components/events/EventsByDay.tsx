@@ -55,7 +55,7 @@ export function EventsByDay({
   compact = day !== undefined,
 }: Props): ReactNode {
   const today = useToday();
-  // An event that began earlier stands under the list's first day, or under today.
+  // An event that began earlier is listed under the first day, or under today.
   function dayOf(event: EventSummary): string {
     const {startsAt, matchDayStartsAt} = event;
     const start =

@@ -55,7 +55,7 @@ export function PlainInput({
   const native = useRef<TextInput>(null);
   const [text, setText] = useState(defaultValue);
   const [drawn, setDrawn] = useState({scheme, fontScale, text});
-  // In a new colour or size, a phone draws the input again from its `defaultValue`.
+  // A phone resets the input to its `defaultValue` when the colour or size changes.
   if (drawn.scheme !== scheme || drawn.fontScale !== fontScale) {
     setDrawn({scheme, fontScale, text});
   }

@@ -25,7 +25,7 @@ import {WholePhoto} from './WholePhoto';
 interface Props extends SheetState {
   images: Image[];
   startAt?: number;
-  /** The photos are someone else's. */
+  /** Offers Report. Set it when the photos are someone else's. */
   reportable?: boolean;
 }
 

@@ -19,7 +19,7 @@ export function Flash({match: {id, version}}: {match: Match}): ReactNode {
   const shown = useRef({id, version});
 
   useEffect(() => {
-    // A list hands its rows other matches as it scrolls.
+    // The id is compared too, because a list reuses its rows for other matches.
     if (shown.current.id === id && shown.current.version !== version) {
       opacity.set(
         withSequence(

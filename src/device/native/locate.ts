@@ -26,7 +26,7 @@ const readPosition = (): Promise<Coordinates | null> =>
     Geolocation.getCurrentPosition(
       ({coords}) => resolve({lat: coords.latitude, lng: coords.longitude}),
       () => resolve(null),
-      // On iOS the time runs while the user reads the question.
+      // Long, because on iOS the timeout runs while the user reads the permission prompt.
       {timeout: 30_000, maximumAge: FIX_LASTS_MS},
     ),
   );

@@ -79,7 +79,7 @@ async function toNotification(
 }
 
 async function replaceReminders(reminders: Reminder[]): Promise<void> {
-  // One that is due but still wanted stays, since Android may show it late.
+  // An overdue reminder that is still wanted is kept, since Android may show it late.
   for (const id of await notifee.getTriggerNotificationIds()) {
     if (!reminders.some(reminder => reminder.id === id)) {
       await notifee.cancelTriggerNotification(id);

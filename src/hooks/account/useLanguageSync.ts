@@ -16,7 +16,7 @@ export function useLanguageSync(): void {
   });
   const differs = Boolean(me) && me?.language !== language;
 
-  // Each fresh copy of the user is a chance to try again.
+  // `dataUpdatedAt` makes a failed update run again whenever the user is refetched.
   useEffect(() => {
     if (differs) {
       mutate({language});

@@ -23,7 +23,8 @@ export function useCelebratedBadge(): Badge | undefined {
   const [shown, setShown] = useState<Badge>();
   const {mutate: markSeen} = useMutation({mutationFn: badgesApi.markSeen});
   const {data, isSuccess, fetchStatus} = useBadges();
-  // A saved list may call a badge new that another device has shown since.
+  // Waits for a fresh list, since another device may have shown a saved list's
+  // new badges.
   const badges = isSuccess && fetchStatus === 'idle' ? data : undefined;
 
   useServerEvent('badge:earned', refetchBadges);
@@ -41,7 +42,7 @@ export function useCelebratedBadge(): Badge | undefined {
     }
   }, [badges]);
   useEffect(() => {
-    // The server has not heard that these were shown.
+    // Tell the server again about badges that were shown but that it still calls new.
     badges
       ?.filter(({code, isNew}) => isNew && celebrated().includes(code))
       .forEach(({code}) => markSeen({code}));

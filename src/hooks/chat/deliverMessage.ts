@@ -48,7 +48,7 @@ async function send(message: Unsent, signal: AbortSignal): Promise<Message> {
   const {conversationId, clientId, text, photo} = message;
   const image =
     message.image ?? (photo && (await upload(message, photo, signal)));
-  // A socket that is down would keep the message, and send it even if it is deleted.
+  // A disconnected socket would buffer the message, and send it even after it is deleted.
   if (!getSocket().connected) {
     throw new ApiError();
   }
@@ -62,8 +62,8 @@ async function send(message: Unsent, signal: AbortSignal): Promise<Message> {
 }
 
 /**
- * A photo takes its place only once it is approved, so what follows it waits
- * for the automatic check. It never waits for a moderator.
+ * A photo is delivered only once approved, so later messages wait for the
+ * automatic check to keep their order. They never wait for a moderator.
  */
 async function awaitCheck(
   {id}: Image,
@@ -81,7 +81,7 @@ async function awaitCheck(
   return 'pending';
 }
 
-/** A notification tells of the photo. Its caption stays, as a new message. */
+/** Drops the photo and keeps its caption as a new message. A notification tells the user. */
 function dropRejectedPhoto(message: Unsent): void {
   if (message.text) {
     patchUnsent(sameAs(message), {

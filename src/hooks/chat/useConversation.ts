@@ -13,7 +13,7 @@ export const conversationQuery = (
   queryFn: () => chatApi.read({id}),
 });
 
-/** What the Inbox knows names a chat at once, and offline. */
+/** Uses the Inbox's cached row, so that a chat has its title at once, even offline. */
 function listedChat(id: string): ConversationDetail | undefined {
   const chat = cachedItems<Conversation>(chatKeys.list).find(
     listed => listed.id === id,

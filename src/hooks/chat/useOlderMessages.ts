@@ -8,7 +8,7 @@ async function loadOlder(id: string): Promise<void> {
   if (cursor) {
     const {items, nextCursor} = await chatApi.messages({id, cursor});
     patchThread(id, thread =>
-      // A thread that was loaded afresh meanwhile no longer joins this page.
+      // If the thread was reloaded meanwhile, this page may no longer join on to it.
       thread.olderCursor === cursor
         ? {
             ...thread,

@@ -28,7 +28,7 @@ const hasWaitedLong = ({createdAt}: Unsent): boolean =>
   Date.now() - Date.parse(createdAt) > OVERDUE_MS;
 
 async function markOverdue(id: string): Promise<void> {
-  // Nobody is asked about a message of which only the acknowledgement was lost.
+  // Catch up first, so that the user isn't asked about a message that did arrive.
   await queryClient.prefetchQuery(threadQuery(id));
   patchUnsent(
     one => one.conversationId === id && isQueued(one) && hasWaitedLong(one),

@@ -72,7 +72,7 @@ const canCatchUp = (thread: Thread): boolean =>
   Date.now() - thread.loadedAt < FRESH_MS &&
   thread.syncedSeq - startOf(thread) <= CATCH_UP_REACH;
 
-/** As one page: a list that grows twice in a row stops following its end. */
+/** Merged into one page, since a list that grows twice in a row stops following its end. */
 async function fetchMissed(id: string, after: number): Promise<MessagePage> {
   let missed = await chatApi.messages({id, after});
   while (missed.nextCursor) {

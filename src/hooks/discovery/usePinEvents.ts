@@ -9,7 +9,7 @@ import {useRefetchOnReturn} from '../useRefetchOnReturn';
 import {useEventList} from './useEventList';
 import {refetchSpots} from './useMapSpots';
 
-/** Offline, a pin that was never opened shows those that Home has saved. */
+/** Offline, a pin that was never opened falls back on the events that Home has saved. */
 function useEventsIn(area: Area): PagedQuery<EventSummary> {
   const filters = useFilters();
   const query = useEventList({...filters, area});
@@ -32,7 +32,7 @@ export function usePinEvents({area, count}: MapSpot): {
   const listed = events.hasNextPage ? undefined : events.data?.length;
   useRefetchOnReturn(refetch);
   useEffect(() => {
-    // The pin and its list are two answers, and either may be the older.
+    // The pin and its list come from two requests. If they disagree, refetch both.
     if (listed !== undefined && listed !== count) {
       void refetch({cancelRefetch: false});
       refetchSpots();

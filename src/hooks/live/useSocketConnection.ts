@@ -30,7 +30,7 @@ export function useSocketConnection(): void {
 
   useEffect(() => {
     if (idle) {
-      // The app won't hear of a name or a photo that is hidden meanwhile.
+      // While disconnected, the app wouldn't hear of a name or a photo that gets hidden.
       expireThreads();
     } else if (online) {
       const socket = getSocket().connect();

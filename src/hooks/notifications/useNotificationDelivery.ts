@@ -35,7 +35,7 @@ export function useNotificationDelivery(): void {
     void notifier.requestPermission();
     return push?.gateway.onReceive(showNotification);
   }, [notifier, push]);
-  // Through state: a tap that starts the app comes before the navigator is ready.
+  // Kept in state, because a tap that starts the app comes before the navigator is ready.
   useEffect(() => notifier.onTap(setTapped), [notifier]);
   useEffect(() => {
     if (tapped) {

@@ -22,7 +22,7 @@ export const useConsequences = (): UseQueryResult<Page<Consequence>> =>
     meta: {fleeting: true},
   });
 
-/** A deletion whose answer was lost ends the sign-in, but so does a new password. */
+/** An ended sign-in doesn't prove that the deletion worked: a new password ends it too. */
 async function warnIfUnconfirmed(error: unknown): Promise<never> {
   if (!currentSession() && !hasCode(error, 'account-suspended')) {
     erasePersonalStores();

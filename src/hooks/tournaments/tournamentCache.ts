@@ -47,7 +47,7 @@ export async function fetchTournament(id: string): Promise<Tournament> {
   const before = cachedTournament(id);
   const fetched = await tournamentsApi.read({id});
   const pushed = cachedTournament(id);
-  // An event may overtake a slow answer, but carries none of the extras.
+  // A socket event may be newer than a slow answer, but it has no per-viewer fields.
   const latest =
     pushed && pushed !== before && pushed.revision > fetched.revision
       ? {...pushed, ...pick(fetched, EXTRAS)}

@@ -12,7 +12,7 @@ export const useLiveTournaments = (
   useQuery({
     queryKey: [...tournamentKeys.liveNow, filters],
     queryFn: async () => (await tournamentsApi.live(filters)).items,
-    // No room tells of a tournament that has only just been drawn.
+    // Polled, because no socket event tells of a tournament that has just been drawn.
     subscribed: useIsFocused(),
     refetchInterval: 60_000,
   });

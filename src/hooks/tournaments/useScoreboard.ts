@@ -6,7 +6,7 @@ import random from 'lodash/random';
 import {
   addScoreboard,
   isUnsent,
-  NIL,
+  ZERO_SCORE,
   useScoreboards,
   type Scoreboard,
 } from '../../store/scoreboards';
@@ -32,7 +32,7 @@ export function useScoreboard({rules}: Plan, match: Match): Scoring {
   return {
     board,
     refusedSets: own && !board && isUnsent(own) ? own.sets : undefined,
-    start: (sets = live ? setsOf(live) : [NIL]) =>
+    start: (sets = live ? setsOf(live) : [ZERO_SCORE]) =>
       addScoreboard({
         id: random(1, 999_999_999),
         replaces: live?.scoreboardId ?? null,

@@ -1,8 +1,8 @@
 import {
-  gather,
+  collectPart,
   type FeedEvent,
   type FeedPart,
-  type Heard,
+  type ReceivedParts,
 } from '@hitoase/contract/tournamentFeed';
 import type {Tournament} from '@hitoase/contract/tournamentState';
 import {useIsFocused} from '@react-navigation/native';
@@ -30,31 +30,31 @@ export function useTournament(id: string): {
   query: UseQueryResult<Tournament>;
   inSync: boolean;
 } {
-  const heard = useRef<Heard>({});
+  const heard = useRef<ReceivedParts>({});
   const [newest, setNewest] = useState<Record<string, number>>({});
   const isBehind = (copy?: Tournament): boolean =>
     copy !== undefined && copy.revision < (newest[id] ?? 0);
-  const learn = ({revision = 0}): void =>
+  const noteRevision = ({revision = 0}): void =>
     setNewest(known => ({[id]: Math.max(known[id] ?? 0, revision)}));
-  // Learning redraws the screen, which would hold up the rest of the change.
-  const learnIfMissed = (part: FeedPart): void => {
+  // `noteRevision` redraws the screen, so it is skipped if the cache already has this revision.
+  const noteIfMissed = (part: FeedPart): void => {
     if ((cachedTournament(id)?.revision ?? 0) < part.revision) {
-      learn(part);
+      noteRevision(part);
     }
   };
 
-  const hear = (event: FeedEvent) => (part: FeedPart) => {
+  const onPart = (event: FeedEvent) => (part: FeedPart) => {
     if (part.tournamentId === id) {
-      const gathered = gather(heard.current, event, part);
+      const gathered = collectPart(heard.current, event, part);
       heard.current = gathered.heard;
       if (!(gathered.whole && keepChange(gathered.whole))) {
-        setTimeout(() => learnIfMissed(part), GATHERING_MS);
+        setTimeout(() => noteIfMissed(part), GATHERING_MS);
       }
     }
   };
-  useServerEvent('tournament:updated', hear('tournament:updated'));
-  useServerEvent('match:updated', hear('match:updated'));
-  useServerEvent('standings:updated', hear('standings:updated'));
+  useServerEvent('tournament:updated', onPart('tournament:updated'));
+  useServerEvent('match:updated', onPart('match:updated'));
+  useServerEvent('standings:updated', onPart('standings:updated'));
   useServerEvent('spectator-link:switched', keepSpectatorLink);
   useServerEvent('match:live', keepPoint);
   useServerEvent(
@@ -66,7 +66,7 @@ export function useTournament(id: string): {
     {
       onJoined(greeting) {
         greeting.points?.forEach(keepPoint);
-        learn(greeting);
+        noteRevision(greeting);
       },
       onClosed: () => refetchTournament(id),
     },

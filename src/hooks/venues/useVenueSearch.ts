@@ -12,7 +12,7 @@ export function useVenueSearch(typed: string): PagedQuery<Venue> {
     {
       // Offline, the last search's results would pass for this one's.
       placeholderData: useOnline() ? keepPreviousData : undefined,
-      // Each event that the user hosts changes what comes first.
+      // Not cached, because each event that the user hosts changes the order.
       gcTime: 0,
       meta: {fleeting: true},
     },

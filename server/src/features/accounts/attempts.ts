@@ -10,8 +10,8 @@ interface Attempt {
 }
 
 /**
- * A whole venue shares an IP address. So a try that the account's limits refuse
- * costs the venue nothing, and one that the venue's refuses costs the account nothing.
+ * A whole venue shares an IP address. So a try that the account's limit refuses
+ * doesn't count against the IP's limit, and the other way round.
  */
 export async function countAttempt(
   {limiter, vault}: Context,

@@ -101,7 +101,7 @@ export async function confirmEmail(
     if (isNew) {
       await revokeCodes(tx, user.id);
     }
-    // An address that was never confirmed may be a stranger's.
+    // An unconfirmed address may be a stranger's, so it isn't told of the change.
     if (user.emailConfirmed) {
       await oldAddressMailJob.enqueue(tx, {
         sealedEmail: sealQueuedEmail(vault, user.email),

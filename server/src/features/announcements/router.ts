@@ -24,7 +24,7 @@ export function mountAnnouncements(platform: Platform): void {
       const room = {type: 'tournament', id: tournamentId} as const;
       rooms.emit(room, 'announcement:new', announcement);
     } else {
-      // An event's room also holds people who haven't entered.
+      // Sent to each user, because the event's room also has people who haven't entered.
       const audience = await selectAudience(context.db, announcement.eventId);
       sockets.emitToUsers(audience, 'announcement:new', announcement);
     }

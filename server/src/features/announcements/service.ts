@@ -62,7 +62,7 @@ export async function postAnnouncement(
     ) {
       return;
     }
-    // A mended text reaches everyone again, so it counts again.
+    // An edited text is sent to everyone again, so it counts against the quota again.
     await context.limiter.spendQuota(
       tx,
       ANNOUNCEMENT_QUOTA,

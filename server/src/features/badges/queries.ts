@@ -16,7 +16,7 @@ export async function insertDueBadges(
   metrics: Metric[],
 ): Promise<Grant[]> {
   const earners = sql`u.id ${equalsAny(userIds)}`;
-  // Or a ninth and a tenth join, made together, would both count nine.
+  // Without the lock, a user's ninth and tenth joins could race and both count nine.
   await tx.run(sql`
     select from users u where ${earners} order by u.id for no key update`);
   return tx.all(sql`

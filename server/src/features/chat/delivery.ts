@@ -13,7 +13,7 @@ import {openMessage} from './sealedText';
 
 interface MessagePush {
   messageId: string;
-  /** Set for a second try, so that the others aren't pushed twice. */
+  /** Set on a retry for one user, so that the others aren't pushed twice. */
   userId?: string;
 }
 

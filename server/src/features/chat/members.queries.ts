@@ -31,7 +31,7 @@ export const insertTeamChatMember = (
     select id, ${userId}, last_seq, last_seq, ${tx.now}
     from conversations where team_id = ${teamId}`);
 
-/** Their images that still wait for the check go too, and never arrive. */
+/** Also deletes their messages whose images are still being checked. */
 export const deleteChatMembers = (
   tx: Transaction,
   ids: string[],

@@ -10,8 +10,9 @@ const NEW_CHAT_QUOTA: Quota = {
 };
 
 /**
- * Opening a chat with a stranger counts, so that a refusal comes before the typing.
- * Its first message counts too, or chats could be saved up over days.
+ * Opening a chat with a stranger counts against the quota, so that a refusal
+ * comes before any typing. Its first message counts too, so that chats opened
+ * over several days can't all be written to on one.
  */
 export async function spendNewChatQuota(
   {limiter}: Context,

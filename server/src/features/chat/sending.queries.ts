@@ -81,7 +81,7 @@ export const selectSent = (
     where c.id = ${conversationId} and m.sender_id = ${viewer.id}
       and m.client_id = ${clientId} and ${seesMessage(viewer.id)}`);
 
-/** Gives the messages that hold an image whose check has ended. */
+/** Locks the chats, and returns the messages, that hold an image whose check has ended. */
 export const lockChatsWithImage = (
   tx: Transaction,
   imageId: string,

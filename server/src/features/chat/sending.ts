@@ -70,7 +70,7 @@ export async function sendEventCard(
   });
 }
 
-/** An approved image's messages take their place; a rejected one's go. */
+/** Delivers an approved image's messages, and deletes a rejected one's. */
 export const releaseImageMessages = (
   {db}: Context,
   imageId: string,

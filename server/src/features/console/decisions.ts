@@ -98,7 +98,7 @@ export const decideReport = (
       return ['decided'];
     }
     const {moderator, note, rule = likelyRules[report.reason]} = order;
-    // The Dismiss button sends the ticked boxes along.
+    // The Dismiss button also submits any ticked boxes, which are then ignored.
     const dismissed = order.ruling.includes('dismiss');
     const rulings = dismissed
       ? []
@@ -125,7 +125,7 @@ export const decideReport = (
     return [...outcomesOf(results), dismissed ? 'dismiss' : 'resolved'];
   });
 
-/** Decides on a user's record, unless that has grown since `until`. */
+/** Decides about a user, unless their record has new entries since `until`. */
 export const decideUser = (
   {db, vault}: Context,
   enforcer: Enforcer,

@@ -4,7 +4,7 @@ import type {Queryable, Transaction} from '../../platform/database/database';
 import {FLAGGED} from '../images/queries';
 import {ACTIVE_MODERATORS} from './queries';
 
-/** The stages whose last mail is at least this old. */
+/** Locks the reminder stages that have sent no mail since `mailedBy`. */
 export const lockStages = (
   tx: Transaction,
   mailedBy: Date,
@@ -23,7 +23,7 @@ export interface Waiting {
   authorId: string | null;
 }
 
-/** What has waited since that moment, and has had no mail of this stage yet. */
+/** Claims what has waited since `since` or longer, and has had no mail of this stage. */
 export const claimWaiting = (
   tx: Transaction,
   stage: number,

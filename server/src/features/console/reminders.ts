@@ -48,7 +48,7 @@ async function enqueueReminders(
   }
 }
 
-/** All that has reached a stage since that stage's last mail shares one mail. */
+/** Sends one mail for everything that has reached a stage since that stage's last mail. */
 export const remindModerators = ({db}: Context): Promise<void> =>
   db.transaction(async tx => {
     const moderatorIds = await queries.selectModeratorIds(tx);

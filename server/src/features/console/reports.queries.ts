@@ -26,7 +26,8 @@ interface CaseReportRow extends Sealed, OpenReport, Pick<Report, 'status'> {
   lastAt: string;
 }
 
-// Even a message's text could tell a reported moderator who reported it.
+// Leaves out reports about the moderator, since even their text could reveal the
+// reporter.
 const openTo = ({recusedId}: Moderator): Sql =>
   sql`status = 'open' and (author_id = ${recusedId}) is not true`;
 

@@ -6,7 +6,7 @@ import type {Case, Ruling} from './cases';
 import type {Content, Enforcer} from './enforcer';
 import type {Outcome} from './outcomes';
 
-/** What a sanction came to. Only one that changed something has an audit entry. */
+/** The result of a sanction. It has an audit entry only if it changed something. */
 export interface Result {
   outcome: Outcome;
   entry?: Pick<NewEntry, 'action' | 'targetId' | 'userId' | 'inForce'>;

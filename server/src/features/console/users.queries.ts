@@ -48,7 +48,7 @@ export const hasEntrySince = (
     sql`select from audit_log where user_id = ${userId} and created_at > ${moment}`,
   );
 
-/** An address that was never confirmed may be a stranger's. */
+/** An unconfirmed address may be a stranger's, so it gets no mail. */
 export const findRecipient = (
   db: Queryable,
   id: string,

@@ -25,8 +25,9 @@ const inArea = ([west, south, east, north]: Area): Sql =>
   sql`e.lat between ${south} and ${north} and e.lng between ${west} and ${east}`;
 
 /**
- * Holds each of the first five words. A missing word is empty, which every text
- * holds. The subquery converts a word once, and not again for every event.
+ * The event's text contains each of the query's first five words. A missing word
+ * is empty, so it always matches. The subquery converts a word once, not once per
+ * event.
  */
 const hasWords = (q: string): Sql =>
   join(
@@ -58,7 +59,7 @@ const matchDayFrom = (midnight: Date | Sql): Sql => sql`(
 const firstMidnight = ({date = ''}: EventSearch, now: Date): Date =>
   atJapanTime(date > japanDay(now) ? date : japanDay(now));
 
-/** For `events e`. One that was stored with a longer span than the limit is listed only that long. */
+/** For `events e`. An event stored with a span over the limit is listed only up to it. */
 const listedAfter = (moment: Date | Sql): Sql => sql`
   e.ends_at > ${moment} and e.starts_at + interval '24 hours' * case when e.is_tournament
     then ${TOURNAMENT_DAYS_MAX}::integer else ${EVENT_DAYS_MAX} end > ${moment}`;
@@ -86,7 +87,7 @@ export async function selectUpcoming(
   {cursor, ...search}: EventSearch & {cursor?: TimeCursor},
   now: Date,
 ): Promise<EventSummary[]> {
-  // A weekly tournament stands at its next match day, which no index can order.
+  // A weekly tournament is listed under its next match day, which no index can order.
   const matchDay = matchDayFrom(firstMidnight(search, now));
   const pageOf = (events: Sql): Promise<EventSummary[]> =>
     db.all(sql`

@@ -27,7 +27,10 @@ const ENTRANTS_PER_PAGE = 100;
 
 export const countsChanged = defineTopic('event-counts');
 
-/** Fills free places from the waitlist, until the start, and tells the counts. */
+/**
+ * Fills free places from the waitlist unless the event has started, then pushes
+ * the new counts.
+ */
 export async function fillPlaces(
   tx: Transaction,
   events: LockedEvent[],
@@ -146,7 +149,7 @@ export async function cancelEntry(
   });
 }
 
-/** Someone whose entry is only cancelled can join again. */
+/** A `removed` entrant can't join again, while a `cancelled` one can. */
 export const removeEntrant = (
   context: Context,
   viewer: Viewer,
@@ -156,7 +159,7 @@ export const removeEntrant = (
   changeEvent(context, viewer, id, async (tx, event) => {
     rules.assertHost(event, viewer.id);
     rules.assertChangeable(event);
-    // Hosts cancel their own entry, or they could never join again.
+    // A host who removed themselves could never join again, so they must cancel instead.
     if (userId === viewer.id) {
       throw new Refusal('forbidden');
     }

@@ -2,7 +2,7 @@ import type {Transaction} from '../../platform/database/database';
 import {releaseEntries} from './entries';
 import {lockFutureEntered, lockFutureHosted} from './future.queries';
 import {lockEvents, type LockedEvent} from './queries';
-import {callOffEvents} from './service';
+import {cancelEvents} from './service';
 
 /**
  * Cancels a user's entries to events that have not started, those of one host
@@ -18,10 +18,10 @@ export async function freeFuturePlaces(
 }
 
 /** The entrants are told, and given no reason. */
-export async function callOffFutureEvents(
+export async function cancelFutureEvents(
   tx: Transaction,
   hostId: string,
 ): Promise<void> {
   const ids = await lockFutureHosted(tx, hostId);
-  await callOffEvents(tx, await lockEvents(tx, ids));
+  await cancelEvents(tx, await lockEvents(tx, ids));
 }

@@ -1,5 +1,5 @@
 import type {Transaction} from '../../platform/database/database';
-import type {Addressed} from '../notifications/queries';
+import type {AddressedNotification} from '../notifications/queries';
 import {notifyAll} from '../notifications/service';
 import type {LockedEvent} from './queries';
 
@@ -10,9 +10,12 @@ import type {LockedEvent} from './queries';
 export function notifyOncePerSeries<Event extends LockedEvent>(
   tx: Transaction,
   events: Event[],
-  notificationOf: (event: Event) => Addressed,
+  notificationOf: (event: Event) => AddressedNotification,
 ): Promise<void> {
-  const firsts = new Map<string, Addressed & {words: {laterWeeks: number}}>();
+  const firsts = new Map<
+    string,
+    AddressedNotification & {words: {laterWeeks: number}}
+  >();
   for (const event of [...events].sort((a, b) => a.week - b.week)) {
     const {userIds, words, ...notification} = notificationOf(event);
     for (const userId of userIds) {

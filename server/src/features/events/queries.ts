@@ -105,7 +105,7 @@ export const insertEvent = (
       ${Boolean(event.firstEventId)}, ${fieldValues(event)})
     returning id`);
 
-/** A new start is owed its own reminder. */
+/** Changing the start makes the reminder due again. */
 export const updateEvent = (
   tx: Transaction,
   event: LockedEvent,
@@ -135,7 +135,8 @@ export async function replacePhotos(
   eventId: string,
   imageIds: string[],
 ): Promise<void> {
-  // The host can't name a hidden photo. It stays while there is room, to be restored.
+  // The host's form can't see a hidden photo. Keep it while there is room, so
+  // that a moderator can restore it.
   await tx.run(sql`
     delete from event_photos where event_id = ${eventId} and image_id not in (
       select id from event_photos join images on id = image_id
@@ -174,7 +175,7 @@ export const selectEvent = (
       on team.id = e.host_team_id and team.owner_id = e.host_id
     where e.id = ${id} and ${seesEvent(viewer.id)}`);
 
-const locking = (ids: string[], now: Date): Sql => sql`
+const lockQuery = (ids: string[], now: Date): Sql => sql`
   select e.id, e.host_id, e.tournament_id, e.joined_count, e.waitlist_count,
     e.week, ${fieldColumns}, ${statusAt(now)},
     coalesce(e.first_event_id,
@@ -182,12 +183,12 @@ const locking = (ids: string[], now: Date): Sql => sql`
   from events e where e.id ${equalsAny(ids)} order by e.id for no key update`;
 
 export const lockEvent = (tx: Transaction, id: string): Promise<LockedEvent> =>
-  tx.one(locking([id], tx.now));
+  tx.one(lockQuery([id], tx.now));
 
 export const lockEvents = (
   tx: Transaction,
   ids: string[],
-): Promise<LockedEvent[]> => tx.all(locking(ids, tx.now));
+): Promise<LockedEvent[]> => tx.all(lockQuery(ids, tx.now));
 
 export const selectCounts = (
   db: Queryable,

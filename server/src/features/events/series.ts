@@ -36,7 +36,7 @@ export const laterWeeksOf = (
     endsAt: shift(first.endsAt, week * millisecondsInWeek),
   })).slice(1);
 
-/** What the changes that gave `edited` mean for a later week. */
+/** The changes to make to a later week, given those that produced `edited`. */
 export function changesForWeek(
   later: LockedEvent,
   edited: LockedEvent,

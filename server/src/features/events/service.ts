@@ -57,7 +57,7 @@ export async function setPhotos(
   {photoIds}: Pick<EventFields, 'photoIds'>,
 ): Promise<void> {
   if (photoIds) {
-    // Those that it has may be an earlier host's.
+    // The event's current photos may have been uploaded by an earlier host.
     const present = await queries.selectPhotoIds(tx, eventId);
     const added = photoIds.filter(id => !present.includes(id));
     await attachImages(tx, hostId, added);
@@ -99,7 +99,7 @@ export async function publishEvent(
   return id;
 }
 
-/** Gives a new event as many weeks as its form asks for. A mended form may ask for fewer. */
+/** Gives a new event as many weeks as its form asks for. A retry may ask for fewer. */
 async function setLaterWeeks(
   {limiter}: Context,
   tx: Transaction,
@@ -117,11 +117,11 @@ async function setLaterWeeks(
   }
   const surplus = present.filter(({week}) => week >= weeksInAll);
   if (surplus.length > 0) {
-    await callOffEvents(tx, surplus);
+    await cancelEvents(tx, surplus);
   }
 }
 
-/** What an edit must be told of the fields that a new event may leave out. */
+/** When a retry becomes an edit, these clear the optional fields that it left out. */
 const BLANKS = {
   beginnersWelcome: false,
   levelNote: null,
@@ -158,7 +158,7 @@ export async function createEvent(
         await queries.lockEvent(tx, id);
         const present = await lockLaterWeeks(tx, id);
         await setLaterWeeks(context, tx, viewer.id, id, event, present);
-        // A mended sport or place matches other favourites.
+        // A retry may have changed the sport or place, and so match other favourites.
         await alertFavourites(tx, id);
       });
     },
@@ -231,7 +231,7 @@ export const editEvent = (
   });
 
 /** Cancels events and tells their entrants, whose entries stay as they were. */
-export async function callOffEvents(
+export async function cancelEvents(
   tx: Transaction,
   events: queries.LockedEvent[],
   reason: string | null = null,
@@ -239,13 +239,14 @@ export async function callOffEvents(
   await queries.updateCancelled(tx, idsOf(events), reason);
   await tellEntrants(tx, events, ({hostId, title, startsAt}) => ({
     kind: 'event-cancelled',
-    // Without the host's own words, the notification outlives their account.
+    // Without a reason it has no sender, so it survives the deletion of the
+    // host's account.
     fromUserId: reason ? hostId : null,
     words: {title, startsAt, ...(reason && {context: 'reason', reason})},
   }));
-  const announcements = events.map(({id}) => ({id}));
-  await countsChanged.announceAll(tx, announcements);
-  await detailsChanged.announceAll(tx, announcements);
+  const payloads = events.map(({id}) => ({id}));
+  await countsChanged.announceAll(tx, payloads);
+  await detailsChanged.announceAll(tx, payloads);
 }
 
 export const cancelEvent = (
@@ -257,6 +258,6 @@ export const cancelEvent = (
     rules.assertHost(event, viewer.id);
     rules.assertChangeable(event);
     const later = andLater ? await lockLaterWeeks(tx, id) : [];
-    await callOffEvents(tx, [event, ...later], reason);
+    await cancelEvents(tx, [event, ...later], reason);
     return queries.selectEvent(tx, viewer, id, tx.now);
   });

@@ -48,7 +48,7 @@ export const sendReminders = (db: Database): Promise<void> =>
         subject: {eventId: id},
         words,
         fromUserId: hostId,
-        // A start that moves within its day reminds nobody twice.
+        // Keyed by day, so that moving the start within its day sends no second reminder.
         onceKey: `${id}:${japanDay(words.startsAt)}`,
         userIds: placedIn(id),
       })),

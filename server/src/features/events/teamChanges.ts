@@ -5,7 +5,7 @@ import {notify} from '../notifications/service';
 import {releaseEntries} from './entries';
 import type {LockedEvent} from './queries';
 import {hasStarted} from './rules';
-import {callOffEvents, detailsChanged} from './service';
+import {cancelEvents, detailsChanged} from './service';
 import * as queries from './teams.queries';
 
 const notStarted = (events: LockedEvent[], now: Date): LockedEvent[] =>
@@ -25,12 +25,12 @@ export async function freeMembersOnlyPlaces(
   );
 }
 
-export async function callOffMembersOnlyEvents(
+export async function cancelMembersOnlyEvents(
   tx: Transaction,
   teamIds: string[],
 ): Promise<void> {
   const events = await queries.lockMembersOnlyEvents(tx, teamIds);
-  await callOffEvents(tx, notStarted(events, tx.now));
+  await cancelEvents(tx, notStarted(events, tx.now));
 }
 
 /** The new owner hosts them, since the old one may leave and then can't see them. */

@@ -105,7 +105,7 @@ export async function scanImage(
     context.log.error({err}, 'scan failed for the last time');
     return {flag: 'scan-failed'};
   }
-  // A try that takes the process down counts too, or it would do so for ever.
+  // A try that crashed the process counts too, so that an image can't crash it for ever.
   const outcome =
     attempt > TRIES
       ? retryOrFlag(new Error('The last try was cut off.'))

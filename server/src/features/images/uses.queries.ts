@@ -11,8 +11,9 @@ export interface ImageUse {
   hidden: boolean;
 }
 
-// A place that is missing here loses its images to the sweep. One without
-// the `release_image` trigger keeps them for ever.
+// Every place that shows an image. The sweep deletes the images of a place that
+// is missing here, and never those of a table without the `release_image`
+// trigger.
 const IMAGE_REFERENCES = sql`(
   select p.image_id, 'event' as type, e.id, e.title as name, e.hidden
   from event_photos p join events e on e.id = p.event_id

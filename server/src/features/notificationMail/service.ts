@@ -26,7 +26,7 @@ export async function queueDueMails({db}: Context): Promise<void> {
     queued = await db.transaction(async tx => {
       const mails = await claimDueMails(tx, subMinutes(tx.now, UNREAD_MINUTES));
       for (const mail of mails) {
-        // Behind the mailed codes, for which someone is waiting.
+        // A lower priority than mailed codes, which someone is waiting for.
         await notificationMailJob.enqueue(tx, mail, 1);
       }
       return mails.length;

@@ -24,13 +24,13 @@ export interface NewNotification {
     /** The same goes for so many later weeks of a series. */
     laterWeeks?: number;
   };
-  /** Whose doing it is: those who don't see this user are not told. */
+  /** The user who caused it. Anyone who can't see this user is not notified. */
   fromUserId?: string | null;
   /** Nobody gets two notifications of one kind with the same key. */
   onceKey?: string;
 }
 
-export interface Addressed extends NewNotification {
+export interface AddressedNotification extends NewNotification {
   userIds: string[];
 }
 
@@ -60,12 +60,12 @@ export type InviteOutcome = 'accepted' | 'declined' | 'withdrawn';
 const columns = sql`n.id, n.kind, n.subject, n.words, n.read, n.created_at,
   ${GONE_REASON} as gone`;
 
-const seesItsCause = seesUser(sql`n.user_id`, sql`n.from_user_id`);
+const seesSender = seesUser(sql`n.user_id`, sql`n.from_user_id`);
 
 export const insertBatch = (
   tx: Transaction,
   batchId: string,
-  notifications: Array<Addressed & {awaitsMail: boolean}>,
+  notifications: Array<AddressedNotification & {awaitsMail: boolean}>,
 ): Promise<number> =>
   tx.run(sql`
     insert into notifications
@@ -88,9 +88,9 @@ export const selectBatch = (
   db.all(sql`
     select ${columns}, n.user_id, n.pushed, u.language
     from notifications n join users u on u.id = n.user_id
-    where n.batch_id = ${batchId} and ${seesItsCause}`);
+    where n.batch_id = ${batchId} and ${seesSender}`);
 
-/** Those whose device took the push need no mail. */
+/** A user whose device got the push needs no mail. */
 export const updatePushed = (
   db: Queryable,
   ids: string[],
@@ -108,7 +108,7 @@ export const selectUnread = (
 ): Promise<NotificationRow[]> =>
   db.all(sql`
     select ${columns} from notifications n
-    where n.id = any(${ids}) and not n.read and ${seesItsCause}
+    where n.id = any(${ids}) and not n.read and ${seesSender}
     order by n.created_at, n.id`);
 
 export const selectPage = (
@@ -118,7 +118,7 @@ export const selectPage = (
 ): Promise<NotificationRow[]> =>
   db.all(sql`
     select ${columns} from notifications n
-    where n.user_id = ${userId} and ${seesItsCause}
+    where n.user_id = ${userId} and ${seesSender}
     ${timePage(cursor, sql`n.created_at`, sql`n.id`, 'desc')}`);
 
 export const selectNotification = (
@@ -128,7 +128,7 @@ export const selectNotification = (
 ): Promise<NotificationRow> =>
   db.one(sql`
     select ${columns} from notifications n
-    where n.id = ${id} and n.user_id = ${userId} and ${seesItsCause}`);
+    where n.id = ${id} and n.user_id = ${userId} and ${seesSender}`);
 
 export const countUnread = (
   db: Queryable,
@@ -136,7 +136,7 @@ export const countUnread = (
 ): Promise<{count: number}> =>
   db.one(sql`
     select count(*) from notifications n
-    where n.user_id = ${userId} and not n.read and ${seesItsCause}`);
+    where n.user_id = ${userId} and not n.read and ${seesSender}`);
 
 export const updateRead = (
   db: Queryable,

@@ -21,7 +21,7 @@ export const markRead = (
     }
   });
 
-/** An invite that has ended leaves the bell's count, and its notification says how. */
+/** Marks an ended invite's notification as read, and records how the invite ended. */
 export async function closeInviteNotifications(
   tx: Transaction,
   teamIds: string[],

@@ -23,7 +23,7 @@ export const pushBatchJob = defineJob<{id: string}>('push-notifications');
 /** The one way to tell users: stores it, then emits and pushes after commit. */
 export async function notifyAll(
   tx: Transaction,
-  notifications: queries.Addressed[],
+  notifications: queries.AddressedNotification[],
 ): Promise<void> {
   const id = randomUUID();
   const batch = notifications

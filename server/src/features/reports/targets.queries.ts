@@ -51,7 +51,7 @@ const targets = {
       ${seenImages(viewerId, sql`u.avatar_id`)}
     from users u where u.id = ${id}
       and (${seesUser(viewerId, sql`u.id`)} or ${isInChargeOf(viewerId, id)})`,
-  // Anyone may meet a team. Results show its name despite a block or its deletion.
+  // Any team can be reported, since results show its name even after a block or deletion.
   team: (viewerId, id) => sql`
     select t.id, t.owner_id as author_id, t.name as title, 'team-profile' as kind,
       t.about as text,

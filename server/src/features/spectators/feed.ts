@@ -121,7 +121,7 @@ export function serveFeed(
     const language = toLanguage(auth.language);
     const found = await followLink(auth.token);
     await socket.join(found ? [found.id, found.token] : []);
-    // Asked again from inside the room, so that no change slips by in between.
+    // The link is checked again after joining the room, so that no change is missed.
     const crowd = found && socket.connected && crowdAt(found);
     const link = crowd && (await followLink(auth.token));
     if (!link) {

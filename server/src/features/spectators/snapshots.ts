@@ -36,7 +36,7 @@ const announcedAt = ({announcement}: Link): number =>
 
 export function createSnapshots({db, clock, site, vault}: Context): Snapshots {
   const kept = new LRUCache<string, Snapshot>({max: 500});
-  // A crowd waits for one read, and so does a point that the read may have missed.
+  // Visitors share one read. A point waits for it too, since the read may have missed it.
   const locks = new AsyncLock({maxPending: Infinity});
 
   async function load(link: Link): Promise<Snapshot> {

@@ -11,7 +11,7 @@ const playersOf = async (
   lineups: Lineup[],
 ): Promise<string[]> => lineups.flatMap(await selectPlayers(tx, lineups));
 
-/** Only the draw and the finish cost a query; other results cost none. */
+/** Queries only at the draw and the finish, so that an ordinary result costs nothing. */
 export async function grantTournamentBadges(
   tx: Transaction,
   steps: Step[],

@@ -1,4 +1,4 @@
-import {applyChange, gather} from '@hitoase/contract/tournamentFeed';
+import {applyChange, collectPart} from '@hitoase/contract/tournamentFeed';
 import fc from 'fast-check';
 import {drawn, matchDays} from '../../../../test/harness/matchDay';
 import {changeBetween, eventsOf} from './changes';
@@ -13,7 +13,7 @@ function follow(first, events) {
   const copies = [first];
   let heard = {};
   for (const event of events) {
-    const gathered = gather(heard, ...event);
+    const gathered = collectPart(heard, ...event);
     heard = gathered.heard;
     if (gathered.whole) {
       copies.push(applyChange(copies.at(-1), gathered.whole));

@@ -13,7 +13,7 @@ export const cancelUnfinished = async (
 ): Promise<void> =>
   reviseEach(tx, await lockUnfinishedOf(tx, organiserId), cancel);
 
-/** A declined entry stays, or blocking would be a way to enter again. */
+/** A declined entry is kept, so that blocking and unblocking is no way to enter again. */
 export async function dropUndrawnEntries(
   tx: Transaction,
   ownerId: string,

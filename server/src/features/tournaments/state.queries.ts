@@ -39,7 +39,7 @@ const detailColumns = sql`
 const iso = (time: Sql): Sql =>
   sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** For `matches`. A score in play ends when its match gets another version. */
+/** For `matches`: it has a live score, which lasts until the match's version changes. */
 export const hasLive = sql`(live -> 'version')::integer = version`;
 
 const matchesWhere = (wanted: Sql): Sql => sql`

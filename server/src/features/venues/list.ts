@@ -14,7 +14,7 @@ export interface ListedVenue extends Omit<Venue, 'used'> {
   english?: Pick<Venue, 'name' | 'city'>;
   /** Every way to write its name, in search form, a line each. */
   searchName: string;
-  /** The same, and its city or address. */
+  /** The names, plus the city or address. */
   searchText: string;
 }
 
@@ -23,7 +23,7 @@ export type VenueList = DataLoader<Region, TextIndex<ListedVenue>>;
 
 /** How far a bundled position may be from an official one of the same name. */
 const SAME_VENUE_KM = 5;
-/** How far it may be from that of a part, such as a park's stadium. */
+/** The same for a part of the venue, such as a park's stadium. */
 const SAME_GROUNDS_KM = 1.5;
 
 const lines = (spellings: string[]): string =>

@@ -11,7 +11,10 @@ import type {TextIndex} from './textIndex';
 export interface SearchWord {
   /** As typed, and as the city or facility that it spells out, in search form. */
   forms: string[];
-  /** Those whose names start with it. Anywhere else, 京都 would find all of 東京都. */
+  /**
+   * The prefectures whose names start with the word. Matching anywhere in the
+   * name would make 京都 find all of 東京都.
+   */
   regions: Region[];
   isFacility: boolean;
 }

@@ -48,7 +48,7 @@ function readLines(csv: string): Line[] {
   const lines: Line[] = [];
   parse(csv, {
     recordDelimiter: ['\r\n', '\n', '\r'],
-    // A title above the header has fewer cells.
+    // A title row above the header has fewer cells.
     relaxColumnCount: true,
     relaxQuotes: true,
     trim: true,

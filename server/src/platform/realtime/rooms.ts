@@ -7,7 +7,7 @@ import {
 import memoize from 'lodash/memoize';
 import {batched} from '../database/batched';
 import type {Queryable} from '../database/database';
-import {selectBarred, type Admission, type Place} from '../queries';
+import {selectDeniedIndexes, type Admission, type Place} from '../queries';
 import {Refusal} from '../refusal';
 import type {Authenticator} from '../viewer';
 import {
@@ -34,7 +34,7 @@ interface OfferedRoom {
 const withBatching = (db: Queryable, rules: RoomRules): OfferedRoom => ({
   admits: rules.admits,
   mayJoin: batched(async (places: Place[]) => {
-    const barred = await selectBarred(db, rules.admits, places);
+    const barred = await selectDeniedIndexes(db, rules.admits, places);
     return places.map((_, index) => !barred.includes(index));
   }),
   greet: batched((ids: string[]) => {
@@ -86,7 +86,7 @@ export function createRooms(
           })),
       );
       const barred = new Set(
-        places.length > 0 ? await selectBarred(db, admits, places) : [],
+        places.length > 0 ? await selectDeniedIndexes(db, admits, places) : [],
       );
       for (const {socket, id} of places.filter((_, n) => barred.has(n))) {
         await socket.leave(prefix + id);

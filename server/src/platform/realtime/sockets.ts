@@ -129,7 +129,7 @@ export function createSockets(context: Context, auth: Authenticator): Sockets {
       );
     },
     emitToUsers(userIds, name, ...payload) {
-      // To Socket.IO, no rooms at all means everyone.
+      // Socket.IO would send to everyone if it were given an empty list of rooms.
       if (userIds.length > 0) {
         io.to(userIds.map(userRoom)).emit<keyof ServerEvents>(name, ...payload);
       }

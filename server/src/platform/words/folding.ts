@@ -20,11 +20,11 @@ export const foldTyped = (text: string): string =>
     .normalize('NFC')
     .replace(SIGNS, signs => (CLAUSE_END.test(signs) ? '.' : ' '));
 
-/** The reader puts spaces inside Japanese words. */
+/** Text recognition puts spaces inside Japanese words. */
 const GAPS_IN_JAPANESE = /(?<![!-~]) (?![!-~])/g;
 const VOICING_MARKS = /\u3099|\u309a/g;
 
-/** Each letter that a reader of pictures mixes up, with the first of its group. */
+/** Maps each letter that text recognition mixes up to the first of its group. */
 const lookalikes = new Map(
   'あぁ いぃ うぅ えぇ工 おぉ つっ やゃ ゆゅ よょ ー一 か力 ろ口 に二 と卜 た夕 は八 闇間閣聞閤 日目 il1 o0'
     .split(' ')

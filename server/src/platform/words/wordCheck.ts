@@ -16,7 +16,7 @@ type Finder = (text: string) => Listed | undefined;
 
 export interface WordCheck {
   findTyped: Finder;
-  /** For text that was read from a picture: it forgives a reader's slips. */
+  /** For text that was read from a picture. It allows for misread letters. */
   findRead: Finder;
 }
 

@@ -47,7 +47,7 @@ export function EventMap({home, size}: Props): ReactNode {
   const {spots, request} = useMapSpots(view);
   const allPins = useMemo(() => clusterSpots(spots ?? [], zoom), [spots, zoom]);
   const pins = allPins.filter(pin => contains(view, pin));
-  // Zooming and refetching remake the pins; the nearest takes its place.
+  // Zooming and refetching remake the pins, so the nearest replaces the one tapped.
   const open = tapped && successorOf(tapped, pins);
   const close = (): void => setTapped(undefined);
 

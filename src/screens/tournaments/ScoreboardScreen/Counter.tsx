@@ -13,7 +13,7 @@ import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useScoreboard} from '../../../hooks/tournaments/useScoreboard';
-import {isUnsent, NIL} from '../../../store/scoreboards';
+import {isUnsent, ZERO_SCORE} from '../../../store/scoreboards';
 import {DeliveryStatus} from './DeliveryStatus';
 import {FinishButton, StepButtons} from './buttons';
 import {ScorePad} from './ScorePad';
@@ -37,8 +37,8 @@ export function Counter({
   const {id, live} = match;
   const {scoring} = tournament.rules;
   const {board, refusedSets, start} = useScoreboard(tournament, match);
-  const sets = board?.sets ?? (live ? setsOf(live) : [NIL]);
-  const points = sets.at(-1) ?? NIL;
+  const sets = board?.sets ?? (live ? setsOf(live) : [ZERO_SCORE]);
+  const points = sets.at(-1) ?? ZERO_SCORE;
   const earlier = sets.slice(0, -1);
   const setTerm = mostSets(scoring) > 1 ? termsOf(tournament).set : undefined;
 

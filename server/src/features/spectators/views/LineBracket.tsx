@@ -81,7 +81,7 @@ function Meeting({joint}: {joint: Joint}): VNode {
 
 interface Props {
   schedule: Schedule;
-  /** Names are cut to it. */
+  /** The width to which names are shortened. */
   width: number;
   /** Its halves face each other, with the final between them. */
   folded?: boolean;

@@ -42,7 +42,7 @@ export interface Board {
 /** A section that an open page can replace by itself. */
 export interface Part {
   id: string;
-  /** Its classes. */
+  /** CSS class names. */
   kind?: string;
   content: ComponentChildren;
 }
@@ -92,5 +92,5 @@ export function boardOf(
 
 export const BoardContext = createContext<Board | null>(null);
 
-/** Only for the parts of a display, which are always inside its context. */
+/** The cast is safe: every part of a display is rendered inside this context. */
 export const useBoard = (): Board => useContext(BoardContext) as Board;

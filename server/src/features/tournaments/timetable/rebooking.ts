@@ -21,7 +21,7 @@ function firstFree(
   ) {
     return match;
   }
-  // A slot before the latest result is in the past.
+  // Slots before the latest result are in the past, so the search starts after them.
   const earliest = Math.max(
     own?.start ??
       Math.min(

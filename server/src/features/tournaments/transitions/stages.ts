@@ -17,7 +17,7 @@ export function setTieOrder(
   if (state.status === 'entry') {
     throw new Refusal('not-running');
   }
-  // The order is for the latest table in which all of them stand and have played.
+  // The order applies to the latest table that has all of these entrants.
   const rows = state.standings.filter(
     ({teamId, stage, played}) =>
       teamIds.includes(teamId) && hasTable(state, stage) && (played || !stage),

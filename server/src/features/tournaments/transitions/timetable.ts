@@ -117,7 +117,7 @@ function shiftUnplayed(
   };
 }
 
-/** Takes a state whose start was `from`. A timetable that is already on the new day stays. */
+/** Moves the timetable with a start that was `from`, unless it is already on the new day. */
 export function followStart(
   state: TournamentState,
   from: string,

@@ -32,7 +32,7 @@ export function OverduePrompt({unsent}: {unsent: Unsent[]}): ReactNode {
             compact
             needsNetwork
             label={t('overdue.send')}
-            // Those behind them are queued again too, which keeps the order.
+            // The later messages are queued again too, which keeps the order.
             onPress={() =>
               requeue(one => unsent.includes(one) && isQueued(one))
             }

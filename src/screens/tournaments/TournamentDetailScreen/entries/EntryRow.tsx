@@ -15,7 +15,7 @@ import {useBoard} from '../useBoard';
 import {RenameSheet} from './RenameSheet';
 import {useEntryActions} from './useEntryActions';
 
-/** A pending entry's first actions, Reject and Accept, stand in its row. */
+/** How many actions a pending entry shows in its row: Reject and Accept. */
 const DECISIONS = 2;
 
 export function EntryRow({entry}: {entry: TeamEntry}): ReactNode {

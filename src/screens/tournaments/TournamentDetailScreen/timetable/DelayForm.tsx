@@ -16,7 +16,7 @@ export function DelayForm({onClose}: {onClose: () => void}): ReactNode {
   const {tournament} = useBoard();
   const delay = useTournamentWrite('delay');
   const [minutes, setMinutes] = useState(10);
-  // As it was when the sheet opened, so that a second try asks for the same time.
+  // Fixed when the sheet opens, so that a retry asks for the same time.
   const [next] = useState(
     () => waitingMatches(tournament.matches, Date.now())[0],
   );
