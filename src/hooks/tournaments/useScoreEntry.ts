@@ -139,7 +139,7 @@ export function useScoreEntry(plan: Tournament, match: Match): ScoreEntry {
           )
         : undefined,
     discard: unsaved && (() => keep()),
-    // An empty box is no mistake while the user is still typing.
+    // An empty box isn't an error while the user is still typing.
     issue: issues.find(issue => triedToSave || issue !== 'required'),
     save(onSaved) {
       setTriedToSave(true);

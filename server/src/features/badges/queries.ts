@@ -30,7 +30,7 @@ export async function insertDueBadges(
     returning user_id, badge_code as code`);
 }
 
-/** Returns those who had it. */
+/** Returns the ids of the users who had the badge. */
 export const deleteBadge = (
   tx: Transaction,
   userIds: string[],

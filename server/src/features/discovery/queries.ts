@@ -17,7 +17,7 @@ import {EVENT_DAYS_MAX, TOURNAMENT_DAYS_MAX} from '../events/limits';
 import {summaryColumns} from '../events/queries';
 import {seesEvent, seesUser} from '../visibility/queries';
 
-/** So many are read in a few milliseconds. */
+/** This many events can be read in a few milliseconds. */
 const FEW_EVENTS = 2000;
 const LIMIT_TO_FEW = raw(`limit ${FEW_EVENTS}`);
 

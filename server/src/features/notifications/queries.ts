@@ -17,11 +17,11 @@ export interface NewNotification {
   /** Its words are `notificationWords.<kind>.title` and `.body`. */
   kind: NotificationKind;
   subject?: NotificationSubject;
-  /** Fills the gaps in those words. Stored as plain text, except an announcement. */
+  /** Values for the placeholders. Stored as plain text, except an announcement's. */
   words?: {
     [gap: string]: unknown;
     announcement?: SealedAnnouncement;
-    /** The same goes for so many later weeks of a series. */
+    /** How many later weeks of the series it also applies to. */
     laterWeeks?: number;
   };
   /** The user who caused it. Anyone who can't see this user is not notified. */

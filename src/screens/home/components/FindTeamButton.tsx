@@ -7,7 +7,7 @@ import {Touchable} from '../../../components/Touchable';
 import {Typography} from '../../../components/Typography';
 import {useIsNarrow} from '../../../hooks/useIsNarrow';
 
-/** In words wherever they fit, since no icon says this by itself. */
+/** Shows its label wherever that fits, since the icon alone is unclear. */
 export function FindTeamButton(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();

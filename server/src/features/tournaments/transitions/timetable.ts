@@ -130,7 +130,7 @@ export function followStart(
 }
 
 /**
- * Running late. It names one match's new time, so that a repeat moves nothing
+ * Takes one match's new time, not minutes, so that a repeat moves nothing
  * twice. Any other match that is in play stays.
  */
 export function delay(
