@@ -225,11 +225,6 @@ export const nextMatchOf = (
     ),
   )[0];
 
-export const latestResults = (matches: Match[]): Match[] =>
-  matches
-    .filter(({enteredAt}) => enteredAt)
-    .sort((a, b) => timeOf(b.enteredAt) - timeOf(a.enteredAt));
-
 /** Takes the matches of one stage. */
 export const roundCount = (matches: Fixture[]): number =>
   matches.at(-1)?.round ?? 0;

@@ -1,8 +1,10 @@
+import max from 'lodash/max';
+import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
 import type {Rules, Tiebreak} from './competition/rules';
 import type {GenderCondition, TournamentFormat} from './events';
 import type {Image} from './images';
-import type {Match} from './matches';
+import {feederOf, sides, type Match} from './matches';
 import type {Person} from './people';
 import type {Coordinates, Region} from './regions';
 import type {Sport} from './sports';
@@ -28,6 +30,7 @@ export interface TeamEntry {
   nameRank: number | null;
   /** It left after the draw. */
   withdrawn: boolean;
+  withdrawnAt: string | null;
   /** It withdrew after the play-offs started, so its group's table is unchanged. */
   withdrawnInPlayoffs: boolean;
   /** Its matches in the league that it withdrew from no longer count. */
@@ -181,3 +184,20 @@ export const hasLeftStage = (
   entry !== undefined &&
   entry.withdrawn &&
   (stage > 0 || !entry.withdrawnInPlayoffs);
+
+/** Newest first. A withdrawal's walkover dates from when it became certain. */
+export function latestResults(state: TournamentState): Match[] {
+  const decidedAt = (match: Match): string =>
+    match.enteredAt ??
+    max(
+      sides.flatMap(side => [
+        entryOfTeam(state, match[`${side}TeamId`])?.withdrawnAt,
+        feederOf(state.matches, match, side)?.enteredAt,
+      ]),
+    ) ??
+    '';
+  const results = state.matches.filter(
+    ({enteredAt, outcome}) => enteredAt || outcome === 'withdrawal',
+  );
+  return orderBy(results, decidedAt, 'desc');
+}

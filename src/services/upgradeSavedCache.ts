@@ -42,6 +42,7 @@ function withStages(old: Tournament): Tournament {
       guest: false,
       missedDraw: false,
       nameRank: order.indexOf(entry.teamId) + 1 || null,
+      withdrawnAt: null,
       withdrawnInPlayoffs: false,
       annulled: false,
     })),

@@ -66,7 +66,7 @@ export const between = ({matches}, pair) =>
 export const withdrawn = (state, teamId, annul = false) =>
   nextRevision(
     state,
-    withdrawals.withdraw(state, entryOfTeam(state, teamId), annul),
+    withdrawals.withdraw(state, entryOfTeam(state, teamId), NOW, annul),
   );
 
 /** Plays lines such as "A 2-1 B" and "A 21-9,21-15 B". */
@@ -193,6 +193,7 @@ const steps = {
     return withdrawals.withdraw(
       state,
       entry,
+      NOW,
       entry.withdrawn ? undefined : !annul,
     );
   },

@@ -2,6 +2,7 @@ import {eventRoutes} from '@hitoase/contract/events';
 import {teamRoutes} from '@hitoase/contract/teams';
 import {applyChange, collectPart} from '@hitoase/contract/tournamentFeed';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
+import {latestResults} from '@hitoase/contract/tournamentState';
 import {earnedBy} from '../harness/badges';
 import {daysAhead, notificationsOf} from '../harness/events';
 import {approvedPicture} from '../harness/images';
@@ -330,4 +331,25 @@ test('everyone concerned hears of byes, withdrawals and a reopened draw', async 
   }
   expect(await told(aki, 'team-entered')).toHaveLength(2);
   expect(await told(aki, 'team-withdrew')).toHaveLength(1);
+});
+
+test('a withdrawal’s walkovers take their place among the latest results', async ({
+  world,
+}) => {
+  const {call, play, teams} = await hostTournament(await world.signUp(), {
+    accepted: 'ABCD',
+    format: 'league',
+    drawn: true,
+  });
+
+  await play('A 1-0 D');
+  await play('B 2-0 D');
+  await call('withdraw', teams.D);
+  await play('A 4-0 B');
+
+  expect(
+    latestResults(await call('read')).map(
+      match => `${match.outcome} ${match.homeScore + match.awayScore}`,
+    ),
+  ).toEqual(['played 4', 'withdrawal 3', 'played 2', 'played 1']);
 });

@@ -1,10 +1,11 @@
 import {japanDay} from '@hitoase/contract/japanTime';
 import type {Language} from '@hitoase/contract/languages';
 import {matchesInPlay} from '@hitoase/contract/liveScores';
-import {latestResults, upcomingMatches} from '@hitoase/contract/matches';
-import type {
-  LiveCard,
-  TournamentState,
+import {upcomingMatches} from '@hitoase/contract/matches';
+import {
+  latestResults,
+  type LiveCard,
+  type TournamentState,
 } from '@hitoase/contract/tournamentState';
 import {tournamentWords} from './words';
 
@@ -19,7 +20,7 @@ export function liveCardOf(
   const words = tournamentWords(state, language, japanDay(now));
   const inPlay = matchesInPlay(matches, now);
   const match =
-    inPlay[0] ?? latestResults(matches)[0] ?? upcomingMatches(matches)[0];
+    inPlay[0] ?? latestResults(state)[0] ?? upcomingMatches(matches)[0];
   return {
     revision,
     progress: words.progress(),

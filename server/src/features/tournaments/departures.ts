@@ -41,6 +41,6 @@ export const forfeitRunning = (
     state.status === 'running'
       ? entrantsOf(state)
           .filter(({teamId}) => teamIds.includes(teamId))
-          .reduce((next, entry) => withdraw(next, entry), state)
+          .reduce((next, entry) => withdraw(next, entry, tx.now), state)
       : state,
   );

@@ -21,7 +21,7 @@ const columns =
 
 /** The parts of an entry and of a match that can change. */
 const entryColumns = columns(`name, status, missed_draw, seed, name_rank,
-  withdrawn, withdrawn_in_playoffs, annulled`);
+  withdrawn, withdrawn_at, withdrawn_in_playoffs, annulled`);
 const matchColumns =
   columns(`number, revision, home_source, away_source, home_team_id,
   away_team_id, outcome, home_score, away_score, sets, shootout, decider,
@@ -121,8 +121,8 @@ export async function replaceEntries(
     select * from json_to_recordset(${JSON.stringify(entries)}) as entry (
       id uuid, "tournamentId" uuid, "teamId" uuid, guest boolean,
       "teamName" text, status text, "missedDraw" boolean, seed integer,
-      "nameRank" integer, withdrawn boolean, "withdrawnInPlayoffs" boolean,
-      annulled boolean)
+      "nameRank" integer, withdrawn boolean, "withdrawnAt" timestamptz,
+      "withdrawnInPlayoffs" boolean, annulled boolean)
     on conflict (id) do update
     set (${entryColumns()}) = (${entryColumns('excluded.')})
     where (${entryColumns('kept.')})

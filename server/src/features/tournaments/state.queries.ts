@@ -12,6 +12,9 @@ import type {Viewer} from '../../platform/viewer';
 import {photosOf} from '../events/queries';
 import {imageFor, personFor, seesEvent} from '../visibility/queries';
 
+const iso = (time: Sql): Sql =>
+  sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 export const withEvent = sql`tournaments t join events e on e.tournament_id = t.id`;
 
 export const canScore = (userId: string): Sql => sql`(
@@ -31,13 +34,10 @@ const detailColumns = sql`
   (select coalesce(json_agg(entry), '[]') from (
     select id, tournament_id as "tournamentId", team_id as "teamId",
       name as "teamName", guest, status, missed_draw as "missedDraw", seed,
-      name_rank as "nameRank", withdrawn,
+      name_rank as "nameRank", withdrawn, ${iso(sql`withdrawn_at`)} as "withdrawnAt",
       withdrawn_in_playoffs as "withdrawnInPlayoffs", annulled
     from team_entries where tournament_id = t.id order by turn
   ) entry) as entries`;
-
-const iso = (time: Sql): Sql =>
-  sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** For `matches`: it has a live score, which lasts until the match's version changes. */
 export const hasLive = sql`(live -> 'version')::integer = version`;

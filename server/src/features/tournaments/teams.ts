@@ -92,7 +92,7 @@ export const takeTeamOut = (
     if (locked.organiserId !== viewer.id && input.annul !== undefined) {
       throw new Refusal('organiser-only');
     }
-    const wanted = transition(state, entry, input.annul);
+    const wanted = transition(state, entry, tx.now, input.annul);
     if (!entry.withdrawn) {
       await tellOrganiser(tx, viewer.id, locked, 'team-withdrew', state, entry);
     }

@@ -1,8 +1,8 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 // The spectator page. Printed, the same parts are the sheet for the venue's wall.
-import {teamsOf, latestResults, type Match} from '@hitoase/contract/matches';
-import {entrantsOf} from '@hitoase/contract/tournamentState';
+import {teamsOf, type Match} from '@hitoase/contract/matches';
+import {entrantsOf, latestResults} from '@hitoase/contract/tournamentState';
 import clamp from 'lodash/clamp';
 import uniqBy from 'lodash/uniqBy';
 import type {VNode} from 'preact';
@@ -142,7 +142,7 @@ function newsParts({state, t, inPlay, waiting}: Board): Part[] {
   const lists = {
     inPlay,
     upNext: waiting.slice(0, oneSlot),
-    latest: latestResults(state.matches).slice(0, Math.min(oneSlot, 4)),
+    latest: latestResults(state).slice(0, Math.min(oneSlot, 4)),
   };
   return (['inPlay', 'upNext', 'latest'] as const).map(id => ({
     id,

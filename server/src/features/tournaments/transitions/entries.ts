@@ -86,6 +86,7 @@ export const newEntry = (
   seed: null,
   nameRank: null,
   withdrawn: false,
+  withdrawnAt: null,
   withdrawnInPlayoffs: false,
   annulled: false,
 });

@@ -9,6 +9,7 @@ import {assertRunning} from './guards';
 export function withdraw(
   state: TournamentState,
   entry: TeamEntry,
+  now: Date,
   annul = entry.annulled,
 ): TournamentState {
   if (entry.withdrawn) {
@@ -19,6 +20,7 @@ export function withdraw(
   return withEntry(state, {
     ...entry,
     withdrawn: true,
+    withdrawnAt: now.toISOString(),
     withdrawnInPlayoffs: state.playoffsStarted,
     annulled: annul,
   });
@@ -31,6 +33,7 @@ export const reinstate = (
   withEntry(state, {
     ...entryOf(state, entryId),
     withdrawn: false,
+    withdrawnAt: null,
     withdrawnInPlayoffs: false,
     annulled: false,
   });

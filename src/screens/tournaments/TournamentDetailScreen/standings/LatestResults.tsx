@@ -1,4 +1,4 @@
-import {latestResults} from '@hitoase/contract/matches';
+import {latestResults} from '@hitoase/contract/tournamentState';
 import {useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -13,7 +13,7 @@ const SHOWN = 5;
 export function LatestResults(): ReactNode {
   const {t} = useTranslation();
   const {tournament, view, openMatch} = useBoard();
-  const latest = latestResults(tournament.matches).slice(0, SHOWN);
+  const latest = latestResults(tournament).slice(0, SHOWN);
   // Deferred, so that the standings above it are drawn first.
   return useDeferredValue(
     latest.length > 0 && (

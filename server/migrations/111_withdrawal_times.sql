@@ -1,0 +1,1 @@
+alter table team_entries add withdrawn_at timestamptz;
