@@ -68,7 +68,6 @@ test('acceptance 5: five teams make an 8-slot bracket with 3 byes', async ({
   await expect(
     shown(organiser, 'A knockout match needs a winner'),
   ).toBeVisible();
-  await organiser.getByRole('radio', {name: 'Shoot-out'}).click();
   await input(organiser, 'Dogs Shoot-out').fill('3');
   await input(organiser, 'Eels Shoot-out').fill('4');
   await button(organiser, 'Save result').click();

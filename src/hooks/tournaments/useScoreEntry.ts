@@ -19,6 +19,7 @@ import {
   draftOf,
   setScoreDraft,
   typedCount,
+  typedScore,
   unsavedScore,
   useScoreDrafts,
   type ScoreDraft,
@@ -37,6 +38,7 @@ export interface ScoreEntry extends ScoreDraft {
   takesDecider: boolean;
   isLevel: boolean;
   type: (changes: Partial<ScoreDraft>) => void;
+  addShootout: () => void;
   /** Set while something typed is unsaved. */
   discard?: () => void;
   save: (onSaved: () => void) => void;
@@ -93,8 +95,16 @@ export function useScoreEntry(plan: Tournament, match: Match): ScoreEntry {
   const type: ScoreEntry['type'] = ({sets: typed = draft.sets, ...changes}) =>
     keep({...draft, ...changes, sets: typed && dropRightWhile(typed, isBlank)});
 
+  const addShootout = (): void =>
+    type({
+      decider: undefined,
+      shootout: shootout ?? typedScore({home: 0, away: 0}),
+    });
+
   async function showRefusal(error: Error): Promise<void> {
-    if (hasCode(error, 'match-changed')) {
+    if (hasCode(error, 'decider-needed') && !decider) {
+      addShootout();
+    } else if (hasCode(error, 'match-changed')) {
       // Having been shown the current score, the organiser may save over it.
       await refetchTournament(tournamentId);
       type({version: (cachedMatch(tournamentId, id) ?? draft).version});
@@ -129,6 +139,7 @@ export function useScoreEntry(plan: Tournament, match: Match): ScoreEntry {
     figures: typedSets.length > 0 ? typedSets.map(numbers) : undefined,
     takesDecider: !hasTable(plan, match.stage) && canBeLevel(scoring),
     type,
+    addShootout,
     pending: pending || sentVersion === match.version,
     refusal: refusal?.message,
     refusedSet:

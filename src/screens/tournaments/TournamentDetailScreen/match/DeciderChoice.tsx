@@ -6,7 +6,6 @@ import {View} from 'react-native';
 import {ChipChoice} from '../../../../components/ChipChoice';
 import {Typography} from '../../../../components/Typography';
 import type {ScoreEntry} from '../../../../hooks/tournaments/useScoreEntry';
-import {typedScore} from '../../../../store/scoreDrafts';
 import {useBoard} from '../useBoard';
 import {ScoreStepper} from './ScoreStepper';
 
@@ -19,7 +18,7 @@ interface Props {
 export function DeciderChoice({match, entry}: Props): ReactNode {
   const {t} = useTranslation();
   const {tournament, view} = useBoard();
-  const {shootout, decider, isLevel, type} = entry;
+  const {shootout, decider, isLevel, type, addShootout} = entry;
   const shootoutName = t(`terms.shootouts.${termsOf(tournament).shootout}`);
 
   return (
@@ -41,14 +40,9 @@ export function DeciderChoice({match, entry}: Props): ReactNode {
           })),
         ]}
         onPick={method =>
-          type(
-            method === 'shootout'
-              ? {
-                  decider: undefined,
-                  shootout: shootout ?? typedScore({home: 0, away: 0}),
-                }
-              : {decider: {...decider, method}, shootout: null},
-          )
+          method === 'shootout'
+            ? addShootout()
+            : type({decider: {...decider, method}, shootout: null})
         }
       />
       {decider && (
