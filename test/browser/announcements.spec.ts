@@ -103,3 +103,28 @@ test("a tournament's announcement shows live on its page, to spectators and on t
     await expect(shown(page, text)).toBeVisible();
   }
 });
+
+test('on a small phone, an announcement and a match in play leave room for the fixtures', async ({
+  world,
+  openApp,
+}) => {
+  const aki = await world.signUp('Aki');
+  const {id, eventId, call} = await hostTournament(aki, {
+    format: 'league',
+    rules: {groups: 2, playoffs: [{format: 'knockout', size: 2}]},
+    accepted: 'ABCD',
+    drawn: true,
+  });
+  const [match] = (await call('read')).matches;
+  await call('scorePoint', {id: match.id, tick: 1, homeScore: 1, awayScore: 0});
+  await aki.call(announcementRoutes.create, {id: eventId, text: 'Lunch at 12'});
+
+  const page = await openApp(aki, {
+    path: `/tournaments/${id}`,
+    viewport: {width: 320, height: 568},
+  });
+
+  await expect(button(page, /Lunch at 12/)).toBeVisible();
+  await expect(button(page, /^Your next match/)).toBeVisible();
+  await expect(button(page, /Match 2$/)).toBeInViewport({ratio: 1});
+});

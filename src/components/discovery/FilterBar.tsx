@@ -1,16 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useToday} from '../../store/clock';
 import {setFilters, useFilters, weekendOf} from '../../store/filters';
 import {Chip} from '../Chip';
+import {useIsShort} from '../../hooks/useIsShort';
 import {useRegionOptions, useSportOptions} from '../form/options';
 import {OptionChip} from '../OptionChip';
 import {DateChip} from './DateChip';
 import {EventSearchBox} from './EventSearchBox';
-
-/** On a shorter screen, two rows would push the calendar's events out of sight. */
-const ROOM_OVER_CALENDAR = 800;
 
 interface CheckChipProps {
   label: string;
@@ -40,8 +38,8 @@ export function FilterBar({overCalendar}: {overCalendar?: boolean}): ReactNode {
   const today = useToday();
   const regions = useRegionOptions();
   const sports = useSportOptions();
-  const oneRow =
-    useWindowDimensions().height < ROOM_OVER_CALENDAR && overCalendar;
+  // Two rows would push the calendar's events out of sight.
+  const oneRow = useIsShort() && overCalendar;
   const searchAndRegion = (
     <>
       <View className={oneRow ? 'w-40' : 'min-w-32 flex-1'}>

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {AnnouncementBar} from '../../../../components/announcements/AnnouncementBar';
 import {Banner} from '../../../../components/states/Banner';
 import {OfflineBanner} from '../../../../components/states/OfflineBanner';
+import {useIsShort} from '../../../../hooks/useIsShort';
 import {useBoard} from '../useBoard';
 
 const PLACE = 'mx-5 mt-3';
@@ -13,6 +14,7 @@ const PLACE = 'mx-5 mt-3';
 export function BoardBanners(): ReactNode {
   const {t} = useTranslation();
   const {eventId, hidden, status, finishedEarly} = useBoard().tournament;
+  const short = useIsShort();
   return (
     <>
       {hidden && (
@@ -39,7 +41,11 @@ export function BoardBanners(): ReactNode {
           className={PLACE}
         />
       )}
-      <AnnouncementBar eventId={eventId} lines={2} className={PLACE} />
+      <AnnouncementBar
+        eventId={eventId}
+        lines={short ? 1 : 2}
+        className={PLACE}
+      />
       {/* Before the draw, the bottom bar says that the phone is offline. */}
       {status !== 'entry' && <OfflineBanner className={PLACE} />}
     </>
