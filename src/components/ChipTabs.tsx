@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {Chip} from './Chip';
 
 interface Props<Tab> {
@@ -16,16 +16,20 @@ export const ChipTabs = <Tab extends string>({
   labelOf,
   onPick,
 }: Props<Tab>): ReactNode => (
-  <View role="tablist" className="flex-row flex-wrap gap-2 px-5 pb-2">
-    {tabs.map(tab => (
-      <Chip
-        key={tab}
-        role="tab"
-        label={labelOf(tab)}
-        selected={tab === active}
-        aria-selected={tab === active}
-        onPress={() => onPick(tab)}
-      />
-    ))}
+  <View>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <View role="tablist" className="flex-row gap-2 px-5 pb-2">
+        {tabs.map(tab => (
+          <Chip
+            key={tab}
+            role="tab"
+            label={labelOf(tab)}
+            selected={tab === active}
+            aria-selected={tab === active}
+            onPress={() => onPick(tab)}
+          />
+        ))}
+      </View>
+    </ScrollView>
   </View>
 );

@@ -1,18 +1,11 @@
 import {japanDay, shiftDay, type Moment} from '@hitoase/contract/japanTime';
 import {toLanguage} from '@hitoase/contract/languages';
 import {useTranslation} from 'react-i18next';
-import {
-  formatDate,
-  formatHours,
-  type DateStyle,
-  type Span,
-} from '../../translations/formats';
+import {formatDate, type DateStyle} from '../../translations/formats';
 import {useToday} from '../store/clock';
 
 interface Dates {
   format: (moment: Moment, style: DateStyle) => string;
-  /** An end on another day gets its own line, so that it never wraps mid-date. */
-  hours: (span: Span) => string;
   /** "Today", "Tomorrow" or "Yesterday", if it is one of those. */
   nearDay: (moment: Moment) => string | undefined;
 }
@@ -24,7 +17,6 @@ export function useDates(): Dates {
   const today = useToday();
   return {
     format: (moment, style) => formatDate(moment, style, language),
-    hours: span => formatHours(span, language, '\n'),
     nearDay(moment) {
       return {
         [today]: t('today'),

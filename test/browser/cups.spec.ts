@@ -75,7 +75,7 @@ for (const {sport, list, workload, champion, type} of cups) {
     await button(page, 'Use this place').click();
     await button(page, 'Save').click();
     await button(page, 'Add entrants').click();
-    await input(page, 'Names, one a line').fill(list);
+    await input(page, 'Names, one per line').fill(list);
     await button(page, /^Add \d entrants/).click();
     await button(page, /^Format and rules/).click();
     await radio(page, new RegExp(`^Groups \\+ knockout.*${workload}`)).click();
@@ -137,7 +137,7 @@ test('a list names its bad lines, a plan that doesn’t fit offers one that does
     guests: 'AB',
   });
   const page = await openApp(aki, {path: `/tournaments/${id}`});
-  const names = input(page, 'Names, one a line');
+  const names = input(page, 'Names, one per line');
   const groupA = page.getByRole('group', {name: 'Group A'});
 
   await button(page, 'Add entrants').click();

@@ -11,12 +11,12 @@ main {
   word-break: auto-phrase;
 }
 
-.invitation,
+section.card,
 .ways-in {
   display: grid;
   gap: 1rem;
 }
-.invitation {
+section.card {
   padding-block: 1.75rem;
 }
 .ways-in > .button {

@@ -86,23 +86,23 @@ export const EventCard = memo(({event, dated}: Props): ReactNode => {
           </View>
         </View>
       </View>
-      <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="shrink grow flex-row flex-wrap gap-1.5">
-          <EventStatusTag event={event} />
-          {tournamentFormat && (
-            <Tag
-              icon={Cup}
-              tone="price"
-              label={t(`tournamentFormats.${tournamentFormat}`)}
-            />
-          )}
-          <MembersOnlyTag event={event} />
-          <LevelTags event={event} />
-          {genderCondition !== 'any' && (
-            <Tag label={t(`genderConditions.${genderCondition}`)} />
-          )}
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <EventStatusTag event={event} />
+        {tournamentFormat && (
+          <Tag
+            icon={Cup}
+            tone="price"
+            label={t(`tournamentFormats.${tournamentFormat}`)}
+          />
+        )}
+        <MembersOnlyTag event={event} />
+        <LevelTags event={event} />
+        {genderCondition !== 'any' && (
+          <Tag label={t(`genderConditions.${genderCondition}`)} />
+        )}
+        <View className="ml-auto">
+          <Places event={event} />
         </View>
-        <Places event={event} />
       </View>
     </Card>
   );

@@ -115,7 +115,7 @@
     white-space: nowrap;
   }
   select {
-    flex: auto;
+    flex: 1 1 8rem;
     min-width: 0;
     height: 2.75rem;
     border: 0;
@@ -125,6 +125,7 @@
     /* Any smaller, and Safari zooms in on it. */
     font-size: 1rem;
     text-align-last: right;
+    text-overflow: ellipsis;
   }
   option {
     background: var(--card);
@@ -425,6 +426,17 @@
   }
   .closed img {
     width: 4rem;
+  }
+
+  /* On a small phone, the figures close up to leave the names room. */
+  @media (max-width: 23rem) {
+    .card .standings td,
+    .card .standings thead th + th {
+      padding-inline: 0.3em;
+    }
+    .standings .name {
+      font-size: 0.75rem;
+    }
   }
 
   @media (min-width: 50rem) {

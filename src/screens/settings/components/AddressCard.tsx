@@ -5,6 +5,7 @@ import {ActionButton} from '../../../components/ActionButton';
 import {Card} from '../../../components/Card';
 import {IconDisc} from '../../../components/IconDisc';
 import {ListRow} from '../../../components/ListRow';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 
 interface Props {
   email: string;
@@ -14,10 +15,11 @@ interface Props {
 /** Shows where a code is sent, so that the user can spot a typo. */
 export function AddressCard({email, onChange}: Props): ReactNode {
   const {t} = useTranslation();
+  const narrow = useIsNarrow();
   return (
     <Card rows>
       <ListRow
-        leading={<IconDisc accent icon={Sms} />}
+        leading={!narrow && <IconDisc accent icon={Sms} />}
         title={email}
         control={
           <ActionButton

@@ -10,10 +10,12 @@ import {IconDisc} from '../../../../components/IconDisc';
 import {ListRow} from '../../../../components/ListRow';
 import {VenueFacts} from '../../../../components/venues/VenueFacts';
 import {useDates} from '../../../../hooks/useDates';
+import {useDayAndHours} from '../../../../hooks/useDayAndHours';
 import {useDuration} from '../../../../hooks/useDuration';
 
 export function EventFacts({event}: {event: EventDetail}): ReactNode {
-  const {format, hours, nearDay} = useDates();
+  const {nearDay} = useDates();
+  const dayAndHours = useDayAndHours();
   const minutes = differenceInMinutes(event.endsAt, event.startsAt);
   const duration = useDuration();
 
@@ -21,7 +23,7 @@ export function EventFacts({event}: {event: EventDetail}): ReactNode {
     <Card rows>
       <ListRow
         leading={<IconDisc icon={Clock} />}
-        title={`${format(event.startsAt, 'day')} ${hours(event)}`}
+        title={dayAndHours(event)}
         caption={dotted(
           nearDay(event.startsAt),
           minutes <= minutesInDay && duration(minutes),

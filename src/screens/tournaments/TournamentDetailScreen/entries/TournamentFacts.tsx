@@ -23,13 +23,15 @@ import {Typography} from '../../../../components/Typography';
 import {VenueFacts} from '../../../../components/venues/VenueFacts';
 import {useOpenDirectChat} from '../../../../hooks/chat/useOpenDirectChat';
 import {useDates} from '../../../../hooks/useDates';
+import {useDayAndHours} from '../../../../hooks/useDayAndHours';
 import {useMyId} from '../../../../store/session';
 import {RuleRows} from '../../components/RuleRows';
 import {useBoard} from '../useBoard';
 
 export function TournamentFacts(): ReactNode {
   const {t} = useTranslation();
-  const {format, hours, nearDay} = useDates();
+  const {format, nearDay} = useDates();
+  const dayAndHours = useDayAndHours();
   const myId = useMyId();
   const chat = useOpenDirectChat();
   const {tournament, view} = useBoard();
@@ -59,7 +61,7 @@ export function TournamentFacts(): ReactNode {
           leading={<IconDisc icon={Clock} />}
           title={
             chosenEnd(tournament)
-              ? `${format(startsAt, 'day')} ${hours(tournament)}`
+              ? dayAndHours(tournament)
               : format(startsAt, 'dayTime')
           }
           caption={dotted(
