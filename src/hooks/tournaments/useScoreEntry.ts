@@ -9,7 +9,7 @@ import {
 } from '@hitoase/contract/competition/results';
 import {setsOf} from '@hitoase/contract/liveScores';
 import {score, type Match, type Score} from '@hitoase/contract/matches';
-import type {Tournament} from '@hitoase/contract/tournaments';
+import type {Tournament} from '@hitoase/contract/tournamentState';
 import dropRightWhile from 'lodash/dropRightWhile';
 import mapValues from 'lodash/mapValues';
 import {useState} from 'react';
