@@ -147,7 +147,7 @@ test('of two moderators one decides, and only on the reports that they saw', asy
     (await mio.read('audit')).match(/Event hidden|Report dismissed/g),
   ).toHaveLength(1);
   const notifications = await Promise.all([aki, ren, yui].map(notificationsOf));
-  expect(notificationWords.map(({length}) => length)).toEqual([1, 1, 0]);
+  expect(notifications.map(({length}) => length)).toEqual([1, 1, 0]);
   expect(await mio.read('reports')).toContain('Open 1');
 });
 
