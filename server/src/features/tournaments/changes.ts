@@ -49,11 +49,12 @@ export function changedMatches(
   before: TournamentState,
   {matches}: {matches: Match[]},
 ): ChangedMatch[] {
-  const previous = new Map(before.matches.map(match => [match.id, match]));
-  return matches.flatMap(match => {
-    const was = previous.get(match.id);
-    return was && sameMatch(was, match) ? [] : {was: was ?? match, match};
-  });
+  return matches
+    .filter((match, index) => match !== before.matches[index])
+    .flatMap(match => {
+      const was = before.matches.find(({id}) => id === match.id);
+      return was && sameMatch(was, match) ? [] : {was: was ?? match, match};
+    });
 }
 
 export function changeBetween(
