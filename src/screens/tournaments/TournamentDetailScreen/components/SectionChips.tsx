@@ -20,7 +20,7 @@ export const SectionChips = ({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-5 pt-3">
+        contentContainerClassName="gap-2 px-5 pb-1 pt-3">
         {sections.length > 1 && (
           <View role="tablist" className="flex-row gap-2">
             {sections.map(({key, title}) => (
