@@ -83,7 +83,7 @@ test('a host removes, edits and cancels while an entrant watches', async ({
   await expect(button(page, 'Options for Player 3')).toBeVisible();
   await tab(page, 'Joined 2').click();
   await button(page, 'Options for Player 1').click();
-  await button(page, 'Remove from event').click();
+  await button(page, /^Remove from event/).click();
   await button(page, 'Remove').click();
   await expect(tab(page, 'Waiting 0')).toBeVisible();
   await expect(shown(waiting, 'You have a place.')).toBeVisible();
