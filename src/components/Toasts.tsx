@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import type {ToastTone} from '../utils/toast';
+import {ActionButton} from './ActionButton';
 import {Icon, type Glyph} from './Icon';
 import {Typography} from './Typography';
 
@@ -14,15 +15,25 @@ const TOP_OFFSET = 76;
 
 const toastWith =
   (icon: Glyph): ToastConfig[string] =>
-  ({text1, isVisible}) =>
+  ({text1, text2, isVisible, onPress}) =>
     isVisible && (
       <View
         role="alert"
-        className="max-w-[90%] flex-row items-center gap-2 rounded-3xl bg-ink px-4 py-3">
-        <Icon glyph={icon} tone="on-ink" bold />
-        <Typography tone="on-ink" className="shrink">
-          {text1}
-        </Typography>
+        className="max-w-[90%] gap-2 rounded-3xl bg-ink px-4 py-3">
+        <View className="flex-row items-center gap-2">
+          <Icon glyph={icon} tone="on-ink" bold />
+          <Typography tone="on-ink" className="shrink">
+            {text1}
+          </Typography>
+        </View>
+        {text2 ? (
+          <ActionButton
+            compact
+            variant="tonal"
+            label={text2}
+            onPress={onPress}
+          />
+        ) : null}
       </View>
     );
 

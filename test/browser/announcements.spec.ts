@@ -61,7 +61,7 @@ test('a host announces a new description, frees a place and checks people in', a
   await button(page, 'Edit event').click();
   await input(page, 'Description').fill('Bring a white shirt.');
   await button(page, 'Save').click();
-  await confirm(page, 'Write an announcement');
+  await button(page, 'Write an announcement').click();
   await button(page, 'Send').click();
   await expect(button(page, /^Announcement · .*white shirt/)).toBeVisible();
 

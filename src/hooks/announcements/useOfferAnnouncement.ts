@@ -1,23 +1,15 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {NavigationContainerRefContext} from '@react-navigation/native';
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {askToConfirm} from '../../store/confirmation';
+import {popOffer} from '../../utils/toast';
 
-/**
- * For an edit form that has saved a new description. If the host accepts, the
- * announcement's form takes its place, and the answer is true.
- */
-export function useOfferAnnouncement(): (eventId: string) => Promise<boolean> {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  return async id => {
-    const accepted =
-      navigation.isFocused() &&
-      (await askToConfirm(t('announcements.offer', {returnObjects: true})));
-    if (accepted) {
-      navigation.dispatch(
-        StackActions.replace('Announce', {id, about: 'description'}),
-      );
-    }
-    return accepted;
-  };
+/** Says that a new description is saved, and offers to announce it. */
+export function useOfferAnnouncement(): (eventId: string) => void {
+  const {t} = useTranslation('translation', {keyPrefix: 'announcements.offer'});
+  // The offer outlasts the form, so the form's own navigation won't do.
+  const root = useContext(NavigationContainerRefContext);
+  return id =>
+    popOffer(t('message'), t('action'), () =>
+      root?.navigate('Announce', {id, about: 'description'}),
+    );
 }

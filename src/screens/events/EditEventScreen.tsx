@@ -38,14 +38,11 @@ export function EditEventScreen({
     changes: Partial<EventFields>,
   ): Promise<void> {
     const saved = await edit.attempt({...changes, id});
-    if (
-      changes.description &&
-      hasEntrants(saved) &&
-      (await offerAnnouncement(id))
-    ) {
-      return;
+    if (changes.description && hasEntrants(saved)) {
+      offerAnnouncement(id);
+    } else {
+      popToast(t('saved'));
     }
-    popToast(t('saved'));
     navigation.dispatch(StackActions.popTo('EventDetail', {id}));
   }
 

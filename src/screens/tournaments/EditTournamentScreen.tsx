@@ -28,12 +28,8 @@ export function EditTournamentScreen({
           }}
           save={async (_, changes) => {
             await edit.attempt({...changes, id: params.id});
-            if (
-              changes.description &&
-              tournament.entries.length > 0 &&
-              (await offerAnnouncement(tournament.eventId))
-            ) {
-              return;
+            if (changes.description && tournament.entries.length > 0) {
+              offerAnnouncement(tournament.eventId);
             }
             navigation.navigate('TournamentDetail', params, {pop: true});
           }}
