@@ -46,13 +46,14 @@ test('an owner sets up eight members-only Tuesdays in one form, and a member joi
   await input(owner, 'Fee (¥)').fill('500');
   await input(owner, 'Capacity').fill('12');
   await button(owner, 'Save').click();
-  await expect(button(owner, /^Ren/)).toBeVisible();
+  const notJoined = button(owner, /^Ren(?! signed up)/);
+  await expect(notJoined).toBeVisible();
 
   const card = button(member, /^Tue .*Tuesday practice.*Members only/);
   await expect(card).toContainText('7 more weeks');
   await button(member, 'Join').click();
   await expect(card).toContainText('Joined');
-  await expect(button(owner, /^Ren/)).toBeHidden();
+  await expect(notJoined).toBeHidden();
   await yui.call(eventRoutes.join, (await weeks())[0]);
   await expect(card).toContainText('2/12');
 

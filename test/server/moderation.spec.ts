@@ -82,7 +82,7 @@ test('a hidden event is gone for all but its host, and its entrants are told', a
   expect(await listedFor(fan)).toEqual([]);
   expect(await kindsOf(fan)).toEqual(['report-resolved']);
   expect((await host.call(eventRoutes.read, {id})).status).toBe('hidden');
-  expect(await kindsOf(host)).toEqual(['content-hidden']);
+  expect(await kindsOf(host)).toEqual(['content-hidden', 'entrant-joined']);
   expect(await kindsOf(joined)).toEqual(['event-hidden']);
 
   // A place that frees up meanwhile goes to the waitlist on the event's return.
