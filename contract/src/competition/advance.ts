@@ -1,4 +1,5 @@
 // Fills in a stage's matches from their sources and from who has withdrawn.
+import {keysOf} from '../keysOf';
 import {
   leadsTo,
   sides,
@@ -25,6 +26,15 @@ type Occupant = string | null | typeof PENDING | typeof VACANT;
 
 const teamIdOf = (occupant?: Occupant): string | null =>
   typeof occupant === 'string' ? occupant : null;
+
+/** An unchanged match stays the same object, which makes it quick to compare. */
+const updated = <Key extends keyof Match>(
+  match: Match,
+  changes: Pick<Match, Key>,
+): Match =>
+  keysOf<Key>(changes).every(key => match[key] === changes[key])
+    ? match
+    : {...match, ...changes};
 
 /**
  * Takes one stage's matches and gives them brought up to date. `earlier` holds
@@ -85,6 +95,9 @@ export function advance(
     );
 
   function resultWithoutPlay(match: Match, occupants: Occupant[]): MatchResult {
+    if (match.annulled) {
+      return unplayed('void');
+    }
     if (occupants.includes(VACANT)) {
       return unplayed('bye', teamsOf(match)[0]);
     }
@@ -99,18 +112,14 @@ export function advance(
 
   return matches.map(drawn => {
     const occupants = [drawn.homeSource, drawn.awaySource].map(occupantOf);
-    const match = {
-      ...drawn,
+    const paired = updated(drawn, {
       homeTeamId: teamIdOf(occupants[0]),
       awayTeamId: teamIdOf(occupants[1]),
       annulled: annulled.some(({teamId}) => occupants.includes(teamId)),
-    };
-    if (!match.enteredAt) {
-      Object.assign(match, resultWithoutPlay(match, occupants));
-    }
-    if (!match.enteredAt && match.annulled) {
-      Object.assign(match, unplayed('void'));
-    }
+    });
+    const match = paired.enteredAt
+      ? paired
+      : updated(paired, resultWithoutPlay(paired, occupants));
     known.set(match.id, match);
     return match;
   });

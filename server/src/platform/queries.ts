@@ -1,4 +1,4 @@
-import sql, {type Sql} from 'sql-template-tag';
+import sql, {join, type Sql} from 'sql-template-tag';
 import type {Queryable} from './database/database';
 
 const CHANNEL = 'hitoase';
@@ -42,8 +42,8 @@ export const notifyChannelOfAll = (
 export const addJob = (name: string, json: string, priority: number): Effect =>
   sql`graphile_worker.add_job(${name}, ${json}::json, priority => ${priority})`;
 
-export const perform = (db: Queryable, effect: Effect): Promise<number> =>
-  db.run(sql`select from ${effect}`);
+export const perform = (db: Queryable, ...effects: Effect[]): Promise<number> =>
+  db.run(sql`select from ${join(effects)}`);
 
 /** Without this, a crashed process's jobs would stay locked for four hours. */
 export const unlockAbandonedJobs = (db: Queryable): Promise<number> =>

@@ -8,6 +8,7 @@ import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database/database';
 import {pageByTime} from '../../platform/database/pages';
 import {defineJob} from '../../platform/jobs';
+import {perform} from '../../platform/queries';
 import type {Sockets} from '../../platform/realtime/sockets';
 import {defineTopic} from '../../platform/realtime/topics';
 import {changesPlans} from './changesPlans';
@@ -30,8 +31,11 @@ export async function notifyAll(
     .filter(({userIds}) => userIds.length > 0)
     .map(item => ({...item, awaitsMail: changesPlans(item)}));
   if (batch.length > 0 && (await queries.insertBatch(tx, id, batch))) {
-    await batchStored.announce(tx, {id});
-    await pushBatchJob.enqueue(tx, {id});
+    await perform(
+      tx,
+      batchStored.announcing({id}),
+      pushBatchJob.enqueuing({id}),
+    );
   }
 }
 
