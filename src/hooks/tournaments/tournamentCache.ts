@@ -10,7 +10,7 @@ import type {
   TournamentChange,
   TournamentExtras,
 } from '@hitoase/contract/tournamentState';
-import type {QueryKey} from '@tanstack/react-query';
+import type {QueryFilters, QueryKey} from '@tanstack/react-query';
 import pick from 'lodash/pick';
 import {queryClient} from '../../services/queryClient';
 import {tournamentsApi} from '../../services/tournamentsApi';
@@ -21,6 +21,12 @@ export const tournamentKeys = {
   lists: ['tournaments', 'list'],
   liveNow: ['tournaments', 'list', 'live'],
   detail: (id: string): QueryKey => ['tournaments', 'detail', id],
+};
+
+export const openTournaments: QueryFilters = {
+  queryKey: ['tournaments', 'detail'],
+  type: 'active',
+  predicate: ({state}) => state.status === 'success',
 };
 
 const EXTRAS = [
