@@ -31,6 +31,14 @@ export interface Snapshots {
   clear(): void;
 }
 
+/** An edition, and when it was last found to be current. */
+interface Rendered {
+  edition: Edition;
+  moment: string;
+  state: TournamentState;
+  second: number;
+}
+
 const announcedAt = ({announcement}: Link): number =>
   announcement ? Date.parse(announcement.createdAt) : 0;
 
@@ -40,7 +48,7 @@ export function createSnapshots({db, clock, site, vault}: Context): Snapshots {
   const locks = new AsyncLock({maxPending: Infinity});
 
   async function load(link: Link): Promise<Snapshot> {
-    const rendered = new Map<string, {moment: string; edition: Edition}>();
+    const rendered = new Map<string, Rendered>();
     const announcement =
       link.announcement && openAnnouncement(vault, link.announcement);
     const snapshot: Snapshot = {
@@ -49,20 +57,27 @@ export function createSnapshots({db, clock, site, vault}: Context): Snapshots {
       edition(display, language) {
         const {state} = snapshot;
         const now = clock.now().getTime();
+        const second = Math.floor(now / 1000);
+        const last = rendered.get(display + language);
+        // Checking a large league for each visitor would slow a crowd by a quarter.
+        if (last?.state === state && last.second === second) {
+          return last.edition;
+        }
         // All that can change a board within one revision. Points aren't in its HTML.
         const moment = [
           japanDay(now),
           isBeingPlayed(state, now),
           matchesInPlay(state.matches, now).map(({id}) => id),
         ].join();
-        const last = rendered.get(display + language);
-        if (last?.moment === moment) {
-          return last.edition;
-        }
         const url = spectatorBaseUrl(site) + link.token;
-        const board = boardOf(state, announcement, url, language, now);
-        const edition = renderEdition(board, display);
-        rendered.set(display + language, {moment, edition});
+        const edition =
+          last?.moment === moment
+            ? last.edition
+            : renderEdition(
+                boardOf(state, announcement, url, language, now),
+                display,
+              );
+        rendered.set(display + language, {edition, moment, state, second});
         return edition;
       },
     };
