@@ -9,7 +9,7 @@ import {useServerEvent} from './useServerEvent';
 
 const RESYNC_SPREAD_MS = 2000;
 const VISIBILITY_SPREAD_MS = 500;
-const TOURNAMENT_SPREAD_MS = 10_000;
+const TOURNAMENT_SPREAD_MS = 30_000;
 
 const catchUp = (): void => void queryClient.invalidateQueries();
 
