@@ -1,16 +1,15 @@
 import {once} from 'node:events';
-import type {Server} from 'node:http';
+import {createServer, type RequestListener, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
-import type {Express} from 'express';
 import {BACKLOG} from '../server/src/platform/http/backlog';
 
 /** `setting` is the variable that moves this port; port 0 takes a free one. */
 export async function listenOnLoopback(
-  app: Express,
+  app: RequestListener,
   port = 0,
   setting = 'PORT',
 ): Promise<{http: Server; url: string}> {
-  const http = app.listen(port, '127.0.0.1', BACKLOG);
+  const http = createServer(app).listen(port, '127.0.0.1', BACKLOG);
   await once(http, 'listening').catch((cause: unknown) => {
     throw new Error(
       `Port ${port} is taken: stop what is using it, or set ${setting} to another.`,

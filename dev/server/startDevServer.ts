@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 import path from 'node:path';
 import cors from 'cors';
-import express from 'express';
+import express, {Router, type Request, type Response} from 'express';
 import type pg from 'pg';
 import {pino} from 'pino';
 import {
@@ -59,13 +59,19 @@ export async function startDevServer({
 }: DevServerOptions): Promise<DevServer> {
   await ensureDatabase(databaseUrl);
   let ready = false;
-  const app = express()
-    .disable('x-powered-by')
+  // A second Express app around the real one would slow the benchmarks.
+  const router = Router()
     .use(cors({origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, maxAge: 600}))
     .get('/health', (_, response, next) =>
-      ready ? next() : response.sendStatus(503),
+      ready ? next() : response.writeHead(503).end(),
     );
-  const {http, url} = await listenOnLoopback(app, port);
+  const {http, url} = await listenOnLoopback(
+    (request, response) =>
+      router(request as Request, response as Response, () =>
+        response.writeHead(503).end(),
+      ),
+    port,
+  );
 
   const log = parts.log ?? pino({level: 'warn'});
   const pool = createPool(databaseUrl, log);
@@ -91,7 +97,9 @@ export async function startDevServer({
     },
     ...parts,
   });
-  app.use('/dev', mailbox.router, pushes.router).use(server.app);
+  router
+    .use('/dev', express().use(mailbox.router, pushes.router))
+    .use(server.app);
   pushes.deliverThrough(server.io.attach(http));
 
   const devServer: DevServer = {
