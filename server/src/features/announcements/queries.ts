@@ -5,7 +5,7 @@ import type {Queryable, Transaction} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
 import {ENTRANTS, readsAnnouncements} from '../visibility/entrants.queries';
 import {seesEvent} from '../visibility/queries';
-import type {SealedAnnouncement} from './sealedText';
+import type {SealedAnnouncement} from '../notifications/sealedAnnouncement';
 
 export type AnnouncementRow = Omit<Announcement, 'text'> & SealedAnnouncement;
 

@@ -2,7 +2,7 @@ import type {Language} from '@hitoase/contract/languages';
 import type {Notification} from '@hitoase/contract/notifications';
 import {translator} from '../../../../translations/translator';
 import type {Vault} from '../../platform/vault';
-import {openAnnouncement} from '../announcements/sealedText';
+import {openAnnouncement} from './sealedAnnouncement';
 import type {NotificationRow} from './queries';
 
 function bodyLines(

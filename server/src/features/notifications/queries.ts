@@ -9,7 +9,7 @@ import type {
 import sql from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import {timePage} from '../../platform/database/pages';
-import type {SealedAnnouncement} from '../announcements/sealedText';
+import type {SealedAnnouncement} from './sealedAnnouncement';
 import {seesUser} from '../visibility/queries';
 import {GONE_REASON} from './gone.queries';
 

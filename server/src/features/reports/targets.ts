@@ -1,7 +1,7 @@
 import type {ReportTarget} from '@hitoase/contract/reports';
 import type {Transaction} from '../../platform/database/database';
 import type {Vault} from '../../platform/vault';
-import {openAnnouncement} from '../announcements/sealedText';
+import {openAnnouncement} from '../notifications/sealedAnnouncement';
 import {openText} from '../chat/sealedText';
 import type {Evidence} from './evidence';
 import {selectTarget} from './targets.queries';

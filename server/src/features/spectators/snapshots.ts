@@ -10,7 +10,7 @@ import type {TournamentState} from '@hitoase/contract/tournamentState';
 import AsyncLock from 'async-lock';
 import {LRUCache} from 'lru-cache';
 import type {Context} from '../../platform/context';
-import {openAnnouncement} from '../announcements/sealedText';
+import {openAnnouncement} from '../notifications/sealedAnnouncement';
 import {spectatorBaseUrl} from '../tournaments/service';
 import {readState} from '../tournaments/stateCache';
 import {renderEdition, type Display, type Edition} from './edition';
