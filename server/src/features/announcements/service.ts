@@ -17,7 +17,10 @@ import {assertHost} from '../events/rules';
 import {readEvent} from '../events/service';
 import {notify} from '../notifications/service';
 import * as queries from './queries';
-import {openAnnouncement, sealAnnouncement} from '../notifications/sealedAnnouncement';
+import {
+  openAnnouncement,
+  sealAnnouncement,
+} from '../notifications/sealedAnnouncement';
 
 const ANNOUNCEMENT_QUOTA: Quota = {
   name: 'announcements',
