@@ -211,6 +211,45 @@ test('a name that only a drawn tournament still shows is reported and reset too'
   expect(entries.map(({teamName}) => teamName).sort()).toEqual(['B', 'Owls']);
 });
 
+test("a tournament's report resets the guests' names that the moderator picks", async ({
+  world,
+}) => {
+  const [organiser, owner, fan] = await signUpMany(world, 3);
+  const cup = await hostTournament(organiser, {
+    format: 'league',
+    accepted: 'A',
+    owners: {A: owner},
+    guests: ['Rude', 'Owls'],
+    drawn: true,
+  });
+  await cup.play('A 2-1 Rude');
+  const {url} = await cup.call('openSpectatorLink');
+  const seen = async () => [
+    await (await fetch(url)).text(),
+    JSON.stringify(await notificationsOf(owner)),
+  ];
+  const moderatorConsole = await signInModerator(world);
+  const reset = async (filed, guest) =>
+    (await moderatorConsole.rule(filed, 'reset-name', {guest})).text;
+  const filed = await report(fan, 'event', cup);
+  expect(await reset(filed, 'A')).toContain('nothing was changed');
+  expect((await seen()).filter(text => text.includes('Rude'))).toHaveLength(2);
+
+  await reset(filed, 'Rude');
+
+  const names = (await cup.call('read')).entries.map(({teamName}) => teamName);
+  expect(names.sort().join()).toMatch(/^A,Guest \d{4},Owls$/);
+  expect(String(await seen())).not.toMatch(/\bRude\b/);
+  expect(await notificationsOf(organiser)).toContainEqual(
+    expect.objectContaining({title: "Guests' names were reset in Winter Cup"}),
+  );
+  expect(await moderatorConsole.read('audit')).toContain('names reset');
+
+  const again = await report(fan, 'event', cup);
+  await cup.call('renameGuest', {...cup.teams.Owls, name: 'Larks'});
+  expect(await reset(again, 'Owls')).toContain('already been changed');
+});
+
 test('hiding says so only if it hid something', async ({world}) => {
   const [aki, ren, yui] = await signUpMany(world, 3);
   const [old, next] = [

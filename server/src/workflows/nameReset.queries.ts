@@ -1,6 +1,7 @@
 import type {Language} from '@hitoase/contract/languages';
-import sql from 'sql-template-tag';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Changed, Profile} from '../features/console/enforcer';
+import type {NamedTeam} from '../features/tournaments/transitions/entries';
 import type {Transaction} from '../platform/database/database';
 
 interface NamedProfile extends Changed {
@@ -26,6 +27,31 @@ export const lockNamed = (
           from teams where id = ${id} for no key update`,
   );
 
+interface Organised extends Changed {
+  tournamentId: string;
+  title: string;
+  language: Language | null;
+}
+
+export const lockTournamentOf = (
+  tx: Transaction,
+  eventId: string,
+): Promise<Organised | undefined> =>
+  tx.first(sql`
+    select e.tournament_id, e.title, e.host_id as author_id,
+      (select language from users where id = e.host_id)
+    from events e join tournaments t on t.id = e.tournament_id
+    where e.id = ${eventId} for no key update of t`);
+
+export const selectGuests = (
+  tx: Transaction,
+  tournamentId: string,
+  names: string[],
+): Promise<NamedTeam[]> =>
+  tx.all(sql`
+    select team_id as id, name from team_entries
+    where tournament_id = ${tournamentId} and guest and name = any(${names})`);
+
 export const updateName = (
   tx: Transaction,
   {type, id}: Profile,
@@ -37,6 +63,14 @@ export const updateName = (
       : sql`update teams set name = ${name} where id = ${id}`,
   );
 
+const notificationsAbout = {
+  user: id => sql`from_user_id = ${id}`,
+  team: id => sql`(subject->>'teamId' = ${id} or subject->>'tournamentId' in (
+    select tournament_id::text from team_entries where team_id = ${id}))`,
+  event: id => sql`subject->>'tournamentId' = (
+    select tournament_id::text from events where id = ${id})`,
+} satisfies Record<string, (id: string) => Sql>;
+
 /** Returns the ids of the users whose notifications were deleted. */
 export const deleteNotificationsNaming = (
   tx: Transaction,
@@ -45,12 +79,7 @@ export const deleteNotificationsNaming = (
 ): Promise<string[]> =>
   tx.column(sql`
     delete from notifications
-    where ${
-      type === 'user'
-        ? sql`from_user_id = ${id}`
-        : sql`(subject->>'teamId' = ${id} or subject->>'tournamentId' in (
-            select tournament_id::text from team_entries where team_id = ${id}))`
-    }
+    where ${notificationsAbout[type](id)}
       and exists (select from jsonb_each_text(words), unnest(${names}::text[]) name
         where value = name or key = 'scoreline' and strpos(value, name) > 0)
     returning user_id`);

@@ -1,15 +1,34 @@
-// What follows when a moderator resets a nickname, or a team's name and introduction.
+// What follows when a moderator resets a nickname, a team's name and introduction,
+// or guests' names.
 import {randomInt} from 'node:crypto';
+import type {Language} from '@hitoase/contract/languages';
 import {translator} from '../../../translations/translator';
-import type {Enforcer} from '../features/console/enforcer';
+import type {Enforcer, Profile} from '../features/console/enforcer';
 import {notify} from '../features/notifications/service';
 import {teamChanged} from '../features/teams/members';
 import {eraseListing} from '../features/teams/recruiting.queries';
+import {reviseEach} from '../features/tournaments/revise';
 import {renameEverywhere} from '../features/tournaments/teams';
+import {renameTeam} from '../features/tournaments/transitions/entries';
 import {refreshHolders, refreshViewers} from '../features/visibility/changes';
+import type {Transaction} from '../platform/database/database';
 import * as queries from './nameReset.queries';
 
-export const resetName: Enforcer['resetName'] = async (tx, profile, rule) => {
+const plainName = ({type}: Profile, language: Language | null): string =>
+  translator.getFixedT(language ?? 'ja')(`plainNames.${type}`, {
+    digits: randomInt(1000, 10_000),
+  });
+
+async function eraseFromNotifications(
+  tx: Transaction,
+  profile: Profile,
+  names: string[],
+): Promise<void> {
+  const readerIds = await queries.deleteNotificationsNaming(tx, profile, names);
+  await refreshViewers(tx, [...new Set(readerIds)]);
+}
+
+const resetOwnName: Enforcer['resetName'] = async (tx, profile, rule) => {
   const {type, id, names} = profile;
   const named = await queries.lockNamed(tx, profile);
   const stillShown = names.filter(
@@ -19,18 +38,12 @@ export const resetName: Enforcer['resetName'] = async (tx, profile, rule) => {
   if (!named || (stillShown.length === 0 && !unlisted)) {
     return undefined;
   }
-  const t = translator.getFixedT(named.language ?? 'ja');
   // A name chosen since the report stays, and replaces the old one in tournaments.
   const name = stillShown.includes(named.name)
-    ? t(`plainNames.${type}`, {digits: randomInt(1000, 10_000)})
+    ? plainName(profile, named.language)
     : named.name;
   await queries.updateName(tx, profile, name);
-  const readerIds = await queries.deleteNotificationsNaming(
-    tx,
-    profile,
-    stillShown,
-  );
-  await refreshViewers(tx, [...new Set(readerIds)]);
+  await eraseFromNotifications(tx, profile, stillShown);
   await refreshHolders(tx, id);
   if (type === 'team') {
     await teamChanged.announce(tx, {id});
@@ -43,3 +56,40 @@ export const resetName: Enforcer['resetName'] = async (tx, profile, rule) => {
   });
   return named;
 };
+
+const resetGuestNames: Enforcer['resetName'] = async (tx, profile, rule) => {
+  const tournament = await queries.lockTournamentOf(tx, profile.id);
+  if (!tournament) {
+    return undefined;
+  }
+  const {tournamentId, title, authorId, language} = tournament;
+  const guests = await queries.selectGuests(tx, tournamentId, profile.names);
+  if (guests.length === 0) {
+    return undefined;
+  }
+  const renamed = guests.map(({id}) => ({
+    id,
+    name: plainName(profile, language),
+  }));
+  await reviseEach(tx, [tournamentId], state =>
+    renamed.reduce(renameTeam, state),
+  );
+  await eraseFromNotifications(
+    tx,
+    profile,
+    guests.map(({name}) => name),
+  );
+  await notify(tx, authorId ? [authorId] : [], {
+    kind: 'name-reset',
+    subject: {tournamentId},
+    words: {context: 'event', title, rule},
+  });
+  return tournament;
+};
+
+export const resetName: Enforcer['resetName'] = (tx, profile, rule) =>
+  (profile.type === 'event' ? resetGuestNames : resetOwnName)(
+    tx,
+    profile,
+    rule,
+  );

@@ -119,9 +119,17 @@ form:not(:has([value='hide']:checked)) :is(.if-hide, .if-only-hide),
 form:has([name='ruling']:not([value='hide']):checked) .if-only-hide,
 form:not(:has([name='ruling']:not([value='hide']):checked)) .if-more,
 form:not(:has([value='reset-name']:checked)) .if-reset-name,
+form:not(:has([value='reset-name']:checked):has(.guests)) .if-no-guest,
+form:has(.guests :checked) .if-no-guest,
+form:has([value='reset-name']:checked):has(.guests):not(:has(.guests :checked))
+  .if-more,
 form:not(:has([value='warn']:checked)) .if-warn,
 form:not(:has([value='suspend']:checked)) .if-suspend {
   display: none;
+}
+.options.guests {
+  min-width: 0;
+  margin: 0 0 0.5rem 2rem;
 }
 .button:disabled {
   opacity: 0.4;

@@ -33,10 +33,15 @@ type Reported = OpenReport & {evidence: Evidence | null};
 const namesIn = (evidence: Evidence | null): string[] =>
   evidence?.title ? [evidence.title, ...(evidence.earlierNames ?? [])] : [];
 
-/** Takes one report, and all of those on its target. */
+export const guestsIn = (reports: Reported[]): string[] => [
+  ...new Set(reports.flatMap(({evidence}) => evidence?.guests ?? [])),
+];
+
+/** Takes one report, all of those on its target, and the guests' names in question. */
 export function caseOfReports(
   {targetType: type, targetId: id, authorId, evidence}: Reported,
   reports: Reported[],
+  guests: string[],
 ): Case {
   const contentIds = new Set(reports.flatMap(({contentId}) => contentId ?? []));
   const names = reports.flatMap(report => namesIn(report.evidence));
@@ -46,7 +51,11 @@ export function caseOfReports(
       type: isProfile(type) ? 'image' : type,
       id: contentId,
     })),
-    profile: isProfile(type) ? {type, id, names} : undefined,
+    profile: isProfile(type)
+      ? {type, id, names}
+      : guests.length > 0
+        ? {type: 'event', id, names: guests}
+        : undefined,
     about: {context: type, title: evidence?.title},
   };
 }
@@ -64,7 +73,7 @@ export function rulingsFor(
   const someoneElse = userId !== null && userId !== moderatorId;
   const possible = {
     hide: contents.length > 0,
-    'reset-name': profile && (profile.type === 'team' || userId),
+    'reset-name': profile && (profile.type !== 'user' || userId),
     warn: someoneElse,
     suspend: someoneElse,
   };

@@ -11,6 +11,7 @@ import {recordWithNote} from './auditNotes';
 import {
   caseOfReports,
   caseOfUser,
+  guestsIn,
   likelyRules,
   rulingsFor,
   type Case,
@@ -31,6 +32,8 @@ interface Order {
 interface ReportOrder extends Order {
   ruling: Array<Ruling | 'dismiss'>;
   rule?: CommunityRule;
+  /** The guests' names to reset. */
+  guest: string[];
   until: string;
 }
 
@@ -103,7 +106,8 @@ export const decideReport = (
     const rulings = dismissed
       ? []
       : order.ruling.filter(ruling => ruling !== 'dismiss');
-    const inCase = caseOfReports(report, reports);
+    const guests = guestsIn(reports).filter(name => order.guest.includes(name));
+    const inCase = caseOfReports(report, reports, guests);
     assertPossible(rulings, inCase, moderator);
 
     const results = await takeSanctions(tx, enforcer, inCase, rulings, rule);

@@ -7,8 +7,9 @@ export interface Content {
   id: string;
 }
 
+/** What has names to reset. Those of an event are its tournament's guests'. */
 export interface Profile {
-  type: 'user' | 'team';
+  type: 'user' | 'team' | 'event';
   id: string;
   /** The names that the moderator saw. A name chosen since is not reset. */
   names: string[];

@@ -9,7 +9,13 @@ import {Refusal} from '../../platform/refusal';
 import {openReport} from '../reports/evidence';
 import {selectAuditEntries} from './audit.queries';
 import {withNotes} from './auditNotes';
-import {caseOfReports, likelyRules, rulings, rulingsFor} from './cases';
+import {
+  caseOfReports,
+  guestsIn,
+  likelyRules,
+  rulings,
+  rulingsFor,
+} from './cases';
 import {assertImpartial, decideReport} from './decisions';
 import {withOutcomes, type ModeratorHandlers} from './handlers';
 import type {Enforcer} from './enforcer';
@@ -24,6 +30,7 @@ const RECORD_SHOWN = 3;
 const rulingForm = notedForm.extend({
   ruling: repeated(z.enum([...rulings, 'dismiss']), {min: 1}),
   rule: z.enum(communityRules).optional(),
+  guest: repeated(z.string()),
   until: instant,
 });
 
@@ -45,6 +52,7 @@ async function loadCase(
     ({evidence}, index) =>
       !isDeepStrictEqual(evidence, reports[index - 1]?.evidence),
   );
+  const guests = guestsIn(reports);
   const imageIds = versions.flatMap(({evidence}) => evidence?.imageIds ?? []);
   const [author, storedImages, record, decisions] = await Promise.all([
     findAuthor(db, authorId),
@@ -58,6 +66,7 @@ async function loadCase(
     author,
     storedImages,
     versions,
+    guests,
     record: withNotes(
       vault,
       record
@@ -67,7 +76,7 @@ async function loadCase(
     decisions: withNotes(vault, decisions),
     // A reported moderator never sees who reported them, even as the only moderator.
     anonymous: authorId === moderator.id,
-    rulings: rulingsFor(caseOfReports(first, reports), moderator.id),
+    rulings: rulingsFor(caseOfReports(first, reports, guests), moderator.id),
     communityRules,
     likelyRule: likelyRules[first.reason],
   };

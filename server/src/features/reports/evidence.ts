@@ -15,6 +15,8 @@ export interface Evidence {
   title?: string;
   /** Names that a team had at a draw, which those tournaments still show. */
   earlierNames?: string[];
+  /** The names that a tournament's organiser typed. */
+  guests?: string[];
   text?: string | null;
   messages?: Array<{text: string | null; createdAt: string}>;
   imageIds: string[];

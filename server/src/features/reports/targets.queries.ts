@@ -32,9 +32,9 @@ const targets = {
       case when e.is_tournament then 'tournament' else 'event' end as kind,
       concat_ws(chr(10), e.venue_name,
         (select name from teams where id = e.host_team_id), e.level_note,
-        e.age_note, nullif(e.description, ''), e.cancel_reason,
-        (select string_agg(name, ' / ' order by turn) from team_entries
-          where tournament_id = e.tournament_id and guest)) as text,
+        e.age_note, nullif(e.description, ''), e.cancel_reason) as text,
+      array(select name from team_entries
+        where tournament_id = e.tournament_id and guest order by turn) as guests,
       (select json_agg(announcement order by "createdAt")
         from ${ANNOUNCEMENTS} where ${readsAnnouncements(viewerId)}) as announcements,
       ${seenImages(viewerId, sql`select image_id from event_photos where event_id = e.id`)}
