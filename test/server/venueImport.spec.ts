@@ -114,6 +114,35 @@ test("an official name may leave out the owner, but another owner's namesake mov
   expect(await search(user, '諫早 総合運動公園')).toHaveLength(2);
 });
 
+test('a bundled venue is listed once, under whichever name it is imported', async ({
+  world,
+}) => {
+  await load(world, [
+    '道立総合体育センター(きたえーる),北海道札幌市豊平区1,43.0477,141.3777',
+    '若葉ホール(船橋アリーナ),千葉県船橋市1,35.7333,140.0555',
+    '福山市総合体育館「青葉ホール」,広島県福山市1,34.4666,133.3666',
+    '静岡県営草薙総合運動場,静岡県静岡市駿河区1,34.9888,138.4277',
+    '砧公園,東京都世田谷区砧公園1-1,35.6311,139.6222',
+    '砧公園,東京都世田谷区大蔵1,35.6311,139.6222',
+    '若葉小学校(体育館),徳島県徳島市1,34.0777,134.5555',
+  ]);
+  const user = await world.signUp();
+
+  for (const [q, lat] of Object.entries({
+    きたえーる: 43.0477,
+    船橋アリーナ: 35.7333,
+    若葉ホール: 35.7333,
+    福山市総合体育館: 34.4666,
+    草薙: 34.9888,
+    砧公園: 35.6311,
+  })) {
+    expect(await search(user, q), q).toMatchObject([{lat}]);
+  }
+  expect(await search(user, '若葉小学校')).toMatchObject([
+    {name: '若葉小学校(体育館)'},
+  ]);
+});
+
 test("Sapporo's venues are found in kana, in English and by a street's number", async ({
   world,
 }) => {

@@ -15,6 +15,8 @@ const row = z.object({
   city_en: word,
   lat: z.coerce.number(),
   lng: z.coerce.number(),
+  /** Its formal or sponsored name, where official lists use that instead. */
+  other_name: z.string(),
 });
 
 export type BundledVenue = z.output<typeof row> & {id: string};
