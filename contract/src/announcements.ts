@@ -1,5 +1,5 @@
 import type {EventStatus} from './events';
-import {byId, id, text, timeCursor} from './fields';
+import {byId, retryFields, text, timeCursor} from './fields';
 import {publicText} from './publicText';
 import {returns, type Page, type Route} from './route';
 
@@ -31,7 +31,7 @@ export const announcementRoutes = {
     status: 201,
     input: byId.extend({
       text: publicText(text({max: ANNOUNCEMENT_MAX, multiline: true})),
-      clientId: id.optional(),
+      ...retryFields,
     }),
     output: returns<Announcement>(),
   },

@@ -6,6 +6,7 @@ import {
   listOf,
   optionalNumber,
   optionalText,
+  retryFields,
   text,
   timeCursor,
   wholeNumber,
@@ -154,7 +155,7 @@ export const eventRoutes = {
     status: 201,
     input: eventFields
       .extend({
-        clientId: id.optional(),
+        ...retryFields,
         /** The number of weekly events to create, including the first. */
         repeatWeeks: optionalNumber(wholeNumber(2, REPEAT_WEEKS_MAX)),
       })

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {genderConditions} from './events';
-import {byId, id} from './fields';
+import {byId, retryFields} from './fields';
 import {region} from './regions';
 import {returns, type Page, type Route} from './route';
 import {sport} from './sports';
@@ -31,7 +31,7 @@ export const favouriteRoutes = {
     method: 'post',
     path: '/me/favourites',
     status: 201,
-    input: favouriteFields.extend({clientId: id.optional()}),
+    input: favouriteFields.extend(retryFields),
     output: returns<Favourite>(),
   },
   update: {

@@ -131,6 +131,13 @@ export const listOf = <Item extends z.ZodType>(
 export const id = z.guid('notId').toLowerCase();
 export const byId = z.object({id});
 
+/** What makes a create safe to send again. */
+export const retryFields = {
+  clientId: id.optional(),
+  /** Rises with each try, so that one that arrives late can't undo a later one. */
+  attempt: wholeNumber(1, 1_000_000).optional(),
+};
+
 const SUPPORTED_YEARS = /^2\d{3}-/;
 export const instant = z
   .string()

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {byId, id, optionalText, text} from './fields';
+import {byId, id, optionalText, retryFields, text} from './fields';
 import type {Image} from './images';
 import type {Person} from './people';
 import {publicText} from './publicText';
@@ -85,7 +85,7 @@ export const teamRoutes = {
     method: 'post',
     path: '/teams',
     status: 201,
-    input: teamFields.extend({clientId: id.optional()}),
+    input: teamFields.extend(retryFields),
     output: returns<TeamDetail>(),
   },
   mine: {method: 'get', path: '/me/teams', output: returns<Page<Team>>()},

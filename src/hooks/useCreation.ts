@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {getDevice} from '../device/device';
 import {useAction, type Action} from './useAction';
 
@@ -8,5 +8,9 @@ export function useCreation<Input extends {clientId?: string}, Result>(
   onSuccess: (result: Result) => unknown,
 ): Action<Input, Result> {
   const [clientId] = useState(getDevice().createUuid);
-  return useAction((input: Input) => send({...input, clientId}), onSuccess);
+  const attempts = useRef(0);
+  return useAction(
+    (input: Input) => send({...input, clientId, attempt: ++attempts.current}),
+    onSuccess,
+  );
 }

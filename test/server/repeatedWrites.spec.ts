@@ -71,6 +71,22 @@ test('a mended form with the same client id edits the first record', async ({
   }
 });
 
+test('a form that arrives after its mended retry changes nothing', async ({
+  world,
+}) => {
+  const [aki] = await signUpMany(world, 1);
+
+  for (const {create} of [eventRoutes, teamRoutes, favouriteRoutes]) {
+    const sportAfter = async (attempt, sport) =>
+      (await aki.call(create, {...form, attempt, sport})).sport;
+
+    expect(await sportAfter(2, 'golf')).toBe('golf');
+    expect(await sportAfter(1, 'futsal')).toBe('golf');
+    expect(await sportAfter(4, 'tennis')).toBe('tennis');
+    expect(await sportAfter(3, 'golf')).toBe('tennis');
+  }
+});
+
 test('a field that the mended form leaves out is cleared', async ({world}) => {
   const [aki] = await signUpMany(world, 1);
   await aki.call(eventRoutes.create, {...form, ageNote: 'Over 40'});

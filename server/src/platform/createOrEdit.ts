@@ -9,7 +9,7 @@ const HOSTING_QUOTA: Quota = {name: 'hosting', unconfirmed: 50, confirmed: 150};
 interface Request {
   kind: 'event' | 'tournament' | 'team' | 'favourite' | 'announcement';
   userId: string;
-  form: {clientId?: string};
+  form: {clientId?: string; attempt?: number};
   create: (tx: Transaction, id: string) => Promise<unknown>;
   /** Makes the existing record match the whole form. */
   edit: (id: string) => Promise<unknown>;
@@ -17,11 +17,12 @@ interface Request {
 
 /**
  * Makes one record for each `clientId`, and returns its id. A retry with the same
- * form changes nothing, and a retry with a changed form edits the record.
+ * form changes nothing, and a retry with a changed form edits the record, unless a
+ * later attempt has overtaken it.
  */
 export async function createOrEdit(
   {db, vault, limiter}: Context,
-  {kind, userId, form: {clientId, ...fields}, create, edit}: Request,
+  {kind, userId, form: {clientId, attempt, ...fields}, create, edit}: Request,
 ): Promise<string> {
   const newId = randomUUID();
   async function createNew(tx: Transaction): Promise<void> {
@@ -40,6 +41,7 @@ export async function createOrEdit(
       userId,
       kind,
       clientId,
+      attempt,
       recordId: newId,
       formDigest: vault.digest('created-form', JSON.stringify(fields)),
     });

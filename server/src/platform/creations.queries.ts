@@ -5,6 +5,7 @@ interface Creation {
   userId: string;
   kind: string;
   clientId: string;
+  attempt?: number;
   recordId: string;
   formDigest: Buffer;
 }
@@ -12,12 +13,16 @@ interface Creation {
 /** Gives the first creation with this `clientId`, which may be this one. */
 export const upsertCreation = (
   tx: Transaction,
-  {userId, kind, clientId, recordId, formDigest}: Creation,
+  {userId, kind, clientId, attempt, recordId, formDigest}: Creation,
 ): Promise<{recordId: string; changed: boolean}> =>
   tx.one(sql`
-    insert into creations (user_id, kind, client_id, record_id, form_digest)
-    values (${userId}, ${kind}, ${clientId}, ${recordId}, ${formDigest})
+    insert into creations (user_id, kind, client_id, attempt, record_id, form_digest)
+    values (${userId}, ${kind}, ${clientId}, ${attempt}, ${recordId}, ${formDigest})
     on conflict (user_id, kind, client_id) do update
-    set form_digest = case when creations.form_digest = excluded.form_digest
-      then excluded.form_digest end
-    returning record_id, form_digest is null as changed`);
+    set attempt = greatest(creations.attempt, excluded.attempt),
+      form_digest = case
+        when creations.form_digest = excluded.form_digest
+          or creations.attempt > excluded.attempt
+        then creations.form_digest end
+    returning record_id,
+      form_digest is null and (attempt > ${attempt}) is not true as changed`);
