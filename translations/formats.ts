@@ -46,6 +46,14 @@ export function formatDate(
   return format(date, patterns[style][language], {locale: locales[language]});
 }
 
+/** A line breaks only between the days. */
+export const formatDayList = (days: Moment[], language: Language): string =>
+  days
+    .map(day =>
+      formatDate(day, 'monthDayOnly', language).replace(' ', '\u00a0'),
+    )
+    .join({en: ', ', ja: '、'}[language]);
+
 export interface Span {
   startsAt: string;
   endsAt: string;

@@ -6,6 +6,7 @@ import {en} from './en';
 import {
   datePatterns,
   formatDate,
+  formatDayList,
   formatHours,
   formatYen,
   type Span,
@@ -48,6 +49,9 @@ formatter?.add('ordinal', (place: number, language) =>
 );
 formatter?.add('hours', (span: Span, language) =>
   formatHours(span, toLanguage(language)),
+);
+formatter?.add('dayList', (days: Moment[], language) =>
+  formatDayList(days, toLanguage(language)),
 );
 for (const style of keysOf(datePatterns)) {
   formatter?.add(style, (moment: Moment, language) =>

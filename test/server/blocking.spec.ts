@@ -9,6 +9,7 @@ import {japanDay} from '@hitoase/contract/japanTime';
 import {monthOf} from '@hitoase/contract/months';
 import {inviteRoutes} from '@hitoase/contract/teams';
 import {tournamentRoutes} from '@hitoase/contract/tournaments';
+import sortBy from 'lodash/sortBy';
 import {
   eventWithEntrants,
   hostEvent,
@@ -85,7 +86,14 @@ test('a block cancels future entries both ways, and gives no cause', async ({
   expect((await player.call(eventRoutes.read, {id: own.id})).joinedCount).toBe(
     0,
   );
-  const [told, ...others] = await notificationsOf(player);
+  const [asHost, told, ...others] = sortBy(
+    await notificationsOf(player),
+    'kind',
+  );
+  expect(asHost).toMatchObject({
+    title: "An entrant won't be coming",
+    eventId: own.id,
+  });
   expect(told).toMatchObject({
     title: 'Your entry has ended',
     body: expect.stringMatching(

@@ -2,7 +2,9 @@ import {eventRoutes} from '@hitoase/contract/events';
 import {notificationRoutes} from '@hitoase/contract/notifications';
 import {teamRoutes} from '@hitoase/contract/teams';
 import {tournamentRoutes} from '@hitoase/contract/tournaments';
+import {formatDayList} from '../../translations/formats';
 import {hostEvent, notificationsOf, signUpMany} from '../harness/events';
+import {signInModerator} from '../harness/reports';
 import {block, deleteAccount} from '../harness/safety';
 import {expect, test} from '../harness/serverTest';
 import {formTeam} from '../harness/teams';
@@ -59,6 +61,28 @@ test('a host hears of joins and cancellations in groups, unless muted', async ({
   ]);
 });
 
+test('a host hears once of joins to several weeks of a series', async ({
+  world,
+}) => {
+  const [host, regular, guest] = await signUpMany(world, 3);
+  const {id} = await formTeam(host);
+  await host.call(notificationRoutes.registerDevice, device);
+  await hostEvent(host, {title: 'Practice', hostTeamId: id, repeatWeeks: 8});
+  const {items: weeks} = await host.call(eventRoutes.ofTeam, {id});
+
+  await Promise.all(weeks.map(week => regular.call(eventRoutes.join, week)));
+  await guest.call(eventRoutes.join, weeks[2]);
+
+  const starts = weeks.map(({startsAt}) => startsAt);
+  expect(await notificationsOf(host)).toMatchObject([
+    {
+      title: '2 people signed up',
+      body: `Practice: ${formatDayList(starts, 'en')}`,
+    },
+  ]);
+  expect(await pushedTo(world, host)).toHaveLength(1);
+});
+
 test("an owner's loop neither floods the organiser nor hides another's entry", async ({
   world,
 }) => {
@@ -112,11 +136,11 @@ test('news of entries counts as read once they are all decided', async ({
   expect(await unreadOf(organiser)).toEqual(['New entry']);
 });
 
-test('a host hears once of the places that leaving the team or Hitoase frees', async ({
+test('a host hears once of the places that leaving, a block or a suspension frees', async ({
   world,
 }) => {
-  const [host, ...members] = await signUpMany(world, 4);
-  const [leaver, removed, deleted] = members;
+  const [host, ...members] = await signUpMany(world, 7);
+  const [leaver, removed, deleted, blocker, blocked, suspended] = members;
   const {id} = await formTeam(host, ...members);
   await hostEvent(host, {
     hostTeamId: id,
@@ -134,9 +158,12 @@ test('a host hears once of the places that leaving the team or Hitoase frees', a
   await leaver.call(teamRoutes.removeMember, {id, userId: leaver.id});
   await host.call(teamRoutes.removeMember, {id, userId: removed.id});
   await deleteAccount(deleted);
+  await block(blocker, host);
+  await block(host, blocked);
+  await (await signInModerator(world)).ruleOnUser(suspended, 'suspend');
 
   expect(await unreadOf(host)).toEqual([
-    "An entrant deleted their account and won't be coming",
+    ...Array(3).fill("An entrant won't be coming"),
     "Player 1 left the team and won't be coming",
   ]);
   expect((await notificationsOf(host))[0].body).toContain('2 later weeks');

@@ -1,4 +1,5 @@
 import {blockRoutes} from '@hitoase/contract/blocks';
+import {tellHostsOfLeaver} from '../features/events/entries';
 import {freeFuturePlaces} from '../features/events/future';
 import {notifyAll} from '../features/notifications/service';
 import {deleteScorekeeperOf} from '../features/scorekeepers/queries';
@@ -53,7 +54,10 @@ async function block(
     ] as const) {
       await dropUndrawnEntries(tx, entrantId, hostId);
       await deleteScorekeeperOf(tx, entrantId, hostId);
-      await freeFuturePlaces(tx, entrantId, hostId);
+      const freed = await freeFuturePlaces(tx, entrantId, hostId);
+      if (hostId === blockedId) {
+        await tellHostsOfLeaver(tx, freed);
+      }
     }
     const after = await queries.selectPlaces(tx, blockerId, blockedId);
     await tellOfLostPlaces(tx, before, after);

@@ -2,7 +2,7 @@
 import type {Changed, Content, Enforcer} from '../features/console/enforcer';
 import {mountConsole} from '../features/console/router';
 import {suspensionMailJob} from '../features/console/suspensionMail';
-import {fillPlaces} from '../features/events/entries';
+import {fillPlaces, tellHostsOfLeaver} from '../features/events/entries';
 import {freeFuturePlaces} from '../features/events/future';
 import {lockEvent} from '../features/events/queries';
 import {deleteFavouriteAlerts} from '../features/favourites/queries';
@@ -142,7 +142,7 @@ const suspend: Enforcer['suspend'] = async (tx, id, rule) => {
   );
   await refreshHolders(tx, id, events.length > 0 ? 'overviews' : 'nothing');
   await accessChanged.announce(tx, {type: 'user', id});
-  await freeFuturePlaces(tx, id);
+  await tellHostsOfLeaver(tx, await freeFuturePlaces(tx, id));
   await suspensionMailJob.enqueue(tx, {userId: id, rule});
   return true;
 };

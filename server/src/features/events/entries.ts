@@ -22,6 +22,7 @@ import {changeEvent} from './lock';
 import {notifyOncePerSeries} from './notifications';
 import {lockEvents, selectEvent, type LockedEvent} from './queries';
 import * as rules from './rules';
+import {lockSeriesNews} from './series.queries';
 
 const ENTRANTS_PER_PAGE = 100;
 
@@ -74,7 +75,10 @@ export async function releaseEntries(
   return freed;
 }
 
-/** For entries that ended with a membership or an account. Only a former member is named. */
+/**
+ * For entries that ended without being cancelled. Only a former member is named.
+ * A block, a suspension and a deleted account read alike, so none is given away.
+ */
 export const tellHostsOfLeaver = (
   tx: Transaction,
   freed: LockedEvent[],
@@ -94,18 +98,22 @@ export const tellHostsOfLeaver = (
 
 async function tellHost(
   tx: Transaction,
-  {id, hostId, title, startsAt}: LockedEvent,
+  {id, seriesId, hostId, title, startsAt}: LockedEvent,
   kind: (typeof hostNotificationKinds)[number],
   entrant: User,
 ): Promise<void> {
   if (hostId && hostId !== entrant.id) {
+    if (seriesId) {
+      await lockSeriesNews(tx, seriesId);
+    }
     await notifyGrouped(tx, hostId, {
       kind,
       subject: {eventId: id},
       words: {title, startsAt, nickname: entrant.nickname},
       fromUserId: entrant.id,
-      groupKey: id,
+      groupKey: seriesId ?? id,
       memberId: entrant.id,
+      date: startsAt,
     });
   }
 }

@@ -11,3 +11,10 @@ export async function lockLaterWeeks(
     select later.id from events e, lateral (${LATER_WEEKS}) later where e.id = ${id}`);
   return (await lockEvents(tx, ids)).filter(isGoingAhead);
 }
+
+/** Weeks are locked one by one, yet the host has one notification for them all. */
+export const lockSeriesNews = (
+  tx: Transaction,
+  seriesId: string,
+): Promise<number> =>
+  tx.run(sql`select pg_advisory_xact_lock(hashtextextended(${seriesId}, 0))`);

@@ -8,6 +8,7 @@ interface Group {
   read: boolean;
   fromUserId: string | null;
   memberIds: string[];
+  dates: string[] | null;
   alertedAt: string;
 }
 
@@ -18,7 +19,7 @@ export const lockGroup = (
   groupKey: string,
 ): Promise<Group | undefined> =>
   tx.first(sql`
-    select id, read, from_user_id,
+    select id, read, from_user_id, words -> 'dates' as dates,
       words -> 'memberIds' as member_ids, words ->> 'alertedAt' as alerted_at
     from notifications
     where user_id = ${userId} and kind = ${kind} and once_key = ${groupKey}

@@ -11,6 +11,8 @@ interface GroupedNotification extends Omit<NewNotification, 'onceKey'> {
   groupKey: string;
   /** The person or team that it tells of. Each counts once in a group. */
   memberId: string;
+  /** The start of the event that it tells of. A group may span a series' weeks. */
+  date?: string;
 }
 
 /**
@@ -20,7 +22,7 @@ interface GroupedNotification extends Omit<NewNotification, 'onceKey'> {
 export async function notifyGrouped(
   tx: Transaction,
   userId: string,
-  {groupKey, memberId, ...news}: GroupedNotification,
+  {groupKey, memberId, date, ...news}: GroupedNotification,
 ): Promise<void> {
   const last = await queries.lockGroup(tx, userId, news.kind, groupKey);
   const isRecent =
@@ -40,6 +42,7 @@ export async function notifyGrouped(
       context,
       total: memberIds.length,
       memberIds,
+      dates: date ? [...new Set(group?.dates).add(date)].sort() : undefined,
       alertedAt,
     },
   };

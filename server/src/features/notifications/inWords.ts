@@ -16,6 +16,9 @@ function bodyLines(
       : [];
   }
   const t = translator.getFixedT(language);
+  if (words.dates && words.dates.length > 1) {
+    return [t('severalWeeks', {title: words.title, dates: words.dates})];
+  }
   // A changed event's context, such as "time-fee", gives a line for each change.
   const lines: Array<Record<string, unknown>> =
     kind === 'event-changed'

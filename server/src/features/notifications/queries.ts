@@ -23,6 +23,8 @@ export interface NewNotification {
     announcement?: SealedAnnouncement;
     /** How many later weeks of the series it also applies to. */
     laterWeeks?: number;
+    /** The starts of the events that a group tells of. */
+    dates?: string[];
   };
   /** The user who caused it. Anyone who can't see this user is not notified. */
   fromUserId?: string | null;
