@@ -53,7 +53,7 @@ export function MessageList({
   id,
   rows,
   members,
-  thread: {messages, olderCursor},
+  thread: {messages, olderCursor, readSeq = 0},
   firstUnreadId,
 }: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'chat'});
@@ -63,8 +63,8 @@ export function MessageList({
   const hasOlder = olderCursor !== null;
   const [scrolledBack, setScrolledBack] = useState(false);
   useKeepOlderPages(id, scrolledBack);
-  // The newest message that has been on the screen.
-  const [seenSeq, setSeenSeq] = useState(0);
+  // The newest message that was read before, or has been on the screen since.
+  const [seenSeq, setSeenSeq] = useState(readSeq);
   const height = useRef(0);
   // Unread messages that a saved copy lacked reopen the list, unless it was scrolled.
   const [openedAtId, setOpenedAtId] = useState(firstUnreadId);
