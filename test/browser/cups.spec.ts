@@ -1,20 +1,18 @@
 import {badgeRoutes} from '@hitoase/contract/badges';
-import {japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {upcomingMatches} from '@hitoase/contract/matches';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import {entryOfTeam} from '@hitoase/contract/tournamentState';
 import {earnedBy} from '../harness/badges';
 import {
   button,
-  choose,
   confirm,
   expect,
   input,
-  pickTime,
   shown,
   tab,
   test,
 } from '../harness/browserTest';
+import {saveNewTournament} from '../harness/tournamentPage';
 import {hostTournament} from '../harness/tournaments';
 
 const radio = (page, name) => page.getByRole('radio', {name});
@@ -59,21 +57,7 @@ for (const {sport, list, workload, champion, type} of cups) {
 
     await button(page, 'Host').click();
     await button(page, /^Host a tournament/).click();
-    await input(page, 'Name').click();
-    await input(page, 'Name').fill('One-day Cup');
-    await choose(page, 'Sport', sport);
-    await pickTime(
-      page,
-      'Starts',
-      `${shiftDay(japanDay(Date.now()), 3)}T10:00`,
-    );
-    await button(page, /^Venue:/).click();
-    await input(page, 'Search by name or city').fill('こまざわ');
-    await button(page, /Komazawa/)
-      .first()
-      .click();
-    await button(page, 'Use this place').click();
-    await button(page, 'Save').click();
+    await saveNewTournament(page, 'One-day Cup', sport);
     await button(page, 'Add entrants').click();
     await input(page, 'Names, one per line').fill(list);
     await button(page, /^Add \d entrants/).click();

@@ -1,16 +1,14 @@
-import {japanDay, shiftDay} from '@hitoase/contract/japanTime';
 import {teamRoutes} from '@hitoase/contract/teams';
 import {
   button,
-  choose,
   confirm,
   expect,
   input,
-  pickTime,
   shown,
   tab,
   test,
 } from '../harness/browserTest';
+import {saveNewTournament} from '../harness/tournamentPage';
 import {hostTournament} from '../harness/tournaments';
 
 const tableRows = page => page.getByRole('listitem');
@@ -26,20 +24,7 @@ test('acceptance 5: five teams make an 8-slot bracket with 3 byes', async ({
     await ren.call(teamRoutes.create, {name, sport: 'futsal'});
   }
   const organiser = await openApp(aki, {path: '/new-tournament'});
-  await input(organiser, 'Name').fill('Winter Cup');
-  await choose(organiser, 'Sport', 'Futsal');
-  await pickTime(
-    organiser,
-    'Starts',
-    `${shiftDay(japanDay(Date.now()), 3)}T10:00`,
-  );
-  await button(organiser, /^Venue:/).click();
-  await input(organiser, 'Search by name or city').fill('こまざわ');
-  await button(organiser, /Komazawa/)
-    .first()
-    .click();
-  await button(organiser, 'Use this place').click();
-  await button(organiser, 'Save').click();
+  await saveNewTournament(organiser, 'Winter Cup', 'Futsal');
   await expect(button(organiser, 'Share')).toBeEnabled();
   await expect(button(organiser, 'Generate fixtures')).toBeHidden();
 
