@@ -83,6 +83,8 @@ export interface EventSummary
   isTournament: boolean;
   tournamentId: string | null;
   tournamentFormat: TournamentFormat | null;
+  /** Its tournament's league or groups are followed by play-offs. */
+  hasPlayoffs: boolean;
   /** Its tournament has fixtures, and so takes no more entries. */
   isDrawn: boolean;
   /** Its tournament's deadline for entries. */

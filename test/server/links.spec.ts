@@ -66,12 +66,17 @@ test("a tournament's link shows its event and opens the tournament", async ({
 }) => {
   const host = await world.signUp();
   const {tournamentId: id} = await hostTournamentEvent(host);
+  await host.call(tournamentRoutes.edit, {
+    id,
+    rules: {playoffs: [{format: 'knockout', size: 2}]},
+  });
   const tournament = await host.call(tournamentRoutes.read, {id});
 
   const page = await landingPage(world, sharePath('tournaments', tournament));
 
   expect(openGraph(page, 'title')).toBe('Winter Cup');
   expect(page).toContain('Room for 4 teams');
+  expect(page).toContain('League + play-offs');
   expect(page).toContain(`href="hitoase://tournaments/${id}"`);
 });
 

@@ -99,6 +99,7 @@ test('the linked event follows the tournament and never the clock', async ({
     feeYen: null,
     joinedCount: 3,
     isDrawn: false,
+    hasPlayoffs: false,
     endsAt: daysAhead(6, '00:00'),
   });
   expect(await codeOf(aki.call(eventRoutes.join, {id: eventId}))).toBe(

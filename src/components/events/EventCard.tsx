@@ -51,7 +51,7 @@ interface Props {
 export const EventCard = memo(({event, dated}: Props): ReactNode => {
   const {t} = useTranslation();
   const openEvent = useOpenEvent();
-  const {id, genderCondition, tournamentFormat} = event;
+  const {id, genderCondition, tournamentFormat, hasPlayoffs} = event;
   const [cover] = event.photos;
   useLiveCounts(id);
 
@@ -92,7 +92,9 @@ export const EventCard = memo(({event, dated}: Props): ReactNode => {
           <Tag
             icon={Cup}
             tone="price"
-            label={t(`tournamentFormats.${tournamentFormat}`)}
+            label={t(
+              `tournamentFormats.${hasPlayoffs ? 'playoffs' : tournamentFormat}`,
+            )}
           />
         )}
         <MembersOnlyTag event={event} />

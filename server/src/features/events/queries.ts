@@ -59,6 +59,8 @@ export const publicColumns = (now: Date): Sql => sql`
   e.joined_count, e.waitlist_count, ${statusAt(now)},
   e.tournament_id, e.tournament_id is not null as is_tournament,
   (select format from tournaments where id = e.tournament_id) as tournament_format,
+  (select rules -> 'playoffs' -> 0 from tournaments where id = e.tournament_id)
+    is not null as has_playoffs,
   (select draw_revision from tournaments where id = e.tournament_id) is not null as is_drawn,
   (select entries_close_at from tournaments where id = e.tournament_id)`;
 

@@ -48,7 +48,8 @@ export function toEventCard(
   language: Language,
 ): EventCard {
   const t = translator.getFixedT(language);
-  const {title, startsAt, feeYen, tournamentFormat, genderCondition} = event;
+  const {title, startsAt, feeYen, genderCondition} = event;
+  const format = event.hasPlayoffs ? 'playoffs' : event.tournamentFormat;
   const {ground, lines} = playingFields[event.sport];
   const sport = t(`sports.${event.sport}`);
   const time = event.isTournament
@@ -60,7 +61,7 @@ export function toEventCard(
   const places = describePlaces(event, now, t);
   const tags = [
     sport,
-    tournamentFormat ? t(`tournamentFormats.${tournamentFormat}`) : '',
+    format ? t(`tournamentFormats.${format}`) : '',
     event.beginnersWelcome ? t('beginners.welcome') : '',
     genderCondition === 'any' ? '' : t(`genderConditions.${genderCondition}`),
   ].filter(Boolean);

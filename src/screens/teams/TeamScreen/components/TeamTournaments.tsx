@@ -37,10 +37,7 @@ function TournamentRow(tournament: TeamTournament): ReactNode {
     <ListRow
       leading={<IconDisc icon={Cup} accent={isChampion} />}
       title={tournament.name}
-      caption={dotted(
-        format(tournament.startsAt, 'day'),
-        t(`tournamentFormats.${tournament.format}`),
-      )}
+      caption={dotted(format(tournament.startsAt, 'day'), tournament.venue)}
       note={<Tag tone={tones[tag]} label={t(`tournament.tags.${tag}`)} />}
       onPress={() => navigation.navigate('TournamentDetail', {id})}
     />
