@@ -36,7 +36,10 @@ function LiveUpdates(): null {
   return null;
 }
 
-export function SignedInShell({children}: PropsWithChildren): ReactNode {
+export function SignedInShell({
+  screenName,
+  children,
+}: PropsWithChildren<{screenName?: string}>): ReactNode {
   const myId = useMyId();
   const unasked = usePreferences(({tracking}) => tracking === 'unasked');
   // Not a route, so that a link which led to sign-in still opens afterwards.
@@ -48,7 +51,8 @@ export function SignedInShell({children}: PropsWithChildren): ReactNode {
       {myId ? <LiveUpdates /> : null}
       {children}
       {myId ? <SafetySheets /> : null}
-      {myId ? <BadgeCelebration /> : null}
+      {/* A badge would cover the scoreboard's buttons, so it waits. */}
+      {myId ? <BadgeCelebration paused={screenName === 'Scoreboard'} /> : null}
     </>
   );
 }

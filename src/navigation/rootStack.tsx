@@ -23,7 +23,9 @@ export const rootStack = createNativeStackNavigator({
     <>
       <BottomSheetModalProvider>
         <SheetLayer className="flex-1">
-          <SignedInShell>{children}</SignedInShell>
+          <SignedInShell screenName={state.routes[state.index]?.name}>
+            {children}
+          </SignedInShell>
         </SheetLayer>
         <ConfirmSheet />
       </BottomSheetModalProvider>

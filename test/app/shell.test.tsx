@@ -1,5 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {reportCrash} from '../../src/services/crashReports';
+import {queryClient} from '../../src/services/queryClient';
 import {renderApp, textOutsideText} from '../harness/renderApp';
 
 const emptyHome = () => screen.findByText('No events yet – host one');
@@ -40,6 +42,27 @@ test('a notification that comes by socket and by push shows once', async () => {
   });
 
   expect(device.notifier.show.mock.calls).toEqual([[notification]]);
+});
+
+test('a new badge waits until the scoreboard is left', async () => {
+  const badge = {code: 'debut', isNew: true, earnedAt: '2027-01-01T00:00:00Z'};
+  const answers = {
+    '/me/badges': {items: [badge]},
+    '/tournaments/t1': {error: {code: 'not-found'}},
+  };
+  const celebration = () =>
+    screen.queryByText('New badge', {includeHiddenElements: true});
+  Linking.getInitialURL.mockResolvedValueOnce(
+    'hitoase://tournaments/t1/scoreboard/m1',
+  );
+  await renderApp({answer: ({url}) => answers[url]});
+  await screen.findByText('Not available');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(celebration()).toBeNull();
+
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  await waitFor(() => expect(celebration()).not.toBeNull());
 });
 
 test('a server error offers a retry', async () => {

@@ -12,10 +12,10 @@ import {Confetti} from './Confetti';
 const BOTTOM_OFFSET = 148;
 
 /** It takes no focus, and taps go through it to the screen below. */
-export function BadgeCelebration(): ReactNode {
+export function BadgeCelebration({paused}: {paused: boolean}): ReactNode {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
-  const badge = useCelebratedBadge();
+  const badge = useCelebratedBadge(paused);
   const name = badge && t(`badgeTypes.${badge.code}.name`);
   const headline = name && `${t('badges.new')}: ${name}`;
 

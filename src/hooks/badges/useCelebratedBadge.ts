@@ -19,7 +19,7 @@ const refetchBadges = (): Promise<void> =>
   queryClient.invalidateQueries({queryKey: badgesKey});
 
 /** Each new badge in turn and once, also those earned while the app was closed. */
-export function useCelebratedBadge(): Badge | undefined {
+export function useCelebratedBadge(paused: boolean): Badge | undefined {
   const [shown, setShown] = useState<Badge>();
   const {mutate: markSeen} = useMutation({mutationFn: badgesApi.markSeen});
   const {data, isSuccess, fetchStatus} = useBadges();
@@ -51,12 +51,12 @@ export function useCelebratedBadge(): Badge | undefined {
     const next = badges?.find(
       ({code, isNew}) => isNew && !celebrated().includes(code),
     );
-    if (next && !shown) {
+    if (next && !shown && !paused) {
       queryClient.setQueryData(celebratedKey, [...celebrated(), next.code]);
       markSeen({code: next.code});
       setShown(next);
     }
-  }, [badges, shown, markSeen]);
+  }, [badges, shown, paused, markSeen]);
   useEffect(() => {
     if (shown) {
       const timer = setTimeout(() => setShown(undefined), SHOWN_MS);
@@ -64,5 +64,5 @@ export function useCelebratedBadge(): Badge | undefined {
     }
   }, [shown]);
 
-  return shown;
+  return paused ? undefined : shown;
 }
