@@ -25,6 +25,8 @@ export interface RoomGreeting {
   revision?: number;
   /** The latest of each match in play. */
   points?: Point[];
+  /** What can change in a tournament without making a revision. */
+  extras?: {canScore: boolean; spectatorUrl: string | null; photoIds: string[]};
 }
 
 export const roomCommands = {

@@ -1,4 +1,5 @@
 import {
+  catchUpOnExtras,
   fetchTournament,
   keepChange,
   keepPoint,
@@ -57,4 +58,28 @@ test('nothing that was read before a point turns it back, and a result ends it',
   change(3, scored(null, 1));
   hear(4);
   expect(shown()).toBeNull();
+});
+
+test.each([
+  [{}, false],
+  [{canScore: true}, true],
+  [{spectatorUrl: 'https://hitoase.example/watch/a'}, true],
+  [{photoIds: ['court']}, true],
+])('rejoining a room with %j changed refetches: %s', (changed, refetches) => {
+  const key = tournamentKeys.detail('l');
+  const same = {canScore: false, spectatorUrl: null};
+  queryClient.setQueryData(key, {
+    ...same,
+    photos: [
+      {id: 'court', status: 'approved'},
+      {id: 'mine', status: 'pending'},
+    ],
+    teamPhotos: {owls: {id: 'owl', status: 'approved'}, bees: null},
+  });
+
+  catchUpOnExtras('l', {
+    extras: {...same, photoIds: ['owl', 'court'], ...changed},
+  });
+
+  expect(queryClient.getQueryState(key).isInvalidated).toBe(refetches);
 });

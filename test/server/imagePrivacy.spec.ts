@@ -156,14 +156,17 @@ test("a tournament's viewers hear of a team's new photo, and of its approval", a
   const {id} = await hostTournament(ren);
   await aki.call(tournamentRoutes.enter, {id, teamId});
   const socket = await world.connect(ren);
-  await socket.emitWithAck('room:join', {type: 'tournament', id});
+  const join = () => socket.emitWithAck('room:join', {type: 'tournament', id});
+  await join();
   const image = await pendingPicture(world, aki);
 
   await aki.call(teamRoutes.update, {id: teamId, photoId: image.id});
   await expect.poll(() => socket.heard('photos:changed')).toHaveLength(1);
+  expect((await join()).extras.photoIds).toEqual([]);
 
   await decide(world, image, 'approve');
   await expect.poll(() => socket.heard('photos:changed')).toHaveLength(2);
+  expect((await join()).extras.photoIds).toEqual([image.id]);
 });
 
 test('an avatar or team photo stays until its replacement is approved', async ({

@@ -58,11 +58,16 @@ test('a crowd that joins at once shares its queries, and each gets their own ans
   const [cup, other] = [await startCup(world), await startCup(world)];
   const [first, second] = [await cup.point(1), await other.point(2)];
   await block(cup.aki, cup.ren);
+  await other.ren.call(
+    scorekeeperRoutes.join,
+    await other.aki.call(scorekeeperRoutes.openLink, {id: other.id}),
+  );
   const crowd = await Promise.all(
     times(10, () => [
-      [cup.aki, cup.id, {points: [first]}],
+      [cup.aki, cup.id, {points: [first], extras: {canScore: true}}],
       [cup.ren, cup.id, {error: {code: 'not-found'}}],
-      [cup.ren, other.id, {points: [second]}],
+      [cup.ren, other.id, {points: [second], extras: {canScore: false}}],
+      [other.ren, other.id, {extras: {canScore: true}}],
     ])
       .flat()
       .map(async ([user, id, answer]) => ({

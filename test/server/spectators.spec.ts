@@ -139,7 +139,11 @@ test('every viewer in the app has the link while it is on', async ({world}) => {
   const {id, url, call} = await openLeague(world);
   const ren = await world.signUp();
   const socket = await world.connect(ren);
-  await socket.emitWithAck('room:join', {type: 'tournament', id});
+  const {extras} = await socket.emitWithAck('room:join', {
+    type: 'tournament',
+    id,
+  });
+  expect(extras).toEqual({canScore: false, spectatorUrl: url, photoIds: []});
   const heard = () => socket.heard('spectator-link:switched');
   expect((await ren.call(routes.read, {id})).spectatorUrl).toBe(url);
 

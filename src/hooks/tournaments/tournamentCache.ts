@@ -1,5 +1,6 @@
 import {withLive, type Point} from '@hitoase/contract/liveScores';
 import type {Match} from '@hitoase/contract/matches';
+import type {RoomGreeting} from '@hitoase/contract/socket';
 import {
   applyChange,
   applyPoint,
@@ -12,6 +13,7 @@ import type {
 } from '@hitoase/contract/tournamentState';
 import type {QueryFilters, QueryKey} from '@tanstack/react-query';
 import pick from 'lodash/pick';
+import xor from 'lodash/xor';
 import {queryClient} from '../../services/queryClient';
 import {tournamentsApi} from '../../services/tournamentsApi';
 import {useHeardScores} from '../../store/heardScores';
@@ -65,6 +67,24 @@ export async function fetchTournament(id: string): Promise<Tournament> {
 
 export const refetchTournament = (id: string): Promise<void> =>
   queryClient.invalidateQueries({queryKey: tournamentKeys.detail(id)});
+
+/** Refetches only if the role, the spectator link or a photo changed unheard. */
+export function catchUpOnExtras(id: string, {extras}: RoomGreeting): void {
+  const copy = cachedTournament(id);
+  if (!copy || !extras) {
+    return;
+  }
+  const photoIds = [...copy.photos, ...Object.values(copy.teamPhotos)].flatMap(
+    photo => (photo?.status === 'approved' ? photo.id : []),
+  );
+  if (
+    extras.canScore !== copy.canScore ||
+    extras.spectatorUrl !== copy.spectatorUrl ||
+    xor(extras.photoIds, photoIds).length > 0
+  ) {
+    void refetchTournament(id);
+  }
+}
 
 export function refetchTournamentLists(): void {
   void queryClient.invalidateQueries({queryKey: tournamentKeys.lists});

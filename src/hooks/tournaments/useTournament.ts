@@ -12,6 +12,7 @@ import {useRoom} from '../live/useRoom';
 import {useServerEvent} from '../live/useServerEvent';
 import {
   cachedTournament,
+  catchUpOnExtras,
   fetchTournament,
   keepChange,
   keepSpectatorLink,
@@ -67,6 +68,7 @@ export function useTournament(id: string): {
       onJoined(greeting) {
         greeting.points?.forEach(keepPoint);
         noteRevision(greeting);
+        catchUpOnExtras(id, greeting);
       },
       onClosed: () => refetchTournament(id),
     },

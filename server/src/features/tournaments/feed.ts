@@ -18,7 +18,10 @@ export const pointScored = defineTopic<
 export const photosReplaced = defineTopic('tournament-photos-replaced');
 
 /** Pushes each tournament's changes to its room, with one query for all in it. */
-export function serveFeed({context, sockets, rooms, topics}: Platform): void {
+export function serveFeed(
+  {context, sockets, rooms, topics}: Platform,
+  spectatorBaseUrl: string,
+): void {
   const {db} = context;
   const emitted = new Map<string, number>();
   sockets.io.sockets.adapter.on('delete-room', (name: string) =>
@@ -27,7 +30,18 @@ export function serveFeed({context, sockets, rooms, topics}: Platform): void {
 
   rooms.offer('tournament', {
     admits: visibleTournament,
-    greet: id => selectGreeting(db, id),
+    async greet(id) {
+      const {revision, points, scorerIds, ...shared} = await selectGreeting(
+        db,
+        id,
+        spectatorBaseUrl,
+      );
+      return userId => ({
+        revision,
+        points,
+        extras: {...shared, canScore: scorerIds.includes(userId)},
+      });
+    },
   });
 
   topics.on(photosReplaced, ({id}) =>

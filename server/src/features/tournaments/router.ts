@@ -12,7 +12,7 @@ import {
   selectHistory,
   selectOfTeam,
 } from './queries';
-import {keepScore, organise, readTournament} from './service';
+import {keepScore, organise, readTournament, spectatorBaseUrl} from './service';
 import {enterTeam, takeTeamOut} from './teams';
 import {cancel} from './transitions/details';
 import {draw, setSeeds, undoDraw} from './transitions/draw';
@@ -104,5 +104,5 @@ export function mountTournaments(platform: Platform): void {
     organise(context, call, moveMatch, byMatch),
   );
 
-  serveFeed(platform);
+  serveFeed(platform, spectatorBaseUrl(context.site));
 }

@@ -10,7 +10,7 @@ import {equalsAny} from '../../platform/database/ids';
 import type {Queryable} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
 import {photosOf} from '../events/queries';
-import {imageFor, personFor, seesEvent} from '../visibility/queries';
+import {imageFor, personFor, seesEvent, seesImage} from '../visibility/queries';
 
 const iso = (time: Sql): Sql =>
   sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -132,12 +132,28 @@ export async function selectChange(
   };
 }
 
+interface GreetingRow extends Pick<RoomGreeting, 'revision' | 'points'> {
+  scorerIds: Array<string | null>;
+  spectatorUrl: string | null;
+  photoIds: string[];
+}
+
 export const selectGreeting = (
   db: Queryable,
   id: string,
-): Promise<RoomGreeting> =>
+  spectatorBaseUrl: string,
+): Promise<GreetingRow> =>
   db.one(sql`
-    select revision, (select coalesce(json_agg(point), '[]') from (
-      select t.id as "tournamentId", id as "matchId", live from matches
-      where tournament_id = t.id and ${hasLive}) point) as points
-    from tournaments t where id = ${id}`);
+    select t.revision,
+      (select coalesce(json_agg(point), '[]') from (
+        select t.id as "tournamentId", id as "matchId", live from matches
+        where tournament_id = t.id and ${hasLive}) point) as points,
+      array(select user_id from scorekeepers where tournament_id = t.id)
+        || e.host_id as scorer_ids,
+      ${spectatorBaseUrl} || t.spectator_token as spectator_url,
+      array(select id from images image where ${seesImage(null)} and id = any(array(
+        select image_id from event_photos where event_id = e.id
+        union all
+        select photo_id from team_entries n join teams team on team.id = n.team_id
+        where n.tournament_id = t.id))) as photo_ids
+    from ${withEvent} where t.id = ${id}`);

@@ -18,17 +18,20 @@ import {
 } from './sockets';
 import {defineTopic, type Topics} from './topics';
 
+/** A function gives each user their own from what was read once for all. */
+type Greeting = RoomGreeting | ((userId: string) => RoomGreeting);
+
 interface RoomRules {
   admits: Admission;
   /** Runs once the socket is in the room. */
-  greet?(id: string): Promise<RoomGreeting>;
+  greet?(id: string): Promise<Greeting>;
 }
 
 /** A room's rules for one socket at a time. Those that join together share their queries. */
 interface OfferedRoom {
   admits: Admission;
   mayJoin(place: Place): Promise<boolean>;
-  greet(id: string): Promise<RoomGreeting | undefined>;
+  greet(id: string): Promise<Greeting | undefined>;
 }
 
 const withBatching = (db: Queryable, rules: RoomRules): OfferedRoom => ({
@@ -119,7 +122,11 @@ export function createRooms(
       throw new Refusal('not-found');
     }
     await socket.join(roomName(room));
-    return {...room, ...(await rules.greet(room.id))};
+    const greeting = await rules.greet(room.id);
+    return {
+      ...room,
+      ...(typeof greeting === 'function' ? greeting(viewer.id) : greeting),
+    };
   });
   sockets.serve(roomCommands.leave, async ({input: room, socket}) => {
     await socket.leave(roomName(room));
