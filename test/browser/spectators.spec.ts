@@ -147,13 +147,18 @@ test("a long caption doesn't break an earlier set's score in two", async ({
   expect(lines).toBe(1);
 });
 
-test('the big screen fits 1080p, cuts no name twice, and turns its pages', async ({
+test('the big screen fits wide, upright and on a phone, cuts no name twice, and turns its pages', async ({
   world,
   openApp,
 }) => {
   const plans = [
     {guests: longNames(32), drawn: false},
-    {guests: longNames(16), courts: 4, rules: {groups: 2}},
+    {
+      guests: longNames(16),
+      courts: 4,
+      rules: {groups: 2},
+      venue: '体育館'.repeat(20),
+    },
     {guests: longNames(16), format: 'knockout', rules: {thirdPlace: true}},
     {
       guests: longNames(32),
@@ -163,10 +168,12 @@ test('the big screen fits 1080p, cuts no name twice, and turns its pages', async
     },
     {guests: longNames(32), courts: 16},
   ];
-  const tv = await openApp(undefined, {
-    path: 'about:blank',
-    viewport: {width: 1920, height: 1080},
-  });
+  const displays = [
+    {width: 390, height: 844, leastText: 14},
+    {width: 1080, height: 1920, leastText: 28},
+    {width: 1920, height: 1080, leastText: 28},
+  ];
+  const tv = await openApp(undefined, {path: 'about:blank'});
   await tv.clock.install();
 
   for (const plan of plans) {
@@ -180,23 +187,35 @@ test('the big screen fits 1080p, cuts no name twice, and turns its pages', async
       await expect(tv.locator('.court.playing b')).toHaveText(['12', '10']);
     }
     await tv.evaluate('document.fonts.ready');
-    const spilling = await tv
-      .locator('main, .page, .card, .name, footer p')
-      .evaluateAll(boxes =>
-        boxes
-          .filter(
-            box =>
-              box.scrollWidth > box.clientWidth ||
-              (!box.matches('.name, p') && box.scrollHeight > box.clientHeight),
-          )
-          .map(box => box.textContent),
-      );
-    expect(spilling).toEqual([]);
+    for (const {leastText, ...size} of displays) {
+      await tv.setViewportSize(size);
+      const spilling = await tv
+        .locator('main, .page, .card, h1, .name, footer p')
+        .evaluateAll(boxes =>
+          boxes
+            .filter(
+              box =>
+                box.scrollWidth > box.clientWidth ||
+                (!box.matches('h1, .name, p') &&
+                  box.scrollHeight > box.clientHeight),
+            )
+            .map(box => box.textContent),
+        );
+      expect(spilling, `${size.width} wide`).toEqual([]);
+      expect(
+        await tv.evaluate(
+          'parseFloat(getComputedStyle(document.querySelector("main")).fontSize)',
+        ),
+      ).toBeGreaterThanOrEqual(leastText);
+    }
   }
 
-  await expect(shown(tv, 'Court 16')).toBeVisible();
-  await tv.clock.fastForward(10_000);
-  await expect(tv.getByRole('rowheader')).toHaveCount(32);
+  const countOnNextPage = locator => async () => {
+    await tv.clock.fastForward(10_000);
+    return locator.count();
+  };
+  await expect.poll(countOnNextPage(shown(tv, 'Court 16'))).toBe(1);
+  await expect.poll(countOnNextPage(tv.getByRole('rowheader'))).toBe(32);
 });
 
 test('twelve entrants print on one sheet of A4', async ({world, openApp}) => {

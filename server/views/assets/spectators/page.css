@@ -193,6 +193,10 @@
     word-break: keep-all;
     grid-column: 1 / -1;
   }
+  /* The caption wraps beside "In play", unless earlier sets leave it too little room. */
+  .match header > :first-child {
+    flex: 1 1 60%;
+  }
   .match:not(.playing)::after {
     grid-area: 2 / 2;
     color: var(--soft);
@@ -273,8 +277,13 @@
     font-size: 0.75rem;
   }
 
+  /* A shadow at the edge says that there is more. The table's end covers it. */
   .scroller {
     overflow-x: auto;
+    background:
+      linear-gradient(var(--card) 0 0) right / 1rem no-repeat local,
+      linear-gradient(to left, var(--raised), transparent) right / 1rem
+        no-repeat;
   }
   .cross table {
     font-size: 0.75rem;
@@ -390,6 +399,7 @@
   #url {
     font-size: 0.75rem;
     text-align: center;
+    text-wrap: balance;
     user-select: all;
   }
   .pair {
@@ -430,12 +440,16 @@
 
   /* On a small phone, the figures close up to leave the names room. */
   @media (max-width: 23rem) {
+    .bar .button {
+      padding-inline: 0.875rem;
+    }
     .card .standings td,
     .card .standings thead th + th {
       padding-inline: 0.3em;
     }
-    .standings .name {
-      font-size: 0.75rem;
+    .standings .name,
+    .match:not(.playing) .name {
+      font-size: max(0.75rem, 3.6vw);
     }
   }
 

@@ -108,6 +108,7 @@
   td {
     padding: 0 0.5mm;
     border: 0.2mm solid var(--outline);
+    text-wrap-style: balance;
   }
   thead {
     background: var(--page);
@@ -137,6 +138,7 @@
     height: 5.6mm;
   }
   .cross tbody th {
+    padding-left: 1.2mm;
     font-size: 7pt;
     line-height: 1.05;
     text-align: left;
@@ -173,10 +175,12 @@
     width: 34%;
   }
   .wide .names {
-    width: 24%;
+    width: 27%;
   }
   .names .name {
+    justify-content: end;
     min-height: 5.6mm;
+    text-align: right;
   }
   .bracket .match {
     width: 60mm;

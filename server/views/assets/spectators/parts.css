@@ -22,6 +22,7 @@ i {
   background: none;
   font: inherit;
   text-align: left;
+  text-wrap-style: balance;
 }
 button.name {
   color: inherit;
@@ -87,6 +88,9 @@ button.name {
   margin-top: 0.8em;
   padding: 0;
 }
+.entrants:empty {
+  display: none;
+}
 .entrants .tag {
   color: var(--ink);
   font: inherit;
@@ -117,6 +121,10 @@ button.name {
 }
 .side b {
   white-space: nowrap;
+}
+/* A score in play comes over the socket. */
+.side [data-live]:empty::before {
+  content: '–';
 }
 .side.won {
   font-weight: 600;

@@ -79,6 +79,8 @@ h1 {
 #heading > .soft {
   grid-column: 1 / -1;
   font-size: 1.5rem;
+  /* A long venue would widen the status's column and squeeze the title. */
+  contain: inline-size;
 }
 
 #band {
@@ -122,6 +124,9 @@ h1 {
 }
 .page .across-3 {
   font-size: 1.6875rem;
+}
+.page .across-2 {
+  font-size: 2rem;
 }
 .page .across-1 {
   font-size: 3rem;
@@ -236,6 +241,10 @@ h1 {
   border-top: 1px solid var(--line);
   font-size: 1.25rem;
 }
+/* Half a page is too narrow for the caption and both sides on one line. */
+.panel:not(:only-child) .third header {
+  width: 100%;
+}
 .third .side + .side::before {
   margin-left: -0.75rem;
   content: '–';
@@ -307,4 +316,140 @@ dl div {
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
   white-space: normal;
+}
+
+/* An upright display stacks what a wide one puts side by side. */
+@media (orientation: portrait) {
+  html {
+    font-size: min(100vw / 67.5, 100vh / 120);
+  }
+  main {
+    grid-template:
+      'heading' auto
+      'band' auto
+      'page' minmax(0, 1fr)
+      'invitation' auto
+      / minmax(0, 1fr);
+    padding: 2rem;
+  }
+  #clock {
+    top: 2rem;
+    right: 2rem;
+    font-size: 2.75rem;
+  }
+  #heading {
+    margin-right: 0;
+  }
+  #heading [role='status'] {
+    margin-right: 9rem;
+  }
+  h1 {
+    font-size: 2.75rem;
+  }
+  .page .across-1,
+  .across-2 {
+    --across: 1;
+    font-size: 2rem;
+  }
+  .across-3,
+  .across-4 {
+    --across: 2;
+    font-size: 1.6875rem;
+  }
+  #band .courts {
+    height: auto;
+  }
+  .court:last-child:nth-child(odd) {
+    grid-column: 1 / -1;
+  }
+  .page {
+    flex-direction: column;
+    margin-bottom: 1.25rem;
+  }
+  .panel {
+    flex: auto;
+  }
+  .folded .names {
+    width: min(9em, 33%);
+  }
+  .folded .name {
+    white-space: normal;
+  }
+  .names:first-child .name {
+    text-align: right;
+  }
+  #invitation {
+    flex-direction: row;
+    align-items: center;
+    gap: 2rem;
+    padding: 0.75rem 2rem 0.75rem 0.75rem;
+    font-size: 1.75rem;
+    text-align: left;
+  }
+  .qr {
+    flex: 0 0 9rem;
+  }
+  .dots {
+    margin-left: auto;
+  }
+}
+
+/* A phone is too small for a whole page at once, so it scrolls through them all. */
+@media (orientation: portrait) and (max-width: 480px) {
+  html {
+    font-size: calc(100vw / 46);
+  }
+  .dark {
+    overflow-y: auto;
+  }
+  main {
+    display: flex;
+    flex-direction: column;
+    height: auto;
+  }
+  #clock,
+  .dots,
+  .folded .note {
+    display: none;
+  }
+  #heading {
+    order: -2;
+  }
+  #heading [role='status'] {
+    margin-right: 0;
+  }
+  h1,
+  #heading > .soft,
+  .card .name,
+  .court footer p {
+    white-space: normal;
+  }
+  #announcement {
+    order: -1;
+    margin: 0 0 1.25rem;
+  }
+  main div.courts {
+    --across: 1;
+    grid-auto-rows: auto;
+    font-size: 2.25rem;
+  }
+  .court .side {
+    height: auto;
+    min-height: 1.8em;
+  }
+  .page {
+    visibility: visible;
+  }
+  .standings tr {
+    height: 4rem;
+  }
+  .lines {
+    flex: none;
+  }
+  .third header {
+    width: 100%;
+  }
+  .names {
+    grid-auto-rows: minmax(4rem, 1fr);
+  }
 }

@@ -9,7 +9,7 @@ import {InPlayMark, Sides} from './MatchCard';
 
 export const COURTS_ACROSS = 4;
 /** The width of a name with one court across, with two, and so on. */
-const NAME_WIDTHS = [48, 30, 26, 22];
+const NAME_WIDTHS = [48, 30, 24, 22];
 
 /** Every match in play, and the coming one on each idle court. With no timetable, the next few. */
 export function matchesOnCourt({inPlay, waiting}: Board): Match[] {

@@ -18,6 +18,9 @@ import {liveSlot} from './MatchCard';
 
 type Point = Pick<Joint, 'x' | 'y'>;
 
+/** With more, a score would touch the next match's, so it goes at the end of its line. */
+const ROOMY_NAMES_MAX = 12;
+
 const percent = (share: number): string => `${round(share * 100, 2)}%`;
 const at = ({x, y}: Point): object => ({x: percent(x), y: percent(y)});
 
@@ -31,12 +34,13 @@ const Line = ({from, to}: {from: Point; to: Point}): VNode => (
 );
 
 /** One match: each side's line with its score, and between them its time. */
-function Meeting({joint}: {joint: Joint}): VNode {
+function Meeting({joint, crowded}: {joint: Joint; crowded: boolean}): VNode {
   const {t, inPlay, shortTime} = useBoard();
   const {match, arms} = joint;
   const playing = inPlay.includes(match);
   const [fromLeft, fromRight] = partition(arms, ({from}) => from.x < joint.x);
   const headOn = fromLeft.length === fromRight.length;
+  const beyond = crowded && !headOn;
   const beside = (isLeft: boolean): object => ({
     dx: isLeft ? '-.35em' : '.35em',
     'text-anchor': isLeft ? 'end' : 'start',
@@ -59,9 +63,15 @@ function Meeting({joint}: {joint: Joint}): VNode {
             <Line from={corner} to={joint} />
             <text
               {...at(corner)}
-              {...beside(from.x < joint.x)}
+              {...beside(beyond ? from.x > joint.x : from.x < joint.x)}
               {...(playing && liveSlot(match, side))}
-              dy={side === 'home' && !headOn ? '-.35em' : '1.1em'}>
+              dy={
+                beyond
+                  ? '.35em'
+                  : side === 'home' && !headOn
+                    ? '-.35em'
+                    : '1.1em'
+              }>
               {sideScore(match, side).replace(' ', '')}
             </text>
           </g>
@@ -133,13 +143,14 @@ export function LineBracket({schedule, width, folded}: Props): VNode | null {
   ));
 
   return (
-    <div class="lines">
+    <div class={folded ? 'lines folded' : 'lines'}>
       {names(leaves.slice(0, fold))}
       <div class="drawing">
         <svg aria-hidden="true">
           {!folded && roundTitles}
           {joints.map(joint => (
             <Meeting
+              crowded={leaves.length > ROOMY_NAMES_MAX}
               joint={{
                 ...(joint === final ? summit : place(joint)),
                 match: joint.match,

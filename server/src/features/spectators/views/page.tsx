@@ -4,6 +4,7 @@
 import {teamsOf, type Match} from '@hitoase/contract/matches';
 import {entrantsOf, latestResults} from '@hitoase/contract/tournamentState';
 import clamp from 'lodash/clamp';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import type {VNode} from 'preact';
 import {dotted} from '../../../../../translations/formats';
@@ -234,7 +235,7 @@ function roundParts(
             {dotted(stage, title)} <small class="soft">{resting}</small>
           </summary>
           <div class="matches">
-            {matches.map(
+            {sortBy(matches, 'startsAt', 'court', 'number').map(
               match => match.outcome !== 'bye' && <MatchCard match={match} />,
             )}
           </div>

@@ -54,9 +54,9 @@ export function timetableParts({
       `${isOneDay ? '' : `${formatDate(match.startsAt, 'monthDayOnly', language)} `}${formatDate(match.startsAt, 'time', language)}`,
     court: match.court,
     stage:
-      match.group === null
+      match.group === null && !(state.rules.consolation && match.stage > 0)
         ? view.round(match)
-        : match.stage === 0 && state.rules.groups > 1
+        : match.stage > 0 || state.rules.groups > 1
           ? view.group(match)
           : null,
     home: view.side(match, 'home', width),
