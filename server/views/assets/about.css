@@ -1,33 +1,50 @@
 header,
 nav,
 main {
-  max-width: 40rem;
+  width: min(37.5rem, 100% - 2rem);
   margin: auto;
-  padding: 1rem 1.25rem 0;
 }
 
-header,
-nav {
+header {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
   gap: 0.5rem;
+  padding-block: 1rem;
 }
 header strong {
   flex: 1;
   font-size: 1.25rem;
   font-weight: 600;
 }
+
+nav {
+  display: flex;
+  padding: 0.25rem;
+  overflow-x: auto;
+  border-radius: 2rem;
+  background: var(--card);
+  font-size: clamp(0.75rem, 3.2vw, 0.875rem);
+  white-space: nowrap;
+}
 nav .button {
-  flex: auto;
-  min-width: min(28%, 6.5rem);
-  padding: 0 0.75rem;
+  flex: 1 0 auto;
+  padding: 0 0.5rem;
+}
+nav .button.tonal {
+  padding: 0 0.125rem;
+  background: none;
+  color: var(--soft);
 }
 
 main {
   display: grid;
   gap: 0.75rem;
   padding-block: 1.75rem 3rem;
+}
+h1,
+h2,
+.check {
+  word-break: auto-phrase;
 }
 h2 {
   margin-bottom: 0.25rem;
@@ -68,4 +85,7 @@ form {
 .field .problem {
   color: var(--error);
   font-weight: 500;
+}
+.banner {
+  outline: none;
 }

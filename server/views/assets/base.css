@@ -140,6 +140,8 @@ a {
   background: none;
   color: inherit;
   font: inherit;
+  /* Any smaller, and Safari zooms in on it. */
+  font-size: 1rem;
   font-weight: 500;
 }
 .check {

@@ -243,6 +243,10 @@ progress {
   nav {
     grid-area: 2 / span 2;
   }
+  [role='search'] .check {
+    order: 1;
+    width: 100%;
+  }
   nav a {
     padding: 0 0.5rem;
     font-size: 0.75rem;
@@ -252,7 +256,10 @@ progress {
 @media (max-width: 25rem) {
   nav a {
     position: relative;
-    padding: 0 0.25rem;
+    padding: 0 0.1875rem;
+  }
+  nav a[aria-current='page'] {
+    padding: 0 0.5rem;
   }
   nav .count {
     position: absolute;

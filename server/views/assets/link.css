@@ -11,6 +11,10 @@ main {
   word-break: auto-phrase;
 }
 
+header p {
+  font-size: 0.8125rem;
+}
+
 section.card,
 .ways-in {
   display: grid;
@@ -57,6 +61,10 @@ section.card {
   overflow: hidden;
   text-align: start;
   text-wrap: wrap;
+  word-break: normal;
+}
+.event h1 {
+  font-size: 1.25rem;
 }
 .event svg {
   display: block;
