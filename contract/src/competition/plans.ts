@@ -4,7 +4,7 @@ import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
 import uniqueId from 'lodash/uniqueId';
 import {keysOf} from '../keysOf';
-import {sides, type Match, type Side} from '../matches';
+import {sides, upcomingMatches, type Match, type Side} from '../matches';
 import {drawMatches} from './draw';
 import {placesAbove} from './playoffs';
 import {DEFAULT_RULES, type Plan, type Playoff, type Rules} from './rules';
@@ -135,6 +135,6 @@ export function workloadOf(
     matches: drawn.filter(({number}) => number).length,
     fewest: Math.min(...first) + (allGoOn ? Math.min(...later) : 0),
     most: Math.max(...first) + Math.max(0, ...later),
-    waves: intoWaves(drawn, courts).length,
+    waves: intoWaves(drawn, courts, upcomingMatches(drawn)).length,
   };
 }

@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import {feederOf, leadsTo, sides, type Match} from '../matches';
 
 /** Who a match may need: its teams, or a stand-in name for each that isn't known yet. */
@@ -20,14 +19,14 @@ export const prerequisitesOf = (matches: Match[], match: Match): Match[] =>
     ? []
     : matches.filter(earlier => leadsTo(matches, earlier, match));
 
-/** The unplayed matches in playing order, as many side by side as there are courts. */
+/** Takes `toPlay` in its order, with as many side by side as there are courts. */
 export function intoWaves(
   matches: Match[],
   courts: number,
-  toPlay = matches.filter(({status}) => status === 'scheduled'),
+  toPlay: Match[],
 ): Match[][] {
   const waiting = new Map(
-    sortBy(toPlay, 'number').map(match => [
+    toPlay.map(match => [
       match,
       {
         players: playersOf(matches, match),

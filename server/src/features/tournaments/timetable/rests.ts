@@ -1,27 +1,42 @@
-// Reorders a timetable so that as few as possible play twice running.
-import {playersOf, prerequisitesOf} from '@hitoase/contract/competition/waves';
+// Orders a timetable so that as few as possible play twice running.
+import {
+  intoWaves,
+  playersOf,
+  prerequisitesOf,
+} from '@hitoase/contract/competition/waves';
 import {feederOf, sides, teamsOf, type Match} from '@hitoase/contract/matches';
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
-import intersection from 'lodash/intersection';
+import memoize from 'lodash/memoize';
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import {spreadOut} from './spread';
+
+/** How many matches a player has in each wave. Wave 0 holds those in play. */
+type Diary = number[];
 
 /** One court in one wave. */
 interface Seat {
   match?: Match;
   wave: number;
-  /** The matches that share a player with it, or feed it, or that it feeds. */
-  related: Seat[];
+  diaries: Diary[];
   earlier: Seat[];
   later: Seat[];
-  /** How many of its players are in a match that ends just before the first wave. */
-  playersInPlay: number;
+}
+
+interface Found {
+  waves: Match[][];
+  cost: number;
+  /** How long the search took to get there. */
+  tried: number;
 }
 
 /** The search runs inside a request, so it gives up after some tens of milliseconds. */
-const MOST_TRIES = 60_000;
+const MOST_TRIES = 100_000;
 /** How often a swap that costs one rest is taken, to get out of a dead end. */
 const SETBACK_CHANCE = 0.01;
+const TRIES_PER_SEAT = 20;
 
 function seatsOf(
   all: Match[],
@@ -30,59 +45,53 @@ function seatsOf(
   inPlay: Match[],
 ): Seat[] {
   const playing = inPlay.flatMap(teamsOf);
-  const seats = waves.flatMap((matches, wave) =>
-    range(courts).map((court): Seat => ({
-      match: matches[court],
-      wave,
-      related: [],
-      earlier: [],
-      later: [],
-      playersInPlay: 0,
-    })),
+  const newDiary = (player = ''): Diary => [
+    Number(playing.includes(player)),
+    ...waves.map(() => 0),
+    0,
+  ];
+  const diaryOf = memoize(newDiary);
+  const seats = waves.flatMap((matches, index) =>
+    range(courts).map((court): Seat => {
+      const match = matches[court];
+      const diaries = match ? playersOf(all, match).map(diaryOf) : [];
+      return {match, wave: index + 1, diaries, earlier: [], later: []};
+    }),
   );
-  const taken = seats.flatMap(seat =>
-    seat.match ? {seat, match: seat.match} : [],
-  );
-  const byPlayer = groupBy(
-    taken.flatMap(({seat, match}) =>
-      playersOf(all, match).map(player => ({seat, player})),
-    ),
-    'player',
-  );
-  for (const {seat, match} of taken) {
-    const sharing = playersOf(all, match).flatMap(
-      player => byPlayer[player] ?? [],
-    );
-    seat.playersInPlay = intersection(playersOf(all, match), playing).length;
-    const feeders = sides.map(side => feederOf(all, match, side));
-    const earlier = new Set(prerequisitesOf(all, match));
-    for (const other of taken.filter(one => earlier.has(one.match))) {
-      seat.earlier.push(other.seat);
-      other.seat.later.push(seat);
+  const seatOf = new Map(seats.map(seat => [seat.match, seat]));
+  for (const seat of seats) {
+    const {match} = seat;
+    const before = match ? prerequisitesOf(all, match) : [];
+    const feeders = match ? sides.map(side => feederOf(all, match, side)) : [];
+    seat.earlier = compact(before.map(one => seatOf.get(one)));
+    for (const other of seat.earlier) {
+      other.later.push(seat);
+      // Someone goes on from a feeder to this match, though we can't say who.
       if (feeders.includes(other.match)) {
-        seat.related.push(other.seat);
-        other.seat.related.push(seat);
+        const diary = newDiary();
+        seat.diaries.push(diary);
+        other.diaries.push(diary);
       }
     }
-    seat.related.push(
-      ...sharing.map(one => one.seat).filter(one => one !== seat),
-    );
   }
+  seats.forEach(seat => book(seat, 1));
   return seats;
 }
 
-const costOfOpening = ({wave, playersInPlay}: Seat): number =>
-  wave === 0 ? playersInPlay : 0;
+function book({wave, diaries}: Seat, matches: 1 | -1): void {
+  for (const diary of diaries) {
+    diary[wave] = (diary[wave] ?? 0) + matches;
+  }
+}
 
 /** How many of its players would play twice running. Infinite where it can't be played. */
-function costOf(seat: Seat): number {
-  const {wave, related, earlier, later} = seat;
-  let cost = costOfOpening(seat);
-  for (const other of related) {
-    if (other.wave === wave) {
-      return Infinity;
-    }
-    cost += other.wave === wave - 1 || other.wave === wave + 1 ? 1 : 0;
+function costOf({wave, diaries, earlier, later}: Seat): number {
+  let cost = 0;
+  for (const diary of diaries) {
+    cost +=
+      diary[wave] === 1
+        ? (diary[wave - 1] ?? 0) + (diary[wave + 1] ?? 0)
+        : Infinity;
   }
   const isInOrder =
     earlier.every(other => other.wave < wave) &&
@@ -91,46 +100,64 @@ function costOf(seat: Seat): number {
 }
 
 function swap(a: Seat, b: Seat): void {
+  book(a, -1);
+  book(b, -1);
   [a.wave, b.wave] = [b.wave, a.wave];
+  book(a, 1);
+  book(b, 1);
 }
 
 /** A local search over swaps. Its random numbers are fixed, so a timetable always comes out the same. */
-export function withRests(
-  all: Match[],
-  waves: Match[][],
-  courts: number,
-  inPlay: Match[],
-): Match[][] {
-  const seats = seatsOf(all, waves, courts, inPlay);
+function search(seats: Seat[]): Found {
   let seed = 1;
   const random = (): number =>
     (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
   const pick = (): Seat => seats[Math.floor(random() * seats.length)] as Seat;
-  // Two seats that follow each other both count it, while a match in play has no seat.
-  let cost = (sumBy(seats, costOf) + sumBy(seats, costOfOpening)) / 2;
-  let best = {cost, order: seats.map(({wave}) => wave)};
+  let cost = sumBy(seats, ({wave, diaries}) =>
+    sumBy(diaries, diary => diary[wave - 1] ?? 0),
+  );
+  let best = {cost, tried: 0, order: seats.map(({wave}) => wave)};
 
-  const tries = Math.min(2 * seats.length ** 3, MOST_TRIES);
-  for (let tried = 0; tried < tries && cost > 0; tried++) {
+  const tries = Math.min(seats.length ** 4, MOST_TRIES);
+  let a = pick();
+  for (let tried = 1; tried <= tries && cost > 0; tried++) {
     // Moving a match that costs something is likelier to help.
-    const a = [pick(), pick(), pick()].find(costOf) ?? pick();
+    a = costOf(a) > 0 && tried % TRIES_PER_SEAT > 0 ? a : pick();
     const b = pick();
     const before = costOf(a) + costOf(b);
     swap(a, b);
     const loss = costOf(a) + costOf(b) - before;
     if (random() < SETBACK_CHANCE ** loss) {
       cost += loss;
-      best =
-        cost < best.cost ? {cost, order: seats.map(({wave}) => wave)} : best;
+      if (cost < best.cost) {
+        best = {cost, tried, order: seats.map(({wave}) => wave)};
+      }
     } else {
       swap(a, b);
     }
   }
-  return waves
-    .map((_, wave) =>
-      seats.flatMap(
-        ({match}, index) => (best.order[index] === wave && match) || [],
-      ),
-    )
+  const byWave = groupBy(
+    seats.map(({match}, index) => ({match, wave: best.order[index]})),
+    'wave',
+  );
+  const waves = Object.values(byWave)
+    .map(wave => wave.flatMap(({match}) => match ?? []))
     .filter(({length}) => length > 0);
+  return {...best, waves};
+}
+
+/** Searches from two orders. The drawn one does better where whole groups can take turns. */
+export function restfulWaves(
+  all: Match[],
+  toPlay: Match[],
+  courts: number,
+  inPlay: Match[],
+): Match[][] {
+  const searchFrom = (order: Match[]): Found =>
+    search(seatsOf(all, intoWaves(all, courts, order), courts, inPlay));
+  const drawn = searchFrom(sortBy(toPlay, 'number'));
+  const spread = searchFrom(spreadOut(all, toPlay));
+  // An order that needed less search has more even waits.
+  const [better = drawn] = sortBy([drawn, spread], 'cost', 'tried');
+  return (better.waves.length > drawn.waves.length ? drawn : better).waves;
 }

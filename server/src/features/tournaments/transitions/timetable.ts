@@ -1,5 +1,4 @@
 import {playingRounds} from '@hitoase/contract/competition/draw';
-import {intoWaves} from '@hitoase/contract/competition/waves';
 import {japanDay} from '@hitoase/contract/japanTime';
 import {matchesInPlay, waitingMatches} from '@hitoase/contract/liveScores';
 import {upcomingMatches, type Match} from '@hitoase/contract/matches';
@@ -17,7 +16,7 @@ import {assertWithinLimits} from '../../events/limits';
 import {sameSlot} from '../changes';
 import {bookingsOf, clashOf} from '../timetable/clashes';
 import {nextStart, waveStarts} from '../timetable/clock';
-import {withRests} from '../timetable/rests';
+import {restfulWaves} from '../timetable/rests';
 import {withMatchDays} from '../timetable/upkeep';
 import {assertNoProblem, assertRunning} from './guards';
 import {matchOf, withMatch} from './results';
@@ -66,9 +65,9 @@ export function fillTimetable(
   }
 
   for (const [week, session] of sessions.filter(some => some[0]).entries()) {
-    const waves = withRests(
+    const waves = restfulWaves(
       matches,
-      intoWaves(matches, courts, session),
+      session,
       courts,
       week === 0 ? inPlay : [],
     );
