@@ -34,8 +34,6 @@ interface Found {
 
 /** The search runs inside a request, so it gives up after some tens of milliseconds. */
 const MOST_TRIES = 100_000;
-/** How often a swap that costs one rest is taken, to get out of a dead end. */
-const SETBACK_CHANCE = 0.01;
 const TRIES_PER_SEAT = 20;
 
 function seatsOf(
@@ -127,7 +125,8 @@ function search(seats: Seat[]): Found {
     const before = costOf(a) + costOf(b);
     swap(a, b);
     const loss = costOf(a) + costOf(b) - before;
-    if (random() < SETBACK_CHANCE ** loss) {
+    // Now and then a worse order is taken, to get out of a dead end.
+    if (random() < seats.length ** -loss) {
       cost += loss;
       if (cost < best.cost) {
         best = {cost, tried, order: seats.map(({wave}) => wave)};
