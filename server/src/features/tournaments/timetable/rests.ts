@@ -105,16 +105,23 @@ function swap(a: Seat, b: Seat): void {
   book(b, 1);
 }
 
+const wavesOf = (seats: Seat[]): Match[][] =>
+  Object.values(groupBy(seats, 'wave')).map(wave =>
+    wave.flatMap(({match}) => match ?? []),
+  );
+
 /** A local search over swaps. Its random numbers are fixed, so a timetable always comes out the same. */
 function search(seats: Seat[]): Found {
   let seed = 1;
   const random = (): number =>
     (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
   const pick = (): Seat => seats[Math.floor(random() * seats.length)] as Seat;
+  const hasPlay = ({match, wave}: Seat): boolean =>
+    Boolean(match ?? seats.find(seat => seat.match && seat.wave === wave));
   let cost = sumBy(seats, ({wave, diaries}) =>
     sumBy(diaries, diary => diary[wave - 1] ?? 0),
   );
-  let best = {cost, tried: 0, order: seats.map(({wave}) => wave)};
+  let best = {cost, tried: 0, waves: wavesOf(seats)};
 
   const tries = Math.min(seats.length ** 4, MOST_TRIES);
   let a = pick();
@@ -126,23 +133,16 @@ function search(seats: Seat[]): Found {
     swap(a, b);
     const loss = costOf(a) + costOf(b) - before;
     // Now and then a worse order is taken, to get out of a dead end.
-    if (random() < seats.length ** -loss) {
+    if (random() < seats.length ** -loss && hasPlay(a) && hasPlay(b)) {
       cost += loss;
       if (cost < best.cost) {
-        best = {cost, tried, order: seats.map(({wave}) => wave)};
+        best = {cost, tried, waves: wavesOf(seats)};
       }
     } else {
       swap(a, b);
     }
   }
-  const byWave = groupBy(
-    seats.map(({match}, index) => ({match, wave: best.order[index]})),
-    'wave',
-  );
-  const waves = Object.values(byWave)
-    .map(wave => wave.flatMap(({match}) => match ?? []))
-    .filter(({length}) => length > 0);
-  return {...best, waves};
+  return best;
 }
 
 /** Searches from two orders. The drawn one does better where whole groups can take turns. */
