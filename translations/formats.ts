@@ -18,6 +18,8 @@ export const datePatterns = {
   dayTime: {en: 'EEE d MMM HH:mm', ja: 'M月d日(E) HH:mm'},
   date: {en: 'd MMM yyyy', ja: 'yyyy年M月d日'},
   shortDay: {en: 'd MMM', ja: 'M月d日'},
+  /** A line never breaks inside it. */
+  listedDay: {en: 'd\u00a0MMM', ja: 'M/d'},
   month: {en: 'MMMM yyyy', ja: 'yyyy年M月'},
   weekdayInitial: {en: 'EEEEE', ja: 'EEEEE'},
 };
@@ -46,12 +48,9 @@ export function formatDate(
   return format(date, patterns[style][language], {locale: locales[language]});
 }
 
-/** A line breaks only between the days. */
 export const formatDayList = (days: Moment[], language: Language): string =>
   days
-    .map(day =>
-      formatDate(day, 'monthDayOnly', language).replace(' ', '\u00a0'),
-    )
+    .map(day => formatDate(day, 'listedDay', language))
     .join({en: ', ', ja: '、'}[language]);
 
 export interface Span {

@@ -7,12 +7,14 @@ import {Typography} from './Typography';
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
   selected?: boolean;
+  compact?: boolean;
   trailingIcon?: Glyph;
 }
 
 export function Chip({
   label,
   selected,
+  compact,
   trailingIcon,
   className,
   ...props
@@ -21,7 +23,8 @@ export function Chip({
   return (
     <Touchable
       className={clsx(
-        'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full px-4',
+        'min-h-11 max-w-full flex-row items-center gap-1.5 rounded-full',
+        compact ? 'px-3' : 'px-4',
         selected ? 'bg-ink' : 'bg-raised',
         className,
       )}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {Chip} from './Chip';
 
 interface Props<Tab> {
@@ -10,26 +11,30 @@ interface Props<Tab> {
 }
 
 /** Switches between the few lists of one screen. */
-export const ChipTabs = <Tab extends string>({
+export function ChipTabs<Tab extends string>({
   tabs,
   active,
   labelOf,
   onPick,
-}: Props<Tab>): ReactNode => (
-  <View>
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-      <View role="tablist" className="flex-row gap-2 px-5 pb-2">
-        {tabs.map(tab => (
-          <Chip
-            key={tab}
-            role="tab"
-            label={labelOf(tab)}
-            selected={tab === active}
-            aria-selected={tab === active}
-            onPress={() => onPick(tab)}
-          />
-        ))}
-      </View>
-    </ScrollView>
-  </View>
-);
+}: Props<Tab>): ReactNode {
+  const narrow = useIsNarrow();
+  return (
+    <View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View role="tablist" className="flex-row gap-2 px-5 pb-2">
+          {tabs.map(tab => (
+            <Chip
+              key={tab}
+              role="tab"
+              compact={narrow}
+              label={labelOf(tab)}
+              selected={tab === active}
+              aria-selected={tab === active}
+              onPress={() => onPick(tab)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -52,7 +52,8 @@ export function PagedList<Item extends {id: string}>({
 
   return (
     <>
-      <OfflineBanner className="mx-5 my-2" />
+      {/* Without data, the list itself says that the phone is offline. */}
+      {data && <OfflineBanner className="mx-5 my-2" />}
       {!query.isFetchNextPageError && <StaleBanner query={query} />}
       <RecycledList
         data={data}

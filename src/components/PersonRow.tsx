@@ -10,14 +10,16 @@ interface Props extends Pick<
   'caption' | 'note' | 'control'
 > {
   person: Person;
+  /** Gives the photo's room to the name. */
+  compact?: boolean;
 }
 
 /** A person in a list. A tap opens their profile card. */
-export function PersonRow({person, ...row}: Props): ReactNode {
+export function PersonRow({person, compact, ...row}: Props): ReactNode {
   const {t} = useTranslation();
   return (
     <ListRow
-      leading={<Avatar of={person} />}
+      leading={!compact && <Avatar of={person} />}
       title={person.nickname}
       caption={t(`regions.${person.region}`)}
       arrow={false}

@@ -28,7 +28,7 @@ interface TabProps {
   onPress: () => void;
 }
 
-const styles = StyleSheet.create({tab: {flexBasis: 44}});
+const styles = StyleSheet.create({tab: {flexBasis: 44, maxWidth: 132}});
 
 function DockTab({name, active, count, onPress}: TabProps): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'tabs'});

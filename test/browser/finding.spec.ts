@@ -39,6 +39,7 @@ test('one set of filters serves the tabs, and the region is remembered', async (
   await button(page, '+30 days').click();
   await expect(cards(page)).toHaveText([/Later golf/]);
   await tab(page, 'Map').click();
+  await expect(shown(page, /^\d+ \w+.* · .* in this area$/)).toBeVisible();
   await expect(button(page, 'Golf, 1 event')).toBeVisible();
   await tab(page, 'Calendar').click();
   await expect(cell(page, 30)).toBeChecked();

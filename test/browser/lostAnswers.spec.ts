@@ -53,6 +53,7 @@ test('an event saved again with a mended title is one event', async ({
 }) => {
   const {host, page} = await hostAgain(world, openApp);
   await input(page, 'Title').fill('Fustal');
+  const firstTry = page.waitForRequest(`${world.url}/events`);
   await loseAnswer(page, `${world.url}/events`);
   await button(page, 'Save').click();
   await expect(shown(page, /whether that went through/)).toBeVisible();
@@ -65,6 +66,8 @@ test('an event saved again with a mended title is one event', async ({
   await button(page, 'Save').click();
 
   await expect(button(page, 'Join')).toBeVisible();
+  // The first try may also arrive last.
+  await host.call(eventRoutes.create, (await firstTry).postDataJSON());
   expect(await scheduleOf(host)).toMatchObject([{}, {title: 'Futsal'}]);
 });
 

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useToday} from '../../store/clock';
 import {setFilters, useFilters, weekendOf} from '../../store/filters';
+import {EdgeFade} from '../art/EdgeFade';
 import {Chip} from '../Chip';
 import {useIsShort} from '../../hooks/useIsShort';
 import {useRegionOptions, useSportOptions} from '../form/options';
@@ -31,8 +32,13 @@ const CheckChip = ({
   />
 );
 
-/** The calendar leaves the date out, because its grid sets that filter. */
-export function FilterBar({overCalendar}: {overCalendar?: boolean}): ReactNode {
+interface Props {
+  /** The calendar leaves the date out, because its grid sets that filter. */
+  overCalendar?: boolean;
+  onCard?: boolean;
+}
+
+export function FilterBar({overCalendar, onCard}: Props): ReactNode {
   const {t} = useTranslation();
   const filters = useFilters();
   const today = useToday();
@@ -60,39 +66,42 @@ export function FilterBar({overCalendar}: {overCalendar?: boolean}): ReactNode {
       {!oneRow && (
         <View className="flex-row gap-2 px-5">{searchAndRegion}</View>
       )}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled">
-        <View className="flex-row gap-2 px-5">
-          {oneRow && searchAndRegion}
-          <CheckChip
-            label={t('filters.weekend')}
-            checked={Boolean(filters.dateTo)}
-            onChange={checked =>
-              setFilters(checked ? weekendOf(today) : {date: undefined})
-            }
-          />
-          <CheckChip
-            label={t('beginners.welcome')}
-            checked={filters.beginnersWelcome}
-            onChange={beginnersWelcome => setFilters({beginnersWelcome})}
-          />
-          <OptionChip
-            title={t('filters.sport')}
-            anyLabel={t('filters.allSports')}
-            options={sports}
-            value={filters.sport}
-            onPick={sport => setFilters({sport})}
-          />
-          {!overCalendar && <DateChip />}
-          <CheckChip
-            label={t('filters.tournaments')}
-            checked={filters.tournamentsOnly}
-            onChange={tournamentsOnly => setFilters({tournamentsOnly})}
-          />
-        </View>
-      </ScrollView>
+      <View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled">
+          <View className="flex-row gap-2 pl-5 pr-8">
+            {oneRow && searchAndRegion}
+            <CheckChip
+              label={t('filters.weekend')}
+              checked={Boolean(filters.dateTo)}
+              onChange={checked =>
+                setFilters(checked ? weekendOf(today) : {date: undefined})
+              }
+            />
+            <CheckChip
+              label={t('beginners.welcome')}
+              checked={filters.beginnersWelcome}
+              onChange={beginnersWelcome => setFilters({beginnersWelcome})}
+            />
+            <OptionChip
+              title={t('filters.sport')}
+              anyLabel={t('filters.allSports')}
+              options={sports}
+              value={filters.sport}
+              onPick={sport => setFilters({sport})}
+            />
+            {!overCalendar && <DateChip />}
+            <CheckChip
+              label={t('filters.tournaments')}
+              checked={filters.tournamentsOnly}
+              onChange={tournamentsOnly => setFilters({tournamentsOnly})}
+            />
+          </View>
+        </ScrollView>
+        <EdgeFade into={onCard ? 'card' : 'page'} />
+      </View>
     </View>
   );
 }

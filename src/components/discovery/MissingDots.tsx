@@ -1,3 +1,4 @@
+import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,7 +17,10 @@ export function MissingDots({
   return (
     data === undefined &&
     (error || offline) && (
-      <Banner icon={Danger} tone="warning" text={t('calendar.dotsMissing')}>
+      <Banner
+        icon={offline ? CloudCross : Danger}
+        tone="warning"
+        text={t('calendar.dotsMissing')}>
         {!offline && (
           <ActionButton
             variant="text"

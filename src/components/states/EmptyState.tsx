@@ -31,6 +31,7 @@ export function EmptyState({
   const {top, bottom} = useSafeAreaInsets();
   const narrow = useIsNarrow();
   const short = height - top - bottom < ROOM_TO_STACK;
+  const smallIcon = compact || (short && narrow);
 
   if (compact && short) {
     return (
@@ -57,9 +58,9 @@ export function EmptyState({
       <View
         className={clsx(
           'rounded-full bg-accent-soft',
-          compact ? 'p-5' : 'p-[34px]',
+          smallIcon ? 'p-5' : 'p-[34px]',
         )}>
-        <Icon glyph={icon} tone="accent-text" size={compact ? 32 : 52} />
+        <Icon glyph={icon} tone="accent-text" size={smallIcon ? 32 : 52} />
       </View>
       <Typography
         role="heading"

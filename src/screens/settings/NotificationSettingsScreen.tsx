@@ -11,9 +11,11 @@ import {tournamentNotificationKinds} from '@hitoase/contract/tournaments';
 import {useQueryClient} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {ScrollBody} from '../../components/ScrollBody';
+import {SectionHeader} from '../../components/SectionHeader';
 import {Loaded} from '../../components/states/Loaded';
 import {OfflineBanner} from '../../components/states/OfflineBanner';
 import {RowsSkeleton} from '../../components/states/Skeleton';
@@ -42,6 +44,14 @@ const groups = [
   ['safety', [...imageNotificationKinds, ...reportNotificationKinds]],
 ] as const;
 
+/** Says which group it is that hasn't loaded. */
+const underHeading = (title: string, state: ReactNode): ReactNode => (
+  <View>
+    <SectionHeader title={title} />
+    {state}
+  </View>
+);
+
 function Switches({
   mutedKinds,
   mutedTeamIds,
@@ -53,7 +63,13 @@ function Switches({
   return (
     <>
       <MailSettings on={wantsMail} />
-      <Loaded compact query={teams} skeleton={<RowsSkeleton rows={2} />}>
+      <Loaded
+        compact
+        query={teams}
+        skeleton={<RowsSkeleton rows={2} />}
+        frame={state =>
+          underHeading(t('notificationSettings.teamChats'), state)
+        }>
         {items => (
           <RowGroup title={t('notificationSettings.teamChats')}>
             {items.map(team => (
@@ -66,7 +82,11 @@ function Switches({
           </RowGroup>
         )}
       </Loaded>
-      <Loaded compact query={favourites} skeleton={<RowsSkeleton rows={2} />}>
+      <Loaded
+        compact
+        query={favourites}
+        skeleton={<RowsSkeleton rows={2} />}
+        frame={state => underHeading(t('favourites.title'), state)}>
         {items => (
           <RowGroup title={t('favourites.title')}>
             {items.map(favourite => (

@@ -65,7 +65,7 @@ export function VenueSearchScreen(): ReactNode {
       <ScreenHeader title={t('venue.label')} />
       <View className="gap-3 px-5 pb-2">
         <SearchBox label={t('venue.search')} onSearch={search} />
-        <OfflineBanner />
+        {venues.data && <OfflineBanner />}
         <Card rows>
           <ListRow
             leading={<IconDisc accent icon={Gps} />}

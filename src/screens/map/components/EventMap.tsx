@@ -86,9 +86,9 @@ export function EventMap({home, size}: Props): ReactNode {
         onPress={close}
       />
       <View
-        className="rounded-b-[32px] bg-card pb-4"
+        className="rounded-b-3xl bg-card pb-4"
         style={{paddingTop: top + 16, boxShadow: `0 2px 16px ${shadow}`}}>
-        <FilterBar />
+        <FilterBar onCard />
       </View>
       <View
         className="absolute max-w-[90%] self-center"

@@ -1,11 +1,14 @@
 import type {MapSpot} from '@hitoase/contract/discovery';
+import {atJapanTime} from '@hitoase/contract/japanTime';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {dotted} from '../../../../translations/formats';
 import {ActionButton} from '../../../components/ActionButton';
 import {OfflineBanner} from '../../../components/states/OfflineBanner';
 import {Typography} from '../../../components/Typography';
+import {useDates} from '../../../hooks/useDates';
 import {useOnline} from '../../../store/connection';
 import {clearFilters, isFiltered, useFilters} from '../../../store/filters';
 
@@ -33,9 +36,15 @@ const Note = ({text, action}: NoteProps): ReactNode => (
 /** Says how many events are in view, or why there are none. */
 export function MapStatus({request, pins}: Props): ReactNode {
   const {t} = useTranslation();
+  const {format} = useDates();
   const online = useOnline();
   const filters = useFilters();
   const count = pins.reduce((sum, pin) => sum + pin.count, 0);
+  // A day picked on the calendar filters the map too, and its chip may be out of sight.
+  const day =
+    filters.date &&
+    !filters.dateTo &&
+    format(atJapanTime(filters.date), 'monthDay');
   if (!online) {
     return <OfflineBanner />;
   }
@@ -49,11 +58,16 @@ export function MapStatus({request, pins}: Props): ReactNode {
     );
   }
   if (count > 0) {
-    return <Note text={t('map.inView', {count})} />;
+    return <Note text={dotted(day, t('map.inView', {count}))} />;
   }
   if (request.isPending) {
     return <Note text={t('states.loading')} />;
   }
   const clear = {label: t('filters.clear'), onPress: () => clearFilters()};
-  return <Note text={t('map.none')} action={isFiltered(filters) && clear} />;
+  return (
+    <Note
+      text={dotted(day, t('map.none'))}
+      action={isFiltered(filters) && clear}
+    />
+  );
 }

@@ -19,7 +19,8 @@ interface Props {
   onClose: () => void;
 }
 
-const ONE_CARD_HEIGHT = 264;
+/** Enough for a title of two lines and two rows of tags. */
+const ONE_CARD_HEIGHT = 280;
 /** The second card shows in part, which says that the list scrolls. */
 const LIST_HEIGHT = 380;
 

@@ -1,9 +1,20 @@
-import type {Notification} from '@hitoase/contract/notifications';
+import type {
+  Notification,
+  NotificationKind,
+} from '@hitoase/contract/notifications';
 import {useLinkTo} from '@react-navigation/native';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
+import CalendarEdit from 'iconsax-react-nativejs/dist/esm/CalendarEdit';
+import CalendarRemove from 'iconsax-react-nativejs/dist/esm/CalendarRemove';
+import CalendarTick from 'iconsax-react-nativejs/dist/esm/CalendarTick';
+import Clock from 'iconsax-react-nativejs/dist/esm/Clock';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
+import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
 import Bell from 'iconsax-react-nativejs/dist/esm/Notification';
 import People from 'iconsax-react-nativejs/dist/esm/People';
+import UserAdd from 'iconsax-react-nativejs/dist/esm/UserAdd';
+import UserMinus from 'iconsax-react-nativejs/dist/esm/UserMinus';
+import VolumeHigh from 'iconsax-react-nativejs/dist/esm/VolumeHigh';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -20,8 +31,24 @@ interface Props {
   isNew: boolean;
 }
 
-const iconOf = ({tournamentId, eventId, teamId}: Notification): Glyph =>
-  (tournamentId && Cup) || (eventId && Calendar) || (teamId && People) || Bell;
+const kindIcons: Partial<Record<NotificationKind, Glyph>> = {
+  announcement: VolumeHigh,
+  'entrant-joined': UserAdd,
+  'entrant-cancelled': UserMinus,
+  'entrant-removed': CalendarRemove,
+  'event-cancelled': CalendarRemove,
+  'event-changed': CalendarEdit,
+  'event-reminder': Clock,
+  'favourite-match': Heart,
+  'waitlist-promoted': CalendarTick,
+};
+
+const iconOf = ({kind, tournamentId, eventId, teamId}: Notification): Glyph =>
+  kindIcons[kind] ||
+  (tournamentId && Cup) ||
+  (eventId && Calendar) ||
+  (teamId && People) ||
+  Bell;
 
 export function NotificationCard({notification, isNew}: Props): ReactNode {
   const {t} = useTranslation();

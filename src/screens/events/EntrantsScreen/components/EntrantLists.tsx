@@ -20,6 +20,7 @@ import {shareLink} from '../../../../device/shareLink';
 import {useAttendance} from '../../../../hooks/events/useAttendance';
 import {useEntrants} from '../../../../hooks/events/useEntrants';
 import {useEventLink} from '../../../../hooks/events/useEventLink';
+import {useIsNarrow} from '../../../../hooks/useIsNarrow';
 import {useSheet} from '../../../../hooks/useSheet';
 import {useMyId} from '../../../../store/session';
 import {AttendanceTicks} from './AttendanceTicks';
@@ -32,6 +33,7 @@ const tabs = [...entrantStatuses, 'attendance'] as const;
 export function EntrantLists({event}: {event: EventDetail}): ReactNode {
   const {t} = useTranslation();
   const hosting = useMyId() === event.hostId;
+  const narrow = useIsNarrow();
   const [tab, setTab] = useState<(typeof tabs)[number]>('joined');
   const atTheDoor = tab === 'attendance';
   const status = atTheDoor ? 'joined' : tab;
@@ -90,7 +92,9 @@ export function EntrantLists({event}: {event: EventDetail}): ReactNode {
           onPick={setTab}
         />
       )}
-      {atTheDoor && <AttendanceTotals event={event} query={attendance} />}
+      {atTheDoor && Boolean(entrants.data?.length) && (
+        <AttendanceTotals event={event} query={attendance} />
+      )}
       <PagedList
         key={status}
         query={entrants}
@@ -105,7 +109,11 @@ export function EntrantLists({event}: {event: EventDetail}): ReactNode {
         }
         renderItem={({item: entrant, index}) => (
           <CardSlice index={index} of={entrants.data}>
-            <PersonRow person={entrant} control={controlOf(entrant)} />
+            <PersonRow
+              person={entrant}
+              compact={atTheDoor && narrow}
+              control={controlOf(entrant)}
+            />
           </CardSlice>
         )}
       />
