@@ -88,6 +88,7 @@ export function EventForm({
           control={control}
           name="feeYen"
           label={t('eventForm.fee')}
+          placeholder={t('eventForm.feeExample')}
           hint={t('eventForm.feeHint')}
           inputMode="numeric"
         />
@@ -95,6 +96,7 @@ export function EventForm({
           control={control}
           name="capacity"
           label={t('eventForm.capacity')}
+          placeholder={t('eventForm.capacityExample')}
           hint={t('eventForm.capacityHint')}
           inputMode="numeric"
         />

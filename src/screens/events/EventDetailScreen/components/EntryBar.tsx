@@ -39,7 +39,7 @@ function MainAction({event}: {event: EventDetail}): ReactNode {
   const started = useIsPast(event.startsAt);
   if (available && !started) {
     return myEntry ? (
-      <CancelEntryButton eventId={id} />
+      <CancelEntryButton entry={myEntry} />
     ) : (
       <JoinButton event={event} />
     );
