@@ -20,8 +20,11 @@ const DATE_UNIT = /^\d[年月日]/;
 const ADDRESS_GOES_ON = /^(?:\/\D|\/$|\.[a-z]|&\w)/;
 /** を is always a particle; the others only after a word, unlike the も of 子ども. */
 const PARTICLE = /を|(?<![ぁ-ん])(?:[はがでにへともやだ]|から|まで|より|って)/;
-/** Names that only seem to hold a particle: 緑が丘, 霞が関, 友だち, クラブだより, 大会について. */
-const LOOKALIKE = /が[丘岡浜]|霞が関|友だち|だより|(?<=.)について$/g;
+/** Names that only seem to hold a particle: 緑が丘, 霞が関, 友だち, クラブだより, はじめに. */
+const LOOKALIKE = /が[丘岡浜]|霞が関|友だち|だより|はじめに?/g;
+/** Pages have titles that hold a particle, such as 申込はこちら. Their endings tell them from sentences. */
+const PAGE_TITLE =
+  /^[^を]+(?:こちら|[方様ま]へ|とは|について|お知らせ|のお願い|合わ?せ|込み|流れ|まとめ)$/;
 const SET_PHRASE = /よろしく|どうぞ|ます|ください/;
 
 /** Japanese runs on from an address with no space between. This cuts it off. */
@@ -41,7 +44,8 @@ function withoutSentence(address: string): string {
     const sentenceAt = words
       .replace(LOOKALIKE, ({length}) => '_'.repeat(length))
       .search(PARTICLE);
-    const runsOn = sentenceAt >= 0;
+    const runsOn =
+      sentenceAt === 0 || (sentenceAt > 0 && !PAGE_TITLE.test(words));
     const name = runsOn ? words.slice(0, sentenceAt) : words;
     const afterHost = before.split('/').length === 4 && before.endsWith('/');
     if (SET_PHRASE.test(name) || (afterHost && runsOn)) {
