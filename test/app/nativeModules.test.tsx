@@ -89,20 +89,25 @@ test("Android's dialogs ask for a day and then its time, in Japan time", async (
   const RNCTimePicker = dialog('timeSetAction', 3000);
   startOn('android', {RNCDatePicker, RNCTimePicker});
   // Jest resolves files as for iOS, where the last two don't exist.
-  for (const name of [
+  const files = [
     'DateTimePickerAndroid',
     'picker',
     'datepicker',
     'timepicker',
-  ]) {
-    const file = `../../node_modules/@react-native-community/datetimepicker/src/${name}`;
+  ].map(
+    name =>
+      `../../node_modules/@react-native-community/datetimepicker/src/${name}`,
+  );
+  for (const file of files) {
     jest.doMock(file, () => require(`${file}.android`), {
-      virtual: /^(date|time)/.test(name),
+      virtual: /(date|time)picker$/.test(file),
     });
   }
+  const {openDialog} = load('dateTimePicker');
+  files.forEach(file => jest.dontMock(file));
 
   const picked = await new Promise(resolve =>
-    load('dateTimePicker').openDialog(new Date(1000), resolve),
+    openDialog(new Date(1000), resolve),
   );
 
   expect(picked).toEqual(new Date(3000));
@@ -114,6 +119,64 @@ test("Android's dialogs ask for a day and then its time, in Japan time", async (
   ]);
 });
 
+test("iOS's wheels show a moment in Japan time, and give back the chosen one", () => {
+  startOn('ios');
+  const {fireEvent, render} = require('@testing-library/react-native/pure');
+  const {Inline} = load('dateTimePicker');
+  const onChange = jest.fn();
+
+  const {root} = render(
+    <Inline
+      value={new Date(1000)}
+      language="ja"
+      scheme="dark"
+      onChange={onChange}
+    />,
+  );
+  fireEvent(root, 'change', {nativeEvent: {timestamp: 2000, utcOffset: 540}});
+
+  expect(root.type).toBe('RNDateTimePicker');
+  expect(root.props).toMatchObject({
+    date: 1000,
+    mode: 'datetime',
+    displayIOS: 'spinner',
+    timeZoneName: 'Asia/Tokyo',
+    locale: 'ja',
+    themeVariant: 'dark',
+  });
+  expect(onChange.mock.calls).toEqual([[new Date(2000)]]);
+});
+
+const link = 'https://hitoase.example/open/events/e1';
+
+// The native side reads only `urls` on iOS.
+test.each([
+  ['ios', {urls: [link]}],
+  ['android', {url: link}],
+])(
+  'the share sheet on %s gets a link with its words, and may be dismissed',
+  async (os, address) => {
+    const open = jest.fn(async () => ({success: false}));
+    startOn(os, {
+      RNShare: {
+        open,
+        getConstants: () => ({}),
+        isBase64File: async () => false,
+      },
+    });
+    const share = jest.fn(load('share'));
+    const {installDevice} = require('../../src/device/device');
+    installDevice({serverUrl: 'https://hitoase.example', share});
+
+    require('../../src/device/shareLink').shareLink('events/e1', 'Join us');
+
+    expect(await share.mock.results[0].value).toMatchObject({
+      dismissedAction: true,
+    });
+    expect(open.mock.calls).toMatchObject([[{message: 'Join us', ...address}]]);
+  },
+);
+
 describe.each(['ios', 'android'])('notifee on %s', os => {
   const native = {
     ...emitter,
@@ -122,6 +185,8 @@ describe.each(['ios', 'android'])('notifee on %s', os => {
     getInitialNotification: async () => null,
     getNotificationSettings: jest.fn(),
     getTriggerNotificationIds: async () => [],
+    openNotificationSettings: jest.fn(),
+    requestPermission: jest.fn(async () => ({authorizationStatus: 0})),
   };
   let notifier;
   beforeAll(() => {
@@ -135,6 +200,21 @@ describe.each(['ios', 'android'])('notifee on %s', os => {
   ])('reads permission %d as %s', async (authorizationStatus, allowed) => {
     native.getNotificationSettings.mockResolvedValue({authorizationStatus});
     expect(await notifier.isAllowed()).toBe(allowed);
+  });
+
+  test("asks for permission, and opens the phone's settings", async () => {
+    const {Linking} = require('react-native');
+
+    await notifier.requestPermission();
+    await notifier.openSettings();
+
+    expect(native.requestPermission.mock.calls).toMatchObject([
+      os === 'ios' ? [{alert: true, sound: true}] : [],
+    ]);
+    // On iOS, notifee's own call does nothing.
+    expect(
+      os === 'ios' ? Linking.openSettings : native.openNotificationSettings,
+    ).toHaveBeenCalled();
   });
 
   test('accepts a reminder, and gives it back when it is tapped', async () => {

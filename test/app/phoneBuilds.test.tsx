@@ -113,3 +113,7 @@ test("the Podfile overrides the CLI's old architecture before a podspec is read"
     /^ENV\['RCT_NEW_ARCH_ENABLED'\] = '1'$[^]*^target /m,
   );
 });
+
+test("the Gemfile refuses a Ruby that is too old for Expo's scripts", () => {
+  expect(fs.readFileSync('Gemfile', 'utf8')).toMatch(/^ruby '>= 3\./m);
+});

@@ -1,5 +1,4 @@
 import {uuid} from 'expo-modules-core';
-import Share from 'react-native-share';
 import {io} from 'socket.io-client';
 import type {Device} from '../device';
 import {crashReporter} from './crashReporter';
@@ -12,6 +11,7 @@ import {watchNetwork} from './network';
 import {notifier} from './notifier';
 import {photos} from './photos';
 import {photoStore} from './photoStore';
+import {share} from './share';
 import {shareFile} from './shareFile';
 
 export const createNativeDevice = (serverUrl: string): Device => ({
@@ -27,7 +27,7 @@ export const createNativeDevice = (serverUrl: string): Device => ({
   MapView: GoogleMap,
   openSocket: io,
   watchNetwork,
-  share: content => Share.open({...content, failOnCancel: false}),
+  share,
   shareFile,
   createUuid: uuid.v4,
 });
