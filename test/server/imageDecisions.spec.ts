@@ -111,7 +111,7 @@ test('a photo hidden after a report is caught when it comes again, until it is r
     await expectFlag(world, await upload(), 'near-copy');
 
     expect((await moderatorConsole.undo()).text).toContain(
-      'Others can see it again',
+      'Undone. It is no longer hidden',
     );
     await expectStatus(aki, await upload(), 'approved');
   }
@@ -161,7 +161,7 @@ test('several images are approved at once, and the answer says what others see',
   });
 
   expect(wordsOf(answer)).toMatch(
-    /Approved 2 images. Others can see them now. Approved 1 image that nobody else sees.+1 image had already been decided/,
+    /Approved 2 images. They are no longer held back. Approved 1 image that nobody else sees.+1 image had already been decided/,
   );
   expect(
     (await moderatorConsole.read('audit')).match(/Image approved/g),
