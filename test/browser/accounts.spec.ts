@@ -61,10 +61,18 @@ test('a refused sign-up keeps the form, and tracking is asked once', async ({
   await expect(shown(page, 'じろう')).toBeVisible();
 });
 
-test('a password is reset through the mailbox', async ({world, openApp}) => {
+test('a second sign-up leads to sign-in, where the password is reset through the mailbox', async ({
+  world,
+  openApp,
+}) => {
   await world.signUp('Taro', {email});
-  const page = await openApp();
+  const page = await openApp(undefined, {path: '/sign-up'});
+  await input(page, 'Nickname').fill('Taro');
   await input(page, 'E-mail').fill(email);
+  await input(page, 'Password').fill('not the first password');
+  await choose(page, 'Prefecture', 'Tokyo');
+  await button(page, 'Sign up').click();
+  await confirm(page, 'Go to sign-in');
   await button(page, 'Forgot your password?').click();
   await button(page, 'Send code').click();
 

@@ -1,5 +1,9 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import InfoCircle from 'iconsax-react-nativejs/dist/esm/InfoCircle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -20,7 +24,9 @@ import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {useSession} from '../../store/session';
 import {WelcomeHero} from './components/WelcomeHero';
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({
+  route,
+}: StaticScreenProps<{email?: string} | undefined>): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const focused = useIsFocused();
@@ -28,7 +34,7 @@ export function SignInScreen(): ReactNode {
   const endedBecause = useSession(state => state.endedBecause);
   const form = useSchemaForm(
     accountRoutes.signIn.input,
-    {email: '', password: ''},
+    {email: route.params?.email ?? '', password: ''},
     useSignIn().attempt,
   );
 

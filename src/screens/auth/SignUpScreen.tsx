@@ -1,5 +1,5 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
-import type {StaticScreenProps} from '@react-navigation/native';
+import {useNavigation, type StaticScreenProps} from '@react-navigation/native';
 import isMatch from 'lodash/isMatch';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,15 +15,31 @@ import {TextField} from '../../components/form/TextField';
 import {useSignUp} from '../../hooks/account/useSignIn';
 import {useUpdateMe} from '../../hooks/account/useUpdateMe';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {hasCode} from '../../services/apiError';
+import {askToConfirm} from '../../store/confirmation';
 import {SignUpTerms} from './components/SignUpTerms';
 
 type Props = StaticScreenProps<{inviteCode?: string} | undefined>;
 
 export function SignUpScreen({route}: Props): ReactNode {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const linkedCode = route.params?.inviteCode ?? '';
   const signUp = useSignUp();
   const updateMe = useUpdateMe();
+
+  async function offerSignIn(email: string): Promise<void> {
+    const accepted = await askToConfirm({
+      title: t('signUp.taken'),
+      message: t('signUp.takenMessage'),
+      action: t('signUp.goToSignIn'),
+      dismissal: t('signUp.useAnother'),
+    });
+    if (accepted) {
+      navigation.reset({routes: [{name: 'SignIn', params: {email}}]});
+    }
+  }
+
   const form = useSchemaForm(
     accountRoutes.signUp.input,
     {
@@ -34,7 +50,14 @@ export function SignUpScreen({route}: Props): ReactNode {
       inviteCode: linkedCode,
     },
     async fields => {
-      const {user} = await signUp.attempt(fields);
+      const {user} = await signUp
+        .attempt(fields)
+        .catch(async (error: unknown) => {
+          if (hasCode(error, 'email-taken') && navigation.isFocused()) {
+            await offerSignIn(fields.email);
+          }
+          throw error;
+        });
       const {nickname, region, gender = null} = fields;
       // An earlier try may have made the account before the user changed these fields.
       if (!isMatch(user, {nickname, region, gender})) {
