@@ -72,7 +72,9 @@ export function FieldFrame({
   return (
     <View ref={frame} collapsable={false} className="gap-1.5 pb-1">
       <View className="flex-row items-baseline gap-1.5">
-        <Typography variant="label">{label}</Typography>
+        <Typography variant="label" tone={problem ? 'error' : 'ink'}>
+          {label}
+        </Typography>
         {optional && (
           <Typography variant="caption" tone="soft">
             {t('form.optional')}
