@@ -35,6 +35,7 @@ test('a refused sign-up keeps the form, and tracking is asked once', async ({
 }) => {
   const page = await openApp();
   await button(page, 'Create an account').click();
+  await expect(shown(page, 'you accept our rules')).toBeInViewport();
   await input(page, 'Nickname').fill('たろう');
   await input(page, 'E-mail').fill(' Taro@Example.jp ');
   await input(page, 'Password').fill(PASSWORD);

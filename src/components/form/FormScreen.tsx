@@ -5,6 +5,7 @@ import type {SchemaForm} from '../../hooks/useSchemaForm';
 import {BottomBar} from '../BottomBar';
 import {Screen} from '../Screen';
 import {ScreenHeader} from '../ScreenHeader';
+import {Typography} from '../Typography';
 import {FormBody} from './FormBody';
 import {SubmitButton} from './SubmitButton';
 
@@ -12,6 +13,8 @@ interface Props<Values extends FieldValues, Parsed> {
   form: SchemaForm<Values, Parsed>;
   title: string;
   action: string;
+  /** What pressing the button agrees to. It is pinned with the button. */
+  note?: string;
   children: ReactNode;
 }
 
@@ -20,6 +23,7 @@ export function FormScreen<Values extends FieldValues, Parsed>({
   form,
   title,
   action,
+  note,
   children,
 }: Props<Values, Parsed>): ReactNode {
   const {isDirty, isSubmitting} = useFormState({control: form.control});
@@ -30,6 +34,11 @@ export function FormScreen<Values extends FieldValues, Parsed>({
       <FormBody form={form}>{children}</FormBody>
       <BottomBar>
         <SubmitButton form={form} label={action} />
+        {note ? (
+          <Typography variant="caption" tone="soft" className="text-center">
+            {note}
+          </Typography>
+        ) : null}
       </BottomBar>
     </Screen>
   );

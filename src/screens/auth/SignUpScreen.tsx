@@ -28,16 +28,21 @@ export function SignUpScreen({route}: Props): ReactNode {
   const signUp = useSignUp();
   const updateMe = useUpdateMe();
 
-  async function offerSignIn(email: string): Promise<void> {
-    const accepted = await askToConfirm({
-      title: t('signUp.taken'),
-      message: t('signUp.takenMessage'),
-      action: t('signUp.goToSignIn'),
-      dismissal: t('signUp.useAnother'),
-    });
-    if (accepted) {
-      navigation.reset({routes: [{name: 'SignIn', params: {email}}]});
+  /** Rethrows the refusal unless the user leaves to sign in. */
+  async function offerSignIn(error: unknown, email: string): Promise<void> {
+    const accepted =
+      hasCode(error, 'email-taken') &&
+      navigation.isFocused() &&
+      (await askToConfirm({
+        title: t('signUp.taken'),
+        message: t('signUp.takenMessage'),
+        action: t('signUp.goToSignIn'),
+        dismissal: t('signUp.useAnother'),
+      }));
+    if (!accepted) {
+      throw error;
     }
+    navigation.reset({routes: [{name: 'SignIn', params: {email}}]});
   }
 
   const form = useSchemaForm(
@@ -50,17 +55,12 @@ export function SignUpScreen({route}: Props): ReactNode {
       inviteCode: linkedCode,
     },
     async fields => {
-      const {user} = await signUp
+      const signedIn = await signUp
         .attempt(fields)
-        .catch(async (error: unknown) => {
-          if (hasCode(error, 'email-taken') && navigation.isFocused()) {
-            await offerSignIn(fields.email);
-          }
-          throw error;
-        });
+        .catch((error: unknown) => offerSignIn(error, fields.email));
       const {nickname, region, gender = null} = fields;
       // An earlier try may have made the account before the user changed these fields.
-      if (!isMatch(user, {nickname, region, gender})) {
+      if (signedIn && !isMatch(signedIn.user, {nickname, region, gender})) {
         await updateMe.attempt({nickname, region, gender});
       }
     },
@@ -73,7 +73,8 @@ export function SignUpScreen({route}: Props): ReactNode {
     <FormScreen
       form={form}
       title={t('signUp.title')}
-      action={t('signUp.action')}>
+      action={t('signUp.action')}
+      note={t('signUp.agreement')}>
       <NicknameField
         control={control}
         name="nickname"
