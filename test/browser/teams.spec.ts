@@ -27,6 +27,7 @@ test('a founder invites by nickname, hands the team on and leaves', async ({
   await button(founder, 'Save').click();
   await button(founder, /^Setagaya FC/).click();
   await button(founder, 'Open chat').click();
+  await expect(button(founder, 'Invite members')).toBeVisible();
   await button(founder, 'Invite').click();
   await input(founder, 'Search by nickname').fill('ren');
   await expect(shown(founder, 'Osaka')).toBeVisible();

@@ -66,7 +66,7 @@ export function ChatScreen({
               refreshing={refreshing}
               empty={
                 <Loaded query={query} skeleton={skeleton}>
-                  {() => <NoMessages type={chat?.type} />}
+                  {() => <NoMessages chat={chat} />}
                 </Loaded>
               }
             />

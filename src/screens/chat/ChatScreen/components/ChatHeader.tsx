@@ -71,9 +71,16 @@ function Details({chat, live}: Required<Props>): ReactNode {
   );
 }
 
-export const ChatHeader = ({chat, live}: Props): ReactNode => (
-  <TopBar raised>
-    <BackButton variant="page" />
-    {chat && <Details chat={chat} live={live} />}
-  </TopBar>
-);
+export function ChatHeader({chat, live}: Props): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <TopBar raised>
+      <BackButton variant="page" />
+      {chat ? (
+        <Details chat={chat} live={live} />
+      ) : (
+        <Typography variant="subheading">{t('chat.title')}</Typography>
+      )}
+    </TopBar>
+  );
+}

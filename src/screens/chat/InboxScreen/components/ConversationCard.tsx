@@ -76,7 +76,7 @@ export function ConversationCard({chat}: {chat: Conversation}): ReactNode {
       className="mb-2 min-h-[76px] flex-row items-center gap-3"
       onPress={() => navigation.navigate('Chat', {id})}>
       <Avatar of={subject} size={48} />
-      <View className="flex-1 gap-1">
+      <View className="flex-1 gap-0.5 py-1.5">
         <View className="flex-row items-center gap-1.5">
           <Typography variant="label" numberOfLines={1} className="shrink">
             {subject.name}

@@ -1,0 +1,35 @@
+import {onlineManager, QueryClientProvider} from '@tanstack/react-query';
+import {
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
+import {I18nextProvider} from 'react-i18next';
+import {Image} from 'react-native';
+import {MessagePhoto} from '../../src/screens/chat/ChatScreen/components/MessagePhoto';
+import {queryClient} from '../../src/services/queryClient';
+import {translator} from '../../translations/translator';
+
+jest.mock('../../src/components/images/PhotoViewer', () => ({
+  PhotoViewer: () => null,
+}));
+
+test("a chat photo says that it didn't load, until it does", async () => {
+  onlineManager.setOnline(false);
+  const image = {id: 'i1', status: 'approved', url: '/a', thumbnailUrl: '/b'};
+  await renderAsync(
+    <I18nextProvider i18n={translator}>
+      <QueryClientProvider client={queryClient}>
+        <MessagePhoto image={image} />
+      </QueryClientProvider>
+    </I18nextProvider>,
+  );
+  const notice = () => screen.queryByText(translator.t('photos.notLoaded'));
+  expect(notice()).toBeNull();
+
+  await fireEventAsync(screen.UNSAFE_getByType(Image), 'error');
+  expect(notice()).toBeOnTheScreen();
+
+  await fireEventAsync(screen.UNSAFE_getByType(Image), 'load');
+  expect(notice()).toBeNull();
+});
