@@ -57,7 +57,7 @@ export function TeamLinkScreen({
               message={t(
                 team
                   ? 'errors.personal-invite-needed'
-                  : 'errors.invite-link-dead',
+                  : 'invites.link.deadMessage',
               )}
               action={findGame}
             />

@@ -7,16 +7,21 @@ import {View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {CheckNote} from '../../../components/images/CheckNote';
 import {Typography} from '../../../components/Typography';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {AvatarPicker} from './AvatarPicker';
 
 export function ProfileHeader({me}: {me: User}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const narrow = useIsNarrow();
   return (
     <View className="flex-row items-center gap-3.5">
       <AvatarPicker me={me} />
       <View className="flex-1">
-        <Typography role="heading" variant="heading" numberOfLines={2}>
+        <Typography
+          role="heading"
+          variant={narrow ? 'subheading' : 'heading'}
+          numberOfLines={2}>
           {me.nickname}
         </Typography>
         <Typography variant="caption" tone="soft">

@@ -21,7 +21,7 @@ export function TeamCard({team}: {team: Team}): ReactNode {
           </Typography>
           {team.about ? (
             <Typography variant="caption" tone="soft" numberOfLines={2}>
-              {team.about}
+              {team.about.replace(/\s+/g, ' ')}
             </Typography>
           ) : null}
         </View>

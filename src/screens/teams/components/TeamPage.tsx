@@ -59,6 +59,11 @@ export function TeamPage({team, onRefresh, children}: Props): ReactNode {
       <View className="overflow-hidden rounded-3xl bg-card">
         <View className="h-32">
           <FieldCover sport={sport} />
+          {recruiting && (
+            <View className="absolute left-3 top-3">
+              <Tag tone="accent-text" label={t('recruiting.tag')} />
+            </View>
+          )}
           <ReportTeamButton team={team} />
         </View>
         <View className="-mt-12 items-center gap-2 px-4 pb-5">
@@ -72,9 +77,6 @@ export function TeamPage({team, onRefresh, children}: Props): ReactNode {
             {team.name}
           </Typography>
           <View className="flex-row flex-wrap justify-center gap-2">
-            {recruiting && (
-              <Tag tone="accent-text" label={t('recruiting.tag')} />
-            )}
             <TeamTags team={team} />
           </View>
           {recruiting && about ? (

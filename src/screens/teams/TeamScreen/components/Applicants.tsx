@@ -15,6 +15,7 @@ import {
   useApplicants,
   useDeclineRequest,
 } from '../../../../hooks/teams/useRecruitingTeams';
+import {useOnline} from '../../../../store/connection';
 
 function ApplicantCard({
   teamId,
@@ -24,6 +25,7 @@ function ApplicantCard({
   applicant: Applicant;
 }): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'recruiting'});
+  const online = useOnline();
   const chat = useOpenDirectChat();
   const answers = {decline: useDeclineRequest(), accept: useAcceptRequest()};
   const {id: userId, nickname: name} = applicant;
@@ -59,7 +61,7 @@ function ApplicantCard({
             variant="page"
             icon={Message}
             label={t('message', {name})}
-            disabled={chat.pending}
+            disabled={!online || chat.pending}
             onPress={() => chat.run({teamId, userId})}
           />
         }
