@@ -5,7 +5,7 @@ import {splitGraphemes} from 'unicode-segmenter/grapheme';
 export const widthOf = (text: string): number =>
   text.replace(/[^ -~]/gu, '..').length;
 
-/** How many shared characters lead into the ones that differ. */
+/** How many shared characters lead into the ones that differ, within one word. */
 const LEAD_IN = 2;
 
 function fitting(characters: string[], width: number): string[] {
@@ -23,12 +23,17 @@ function shorten(name: string, others: string[], width: number): string {
           .length,
     ),
   );
+  const tailStart = Math.max(
+    shared - LEAD_IN,
+    own.lastIndexOf(' ', shared) + 1,
+  );
   const room = width - widthOf('…');
   const tail =
     shared < fitting(own, room).length
       ? ''
-      : fitting(own.slice(shared - LEAD_IN), room / 2).join('');
-  return `${fitting(own, room - widthOf(tail)).join('')}…${tail}`;
+      : fitting(own.slice(tailStart), room / 2).join('');
+  const head = fitting(own, room - widthOf(tail)).join('');
+  return `${head.trim()}…${tail.trim()}`;
 }
 
 /** Cuts names to a width, keeping what tells them apart. One that can't be cut stays whole. */

@@ -103,6 +103,17 @@ test('a league’s round follows how much is played, in whatever order', () => {
   ]);
 });
 
+test('a referee can have a line of their own', () => {
+  const state = drawn('league', ['Ants', 'Bees', 'Cats']);
+  const match = {...state.matches[0], court: 2, refereeTeamId: 'A'};
+  const {caption} = viewOf(state);
+
+  expect(caption(match)).toBe('Match 1 · Court 2 · Referee: Ants');
+  expect(caption(match, {twoLines: true})).toBe(
+    'Match 1 · Court 2\nReferee: Ants',
+  );
+});
+
 test('in the line bracket a bye is only a longer line', () => {
   const {leaves, joints} = bracketLines(
     viewOf(drawn('knockout', 3)).schedules()[0],
@@ -131,6 +142,10 @@ test('names are never cut to look alike', () => {
       14,
     ),
   ).toEqual(['世田谷…ラブA', '世田谷…ラブB', '経堂キッカー…', '用賀FC']);
+  expect(shortNames(['Komazawa United A', 'Komazawa United B'], 12)).toEqual([
+    'Komazawa…A',
+    'Komazawa…B',
+  ]);
   fc.assert(
     fc.property(
       fc.uniqueArray(fc.stringMatching(/^a{0,12}[abあ]{1,18}$/)),

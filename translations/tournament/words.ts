@@ -42,8 +42,8 @@ export interface TournamentWords extends PlanWords {
   ending(match: Match): string | null;
   /** "In play", or the last score if it has gone stale. Null without a live score. */
   playState(match: Match, now: number): string | null;
-  /** The title, then when and where it is played, or else how it ended. */
-  caption(match: Match): string;
+  /** The title, then when and where it is played, or else how it ended. A second line is the referee's. */
+  caption(match: Match, options?: {twoLines?: boolean}): string;
   /** The teams, the score and the caption, for a screen reader. */
   summary(match: Match): string;
   progress(): {stage: string; played: string; share: number};
@@ -167,17 +167,18 @@ export function tournamentWords(
       (isInPlay(match, now)
         ? t('inPlay')
         : t('leftInPlay', {score: liveText(match.live)})),
-    caption: match =>
-      dotted(
+    caption(match, {twoLines} = {}) {
+      const ending = words.ending(match);
+      const referee = !ending && words.referee(match, twoLines ? 34 : 20);
+      const facts = dotted(
         inGroups(match) && words.group(match),
         words.title(match),
-        words.ending(match) ??
-          dotted(
-            words.time(match),
-            words.court(match),
-            words.referee(match, 20),
-          ),
-      ),
+        ending ?? dotted(words.time(match), words.court(match)),
+      );
+      return referee && twoLines
+        ? `${facts}\n${referee}`
+        : dotted(facts, referee);
+    },
     summary: match =>
       dotted(
         `${words.side(match, 'home')} ${match.live ? liveText(match.live) : scoreText(match)} ${words.side(match, 'away')}`,

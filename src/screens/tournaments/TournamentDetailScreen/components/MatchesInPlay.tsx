@@ -9,15 +9,18 @@ import {Card} from '../../../../components/Card';
 import {InPlayMark} from '../../../../components/tournaments/InPlayMark';
 import {SideLines} from '../../../../components/tournaments/SideLines';
 import {Typography} from '../../../../components/Typography';
+import {useIsNarrow} from '../../../../hooks/useIsNarrow';
 import {useClock} from '../../../../store/clock';
 import {useBoard} from '../useBoard';
 
-const NAME_WIDTH = 24;
+const NAME_WIDTH = {narrow: 24, wide: 34};
 
 /** A card for each of these matches that is in play, the user's own first. */
 export function MatchesInPlay({matches}: {matches: Match[]}): ReactNode {
   const {view, isMine, openMatch} = useBoard();
   const count = useClock(now => matchesInPlay(matches, now).length);
+  const nameWidth =
+    NAME_WIDTH[useIsNarrow(390) || count > 1 ? 'narrow' : 'wide'];
   const cards = sortBy(
     matchesInPlay(matches, Date.now()),
     match => !teamsOf(match).some(isMine),
@@ -35,8 +38,8 @@ export function MatchesInPlay({matches}: {matches: Match[]}): ReactNode {
       </View>
       <SideLines
         match={match}
-        home={view.side(match, 'home', NAME_WIDTH)}
-        away={view.side(match, 'away', NAME_WIDTH)}
+        home={view.side(match, 'home', nameWidth)}
+        away={view.side(match, 'away', nameWidth)}
       />
     </Card>
   ));

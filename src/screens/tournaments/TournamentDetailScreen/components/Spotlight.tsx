@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {dotted} from '../../../../../translations/formats';
+import {widthOf} from '../../../../../translations/tournament/shortNames';
 import {teamName} from '../../../../../translations/tournament/scores';
 import {Icon} from '../../../../components/Icon';
 import {Touchable} from '../../../../components/Touchable';
@@ -53,7 +54,8 @@ function NextMatchCard({match}: {match: Match}): ReactNode {
 function ChampionCard({teamId}: {teamId: string}): ReactNode {
   const {t} = useTranslation();
   const {tournament} = useBoard();
-  const narrow = useIsNarrow();
+  const name = teamName(tournament, teamId);
+  const crowded = useIsNarrow() || widthOf(name) > 24;
   return (
     <View aria-live="polite" className={LIME_CARD}>
       <Icon glyph={Cup} tone="on-tile" size={40} bold />
@@ -61,8 +63,8 @@ function ChampionCard({teamId}: {teamId: string}): ReactNode {
         <Typography variant="tag" tone="on-tile">
           {t('tournament.tags.champion')}
         </Typography>
-        <Typography variant={narrow ? 'subheading' : 'heading'} tone="on-tile">
-          {teamName(tournament, teamId)}
+        <Typography variant={crowded ? 'subheading' : 'heading'} tone="on-tile">
+          {name}
         </Typography>
       </View>
     </View>

@@ -35,11 +35,11 @@ export function MatchSheet({match, ...sheet}: Props): ReactNode {
         <ResultForm match={match} onClose={sheet.onClose} />
       ) : (
         <SheetBody
-          title={view.phase(match)}
+          title={match.stage ? view.phase(match) : view.round(match)}
           message={dotted(
             view.playState(match, Date.now()),
             match.live && earlierSets(match.live),
-            view.caption(match),
+            view.caption(match, {twoLines: true}),
           )}
           onClose={sheet.onClose}>
           <TeamPanels match={match}>

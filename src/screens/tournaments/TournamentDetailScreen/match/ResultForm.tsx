@@ -60,7 +60,7 @@ export function ResultForm({match, onClose}: Props): ReactNode {
       title={t(match.status === 'scheduled' ? 'enterResult' : 'correctResult')}
       message={dotted(
         match.stage ? view.phase(match) : view.round(match),
-        view.caption(match),
+        view.caption(match, {twoLines: true}),
       )}
       onClose={onClose}
       actions={actions}>

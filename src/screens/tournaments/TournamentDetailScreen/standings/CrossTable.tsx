@@ -15,6 +15,7 @@ import {Touchable} from '../../../../components/Touchable';
 import {Typography} from '../../../../components/Typography';
 import {usePointsInPlay} from '../../../../hooks/tournaments/usePointsInPlay';
 import {useDates} from '../../../../hooks/useDates';
+import {useIsNarrow} from '../../../../hooks/useIsNarrow';
 import {useTextScale} from '../../../../hooks/useTextScale';
 import {useBoard} from '../useBoard';
 
@@ -22,6 +23,8 @@ import {useBoard} from '../useBoard';
 const SHOWN_AT_ONCE = 8;
 const MEETING_HEIGHT = 46;
 const NAME_WIDTH = 28;
+/** The wider column of names, with the margins of the page and the card. */
+const WIDE_NAMES = 220;
 
 interface CellProps extends Partial<NonNullable<Meeting['result']>> {
   match: Match;
@@ -62,11 +65,13 @@ function Grid({table}: {table: Table}): ReactNode {
   const {rows} = table;
   const legs = rows[0]?.stage ? 1 : tournament.rules.legs;
   const height = MEETING_HEIGHT * legs * scale;
-  const cell = {minWidth: 48 * scale};
   const {format} = useDates();
   const days = new Set(
     table.matches.flatMap(({startsAt}) => (startsAt ? japanDay(startsAt) : [])),
   );
+  const cellWidth = days.size > 1 ? 58 : 48;
+  const cell = {minWidth: cellWidth * scale};
+  const narrow = useIsNarrow(WIDE_NAMES + rows.length * cellWidth);
   const whenOf = ({status, startsAt}: Match): string | null =>
     status === 'scheduled' && startsAt
       ? format(startsAt, days.size > 1 ? 'monthDay' : 'time')
@@ -77,7 +82,7 @@ function Grid({table}: {table: Table}): ReactNode {
   // Deferred, so that the standings above it are drawn first.
   return useDeferredValue(
     <Card rows className="flex-row">
-      <View className="w-28">
+      <View className={narrow ? 'w-28' : 'w-36'}>
         <Typography role="heading" variant="label" className="flex-1 py-2">
           {t('standings.crossTable')}
         </Typography>

@@ -3,6 +3,7 @@ import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {widthOf} from '../../../../../translations/tournament/shortNames';
 import type {
   Column,
   Table,
@@ -17,6 +18,8 @@ import {TieButtons} from './TieButtons';
 
 /** On a screen narrower than this, the figures go under the name. */
 const ONE_LINE_WIDTH = 375;
+/** A longer name needs the avatars' room. */
+const SHORT_NAME = 20;
 
 interface FiguresProps {
   columns: Column[];
@@ -53,6 +56,8 @@ export function LeagueTable({table}: {table: Table}): ReactNode {
   const stacked = useIsNarrow(ONE_LINE_WIDTH);
   const shape = {columns: view.columns(), stacked};
   const {unit} = termsOf(tournament);
+  const roomy =
+    !stacked && table.rows.every(({name}) => widthOf(name) <= SHORT_NAME);
 
   return (
     <>
@@ -81,7 +86,7 @@ export function LeagueTable({table}: {table: Table}): ReactNode {
             return {
               label: t('spoken', {...row}),
               // Beside a qualifier's lime disc, an avatar would read as a second one.
-              withAvatar: !stacked && tournament.rules.playoffs.length === 0,
+              withAvatar: roomy && tournament.rules.playoffs.length === 0,
               caption: t('goals', {...row, unit}),
               ...(stacked ? {underName: figures} : {trailing: figures}),
             };

@@ -84,7 +84,7 @@ export function StandingRow({
         </View>
         {withAvatar && avatar}
         <View
-          className="flex-1 py-1.5"
+          className={clsx('flex-1 py-1.5', withAvatar && 'pl-1')}
           onLayout={({nativeEvent}) => onMeasure(nativeEvent.layout.height)}>
           <TeamName name={name} withdrawn={withdrawn} />
           <Typography variant="caption" tone="soft" numberOfLines={1}>
