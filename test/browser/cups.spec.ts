@@ -186,7 +186,7 @@ test('the organiser orders a dead heat, and decides a level final by janken', as
   await button(page, 'Start the play-offs').click();
   await button(page, /^D vs B/).click();
   await radio(page, 'Janken').click();
-  await radio(page, 'B won').click();
+  await radio(page, /^B$/).click();
   await button(page, 'Save result').click();
 
   await expect(button(page, /^D 0–0 B.*B won at janken/)).toBeVisible();

@@ -34,7 +34,7 @@ const findingStops = ({event, hosted}) => [
 
 const tournamentStops = ({openCup, cup, league, match}) => [
   ['CreateTournament', '/new-tournament'],
-  ['TournamentDetail', `/tournaments/${openCup}`, 'entries.enterAnother'],
+  ['TournamentDetail', `/tournaments/${openCup}`, 'entries.enter'],
   ['TournamentDetail', `/tournaments/${cup}`, 'tournament.tabs.standings'],
   ['TournamentDetail', `/tournaments/${league}`, 'fixtures.versus'],
   ['TournamentDetail', null, 'tournament.tabs.standings'],

@@ -39,23 +39,23 @@ export function AnnouncementBar({eventId, lines, className}: Props): ReactNode {
           aria-live="polite"
           onPress={openSheet}
           className={clsx(
-            'flex-row items-center gap-3 rounded-3xl bg-accent px-4 py-2.5',
+            'flex-row items-center gap-3 rounded-3xl bg-accent-soft px-4 py-2.5',
             className,
           )}>
-          <Icon glyph={VolumeHigh} tone="on-tile" />
+          <Icon glyph={VolumeHigh} tone="accent-text" />
           <View className="flex-1">
-            <Typography variant="caption" tone="on-tile" numberOfLines={1}>
+            <Typography variant="caption" tone="accent-text" numberOfLines={1}>
               {dotted(
                 t('label'),
                 timeOf(latest),
                 earlier.length > 0 && t('earlier', {total: earlier.length}),
               )}
             </Typography>
-            <Typography variant="label" tone="on-tile" numberOfLines={lines}>
+            <Typography variant="label" numberOfLines={lines}>
               {latest.text}
             </Typography>
           </View>
-          <Icon glyph={ArrowRight2} tone="on-tile" size={16} />
+          <Icon glyph={ArrowRight2} tone="accent-text" size={16} />
         </Touchable>
         <Sheet {...sheet} title={t('title')}>
           <View className="gap-4">

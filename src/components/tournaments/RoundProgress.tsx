@@ -10,14 +10,16 @@ export function RoundProgress({
   share,
 }: LiveCard['progress']): ReactNode {
   return (
-    <View className="gap-2">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Typography variant="label">{stage}</Typography>
+    <View>
+      <Typography variant="label">{stage}</Typography>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <ProgressBar share={share} />
+        </View>
         <Typography variant="caption" tone="soft">
           {played}
         </Typography>
       </View>
-      <ProgressBar share={share} />
     </View>
   );
 }

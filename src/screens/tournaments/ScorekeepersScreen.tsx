@@ -51,8 +51,7 @@ function LinkCard({id, name, url}: Props & {url: string | null}): ReactNode {
       )}
       <ActionButton
         needsNetwork
-        compact={Boolean(url)}
-        variant={url ? 'text' : 'fill'}
+        variant={url ? 'outline' : 'fill'}
         label={url ? revoking.action : t('open')}
         pending={link.pending}
         onPress={() =>
@@ -98,10 +97,10 @@ function Scorekeepers({id, name}: Props): ReactNode {
     <Screen>
       <ScreenHeader title={t('title')} subtitle={name} />
       <ScrollBody onRefresh={query.refetch}>
-        <OfflineBanner />
         <Loaded query={query} skeleton={<RowsSkeleton />}>
           {({url, items}) => (
             <>
+              <OfflineBanner />
               <LinkCard id={id} name={name} url={url} />
               <View>
                 <SectionHeader title={t('current')} />

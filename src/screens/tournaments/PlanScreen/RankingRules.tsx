@@ -9,6 +9,7 @@ import upperFirst from 'lodash/upperFirst';
 import without from 'lodash/without';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {ActionButton} from '../../../components/ActionButton';
 import {Card} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
@@ -34,62 +35,70 @@ export function RankingRules({plan, onChange}: RuleProps): ReactNode {
 
   return (
     <>
-      <SectionHeader title={t('points.title')} />
-      <Card rows>
-        {outcomes.map(ending => (
-          <NumberRow
-            key={ending}
-            title={t(`points.${ending}`)}
-            value={points[ending] ?? points.loss}
-            min={-POINTS_MAX}
-            max={POINTS_MAX}
-            onChange={value => onChange({points: {...points, [ending]: value}})}
-          />
-        ))}
-      </Card>
-      <SectionHeader title={t('tiebreaks')} />
-      <Card rows>
-        {chosen.map((tiebreak, index) => {
-          const name = words.tiebreak(tiebreak);
-          const above = chosen[index - 1];
-          return (
-            <ListRow
-              key={tiebreak}
-              title={`${index + 1}. ${upperFirst(name)}`}
-              control={
-                <>
-                  {above && (
-                    <IconButton
-                      icon={ArrowUp}
-                      variant="page"
-                      label={t('moveUp', {name})}
-                      onPress={() =>
-                        onChange({tiebreaks: swapped(chosen, tiebreak, above)})
-                      }
-                    />
-                  )}
-                  <IconButton
-                    icon={Trash}
-                    variant="plain"
-                    label={t('remove', {name})}
-                    onPress={() =>
-                      onChange({tiebreaks: without(chosen, tiebreak)})
-                    }
-                  />
-                </>
+      <View>
+        <SectionHeader title={t('points.title')} />
+        <Card rows>
+          {outcomes.map(ending => (
+            <NumberRow
+              key={ending}
+              title={t(`points.${ending}`)}
+              value={points[ending] ?? points.loss}
+              min={-POINTS_MAX}
+              max={POINTS_MAX}
+              onChange={value =>
+                onChange({points: {...points, [ending]: value}})
               }
             />
-          );
-        })}
-        <ActionButton
-          compact
-          variant="text"
-          icon={Add}
-          label={t('addTiebreak')}
-          disabled={others.length === 0}
-          onPress={openSheet}
-        />
-      </Card>
+          ))}
+        </Card>
+      </View>
+      <View>
+        <SectionHeader title={t('tiebreaks')} />
+        <Card rows>
+          {chosen.map((tiebreak, index) => {
+            const name = words.tiebreak(tiebreak);
+            const above = chosen[index - 1];
+            return (
+              <ListRow
+                key={tiebreak}
+                title={`${index + 1}. ${upperFirst(name)}`}
+                control={
+                  <>
+                    {above && (
+                      <IconButton
+                        icon={ArrowUp}
+                        variant="page"
+                        label={t('moveUp', {name})}
+                        onPress={() =>
+                          onChange({
+                            tiebreaks: swapped(chosen, tiebreak, above),
+                          })
+                        }
+                      />
+                    )}
+                    <IconButton
+                      icon={Trash}
+                      variant="plain"
+                      label={t('remove', {name})}
+                      onPress={() =>
+                        onChange({tiebreaks: without(chosen, tiebreak)})
+                      }
+                    />
+                  </>
+                }
+              />
+            );
+          })}
+          <ActionButton
+            compact
+            variant="text"
+            icon={Add}
+            label={t('addTiebreak')}
+            disabled={others.length === 0}
+            onPress={openSheet}
+          />
+        </Card>
+      </View>
       <OptionSheet
         {...sheet}
         title={t('addTiebreak')}

@@ -28,7 +28,7 @@ export function ScoringRules({plan, onChange}: RuleProps): ReactNode {
   const setWith = (scoring: Scoring): string =>
     termsOf({...plan, rules: {...rules, scoring}}).set;
   return (
-    <>
+    <View>
       <SectionHeader title={t('rules.topics.scoring')} />
       <Card rows>
         <View className="py-2">
@@ -64,6 +64,6 @@ export function ScoringRules({plan, onChange}: RuleProps): ReactNode {
           />
         )}
       </Card>
-    </>
+    </View>
   );
 }

@@ -44,7 +44,7 @@ export function EnterTeamButton(): ReactNode {
         label={t(
           isClosed
             ? 'errors.entries-locked'
-            : hasEntered
+            : hasEntered && !inCharge
               ? 'entries.enterAnother'
               : 'entries.enter',
         )}

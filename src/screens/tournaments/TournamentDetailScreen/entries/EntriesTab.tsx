@@ -86,7 +86,9 @@ export function EntriesTab({
         </ScrollBody>
       ) : (
         <ScrollBody onRefresh={refetch}>
-          <TournamentFacts />
+          <View className="pt-4">
+            <TournamentFacts />
+          </View>
           <EntryLists />
         </ScrollBody>
       )}

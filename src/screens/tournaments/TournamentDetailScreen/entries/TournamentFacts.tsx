@@ -42,7 +42,7 @@ export function TournamentFacts(): ReactNode {
     tournament.drawRevision || !fitProblem(tournament.rules, accepted);
 
   return (
-    <View className="gap-3 pt-4">
+    <View className="gap-3">
       {photos.length > 0 && (
         <View className="h-48 overflow-hidden rounded-3xl bg-raised">
           <Gallery

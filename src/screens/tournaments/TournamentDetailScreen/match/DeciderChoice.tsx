@@ -22,7 +22,7 @@ export function DeciderChoice({match, entry}: Props): ReactNode {
   const shootoutName = t(`terms.shootouts.${termsOf(tournament).shootout}`);
 
   return (
-    <View className="gap-2">
+    <View className="gap-2 border-b border-line pb-3">
       <Typography variant="tag" tone="soft">
         {t('match.ifLevel')}
       </Typography>
@@ -46,17 +46,20 @@ export function DeciderChoice({match, entry}: Props): ReactNode {
         }
       />
       {decider && (
-        <ChipChoice
-          label={t(`match.deciders.${decider.method}`)}
-          value={decider.winner}
-          options={sides.map(value => ({
-            value,
-            label: t('match.deciderWinner', {
-              team: view.side(match, value, 24),
-            }),
-          }))}
-          onPick={winner => type({decider: {...decider, winner}})}
-        />
+        <>
+          <Typography variant="tag" tone="soft">
+            {t('match.deciderWinner')}
+          </Typography>
+          <ChipChoice
+            label={t('match.deciderWinner')}
+            value={decider.winner}
+            options={sides.map(value => ({
+              value,
+              label: view.side(match, value, 30),
+            }))}
+            onPick={winner => type({decider: {...decider, winner}})}
+          />
+        </>
       )}
       {shootout && (
         <View className="flex-row gap-3">

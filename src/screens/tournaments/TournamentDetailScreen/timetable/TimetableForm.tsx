@@ -29,7 +29,10 @@ export function TimetableForm({onClose}: {onClose: () => void}): ReactNode {
   const form = useSchemaForm(
     timetableFields,
     {
-      ...(timetable ?? {...planned, breakAt: null, breakMinutes: 60}),
+      ...planned,
+      breakAt: null,
+      breakMinutes: 60,
+      ...timetable,
       startsAt: waitingMatches(matches, Date.now())[0]?.startsAt ?? startsAt,
     },
     fields => fill.attempt({...fields, id}).then(onClose),
