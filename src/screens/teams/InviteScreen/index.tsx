@@ -33,7 +33,7 @@ export function InviteScreen({
       <StaleBanner query={query} />
       <ScrollBody onRefresh={query.refetch}>
         <SearchBox label={t('search')} onSearch={setTyped} />
-        <OfflineBanner />
+        {query.data && <OfflineBanner />}
         {typed ? (
           <SearchResults teamId={id} typed={typed}>
             {linkCard}
