@@ -7,6 +7,7 @@ import {
   instant,
   listOf,
   optionalNumber,
+  retryFields,
   timeCursor,
   wholeNumber,
 } from './fields';
@@ -140,7 +141,7 @@ export const tournamentRoutes = {
     method: 'post',
     path: '/tournaments',
     status: 201,
-    input: tournamentFields.extend({clientId: id.optional()}),
+    input: tournamentFields.extend(retryFields),
     output: returns<Tournament>(),
   },
   read: {

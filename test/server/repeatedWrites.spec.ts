@@ -76,7 +76,12 @@ test('a form that arrives after its mended retry changes nothing', async ({
 }) => {
   const [aki] = await signUpMany(world, 1);
 
-  for (const {create} of [eventRoutes, teamRoutes, favouriteRoutes]) {
+  for (const {create} of [
+    eventRoutes,
+    teamRoutes,
+    tournamentRoutes,
+    favouriteRoutes,
+  ]) {
     const sportAfter = async (attempt, sport) =>
       (await aki.call(create, {...form, attempt, sport})).sport;
 

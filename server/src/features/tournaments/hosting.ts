@@ -42,13 +42,13 @@ export const editTournament = (
 export async function createTournament(
   context: Context,
   viewer: Viewer,
-  {clientId, ...given}: Input<typeof routes.create>,
+  {clientId, attempt, ...given}: Input<typeof routes.create>,
 ): Promise<Tournament> {
   const form = {...BLANKS, ...given};
   const tournamentId = await createOrEdit(context, {
     kind: 'tournament',
     userId: viewer.id,
-    form: {...form, clientId},
+    form: {...form, clientId, attempt},
     async create(tx, id) {
       await insertTournament(tx, id, {...form, rules: mergeRules(form)});
       await publishEvent(tx, viewer.id, {
