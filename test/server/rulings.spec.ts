@@ -232,6 +232,8 @@ test("a tournament's report resets the guests' names that the moderator picks", 
   const reset = async (filed, guest) =>
     (await moderatorConsole.rule(filed, 'reset-name', {guest})).text;
   const filed = await report(fan, 'event', cup);
+  const page = await moderatorConsole.get(`/console/reports/${filed.id}`);
+  expect(page.text).toContain('value="hide" checked');
   expect(await reset(filed, 'A')).toContain('nothing was changed');
   expect((await seen()).filter(text => text.includes('Rude'))).toHaveLength(2);
 
