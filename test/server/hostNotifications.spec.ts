@@ -168,3 +168,34 @@ test('a host hears once of the places that leaving, a block or a suspension free
   ]);
   expect((await notificationsOf(host))[0].body).toContain('2 later weeks');
 });
+
+test('an organiser hears alike of a block, a deleted team and a deleted account', async ({
+  world,
+}) => {
+  const [organiser, A, B, C, D, E] = await signUpMany(world, 6);
+  const cup = await hostTournament(organiser, {
+    accepted: 'ABDF',
+    pending: 'CE',
+    owners: {A, B, C, D, E, F: organiser},
+  });
+  const deleteTeam = (owner, {teamId}) =>
+    owner.call(teamRoutes.delete, {id: teamId});
+  await cup.call('decideEntry', {...cup.teams.E, status: 'rejected'});
+  await readAll(organiser);
+
+  await block(A, organiser);
+  await deleteTeam(B, cup.teams.B);
+  await deleteAccount(C);
+  await block(organiser, D);
+  await block(E, organiser);
+  await deleteTeam(organiser, cup.teams.F);
+
+  const unread = (await notificationsOf(organiser)).filter(({read}) => !read);
+  expect(unread).toMatchObject(
+    Array(3).fill({
+      title: 'A team withdrew',
+      body: 'An entry to Winter Cup was withdrawn.',
+      tournamentId: cup.id,
+    }),
+  );
+});

@@ -52,7 +52,9 @@ async function block(
       [blockerId, blockedId],
       [blockedId, blockerId],
     ] as const) {
-      await dropUndrawnEntries(tx, entrantId, hostId);
+      await dropUndrawnEntries(tx, entrantId, hostId, {
+        tellOrganiser: hostId === blockedId,
+      });
       await deleteScorekeeperOf(tx, entrantId, hostId);
       const freed = await freeFuturePlaces(tx, entrantId, hostId);
       if (hostId === blockedId) {

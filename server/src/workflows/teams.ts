@@ -22,6 +22,7 @@ import {selectMemberStatus} from '../features/teams/members.queries';
 import {lockTeam, selectTeam, type LockedTeam} from '../features/teams/queries';
 import {saveListing} from '../features/teams/recruiting';
 import {closeTeams, createTeam, editTeam} from '../features/teams/service';
+import {tellOrganisersOfLeavers} from '../features/tournaments/departures';
 import {
   renameInUndrawn,
   withdrawDeletedTeams,
@@ -40,6 +41,7 @@ export async function deleteTeams(
   tx: Transaction,
   teams: LockedTeam[],
 ): Promise<void> {
+  await tellOrganisersOfLeavers(tx, idsOf(teams));
   await withdrawDeletedTeams(tx, idsOf(teams));
   await cancelMembersOnlyEvents(tx, idsOf(teams));
   await closeTeams(tx, teams);

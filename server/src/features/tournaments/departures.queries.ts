@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import type {Transaction} from '../../platform/database/database';
+import {equalsAny} from '../../platform/database/ids';
 import {withEvent} from './state.queries';
 
 export const lockUnfinishedOf = (
@@ -16,3 +17,17 @@ export const selectOwnedTeamIds = (
   ownerId: string,
 ): Promise<string[]> =>
   tx.column(sql`select id from teams where owner_id = ${ownerId}`);
+
+/** Others' tournaments that these teams are waiting to play in. */
+export const selectUndrawnEntered = (
+  tx: Transaction,
+  teamIds: string[],
+  organiserId?: string,
+): Promise<Array<{id: string; name: string; hostId: string}>> =>
+  tx.all(sql`
+    select distinct t.id, e.title as name, e.host_id from ${withEvent}
+      join team_entries entry on entry.tournament_id = t.id
+      join teams team on team.id = entry.team_id
+    where team.id ${equalsAny(teamIds)} and team.owner_id <> e.host_id
+      and t.status = 'entry' and entry.status <> 'rejected'
+      and e.host_id = coalesce(${organiserId}, e.host_id)`);

@@ -1,7 +1,12 @@
-// What a block or a deleted account does to tournaments.
+// What a block, or a deleted team or account, does to tournaments.
 import {entrantsOf} from '@hitoase/contract/tournamentState';
 import type {Transaction} from '../../platform/database/database';
-import {lockUnfinishedOf, selectOwnedTeamIds} from './departures.queries';
+import {notifyAll} from '../notifications/service';
+import {
+  lockUnfinishedOf,
+  selectOwnedTeamIds,
+  selectUndrawnEntered,
+} from './departures.queries';
 import {reviseEach, reviseTournamentsOf} from './revise';
 import {cancel} from './transitions/details';
 import {withoutTeam} from './transitions/entries';
@@ -13,15 +18,43 @@ export const cancelUnfinished = async (
 ): Promise<void> =>
   reviseEach(tx, await lockUnfinishedOf(tx, organiserId), cancel);
 
+/**
+ * Call it before the entries are dropped. It names no team, so that a block reads
+ * like a deleted team or account.
+ */
+export async function tellOrganisersOfLeavers(
+  tx: Transaction,
+  teamIds: string[],
+  organiserId?: string,
+): Promise<void> {
+  const entered = await selectUndrawnEntered(tx, teamIds, organiserId);
+  await notifyAll(
+    tx,
+    entered.map(({id, name, hostId}) => ({
+      kind: 'team-withdrew',
+      subject: {tournamentId: id},
+      words: {context: 'gone', name},
+      userIds: [hostId],
+    })),
+  );
+}
+
 /** A declined entry is kept, so that blocking and unblocking is no way to enter again. */
 export async function dropUndrawnEntries(
   tx: Transaction,
   ownerId: string,
   organiserId: string,
+  {tellOrganiser}: {tellOrganiser: boolean},
 ): Promise<void> {
   const ids = await lockUnfinishedOf(tx, organiserId);
   const owned = await selectOwnedTeamIds(tx, ownerId);
-  await reviseEach(tx, owned.length > 0 ? ids : [], state =>
+  if (ids.length === 0 || owned.length === 0) {
+    return;
+  }
+  if (tellOrganiser) {
+    await tellOrganisersOfLeavers(tx, owned, organiserId);
+  }
+  await reviseEach(tx, ids, state =>
     state.status === 'entry'
       ? state.entries
           .filter(({status}) => status !== 'rejected')
