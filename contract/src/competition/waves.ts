@@ -1,4 +1,4 @@
-import {feederOf, leadsTo, sides, type Match} from '../matches';
+import {feederOf, leadsTo, sides, type Match, type Source} from '../matches';
 
 /** Who a match may need: its teams, or a stand-in name for each that isn't known yet. */
 export const playersOf = (matches: Match[], match: Match): string[] =>
@@ -13,10 +13,34 @@ export const playersOf = (matches: Match[], match: Match): string[] =>
       : `loser of ${feeder.id}`;
   });
 
-/** The matches that must be played before this one. A match of seeds has none. */
+const seedOf = (source: Source | null): number | undefined =>
+  source?.kind === 'seed' ? source.seed : undefined;
+
+/** If this is a return match, all that its two entrants play in the first leg. */
+function firstLegBefore(matches: Match[], match: Match): Match[] {
+  const seeds = [seedOf(match.homeSource), seedOf(match.awaySource)];
+  const firstMeeting = matches.find(
+    ({round, homeSource, awaySource}) =>
+      round < match.round &&
+      seedOf(awaySource) === seeds[0] &&
+      seedOf(homeSource) === seeds[1],
+  );
+  if (!firstMeeting) {
+    return [];
+  }
+  const roundsInLeg = match.round - firstMeeting.round;
+  return matches.filter(
+    ({round, homeSource, awaySource}) =>
+      round <= roundsInLeg &&
+      (seeds.includes(seedOf(homeSource)) ||
+        seeds.includes(seedOf(awaySource))),
+  );
+}
+
+/** The matches that must be played before this one. */
 export const prerequisitesOf = (matches: Match[], match: Match): Match[] =>
   match.homeSource?.kind === 'seed'
-    ? []
+    ? firstLegBefore(matches, match)
     : matches.filter(earlier => leadsTo(matches, earlier, match));
 
 /** Takes `toPlay` in its order, with as many side by side as there are courts. */

@@ -1,29 +1,12 @@
 // Orders a timetable so that as few as possible play twice running.
-import {
-  intoWaves,
-  playersOf,
-  prerequisitesOf,
-} from '@hitoase/contract/competition/waves';
-import {feederOf, sides, teamsOf, type Match} from '@hitoase/contract/matches';
-import compact from 'lodash/compact';
-import groupBy from 'lodash/groupBy';
-import memoize from 'lodash/memoize';
-import range from 'lodash/range';
+// A wave is the matches that start together.
+import {playingRounds} from '@hitoase/contract/competition/draw';
+import {intoWaves} from '@hitoase/contract/competition/waves';
+import type {Match} from '@hitoase/contract/matches';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import sumBy from 'lodash/sumBy';
+import {costOf, seatsOf, totalCost, trySwap, wavesOf, type Seat} from './seats';
 import {spreadOut} from './spread';
-
-/** How many matches a player has in each wave. Wave 0 holds those in play. */
-type Diary = number[];
-
-/** One court in one wave. */
-interface Seat {
-  match?: Match;
-  wave: number;
-  diaries: Diary[];
-  earlier: Seat[];
-  later: Seat[];
-}
 
 interface Found {
   waves: Match[][];
@@ -36,113 +19,63 @@ interface Found {
 const MOST_TRIES = 100_000;
 const TRIES_PER_SEAT = 20;
 
-function seatsOf(
-  all: Match[],
-  waves: Match[][],
-  courts: number,
-  inPlay: Match[],
-): Seat[] {
-  const playing = inPlay.flatMap(teamsOf);
-  const newDiary = (player = ''): Diary => [
-    Number(playing.includes(player)),
-    ...waves.map(() => 0),
-    0,
-  ];
-  const diaryOf = memoize(newDiary);
-  const seats = waves.flatMap((matches, index) =>
-    range(courts).map((court): Seat => {
-      const match = matches[court];
-      const diaries = match ? playersOf(all, match).map(diaryOf) : [];
-      return {match, wave: index + 1, diaries, earlier: [], later: []};
-    }),
-  );
-  const seatOf = new Map(seats.map(seat => [seat.match, seat]));
-  for (const seat of seats) {
-    const {match} = seat;
-    const before = match ? prerequisitesOf(all, match) : [];
-    const feeders = match ? sides.map(side => feederOf(all, match, side)) : [];
-    seat.earlier = compact(before.map(one => seatOf.get(one)));
-    for (const other of seat.earlier) {
-      other.later.push(seat);
-      // Someone goes on from a feeder to this match, though we can't say who.
-      if (feeders.includes(other.match)) {
-        const diary = newDiary();
-        seat.diaries.push(diary);
-        other.diaries.push(diary);
-      }
-    }
-  }
-  seats.forEach(seat => book(seat, 1));
-  return seats;
-}
-
-function book({wave, diaries}: Seat, matches: 1 | -1): void {
-  for (const diary of diaries) {
-    diary[wave] = (diary[wave] ?? 0) + matches;
-  }
-}
-
-/** How many of its players would play twice running. Infinite where it can't be played. */
-function costOf({wave, diaries, earlier, later}: Seat): number {
-  let cost = 0;
-  for (const diary of diaries) {
-    cost +=
-      diary[wave] === 1
-        ? (diary[wave - 1] ?? 0) + (diary[wave + 1] ?? 0)
-        : Infinity;
-  }
-  const isInOrder =
-    earlier.every(other => other.wave < wave) &&
-    later.every(other => other.wave > wave);
-  return isInOrder ? cost : Infinity;
-}
-
-function swap(a: Seat, b: Seat): void {
-  book(a, -1);
-  book(b, -1);
-  [a.wave, b.wave] = [b.wave, a.wave];
-  book(a, 1);
-  book(b, 1);
-}
-
-const wavesOf = (seats: Seat[]): Match[][] =>
-  Object.values(groupBy(seats, 'wave')).map(wave =>
-    wave.flatMap(({match}) => match ?? []),
-  );
-
-/** A local search over swaps. Its random numbers are fixed, so a timetable always comes out the same. */
-function search(seats: Seat[]): Found {
+/** The same numbers every time, so that a timetable always comes out the same. */
+function fixedRandom(): () => number {
   let seed = 1;
-  const random = (): number =>
-    (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
+  return () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
+}
+
+/** Swaps seats at random, and remembers the best order that it passes. The final stays where it is. */
+function search(seats: Seat[], final?: Match): Found {
+  const random = fixedRandom();
   const pick = (): Seat => seats[Math.floor(random() * seats.length)] as Seat;
-  const hasPlay = ({match, wave}: Seat): boolean =>
-    Boolean(match ?? seats.find(seat => seat.match && seat.wave === wave));
-  let cost = sumBy(seats, ({wave, diaries}) =>
-    sumBy(diaries, diary => diary[wave - 1] ?? 0),
-  );
+  const mayMove = ({match, wave}: Seat): boolean =>
+    match
+      ? match !== final
+      : // An empty seat may not leave a wave with no play.
+        seats.some(other => other.match && other.wave === wave);
+  // Now and then a worse order is taken, to get out of a dead end.
+  const isWorthTaking = (added: number): boolean =>
+    random() < seats.length ** -added;
+  let cost = totalCost(seats);
   let best = {cost, tried: 0, waves: wavesOf(seats)};
 
   const tries = Math.min(seats.length ** 4, MOST_TRIES);
   let a = pick();
   for (let tried = 1; tried <= tries && cost > 0; tried++) {
-    // Moving a match that costs something is likelier to help.
+    // Moving a match that costs something is likelier to help, so it gets several tries.
     a = costOf(a) > 0 && tried % TRIES_PER_SEAT > 0 ? a : pick();
     const b = pick();
-    const before = costOf(a) + costOf(b);
-    swap(a, b);
-    const loss = costOf(a) + costOf(b) - before;
-    // Now and then a worse order is taken, to get out of a dead end.
-    if (random() < seats.length ** -loss && hasPlay(a) && hasPlay(b)) {
-      cost += loss;
-      if (cost < best.cost) {
-        best = {cost, tried, waves: wavesOf(seats)};
-      }
-    } else {
-      swap(a, b);
+    cost += trySwap(
+      a,
+      b,
+      added => isWorthTaking(added) && mayMove(a) && mayMove(b),
+    );
+    if (cost < best.cost) {
+      best = {cost, tried, waves: wavesOf(seats)};
     }
   }
   return best;
+}
+
+/** Puts these matches back in their order, wherever that costs nobody a rest. */
+function restoreOrder(seats: Seat[], order: Match[]): Match[][] {
+  const theirs = order.flatMap(
+    match => seats.find(seat => seat.match === match) ?? [],
+  );
+  const layout = (): string => theirs.map(({wave}) => wave).join();
+  let before = '';
+  while (before !== layout()) {
+    before = layout();
+    for (const [index, first] of theirs.entries()) {
+      for (const second of theirs.slice(index + 1)) {
+        if (second.wave < first.wave) {
+          trySwap(first, second, added => added <= 0);
+        }
+      }
+    }
+  }
+  return wavesOf(seats);
 }
 
 /** Searches from two orders. The drawn one does better where whole groups can take turns. */
@@ -150,13 +83,31 @@ export function restfulWaves(
   all: Match[],
   toPlay: Match[],
   courts: number,
-  inPlay: Match[],
+  waveBefore: Match[],
 ): Match[][] {
-  const searchFrom = (order: Match[]): Found =>
-    search(seatsOf(all, intoWaves(all, courts, order), courts, inPlay));
+  const brackets = playingRounds(all)
+    .flat()
+    .filter(({group}) => group === null);
+  const [final] = sortBy(brackets, 'stage', ({round}) => -round, 'position');
+  const seated = (waves: Match[][]): Seat[] =>
+    seatsOf(all, waves, courts, waveBefore);
+
+  function searchFrom(order: Match[]): Found {
+    // The final closes the day: beside the last of the others, or after them.
+    const [closing, others] = partition(order, match => match === final);
+    const waves = intoWaves(all, courts, others);
+    const last = waves.pop() ?? [];
+    waves.push(...intoWaves(all, courts, [...last, ...closing]));
+    return search(seated(waves), final);
+  }
+
   const drawn = searchFrom(sortBy(toPlay, 'number'));
   const spread = searchFrom(spreadOut(all, toPlay));
   // An order that needed less search has more even waits.
   const [better = drawn] = sortBy([drawn, spread], 'cost', 'tried');
-  return (better.waves.length > drawn.waves.length ? drawn : better).waves;
+  const {waves} = better.waves.length > drawn.waves.length ? drawn : better;
+  return restoreOrder(
+    seated(waves),
+    brackets.filter(match => match !== final),
+  );
 }

@@ -107,6 +107,35 @@ test.each([
   },
 );
 
+test('the first leg is over before the return matches', () => {
+  const state = timed(drawn('league', 4, {legs: 2}), 1);
+  const legs = upcomingMatches(state.matches).map(({round}) =>
+    Math.ceil(round / 3),
+  );
+
+  expect(legs.join('')).toBe('111111222222');
+});
+
+test.each([
+  [6, 1],
+  [6, 3],
+  [12, 2],
+])('the final of %i entrants on %i courts closes the day', (size, courts) => {
+  const rules = {consolation: true, thirdPlace: true};
+  const state = timed(drawn('knockout', size, rules), courts);
+  const final = {stage: 0, round: Math.ceil(Math.log2(size)), position: 0};
+
+  expect(wavesOf(state).at(-1)).toContainEqual(expect.objectContaining(final));
+});
+
+test('a bracket is played from the top where no other order rests anyone', () => {
+  const {matches} = timed(drawn('knockout', 16, {consolation: true}), 2);
+
+  expect(matches.slice(0, 8).map(({number}) => number)).toEqual([
+    1, 2, 3, 4, 5, 6, 7, 8,
+  ]);
+});
+
 test('gaps follow each match, and none runs into the break', () => {
   const state = timed(drawn('league', 4), 1, {
     gapMinutes: 5,
@@ -189,6 +218,13 @@ test('filling in again keeps a match in play, starts after it, and rests its tea
   expect(wavesOf(refilled)).toHaveLength(28);
   expect(new Set(refilled.matches.map(({number}) => number)).size).toBe(28);
   expect(twiceRunning(refilled)).toEqual([]);
+});
+
+test('filling in again rests those who have just finished', () => {
+  const state = play(timed(drawn('league', 6), 1), 'A 1-0 F');
+  const [[next]] = wavesOf(timed(withdrawn(state, 'C'), 1));
+
+  expect(teamsOf(next).join('')).not.toMatch(/[AF]/);
 });
 
 test('a match that began before there was a timetable comes first in it', () => {

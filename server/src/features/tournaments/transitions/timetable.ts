@@ -41,6 +41,20 @@ function withSlots(inPlay: Match[], startsAt: string): Map<Match, Match> {
   );
 }
 
+/** The matches whose entrants need a rest first: those in play, and the last to begin on that day. */
+function waveBefore(matches: Match[], inPlay: Match[], day: string): Match[] {
+  const begun = bookingsOf(matches).filter(
+    ({match, start}) =>
+      (match.outcome === 'played' || inPlay.includes(match)) &&
+      japanDay(start) === day,
+  );
+  const last = Math.max(...begun.map(({start}) => start));
+  return [
+    ...inPlay,
+    ...begun.flatMap(({match, start}) => (start === last ? match : [])),
+  ];
+}
+
 /** Gives a time and a court to every match that has not begun, and numbers them in that order. */
 export function fillTimetable(
   state: TournamentState,
@@ -69,7 +83,7 @@ export function fillTimetable(
       matches,
       session,
       courts,
-      week === 0 ? inPlay : [],
+      week === 0 ? waveBefore(matches, inPlay, japanDay(startsAt)) : [],
     );
     const first = max([free, addHours(startsAt, week * HOURS_IN_WEEK)]);
     waveStarts(first, waves.length, timetable).forEach((start, wave) => {
