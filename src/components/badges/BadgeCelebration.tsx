@@ -4,6 +4,7 @@ import {AccessibilityInfo, View} from 'react-native';
 import Animated, {FadeInDown, FadeOutDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useCelebratedBadge} from '../../hooks/badges/useCelebratedBadge';
+import {useColours} from '../../hooks/useTheme';
 import {Typography} from '../Typography';
 import {BadgeArt} from './BadgeArt';
 import {Confetti} from './Confetti';
@@ -15,6 +16,7 @@ const BOTTOM_OFFSET = 148;
 export function BadgeCelebration({paused}: {paused: boolean}): ReactNode {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
+  const {shadow} = useColours();
   const badge = useCelebratedBadge(paused);
   const name = badge && t(`badgeTypes.${badge.code}.name`);
   const headline = name && `${t('badges.new')}: ${name}`;
@@ -36,18 +38,18 @@ export function BadgeCelebration({paused}: {paused: boolean}): ReactNode {
           key={badge.code}
           entering={FadeInDown}
           exiting={FadeOutDown}>
-          <View className="flex-row items-center gap-2.5 rounded-full bg-ink py-1.5 pl-3 pr-5">
+          <View
+            className="flex-row items-center gap-2.5 rounded-full border-2 border-accent bg-card py-1 pl-3 pr-5"
+            style={{boxShadow: `0 4px 16px ${shadow}`}}>
             <View>
               <Confetti />
               <BadgeArt badge={badge} size={44} />
             </View>
             <View className="shrink">
-              <Typography variant="caption" tone="on-ink">
+              <Typography variant="caption" tone="accent-text">
                 {t('badges.new')}
               </Typography>
-              <Typography variant="subheading" tone="on-ink">
-                {name}
-              </Typography>
+              <Typography variant="subheading">{name}</Typography>
             </View>
           </View>
         </Animated.View>
