@@ -15,6 +15,7 @@ import {
 } from '../../../../components/form/PlainInput';
 import {IconButton} from '../../../../components/IconButton';
 import {Typography} from '../../../../components/Typography';
+import {useIsNarrow} from '../../../../hooks/useIsNarrow';
 import {useOnline} from '../../../../store/connection';
 import {keepDraft, queueDraft, useOutbox} from '../../../../store/outbox';
 import {attachPhotos} from '../attachPhotos';
@@ -49,6 +50,7 @@ const isSendKey = ({key, keyCode, shiftKey, isComposing}: KeyPress): boolean =>
 export function Composer({id, onSent}: Props): ReactNode {
   const {t} = useTranslation();
   const online = useOnline();
+  const prompt = useIsNarrow() ? 'chat.message' : 'chat.placeholder';
   const input = useRef<PlainInputHandle>(null);
   const photos = useOutbox(({draftPhotos}) => draftPhotos[id]) ?? [];
   const hasPhotos = photos.length > 0;
@@ -92,7 +94,7 @@ export function Composer({id, onSent}: Props): ReactNode {
           ref={input}
           multiline
           aria-label={t('chat.message')}
-          placeholder={t(hasPhotos ? 'chat.caption' : 'chat.placeholder')}
+          placeholder={t(hasPhotos ? 'chat.caption' : prompt)}
           defaultValue={draft}
           onChangeText={typed => keepDraft(id, typed)}
           onKeyPress={event => {
