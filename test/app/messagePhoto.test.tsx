@@ -16,14 +16,16 @@ jest.mock('../../src/components/images/PhotoViewer', () => ({
 
 test("a chat photo says that it didn't load, until it does", async () => {
   onlineManager.setOnline(false);
-  const image = {id: 'i1', status: 'approved', url: '/a', thumbnailUrl: '/b'};
-  await renderAsync(
+  const row = id => (
     <I18nextProvider i18n={translator}>
       <QueryClientProvider client={queryClient}>
-        <MessagePhoto image={image} />
+        <MessagePhoto
+          image={{id, status: 'approved', url: id, thumbnailUrl: id}}
+        />
       </QueryClientProvider>
-    </I18nextProvider>,
+    </I18nextProvider>
   );
+  await renderAsync(row('i1'));
   const notice = () => screen.queryByText(translator.t('photos.notLoaded'));
   expect(notice()).toBeNull();
 
@@ -32,4 +34,9 @@ test("a chat photo says that it didn't load, until it does", async () => {
 
   await fireEventAsync(screen.UNSAFE_getByType(Image), 'load');
   expect(notice()).toBeNull();
+
+  // The list recycles the row.
+  await screen.rerenderAsync(row('i2'));
+  await fireEventAsync(screen.UNSAFE_getByType(Image), 'error');
+  expect(notice()).toBeOnTheScreen();
 });

@@ -17,13 +17,14 @@ export function MessagePhoto({
 }: TouchableProps & {image: Image; reportable: boolean}): ReactNode {
   const {t} = useTranslation();
   const [viewer, openViewer] = useSheet();
-  // A recycled row must not show its next photo in the open viewer.
+  const [loadedUri, setLoadedUri] = useState<string>();
+  // A recycled row's next photo has not loaded, and must not show in the open viewer.
   const [shownId, setShownId] = useState(image.id);
   if (shownId !== image.id) {
     setShownId(image.id);
+    setLoadedUri(undefined);
     viewer.onClose();
   }
-  const [loadedUri, setLoadedUri] = useState<string>();
   const notLoaded = (broken: boolean): ReactNode =>
     broken &&
     !loadedUri && (
