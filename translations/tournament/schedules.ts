@@ -8,7 +8,6 @@ import {
 import type {TournamentState} from '@hitoase/contract/tournamentState';
 import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
-import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
@@ -31,6 +30,8 @@ export interface Schedule {
   title: string;
   layout: 'list' | 'bracket';
   rounds: Round[];
+  /** Its timetable mixes the rounds, so `rounds` holds the hours of play. */
+  isByHour?: boolean;
   /** Shown beside the bracket, and not in any of its rounds. */
   thirdPlace?: Match;
 }
@@ -42,14 +43,6 @@ export const splitBy = (
   key: keyof Match,
 ): NonEmptyMatches[] =>
   Object.values(groupBy(matches, key)) as NonEmptyMatches[];
-
-/** A timetable may mix a league's rounds, to give everyone a rest. */
-function areMixed(rounds: Round[]): boolean {
-  const starts = rounds.flatMap(({matches}) =>
-    matches.flatMap(({startsAt}) => startsAt ?? []),
-  );
-  return !isEqual(starts, sortBy(starts));
-}
 
 export function schedulesOf(
   state: TournamentState,
@@ -72,6 +65,7 @@ export function schedulesOf(
   function scheduleOf(matches: NonEmptyMatches): Schedule {
     const [{stage}] = matches;
     const isList = hasTable(state, stage);
+    const isByHour = words.mixesRounds(stage);
     const entrants = isList ? uniq(matches.flatMap(teamsOf)) : [];
     const [[thirdPlace], rest] = partition(matches, match =>
       isThirdPlaceMatch(matches, match),
@@ -92,7 +86,8 @@ export function schedulesOf(
       key: String(stage),
       title: words.stage(stage),
       layout: isList ? 'list' : 'bracket',
-      rounds: isList && areMixed(rounds) ? byHour(matches) : rounds,
+      rounds: isByHour ? byHour(matches) : rounds,
+      isByHour,
       thirdPlace,
     };
   }

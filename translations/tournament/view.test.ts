@@ -1,7 +1,14 @@
 import {usualRules} from '@hitoase/contract/competition/sportRules';
 import {sides, teamsOf} from '@hitoase/contract/matches';
 import fc from 'fast-check';
-import {drawn, matchDays, play} from '../../test/harness/matchDay';
+import {fillTimetable} from '../../server/src/features/tournaments/transitions/timetable';
+import {
+  apply,
+  drawn,
+  matchDays,
+  play,
+  START,
+} from '../../test/harness/matchDay';
 import {bracketLines} from './bracketLines';
 import {crossTable} from './crossTable';
 import {shortNames} from './shortNames';
@@ -184,4 +191,24 @@ test('any tournament can be put into words, with no gap left unfilled', () => {
     }),
     {seed: 2, numRuns: 40},
   );
+});
+
+test('a timetable that mixes the rounds is listed by the hour, and names no round', () => {
+  const firstOf = size => {
+    const state = apply(drawn('league', size), fillTimetable, {
+      startsAt: START,
+      matchMinutes: 20,
+      courts: 1,
+    });
+    const view = viewOf(state);
+    const [{title, matches}] = view.schedules()[0].rounds;
+    return [title, view.round(matches[0]), view.phase(matches[0])];
+  };
+
+  expect(firstOf(5)).toEqual([
+    expect.stringMatching(/10:00$/),
+    'League',
+    'League',
+  ]);
+  expect(firstOf(6)).toEqual(['Round 1', 'Round 1', 'Round 1']);
 });

@@ -13,6 +13,7 @@ import {
   type Side,
 } from '@hitoase/contract/matches';
 import type {TournamentState} from '@hitoase/contract/tournamentState';
+import isEqual from 'lodash/isEqual';
 import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import {dotted, formatDate} from '../formats';
@@ -24,7 +25,9 @@ import {shortNames, widthOf} from './shortNames';
 export interface TournamentWords extends PlanWords {
   /** "Group A", or the stage's name where it has no groups. */
   group(of: Pick<Match, 'stage' | 'group'>): string;
-  /** Its round within its stage: "Round 2", or "Semi-finals". */
+  /** Whether the timetable plays this league's rounds out of order, to give everyone a rest. */
+  mixesRounds(stage: number): boolean;
+  /** Its round within its stage: "Round 2", or "Semi-finals". Where rounds are mixed, the stage. */
   round(match: Match): string;
   /** A bracket's round, cut to head a narrow column: "SF". */
   shortRound(match: Match): string;
@@ -91,13 +94,20 @@ export function tournamentWords(
       inGroups(of)
         ? t('group', {letter: GROUP_LETTERS[Number(of.group)]})
         : words.stage(of.stage),
+    mixesRounds: memoize((stage: number) => {
+      const timed = matches.filter(one => one.stage === stage && one.startsAt);
+      const rounds = sortBy(timed, 'startsAt', 'round').map(({round}) => round);
+      return hasTable(state, stage) && !isEqual(rounds, sortBy(rounds));
+    }),
     round(match) {
       const {stage, round} = match;
       const teams = teamsLeft(match);
       const first =
         placesAbove(rules, stage) + (isThirdPlaceMatch(matches, match) ? 3 : 1);
       if (hasTable(state, stage)) {
-        return t('round', {round});
+        return words.mixesRounds(stage)
+          ? words.stage(stage)
+          : t('round', {round});
       }
       return teams === 2 && first > 1
         ? t('placeMatch', {first})
@@ -113,8 +123,8 @@ export function tournamentWords(
       const isOneMatch = rules.playoffs[stage - 1]?.size === 2;
       const isAside =
         stage > 0 && (stage > 1 || rules.consolation || hasTable(state, stage));
-      return isOneMatch
-        ? words.stage(stage)
+      return isOneMatch || words.mixesRounds(stage)
+        ? words.group(match)
         : dotted(
             (inGroups(match) || isAside) && words.group(match),
             words.round(match),
