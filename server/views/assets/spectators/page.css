@@ -440,6 +440,10 @@
 
   /* On a small phone, the figures close up to leave the names room. */
   @media (max-width: 23rem) {
+    /* Keeps five rounds' headings apart. */
+    .drawing svg > .note {
+      letter-spacing: -0.1em;
+    }
     .bar .button {
       padding-inline: 0.875rem;
     }
