@@ -123,6 +123,25 @@ test('the page remembers my team, and follows its match point by point', async (
   await expect(next).toContainText('Winner of match 2');
 });
 
+test('a page whose socket is barred still follows the score', async ({
+  world,
+  openApp,
+}) => {
+  const {url, call, play, matchOf} = await openCup(world, {guests: 'AB'});
+  const {id} = await matchOf('A', 'B');
+  await call('scorePoint', {id, tick: 1, homeScore: 2, awayScore: 1});
+  const page = await openApp(undefined, {path: 'about:blank'});
+  // The handshake is refused, as a proxy would refuse it.
+  await page.addInitScript(`WebSocket = class extends WebSocket {
+    constructor(url) { super(url.replace('=websocket', '=barred')); }
+  }`);
+  await page.goto(url);
+
+  await expect(page.locator('.playing').first()).toContainText('A2B1');
+  await play('A 3-1 B');
+  await expect(shown(page, 'Champion').first()).toBeVisible();
+});
+
 test("a long caption doesn't break an earlier set's score in two", async ({
   world,
   openApp,

@@ -36,7 +36,7 @@ const shownPoint = (matchId: string, live: LiveScore): ShownPoint => ({
   earlierSets: earlierSets(live),
 });
 
-const pointsIn = ({state}: Snapshot): ShownPoint[] =>
+export const pointsIn = ({state}: Snapshot): ShownPoint[] =>
   state.matches.flatMap(({id, live}) => (live ? shownPoint(id, live) : []));
 
 /** Keeps open spectator pages up to date. docs/api.md has the protocol. */

@@ -5,7 +5,7 @@ import {sendPage} from '../../platform/http/pages';
 import type {Platform} from '../../platform/platform';
 import {SPECTATOR_PATH} from '../tournaments/service';
 import type {Display} from './edition';
-import {serveFeed} from './feed';
+import {pointsIn, serveFeed} from './feed';
 import {createLinkFollower, openLink, revokeLink} from './service';
 import {createSnapshots} from './snapshots';
 
@@ -30,6 +30,11 @@ export function mountSpectators(platform: Platform): void {
       }
       const snapshot = await snapshots.read(link);
       const edition = snapshot.edition(display, languageOf(request));
+      // For a page whose socket can't connect.
+      if ('board' in request.query) {
+        response.json({version: edition.version, points: pointsIn(snapshot)});
+        return;
+      }
       response.type('html');
       if (request.acceptsEncodings('gzip')) {
         response.set('Content-Encoding', 'gzip').send(edition.gzipped());

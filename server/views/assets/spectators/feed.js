@@ -76,11 +76,7 @@ export function follow(display, decorate) {
     (document.body.dataset.connection = socket.connected ? 'up' : 'down');
   let shown = Promise.resolve();
 
-  socket.on('point', point => {
-    points.set(point.matchId, point);
-    showPoints();
-  });
-  socket.on('board', board => {
+  function take(board) {
     board.points.forEach(point => points.set(point.matchId, point));
     shown = shown
       .then(() => showBoard(board))
@@ -89,8 +85,23 @@ export function follow(display, decorate) {
       .then(showConnection)
       // Reconnecting brings another try.
       .catch(() => socket.io.engine.close());
+  }
+
+  socket.on('point', point => {
+    points.set(point.matchId, point);
+    showPoints();
   });
-  socket.on('connect_error', showConnection);
+  socket.on('board', take);
+  // Some networks bar WebSockets, so each failed try asks for the board over HTTP.
+  socket.on('connect_error', () => {
+    showConnection();
+    fetch(`${location.pathname}?board`)
+      .then(answer =>
+        answer.status === 404 ? location.reload() : answer.json(),
+      )
+      .then(board => socket.connected || take(board))
+      .catch(() => {});
+  });
   socket.on('disconnect', reason => {
     showConnection();
     if (reason === 'io server disconnect') {
