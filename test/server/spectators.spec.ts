@@ -2,6 +2,7 @@ import {gunzipSync} from 'node:zlib';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import times from 'lodash/times';
 import {io} from 'socket.io-client';
+import {daysAhead} from '../harness/events';
 import {expect, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
 
@@ -118,6 +119,20 @@ test('a result sends only the parts that it changed', async ({world}) => {
   for (const sent of [version, ...changed]) {
     expect(html).toContain(sent);
   }
+});
+
+test('the printed timetable gives a walkover no court', async ({world}) => {
+  const {url, call, teams} = await openLeague(world);
+  const timetable = {
+    startsAt: daysAhead(3, '10:00'),
+    matchMinutes: 10,
+    courts: 1,
+  };
+  await call('fillTimetable', timetable);
+  await call('withdraw', teams.A);
+  await call('fillTimetable', timetable);
+
+  expect((await htmlOf(url)).match(/<td>10:\d0<\/td><td>1</g)).toHaveLength(3);
 });
 
 test('it says Live only while it is being played', async ({world}) => {

@@ -52,7 +52,8 @@ export function timetableParts({
     time:
       match.startsAt &&
       `${isOneDay ? '' : `${formatDate(match.startsAt, 'monthDayOnly', language)} `}${formatDate(match.startsAt, 'time', language)}`,
-    court: match.court,
+    // A walkover's court may have gone to another match.
+    court: !match.outcome || match.outcome === 'played' ? match.court : null,
     stage:
       match.group === null && !(state.rules.consolation && match.stage > 0)
         ? view.round(match)
