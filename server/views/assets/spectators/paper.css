@@ -135,7 +135,7 @@
     height: 4mm;
   }
   .cross tbody tr {
-    height: 5.6mm;
+    height: 5.2mm;
   }
   .cross tbody th {
     padding-left: 1.2mm;
@@ -179,7 +179,7 @@
   }
   .names .name {
     justify-content: end;
-    min-height: 5.6mm;
+    min-height: 4.6mm;
     text-align: right;
   }
   .bracket .match {
