@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast';
 import {z} from 'zod';
 import {byId, id, listOf, wholeNumber} from './fields';
 import type {Person} from './people';
@@ -173,6 +174,7 @@ export const hasLost = (match: Match, side: Side): boolean =>
   match.winnerTeamId !== null && !hasWon(match, side);
 
 /** The match whose winner or loser takes this side. */
+/** Looks from the end, since play-offs come after what may be hundreds of league matches. */
 export function feederOf<Drawn extends Fixture>(
   matches: Drawn[],
   match: Fixture,
@@ -180,7 +182,7 @@ export function feederOf<Drawn extends Fixture>(
 ): Drawn | undefined {
   const source = match[`${side}Source`];
   return source && 'matchId' in source
-    ? matches.find(other => other.id === source.matchId)
+    ? findLast(matches, other => other.id === source.matchId)
     : undefined;
 }
 
