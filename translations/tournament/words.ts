@@ -75,6 +75,15 @@ export function tournamentWords(
     2 ** (roundsOf(stage) - round + 1);
   const names = state.entries.map(entry => entry.teamName);
   const namesAt = memoize((width: number) => shortNames(names, width));
+  // Hundreds of matches share a few times and courts.
+  const timeName = memoize((startsAt: string) =>
+    formatDate(
+      startsAt,
+      japanDay(startsAt) === today ? 'time' : 'dayTime',
+      language,
+    ),
+  );
+  const courtName = memoize((court: number) => t('court', {court}));
   const inGroups = ({stage}: {stage: number}): boolean =>
     stage === 0 && rules.groups > 1;
 
@@ -154,14 +163,8 @@ export function tournamentWords(
         : t(`${source.kind}Of`, {number: feeder.number});
     },
     title: ({number}) => (number ? t('match', {number}) : null),
-    time: ({startsAt}) =>
-      startsAt &&
-      formatDate(
-        startsAt,
-        japanDay(startsAt) === today ? 'time' : 'dayTime',
-        language,
-      ),
-    court: ({court}) => (court ? t('court', {court}) : null),
+    time: ({startsAt}) => startsAt && timeName(startsAt),
+    court: ({court}) => (court ? courtName(court) : null),
     referee: ({refereeTeamId}, width) =>
       refereeTeamId && t('referee', {team: words.name(refereeTeamId, width)}),
     ending({annulled, decider, outcome, sets, winnerTeamId}) {

@@ -85,16 +85,19 @@ export function createSnapshots({db, clock, site, vault}: Context): Snapshots {
     return snapshot;
   }
 
+  function ifCurrent(link: Link): Snapshot | undefined {
+    const known = kept.get(link.id);
+    return known?.link.token === link.token &&
+      known.state.revision >= link.revision &&
+      announcedAt(known.link) >= announcedAt(link)
+      ? known
+      : undefined;
+  }
+
   return {
-    read: link =>
-      locks.acquire(link.id, async () => {
-        const known = kept.get(link.id);
-        return known?.link.token === link.token &&
-          known.state.revision >= link.revision &&
-          announcedAt(known.link) >= announcedAt(link)
-          ? known
-          : load(link);
-      }),
+    read: async link =>
+      ifCurrent(link) ??
+      locks.acquire(link.id, async () => ifCurrent(link) ?? load(link)),
     score: ({tournamentId, matchId, live}) =>
       locks.acquire(tournamentId, async () => {
         const known = kept.peek(tournamentId);

@@ -10,6 +10,7 @@ import express, {
   type Router,
 } from 'express';
 import helmet from 'helmet';
+import noop from 'lodash/noop';
 import {pinoHttp} from 'pino-http';
 import type {Context} from '../context';
 import type {Limit} from '../limiter';
@@ -96,6 +97,9 @@ export function createApp(context: Context, routes: Router): Express {
         genReqId: () => randomUUID(),
         quietReqLogger: true,
         quietResLogger: true,
+        // It would otherwise serialise each request's headers, and then drop them.
+        wrapSerializers: false,
+        serializers: {req: noop},
         customSuccessObject: (request, response, {responseTime}: Timed) =>
           logEntry(request, response, responseTime),
         customErrorObject: (request, response, _, {responseTime}: Timed) =>

@@ -4,9 +4,10 @@
 import type {Match} from '@hitoase/contract/matches';
 import {entrantsOf} from '@hitoase/contract/tournamentState';
 import chunk from 'lodash/chunk';
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import type {VNode} from 'preact';
-import {formatDate} from '../../../../../translations/formats';
+import {formatDate, type DateStyle} from '../../../../../translations/formats';
 import {scoreText} from '../../../../../translations/tournament/scores';
 import type {Board, Part} from './board';
 
@@ -46,12 +47,14 @@ export function timetableParts({
   );
   const across = tablesAcross(matches.length, entrantsOf(state).length);
   const width = NAME_WIDTHS[across];
+  const styles: DateStyle[] = isOneDay ? ['time'] : ['monthDayOnly', 'time'];
+  const timeOf = memoize((startsAt: string) =>
+    styles.map(style => formatDate(startsAt, style, language)).join(' '),
+  );
 
   const cellsOf = (match: Match): Cells => ({
     number: match.number,
-    time:
-      match.startsAt &&
-      `${isOneDay ? '' : `${formatDate(match.startsAt, 'monthDayOnly', language)} `}${formatDate(match.startsAt, 'time', language)}`,
+    time: match.startsAt && timeOf(match.startsAt),
     // A walkover's court may have gone to another match.
     court: !match.outcome || match.outcome === 'played' ? match.court : null,
     stage:
