@@ -46,7 +46,7 @@ test('the uploader is told where a removed photo was', async ({world}) => {
       aki.call(teamRoutes.update, {id: teamId, photoId}),
     'profile photo': avatarId => aki.call(accountRoutes.update, {avatarId}),
     'chat of Ueno Pandas': imageId => say(akis, id, null, {imageId}),
-    'not posted yet': () => {},
+    'photo that you uploaded on': () => {},
   };
 
   for (const [words, post] of Object.entries(places)) {
