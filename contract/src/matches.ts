@@ -174,13 +174,13 @@ export const hasLost = (match: Match, side: Side): boolean =>
   match.winnerTeamId !== null && !hasWon(match, side);
 
 /** The match whose winner or loser takes this side. */
-/** Looks from the end, since play-offs come after what may be hundreds of league matches. */
 export function feederOf<Drawn extends Fixture>(
   matches: Drawn[],
   match: Fixture,
   side: Side,
 ): Drawn | undefined {
   const source = match[`${side}Source`];
+  // Play-offs come last, after what may be hundreds of league matches.
   return source && 'matchId' in source
     ? findLast(matches, other => other.id === source.matchId)
     : undefined;
