@@ -13,11 +13,11 @@ const SWITCHED_OFF = [
   'PreconnectToSearch',
 ];
 
-/** How the tests and benchmarks start the Chromium that is installed. */
-export function chromiumOptions(): LaunchOptions {
+/** How the tests and benchmarks start the Chromium that is installed. Its headless shell is the quickest. */
+export function chromiumOptions(...args: string[]): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ||
-    ['chromium', 'chromium-browser', 'google-chrome']
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
       .map(name => which.sync(name, {nothrow: true}))
       .find(Boolean);
   if (!executablePath) {
@@ -28,7 +28,10 @@ export function chromiumOptions(): LaunchOptions {
     args: [
       '--disable-gpu',
       '--disable-quic',
+      // The headless shell would draw text wider than the full browser does.
+      '--font-render-hinting=none',
       `--disable-features=${SWITCHED_OFF.join()}`,
+      ...args,
     ],
   };
 }

@@ -145,7 +145,7 @@ test('a link outlasts a sign-in that has ended, and opens only once', async ({
   const taro = await world.signUp('Taro', {email});
   const {id} = await hostEvent(taro);
   const page = await openApp(taro);
-  await page.goto('about:blank');
+  await page.goto('/blank');
   await world.call(accountRoutes.revoke, taro.tokens);
 
   await page.goto(`/events/${id}`);

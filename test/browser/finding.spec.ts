@@ -1,11 +1,11 @@
 import {inJapan} from '@hitoase/contract/japanTime';
 import {PASSWORD} from '../../dev/seed/people';
 import {formatDate} from '../../translations/formats';
+import {expectAccessible} from '../harness/accessibility';
 import {
   button,
   choose,
   expect,
-  expectAccessible,
   input,
   shown,
   tab,

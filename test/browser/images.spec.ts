@@ -1,11 +1,11 @@
 import {accountRoutes} from '@hitoase/contract/accounts';
 import {teamRoutes} from '@hitoase/contract/teams';
+import {expectAccessible} from '../harness/accessibility';
 import {
   button,
   choose,
   confirm,
   expect,
-  expectAccessible,
   input,
   shown,
   stored,

@@ -1,9 +1,9 @@
 import {PASSWORD} from '../../dev/seed/people';
+import {expectAccessible} from '../harness/accessibility';
 import {
   button,
   confirm,
   expect,
-  expectAccessible,
   input,
   shown,
   stored,

@@ -1,9 +1,9 @@
 import {chatRoutes} from '@hitoase/contract/chat';
+import {expectAccessible} from '../harness/accessibility';
 import {
   button,
   confirm,
   expect,
-  expectAccessible,
   input,
   shown,
   stored,
@@ -151,7 +151,7 @@ test('a caption comes back when a moderator rejects its photo', async ({
   await sendPhoto(page, 'Meet at this gate', 'unsure.jpg');
   await write(page, 'Later');
   await expect.poll(arrived).toEqual(['Later']);
-  await page.goto('about:blank');
+  await page.goto('/blank');
 
   const {rows} = await world.pool.query('select id from images');
   await decide(world, rows[0], 'reject');

@@ -27,7 +27,7 @@ test('a chat opens at its first unread message', async ({world, openApp}) => {
 
   // The second time, the saved copy lacks the unread messages.
   await expect.poll(() => stored(page)).toContain('Note 100');
-  await page.goto('about:blank');
+  await page.goto('/blank');
   await sayNotes(chat, 101, 140);
   await page.goto(`/chats/${chat.id}`);
 
@@ -90,7 +90,7 @@ test('a chat shows what was restored or hidden while the app was closed', async 
   const page = await openApp(chat.ren, {path: `/chats/${chat.id}`});
   await expect.poll(() => stored(page)).toContain('Note 4');
 
-  await page.goto('about:blank');
+  await page.goto('/blank');
   await world.pool.query('update messages set hidden = seq > 2');
   await page.goto(`/chats/${chat.id}`);
 

@@ -1,13 +1,7 @@
 import {upcomingMatches} from '@hitoase/contract/matches';
 import times from 'lodash/times';
-import {
-  button,
-  confirm,
-  expect,
-  expectAccessible,
-  shown,
-  test,
-} from '../harness/browserTest';
+import {expectAccessible} from '../harness/accessibility';
+import {button, confirm, expect, shown, test} from '../harness/browserTest';
 import {daysAhead} from '../harness/events';
 import {hostTournament} from '../harness/tournaments';
 
@@ -130,7 +124,7 @@ test('a page whose socket is barred still follows the score', async ({
   const {url, call, play, matchOf} = await openCup(world, {guests: 'AB'});
   const {id} = await matchOf('A', 'B');
   await call('scorePoint', {id, tick: 1, homeScore: 2, awayScore: 1});
-  const page = await openApp(undefined, {path: 'about:blank'});
+  const page = await openApp(undefined, {path: '/blank'});
   // The handshake is refused, as a proxy would refuse it.
   await page.addInitScript(`WebSocket = class extends WebSocket {
     constructor(url) { super(url.replace('=websocket', '=barred')); }
@@ -192,7 +186,7 @@ test('the big screen fits wide, upright and on a phone, cuts no name twice, and 
     {width: 1080, height: 1920, leastText: 28},
     {width: 1920, height: 1080, leastText: 28},
   ];
-  const tv = await openApp(undefined, {path: 'about:blank'});
+  const tv = await openApp(undefined, {path: '/blank'});
   await tv.clock.install();
 
   for (const plan of plans) {
@@ -245,7 +239,7 @@ test('twelve entrants print on one sheet of A4', async ({world, openApp}) => {
     {rules: {groups: 2, playoffs: playoffs('knockout', 8, 4)}},
     {format: 'knockout', rules: {consolation: true, thirdPlace: true}},
   ];
-  const page = await openApp(undefined, {path: 'about:blank', locale: 'ja'});
+  const page = await openApp(undefined, {path: '/blank', locale: 'ja'});
 
   for (const plan of plans) {
     const {url} = await openCup(world, {

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import {PASSWORD} from '../../dev/seed/people';
 import {translator} from '../../translations/translator';
+import {violationsOf} from '../harness/accessibility';
 import {button, expect, input, test} from '../harness/browserTest';
 import {appointModerator} from '../harness/console';
 import {setTourScene} from '../harness/tourScene';
@@ -9,12 +9,7 @@ import * as tour from '../harness/tourStops';
 async function inspect(page, place) {
   const skeletons = page.locator('[role=progressbar]:visible');
   await expect(skeletons).toHaveCount(0);
-  const {violations} = await new AxeBuilder({page})
-    // The pages' security policy refuses the requests that preloading makes.
-    .options({preload: false, resultTypes: ['violations']})
-    .setLegacyMode()
-    .analyze();
-  const serious = violations
+  const serious = (await violationsOf(page))
     .filter(({impact}) => ['serious', 'critical'].includes(impact))
     .flatMap(({id, nodes}) => nodes.map(({html}) => `${id}: ${html}`));
   expect.soft(serious, place).toEqual([]);

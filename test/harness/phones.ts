@@ -2,7 +2,6 @@
 
 /** What these do to a tab can't be undone. */
 const LASTING = [
-  'addInitScript',
   'routeWebSocket',
   'newCDPSession',
   'newPage',
@@ -11,20 +10,20 @@ const LASTING = [
   'pauseAt',
 ];
 
-function watchForLastingChanges(phone) {
-  const {page} = phone;
+function watchCalls(page, names, onCall) {
   for (const owner of [page, page.context(), page.clock]) {
-    for (const name of LASTING.filter(one => one in owner)) {
+    for (const name of names.filter(one => one in owner)) {
       const method = owner[name].bind(owner);
       owner[name] = (...values) => {
-        phone.isSpoilt = true;
-        return method(...values);
+        const result = method(...values);
+        onCall(result);
+        return result;
       };
     }
   }
 }
 
-async function wipe({page, devTools}, origin) {
+async function wipe({page, devTools, scripts}, origin) {
   const context = page.context();
   page
     .removeAllListeners('console')
@@ -35,6 +34,7 @@ async function wipe({page, devTools}, origin) {
     context.unrouteAll({behavior: 'ignoreErrors'}),
     context.setOffline(false),
     context.clearCookies(),
+    ...scripts.splice(0).map(async script => (await script).dispose()),
   ]);
   // A page of the same origin keeps the process, and with it the compiled app.
   await page.goto(`${origin}/blank`);
@@ -53,8 +53,14 @@ export function createPhones(browser, origin) {
     const context = await browser.newContext({baseURL: origin, ...options});
     const page = await context.newPage();
     const devTools = await context.newCDPSession(page);
-    const phone = {page, devTools, options: JSON.stringify(options)};
-    watchForLastingChanges(phone);
+    const phone = {
+      page,
+      devTools,
+      options: JSON.stringify(options),
+      scripts: [],
+    };
+    watchCalls(page, LASTING, () => (phone.isSpoilt = true));
+    watchCalls(page, ['addInitScript'], script => phone.scripts.push(script));
     await page.goto(`${origin}/blank`);
     return phone;
   }
