@@ -13,6 +13,7 @@ module.exports = {
       ],
       ignoreDependencies: [
         // The dev server, tests and benchmarks use the server's own copies.
+        'esbuild',
         'eta',
         'express',
         'p-limit',
@@ -21,7 +22,8 @@ module.exports = {
         'socket.io',
         'sql-template-tag',
         'zxing-wasm',
-        // Tests have to use NativeWind's and React Native's own copies.
+        // Tests have to use Jest's, NativeWind's and React Native's own copies.
+        '@jest/test-sequencer',
         'react-native-css-interop',
         'whatwg-fetch',
         // Named in strings.
