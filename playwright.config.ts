@@ -1,11 +1,13 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
+import clamp from 'lodash/clamp';
 
 export default defineConfig({
   testDir: 'test',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // Three keep two cores busy, and stay within PostgreSQL's 100 connections.
-  workers: 3,
+  // Three keep two cores busy, and five stay within PostgreSQL's 100 connections.
+  workers: clamp(availableParallelism(), 3, 5),
   timeout: 90_000,
   expect: {timeout: 15_000},
   reporter: 'list',
@@ -20,6 +22,8 @@ export default defineConfig({
       testMatch: 'production/*.spec.ts',
       dependencies: ['build'],
       timeout: 180_000,
+      // The built server opens more connections.
+      workers: 1,
     },
     {
       name: 'browser',

@@ -9,6 +9,7 @@ import {
   type HitoaseServer,
   type ServerParts,
 } from '../../server/src/createServer';
+import {hashWithArgon2} from '../../server/src/features/accounts/passwords';
 import {createPool} from '../../server/src/platform/database/pool';
 import {createLimiter, type Limiter} from '../../server/src/platform/limiter';
 import {createSmtpMailer, type Mail} from '../../server/src/platform/mailer';
@@ -43,13 +44,15 @@ const noLimits: Limiter = {
   spendQuota: async () => {},
 };
 
+const wordCheck = loadWordCheck(process.env.WORD_LIST_FILE);
+
 const devKey = (name: string): Buffer =>
   createHash('sha256').update(`hitoase dev ${name}`).digest();
 
 export const mediaDirOf = (databaseUrl: string): string =>
   path.join(__dirname, '../.media', databaseName(databaseUrl));
 
-/** The real server with the stand-ins handed in, and the /dev routes. */
+/** The real server with the stand-ins handed in, and the /dev routes. A given pool stays open. */
 export async function startDevServer({
   databaseUrl,
   port,
@@ -57,7 +60,9 @@ export async function startDevServer({
   prepare,
   ...parts
 }: DevServerOptions): Promise<DevServer> {
-  await ensureDatabase(databaseUrl);
+  if (!parts.pool) {
+    await ensureDatabase(databaseUrl);
+  }
   let ready = false;
   // A second Express app around the real one would slow the benchmarks.
   const router = Router()
@@ -74,7 +79,7 @@ export async function startDevServer({
   );
 
   const log = parts.log ?? pino({level: 'warn'});
-  const pool = createPool(databaseUrl, log);
+  const pool = parts.pool ?? createPool(databaseUrl, log);
   const clock = createMovableClock();
   const mailbox = await startMailbox();
   const pushes = createLocalPushSender();
@@ -84,7 +89,8 @@ export async function startDevServer({
     clock,
     pushSender: pushes,
     scanner: localScanner,
-    wordCheck: loadWordCheck(process.env.WORD_LIST_FILE),
+    wordCheck,
+    hashPassword: hashWithArgon2,
     limiter: rateLimits ? createLimiter(pool) : noLimits,
     mailer: createSmtpMailer(mailbox.smtpUrl, 'hello@hitoase.example'),
     keys: {encryption: new Map([[1, devKey('data')]]), index: devKey('index')},
@@ -113,7 +119,7 @@ export async function startDevServer({
       const closing = server.close();
       http.close().closeAllConnections();
       await closing;
-      await Promise.all([pool.end(), mailbox.close()]);
+      await Promise.all([parts.pool ?? pool.end(), mailbox.close()]);
     },
   };
   await prepare?.(devServer);

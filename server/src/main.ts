@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {access, constants, mkdir} from 'node:fs/promises';
 import {pino} from 'pino';
 import {createServer} from './createServer';
+import {hashWithArgon2} from './features/accounts/passwords';
 import {systemClock} from './platform/clock';
 import {createPool} from './platform/database/pool';
 import {BACKLOG} from './platform/http/backlog';
@@ -46,6 +47,7 @@ async function main(): Promise<void> {
     scanner,
     pushSender,
     clock: systemClock,
+    hashPassword: hashWithArgon2,
     limiter: createLimiter(pool),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     keys: {encryption: settings.ENCRYPTION_KEYS, index: settings.INDEX_KEY},

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setTimeout} from 'node:timers/promises';
 import pg from 'pg';
 import {pino} from 'pino';
 import {
@@ -7,15 +8,22 @@ import {
   siblingUrl,
 } from '../../dev/server/database';
 import {migrate} from '../../server/src/platform/database/migrate';
+import {createPool} from '../../server/src/platform/database/pool';
 
-export const newDatabaseUrl = () =>
-  siblingUrl(`hitoase_test_${randomUUID().slice(0, 8)}`);
-
-/** A migrated database. Resetting it takes a small part of the time that a new one does. */
-export async function createReusableDatabase() {
-  const url = newDatabaseUrl();
+export async function createDatabase() {
+  const url = siblingUrl(`hitoase_test_${randomUUID().slice(0, 8)}`);
   await ensureDatabase(url);
-  const pool = new pg.Pool({connectionString: url, maxUses: 1});
+  return url;
+}
+
+/** Small, so that all workers together stay within PostgreSQL's 100 connections. */
+export const createTestPool = url =>
+  createPool(url, pino({level: 'silent'}), 10);
+
+/** A migrated database and its connections, which cost more to open than most tests do to run. */
+export async function createReusableDatabase() {
+  const url = await createDatabase();
+  const pool = createTestPool(url);
   await migrate(pool, pino({level: 'error'}));
   const {rows} = await pool.query(
     "select tablename from pg_tables where schemaname = 'public'",
@@ -39,7 +47,14 @@ export async function createReusableDatabase() {
 
   return {
     url,
-    reset: () => pool.query([emptying, ...inserts].join(';')),
+    pool,
+    async reset() {
+      // A request that was cut off may still be at work.
+      while (pool.idleCount < pool.totalCount) {
+        await setTimeout(5);
+      }
+      await pool.query([emptying, ...inserts].join(';'));
+    },
     drop: () => pool.end().then(() => dropDatabase(url)),
   };
 }

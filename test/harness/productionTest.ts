@@ -3,9 +3,9 @@ import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {test as base} from '@playwright/test';
-import {dropDatabase, ensureDatabase} from '../../dev/server/database';
+import {dropDatabase} from '../../dev/server/database';
 import {startMailbox} from '../../dev/server/mailbox';
-import {newDatabaseUrl} from './database';
+import {createDatabase} from './database';
 
 export {expect} from '@playwright/test';
 
@@ -20,8 +20,7 @@ export const test = base.extend({
     const mailbox = await startMailbox();
 
     async function newDatabase() {
-      const url = newDatabaseUrl();
-      await ensureDatabase(url);
+      const url = await createDatabase();
       cleanups.unshift(() => dropDatabase(url));
       return url;
     }

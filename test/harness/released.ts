@@ -3,10 +3,9 @@ import {cp} from 'node:fs/promises';
 import path from 'node:path';
 import axios from 'axios';
 import pg from 'pg';
-import {ensureDatabase} from '../../dev/server/database';
 import {createMovableClock} from '../../dev/server/movableClock';
 import {mediaDirOf} from '../../dev/server/startDevServer';
-import {newDatabaseUrl} from './database';
+import {createDatabase} from './database';
 import {startWorld} from './world';
 
 const fileOf = name => path.join(__dirname, '../released/v1', name);
@@ -21,8 +20,7 @@ export const released = {
 
 /** A `world` fixture: today's server, started on that data at the moment it was saved. */
 export async function upgradedWorld({}, provide) {
-  const databaseUrl = newDatabaseUrl();
-  await ensureDatabase(databaseUrl);
+  const databaseUrl = await createDatabase();
   const pool = new pg.Pool({connectionString: databaseUrl});
   await pool.query(read('database.sql'));
   await pool.end();

@@ -6,12 +6,14 @@ import {seedFavourites} from '../../dev/seed/favourites';
 import {seedPeople} from '../../dev/seed/people';
 import {seedTeams} from '../../dev/seed/teams';
 import {seedTournaments} from '../../dev/seed/tournaments';
+import {createDatabase} from './database';
 import {hostEvent} from './events';
 import {approvedPicture} from './images';
 import {say} from './teams';
 import {startWorld} from './world';
 
-startWorld({rateLimits: false}).then(async world => {
+createDatabase().then(async databaseUrl => {
+  const world = await startWorld({databaseUrl, rateLimits: false});
   // Ends with the test that started it, however that ends.
   process.on('disconnect', () => world.close().finally(process.exit));
 

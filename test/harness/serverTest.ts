@@ -23,6 +23,7 @@ export const test = base.extend<
   world: async ({serverParts, database}, provide) => {
     const world = await startWorld({
       databaseUrl: database.url,
+      pool: database.pool,
       cleanUp: database.reset,
       ...serverParts,
     });

@@ -1,25 +1,37 @@
 import {spawn} from 'node:child_process';
 import {rm} from 'node:fs/promises';
 import {createInterface} from 'node:readline';
+import memoize from 'lodash/memoize';
 import {pino} from 'pino';
 import {actorAt, callerAt} from '../../dev/apiClient';
 import {connectSocket} from '../../dev/connectSocket';
 import {dropDatabase} from '../../dev/server/database';
 import {startDevServer} from '../../dev/server/startDevServer';
 import {signUpAt} from '../../dev/signUpAt';
-import {newDatabaseUrl} from './database';
+import {hashWithArgon2} from '../../server/src/features/accounts/passwords';
+import {createTestPool} from './database';
 
-/** A server on a database of its own, and the means to act as its users. */
+// Thousands of users share one password, and hashing is slow by design.
+const hashPassword = memoize(hashWithArgon2);
+
+/** A server on the given database, and the means to act as its users. */
 export async function startWorld({
-  databaseUrl = newDatabaseUrl(),
-  cleanUp = dropDatabase,
+  databaseUrl,
+  pool = createTestPool(databaseUrl),
+  cleanUp = () => pool.end().then(() => dropDatabase(databaseUrl)),
+  mailsOverSmtp = false,
   ...options
 }) {
   const server = await startDevServer({
     databaseUrl,
+    pool,
+    hashPassword,
     log: pino({level: 'error'}),
     ...options,
   });
+  if (!mailsOverSmtp) {
+    server.context.mailer = {send: async mail => server.mails.push(mail)};
+  }
   const cleanups = [];
 
   return {
@@ -69,7 +81,7 @@ export async function startWorld({
       // Whatever is cut off from here on is no fault of the server's.
       server.context.log.level = 'silent';
       await server.close();
-      await cleanUp(databaseUrl);
+      await cleanUp();
       await rm(server.context.site.mediaDir, {recursive: true, force: true});
     },
   };

@@ -4,6 +4,8 @@ import {PASSWORD as password} from '../../dev/seed/people';
 import {appointModerator} from '../harness/console';
 import {codeOf, expect, refusalOf, test} from '../harness/serverTest';
 
+test.use({serverParts: {mailsOverSmtp: true}});
+
 const [first, second] = ['taro@example.jp', 'taro@example.com'];
 
 const confirm = (user, email, code) =>

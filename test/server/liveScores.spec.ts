@@ -77,13 +77,15 @@ test('a crowd that joins at once shares its queries, and each gets their own ans
       })),
   );
   let queries = 0;
-  world.pool.on('acquire', () => queries++);
+  const count = () => queries++;
+  world.pool.on('acquire', count);
 
   const answers = await Promise.all(
     crowd.map(({socket, id}) =>
       socket.emitWithAck('room:join', {type: 'tournament', id}),
     ),
   );
+  world.pool.off('acquire', count);
 
   expect(answers).toMatchObject(crowd.map(({answer}) => answer));
   expect(queries).toBeLessThan(crowd.length);

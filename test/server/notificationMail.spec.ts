@@ -9,6 +9,8 @@ import {expect, test} from '../harness/serverTest';
 import {say} from '../harness/teams';
 import {hostTournament} from '../harness/tournaments';
 
+test.use({serverParts: {mailsOverSmtp: true}});
+
 async function confirm(world, users) {
   for (const {email, call} of users) {
     const code = await mailedCode(world, 'confirm', email);

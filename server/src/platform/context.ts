@@ -30,6 +30,7 @@ export interface Context {
   mailer: Mailer;
   log: Logger;
   wordCheck: WordCheck;
+  hashPassword: (password: string) => Promise<string>;
   pushSender?: PushSender;
   scanner?: ImageScanner;
 }

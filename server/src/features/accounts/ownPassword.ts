@@ -33,7 +33,11 @@ export async function changePassword(
 ): Promise<void> {
   const field = 'currentPassword';
   const secret = await confirmPassword(context, id, currentPassword, field);
-  const passwordHash = await hashChangedPassword(secret.passwordHash, password);
+  const passwordHash = await hashChangedPassword(
+    context,
+    secret.passwordHash,
+    password,
+  );
   await context.db.transaction(async tx => {
     if (!(await queries.lockPassword(tx, secret))) {
       throw new Refusal('wrong-password', {field});

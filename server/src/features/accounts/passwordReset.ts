@@ -43,7 +43,7 @@ export async function confirmReset(
     throw wrongCode;
   }
   const {id, passwordHash} = await selectSecret(db, stored.userId);
-  const newHash = await hashChangedPassword(passwordHash, password);
+  const newHash = await hashChangedPassword(context, passwordHash, password);
   await db.transaction(async tx => {
     // The user's row is always locked before their codes, so nothing deadlocks.
     await updatePassword(tx, id, newHash);

@@ -1,6 +1,7 @@
 import {hash, verify} from '@node-rs/argon2';
 import {dictionary} from '@zxcvbn-ts/language-common';
 import pLimit from 'p-limit';
+import type {Context} from '../../platform/context';
 import {Refusal} from '../../platform/refusal';
 
 const commonPasswords = new Set(dictionary['passwords-common']);
@@ -18,10 +19,8 @@ export function assertHardToGuess(password: string): void {
   }
 }
 
-export function hashNewPassword(password: string): Promise<string> {
-  assertHardToGuess(password);
-  return twoAtATime(() => hash(password));
-}
+export const hashWithArgon2 = (password: string): Promise<string> =>
+  twoAtATime(() => hash(password));
 
 /** Takes as long without a hash, so timing doesn't tell who has an account. */
 export const matchesPassword = (
@@ -35,11 +34,13 @@ export const matchesPassword = (
   );
 
 export async function hashChangedPassword(
+  {hashPassword}: Context,
   currentHash: string,
   password: string,
 ): Promise<string> {
   if (await matchesPassword(currentHash, password)) {
     throw new Refusal('password-unchanged', {field: 'password'});
   }
-  return hashNewPassword(password);
+  assertHardToGuess(password);
+  return hashPassword(password);
 }

@@ -11,7 +11,7 @@ import {startSession} from '../sessions/service';
 import {countAttempt} from './attempts';
 import {queueCode} from './codes';
 import {inviterOf, issueInviteCode} from './inviteCodes';
-import {assertHardToGuess, hashNewPassword} from './passwords';
+import {assertHardToGuess} from './passwords';
 import {readUser} from './profile';
 import {insertUser} from './queries';
 import {emailKey, indexEmail, sealEmail, sealGender} from './sealedFields';
@@ -35,7 +35,7 @@ export async function signUp(
     limits: [EMAIL_LIMIT],
   });
   const id = randomUUID();
-  const passwordHash = await hashNewPassword(form.password);
+  const passwordHash = await context.hashPassword(form.password);
   const tokens = await db.transaction(async tx => {
     const invitedBy = form.inviteCode
       ? await inviterOf(tx, form.inviteCode)

@@ -24,11 +24,15 @@ export function closeWhenSilent(client: pg.Client): void {
   });
 }
 
-export function createPool(connectionString: string, log: Logger): pg.Pool {
+/** Each job lane keeps one of the `max` connections for LISTEN. */
+export function createPool(
+  connectionString: string,
+  log: Logger,
+  max = 18,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
-    // Each job lane keeps one of these connections for LISTEN.
-    max: 18,
+    max,
     connectionTimeoutMillis: 5000,
   });
   // An error event that nobody hears ends the process, and the pool hears
