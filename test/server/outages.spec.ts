@@ -66,6 +66,10 @@ test('a connection that stops answering is closed, and leaves the pool', async (
   await pool.end();
 });
 
+test('no query waits for PostgreSQL to compile it', async ({world}) => {
+  expect((await world.pool.query('show jit')).rows).toEqual([{jit: 'off'}]);
+});
+
 test.describe('with mail and push down at first', () => {
   function failingOnce() {
     const sent = [];

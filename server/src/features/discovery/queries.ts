@@ -132,18 +132,15 @@ async function selectIdsIfRare(
  * Looks for one event on each day, latest start first. At 100,000 events that
  * is ten times as fast as reading all of the month's.
  */
-export const selectDaysWithEvents = (
-  db: Database,
+export async function selectDaysWithEvents(
+  db: Queryable,
   viewerId: string,
   {month, ...search}: EventSearch & {month: string},
   now: Date,
-): Promise<string[]> =>
-  db.transaction(async tx => {
-    // PostgreSQL would spend far longer compiling a search than running it.
-    await tx.run(sql`set local jit = off`);
-    // A rare word would be sought to the end of every day, which takes ten times as long.
-    const rareIds = await selectIdsIfRare(tx, search);
-    return tx.column<string>(sql`
+): Promise<string[]> {
+  // A rare word would be sought to the end of every day, which takes ten times as long.
+  const rareIds = await selectIdsIfRare(db, search);
+  return db.column<string>(sql`
     with found as ${rareIds ? sql`materialized` : empty} (
       select e.starts_at, e.ends_at, e.is_tournament, e.match_days from events e
       where ${matchesSearch(viewerId, search, now)}
@@ -159,7 +156,7 @@ export const selectDaysWithEvents = (
       order by e.starts_at desc limit 1) latest
     where midnight + interval '24 hours' > ${now}
     order by midnight`);
-  });
+}
 
 export function selectSpots(
   db: Database,

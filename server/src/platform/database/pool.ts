@@ -30,16 +30,20 @@ export function createPool(
   log: Logger,
   max = 18,
 ): pg.Pool {
-  const pool = new pg.Pool({
-    connectionString,
-    max,
-    connectionTimeoutMillis: 5000,
-  });
   // An error event that nobody hears ends the process, and the pool hears
   // only those of idle clients.
   const report = (err: Error): void =>
     log.warn(`database connection lost: ${err.message}`);
-  pool.on('error', report);
-  pool.on('connect', client => closeWhenSilent(client.on('error', report)));
-  return pool;
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    connectionTimeoutMillis: 5000,
+    onConnect(client): unknown {
+      closeWhenSilent((client as pg.Client).on('error', report));
+      // On a high estimate, PostgreSQL would compile a quick query for a quarter of a second.
+      return client.query('set jit = off');
+    },
+  });
+  // graphile-worker warns of a pool that has no listener for either.
+  return pool.on('error', report).on('connect', () => {});
 }
