@@ -95,6 +95,7 @@ test("a tournament's announcement shows live on its page, to spectators and on t
   pages.push(
     await openApp(await world.signUp('Ren'), {path: `/tournaments/${cup.id}`}),
   );
+  await expect.poll(() => world.isWatched(cup.id)).toBe(true);
   const text = 'The <b>final</b> starts at 14:45';
 
   await organiser.call(announcementRoutes.create, {id: cup.eventId, text});

@@ -301,6 +301,7 @@ test('a Champion badge goes with a correction, and is celebrated again when it i
   }
   const page = await openApp(ren, {path: '/badges'});
   const celebration = shown(page, 'New badge');
+  await expect(shown(page, `${others.length} of 21 earned`)).toBeVisible();
 
   await play('A 1-0 B');
   await expect(celebration).toBeVisible();

@@ -79,7 +79,6 @@ test('a fee put back after a lost answer is saved', async ({
   const {id} = await hostEvent(host, {feeYen: 500});
   const page = await openApp(host, {path: `/events/${id}/edit`});
   await input(page, 'Fee (¥)').fill('5000');
-  await page.waitForLoadState('networkidle');
   await loseAnswer(page, `${world.url}/events/${id}`);
   await button(page, 'Save').click();
   await confirm(page, 'Not now');

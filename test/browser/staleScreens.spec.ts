@@ -57,10 +57,11 @@ test("Back from an event doesn't load Home's pages again", async ({
   world,
   openApp,
 }) => {
-  await hostEvent(await world.signUp());
+  const {id} = await hostEvent(await world.signUp());
   const page = await openApp(await world.signUp());
   await cards(page).click();
-  await page.waitForLoadState('networkidle');
+  // Home also reloads when the socket first connects.
+  await expect.poll(() => world.isWatched(id)).toBe(true);
   await expect(shown(page, 'Bring indoor shoes.')).toBeVisible();
   const paths = [];
   page.on('request', request => paths.push(new URL(request.url()).pathname));

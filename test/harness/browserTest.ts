@@ -28,9 +28,15 @@ export async function confirm(page, action) {
   await button(page.getByRole('dialog').last(), action).click();
 }
 
-/** The next such request reaches the server, but its answer never comes back. */
-export const loseAnswer = (page, url) =>
-  page.route(url, route => route.fetch().then(() => route.abort()), {times: 1});
+/** The next write to this address reaches the server, but its answer never comes back. */
+export function loseAnswer(page, url) {
+  let writes = 0;
+  return page.route(url, route =>
+    route.request().method() !== 'GET' && ++writes === 1
+      ? route.fetch().then(() => route.abort())
+      : route.fallback(),
+  );
+}
 
 /** Picks an option of a `SelectField`. */
 export async function choose(page, label, option) {

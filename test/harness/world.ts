@@ -29,7 +29,7 @@ export async function startWorld({
     log: pino({level: 'error'}),
     ...options,
   });
-  if (!mailsOverSmtp) {
+  if (!mailsOverSmtp && !options.mailer) {
     server.context.mailer = {send: async mail => server.mails.push(mail)};
   }
   const cleanups = [];
@@ -44,6 +44,12 @@ export async function startWorld({
 
     jobsLeft: async () =>
       (await server.pool.query('select from graphile_worker.jobs')).rowCount,
+
+    /** Whether a socket has joined the room of this event, tournament or chat. */
+    isWatched: id =>
+      [...server.io.sockets.adapter.rooms.keys()].some(room =>
+        room.includes(id),
+      ),
 
     /** A socket whose `heard(name)` lists the payloads of that event so far. */
     async connect(actor, url = server.url) {

@@ -11,7 +11,7 @@ async function openLeague(world) {
     format: 'league',
     guests: 'ABCD',
     drawn: true,
-    description: 'Ask for Aki at the moderatorConsole.',
+    description: 'Ask for Aki at the desk.',
   });
   return {...league, ...(await league.call('openSpectatorLink'))};
 }
@@ -51,7 +51,7 @@ test('a crowd shares a few queries, and each visitor gets what was last saved', 
   expect(new Set(pages).size).toBe(1);
   expect(reads.filter(text => text.includes('t.standings'))).toHaveLength(1);
   expect(pages[0]).toMatch(/Komazawa Gymnasium.*0 of 6 played.*All play all/);
-  expect(pages[0]).not.toMatch(/Organiser Aki|at the moderatorConsole/);
+  expect(pages[0]).not.toMatch(/Organiser Aki|at the desk/);
   await play('A 2-1 B');
   expect(await htmlOf(url)).toContain('1 of 6 played');
   expect(await htmlOf(`${url}/screen`)).toContain('1 of 6 played');

@@ -9,7 +9,7 @@ import {hostTournament} from '../harness/tournaments';
 const notificationsOf = async user =>
   (await user.call(notificationRoutes.list, {})).items
     .filter(({tournamentId}) => tournamentId)
-    .map(({body}) => body.replace(/\w{3} \d+ \w{3} /, ''))
+    .map(({body}) => body.replace(/\w{3} \d+ \w{3} (\d{4} )?/, ''))
     .sort();
 
 test('a team enters once, by its owner, in its own sport', async ({world}) => {
