@@ -16,7 +16,7 @@ export const playersOf = (matches: Match[], match: Match): string[] =>
 const seedOf = (source: Source | null): number | undefined =>
   source?.kind === 'seed' ? source.seed : undefined;
 
-/** If this is a return match, all that its two entrants play in the first leg. */
+/** The first-leg matches of a return match's two entrants. Other matches get none. */
 function firstLegBefore(matches: Match[], match: Match): Match[] {
   const seeds = [seedOf(match.homeSource), seedOf(match.awaySource)];
   const firstMeeting = matches.find(

@@ -68,7 +68,7 @@ export async function fetchTournament(id: string): Promise<Tournament> {
 export const refetchTournament = (id: string): Promise<void> =>
   queryClient.invalidateQueries({queryKey: tournamentKeys.detail(id)});
 
-/** Refetches only if the role, the spectator link or a photo changed unheard. */
+/** Refetches if the app missed a change to the role, the spectator link or a photo. */
 export function catchUpOnExtras(id: string, {extras}: RoomGreeting): void {
   const copy = cachedTournament(id);
   if (!copy || !extras) {

@@ -44,7 +44,7 @@ const groups = [
   ['safety', [...imageNotificationKinds, ...reportNotificationKinds]],
 ] as const;
 
-/** Says which group it is that hasn't loaded. */
+/** The heading shows which group hasn't loaded. */
 const underHeading = (title: string, state: ReactNode): ReactNode => (
   <View>
     <SectionHeader title={title} />

@@ -7,7 +7,7 @@ export interface Content {
   id: string;
 }
 
-/** What has names to reset. Those of an event are its tournament's guests'. */
+/** Something with a name that a moderator can reset. For an event, these are its guests' names. */
 export interface Profile {
   type: 'user' | 'team' | 'event';
   id: string;

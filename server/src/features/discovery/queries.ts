@@ -138,7 +138,7 @@ export async function selectDaysWithEvents(
   {month, ...search}: EventSearch & {month: string},
   now: Date,
 ): Promise<string[]> {
-  // A rare word would be sought to the end of every day, which takes ten times as long.
+  // A rare word's events are found first. Searching each day for it takes ten times as long.
   const rareIds = await selectIdsIfRare(db, search);
   return db.column<string>(sql`
     with found as ${rareIds ? sql`materialized` : empty} (

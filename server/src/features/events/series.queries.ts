@@ -12,7 +12,7 @@ export async function lockLaterWeeks(
   return (await lockEvents(tx, ids)).filter(isGoingAhead);
 }
 
-/** Weeks are locked one by one, yet the host has one notification for them all. */
+/** The weeks of a series share one notification to the host, which no week's own lock covers. */
 export const lockSeriesNews = (
   tx: Transaction,
   seriesId: string,

@@ -64,7 +64,7 @@ function listBundled(venue: BundledVenue): ListedVenue {
   };
 }
 
-/** In which 町田市立総合体育館, 市総合体育館 and 総合体育館 are alike. */
+/** Gives the same text for 町田市立総合体育館, 市総合体育館 and 総合体育館. */
 function withoutOwner(name: string, venue: BundledVenue): string {
   const city = venue.city_ja.slice(0, -1);
   const prefecture = prefectureOf(name)?.japanese ?? '';
@@ -90,7 +90,7 @@ function isNameOf(venue: BundledVenue, name: string, address: string): boolean {
   );
 }
 
-/** As in 船橋市総合体育館(船橋アリーナ). */
+/** An official name may hold two names, such as 船橋市総合体育館(船橋アリーナ). */
 function isOneOfTwoNames(venue: BundledVenue, official: ListedVenue): boolean {
   const [, first, second] = SECOND_NAME.exec(official.name) ?? [];
   return Boolean(

@@ -40,10 +40,10 @@ export function createPool(
     connectionTimeoutMillis: 5000,
     onConnect(client): unknown {
       closeWhenSilent((client as pg.Client).on('error', report));
-      // On a high estimate, PostgreSQL would compile a quick query for a quarter of a second.
+      // When PostgreSQL overestimates a quick query, compiling it wastes a quarter of a second.
       return client.query('set jit = off');
     },
   });
-  // graphile-worker warns of a pool that has no listener for either.
+  // graphile-worker warns unless the pool has a listener for both events.
   return pool.on('error', report).on('connect', () => {});
 }

@@ -18,7 +18,7 @@ import {
 } from './sockets';
 import {defineTopic, type Topics} from './topics';
 
-/** A function gives each user their own from what was read once for all. */
+/** The answer to a join. It is a function where it differs from user to user. */
 type Greeting = RoomGreeting | ((userId: string) => RoomGreeting);
 
 interface RoomRules {

@@ -1,4 +1,4 @@
-// A timetable as seats that can trade waves, and what a trade costs in rest.
+// Swaps two matches of a timetable, and counts how often anyone then plays twice running.
 import {playersOf, prerequisitesOf} from '@hitoase/contract/competition/waves';
 import {feederOf, sides, teamsOf, type Match} from '@hitoase/contract/matches';
 import compact from 'lodash/compact';
@@ -14,7 +14,7 @@ type Diary = number[];
 export interface Seat {
   match?: Match;
   wave: number;
-  /** Of all who may play in its match. Their other seats share them. */
+  /** One for each player who may be in the match. All of a player's seats share one diary. */
   diaries: Diary[];
   /** The seats that must come before it, and after it. */
   earlier: Seat[];
