@@ -54,8 +54,12 @@ export function TournamentFacts(): ReactNode {
       <Card rows>
         <ListRow
           leading={<IconDisc icon={sportGlyphs[sport]} />}
-          title={dotted(t(`sports.${sport}`), view.outline())}
-          caption={dotted(t(`genderConditions.${genderCondition}`), levelNote)}
+          title={view.outline()}
+          caption={dotted(
+            t(`sports.${sport}`),
+            t(`genderConditions.${genderCondition}`),
+            levelNote,
+          )}
         />
         <ListRow
           leading={<IconDisc icon={Clock} />}
