@@ -20,7 +20,13 @@ import {fillTimetable} from '../../server/src/features/tournaments/transitions/t
 import * as withdrawals from '../../server/src/features/tournaments/transitions/withdrawals';
 import {Refusal} from '../../server/src/platform/refusal';
 
-export const transitions = {...entries, ...results, ...stages, ...withdrawals};
+export const transitions = {
+  ...entries,
+  ...results,
+  ...stages,
+  ...withdrawals,
+  fillTimetable,
+};
 
 export const START = '2027-03-01T01:00:00.000Z';
 export const SIZES = Array.from({length: 31}, (_, index) => index + 2);

@@ -1,13 +1,13 @@
 import {usualRules} from '@hitoase/contract/competition/sportRules';
 import {sides, teamsOf} from '@hitoase/contract/matches';
 import fc from 'fast-check';
-import {fillTimetable} from '../../server/src/features/tournaments/transitions/timetable';
 import {
   apply,
   drawn,
   matchDays,
   play,
   START,
+  transitions,
 } from '../../test/harness/matchDay';
 import {bracketLines} from './bracketLines';
 import {crossTable} from './crossTable';
@@ -195,7 +195,7 @@ test('any tournament can be put into words, with no gap left unfilled', () => {
 
 test('a timetable that mixes the rounds is listed by the hour, and names no round', () => {
   const firstOf = size => {
-    const state = apply(drawn('league', size), fillTimetable, {
+    const state = apply(drawn('league', size), transitions.fillTimetable, {
       startsAt: START,
       matchMinutes: 20,
       courts: 1,

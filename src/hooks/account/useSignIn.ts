@@ -1,5 +1,6 @@
 import type {SignedIn} from '@hitoase/contract/accounts';
 import {accountsApi} from '../../services/accountsApi';
+import {hasCode} from '../../services/apiError';
 import {queryClient} from '../../services/queryClient';
 import {keepSession} from '../../services/session';
 import {usePreferences} from '../../store/preferences';
@@ -25,3 +26,6 @@ export const useSignUp = (): ActionOf<typeof accountsApi.signUp> =>
     useRepeatable(accountsApi.signUp, 'email-taken', accountsApi.signIn),
     enter,
   );
+
+export const isEmailTaken = (error: unknown): boolean =>
+  hasCode(error, 'email-taken');

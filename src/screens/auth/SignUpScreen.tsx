@@ -12,10 +12,9 @@ import {
 } from '../../components/form/accountFields';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
-import {useSignUp} from '../../hooks/account/useSignIn';
+import {isEmailTaken, useSignUp} from '../../hooks/account/useSignIn';
 import {useUpdateMe} from '../../hooks/account/useUpdateMe';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {hasCode} from '../../services/apiError';
 import {askToConfirm} from '../../store/confirmation';
 import {SignUpTerms} from './components/SignUpTerms';
 
@@ -31,7 +30,7 @@ export function SignUpScreen({route}: Props): ReactNode {
   /** Rethrows the refusal unless the user leaves to sign in. */
   async function offerSignIn(error: unknown, email: string): Promise<void> {
     const accepted =
-      hasCode(error, 'email-taken') &&
+      isEmailTaken(error) &&
       navigation.isFocused() &&
       (await askToConfirm({
         title: t('signUp.taken'),
