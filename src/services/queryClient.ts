@@ -12,6 +12,23 @@ export const queryClient = new QueryClient({
   },
 });
 
+// TanStack Query drops an invalidation that comes during a first load, although
+// that load's answer may be older than the change.
+queryClient.getQueryCache().subscribe(event => {
+  const {queryKey, state, promise} = event.query as Query;
+  const isInvalidation =
+    event.type === 'updated' && event.action.type === 'invalidate';
+  if (
+    isInvalidation &&
+    state.data === undefined &&
+    state.fetchStatus === 'fetching'
+  ) {
+    promise
+      ?.then(() => queryClient.invalidateQueries({queryKey, exact: true}))
+      .catch(() => {});
+  }
+});
+
 /** Picks the queries whose data holds this id anywhere. */
 export const containsId =
   (id: string) =>

@@ -21,9 +21,7 @@ function keepAnnouncement(announcement: Announcement): void {
   const queryKey = keyOf(announcement.eventId);
   if (queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching') {
     // The answer on its way may be older than this.
-    void queryClient
-      .cancelQueries({queryKey})
-      .then(() => queryClient.invalidateQueries({queryKey}));
+    void queryClient.invalidateQueries({queryKey});
     return;
   }
   queryClient.setQueryData<Announcement[]>(queryKey, (earlier = []) => [
