@@ -91,6 +91,7 @@ test('a server error on Join or on a refresh offers a retry', async ({
   await page.route(read, route => route.fulfill({status: 500}));
   await page.reload();
   await expect(shown(page, "Couldn't refresh.")).toBeVisible();
+  await expect.poll(() => world.isWatched(id)).toBe(true);
   await page.route(read, () => {});
   await (await world.signUp()).call(eventRoutes.join, {id});
   await expect(shown(page, '2 of 2 joined')).toBeVisible();
