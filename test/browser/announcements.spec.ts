@@ -105,6 +105,31 @@ test("a tournament's announcement shows live on its page, to spectators and on t
   }
 });
 
+test("an announcement posted before the viewer is in the tournament's room shows once they are", async ({
+  world,
+  openApp,
+}) => {
+  const aki = await world.signUp('Aki');
+  const {id, eventId} = await hostTournament(aki);
+  const announce = text =>
+    aki.call(announcementRoutes.create, {id: eventId, text});
+  await announce('Doors open at 9');
+  let letIn;
+  const held = new Promise(resolve => (letIn = resolve));
+  world.io.on('connection', socket => {
+    const join = socket.join.bind(socket);
+    socket.join = room => held.then(() => join(room));
+  });
+  const page = await openApp(await world.signUp());
+  await button(page, /Winter Cup/).click();
+  await expect(button(page, /Doors open at 9/)).toBeVisible();
+
+  await announce('Lunch at 12');
+  letIn();
+
+  await expect(button(page, /Lunch at 12/)).toBeVisible();
+});
+
 test('on a small phone, an announcement and a match in play leave room for the fixtures', async ({
   world,
   openApp,

@@ -12,8 +12,7 @@ import type {ActionOf} from '../useAction';
 import {useCreation} from '../useCreation';
 
 const keyOf = (eventId: string): QueryKey => [
-  ...eventKeys.all,
-  'announcements',
+  ...eventKeys.announcements,
   eventId,
 ];
 

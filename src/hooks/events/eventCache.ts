@@ -13,6 +13,7 @@ export const eventKeys = {
   /** Every paged list of `EventSummary` goes under this key. */
   lists: ['events', 'list'],
   schedule: ['events', 'list', 'schedule'],
+  announcements: ['events', 'announcements'],
   detail: (id: string): QueryKey => ['events', 'detail', id],
 };
 

@@ -8,6 +8,7 @@ import type {Tournament} from '@hitoase/contract/tournamentState';
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
+import {eventKeys, refetchEvents} from '../events/eventCache';
 import {useRoom} from '../live/useRoom';
 import {useServerEvent} from '../live/useServerEvent';
 import {
@@ -69,6 +70,7 @@ export function useTournament(id: string): {
         greeting.points?.forEach(keepPoint);
         noteRevision(greeting);
         catchUpOnExtras(id, greeting);
+        refetchEvents(eventKeys.announcements);
       },
       onClosed: () => refetchTournament(id),
     },
