@@ -124,6 +124,7 @@ test('a bundled venue is listed once, under whichever name it is imported', asyn
     '静岡県営草薙総合運動場,静岡県静岡市駿河区1,34.9888,138.4277',
     '砧公園,東京都世田谷区砧公園1-1,35.6311,139.6222',
     '砧公園,東京都世田谷区大蔵1,35.6311,139.6222',
+    'べっぷアリ-ナ(本館),大分県別府市1,33.2777,131.4911',
     '若葉小学校(体育館),徳島県徳島市1,34.0777,134.5555',
   ]);
   const user = await world.signUp();
@@ -135,6 +136,8 @@ test('a bundled venue is listed once, under whichever name it is imported', asyn
     福山市総合体育館: 34.4666,
     草薙: 34.9888,
     砧公園: 35.6311,
+    べっぷアリーナ: 33.2777,
+    'ﾍﾞｯﾌﾟｱﾘ-ﾅ': 33.2777,
   })) {
     expect(await search(user, q), q).toMatchObject([{lat}]);
   }
