@@ -110,7 +110,7 @@ test("an announcement posted before the viewer is in the tournament's room shows
   openApp,
 }) => {
   const aki = await world.signUp('Aki');
-  const {id, eventId} = await hostTournament(aki);
+  const {eventId} = await hostTournament(aki);
   const announce = text =>
     aki.call(announcementRoutes.create, {id: eventId, text});
   await announce('Doors open at 9');
