@@ -1,3 +1,4 @@
+// The longest tests. Files run in order of name, so these start first.
 import {PASSWORD} from '../../dev/seed/people';
 import {translator} from '../../translations/translator';
 import {violationsOf} from '../harness/accessibility';
