@@ -1,4 +1,5 @@
 import {regionCentres, regions} from '@hitoase/contract/regions';
+import once from 'lodash/once';
 import prefectures from '../../../server/data/prefectures.json';
 import type {MapColours} from '../../../src/constants/mapColours';
 import {project, type Camera, type Point} from '../../../src/utils/mercator';
@@ -14,7 +15,9 @@ function toPath(ring: number[][]): string {
   return `M${points.map(({x, y}) => `${x} ${y}`).join('L')}z`;
 }
 
-const land = new Path2D(Object.values(prefectures).flat().map(toPath).join(''));
+const traceLand = once(
+  () => new Path2D(Object.values(prefectures).flat().map(toPath).join('')),
+);
 
 function drawNames(
   pen: CanvasRenderingContext2D,
@@ -50,7 +53,7 @@ export function drawMap(
   const frame: Frame = {...project(camera, OUTLINE_ZOOM), scale, width, height};
   const outlines = new Path2D();
   outlines.addPath(
-    land,
+    traceLand(),
     new DOMMatrix().scale(scale).translate(-frame.x, -frame.y),
   );
 
