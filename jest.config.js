@@ -5,9 +5,7 @@ module.exports = {
       testMatch: [
         '<rootDir>/{contract,scanner,server,src,translations}/**/*.test.ts',
       ],
-      transform: {
-        '\\.[jt]s$': ['babel-jest', {configFile: './babel.config.js'}],
-      },
+      transform: {'\\.[jt]s$': '<rootDir>/test/harness/esbuildTransformer.js'},
       transformIgnorePatterns: ['node_modules/(?!supercluster|kdbush)'],
       // Jest's sandbox is slow to look up a global.
       sandboxInjectedGlobals: [
