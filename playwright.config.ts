@@ -13,18 +13,16 @@ export default defineConfig({
   reporter: 'list',
   use: {actionTimeout: 20_000},
   projects: [
-    // First, so that it compiles while the other worker tests the server.
+    // First, so that it compiles while the other workers test the server.
     {name: 'preview', testMatch: 'harness/preview.setup.ts', timeout: 600_000},
-    {name: 'server', testMatch: 'server/**/*.spec.ts'},
-    {name: 'build', testMatch: 'harness/build.setup.ts'},
     {
       name: 'production',
       testMatch: 'production/*.spec.ts',
-      dependencies: ['build'],
       timeout: 180_000,
       // The built server opens more connections.
       workers: 1,
     },
+    {name: 'server', testMatch: 'server/**/*.spec.ts'},
     {
       name: 'browser',
       testMatch: 'browser/**/*.spec.ts',

@@ -1,4 +1,4 @@
-import {spawn} from 'node:child_process';
+import {execSync, spawn} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
@@ -14,6 +14,12 @@ export const MAIN = 'server/dist/main.js';
 const newKey = () => randomBytes(32).toString('base64');
 
 export const test = base.extend({
+  build: [
+    async ({}, provide) =>
+      provide(execSync('npm run build -w server', {stdio: 'pipe'})),
+    {scope: 'worker', auto: true},
+  ],
+
   /** Settings, a database and a mailbox, on which to start the built server. */
   site: async ({}, provide, {outputDir}) => {
     const cleanups = [];

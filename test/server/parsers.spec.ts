@@ -1,10 +1,10 @@
 import {mock} from 'node:test';
 import {eventRoutes} from '@hitoase/contract/events';
 import {text} from '@hitoase/contract/fields';
-import {expect, test} from '@playwright/test';
 import fc from 'fast-check';
 import {awkwardPieces, contractParsers} from '../../dev/contractParsers';
 import {splitAtLinks} from '../../src/utils/webLinks';
+import {expect, test} from '../harness/serverTest';
 
 const awkwardText = fc.string({
   unit: fc.oneof(
