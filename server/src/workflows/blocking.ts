@@ -1,5 +1,5 @@
 import {blockRoutes} from '@hitoase/contract/blocks';
-import {tellHostsOfLeaver} from '../features/events/entries';
+import {notifyHostsOfLeaver} from '../features/events/entries';
 import {freeFuturePlaces} from '../features/events/future';
 import {notifyAll} from '../features/notifications/service';
 import {deleteScorekeeperOf} from '../features/scorekeepers/queries';
@@ -19,7 +19,7 @@ const UNBLOCK_LIMIT: Limit = {name: 'unblocks', uses: 20, minutes: 60};
 const placeKey = ({eventId, userId}: queries.Place): string => eventId + userId;
 
 /** Notifies those who lost a place, without naming the host or the cause. */
-function tellOfLostPlaces(
+function notifyOfLostPlaces(
   tx: Transaction,
   before: queries.Place[],
   after: queries.Place[],
@@ -53,16 +53,16 @@ async function block(
       [blockedId, blockerId],
     ] as const) {
       await dropUndrawnEntries(tx, entrantId, hostId, {
-        tellOrganiser: hostId === blockedId,
+        notifyOrganiser: hostId === blockedId,
       });
       await deleteScorekeeperOf(tx, entrantId, hostId);
       const freed = await freeFuturePlaces(tx, entrantId, hostId);
       if (hostId === blockedId) {
-        await tellHostsOfLeaver(tx, freed);
+        await notifyHostsOfLeaver(tx, freed);
       }
     }
     const after = await queries.selectPlaces(tx, blockerId, blockedId);
-    await tellOfLostPlaces(tx, before, after);
+    await notifyOfLostPlaces(tx, before, after);
     await refreshViewers(tx, [blockerId, blockedId]);
   }
 }

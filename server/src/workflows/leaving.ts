@@ -1,6 +1,6 @@
 import {leavingRoutes} from '@hitoase/contract/leaving';
 import {confirmPassword} from '../features/accounts/ownPassword';
-import {tellHostsOfLeaver} from '../features/events/entries';
+import {notifyHostsOfLeaver} from '../features/events/entries';
 import {cancelFutureEvents, freeFuturePlaces} from '../features/events/future';
 import {pruneImages} from '../features/images/service';
 import {endAllSessions} from '../features/sessions/service';
@@ -43,7 +43,7 @@ async function deleteAccount(tx: Transaction, userId: string): Promise<void> {
   // Cancelled first, so that nobody is promoted or given a walkover in them.
   await cancelUnfinished(tx, userId);
   await cancelFutureEvents(tx, userId);
-  await tellHostsOfLeaver(tx, await freeFuturePlaces(tx, userId));
+  await notifyHostsOfLeaver(tx, await freeFuturePlaces(tx, userId));
   await leaveTeams(tx, userId);
   await refreshHolders(tx, userId);
   await queries.eraseUser(tx, userId);

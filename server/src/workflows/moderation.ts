@@ -2,7 +2,7 @@
 import type {Changed, Content, Enforcer} from '../features/console/enforcer';
 import {mountConsole} from '../features/console/router';
 import {suspensionMailJob} from '../features/console/suspensionMail';
-import {fillPlaces, tellHostsOfLeaver} from '../features/events/entries';
+import {fillPlaces, notifyHostsOfLeaver} from '../features/events/entries';
 import {freeFuturePlaces} from '../features/events/future';
 import {lockEvent} from '../features/events/queries';
 import {deleteFavouriteAlerts} from '../features/favourites/queries';
@@ -26,7 +26,7 @@ import * as queries from './moderation.queries';
 import {resetName} from './nameReset';
 
 /** The message doesn't say whether the event or its host was the cause. */
-const tellEntrants = (
+const notifyEntrants = (
   tx: Transaction,
   kind: 'event-hidden' | 'event-restored',
   events: queries.PublishedEvent[],
@@ -41,7 +41,7 @@ const tellEntrants = (
     })),
   );
 
-const tellAuthor = (
+const notifyAuthor = (
   tx: Transaction,
   kind: 'content-hidden' | 'content-restored',
   {type, id}: Content,
@@ -86,10 +86,10 @@ async function hide(
     await rememberRejected(context, tx, imageId);
   }
   if (!changed.replaced) {
-    await tellAuthor(tx, 'content-hidden', content, changed);
+    await notifyAuthor(tx, 'content-hidden', content, changed);
   }
   await closeRooms(tx, events);
-  await tellEntrants(tx, 'event-hidden', events);
+  await notifyEntrants(tx, 'event-hidden', events);
   await (type === 'message'
     ? refreshViewers(tx, await selectReaders(tx, id))
     : refreshHolders(tx, id, events.length > 0 ? 'overviews' : 'nothing'));
@@ -102,7 +102,7 @@ async function hide(
 /** Takes the id of the content or the user that has come back. */
 async function announceReturn(tx: Transaction, id: string): Promise<void> {
   const events = await queries.lockPublishedEvents(tx, id);
-  await tellEntrants(
+  await notifyEntrants(
     tx,
     'event-restored',
     events.filter(({goingAhead}) => goingAhead),
@@ -117,7 +117,7 @@ const restore: Enforcer['restore'] = async (tx, content) => {
     return undefined;
   }
   await deleteFingerprints(tx, await queries.selectImagesIn(tx, content));
-  await tellAuthor(tx, 'content-restored', content, changed);
+  await notifyAuthor(tx, 'content-restored', content, changed);
   await announceReturn(tx, id);
   // The waitlist stood still while the event was hidden.
   if (type === 'event' && !changed.tournamentId) {
@@ -135,14 +135,14 @@ const suspend: Enforcer['suspend'] = async (tx, id, rule) => {
     return false;
   }
   await closeRooms(tx, events);
-  await tellEntrants(
+  await notifyEntrants(
     tx,
     'event-hidden',
     events.filter(({goingAhead}) => goingAhead),
   );
   await refreshHolders(tx, id, events.length > 0 ? 'overviews' : 'nothing');
   await accessChanged.announce(tx, {type: 'user', id});
-  await tellHostsOfLeaver(tx, await freeFuturePlaces(tx, id));
+  await notifyHostsOfLeaver(tx, await freeFuturePlaces(tx, id));
   await suspensionMailJob.enqueue(tx, {userId: id, rule});
   return true;
 };

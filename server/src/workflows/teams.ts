@@ -4,7 +4,7 @@ import {
   type TeamDetail,
   type TeamFields,
 } from '@hitoase/contract/teams';
-import {tellHostsOfLeaver} from '../features/events/entries';
+import {notifyHostsOfLeaver} from '../features/events/entries';
 import {
   cancelMembersOnlyEvents,
   freeMembersOnlyPlaces,
@@ -22,7 +22,7 @@ import {selectMemberStatus} from '../features/teams/members.queries';
 import {lockTeam, selectTeam, type LockedTeam} from '../features/teams/queries';
 import {saveListing} from '../features/teams/recruiting';
 import {closeTeams, createTeam, editTeam} from '../features/teams/service';
-import {tellOrganisersOfLeavers} from '../features/tournaments/departures';
+import {notifyOrganisersOfLeavers} from '../features/tournaments/departures';
 import {
   renameInUndrawn,
   withdrawDeletedTeams,
@@ -41,7 +41,7 @@ export async function deleteTeams(
   tx: Transaction,
   teams: LockedTeam[],
 ): Promise<void> {
-  await tellOrganisersOfLeavers(tx, idsOf(teams));
+  await notifyOrganisersOfLeavers(tx, idsOf(teams));
   await withdrawDeletedTeams(tx, idsOf(teams));
   await cancelMembersOnlyEvents(tx, idsOf(teams));
   await closeTeams(tx, teams);
@@ -63,7 +63,7 @@ const endMembership = (
     const freed = await freeMembersOnlyPlaces(tx, id, userId);
     if (callerId === userId) {
       const {nickname} = await selectMemberStatus(tx, id, userId);
-      await tellHostsOfLeaver(tx, freed, {id: userId, nickname});
+      await notifyHostsOfLeaver(tx, freed, {id: userId, nickname});
     }
   });
 

@@ -22,7 +22,7 @@ import {changeEvent} from './lock';
 import {notifyOncePerSeries} from './notifications';
 import {lockEvents, selectEvent, type LockedEvent} from './queries';
 import * as rules from './rules';
-import {lockSeriesNews} from './series.queries';
+import {lockSeriesNotification} from './series.queries';
 
 const ENTRANTS_PER_PAGE = 100;
 
@@ -79,7 +79,7 @@ export async function releaseEntries(
  * For entries that ended without being cancelled. Only a former member is named.
  * A block, a suspension and a deleted account read alike, so none is given away.
  */
-export const tellHostsOfLeaver = (
+export const notifyHostsOfLeaver = (
   tx: Transaction,
   freed: LockedEvent[],
   member?: Pick<User, 'id' | 'nickname'>,
@@ -96,7 +96,7 @@ export const tellHostsOfLeaver = (
     userIds: hostId ? [hostId] : [],
   }));
 
-async function tellHost(
+async function notifyHost(
   tx: Transaction,
   {id, seriesId, hostId, title, startsAt}: LockedEvent,
   kind: (typeof hostNotificationKinds)[number],
@@ -104,7 +104,7 @@ async function tellHost(
 ): Promise<void> {
   if (hostId && hostId !== entrant.id) {
     if (seriesId) {
-      await lockSeriesNews(tx, seriesId);
+      await lockSeriesNotification(tx, seriesId);
     }
     await notifyGrouped(tx, hostId, {
       kind,
@@ -136,7 +136,7 @@ export async function joinEvent(
     rules.assertGenderAdmitted(event.genderCondition, user.gender);
     await queries.upsertEntry(tx, eventId, viewer.id);
     await fillPlaces(tx, [event], event.status === 'full' ? [] : [viewer.id]);
-    await tellHost(tx, event, 'entrant-joined', user);
+    await notifyHost(tx, event, 'entrant-joined', user);
     return queries.selectEntry(tx, eventId, viewer.id);
   });
 }
@@ -151,7 +151,7 @@ export async function cancelEntry(
     rules.assertEntriesOpen(event, tx.now);
     const freed = await releaseEntries(tx, [eventId], viewer.id, 'cancelled');
     if (freed.length > 0) {
-      await tellHost(tx, event, 'entrant-cancelled', user);
+      await notifyHost(tx, event, 'entrant-cancelled', user);
     }
     return queries.selectEntry(tx, eventId, viewer.id);
   });

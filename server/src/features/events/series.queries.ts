@@ -13,7 +13,7 @@ export async function lockLaterWeeks(
 }
 
 /** The weeks of a series share one notification to the host, which no week's own lock covers. */
-export const lockSeriesNews = (
+export const lockSeriesNotification = (
   tx: Transaction,
   seriesId: string,
 ): Promise<number> =>

@@ -66,7 +66,7 @@ export async function setPhotos(
 }
 
 /** Tells everyone joined or waiting, except the host, whose doing it is. */
-async function tellEntrants<Event extends queries.LockedEvent>(
+async function notifyEntrants<Event extends queries.LockedEvent>(
   tx: Transaction,
   events: Event[],
   notificationOf: (event: Event) => NewNotification,
@@ -219,7 +219,7 @@ export const editEvent = (
       const itsChanges = changesForWeek(later, edited, changes);
       weeks.push(await applyChanges(tx, viewer, later, itsChanges));
     }
-    await tellEntrants(
+    await notifyEntrants(
       tx,
       weeks.filter(({changed}) => changed.length > 0),
       changeNotification,
@@ -237,7 +237,7 @@ export async function cancelEvents(
   reason: string | null = null,
 ): Promise<void> {
   await queries.updateCancelled(tx, idsOf(events), reason);
-  await tellEntrants(tx, events, ({hostId, title, startsAt}) => ({
+  await notifyEntrants(tx, events, ({hostId, title, startsAt}) => ({
     kind: 'event-cancelled',
     // Without a reason it has no sender, so it survives the deletion of the
     // host's account.

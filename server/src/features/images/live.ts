@@ -26,7 +26,7 @@ export function relayImageChanges({
   sockets,
   rooms,
 }: Platform): void {
-  async function tellTournaments(teamId: string): Promise<void> {
+  async function emitToTournaments(teamId: string): Promise<void> {
     for (const id of await selectTournamentsOfTeam(db, teamId)) {
       rooms.emit({type: 'tournament', id}, 'photos:changed', {
         subjectId: teamId,
@@ -36,39 +36,39 @@ export function relayImageChanges({
 
   // Event lists have no socket room, so this goes to everyone. It is rare,
   // because most photos are approved before the event is saved.
-  async function tellLists(eventId: string, hostId: string): Promise<void> {
+  async function emitToLists(eventId: string, hostId: string): Promise<void> {
     const blocked = await selectBlockedWith(db, hostId);
     sockets.io
       .except(blocked.map(id => roomName({type: 'user', id})))
       .emit('photos:changed', {subjectId: eventId});
   }
 
-  async function tellViewers(
+  async function emitToViewers(
     imageId: string,
     uploaderId: string,
   ): Promise<void> {
     for (const {type, id} of await selectUses(db, imageId)) {
       if (type === 'event') {
-        await tellLists(id, uploaderId);
+        await emitToLists(id, uploaderId);
       } else if (type !== 'conversation') {
         sockets.emitToUsers(await selectTeammates(db, id), 'photos:changed', {
           subjectId: id,
         });
       }
       if (type === 'team') {
-        await tellTournaments(id);
+        await emitToTournaments(id);
       }
     }
   }
 
-  topics.on(teamPhotoChanged, ({id}) => tellTournaments(id));
+  topics.on(teamPhotoChanged, ({id}) => emitToTournaments(id));
   topics.on(imageFlagged, ({id, uploaderId}) =>
     sockets.emitToUsers([uploaderId], 'image:flagged', {id}),
   );
   topics.on(imageDecided, async ({id, status, uploaderId}) => {
     sockets.emitToUsers([uploaderId], 'image:checked', {id, status});
     if (status === 'approved') {
-      await tellViewers(id, uploaderId);
+      await emitToViewers(id, uploaderId);
     }
   });
 }

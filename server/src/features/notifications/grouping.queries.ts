@@ -36,7 +36,7 @@ export const updateGroup = (
       read = false, created_at = ${tx.now}
     where id = ${id}`);
 
-/** The notification stays in the list, but later news starts a new group. */
+/** The notification stays in the list, but the next one starts a new group. */
 export const closeGroup = (tx: Transaction, id: string): Promise<number> =>
   tx.run(sql`update notifications set once_key = null where id = ${id}`);
 

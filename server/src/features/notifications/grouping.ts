@@ -16,15 +16,15 @@ interface GroupedNotification extends Omit<NewNotification, 'onceKey'> {
 }
 
 /**
- * Folds news into the user's unread notification of the same kind and key,
+ * Merges a notification into the user's unread one of the same kind and key,
  * which alerts at most once in ten minutes. Needs its subject locked.
  */
 export async function notifyGrouped(
   tx: Transaction,
   userId: string,
-  {groupKey, memberId, date, ...news}: GroupedNotification,
+  {groupKey, memberId, date, ...incoming}: GroupedNotification,
 ): Promise<void> {
-  const last = await queries.lockGroup(tx, userId, news.kind, groupKey);
+  const last = await queries.lockGroup(tx, userId, incoming.kind, groupKey);
   const isRecent =
     last && differenceInMinutes(tx.now, last.alertedAt) < QUIET_MINUTES;
   // Someone who keeps joining and leaving stays in one group, even after it was read.
@@ -35,10 +35,10 @@ export async function notifyGrouped(
   const alertedAt = group && isRecent ? group.alertedAt : tx.now;
   const context = memberIds.length > 1 ? 'several' : undefined;
   const grouped = {
-    ...news,
+    ...incoming,
     onceKey: groupKey,
     words: {
-      ...news.words,
+      ...incoming.words,
       context,
       total: memberIds.length,
       memberIds,
@@ -48,7 +48,7 @@ export async function notifyGrouped(
   };
   // A group about several people names none of them, so blocking one doesn't hide it.
   const notification =
-    group && group.fromUserId !== news.fromUserId
+    group && group.fromUserId !== incoming.fromUserId
       ? {
           ...grouped,
           fromUserId: null,

@@ -22,7 +22,7 @@ export const cancelUnfinished = async (
  * Call it before the entries are dropped. It names no team, so that a block reads
  * like a deleted team or account.
  */
-export async function tellOrganisersOfLeavers(
+export async function notifyOrganisersOfLeavers(
   tx: Transaction,
   teamIds: string[],
   organiserId?: string,
@@ -44,15 +44,15 @@ export async function dropUndrawnEntries(
   tx: Transaction,
   ownerId: string,
   organiserId: string,
-  {tellOrganiser}: {tellOrganiser: boolean},
+  {notifyOrganiser}: {notifyOrganiser: boolean},
 ): Promise<void> {
   const ids = await lockUnfinishedOf(tx, organiserId);
   const owned = await selectOwnedTeamIds(tx, ownerId);
   if (ids.length === 0 || owned.length === 0) {
     return;
   }
-  if (tellOrganiser) {
-    await tellOrganisersOfLeavers(tx, owned, organiserId);
+  if (notifyOrganiser) {
+    await notifyOrganisersOfLeavers(tx, owned, organiserId);
   }
   await reviseEach(tx, ids, state =>
     state.status === 'entry'

@@ -12,28 +12,28 @@ import {notifyAll} from '../notifications/service';
 import {grantTournamentBadges} from './badges';
 import {changeBetween, type Step} from './changes';
 import {tournamentRevised} from './feed';
-import {newsBetween} from './news';
+import {notificationsBetween} from './notifications';
 import {lockTournamentsOfTeams, selectPlayers} from './queries';
 import * as queries from './revise.queries';
 import {selectStates} from './state.queries';
 import {nextRevision} from './transitions/nextRevision';
 
-async function tellTeams(
+async function notifyTeams(
   tx: Transaction,
   steps: Step[],
   authorId?: string,
 ): Promise<void> {
-  const news = steps.flatMap(({before, after}) =>
-    newsBetween(before, after).map(item => ({
+  const notifications = steps.flatMap(({before, after}) =>
+    notificationsBetween(before, after).map(item => ({
       ...item,
       id: after.id,
       name: after.name,
     })),
   );
-  const playersOf = await selectPlayers(tx, news);
+  const playersOf = await selectPlayers(tx, notifications);
   await notifyAll(
     tx,
-    news.map(({id, name, kind, teamIds, words}) => ({
+    notifications.map(({id, name, kind, teamIds, words}) => ({
       kind,
       subject: {tournamentId: id},
       words: {...words, name},
@@ -105,7 +105,7 @@ async function saveSteps(
     tx,
     steps.map(({after: {id, revision}}) => ({id, revision})),
   );
-  await tellTeams(tx, steps, authorId);
+  await notifyTeams(tx, steps, authorId);
   await grantTournamentBadges(tx, steps);
 }
 

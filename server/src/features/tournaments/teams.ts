@@ -23,7 +23,7 @@ import {
 } from './transitions/entries';
 import type {withdraw} from './transitions/withdrawals';
 
-async function tellOrganiser(
+async function notifyOrganiser(
   tx: Transaction,
   fromUserId: string,
   {id, organiserId}: queries.Locked,
@@ -66,7 +66,7 @@ export const enterTeam = (
     // `enter` either appends the entry or throws.
     const entry = entered.entries.at(-1) as TeamEntry;
     await revise(tx, state, entered);
-    await tellOrganiser(tx, viewer.id, locked, 'team-entered', state, entry);
+    await notifyOrganiser(tx, viewer.id, locked, 'team-entered', state, entry);
     return entry;
   });
 
@@ -94,7 +94,14 @@ export const takeTeamOut = (
     }
     const wanted = transition(state, entry, tx.now, input.annul);
     if (!entry.withdrawn) {
-      await tellOrganiser(tx, viewer.id, locked, 'team-withdrew', state, entry);
+      await notifyOrganiser(
+        tx,
+        viewer.id,
+        locked,
+        'team-withdrew',
+        state,
+        entry,
+      );
     }
     return revise(tx, state, wanted, viewer.id);
   });

@@ -138,7 +138,7 @@ function MatchList({
   );
 }
 
-function newsParts({state, t, inPlay, waiting}: Board): Part[] {
+function matchListParts({state, t, inPlay, waiting}: Board): Part[] {
   const oneSlot = clamp(uniqBy(waiting, 'court').length, 2, 8);
   const lists = {
     inPlay,
@@ -273,7 +273,7 @@ export function pageParts(board: Board): Part[] {
     announcement,
     {id: 'contents', kind: 'wide', content: <Contents />},
     myTeam,
-    ...newsParts(board),
+    ...matchListParts(board),
     {id: 'stages', kind: 'wide', content: <h2>{stagesTitle(board)}</h2>},
     ...(ranking?.layout === 'ranking' ? [standingsPart(board, ranking)] : []),
     ...splitStages(board)

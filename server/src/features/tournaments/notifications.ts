@@ -7,14 +7,17 @@ import {
 import {scoreline, teamName} from '../../../../translations/tournament/scores';
 import {changedMatches, historyBetween, sameSlot, sameTeams} from './changes';
 
-interface News {
+interface TeamNotification {
   kind: (typeof tournamentNotificationKinds)[number];
   teamIds: string[];
   /** `context` picks a variant of the notification's words. */
   words?: Record<string, unknown>;
 }
 
-type Reporter = (before: TournamentState, after: TournamentState) => News[];
+type NotificationRule = (
+  before: TournamentState,
+  after: TournamentState,
+) => TeamNotification[];
 
 const TIME_AND_PLACE = ['startsAt', 'endsAt', 'venue', 'lat', 'lng'] as const;
 const NOTIFIED_FIELDS = ['name', 'format', ...TIME_AND_PLACE] as const;
@@ -24,7 +27,7 @@ const activeTeamIds = ({entries}: TournamentState): string[] =>
     .filter(({status, withdrawn}) => status !== 'rejected' && !withdrawn)
     .map(({teamId}) => teamId);
 
-const entryChanges: Reporter = (before, after) =>
+const entryChanges: NotificationRule = (before, after) =>
   after.entries.flatMap(({status, withdrawn, teamId, teamName: team}) => {
     const was = entryOfTeam(before, teamId);
     const about = {teamIds: [teamId], words: {team}};
@@ -36,7 +39,7 @@ const entryChanges: Reporter = (before, after) =>
       : [];
   });
 
-const statusChanges: Reporter = (before, after) => {
+const statusChanges: NotificationRule = (before, after) => {
   const {status, drawRevision, finishedEarly} = after;
   const teamIds = activeTeamIds(after);
   if (status === 'cancelled' && before.status !== status) {
@@ -62,7 +65,7 @@ const statusChanges: Reporter = (before, after) => {
     : [{kind: 'tournament-stopped', teamIds, words}];
 };
 
-const edits: Reporter = (before, after) => {
+const edits: NotificationRule = (before, after) => {
   const {startsAt, venue, feeYen, genderCondition} = after;
   const moved = TIME_AND_PLACE.some(key => before[key] !== after[key]);
   return [
@@ -87,7 +90,7 @@ function resultContext({outcome, decider}: Match): string | undefined {
   return outcome && outcome !== 'played' ? 'walkover' : decider?.method;
 }
 
-const results: Reporter = (before, after) =>
+const results: NotificationRule = (before, after) =>
   historyBetween(before, after)
     .filter(
       ({kind, was, match}) =>
@@ -109,7 +112,7 @@ const results: Reporter = (before, after) =>
     }));
 
 /** A team is told of its next match once it knows the opponent or the time. */
-const nextMatches: Reporter = (before, after) => {
+const nextMatches: NotificationRule = (before, after) => {
   const told = new Map<Match, string[]>();
   const touched = new Set(
     changedMatches(before, after).flatMap(({match}) => teamsOf(match)),
@@ -139,7 +142,7 @@ const nextMatches: Reporter = (before, after) => {
 };
 
 /** The notifications that a change gives to the teams' members. */
-export const newsBetween: Reporter = (before, after) =>
-  [entryChanges, statusChanges, edits, results, nextMatches].flatMap(report =>
-    report(before, after),
+export const notificationsBetween: NotificationRule = (before, after) =>
+  [entryChanges, statusChanges, edits, results, nextMatches].flatMap(rule =>
+    rule(before, after),
   );
