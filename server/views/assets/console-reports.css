@@ -6,12 +6,12 @@
   --urgent: var(--error);
   --bar: var(--error);
 }
-:is(.tag, .tallies .card).due-soon {
+:is(.tag, .counts .card).due-soon {
   border-color: transparent;
   background: var(--orange);
   color: var(--on-tile);
 }
-:is(.tag, .tallies .card).overdue {
+:is(.tag, .counts .card).overdue {
   border-color: transparent;
   background: var(--error);
   color: var(--on-ink);
@@ -26,25 +26,25 @@
   gap: 0.375rem;
 }
 
-.tallies {
+.counts {
   display: grid;
   grid-template-columns: repeat(3, minmax(0, 1fr));
   gap: min(1rem, 2vw);
 }
-.tallies div {
+.counts div {
   padding: 0.875rem min(1.25rem, 3vw);
 }
-.tallies dd {
+.counts dd {
   font-size: 2rem;
   font-weight: 600;
   line-height: 1.2;
 }
-.case .tallies div {
+.case .counts div {
   padding: 0.625rem min(1rem, 2vw);
   font-size: 0.75rem;
   white-space: nowrap;
 }
-.case .tallies dd {
+.case .counts dd {
   font-size: 1.5rem;
 }
 
@@ -138,7 +138,7 @@ form:not(:has([value='suspend']:checked)) .if-suspend {
 
 figure,
 blockquote,
-.case .tallies div {
+.case .counts div {
   border-radius: 1rem;
   background: var(--page);
 }

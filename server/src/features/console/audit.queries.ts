@@ -7,7 +7,7 @@ import type {Decision} from '../images/verdicts';
 import type {Content, Profile} from './enforcer';
 
 /** Something hidden, or a user suspended. */
-export interface Sanction {
+export interface SanctionTarget {
   type: Content['type'] | 'user';
   id: string;
   userId: string | null;
@@ -22,7 +22,7 @@ type Action =
   | `role.${'grant' | 'revoke'}`
   | `report.${'dismiss' | 'close'}`;
 
-export interface NewEntry {
+export interface NewAuditEntry {
   id?: string;
   /** Null for the operator's commands. */
   moderatorId: string | null;
@@ -37,8 +37,8 @@ export interface NewEntry {
   firstEntryId?: string;
 }
 
-export interface Entry extends Pick<
-  NewEntry,
+export interface AuditEntry extends Pick<
+  NewAuditEntry,
   'action' | 'targetId' | 'userId' | 'inForce'
 > {
   id: string;
@@ -72,7 +72,7 @@ export const insertAuditEntry = (
     sealedNote,
     inForce = false,
     firstEntryId,
-  }: NewEntry,
+  }: NewAuditEntry,
 ): Promise<number> =>
   tx.run(sql`
     insert into audit_log (id, moderator_id, action, target_id, user_id,
@@ -84,7 +84,7 @@ export const insertAuditEntry = (
 export const endSanction = (
   tx: Transaction,
   id: string,
-): Promise<Sanction | undefined> =>
+): Promise<SanctionTarget | undefined> =>
   tx.first(sql`
     update audit_log set in_force = false where id = ${id} and in_force
     returning split_part(action, '.', 1) as type, target_id as id, user_id`);
@@ -92,7 +92,7 @@ export const endSanction = (
 export const selectAuditEntries = (
   db: Queryable,
   {decisionId, userId, nickname, inForce, cursor}: Search,
-): Promise<Entry[]> =>
+): Promise<AuditEntry[]> =>
   db.all(sql`
     select a.id, action, target_id, a.user_id, sealed_note, a.created_at,
       u.nickname as user, coalesce(first_entry_id, a.id) as decision_id,

@@ -1,7 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import type {Transaction} from '../../platform/database/database';
 import {sealedColumn, type Vault} from '../../platform/vault';
-import {insertAuditEntry, type Entry, type NewEntry} from './audit.queries';
+import {
+  insertAuditEntry,
+  type AuditEntry,
+  type NewAuditEntry,
+} from './audit.queries';
 
 const noteColumn = sealedColumn('audit_log.note');
 
@@ -9,7 +13,7 @@ const noteColumn = sealedColumn('audit_log.note');
 export async function recordWithNote(
   tx: Transaction,
   vault: Vault,
-  {note, ...entry}: NewEntry & {note?: string | null},
+  {note, ...entry}: NewAuditEntry & {note?: string | null},
 ): Promise<string> {
   const id = randomUUID();
   const sealedNote = note ? noteColumn.seal(vault, id, note) : undefined;
@@ -19,8 +23,8 @@ export async function recordWithNote(
 
 export const withNotes = (
   vault: Vault,
-  entries: Entry[],
-): Array<Entry & {note: string | null}> =>
+  entries: AuditEntry[],
+): Array<AuditEntry & {note: string | null}> =>
   entries.map(entry => ({
     ...entry,
     note:

@@ -5,10 +5,10 @@ import {isProfile} from '../reports/targets';
 import type {Content, Profile} from './enforcer';
 
 /** Any of these can go together. They are carried out in this order. */
-export const rulings = ['hide', 'reset-name', 'warn', 'suspend'] as const;
-export type Ruling = (typeof rulings)[number];
+export const sanctions = ['hide', 'reset-name', 'warn', 'suspend'] as const;
+export type Sanction = (typeof sanctions)[number];
 
-/** What rulings can act on: a reported target, or a user's record. */
+/** What sanctions can act on: a reported target, or a user's record. */
 export interface Case {
   userId: string | null;
   contents: Content[];
@@ -66,10 +66,10 @@ export const caseOfUser = (id: string, nickname: string): Case => ({
   profile: {type: 'user', id, names: [nickname]},
 });
 
-export function rulingsFor(
+export function sanctionsFor(
   {userId, contents, profile}: Case,
   moderatorId: string,
-): Ruling[] {
+): Sanction[] {
   const someoneElse = userId !== null && userId !== moderatorId;
   const possible = {
     hide: contents.length > 0,
@@ -77,5 +77,5 @@ export function rulingsFor(
     warn: someoneElse,
     suspend: someoneElse,
   };
-  return rulings.filter(ruling => possible[ruling]);
+  return sanctions.filter(sanction => possible[sanction]);
 }

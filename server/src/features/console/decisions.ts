@@ -13,9 +13,9 @@ import {
   caseOfUser,
   guestsIn,
   likelyRules,
-  rulingsFor,
+  sanctionsFor,
   type Case,
-  type Ruling,
+  type Sanction,
 } from './cases';
 import type {Enforcer} from './enforcer';
 import {takeSanctions, undoSanction, type Result} from './sanctions';
@@ -23,22 +23,23 @@ import type {Outcome} from './outcomes';
 import type {Moderator} from './queries';
 import {hasEntrySince, lockUser} from './users.queries';
 
-interface Order {
+interface Decision {
   moderator: Moderator;
   id: string;
   note?: string | null;
 }
 
-interface ReportOrder extends Order {
-  ruling: Array<Ruling | 'dismiss'>;
+interface ReportDecision extends Decision {
+  /** The ticked sanctions, and `dismiss` if that button was pressed. */
+  ruling: Array<Sanction | 'dismiss'>;
   rule?: CommunityRule;
   /** The guests' names to reset. */
   guest: string[];
   until: string;
 }
 
-interface UserOrder extends Order {
-  ruling: Ruling[];
+interface UserDecision extends Decision {
+  ruling: Sanction[];
   rule: CommunityRule;
   nickname: string;
   until: string;
@@ -54,13 +55,13 @@ export function assertImpartial(
 }
 
 function assertPossible(
-  rulings: Ruling[],
+  sanctions: Sanction[],
   inCase: Case,
   moderator: Moderator,
 ): void {
   assertImpartial(moderator, inCase.userId);
-  const possible = rulingsFor(inCase, moderator.id);
-  if (rulings.some(ruling => !possible.includes(ruling))) {
+  const possible = sanctionsFor(inCase, moderator.id);
+  if (sanctions.some(sanction => !possible.includes(sanction))) {
     throw new Refusal('form-expired');
   }
 }
@@ -72,7 +73,7 @@ const outcomesOf = (results: Result[]): Outcome[] =>
 async function record(
   tx: Transaction,
   vault: Vault,
-  {moderator, note}: Order,
+  {moderator, note}: Decision,
   results: Result[],
 ): Promise<string | undefined> {
   let firstEntryId: string | undefined;
@@ -91,28 +92,30 @@ async function record(
 export const decideReport = (
   {db, vault}: Context,
   enforcer: Enforcer,
-  order: ReportOrder,
+  decision: ReportDecision,
 ): Promise<Outcome[]> =>
   db.transaction(async tx => {
-    const rows = await lockOpenReports(tx, order.id, order.until);
+    const rows = await lockOpenReports(tx, decision.id, decision.until);
     const reports = rows.map(row => openReport(vault, row));
-    const report = reports.find(({id}) => id === order.id);
+    const report = reports.find(({id}) => id === decision.id);
     if (!report) {
       return ['decided'];
     }
-    const {moderator, note, rule = likelyRules[report.reason]} = order;
+    const {moderator, note, rule = likelyRules[report.reason]} = decision;
     // The Dismiss button also submits any ticked boxes, which are then ignored.
-    const dismissed = order.ruling.includes('dismiss');
-    const rulings = dismissed
+    const dismissed = decision.ruling.includes('dismiss');
+    const sanctions = dismissed
       ? []
-      : order.ruling.filter(ruling => ruling !== 'dismiss');
-    const guests = guestsIn(reports).filter(name => order.guest.includes(name));
+      : decision.ruling.filter(ruling => ruling !== 'dismiss');
+    const guests = guestsIn(reports).filter(name =>
+      decision.guest.includes(name),
+    );
     const inCase = caseOfReports(report, reports, guests);
-    assertPossible(rulings, inCase, moderator);
+    assertPossible(sanctions, inCase, moderator);
 
-    const results = await takeSanctions(tx, enforcer, inCase, rulings, rule);
+    const results = await takeSanctions(tx, enforcer, inCase, sanctions, rule);
     const decisionId =
-      (await record(tx, vault, order, results)) ??
+      (await record(tx, vault, decision, results)) ??
       (await recordWithNote(tx, vault, {
         moderatorId: moderator.id,
         note,
@@ -133,18 +136,18 @@ export const decideReport = (
 export const decideUser = (
   {db, vault}: Context,
   enforcer: Enforcer,
-  order: UserOrder,
+  decision: UserDecision,
 ): Promise<Outcome[]> =>
   db.transaction(async tx => {
-    const {id, nickname, ruling, rule} = order;
+    const {id, nickname, ruling, rule} = decision;
     const inCase = caseOfUser(id, nickname);
-    assertPossible(ruling, inCase, order.moderator);
+    assertPossible(ruling, inCase, decision.moderator);
     await lockUser(tx, id);
-    if (await hasEntrySince(tx, id, order.until)) {
+    if (await hasEntrySince(tx, id, decision.until)) {
       return ['record-late'];
     }
     const results = await takeSanctions(tx, enforcer, inCase, ruling, rule);
-    await record(tx, vault, order, results);
+    await record(tx, vault, decision, results);
     return outcomesOf(results);
   });
 
@@ -152,15 +155,15 @@ export const decideUser = (
 export const undoEntry = (
   {db, vault}: Context,
   enforcer: Enforcer,
-  order: Order,
+  decision: Decision,
 ): Promise<Outcome> =>
   db.transaction(async tx => {
-    const sanction = await endSanction(tx, order.id);
-    if (!sanction) {
+    const target = await endSanction(tx, decision.id);
+    if (!target) {
       return 'not-in-force';
     }
-    assertImpartial(order.moderator, sanction.userId);
-    const result = await undoSanction(tx, enforcer, sanction);
-    await record(tx, vault, order, [result]);
+    assertImpartial(decision.moderator, target.userId);
+    const result = await undoSanction(tx, enforcer, target);
+    await record(tx, vault, decision, [result]);
     return result.outcome;
   });

@@ -39,11 +39,11 @@ const signInPath = (back?: string): string =>
 export function createHandlers(context: Context): ModeratorHandlers {
   async function loadWaiting(moderator: Moderator): Promise<object> {
     const now = context.clock.now();
-    const tallies = await countReports(context.db, moderator, now);
+    const counts = await countReports(context.db, moderator, now);
     const {count: flagged} = await countFlagged(context.db);
     return {
-      tallies,
-      waiting: {reports: tallies.open, flagged},
+      counts,
+      waiting: {reports: counts.open, flagged},
       deadline: (createdAt: string) => deadlineOf(createdAt, now),
     };
   }

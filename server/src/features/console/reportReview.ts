@@ -13,8 +13,8 @@ import {
   caseOfReports,
   guestsIn,
   likelyRules,
-  rulings,
-  rulingsFor,
+  sanctions,
+  sanctionsFor,
 } from './cases';
 import {assertImpartial, decideReport} from './decisions';
 import {withOutcomes, type ModeratorHandlers} from './handlers';
@@ -28,7 +28,7 @@ import {findAuthor} from './users.queries';
 const RECORD_SHOWN = 3;
 
 const rulingForm = notedForm.extend({
-  ruling: repeated(z.enum([...rulings, 'dismiss']), {min: 1}),
+  ruling: repeated(z.enum([...sanctions, 'dismiss']), {min: 1}),
   rule: z.enum(communityRules).optional(),
   guest: repeated(z.string()),
   until: instant,
@@ -76,7 +76,10 @@ async function loadCase(
     decisions: withNotes(vault, decisions),
     // A reported moderator never sees who reported them, even as the only moderator.
     anonymous: authorId === moderator.id,
-    rulings: rulingsFor(caseOfReports(first, reports, guests), moderator.id),
+    sanctions: sanctionsFor(
+      caseOfReports(first, reports, guests),
+      moderator.id,
+    ),
     communityRules,
     likelyRule: likelyRules[first.reason],
   };
@@ -97,10 +100,10 @@ export function reportReview(
     loadCase(context, moderator, byId.parse(params).id),
   );
   const decide = handlers.form(async ({body}, moderator) => {
-    const order = {...rulingForm.parse(body), moderator};
-    const outcomes = await decideReport(context, enforcer, order);
+    const decision = {...rulingForm.parse(body), moderator};
+    const outcomes = await decideReport(context, enforcer, decision);
     const page = outcomes.includes('decided')
-      ? `reports/${order.id}`
+      ? `reports/${decision.id}`
       : 'reports';
     return withOutcomes(`/console/${page}`, outcomes);
   });

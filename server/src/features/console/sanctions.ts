@@ -1,15 +1,15 @@
 import type {CommunityRule} from '@hitoase/contract/reports';
 import type {Transaction} from '../../platform/database/database';
 import {notify} from '../notifications/service';
-import type {Sanction, NewEntry} from './audit.queries';
-import type {Case, Ruling} from './cases';
+import type {SanctionTarget, NewAuditEntry} from './audit.queries';
+import type {Case, Sanction} from './cases';
 import type {Content, Enforcer} from './enforcer';
 import type {Outcome} from './outcomes';
 
 /** The result of a sanction. It has an audit entry only if it changed something. */
 export interface Result {
   outcome: Outcome;
-  entry?: Pick<NewEntry, 'action' | 'targetId' | 'userId' | 'inForce'>;
+  entry?: Pick<NewAuditEntry, 'action' | 'targetId' | 'userId' | 'inForce'>;
 }
 
 async function hide(
@@ -34,14 +34,14 @@ export async function takeSanctions(
   tx: Transaction,
   enforcer: Enforcer,
   {userId, contents, profile, about}: Case,
-  rulings: Ruling[],
+  sanctions: Sanction[],
   rule: CommunityRule,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const content of rulings.includes('hide') ? contents : []) {
+  for (const content of sanctions.includes('hide') ? contents : []) {
     results.push(await hide(tx, enforcer, content));
   }
-  if (profile && rulings.includes('reset-name')) {
+  if (profile && sanctions.includes('reset-name')) {
     const changed = await enforcer.resetName(tx, profile, rule);
     const action = `${profile.type}.reset-name` as const;
     results.push(
@@ -53,7 +53,7 @@ export async function takeSanctions(
         : {outcome: 'reset-name-late'},
     );
   }
-  if (userId && rulings.includes('warn')) {
+  if (userId && sanctions.includes('warn')) {
     await notify(tx, [userId], {
       kind: 'account-warned',
       words: {...about, rule},
@@ -63,7 +63,7 @@ export async function takeSanctions(
       entry: {action: 'user.warn', targetId: userId, userId},
     });
   }
-  if (userId && rulings.includes('suspend')) {
+  if (userId && sanctions.includes('suspend')) {
     const entry = {targetId: userId, userId, inForce: true};
     results.push(
       (await enforcer.suspend(tx, userId, rule))
@@ -77,7 +77,7 @@ export async function takeSanctions(
 export async function undoSanction(
   tx: Transaction,
   enforcer: Enforcer,
-  {type, id, userId}: Sanction,
+  {type, id, userId}: SanctionTarget,
 ): Promise<Result> {
   const entry = {targetId: id, userId};
   if (type === 'user') {

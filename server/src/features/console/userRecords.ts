@@ -7,7 +7,7 @@ import {pageByTime} from '../../platform/database/pages';
 import {Refusal} from '../../platform/refusal';
 import {selectAuditEntries} from './audit.queries';
 import {withNotes} from './auditNotes';
-import {caseOfUser, rulings, rulingsFor} from './cases';
+import {caseOfUser, sanctions, sanctionsFor} from './cases';
 import {assertImpartial, decideUser} from './decisions';
 import {withOutcomes, type ModeratorHandlers} from './handlers';
 import type {Enforcer} from './enforcer';
@@ -15,7 +15,7 @@ import {listQuery, notedForm, repeated} from './forms';
 import {findAuthor, selectUsers} from './users.queries';
 
 const rulingForm = notedForm.extend({
-  ruling: repeated(z.enum(rulings), {min: 1}),
+  ruling: repeated(z.enum(sanctions), {min: 1}),
   rule: z.enum(communityRules),
   nickname: z.string().default(''),
   until: instant,
@@ -46,16 +46,19 @@ export function userRecords(
       until,
       communityRules,
       record: withNotes(vault, await selectAuditEntries(db, {userId: id})),
-      rulings: rulingsFor(caseOfUser(id, author.nickname), moderator.id).filter(
-        ruling => author.status === 'active' || ruling === 'reset-name',
+      sanctions: sanctionsFor(
+        caseOfUser(id, author.nickname),
+        moderator.id,
+      ).filter(
+        sanction => author.status === 'active' || sanction === 'reset-name',
       ),
     };
   });
   const decide = handlers.form(async ({body}, moderator) => {
-    const order = {...rulingForm.parse(body), moderator};
+    const decision = {...rulingForm.parse(body), moderator};
     return withOutcomes(
-      `/console/users/${order.id}`,
-      await decideUser(context, enforcer, order),
+      `/console/users/${decision.id}`,
+      await decideUser(context, enforcer, decision),
     );
   });
 
