@@ -43,14 +43,14 @@ export function watchRoom(room: Room, watcher: RoomWatcher): () => void {
     }
   }
   // An unblock or a moderator may have opened it again.
-  const knock = (): unknown => closed && join();
+  const rejoinIfClosed = (): unknown => closed && join();
   const interrupt = (): unknown => watcher.onInterrupted?.();
 
   watcherCounts.set(room.id, (watcherCounts.get(room.id) ?? 0) + 1);
   socket
     .on('connect', join)
     .on('disconnect', interrupt)
-    .on('visibility:changed', knock)
+    .on('visibility:changed', rejoinIfClosed)
     .on('room:closed', close);
   join();
 
@@ -59,7 +59,7 @@ export function watchRoom(room: Room, watcher: RoomWatcher): () => void {
     socket
       .off('connect', join)
       .off('disconnect', interrupt)
-      .off('visibility:changed', knock)
+      .off('visibility:changed', rejoinIfClosed)
       .off('room:closed', close);
     const others = (watcherCounts.get(room.id) ?? 1) - 1;
     if (others > 0) {

@@ -67,8 +67,8 @@ export const typedCount = (
   sets: inSets ? dropRightWhile(sets, ZERO_SCORE).map(typedScore) : undefined,
 });
 
-export function keepAsDraft(board: Scoreboard): void {
-  const {matchId, tournamentId, version, teamIds, sets, inSets} = board;
+export function keepAsDraft(scoreboard: Scoreboard): void {
+  const {matchId, tournamentId, version, teamIds, sets, inSets} = scoreboard;
   const count = typedCount(sets, inSets);
   setScoreDraft(matchId, {
     ...count,
@@ -80,9 +80,9 @@ export function keepAsDraft(board: Scoreboard): void {
 }
 
 /** Keeps its count as an unsaved score, which the tournament's screen names. */
-export function closeScoreboard(board: Scoreboard): void {
-  keepAsDraft(board);
-  setScoreboard(board.matchId);
+export function closeScoreboard(scoreboard: Scoreboard): void {
+  keepAsDraft(scoreboard);
+  setScoreboard(scoreboard.matchId);
 }
 
 /** Undoes `keepAsDraft` when the count goes on, unless the draft was changed by hand. */

@@ -30,7 +30,7 @@ export interface Scoreboard {
 
 export const ZERO_SCORE: Score = {home: 0, away: 0};
 const UNDO_STEPS = 50;
-const BOARDS_KEPT = 8;
+const SCOREBOARDS_KEPT = 8;
 
 /** By match. They outlast a restart. */
 export const useScoreboards = create(
@@ -40,15 +40,15 @@ export const useScoreboards = create(
   }),
 );
 
-export const setScoreboard = (matchId: string, board?: Scoreboard): void =>
-  void useScoreboards.setState({[matchId]: board});
+export const setScoreboard = (matchId: string, scoreboard?: Scoreboard): void =>
+  void useScoreboards.setState({[matchId]: scoreboard});
 
 export function changeScoreboard(
   matchId: string,
-  change: (board: Scoreboard) => Partial<Scoreboard>,
+  change: (scoreboard: Scoreboard) => Partial<Scoreboard>,
 ): void {
-  const board = useScoreboards.getState()[matchId];
-  setScoreboard(matchId, board && {...board, ...change(board)});
+  const scoreboard = useScoreboards.getState()[matchId];
+  setScoreboard(matchId, scoreboard && {...scoreboard, ...change(scoreboard)});
 }
 
 export const isUnsent = ({tick, sentTick}: Scoreboard): boolean =>
@@ -57,7 +57,8 @@ export const isUnsent = ({tick, sentTick}: Scoreboard): boolean =>
 /** Also drops the oldest sent scoreboards, which pile up when others finish the matches. */
 export function addScoreboard(added: Scoreboard): void {
   const kept = compact(Object.values(useScoreboards.getState())).filter(
-    (board, index, {length}) => isUnsent(board) || length - index < BOARDS_KEPT,
+    (scoreboard, index, {length}) =>
+      isUnsent(scoreboard) || length - index < SCOREBOARDS_KEPT,
   );
   useScoreboards.setState(keyBy([...kept, added], 'matchId'), true);
 }

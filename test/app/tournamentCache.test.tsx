@@ -1,8 +1,8 @@
 import {
   catchUpOnExtras,
   fetchTournament,
-  keepChange,
-  keepPoint,
+  cacheChange,
+  cachePoint,
   tournamentKeys,
 } from '../../src/hooks/tournaments/tournamentCache';
 import {queryClient} from '../../src/services/queryClient';
@@ -22,7 +22,7 @@ test('an answer that a result overtakes still takes a removed photo away', async
 
   const answer = fetchTournament('l');
   const result = {revision: 2, matches: [{id: 'm', homeScore: 3}]};
-  keepChange({tournamentId: 'l', fromRevision: 1, ...result});
+  cacheChange({tournamentId: 'l', fromRevision: 1, ...result});
 
   expect(await answer).toMatchObject({...result, teamPhotos: {owls: null}});
 });
@@ -34,9 +34,9 @@ test('nothing that was read before a point turns it back, and a result ends it',
     live: tick && {tick, version},
   });
   const hear = tick =>
-    keepPoint({tournamentId: 'l', matchId: 'm', live: scored(tick).live});
+    cachePoint({tournamentId: 'l', matchId: 'm', live: scored(tick).live});
   const change = (revision, match) =>
-    keepChange({
+    cacheChange({
       tournamentId: 'l',
       fromRevision: revision - 1,
       revision,

@@ -5,7 +5,10 @@ import {
   hasTable,
 } from '@hitoase/contract/competition/formats';
 import {groupSizes} from '@hitoase/contract/competition/league';
-import {lineOf, placesAbove} from '@hitoase/contract/competition/playoffs';
+import {
+  rankedPlaces,
+  placesAbove,
+} from '@hitoase/contract/competition/playoffs';
 import {isHeadToHead, statisticOf} from '@hitoase/contract/competition/ranking';
 import {canBeLevel, mostSets} from '@hitoase/contract/competition/results';
 import type {Plan, Tiebreak} from '@hitoase/contract/competition/rules';
@@ -104,15 +107,15 @@ export function planWords(
         : [0, ...laterStages].map(words.stage)
       ).join(t('plus')),
     qualifying(entrants) {
-      const line = lineOf(rules, entrants);
+      const ranking = rankedPlaces(rules, entrants);
       const told = playoffs.map((_, index) => {
-        const going = line.slice(
+        const going = ranking.slice(
           placesAbove(rules, index + 1),
           placesAbove(rules, index + 2),
         );
         const places = Object.values(groupBy(going, 'place')).map(some => {
           const {place, rank} = some[0] ?? {};
-          const all = line.filter(other => other.place === place);
+          const all = ranking.filter(other => other.place === place);
           const part = rank === 1 ? 'best' : 'next';
           return t(`going.${some.length === all.length ? 'all' : part}`, {
             place,

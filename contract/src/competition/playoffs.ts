@@ -34,7 +34,7 @@ export const playoffPlaces = ({playoffs}: Rules): PlayoffPlace[] =>
  * named by its group, such as A1, unless records must be compared across the
  * groups to decide who qualifies or gets a bye.
  */
-export function lineOf(rules: Rules, entrants: number): PlaceSource[] {
+export function rankedPlaces(rules: Rules, entrants: number): PlaceSource[] {
   const sizes = groupSizes(entrants, rules.groups);
   const ahead = playoffPlaces(rules);
   return range(1, Math.max(...sizes) + 1).flatMap(place => {
@@ -66,7 +66,7 @@ export function seedPlayoff(
   rowOf?: (place: PlaceSource) => Standing | undefined,
 ): PlaceSource[] {
   const {seed, separate} = formats[formatOf(plan, stage)];
-  const places = lineOf(plan.rules, entrants).slice(
+  const places = rankedPlaces(plan.rules, entrants).slice(
     placesAbove(plan.rules, stage),
     placesAbove(plan.rules, stage + 1),
   );

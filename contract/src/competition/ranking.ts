@@ -13,23 +13,23 @@ import {recordsOf} from './records';
 import type {Statistic, Tiebreak} from './rules';
 
 /** Kept as a fraction so that it compares exactly. The higher one ranks first. */
-type Merit = [numerator: number, denominator: number];
+type SortKey = [numerator: number, denominator: number];
 
 interface Criterion {
   /** Null for a criterion that the table doesn't explain, such as points. */
   name: Standing['aheadOn'];
-  meritsOf(tied: Standing[]): Merit[];
+  sortKeysOf(tied: Standing[]): SortKey[];
 }
 
-const compare = ([a, b]: Merit, [c, d]: Merit): number => c * b - a * d;
+const compare = ([a, b]: SortKey, [c, d]: SortKey): number => c * b - a * d;
 
-const ratio = (won: number, lost: number): Merit =>
+const ratio = (won: number, lost: number): SortKey =>
   lost === 0 ? [1, 0] : [won, lost];
 
 /** Each total is divided by `per`. */
-const merits: Record<
+const sortKeys: Record<
   Statistic | 'points',
-  (row: Standing, per: number) => Merit
+  (row: Standing, per: number) => SortKey
 > = {
   points: (row, per) => [row.points, per],
   wins: (row, per) => [row.won, per],
@@ -49,14 +49,14 @@ export const statisticOf = (tiebreak: Tiebreak): Statistic | 'points' =>
 
 const by = (
   name: Criterion['name'],
-  meritOf: (row: Standing) => Merit,
-): Criterion => ({name, meritsOf: tied => tied.map(meritOf)});
+  sortKeyOf: (row: Standing) => SortKey,
+): Criterion => ({name, sortKeysOf: tied => tied.map(sortKeyOf)});
 
 /** The organiser's order, and failing that the names at the draw. */
 const finalTiebreaks = (state: TournamentState): Criterion[] => [
   {
     name: 'organiser',
-    meritsOf(tied) {
+    sortKeysOf(tied) {
       const given = state.tieOrders.find(({stage, teamIds}) =>
         tied.every(row => row.stage === stage && teamIds.includes(row.teamId)),
       );
@@ -68,10 +68,10 @@ const finalTiebreaks = (state: TournamentState): Criterion[] => [
 
 /** Whenever a criterion separates some, those still level start from the first again. */
 function order(tied: Standing[], criteria: Criterion[]): Standing[] {
-  for (const {name, meritsOf} of tied.length > 1 ? criteria : []) {
-    const all = meritsOf(tied);
+  for (const {name, sortKeysOf} of tied.length > 1 ? criteria : []) {
+    const all = sortKeysOf(tied);
     const ahead = all.map(
-      merit => all.filter(other => compare(merit, other) > 0).length,
+      key => all.filter(other => compare(key, other) > 0).length,
     );
     const levels = Object.values(
       groupBy(tied, row => ahead[tied.indexOf(row)]),
@@ -103,12 +103,12 @@ export function rankGroup(
     return recordsOf(tied, meetings, rules);
   }
   const criteria: Criterion[] = [
-    by(null, row => merits.points(row, 1)),
+    by(null, row => sortKeys.points(row, 1)),
     ...rules.tiebreaks.map(name => ({
       name,
-      meritsOf: (tied: Standing[]) =>
+      sortKeysOf: (tied: Standing[]) =>
         (isHeadToHead(name) ? headToHeadRecords(tied) : tied).map(row =>
-          merits[statisticOf(name)](row, 1),
+          sortKeys[statisticOf(name)](row, 1),
         ),
     })),
     ...finalTiebreaks(state),
@@ -137,11 +137,11 @@ export function rowsByPlace(
     hasLeftStage(entryOfTeam(state, teamId), stage);
   const criteria = [
     by(null, row => [hasLeft(row) ? 0 : 1, 1]),
-    by(null, row => merits.points(row, row.played || 1)),
+    by(null, row => sortKeys.points(row, row.played || 1)),
     ...state.rules.tiebreaks
       .filter(name => !isHeadToHead(name))
       .map(name =>
-        by(name, row => merits[statisticOf(name)](row, row.played || 1)),
+        by(name, row => sortKeys[statisticOf(name)](row, row.played || 1)),
       ),
     ...finalTiebreaks(state),
   ];

@@ -10,7 +10,7 @@ export const ping = (db: Queryable): Promise<number> => db.run(sql`select 1`);
 export type Admission = (userId: Sql | string, id: Sql | string) => Sql;
 
 /** A user in the room of a subject. */
-export interface Place {
+export interface RoomMember {
   userId: string;
   id: string;
 }
@@ -19,12 +19,12 @@ export interface Place {
 export const selectDeniedIndexes = (
   db: Queryable,
   admission: Admission,
-  places: Place[],
+  members: RoomMember[],
 ): Promise<number[]> =>
   db.column(sql`
     select position - 1 from unnest(
-      ${places.map(({userId}) => userId)}::uuid[], ${places.map(({id}) => id)}::uuid[]
-    ) with ordinality place (viewer_id, subject_id, position)
+      ${members.map(({userId}) => userId)}::uuid[], ${members.map(({id}) => id)}::uuid[]
+    ) with ordinality member (viewer_id, subject_id, position)
     where not exists (${admission(sql`viewer_id`, sql`subject_id`)})`);
 
 /** A function call that a statement makes in its `from` list. */

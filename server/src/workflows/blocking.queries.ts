@@ -5,7 +5,7 @@ import {ENTRANTS} from '../features/visibility/entrants.queries';
 import type {Queryable, Transaction} from '../platform/database/database';
 import {timePage} from '../platform/database/pages';
 
-export interface Place {
+export interface HeldPlace {
   eventId: string;
   userId: string;
   title: string;
@@ -51,7 +51,7 @@ export const selectPlaces = (
   tx: Transaction,
   hostId: string,
   entrantId: string,
-): Promise<Place[]> =>
+): Promise<HeldPlace[]> =>
   tx.all(sql`
     select distinct entrant.event_id, entrant.user_id, e.title, e.starts_at
     from ${ENTRANTS} join events e on e.id = entrant.event_id

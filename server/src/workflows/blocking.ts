@@ -16,13 +16,14 @@ import * as queries from './blocking.queries';
 // everything.
 const UNBLOCK_LIMIT: Limit = {name: 'unblocks', uses: 20, minutes: 60};
 
-const placeKey = ({eventId, userId}: queries.Place): string => eventId + userId;
+const placeKey = ({eventId, userId}: queries.HeldPlace): string =>
+  eventId + userId;
 
 /** Notifies those who lost a place, without naming the host or the cause. */
 function notifyOfLostPlaces(
   tx: Transaction,
-  before: queries.Place[],
-  after: queries.Place[],
+  before: queries.HeldPlace[],
+  after: queries.HeldPlace[],
 ): Promise<void> {
   const kept = new Set(after.map(placeKey));
   return notifyAll(

@@ -6,7 +6,7 @@ import {translator} from '../../../translations/translator';
 import type {Enforcer, Profile} from '../features/console/enforcer';
 import {notify} from '../features/notifications/service';
 import {teamChanged} from '../features/teams/members';
-import {eraseListing} from '../features/teams/recruiting.queries';
+import {eraseRecruiting} from '../features/teams/recruiting.queries';
 import {reviseEach} from '../features/tournaments/revise';
 import {renameEverywhere} from '../features/tournaments/teams';
 import {renameTeam} from '../features/tournaments/transitions/entries';
@@ -34,7 +34,7 @@ const resetOwnName: Enforcer['resetName'] = async (tx, profile, rule) => {
   const stillShown = names.filter(
     name => name === named?.name || named?.entryNames.includes(name),
   );
-  const unlisted = type === 'team' && (await eraseListing(tx, id)) > 0;
+  const unlisted = type === 'team' && (await eraseRecruiting(tx, id)) > 0;
   if (!named || (stillShown.length === 0 && !unlisted)) {
     return undefined;
   }

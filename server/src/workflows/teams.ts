@@ -20,7 +20,7 @@ import {
 } from '../features/teams/members';
 import {selectMemberStatus} from '../features/teams/members.queries';
 import {lockTeam, selectTeam, type LockedTeam} from '../features/teams/queries';
-import {saveListing} from '../features/teams/recruiting';
+import {saveRecruiting} from '../features/teams/recruiting';
 import {closeTeams, createTeam, editTeam} from '../features/teams/service';
 import {notifyOrganisersOfLeavers} from '../features/tournaments/departures';
 import {
@@ -74,7 +74,7 @@ const updateTeam = (
 ): Promise<TeamDetail> =>
   asOwner(context, viewer.id, id, async (tx, team) => {
     await editTeam(tx, team, changes);
-    await saveListing(context, tx, team, changes);
+    await saveRecruiting(context, tx, team, changes);
     if (changes.name && changes.name !== team.name) {
       await renameInUndrawn(tx, {id, name: changes.name});
     }
@@ -92,7 +92,7 @@ export function mountTeamWorkflows({context, api}: Platform): void {
       form: input,
       async create(tx, id) {
         await createTeam(tx, id, viewer.id, input);
-        await saveListing(context, tx, {id, ownerId: viewer.id}, input);
+        await saveRecruiting(context, tx, {id, ownerId: viewer.id}, input);
       },
       edit: id => updateTeam(context, viewer, {...BLANKS, ...input, id}),
     });

@@ -32,7 +32,7 @@ export function Skeleton({children}: PropsWithChildren): ReactNode {
   );
 }
 
-const rowBones = (
+const rowBlocks = (
   <>
     <SkeletonBlock className="h-10 w-10" />
     <View className="flex-1 gap-2">
@@ -48,7 +48,7 @@ export const RowsSkeleton = ({rows = 4}: {rows?: number}): ReactNode => (
     <Card className="gap-4">
       {Array.from({length: rows}, (_, row) => (
         <View key={row} className="flex-row items-center gap-3">
-          {rowBones}
+          {rowBlocks}
         </View>
       ))}
     </Card>
@@ -60,7 +60,7 @@ export const CardsSkeleton = (): ReactNode => (
   <Skeleton>
     {Array.from({length: 4}, (_, row) => (
       <Card key={row} className="flex-row items-center gap-3">
-        {rowBones}
+        {rowBlocks}
       </Card>
     ))}
   </Skeleton>

@@ -39,7 +39,7 @@ notifee.onForegroundEvent(handleEvent);
 notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
 
 /** On Android, notifee reads every text as HTML. */
-const literally = (text: string): string =>
+const escapeHtml = (text: string): string =>
   Platform.OS === 'android'
     ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
     : text;
@@ -57,10 +57,10 @@ const channelOf = ({kind}: PushNotification): Promise<string> =>
 async function toNotification(
   notification: PushNotification,
 ): Promise<Notification> {
-  const body = literally(notification.body);
+  const body = escapeHtml(notification.body);
   return {
     id: notification.id,
-    title: literally(notification.title),
+    title: escapeHtml(notification.title),
     body,
     data: {notification: JSON.stringify(notification)},
     ios: {

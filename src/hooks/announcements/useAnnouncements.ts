@@ -16,7 +16,7 @@ const keyOf = (eventId: string): QueryKey => [
   eventId,
 ];
 
-function keepAnnouncement(announcement: Announcement): void {
+function cacheAnnouncement(announcement: Announcement): void {
   const queryKey = keyOf(announcement.eventId);
   if (queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching') {
     // The answer on its way may be older than this.
@@ -36,7 +36,7 @@ export function useAnnouncements(
   useServerEvent(
     'announcement:new',
     announcement =>
-      announcement.eventId === eventId && keepAnnouncement(announcement),
+      announcement.eventId === eventId && cacheAnnouncement(announcement),
   );
   return useQuery({
     queryKey: keyOf(eventId),
@@ -46,4 +46,4 @@ export function useAnnouncements(
 
 export const usePostAnnouncement = (): ActionOf<
   typeof announcementsApi.create
-> => useCreation(announcementsApi.create, keepAnnouncement);
+> => useCreation(announcementsApi.create, cacheAnnouncement);

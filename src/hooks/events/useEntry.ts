@@ -3,7 +3,7 @@ import {eventsApi} from '../../services/eventsApi';
 import {useAction, type ActionOf} from '../useAction';
 import {patchEvent, refetchEvents} from './eventCache';
 
-function keepEntry(entry: Entry): void {
+function cacheEntry(entry: Entry): void {
   patchEvent(entry.eventId, {
     myEntry: entry.status === 'cancelled' ? null : entry,
   });
@@ -11,7 +11,7 @@ function keepEntry(entry: Entry): void {
 }
 
 export const useJoinEvent = (): ActionOf<typeof eventsApi.join> =>
-  useAction(eventsApi.join, keepEntry);
+  useAction(eventsApi.join, cacheEntry);
 
 export const useCancelEntry = (): ActionOf<typeof eventsApi.cancelEntry> =>
-  useAction(eventsApi.cancelEntry, keepEntry);
+  useAction(eventsApi.cancelEntry, cacheEntry);

@@ -6,16 +6,16 @@ import {useCreation} from '../useCreation';
 import {useRepeatable} from '../useRepeatable';
 import {eventKeys, refetchEvents} from './eventCache';
 
-function keepEvent(event: EventDetail): void {
+function cacheEvent(event: EventDetail): void {
   queryClient.setQueryData(eventKeys.detail(event.id), event);
   refetchEvents();
 }
 
 export const useCreateEvent = (): ActionOf<typeof eventsApi.create> =>
-  useCreation(eventsApi.create, keepEvent);
+  useCreation(eventsApi.create, cacheEvent);
 
 export const useEditEvent = (): ActionOf<typeof eventsApi.edit> =>
-  useAction(eventsApi.edit, keepEvent);
+  useAction(eventsApi.edit, cacheEvent);
 
 /** `event-closed` can also mean that the event finished, so check that it was cancelled. */
 async function readCancelled({id}: {id: string}): Promise<EventDetail> {
@@ -29,7 +29,7 @@ async function readCancelled({id}: {id: string}): Promise<EventDetail> {
 export const useCancelEvent = (): ActionOf<typeof eventsApi.cancel> =>
   useAction(
     useRepeatable(eventsApi.cancel, 'event-closed', readCancelled),
-    keepEvent,
+    cacheEvent,
   );
 
 export const useRemoveEntrant = (): ActionOf<typeof eventsApi.removeEntrant> =>

@@ -26,7 +26,7 @@ export function refetchTeams(): Promise<void> {
   return queryClient.invalidateQueries({queryKey: teamKeys.all});
 }
 
-export function keepTeam(team: TeamDetail): void {
+export function cacheTeam(team: TeamDetail): void {
   queryClient.setQueryData(teamKeys.detail(team.id), team);
   void refetchTeams();
 }

@@ -3,7 +3,7 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {hasCode} from '../../services/apiError';
 import {invitesApi} from '../../services/teamsApi';
 import {useAction, type ActionOf} from '../useAction';
-import {keepTeam, teamKeys} from './teamCache';
+import {cacheTeam, teamKeys} from './teamCache';
 
 export const useReceivedInvites = (): UseQueryResult<ReceivedInvite[]> =>
   useQuery({
@@ -27,7 +27,7 @@ export const useLinkedTeam = (
   });
 
 export const useAcceptInvite = (): ActionOf<typeof invitesApi.accept> =>
-  useAction(invitesApi.accept, keepTeam);
+  useAction(invitesApi.accept, cacheTeam);
 
 export const useJoinByLink = (): ActionOf<typeof invitesApi.joinByLink> =>
-  useAction(invitesApi.joinByLink, keepTeam);
+  useAction(invitesApi.joinByLink, cacheTeam);

@@ -2,13 +2,13 @@ import {teamsApi} from '../../services/teamsApi';
 import {useAction, type ActionOf} from '../useAction';
 import {useCreation} from '../useCreation';
 import {useRepeatable} from '../useRepeatable';
-import {keepTeam, refetchTeams} from './teamCache';
+import {cacheTeam, refetchTeams} from './teamCache';
 
 export const useCreateTeam = (): ActionOf<typeof teamsApi.create> =>
-  useCreation(teamsApi.create, keepTeam);
+  useCreation(teamsApi.create, cacheTeam);
 
 export const useUpdateTeam = (): ActionOf<typeof teamsApi.update> =>
-  useAction(teamsApi.update, keepTeam);
+  useAction(teamsApi.update, cacheTeam);
 
 export const useDeleteTeam = (): ActionOf<typeof teamsApi.delete> =>
   useAction(useRepeatable(teamsApi.delete, 'not-found'));

@@ -91,7 +91,7 @@ export function refetchTournamentLists(): void {
   refetchEvents();
 }
 
-export function keepSpectatorLink({
+export function cacheSpectatorLink({
   tournamentId,
   spectatorUrl,
 }: SwitchedLink): void {
@@ -102,7 +102,7 @@ export function keepSpectatorLink({
 }
 
 /** Applies a change to the cached copy, and says whether the copy now has it. */
-export function keepChange(change: TournamentChange): boolean {
+export function cacheChange(change: TournamentChange): boolean {
   const kept = queryClient.setQueryData<Tournament>(
     tournamentKeys.detail(change.tournamentId),
     copy => copy && applyChange(copy, change),
@@ -110,7 +110,7 @@ export function keepChange(change: TournamentChange): boolean {
   return kept !== undefined && kept.revision >= change.revision;
 }
 
-export function keepPoint(point: Point): void {
+export function cachePoint(point: Point): void {
   const {tournamentId, matchId, live} = point;
   useHeardScores.setState(heard => ({
     [matchId]: withLive({version: live.version, live}, heard[matchId]).live,

@@ -11,13 +11,13 @@ export function useCloseStrandedScoreboards(matches?: Match[]): void {
   const {t} = useTranslation();
   useEffect(() => {
     for (const match of matches ?? []) {
-      const board = useScoreboards.getState()[match.id];
+      const scoreboard = useScoreboards.getState()[match.id];
       if (
-        board &&
-        board.version < match.version &&
-        !isEqual(board.teamIds, teamsOf(match))
+        scoreboard &&
+        scoreboard.version < match.version &&
+        !isEqual(scoreboard.teamIds, teamsOf(match))
       ) {
-        closeScoreboard(board);
+        closeScoreboard(scoreboard);
         popToast(t('scoreboard.otherTeams'), 'error');
       }
     }

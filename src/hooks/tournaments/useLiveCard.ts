@@ -4,7 +4,7 @@ import {useHeardScores} from '../../store/heardScores';
 import {refetchSoon} from '../live/refetchSoon';
 import {useRoom} from '../live/useRoom';
 import {useServerEvent} from '../live/useServerEvent';
-import {keepPoint, tournamentKeys} from './tournamentCache';
+import {cachePoint, tournamentKeys} from './tournamentCache';
 
 const refetchCards = (): void => refetchSoon(tournamentKeys.liveNow);
 
@@ -23,7 +23,7 @@ export function useLiveCard({
   useServerEvent('match:updated', hear);
   useServerEvent('match:live', point => {
     if (point.matchId === matchId) {
-      keepPoint(point);
+      cachePoint(point);
     } else if (inPlayCount === 0 || point.live.tick <= 1) {
       hear(point);
     }
@@ -32,7 +32,7 @@ export function useLiveCard({
     {type: 'tournament', id},
     {
       onJoined(greeting) {
-        greeting.points?.forEach(keepPoint);
+        greeting.points?.forEach(cachePoint);
         if (greeting.revision !== revision) {
           refetchCards();
         }

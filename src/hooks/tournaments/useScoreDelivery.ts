@@ -13,29 +13,29 @@ import {
 import {closeScoreboard} from '../../store/scoreDrafts';
 import {popToast} from '../../utils/toast';
 import {useServerEvent} from '../live/useServerEvent';
-import {keepPoint, refetchTournament} from './tournamentCache';
+import {cachePoint, refetchTournament} from './tournamentCache';
 
 /** Sending holds up the screen, so it lets the point be drawn first. */
 const PAINT_FIRST_MS = 80;
 
 function showRefusal(sent: Scoreboard, error: Error): void {
-  const board = useScoreboards.getState()[sent.matchId];
-  if (board?.id !== sent.id) {
+  const scoreboard = useScoreboards.getState()[sent.matchId];
+  if (scoreboard?.id !== sent.id) {
     return;
   }
   if (hasCode(error, 'other-scoreboard', 'tick-behind')) {
-    setScoreboard(board.matchId, {...board, displaced: true});
+    setScoreboard(scoreboard.matchId, {...scoreboard, displaced: true});
   } else {
-    closeScoreboard(board);
+    closeScoreboard(scoreboard);
     popToast(error.message, 'error');
   }
-  void refetchTournament(board.tournamentId);
+  void refetchTournament(scoreboard.tournamentId);
 }
 
-async function send(board: Scoreboard): Promise<void> {
-  const {id, matchId, version, replaces, tick, sets, inSets} = board;
+async function send(scoreboard: Scoreboard): Promise<void> {
+  const {id, matchId, version, replaces, tick, sets, inSets} = scoreboard;
   try {
-    keepPoint(
+    cachePoint(
       await tournamentsApi.scorePoint({
         id: matchId,
         version,
@@ -52,7 +52,7 @@ async function send(board: Scoreboard): Promise<void> {
     if (isWorthRetrying(error)) {
       throw error;
     }
-    showRefusal(board, error as Error);
+    showRefusal(scoreboard, error as Error);
   }
 }
 
@@ -61,7 +61,8 @@ const deliver = (): void =>
     name: 'scoreboards',
     first: () =>
       Object.values(useScoreboards.getState()).find(
-        board => board && isUnsent(board) && !board.displaced,
+        scoreboard =>
+          scoreboard && isUnsent(scoreboard) && !scoreboard.displaced,
       ),
     send,
   });

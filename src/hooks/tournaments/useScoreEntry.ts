@@ -68,8 +68,8 @@ export function useScoreEntry(plan: Tournament, match: Match): ScoreEntry {
   const [sentVersion, setSentVersion] = useState<number>();
   const unsaved = useScoreDrafts(drafts => unsavedScore(drafts, match));
   const inSets = mostSets(scoring) > 0;
-  const {board} = useScoreboard(plan, match);
-  const counted = board?.sets ?? (match.live && setsOf(match.live));
+  const {scoreboard} = useScoreboard(plan, match);
+  const counted = scoreboard?.sets ?? (match.live && setsOf(match.live));
   const draft = unsaved ?? {
     ...draftOf(match),
     ...(counted && typedCount(counted, inSets)),

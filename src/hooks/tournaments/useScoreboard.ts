@@ -13,7 +13,7 @@ import {
 
 interface Scoring {
   /** Set while this phone is the one scoring the match. */
-  board?: Scoreboard;
+  scoreboard?: Scoreboard;
   /** What this phone counted but could not send, because another has the match. */
   refusedSets?: Score[];
   /** Starts scoring, or takes over. Left alone, it goes on from the score in play. */
@@ -22,16 +22,16 @@ interface Scoring {
 
 export function useScoreboard({rules}: Plan, match: Match): Scoring {
   const {id, tournamentId, version, live} = match;
-  const own = useScoreboards(({[id]: board}) =>
-    board?.version === version ? board : undefined,
+  const own = useScoreboards(({[id]: scoreboard}) =>
+    scoreboard?.version === version ? scoreboard : undefined,
   );
   const isOvertaken =
     own && live && live.scoreboardId !== own.id && live.tick >= own.tick;
-  const board = isOvertaken || own?.displaced ? undefined : own;
+  const scoreboard = isOvertaken || own?.displaced ? undefined : own;
 
   return {
-    board,
-    refusedSets: own && !board && isUnsent(own) ? own.sets : undefined,
+    scoreboard,
+    refusedSets: own && !scoreboard && isUnsent(own) ? own.sets : undefined,
     start: (sets = live ? setsOf(live) : [ZERO_SCORE]) =>
       addScoreboard({
         id: random(1, 999_999_999),

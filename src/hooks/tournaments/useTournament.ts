@@ -15,9 +15,9 @@ import {
   cachedTournament,
   catchUpOnExtras,
   fetchTournament,
-  keepChange,
-  keepSpectatorLink,
-  keepPoint,
+  cacheChange,
+  cacheSpectatorLink,
+  cachePoint,
   refetchTournament,
   tournamentKeys,
 } from './tournamentCache';
@@ -49,7 +49,7 @@ export function useTournament(id: string): {
     if (part.tournamentId === id) {
       const gathered = collectPart(heard.current, event, part);
       heard.current = gathered.heard;
-      if (!(gathered.whole && keepChange(gathered.whole))) {
+      if (!(gathered.whole && cacheChange(gathered.whole))) {
         setTimeout(() => noteIfMissed(part), GATHERING_MS);
       }
     }
@@ -57,8 +57,8 @@ export function useTournament(id: string): {
   useServerEvent('tournament:updated', onPart('tournament:updated'));
   useServerEvent('match:updated', onPart('match:updated'));
   useServerEvent('standings:updated', onPart('standings:updated'));
-  useServerEvent('spectator-link:switched', keepSpectatorLink);
-  useServerEvent('match:live', keepPoint);
+  useServerEvent('spectator-link:switched', cacheSpectatorLink);
+  useServerEvent('match:live', cachePoint);
   useServerEvent(
     'scorekeepers:changed',
     ({tournamentId}) => tournamentId === id && refetchTournament(id),
@@ -67,7 +67,7 @@ export function useTournament(id: string): {
     {type: 'tournament', id},
     {
       onJoined(greeting) {
-        greeting.points?.forEach(keepPoint);
+        greeting.points?.forEach(cachePoint);
         noteRevision(greeting);
         catchUpOnExtras(id, greeting);
         refetchEvents(eventKeys.announcements);

@@ -4,7 +4,7 @@ import type {TournamentChange} from '@hitoase/contract/tournamentState';
 import {tournamentsApi} from '../../services/tournamentsApi';
 import {useAction, type Action} from '../useAction';
 import {
-  keepChange,
+  cacheChange,
   refetchTournament,
   refetchTournamentLists,
 } from './tournamentCache';
@@ -25,7 +25,7 @@ export const useTournamentWrite = <Name extends keyof Writes>(
     if (change.status) {
       refetchTournamentLists();
     }
-    if (!keepChange(change)) {
+    if (!cacheChange(change)) {
       await refetchTournament(change.tournamentId);
     }
   });

@@ -16,7 +16,7 @@ export function nicknameHolds(typed: string): Sql {
  * few hundred, and prefers exact matches in the region and names that start with
  * the text.
  */
-export const likelyNamesakes = (typed: string, region: Sql): Sql => sql`
+export const nicknameCandidates = (typed: string, region: Sql): Sql => sql`
   (select id from users
     where folded_nickname = fold_nickname(${typed}) and region = ${region}
     order by created_at desc limit 50)

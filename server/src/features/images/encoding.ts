@@ -39,7 +39,7 @@ async function toJpeg(bytes: Buffer, size: ImageSize): Promise<Buffer> {
 }
 
 // sharp's errors differ only in their words.
-function nameFault(cause: Error): never {
+function refuseUndecodable(cause: Error): never {
   if (cause.message.includes('pixel limit')) {
     throw new Refusal('image-too-many-pixels', {
       words: {limit: IMAGE_MEGAPIXELS_MAX},
@@ -54,7 +54,7 @@ function nameFault(cause: Error): never {
 
 /** An upright JPEG on white, with no metadata. */
 export const encodeFull = (original: Buffer): Promise<Buffer> =>
-  twoAtATime(() => toJpeg(original, 'full').catch(nameFault));
+  twoAtATime(() => toJpeg(original, 'full').catch(refuseUndecodable));
 
 /** From the copy that is scanned, so that it can show nothing else. */
 export const encodeThumbnail = (full: Buffer): Promise<Buffer> =>

@@ -36,7 +36,7 @@ const places = {
   large: {ofAccount: limitPerKey(1), ofServer: pLimit(4)},
 };
 
-function nameFault(error: unknown): never {
+function refuseUpload(error: unknown): never {
   throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
     ? new Refusal('image-too-large', {words: {limit: IMAGE_MEGABYTES_MAX}})
     : new Refusal('image-missing');
@@ -53,7 +53,7 @@ export function withUpload<Result>(
     // The sender may have given up while it waited.
     if (!request.destroyed) {
       request.setTimeout(SILENCE_MS);
-      await parseForm(request, response).catch(nameFault);
+      await parseForm(request, response).catch(refuseUpload);
       request.setTimeout(0);
     }
     if (!request.file?.size) {

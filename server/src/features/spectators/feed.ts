@@ -19,7 +19,7 @@ interface ShownPoint extends Score {
 }
 
 /** Those who watch one tournament on this process. */
-interface Crowd {
+interface Watchers {
   link: Link;
   /** By room: what those with the same display and language were last sent. */
   audiences: Map<string, {display: Display; language: Language; sent: Edition}>;
@@ -47,12 +47,12 @@ export function serveFeed(
 ): void {
   const {db, log} = context;
   const namespace: Namespace = sockets.io.of('/spectators');
-  const crowds = new Map<string, Crowd>();
+  const watchersById = new Map<string, Watchers>();
 
   // The page reconnects by itself, and is then sent the current state.
   const forceReconnect = (socket: Socket): unknown => socket.conn.close();
 
-  function show({audiences}: Crowd, snapshot: Snapshot): void {
+  function show({audiences}: Watchers, snapshot: Snapshot): void {
     for (const [room, audience] of audiences) {
       const edition = snapshot.edition(audience.display, audience.language);
       if (edition.version !== audience.sent.version) {
@@ -69,11 +69,11 @@ export function serveFeed(
   /** If an update fails, every page reconnects, since no later update may come to fix it. */
   async function update(
     id: string,
-    tell: (crowd: Crowd) => Promise<void>,
+    tell: (watchers: Watchers) => Promise<void>,
   ): Promise<void> {
-    const crowd = crowds.get(id);
+    const watchers = watchersById.get(id);
     try {
-      await (crowd && tell(crowd));
+      await (watchers && tell(watchers));
     } catch (err) {
       log.warn({err}, 'spectators start over');
       namespace.sockets.forEach(
@@ -83,36 +83,36 @@ export function serveFeed(
   }
 
   const refresh = (id: string, point?: ShownPoint): Promise<void> =>
-    update(id, async crowd => {
-      const snapshot = await snapshots.read(crowd.link);
+    update(id, async watchers => {
+      const snapshot = await snapshots.read(watchers.link);
       if (point) {
         namespace.to(id).emit('point', point);
       }
-      show(crowd, snapshot);
+      show(watchers, snapshot);
     });
 
   /** Disconnects the pages whose link no longer works, and updates the rest. */
   const reload = ({id}: {id: string}): Promise<void> =>
-    update(id, async crowd => {
+    update(id, async watchers => {
       const link = await findLinkOf(db, id);
       namespace
         .in(id)
         .except(link?.token ?? [])
         .disconnectSockets();
       if (link) {
-        crowd.link = link;
-        show(crowd, await snapshots.read(link));
+        watchers.link = link;
+        show(watchers, await snapshots.read(link));
       }
     });
 
-  function crowdAt(link: Link): Crowd {
-    const crowd = crowds.get(link.id) ?? {
+  function watchersOf(link: Link): Watchers {
+    const watchers = watchersById.get(link.id) ?? {
       link,
       audiences: new Map(),
       timer: setInterval(() => void refresh(link.id), REFRESH_MS).unref(),
     };
-    crowds.set(link.id, crowd);
-    return crowd;
+    watchersById.set(link.id, watchers);
+    return watchers;
   }
 
   async function welcome(socket: Socket): Promise<void> {
@@ -122,17 +122,17 @@ export function serveFeed(
     const found = await followLink(auth.token);
     await socket.join(found ? [found.id, found.token] : []);
     // The link is checked again after joining the room, so that no change is missed.
-    const crowd = found && socket.connected && crowdAt(found);
-    const link = crowd && (await followLink(auth.token));
+    const watchers = found && socket.connected && watchersOf(found);
+    const link = watchers && (await followLink(auth.token));
     if (!link) {
       socket.disconnect();
       return;
     }
     const snapshot = await snapshots.read(link);
-    show(crowd, snapshot);
+    show(watchers, snapshot);
     const room = `${link.id}:${display}:${language}`;
     const sent = snapshot.edition(display, language);
-    crowd.audiences.set(room, {display, language, sent});
+    watchers.audiences.set(room, {display, language, sent});
     void socket.join(room);
     socket.emit('board', {version: sent.version, points: pointsIn(snapshot)});
   }
@@ -142,9 +142,9 @@ export function serveFeed(
   });
   namespace.adapter.on('delete-room', (room: string) => {
     const [id = ''] = room.split(':');
-    crowds.get(id)?.audiences.delete(room);
-    clearInterval(crowds.get(room)?.timer);
-    crowds.delete(room);
+    watchersById.get(id)?.audiences.delete(room);
+    clearInterval(watchersById.get(room)?.timer);
+    watchersById.delete(room);
   });
 
   topics.on(pointScored, async ({id, matchId, live}) => {

@@ -25,27 +25,27 @@ const LULL_MS = 4;
  * them has asked, so nobody is let in by a link that was already off.
  */
 export function createLinkFollower({db}: Context): FollowLink {
-  const gathering = new Map<
+  const batches = new Map<
     string,
     {link: ReturnType<FollowLink>; arrive(): void}
   >();
 
   return sent => {
     const token = sentToken.parse(sent);
-    let crowd = gathering.get(token);
-    if (!crowd) {
+    let batch = batches.get(token);
+    if (!batch) {
       let arrive = noop;
       const link = new Promise(gathered => {
         arrive = debounce(gathered, LULL_MS, {maxWait: GATHERING_MS});
       }).then(() => {
-        gathering.delete(token);
+        batches.delete(token);
         return findLinkByToken(db, token);
       });
-      crowd = {link, arrive};
-      gathering.set(token, crowd);
+      batch = {link, arrive};
+      batches.set(token, batch);
     }
-    crowd.arrive();
-    return crowd.link;
+    batch.arrive();
+    return batch.link;
   };
 }
 

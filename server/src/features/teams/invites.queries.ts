@@ -12,7 +12,7 @@ import type {
   Transaction,
 } from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
-import {likelyNamesakes} from '../accounts/nicknames.queries';
+import {nicknameCandidates} from '../accounts/nicknames.queries';
 import {personColumns, personFor, seesUser} from '../visibility/queries';
 import {hasMember, teamColumns} from './queries';
 
@@ -37,7 +37,7 @@ export const selectCandidates = (
     from teams t join users owner on owner.id = t.owner_id, users person,
       strpos(person.folded_nickname, (select fold_nickname(${typed}))) place
     where t.id = ${teamId} and place > 0 and person.id <> owner.id
-      and person.id = any(array(${likelyNamesakes(typed, sql`owner.region`)}))
+      and person.id = any(array(${nicknameCandidates(typed, sql`owner.region`)}))
       and ${seesUser(viewer.id, sql`person.id`)}
     order by place, length(person.folded_nickname),
       person.region <> owner.region, person.created_at desc

@@ -14,14 +14,14 @@ import {hasApplicant, seesPublicTeam} from '../visibility/teams.queries';
 import {previewColumns} from './invites.queries';
 import {hasMember, teamColumns} from './queries';
 
-export type Listing = Pick<Team, 'recruiting' | 'region' | 'about'>;
+export type RecruitingSettings = Pick<Team, 'recruiting' | 'region' | 'about'>;
 
 /** What is left out stays as it is. */
-export const updateListing = (
+export const updateRecruiting = (
   tx: Transaction,
   id: string,
-  {recruiting, region, about}: Partial<Listing>,
-): Promise<Listing> =>
+  {recruiting, region, about}: Partial<RecruitingSettings>,
+): Promise<RecruitingSettings> =>
   tx.one(sql`
     update teams set
       recruiting_since = case when coalesce(${recruiting}, recruiting_since is not null)
@@ -32,7 +32,7 @@ export const updateListing = (
     returning recruiting_since is not null as recruiting, region, about`);
 
 /** Touches no row if the team had no introduction. */
-export const eraseListing = (tx: Transaction, id: string): Promise<number> =>
+export const eraseRecruiting = (tx: Transaction, id: string): Promise<number> =>
   tx.run(sql`
     update teams set recruiting_since = null, about = null
     where id = ${id} and about is not null`);

@@ -12,7 +12,7 @@ import {selectMemberStatus} from './members.queries';
 import {lockTeam} from './queries';
 import * as queries from './recruiting.queries';
 
-const LISTING_QUOTA: Quota = {
+const RECRUITING_QUOTA: Quota = {
   name: 'listings',
   unconfirmed: 30,
   confirmed: 100,
@@ -23,18 +23,18 @@ const REQUEST_QUOTA: Quota = {
   confirmed: 50,
 };
 
-export async function saveListing(
+export async function saveRecruiting(
   {limiter}: Context,
   tx: Transaction,
   {id, ownerId}: {id: string; ownerId: string},
-  changes: Partial<queries.Listing>,
+  changes: Partial<queries.RecruitingSettings>,
 ): Promise<void> {
-  const {recruiting, region} = await queries.updateListing(tx, id, changes);
+  const {recruiting, region} = await queries.updateRecruiting(tx, id, changes);
   if (recruiting && !region) {
     throw new Refusal('team-region-required', {field: 'region'});
   }
   if (changes.recruiting) {
-    await limiter.spendQuota(tx, LISTING_QUOTA, ownerId, id);
+    await limiter.spendQuota(tx, RECRUITING_QUOTA, ownerId, id);
   }
 }
 

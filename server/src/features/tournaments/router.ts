@@ -12,7 +12,12 @@ import {
   selectHistory,
   selectOfTeam,
 } from './queries';
-import {keepScore, organise, readTournament, spectatorBaseUrl} from './service';
+import {
+  applyAsScorekeeper,
+  applyAsOrganiser,
+  readTournament,
+  spectatorBaseUrl,
+} from './service';
 import {enterTeam, takeTeamOut} from './teams';
 import {cancel} from './transitions/details';
 import {draw, setSeeds, undoDraw} from './transitions/draw';
@@ -68,40 +73,60 @@ export function mountTournaments(platform: Platform): void {
   api.serve(routes.edit, ({viewer, input}) =>
     editTournament(context, viewer, input),
   );
-  api.serve(routes.cancel, call => organise(context, call, cancel));
-  api.serve(routes.decideEntry, call => organise(context, call, decideEntry));
-  api.serve(routes.reinstate, call => organise(context, call, reinstate));
-  api.serve(routes.addGuests, call => organise(context, call, addGuests));
-  api.serve(routes.renameGuest, call => organise(context, call, renameGuest));
-  api.serve(routes.setSeeds, call => organise(context, call, setSeeds));
-  api.serve(routes.draw, call => organise(context, call, draw));
+  api.serve(routes.cancel, call => applyAsOrganiser(context, call, cancel));
+  api.serve(routes.decideEntry, call =>
+    applyAsOrganiser(context, call, decideEntry),
+  );
+  api.serve(routes.reinstate, call =>
+    applyAsOrganiser(context, call, reinstate),
+  );
+  api.serve(routes.addGuests, call =>
+    applyAsOrganiser(context, call, addGuests),
+  );
+  api.serve(routes.renameGuest, call =>
+    applyAsOrganiser(context, call, renameGuest),
+  );
+  api.serve(routes.setSeeds, call => applyAsOrganiser(context, call, setSeeds));
+  api.serve(routes.draw, call => applyAsOrganiser(context, call, draw));
   api.serve(routes.undoDraw, call =>
-    organise(context, call, async (state, {id}, _, tx) =>
+    applyAsOrganiser(context, call, async (state, {id}, _, tx) =>
       undoDraw(state, await selectEnteredTeams(tx, id)),
     ),
   );
-  api.serve(routes.setTieOrder, call => organise(context, call, setTieOrder));
-  api.serve(routes.startPlayoffs, call =>
-    organise(context, call, startPlayoffs),
+  api.serve(routes.setTieOrder, call =>
+    applyAsOrganiser(context, call, setTieOrder),
   );
-  api.serve(routes.finishEarly, call => organise(context, call, finishEarly));
-  api.serve(routes.resume, call => organise(context, call, resume));
+  api.serve(routes.startPlayoffs, call =>
+    applyAsOrganiser(context, call, startPlayoffs),
+  );
+  api.serve(routes.finishEarly, call =>
+    applyAsOrganiser(context, call, finishEarly),
+  );
+  api.serve(routes.resume, call => applyAsOrganiser(context, call, resume));
   api.serve(routes.fillTimetable, async call => {
     await context.limiter.spend(TIMETABLE_LIMIT, call.viewer.id);
-    return organise(context, call, fillTimetable);
+    return applyAsOrganiser(context, call, fillTimetable);
   });
   api.serve(routes.scorePoint, ({viewer, input}) =>
     scorePoint(context, viewer.id, input),
   );
-  api.serve(routes.dropLive, call => keepScore(context, call, dropLive));
-  api.serve(routes.saveScore, call => keepScore(context, call, saveScore));
-  api.serve(routes.saveWalkover, call =>
-    keepScore(context, call, saveWalkover),
+  api.serve(routes.dropLive, call =>
+    applyAsScorekeeper(context, call, dropLive),
   );
-  api.serve(routes.delay, call => organise(context, call, delay, byMatch));
-  api.serve(routes.clearResult, call => keepScore(context, call, clearResult));
+  api.serve(routes.saveScore, call =>
+    applyAsScorekeeper(context, call, saveScore),
+  );
+  api.serve(routes.saveWalkover, call =>
+    applyAsScorekeeper(context, call, saveWalkover),
+  );
+  api.serve(routes.delay, call =>
+    applyAsOrganiser(context, call, delay, byMatch),
+  );
+  api.serve(routes.clearResult, call =>
+    applyAsScorekeeper(context, call, clearResult),
+  );
   api.serve(routes.moveMatch, call =>
-    organise(context, call, moveMatch, byMatch),
+    applyAsOrganiser(context, call, moveMatch, byMatch),
   );
 
   serveFeed(platform, spectatorBaseUrl(context.site));

@@ -20,7 +20,7 @@ import {createHealthCheck} from './health';
 import {pageAssets, sendPage} from './pages';
 
 // The limit is high, because a whole venue shares one IP address.
-const ADDRESS_LIMIT: Limit = {name: 'address', uses: 30_000, minutes: 1};
+const IP_LIMIT: Limit = {name: 'address', uses: 30_000, minutes: 1};
 
 // This level halves the time to compress a large league, for a few more bytes.
 const quickCompression = compression({
@@ -43,7 +43,7 @@ const securityHeaders = helmet({
 });
 
 /** Express and its body parser mark the caller's faults with a 4xx status. */
-function nameHttpFault(error: unknown): unknown {
+function toRefusal(error: unknown): unknown {
   const {status} = Object(error) as {status?: number};
   if (!status || status >= 500) {
     return error;
@@ -60,7 +60,7 @@ const answerError: ErrorRequestHandler = (error, request, response, next) => {
   if (response.headersSent) {
     return next(error);
   }
-  const body = explain(nameHttpFault(error), languageOf(request), request.log);
+  const body = explain(toRefusal(error), languageOf(request), request.log);
   const {code, message} = body.error;
   const status = errorStatuses[code];
   // A person who followed a link gets a page.
@@ -110,7 +110,7 @@ export function createApp(context: Context, routes: Router): Express {
     .use(quickCompression)
     .use(async (request, response, next) => {
       response.setHeader('Cache-Control', 'no-store');
-      await limiter.spend(ADDRESS_LIMIT, String(request.ip));
+      await limiter.spend(IP_LIMIT, String(request.ip));
       next();
     })
     .get('/health', createHealthCheck(context))

@@ -7,7 +7,7 @@ import {
 import memoize from 'lodash/memoize';
 import {batched} from '../database/batched';
 import type {Queryable} from '../database/database';
-import {selectDeniedIndexes, type Admission, type Place} from '../queries';
+import {selectDeniedIndexes, type Admission, type RoomMember} from '../queries';
 import {Refusal} from '../refusal';
 import type {Authenticator} from '../viewer';
 import {
@@ -30,15 +30,15 @@ interface RoomRules {
 /** A room's rules for one socket at a time. Those that join together share their queries. */
 interface OfferedRoom {
   admits: Admission;
-  mayJoin(place: Place): Promise<boolean>;
+  mayJoin(member: RoomMember): Promise<boolean>;
   greet(id: string): Promise<Greeting | undefined>;
 }
 
 const withBatching = (db: Queryable, rules: RoomRules): OfferedRoom => ({
   admits: rules.admits,
-  mayJoin: batched(async (places: Place[]) => {
-    const barred = await selectDeniedIndexes(db, rules.admits, places);
-    return places.map((_, index) => !barred.includes(index));
+  mayJoin: batched(async (members: RoomMember[]) => {
+    const barred = await selectDeniedIndexes(db, rules.admits, members);
+    return members.map((_, index) => !barred.includes(index));
   }),
   greet: batched((ids: string[]) => {
     // A room that fails must not fail the others.
@@ -79,7 +79,7 @@ export function createRooms(
   async function leaveClosedRooms(audience: UserSocket[]): Promise<void> {
     for (const [type, {admits}] of offered) {
       const prefix = roomName({type, id: ''});
-      const places = audience.flatMap(socket =>
+      const members = audience.flatMap(socket =>
         [...socket.rooms]
           .filter(name => name.startsWith(prefix))
           .map(name => ({
@@ -89,9 +89,11 @@ export function createRooms(
           })),
       );
       const barred = new Set(
-        places.length > 0 ? await selectDeniedIndexes(db, admits, places) : [],
+        members.length > 0
+          ? await selectDeniedIndexes(db, admits, members)
+          : [],
       );
-      for (const {socket, id} of places.filter((_, n) => barred.has(n))) {
+      for (const {socket, id} of members.filter((_, n) => barred.has(n))) {
         await socket.leave(prefix + id);
         socket.emit('room:closed', {type, id});
       }

@@ -14,9 +14,9 @@ export function SignOutButton(): ReactNode {
   const count = useOutbox(
     ({unsent}) => unsent.filter(({awaitsVerdict}) => !awaitsVerdict).length,
   );
-  const hasUnsentScore = useScoreboards(boards =>
-    Object.values(boards).some(
-      board => board && isUnsent(board) && !board.displaced,
+  const hasUnsentScore = useScoreboards(scoreboards =>
+    Object.values(scoreboards).some(
+      scoreboard => scoreboard && isUnsent(scoreboard) && !scoreboard.displaced,
     ),
   );
   const hasUnsavedScore = useScoreDrafts(drafts =>

@@ -36,8 +36,8 @@ export function Counter({
 }: Props): ReactNode {
   const {id, live} = match;
   const {scoring} = tournament.rules;
-  const {board, refusedSets, start} = useScoreboard(tournament, match);
-  const sets = board?.sets ?? (live ? setsOf(live) : [ZERO_SCORE]);
+  const {scoreboard, refusedSets, start} = useScoreboard(tournament, match);
+  const sets = scoreboard?.sets ?? (live ? setsOf(live) : [ZERO_SCORE]);
   const points = sets.at(-1) ?? ZERO_SCORE;
   const earlier = sets.slice(0, -1);
   const setTerm = mostSets(scoring) > 1 ? termsOf(tournament).set : undefined;
@@ -48,7 +48,7 @@ export function Counter({
       <View
         className={clsx(
           'min-h-52 grow gap-3',
-          board?.endsSwapped ? 'flex-row-reverse' : 'flex-row',
+          scoreboard?.endsSwapped ? 'flex-row-reverse' : 'flex-row',
         )}>
         {sides.map(side => (
           <ScorePad
@@ -59,21 +59,21 @@ export function Counter({
             points={points[side]}
             setsWon={setsWon(earlier)[side]}
             setsToWin={setTerm ? setsToWin(scoring) : 0}
-            disabled={!board}
+            disabled={!scoreboard}
           />
         ))}
       </View>
-      {board ? (
+      {scoreboard ? (
         <>
           <StepButtons
             matchId={id}
             setTerm={setTerm}
-            canUndo={board.earlier.length > 0}
+            canUndo={scoreboard.earlier.length > 0}
             canEndSet={
               Boolean(leaderOf(points)) && allowsAnotherSet(scoring, sets)
             }
           />
-          <DeliveryStatus unsent={isUnsent(board)} />
+          <DeliveryStatus unsent={isUnsent(scoreboard)} />
           <FinishButton matchId={id} onFinish={onFinish} />
         </>
       ) : (

@@ -32,7 +32,7 @@ export function MatchScoreboard(props: Props): ReactNode {
   const paddingBottom = useBottomClearance();
   const inPlay = usePointsInPlay(match);
   const hasBoard = useScoreboards(
-    boards => boards[match.id]?.version === match.version,
+    scoreboards => scoreboards[match.id]?.version === match.version,
   );
   useFocusEffect(keepAwake);
 

@@ -48,9 +48,9 @@ export const FinishButton = memo(
   ({matchId, onFinish}: {matchId: string; onFinish: () => void}): ReactNode => {
     const {t} = useTranslation();
     function finish(): void {
-      const board = useScoreboards.getState()[matchId];
-      if (board) {
-        keepAsDraft(board);
+      const scoreboard = useScoreboards.getState()[matchId];
+      if (scoreboard) {
+        keepAsDraft(scoreboard);
       }
       onFinish();
     }

@@ -3,7 +3,7 @@ import type {Match} from '@hitoase/contract/matches';
 import type {TournamentState} from '@hitoase/contract/tournamentState';
 import isEqual from 'lodash/isEqual';
 import {sameMatch, sameResult, sameTeams} from '../changes';
-import {keepTimetable} from '../timetable/upkeep';
+import {repairTimetable} from '../timetable/repair';
 import {assertNoResult} from './guards';
 
 /**
@@ -27,7 +27,7 @@ export function nextRevision(
   }
   const after = recompute({...wanted, revision: before.revision + 1});
   const previous = new Map(before.matches.map(match => [match.id, match]));
-  return keepTimetable(before, {
+  return repairTimetable(before, {
     ...after,
     matches: after.matches.map(match => {
       const was = previous.get(match.id) ?? match;

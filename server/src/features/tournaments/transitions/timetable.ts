@@ -17,7 +17,7 @@ import {sameSlot} from '../changes';
 import {bookingsOf, clashOf} from '../timetable/clashes';
 import {nextStart, waveStarts} from '../timetable/clock';
 import {restfulWaves} from '../timetable/rests';
-import {withMatchDays} from '../timetable/upkeep';
+import {withMatchDays} from '../timetable/repair';
 import {assertNoProblem, assertRunning} from './guards';
 import {matchOf, withMatch} from './results';
 

@@ -19,12 +19,12 @@ export function ScoreboardButton({match, entry}: Props): ReactNode {
   const {t} = useTranslation('translation', {keyPrefix: 'scoreboard'});
   const navigation = useNavigation();
   const {tournament} = useBoard();
-  const {board, start} = useScoreboard(tournament, match);
-  const hasStarted = Boolean(board ?? match.live);
+  const {scoreboard, start} = useScoreboard(tournament, match);
+  const hasStarted = Boolean(scoreboard ?? match.live);
 
   function open(): void {
-    if (board) {
-      dropDraftOf(board);
+    if (scoreboard) {
+      dropDraftOf(scoreboard);
     } else if (!hasStarted) {
       start(entry.figures);
       entry.discard?.();

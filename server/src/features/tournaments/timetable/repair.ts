@@ -24,7 +24,7 @@ export function withMatchDays(state: TournamentState): TournamentState {
 }
 
 /** Keeps the timetable sound through any change. An ordinary result leaves it alone. */
-export function keepTimetable(
+export function repairTimetable(
   before: TournamentState,
   after: TournamentState,
 ): TournamentState {
@@ -32,7 +32,7 @@ export function keepTimetable(
   const reopened = changed.flatMap(({was, match}) =>
     was.outcome && !match.outcome ? match : [],
   );
-  const isUpset =
+  const affectsReferees =
     reopened.length > 0 ||
     !isEqual(
       [before.entries, before.timetable],
@@ -46,6 +46,8 @@ export function keepTimetable(
     );
   const booked = reopened.length > 0 ? rebook(after, reopened) : after;
   return withMatchDays(
-    isUpset && after.timetable?.referees ? withReferees(booked) : booked,
+    affectsReferees && after.timetable?.referees
+      ? withReferees(booked)
+      : booked,
   );
 }
