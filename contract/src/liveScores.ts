@@ -53,7 +53,7 @@ export function withLive<Copy extends Scored>(
 export const pointsOf = ({sets, homeScore, awayScore}: LiveScore): Score =>
   sets?.at(-1) ?? {home: homeScore, away: awayScore};
 
-/** Totals count as one set. */
+/** A match that isn't played in sets counts as one set. */
 export const setsOf = (live: LiveScore): Score[] =>
   live.sets ?? [pointsOf(live)];
 

@@ -18,7 +18,7 @@ async function tellServer(): Promise<void> {
   }
 }
 
-/** What fails is left for the next call. */
+/** Sends the queued sign-outs to the server. Any that fail wait for the next call. */
 export const finishSignOuts = (): void => void tellServer().catch(() => {});
 
 /** Needs no connection, and leaves nothing that opens the account. */

@@ -47,7 +47,7 @@ export const typedScore = ({home, away}: Score): TypedScore => ({
   away: String(away),
 });
 
-/** What typing starts from. */
+/** The score form's first values: the match's saved result, or 0–0. */
 export const draftOf = (match: Match): ScoreDraft => ({
   version: match.version,
   score: typedScore({home: match.homeScore ?? 0, away: match.awayScore ?? 0}),
@@ -105,7 +105,7 @@ const belongsTo = ({teamIds}: ScoreDraft, match?: Match): boolean =>
   takesResult(match) &&
   (!teamIds || isEqual(teamIds, teamsOf(match)));
 
-/** A save whose answer was lost gets through, and leaves its draft behind. */
+/** Whether the match already has this score, as after a save whose answer was lost. */
 export const isSaved = (draft: ScoreDraft, match?: Match): boolean =>
   match?.outcome === 'played' &&
   belongsTo(draft, match) &&

@@ -16,7 +16,7 @@ export interface Scoreboard {
   version: number;
   teamIds: string[];
   inSets: boolean;
-  /** Where totals count, there is only one. */
+  /** A match that isn't played in sets has its whole score as the only set. */
   sets: Score[];
   /** What Undo goes back to, latest last. */
   earlier: Score[][];

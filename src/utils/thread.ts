@@ -12,7 +12,7 @@ export interface Thread {
   loadedAt: number;
 }
 
-/** The seq from which the thread is held. */
+/** The lowest seq that the loaded pages cover. */
 export const startOf = ({olderCursor}: Thread): number =>
   Number(olderCursor ?? 1);
 
@@ -28,7 +28,7 @@ export const withReadSeq = (thread: Thread, seq = 0): Thread => ({
 
 const placeOf = ({seq}: Message): number => seq ?? Number.MAX_SAFE_INTEGER;
 
-/** A late acknowledgement never takes a message's seq away again. */
+/** A message that has its seq is kept, since a late acknowledgement may lack it. */
 export function mergeMessages(held: Message[], more: Message[]): Message[] {
   const byId = new Map<string, Message>();
   for (const message of [...held, ...more]) {

@@ -107,15 +107,15 @@ export function planWords(
         : [0, ...laterStages].map(words.stage)
       ).join(t('plus')),
     qualifying(entrants) {
-      const ranking = rankedPlaces(rules, entrants);
+      const ranked = rankedPlaces(rules, entrants);
       const told = playoffs.map((_, index) => {
-        const going = ranking.slice(
+        const going = ranked.slice(
           placesAbove(rules, index + 1),
           placesAbove(rules, index + 2),
         );
         const places = Object.values(groupBy(going, 'place')).map(some => {
           const {place, rank} = some[0] ?? {};
-          const all = ranking.filter(other => other.place === place);
+          const all = ranked.filter(other => other.place === place);
           const part = rank === 1 ? 'best' : 'next';
           return t(`going.${some.length === all.length ? 'all' : part}`, {
             place,

@@ -26,7 +26,7 @@ const compare = ([a, b]: SortKey, [c, d]: SortKey): number => c * b - a * d;
 const ratio = (won: number, lost: number): SortKey =>
   lost === 0 ? [1, 0] : [won, lost];
 
-/** Each total is divided by `per`. */
+/** `per` is 1 for totals, or the matches played when groups are compared. */
 const sortKeys: Record<
   Statistic | 'points',
   (row: Standing, per: number) => SortKey

@@ -1,6 +1,6 @@
 import type {Context} from './context';
 
-/** Someone for whom an answer is put together. */
+/** The signed-in user for whom a query runs. */
 export interface Viewer {
   id: string;
   /** Lets a query sign image URLs for this viewer alone. */

@@ -22,7 +22,7 @@ function fingerprintOf(keys: Keys, id: number): Buffer {
   return createHmac('sha256', key).update('fingerprint').digest();
 }
 
-/** The oldest record may be damaged, and later ones written under a wrong key. */
+/** Either is enough: the oldest record may be damaged, or later ones written under a wrong key. */
 const oldestOrMostFit = (fits: boolean[]): boolean =>
   fits[0] !== false || fits.filter(Boolean).length > fits.length / 2;
 

@@ -100,7 +100,7 @@ async function hide(
 }
 
 /** Takes the id of the content or the user that has come back. */
-async function announceReturn(tx: Transaction, id: string): Promise<void> {
+async function refreshAfterRestore(tx: Transaction, id: string): Promise<void> {
   const events = await queries.lockPublishedEvents(tx, id);
   await notifyEntrants(
     tx,
@@ -118,7 +118,7 @@ const restore: Enforcer['restore'] = async (tx, content) => {
   }
   await deleteFingerprints(tx, await queries.selectImagesIn(tx, content));
   await notifyAuthor(tx, 'content-restored', content, changed);
-  await announceReturn(tx, id);
+  await refreshAfterRestore(tx, id);
   // The waitlist stood still while the event was hidden.
   if (type === 'event' && !changed.tournamentId) {
     await fillPlaces(tx, [await lockEvent(tx, id)]);
@@ -153,7 +153,7 @@ const lift: Enforcer['lift'] = async (tx, id) => {
   }
   await notify(tx, [id], {kind: 'account-restored'});
   await suspensionMailJob.enqueue(tx, {userId: id, rule: null});
-  await announceReturn(tx, id);
+  await refreshAfterRestore(tx, id);
   await refreshEveryone(tx, id);
   return true;
 };

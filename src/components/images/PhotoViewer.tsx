@@ -77,7 +77,7 @@ export function PhotoViewer({
           label={t('reporting.image')}
           className="ml-auto"
           onPress={() => {
-            // Sheets open beneath a Modal.
+            // Closed first, since the report sheet would open beneath this Modal.
             onClose();
             askToReport({kind: 'image', id: image.id});
           }}

@@ -19,7 +19,7 @@ const keyOf = (eventId: string): QueryKey => [
 function cacheAnnouncement(announcement: Announcement): void {
   const queryKey = keyOf(announcement.eventId);
   if (queryClient.getQueryState(queryKey)?.fetchStatus === 'fetching') {
-    // The answer on its way may be older than this.
+    // The fetch under way may lack this announcement, so fetch again.
     void queryClient.invalidateQueries({queryKey});
     return;
   }

@@ -60,7 +60,7 @@ export function patchRead(id: string, seq: number): void {
   lowerCount(chatKeys.unread, listed.unreadCount);
 }
 
-/** Catches up now if the chat is open; opening it does so anyway. */
+/** Refetches an open chat now. A closed one is refetched when it opens. */
 export const refetchThread = (id: string): Promise<void> =>
   queryClient.invalidateQueries({queryKey: chatKeys.thread(id)});
 

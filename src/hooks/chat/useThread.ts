@@ -20,7 +20,7 @@ import {
 } from '../../utils/thread';
 import {chatKeys, heldThread, patchThread} from './chatCache';
 
-/** Image URLs last at least 45 minutes. */
+/** A thread is reloaded before its image URLs, which last at least 45 minutes, expire. */
 const FRESH_MS = 30 * 60 * 1000;
 
 const scrolledBackIds = new Set<string>();

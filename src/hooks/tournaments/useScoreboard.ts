@@ -16,7 +16,7 @@ interface Scoring {
   scoreboard?: Scoreboard;
   /** What this phone counted but could not send, because another has the match. */
   refusedSets?: Score[];
-  /** Starts scoring, or takes over. Left alone, it goes on from the score in play. */
+  /** Starts scoring, or takes over. Without `sets`, it goes on from the score in play. */
   start: (sets?: Score[]) => void;
 }
 

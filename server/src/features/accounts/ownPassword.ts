@@ -9,7 +9,7 @@ import {hashChangedPassword, matchesPassword} from './passwords';
 import * as queries from './queries';
 import {GUESS_LIMIT} from './signIn';
 
-/** Before a grave step, checks that the phone is in its owner's hands. */
+/** Checks the password before a sensitive change, in case someone else holds the phone. */
 export async function confirmPassword(
   {db, limiter}: Context,
   userId: string,

@@ -6,7 +6,7 @@ import {defineTopic} from '../../platform/realtime/topics';
 import type {Metric} from './metrics.queries';
 import * as queries from './queries';
 
-const GRANTS_PER_ANNOUNCEMENT = 100;
+const GRANTS_PER_MESSAGE = 100;
 
 export const badgesGranted = defineTopic<{id: string; grants: queries.Grant[]}>(
   'badges-granted',
@@ -32,7 +32,7 @@ export async function grantBadges(
   while (grants[0]) {
     announcements.push({
       id: grants[0].userId,
-      grants: grants.splice(0, GRANTS_PER_ANNOUNCEMENT),
+      grants: grants.splice(0, GRANTS_PER_MESSAGE),
     });
   }
   await badgesGranted.announceAll(tx, announcements);

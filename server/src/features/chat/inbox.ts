@@ -17,7 +17,7 @@ import * as members from './members.queries';
 import {spendNewChatQuota} from './newChats';
 import {openMessage} from './sealedText';
 
-/** Keeps one user's devices alike. */
+/** Tells all of a user's devices that they opened, read or muted a chat. */
 export const inboxChanged = defineTopic<{
   id: string;
   userId: string;

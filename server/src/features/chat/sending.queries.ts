@@ -29,8 +29,8 @@ const delivery = ({id, conversationId}: MessageIds): Sql => sql`
 
 /**
  * Takes the next seq under the conversation's lock, so messages commit in
- * order. As one statement, it holds that lock for no round trip. It gives
- * nothing back to an outsider, or for a client id used before.
+ * order. It is one statement, which keeps the lock short. Returns nothing if the
+ * viewer isn't a member, or the client id was used before.
  */
 export const insertMessage = (
   db: Queryable,

@@ -10,7 +10,7 @@ import * as queries from './reminders.queries';
 /** The shortest gap between two mails of the same stage. */
 const QUIET_MINUTES = 15;
 
-// The most urgent comes first, so that nothing is counted under two.
+// The most urgent stage comes first, so that no item is counted in two stages.
 const stages = [
   {name: 'overdue', stage: 3, since: overdueSince},
   {name: 'due-soon', stage: 2, since: dueSoonSince},

@@ -48,7 +48,7 @@ function sendRefusal(
 }
 
 const showProblem: ErrorRequestHandler = (error, _, response, next) =>
-  // Express's own faults carry a status, and the app's handler names them.
+  // Express's own errors carry a status, and are left to the app's error handler.
   response.headersSent || 'status' in error
     ? next(error)
     : sendRefusal(response, error, 'console/problem');

@@ -12,7 +12,7 @@ export async function lockLaterWeeks(
   return (await lockEvents(tx, ids)).filter(isGoingAhead);
 }
 
-/** The weeks of a series share one notification to the host, which no week's own lock covers. */
+/** The weeks of a series share one notification to the host, so it needs a lock of its own. */
 export const lockSeriesNotification = (
   tx: Transaction,
   seriesId: string,

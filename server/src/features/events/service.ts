@@ -65,7 +65,7 @@ export async function setPhotos(
   }
 }
 
-/** Tells everyone joined or waiting, except the host, whose doing it is. */
+/** Notifies everyone joined or waiting, except the host, who made the change. */
 async function notifyEntrants<Event extends queries.LockedEvent>(
   tx: Transaction,
   events: Event[],

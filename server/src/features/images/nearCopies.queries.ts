@@ -7,7 +7,7 @@ const NEAR_BITS = 8;
 const isNear = (fingerprint: string): Sql =>
   sql`bit_count(fingerprint # ${fingerprint}::bit(64)) <= ${NEAR_BITS}`;
 
-/** A picture that was removed twice stays known, even if one copy is restored. */
+/** If two copies of a picture were removed, restoring one leaves the picture rejected. */
 export const insertFingerprints = (
   tx: Transaction,
   fingerprints: string[],

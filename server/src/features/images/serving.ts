@@ -36,7 +36,7 @@ export async function serveCopy(
       ETag: etag,
       // iOS keeps no `no-cache` image, so a recycled row's avatar would blink.
       'Cache-Control': 'private, max-age=300',
-      // The signature gives the right, and no cookie does.
+      // Any origin may load it, since access depends on the signed URL and not on a cookie.
       'Cross-Origin-Resource-Policy': 'cross-origin',
     });
     if (request.headers['if-none-match'] === etag) {

@@ -65,7 +65,7 @@ export const promoteIfApproved = (
     where next_photo_id = (table approved)`);
 
 export async function deleteUnused(tx: Transaction): Promise<string[]> {
-  // Locked before their uses are read, so that no release goes unnoticed.
+  // Locked first, so that an image that loses its last use meanwhile is marked again.
   const ids = await tx.column<string>(sql`
     update images set maybe_unused = false
     where id = any(array(

@@ -3,7 +3,7 @@ import type {Transaction} from '../../platform/database/database';
 import {defineTopic} from '../../platform/realtime/topics';
 import * as queries from './queries';
 
-/** Keeps the bell alike on all the devices of the user with this id. */
+/** Tells all of a user's devices to refetch the notifications. `id` is the user's. */
 export const notificationsRead = defineTopic('notifications-read');
 
 export const markRead = (

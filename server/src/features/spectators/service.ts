@@ -16,7 +16,7 @@ export type FollowLink = (token: unknown) => Promise<Link | undefined>;
 
 const sentToken = z.base64url().max(64).catch('');
 
-/** Arrivals are batched until they pause, but for no longer than this. */
+/** A batch ends when arrivals pause for `LULL_MS`, or after this long. */
 const GATHERING_MS = 50;
 const LULL_MS = 4;
 

@@ -59,7 +59,7 @@ export function createSnapshots({db, clock, site, vault}: Context): Snapshots {
         const now = clock.now().getTime();
         const second = Math.floor(now / 1000);
         const last = rendered.get(display + language);
-        // Checking a large league for each visitor would slow a crowd by a quarter.
+        // Checked once a second. On every visit, a large league would slow a rush by a quarter.
         if (last?.state === state && last.second === second) {
           return last.edition;
         }

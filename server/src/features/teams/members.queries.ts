@@ -41,7 +41,7 @@ export const selectHeir = (
     select ${seesUser(sql`t.owner_id`, userId)} as eligible
     from teams t where t.id = ${teamId} and ${hasMember(userId)}`);
 
-/** Uses up their invite or request. The counts are those from before they joined. */
+/** Also deletes their invite or request. Returns the counts from before they joined. */
 export async function insertMembership(
   tx: Transaction,
   teamId: string,

@@ -18,15 +18,15 @@ export const selectScoredMatch = (
     from ${withEvent} join matches m on m.tournament_id = t.id
     where m.id = ${matchId} and ${seesEvent(userId)}`);
 
-/** Does nothing, and says so, if the match has changed since it was read. */
+/** Stores nothing and returns false if the match has changed since it was read. */
 export const replaceLive = (
   db: Queryable,
   {id, version, last}: ScoredMatch,
   live: LiveScore,
-  announcement: Effect,
+  effect: Effect,
 ): Promise<boolean> =>
   db.exists(sql`
     update matches set live = ${JSON.stringify(live)}
     where id = ${id} and version = ${version}
       and live is not distinct from ${last && JSON.stringify(last)}
-    returning ${announcement}`);
+    returning ${effect}`);

@@ -80,7 +80,7 @@ export interface Lineup {
   teamIds: string[];
 }
 
-/** For each of these, those of the teams' members who can see the tournament. */
+/** Looks up each lineup's team members, leaving out those who can't see the tournament. */
 export async function selectPlayers(
   db: Queryable,
   lineups: Lineup[],

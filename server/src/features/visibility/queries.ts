@@ -11,8 +11,8 @@ const blockedWith = (viewerId: string): Sql => sql`
   union all
   select blocker_id from blocks where blocked_id = ${viewerId}`;
 
-// One viewer's blocks are hashed once. As a join, which is planned for the few
-// blocks that most people have, they would all be read again for every row.
+// `in (…) is not true` makes PostgreSQL read a viewer's blocks once. With
+// `not exists` it expects few blocks, and reads them all again for every row.
 const noBlock = (viewerId: Id, userId: Id): Sql =>
   typeof viewerId === 'string'
     ? sql`(${userId} in (${blockedWith(viewerId)})) is not true`
