@@ -53,15 +53,8 @@ function prepared({text, values}: Sql): pg.QueryArrayConfig {
 
 type Rows = pg.QueryArrayResult<unknown[]>;
 
-const camelCases = new Map<string, string>();
-
-function camelCase(name: string): string {
-  const key =
-    camelCases.get(name) ??
-    name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
-  camelCases.set(name, key);
-  return key;
-}
+const camelCase = (name: string): string =>
+  name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 
 function toRecords<Row>({fields, rows}: Rows): Row[] {
   const keys = fields.map(({name}) => camelCase(name));
