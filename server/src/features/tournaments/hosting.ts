@@ -12,7 +12,7 @@ import {detailsChanged, publishEvent, setPhotos} from '../events/service';
 import {alertFavourites} from '../favourites/alerts';
 import {photosReplaced} from './feed';
 import {insertTournament} from './queries';
-import {applyAsOrganiser, readTournament} from './service';
+import {asOrganiser, readTournament} from './service';
 import {edit, endOf} from './transitions/details';
 import {mergeRules} from './transitions/plan';
 
@@ -30,18 +30,14 @@ export const editTournament = (
   viewer: Viewer,
   {photoIds, ...input}: Input<typeof routes.edit>,
 ): Promise<TournamentChange> =>
-  applyAsOrganiser(
-    context,
-    {viewer, input},
-    async (state, changes, now, tx) => {
-      if (photoIds) {
-        await setPhotos(tx, viewer.id, state.eventId, {photoIds});
-        await detailsChanged.announce(tx, {id: state.eventId});
-        await photosReplaced.announce(tx, {id: state.id});
-      }
-      return edit(state, changes, now);
-    },
-  );
+  asOrganiser(context, {viewer, input}, async (state, changes, now, tx) => {
+    if (photoIds) {
+      await setPhotos(tx, viewer.id, state.eventId, {photoIds});
+      await detailsChanged.announce(tx, {id: state.eventId});
+      await photosReplaced.announce(tx, {id: state.id});
+    }
+    return edit(state, changes, now);
+  });
 
 export async function createTournament(
   context: Context,

@@ -13,8 +13,8 @@ import {
   selectOfTeam,
 } from './queries';
 import {
-  applyAsScorekeeper,
-  applyAsOrganiser,
+  asScorekeeper,
+  asOrganiser,
   readTournament,
   spectatorBaseUrl,
 } from './service';
@@ -73,60 +73,50 @@ export function mountTournaments(platform: Platform): void {
   api.serve(routes.edit, ({viewer, input}) =>
     editTournament(context, viewer, input),
   );
-  api.serve(routes.cancel, call => applyAsOrganiser(context, call, cancel));
+  api.serve(routes.cancel, call => asOrganiser(context, call, cancel));
   api.serve(routes.decideEntry, call =>
-    applyAsOrganiser(context, call, decideEntry),
+    asOrganiser(context, call, decideEntry),
   );
-  api.serve(routes.reinstate, call =>
-    applyAsOrganiser(context, call, reinstate),
-  );
-  api.serve(routes.addGuests, call =>
-    applyAsOrganiser(context, call, addGuests),
-  );
+  api.serve(routes.reinstate, call => asOrganiser(context, call, reinstate));
+  api.serve(routes.addGuests, call => asOrganiser(context, call, addGuests));
   api.serve(routes.renameGuest, call =>
-    applyAsOrganiser(context, call, renameGuest),
+    asOrganiser(context, call, renameGuest),
   );
-  api.serve(routes.setSeeds, call => applyAsOrganiser(context, call, setSeeds));
-  api.serve(routes.draw, call => applyAsOrganiser(context, call, draw));
+  api.serve(routes.setSeeds, call => asOrganiser(context, call, setSeeds));
+  api.serve(routes.draw, call => asOrganiser(context, call, draw));
   api.serve(routes.undoDraw, call =>
-    applyAsOrganiser(context, call, async (state, {id}, _, tx) =>
+    asOrganiser(context, call, async (state, {id}, _, tx) =>
       undoDraw(state, await selectEnteredTeams(tx, id)),
     ),
   );
   api.serve(routes.setTieOrder, call =>
-    applyAsOrganiser(context, call, setTieOrder),
+    asOrganiser(context, call, setTieOrder),
   );
   api.serve(routes.startPlayoffs, call =>
-    applyAsOrganiser(context, call, startPlayoffs),
+    asOrganiser(context, call, startPlayoffs),
   );
   api.serve(routes.finishEarly, call =>
-    applyAsOrganiser(context, call, finishEarly),
+    asOrganiser(context, call, finishEarly),
   );
-  api.serve(routes.resume, call => applyAsOrganiser(context, call, resume));
+  api.serve(routes.resume, call => asOrganiser(context, call, resume));
   api.serve(routes.fillTimetable, async call => {
     await context.limiter.spend(TIMETABLE_LIMIT, call.viewer.id);
-    return applyAsOrganiser(context, call, fillTimetable);
+    return asOrganiser(context, call, fillTimetable);
   });
   api.serve(routes.scorePoint, ({viewer, input}) =>
     scorePoint(context, viewer.id, input),
   );
-  api.serve(routes.dropLive, call =>
-    applyAsScorekeeper(context, call, dropLive),
-  );
-  api.serve(routes.saveScore, call =>
-    applyAsScorekeeper(context, call, saveScore),
-  );
+  api.serve(routes.dropLive, call => asScorekeeper(context, call, dropLive));
+  api.serve(routes.saveScore, call => asScorekeeper(context, call, saveScore));
   api.serve(routes.saveWalkover, call =>
-    applyAsScorekeeper(context, call, saveWalkover),
+    asScorekeeper(context, call, saveWalkover),
   );
-  api.serve(routes.delay, call =>
-    applyAsOrganiser(context, call, delay, byMatch),
-  );
+  api.serve(routes.delay, call => asOrganiser(context, call, delay, byMatch));
   api.serve(routes.clearResult, call =>
-    applyAsScorekeeper(context, call, clearResult),
+    asScorekeeper(context, call, clearResult),
   );
   api.serve(routes.moveMatch, call =>
-    applyAsOrganiser(context, call, moveMatch, byMatch),
+    asOrganiser(context, call, moveMatch, byMatch),
   );
 
   serveFeed(platform, spectatorBaseUrl(context.site));

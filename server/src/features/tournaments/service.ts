@@ -74,7 +74,7 @@ async function apply<Fields>(
 }
 
 /** Applies a transition that only the organiser may make. */
-export const applyAsOrganiser = <Fields extends {id: string}>(
+export const asOrganiser = <Fields extends {id: string}>(
   {db}: Context,
   call: Call<Fields>,
   transition: Transition<Fields>,
@@ -86,7 +86,7 @@ export const applyAsOrganiser = <Fields extends {id: string}>(
   });
 
 /** Applies a change of score, which the organiser or a scorekeeper may make. */
-export const applyAsScorekeeper = <Fields extends {id: string}>(
+export const asScorekeeper = <Fields extends {id: string}>(
   {db}: Context,
   call: Call<Fields>,
   transition: Transition<Fields>,
