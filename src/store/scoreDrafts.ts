@@ -47,7 +47,7 @@ export const typedScore = ({home, away}: Score): TypedScore => ({
   away: String(away),
 });
 
-/** What typing starts from. */
+/** The score form's first values: the match's saved result, or 0–0. */
 export const draftOf = (match: Match): ScoreDraft => ({
   version: match.version,
   score: typedScore({home: match.homeScore ?? 0, away: match.awayScore ?? 0}),
@@ -67,8 +67,8 @@ export const typedCount = (
   sets: inSets ? dropRightWhile(sets, ZERO_SCORE).map(typedScore) : undefined,
 });
 
-export function keepAsDraft(board: Scoreboard): void {
-  const {matchId, tournamentId, version, teamIds, sets, inSets} = board;
+export function keepAsDraft(scoreboard: Scoreboard): void {
+  const {matchId, tournamentId, version, teamIds, sets, inSets} = scoreboard;
   const count = typedCount(sets, inSets);
   setScoreDraft(matchId, {
     ...count,
@@ -80,9 +80,9 @@ export function keepAsDraft(board: Scoreboard): void {
 }
 
 /** Keeps its count as an unsaved score, which the tournament's screen names. */
-export function closeScoreboard(board: Scoreboard): void {
-  keepAsDraft(board);
-  setScoreboard(board.matchId);
+export function closeScoreboard(scoreboard: Scoreboard): void {
+  keepAsDraft(scoreboard);
+  setScoreboard(scoreboard.matchId);
 }
 
 /** Undoes `keepAsDraft` when the count goes on, unless the draft was changed by hand. */
@@ -105,7 +105,7 @@ const belongsTo = ({teamIds}: ScoreDraft, match?: Match): boolean =>
   takesResult(match) &&
   (!teamIds || isEqual(teamIds, teamsOf(match)));
 
-/** A save whose answer was lost gets through, and leaves its draft behind. */
+/** Whether the match already has this score, as after a save whose answer was lost. */
 export const isSaved = (draft: ScoreDraft, match?: Match): boolean =>
   match?.outcome === 'played' &&
   belongsTo(draft, match) &&

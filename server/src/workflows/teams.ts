@@ -4,7 +4,7 @@ import {
   type TeamDetail,
   type TeamFields,
 } from '@hitoase/contract/teams';
-import {tellHostsOfLeaver} from '../features/events/entries';
+import {notifyHostsOfLeaver} from '../features/events/entries';
 import {
   cancelMembersOnlyEvents,
   freeMembersOnlyPlaces,
@@ -20,9 +20,9 @@ import {
 } from '../features/teams/members';
 import {selectMemberStatus} from '../features/teams/members.queries';
 import {lockTeam, selectTeam, type LockedTeam} from '../features/teams/queries';
-import {saveListing} from '../features/teams/recruiting';
+import {saveRecruiting} from '../features/teams/recruiting';
 import {closeTeams, createTeam, editTeam} from '../features/teams/service';
-import {tellOrganisersOfLeavers} from '../features/tournaments/departures';
+import {notifyOrganisersOfLeavers} from '../features/tournaments/departures';
 import {
   renameInUndrawn,
   withdrawDeletedTeams,
@@ -41,7 +41,7 @@ export async function deleteTeams(
   tx: Transaction,
   teams: LockedTeam[],
 ): Promise<void> {
-  await tellOrganisersOfLeavers(tx, idsOf(teams));
+  await notifyOrganisersOfLeavers(tx, idsOf(teams));
   await withdrawDeletedTeams(tx, idsOf(teams));
   await cancelMembersOnlyEvents(tx, idsOf(teams));
   await closeTeams(tx, teams);
@@ -63,7 +63,7 @@ const endMembership = (
     const freed = await freeMembersOnlyPlaces(tx, id, userId);
     if (callerId === userId) {
       const {nickname} = await selectMemberStatus(tx, id, userId);
-      await tellHostsOfLeaver(tx, freed, {id: userId, nickname});
+      await notifyHostsOfLeaver(tx, freed, {id: userId, nickname});
     }
   });
 
@@ -74,7 +74,7 @@ const updateTeam = (
 ): Promise<TeamDetail> =>
   asOwner(context, viewer.id, id, async (tx, team) => {
     await editTeam(tx, team, changes);
-    await saveListing(context, tx, team, changes);
+    await saveRecruiting(context, tx, team, changes);
     if (changes.name && changes.name !== team.name) {
       await renameInUndrawn(tx, {id, name: changes.name});
     }
@@ -92,7 +92,7 @@ export function mountTeamWorkflows({context, api}: Platform): void {
       form: input,
       async create(tx, id) {
         await createTeam(tx, id, viewer.id, input);
-        await saveListing(context, tx, {id, ownerId: viewer.id}, input);
+        await saveRecruiting(context, tx, {id, ownerId: viewer.id}, input);
       },
       edit: id => updateTeam(context, viewer, {...BLANKS, ...input, id}),
     });

@@ -12,7 +12,12 @@ import {
   selectHistory,
   selectOfTeam,
 } from './queries';
-import {keepScore, organise, readTournament, spectatorBaseUrl} from './service';
+import {
+  asScorekeeper,
+  asOrganiser,
+  readTournament,
+  spectatorBaseUrl,
+} from './service';
 import {enterTeam, takeTeamOut} from './teams';
 import {cancel} from './transitions/details';
 import {draw, setSeeds, undoDraw} from './transitions/draw';
@@ -68,40 +73,50 @@ export function mountTournaments(platform: Platform): void {
   api.serve(routes.edit, ({viewer, input}) =>
     editTournament(context, viewer, input),
   );
-  api.serve(routes.cancel, call => organise(context, call, cancel));
-  api.serve(routes.decideEntry, call => organise(context, call, decideEntry));
-  api.serve(routes.reinstate, call => organise(context, call, reinstate));
-  api.serve(routes.addGuests, call => organise(context, call, addGuests));
-  api.serve(routes.renameGuest, call => organise(context, call, renameGuest));
-  api.serve(routes.setSeeds, call => organise(context, call, setSeeds));
-  api.serve(routes.draw, call => organise(context, call, draw));
+  api.serve(routes.cancel, call => asOrganiser(context, call, cancel));
+  api.serve(routes.decideEntry, call =>
+    asOrganiser(context, call, decideEntry),
+  );
+  api.serve(routes.reinstate, call => asOrganiser(context, call, reinstate));
+  api.serve(routes.addGuests, call => asOrganiser(context, call, addGuests));
+  api.serve(routes.renameGuest, call =>
+    asOrganiser(context, call, renameGuest),
+  );
+  api.serve(routes.setSeeds, call => asOrganiser(context, call, setSeeds));
+  api.serve(routes.draw, call => asOrganiser(context, call, draw));
   api.serve(routes.undoDraw, call =>
-    organise(context, call, async (state, {id}, _, tx) =>
+    asOrganiser(context, call, async (state, {id}, _, tx) =>
       undoDraw(state, await selectEnteredTeams(tx, id)),
     ),
   );
-  api.serve(routes.setTieOrder, call => organise(context, call, setTieOrder));
-  api.serve(routes.startPlayoffs, call =>
-    organise(context, call, startPlayoffs),
+  api.serve(routes.setTieOrder, call =>
+    asOrganiser(context, call, setTieOrder),
   );
-  api.serve(routes.finishEarly, call => organise(context, call, finishEarly));
-  api.serve(routes.resume, call => organise(context, call, resume));
+  api.serve(routes.startPlayoffs, call =>
+    asOrganiser(context, call, startPlayoffs),
+  );
+  api.serve(routes.finishEarly, call =>
+    asOrganiser(context, call, finishEarly),
+  );
+  api.serve(routes.resume, call => asOrganiser(context, call, resume));
   api.serve(routes.fillTimetable, async call => {
     await context.limiter.spend(TIMETABLE_LIMIT, call.viewer.id);
-    return organise(context, call, fillTimetable);
+    return asOrganiser(context, call, fillTimetable);
   });
   api.serve(routes.scorePoint, ({viewer, input}) =>
     scorePoint(context, viewer.id, input),
   );
-  api.serve(routes.dropLive, call => keepScore(context, call, dropLive));
-  api.serve(routes.saveScore, call => keepScore(context, call, saveScore));
+  api.serve(routes.dropLive, call => asScorekeeper(context, call, dropLive));
+  api.serve(routes.saveScore, call => asScorekeeper(context, call, saveScore));
   api.serve(routes.saveWalkover, call =>
-    keepScore(context, call, saveWalkover),
+    asScorekeeper(context, call, saveWalkover),
   );
-  api.serve(routes.delay, call => organise(context, call, delay, byMatch));
-  api.serve(routes.clearResult, call => keepScore(context, call, clearResult));
+  api.serve(routes.delay, call => asOrganiser(context, call, delay, byMatch));
+  api.serve(routes.clearResult, call =>
+    asScorekeeper(context, call, clearResult),
+  );
   api.serve(routes.moveMatch, call =>
-    organise(context, call, moveMatch, byMatch),
+    asOrganiser(context, call, moveMatch, byMatch),
   );
 
   serveFeed(platform, spectatorBaseUrl(context.site));
