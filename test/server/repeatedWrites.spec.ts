@@ -7,7 +7,9 @@ import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {mailedCode} from '../../dev/mailedCode';
 import {PASSWORD} from '../../dev/seed/people';
 import {everyCall} from '../../dev/surface';
+import {changeFavourite} from '../../server/src/features/favourites/service';
 import {unsubscribeUrl} from '../../server/src/features/notificationMail/unsubscribe';
+import {createOrEdit} from '../../server/src/platform/createOrEdit';
 import {daysAhead, eventForm, signUpMany} from '../harness/events';
 import {codeOf, expect, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
@@ -90,6 +92,30 @@ test('a form that arrives after its mended retry changes nothing', async ({
     expect(await sportAfter(4, 'tennis')).toBe('tennis');
     expect(await sportAfter(3, 'golf')).toBe('tennis');
   }
+});
+
+test('a retry that is overtaken just before its edit changes nothing', async ({
+  world,
+}) => {
+  const [aki] = await signUpMany(world, 1);
+  const send = (attempt, sport) =>
+    aki.call(favouriteRoutes.create, {...form, attempt, sport});
+  await send(1, 'futsal');
+
+  await createOrEdit(world.context, {
+    kind: 'favourite',
+    userId: aki.id,
+    form: {clientId: form.clientId, attempt: 2},
+    create: () => Promise.reject(new Error('A second record')),
+    async edit(guarded, id) {
+      await send(3, 'tennis');
+      await changeFavourite(guarded, aki.id, {id, sport: 'golf'});
+    },
+  });
+
+  expect((await aki.call(favouriteRoutes.list, {})).items).toMatchObject([
+    {sport: 'tennis'},
+  ]);
 });
 
 test('a field that the mended form leaves out is cleared', async ({world}) => {

@@ -1,11 +1,14 @@
 import sql from 'sql-template-tag';
 import type {Transaction} from './database/database';
 
-interface Creation {
+export interface Attempt {
   userId: string;
   kind: string;
   clientId: string;
   attempt?: number;
+}
+
+interface Creation extends Attempt {
   recordId: string;
   formDigest: Buffer;
 }
@@ -26,3 +29,13 @@ export const upsertCreation = (
         then creations.form_digest end
     returning record_id,
       form_digest is null and (attempt > ${attempt}) is not true as changed`);
+
+/** Holds back any later attempt until the transaction ends. */
+export const lockCreation = (
+  tx: Transaction,
+  {userId, kind, clientId, attempt}: Attempt,
+): Promise<{overtaken: boolean}> =>
+  tx.one(sql`
+    select (attempt > ${attempt}) is true as overtaken from creations
+    where user_id = ${userId} and kind = ${kind} and client_id = ${clientId}
+    for share`);

@@ -94,7 +94,8 @@ export function mountTeamWorkflows({context, api}: Platform): void {
         await createTeam(tx, id, viewer.id, input);
         await saveListing(context, tx, {id, ownerId: viewer.id}, input);
       },
-      edit: id => updateTeam(context, viewer, {...BLANKS, ...input, id}),
+      edit: (guarded, id) =>
+        updateTeam(guarded, viewer, {...BLANKS, ...input, id}),
     });
     return selectTeam(context.db, viewer, teamId);
   });

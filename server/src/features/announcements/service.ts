@@ -91,7 +91,7 @@ export async function postAnnouncement(
     userId: viewer.id,
     form,
     create: post,
-    edit: id => context.db.transaction(tx => post(tx, id)),
+    edit: (guarded, id) => guarded.db.transaction(tx => post(tx, id)),
   });
   return readAnnouncement(context, announcementId);
 }

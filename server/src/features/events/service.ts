@@ -147,14 +147,14 @@ export async function createEvent(
         await postCards(context, tx, [id]);
       }
     },
-    async edit(id) {
-      await editEvent(context, viewer, {
+    async edit(guarded, id) {
+      await editEvent(guarded, viewer, {
         ...BLANKS,
         ...event,
         id,
         andLater: true,
       });
-      await context.db.transaction(async tx => {
+      await guarded.db.transaction(async tx => {
         await queries.lockEvent(tx, id);
         const present = await lockLaterWeeks(tx, id);
         await setLaterWeeks(context, tx, viewer.id, id, event, present);

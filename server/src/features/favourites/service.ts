@@ -55,7 +55,7 @@ export async function createFavourite(
     userId,
     form,
     create: (tx, id) => addFavourite(tx, {id, ...fields}),
-    edit: id => changeFavourite(context, userId, {id, ...fields}),
+    edit: (guarded, id) => changeFavourite(guarded, userId, {id, ...fields}),
   });
   return selectFavourite(context.db, favouriteId);
 }

@@ -60,11 +60,11 @@ export async function createTournament(
         capacity: form.maxTeams,
       });
     },
-    async edit(id) {
+    async edit(guarded, id) {
       const mended = {photoIds: [], ...form, id};
-      const {eventId} = await editTournament(context, viewer, mended);
+      const {eventId} = await editTournament(guarded, viewer, mended);
       if (eventId) {
-        await context.db.transaction(tx => alertFavourites(tx, eventId));
+        await guarded.db.transaction(tx => alertFavourites(tx, eventId));
       }
     },
   });
