@@ -1,5 +1,11 @@
-import type {FlashListProps} from '@shopify/flash-list';
-import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import type {FlashListProps, FlashListRef} from '@shopify/flash-list';
+import {
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {GUTTER} from '../constants/layout';
 import {useBottomClearance} from '../hooks/useBottomClearance';
@@ -20,6 +26,7 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'renderItem'> {
   empty: ReactElement;
   /** Set if the header leaves little room under it. */
   compact?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A list with all its states, which pulls to refresh and pages as it scrolls. */
@@ -31,6 +38,7 @@ export function PagedList<Item extends {id: string}>({
   empty,
   compact,
   renderItem,
+  ref,
 }: Props<Item>): ReactNode {
   const {t} = useTranslation();
   const paddingBottom = useBottomClearance();
@@ -56,6 +64,7 @@ export function PagedList<Item extends {id: string}>({
       {data && <OfflineBanner className="mx-5 my-2" />}
       {!query.isFetchNextPageError && <StaleBanner query={query} />}
       <RecycledList
+        ref={ref}
         data={data}
         renderItem={renderItem}
         keyExtractor={({id}) => id}

@@ -166,6 +166,19 @@ test('the tabs share a search and the weekend, and a short list offers all Japan
   await page.getByRole('radio', {name: /13 Jul/}).click();
   await expect(cards(page)).toHaveText([/Friday/]);
   await expect(checkbox(page, 'This weekend')).not.toBeChecked();
+
+  // A short screen folds the month to a week, which leaves room for the day's events.
+  const days = page.getByRole('radio');
+  await expect(days).toHaveCount(31);
+  await page.setViewportSize({width: 320, height: 568});
+  await expect(days).toHaveCount(7);
+  await button(page, 'Show the month').click();
+  await expect(days).toHaveCount(31);
+  await cards(page).scrollIntoViewIfNeeded();
+  await page.getByRole('radio', {name: /15 Jul/}).click();
+  await expect(days).toHaveCount(7);
+  await expect(days.first()).toBeInViewport({ratio: 1});
+  await expect(cards(page).first()).toBeInViewport({ratio: 0.9});
 });
 
 test("a host's card leads to their other events, and Share to a page that opens the app", async ({

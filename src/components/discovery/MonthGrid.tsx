@@ -15,11 +15,13 @@ import {MissingDots} from './MissingDots';
 
 interface Props {
   month: string;
+  /** Shows only the weeks with a selected day. */
+  folded?: boolean;
   selected: Array<string | undefined>;
   onPick: (day: string) => void;
 }
 
-interface DayProps extends Omit<Props, 'month'> {
+interface DayProps extends Pick<Props, 'selected' | 'onPick'> {
   day: string;
   today: string;
   weekday: number;
@@ -87,11 +89,13 @@ function Day({
 }
 
 /** A month with its public holidays, and a dot on each day on which the filters leave an event. */
-export function MonthGrid({month, ...picking}: Props): ReactNode {
+export function MonthGrid({month, folded, ...picking}: Props): ReactNode {
   const {i18n} = useTranslation();
   const {format} = useDates();
   const busyDays = useEventDays(month);
-  const weeks = useMemo(() => weeksOf(month), [month]);
+  const weeks = useMemo(() => weeksOf(month), [month]).filter(
+    days => !folded || days.some(day => picking.selected.includes(day)),
+  );
   const today = useToday();
   const holidayOn = (day: string): string | undefined =>
     holidays[day]?.[i18n.language === 'ja' ? 'name' : 'name_en'];

@@ -1,6 +1,7 @@
 import type {EventSummary} from '@hitoase/contract/events';
 import {atJapanTime, japanDay} from '@hitoase/contract/japanTime';
-import type {ReactElement, ReactNode} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {View} from 'react-native';
 import {useDates} from '../../hooks/useDates';
 import type {PagedQuery} from '../../hooks/usePagedQuery';
@@ -21,6 +22,7 @@ interface Props {
   empty: ReactElement;
   /** For part of a screen. */
   compact?: boolean;
+  ref?: Ref<FlashListRef<EventSummary>>;
 }
 
 const isUnderWay = ({startsAt, endsAt}: EventSummary): boolean =>
@@ -53,6 +55,7 @@ export function EventsByDay({
   actions,
   empty,
   compact = day !== undefined,
+  ref,
 }: Props): ReactNode {
   const today = useToday();
   // An event that began earlier is listed under the first day, or under today.
@@ -68,6 +71,7 @@ export function EventsByDay({
   const firstDay = events[0] ? dayOf(events[0]) : day;
   return (
     <PagedList
+      ref={ref}
       query={query}
       empty={empty}
       footer={footer}
