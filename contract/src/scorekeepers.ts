@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {byId, id, text} from './fields';
 import type {Person} from './people';
 import {returns, type Page, type Route} from './route';
+import type {TournamentSummary} from './tournamentState';
 
 export const SCOREKEEPERS_MAX = 100;
 
@@ -9,6 +10,15 @@ export interface Scorekeepers extends Page<Person> {
   /** The link that gives the role, while it is on. */
   url: string | null;
 }
+
+/** What the link shows before it is accepted. */
+export interface LinkedTournament extends TournamentSummary {
+  organiser: Person | null;
+  /** The viewer is its organiser, or a scorekeeper already. */
+  canScore: boolean;
+}
+
+const byToken = z.object({token: text({max: 200})});
 
 export const scorekeeperRoutes = {
   list: {
@@ -28,10 +38,16 @@ export const scorekeeperRoutes = {
     path: '/tournaments/:id/scorekeeper-link',
     input: byId,
   },
+  previewLink: {
+    method: 'get',
+    path: '/scorekeeper-invites',
+    input: byToken,
+    output: returns<LinkedTournament>(),
+  },
   join: {
     method: 'post',
     path: '/tournaments/scorekeepers',
-    input: z.object({token: text({max: 200})}),
+    input: byToken,
     output: returns<{tournamentId: string}>(),
   },
   remove: {

@@ -87,7 +87,8 @@ test.each([
   ['tournaments/:league', ['Entries', 'Standings', '1–1', 'History']],
   ['tournaments/:league', ['vs', 'Start match', 'Finish match']],
   ['tournaments/:league/scorekeepers', ['Make an invite link', 'Share link']],
-  ['scorekeeper-invites/token', ['Become a scorekeeper']],
+  ['scorekeeper-invites/:scorekeeperLink', ['Yoyogi 3x3 Cup']],
+  ['scorekeeper-invites/dead', ['This link no longer works']],
   ['tournaments/:league/edit', ['Save']],
   ['tournaments/:knockout', ['Standings', 'Meguro Jets']],
 ])('a phone can draw /%s', async (path, texts) => {

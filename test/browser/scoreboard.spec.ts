@@ -101,6 +101,7 @@ test('a scorekeeper joins by link, takes a match over, and is removed', async ({
   const second = await openApp(await world.signUp('Ren'), {
     path: `/scorekeeper-invites/${token}`,
   });
+  await expect(second.getByRole('heading', {name: 'Winter Cup'})).toBeVisible();
   await button(second, 'Become a scorekeeper').click();
   await button(second, /^In play/).click();
   await button(second, 'Open the scoreboard').click();

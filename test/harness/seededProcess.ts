@@ -1,5 +1,6 @@
 // A server with something on every screen, for Jest, which can't load one itself.
 import {eventRoutes} from '@hitoase/contract/events';
+import {scorekeeperRoutes} from '@hitoase/contract/scorekeepers';
 import {inviteRoutes} from '@hitoase/contract/teams';
 import {tournamentRoutes} from '@hitoase/contract/tournaments';
 import {seedFavourites} from '../../dev/seed/favourites';
@@ -24,7 +25,7 @@ createDatabase().then(async databaseUrl => {
   world.clock.set(Date.now());
   await seedFavourites(people);
 
-  const {aki, ren} = people;
+  const {aki, kai, ren} = people;
   const [{id: team, conversationId: chat}] = teams;
   const {token: link} = await aki.call(inviteRoutes.createLink, {id: team});
   const photo = await approvedPicture(world, aki);
@@ -35,10 +36,13 @@ createDatabase().then(async databaseUrl => {
   const tournaments = Object.fromEntries(
     live.map(({format, id}) => [format, id]),
   );
+  const {token: scorekeeperLink} = await kai.call(scorekeeperRoutes.openLink, {
+    id: tournaments.knockout,
+  });
 
   process.send({
     baseURL: world.url,
     session: {...aki.tokens, userId: aki.id},
-    ids: {team, chat, link, event, ...tournaments},
+    ids: {team, chat, link, scorekeeperLink, event, ...tournaments},
   });
 });

@@ -1,5 +1,6 @@
 import {eventRoutes} from '@hitoase/contract/events';
 import {favouriteRoutes} from '@hitoase/contract/favourites';
+import {scorekeeperRoutes} from '@hitoase/contract/scorekeepers';
 import {inviteRoutes} from '@hitoase/contract/teams';
 import {hostEvent} from './events';
 import {approvedPicture, pendingPicture} from './images';
@@ -57,6 +58,8 @@ export async function setTourScene(world) {
     cup: cup.id,
     league: league.id,
     match: (await league.matchOf('A', 'C')).id,
+    scorekeeperLink: (await ren.call(scorekeeperRoutes.openLink, {id: cup.id}))
+      .token,
     spectatorUrl: (await league.call('openSpectatorLink')).url,
     report: (await report(ren, 'user', max)).id,
   };

@@ -32,7 +32,7 @@ const findingStops = ({event, hosted}) => [
   ['EditFavourite', null, 'favourites.add'],
 ];
 
-const tournamentStops = ({openCup, cup, league, match}) => [
+const tournamentStops = ({openCup, cup, league, match, scorekeeperLink}) => [
   ['CreateTournament', '/new-tournament'],
   ['TournamentDetail', `/tournaments/${openCup}`, 'entries.enter'],
   ['TournamentDetail', `/tournaments/${cup}`, 'tournament.tabs.standings'],
@@ -41,7 +41,7 @@ const tournamentStops = ({openCup, cup, league, match}) => [
   ['TournamentDetail', null, 'tournament.manage', 'timetable.title'],
   ['Scoreboard', `/tournaments/${league}/scoreboard/${match}`],
   ['Scorekeepers', `/tournaments/${league}/scorekeepers`],
-  ['ScorekeeperInvite', '/scorekeeper-invites/token'],
+  ['ScorekeeperInvite', `/scorekeeper-invites/${scorekeeperLink}`],
   ['AddEntrants', `/tournaments/${openCup}/entrants`],
   ['Plan', `/tournaments/${openCup}/plan`, 'plan.customise'],
   ['EditTournament', `/tournaments/${league}/edit`],

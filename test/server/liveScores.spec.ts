@@ -2,6 +2,7 @@ import {scorekeeperRoutes} from '@hitoase/contract/scorekeepers';
 import {tournamentRoutes as routes} from '@hitoase/contract/tournaments';
 import times from 'lodash/times';
 import {notificationsOf} from '../harness/events';
+import {report, signInModerator} from '../harness/reports';
 import {block} from '../harness/safety';
 import {codeOf, expect, test} from '../harness/serverTest';
 import {hostTournament} from '../harness/tournaments';
@@ -182,8 +183,15 @@ test('a scorekeeper scores and corrects, and nothing else, until removed', async
   const link = await aki.call(scorekeeperRoutes.openLink, {id});
   const save = async homeScore =>
     ren.call(routes.saveScore, {...(await match()), homeScore, awayScore: 0});
+  const preview = () => ren.call(scorekeeperRoutes.previewLink, link);
+  expect(await preview()).toMatchObject({
+    name: 'Winter Cup',
+    organiser: {nickname: 'Aki'},
+    canScore: false,
+  });
   await ren.call(scorekeeperRoutes.join, link);
   await ren.call(scorekeeperRoutes.join, link);
+  expect(await preview()).toMatchObject({canScore: true});
   expect(await notificationsOf(aki)).toMatchObject([
     {kind: 'scorekeeper-joined'},
   ]);
@@ -219,6 +227,30 @@ test('a scorekeeper scores and corrects, and nothing else, until removed', async
   expect(await codeOf(ren.call(scorekeeperRoutes.join, link))).toBe(
     'not-found',
   );
+  expect(await codeOf(preview())).toBe('not-found');
+});
+
+test('the link names no tournament that is hidden or cancelled', async ({
+  world,
+}) => {
+  const [hidden, cancelled] = [await startCup(world), await startCup(world)];
+  const links = await Promise.all(
+    [hidden, cancelled].map(({aki, id}) =>
+      aki.call(scorekeeperRoutes.openLink, {id}),
+    ),
+  );
+  const moderator = await signInModerator(world);
+  await moderator.rule(
+    await report(cancelled.ren, 'event', {id: hidden.eventId}),
+    'hide',
+  );
+  await cancelled.call('cancel');
+
+  for (const link of links) {
+    expect(
+      await codeOf(hidden.ren.call(scorekeeperRoutes.previewLink, link)),
+    ).toBe('not-found');
+  }
 });
 
 test('a block ends the role', async ({world}) => {

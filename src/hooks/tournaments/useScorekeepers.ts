@@ -1,5 +1,9 @@
-import type {Scorekeepers} from '@hitoase/contract/scorekeepers';
+import type {
+  LinkedTournament,
+  Scorekeepers,
+} from '@hitoase/contract/scorekeepers';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {hasCode} from '../../services/apiError';
 import {queryClient} from '../../services/queryClient';
 import {scorekeepersApi} from '../../services/tournamentsApi';
 import {useServerEvent} from '../live/useServerEvent';
@@ -27,6 +31,21 @@ export const useScorekeeperLink = (id: string): Action<boolean> =>
 export const useRemoveScorekeeper = (): ActionOf<
   typeof scorekeepersApi.remove
 > => useAction(scorekeepersApi.remove, refetchScorekeepers);
+
+/** Null for a link that no longer works. */
+export const useLinkedTournament = (
+  token: string,
+): UseQueryResult<LinkedTournament | null> =>
+  useQuery({
+    queryKey: ['scorekeepers', 'link', token],
+    queryFn: () =>
+      scorekeepersApi
+        .previewLink({token})
+        .catch((error: Error) =>
+          hasCode(error, 'not-found') ? null : Promise.reject(error),
+        ),
+    meta: {fleeting: true},
+  });
 
 export const useBecomeScorekeeper = (): ActionOf<typeof scorekeepersApi.join> =>
   useAction(scorekeepersApi.join, ({tournamentId}) =>

@@ -236,6 +236,7 @@ export function callsOn(scene) {
       HOST_ONLY,
       {...drawnEntry, userId: scene.owner.id},
     ],
+    ['GET /scorekeeper-invites', UNLESS_BLOCKED, scene.scorekeeperLink],
     ['POST /tournaments/scorekeepers', UNLESS_BLOCKED, scene.scorekeeperLink],
     ['DELETE /matches/:id/result', HOST_ONLY, match],
     [

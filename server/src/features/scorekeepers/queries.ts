@@ -1,9 +1,14 @@
 import type {Person} from '@hitoase/contract/people';
-import sql from 'sql-template-tag';
+import type {LinkedTournament} from '@hitoase/contract/scorekeepers';
+import sql, {type Sql} from 'sql-template-tag';
 import type {Queryable, Transaction} from '../../platform/database/database';
 import type {Viewer} from '../../platform/viewer';
-import {withEvent} from '../tournaments/state.queries';
-import {personColumns, seesEvent} from '../visibility/queries';
+import {
+  canScore,
+  summaryColumns,
+  withEvent,
+} from '../tournaments/state.queries';
+import {personColumns, personFor, seesEvent} from '../visibility/queries';
 
 export const selectLink = (
   db: Queryable,
@@ -27,6 +32,19 @@ export const ensureToken = (
 export const clearToken = (tx: Transaction, id: string): Promise<number> =>
   tx.run(sql`update tournaments set scorekeeper_token = null where id = ${id}`);
 
+const openedBy = (userId: string, token: string): Sql => sql`
+  t.scorekeeper_token = ${token} and t.status <> 'cancelled' and ${seesEvent(userId)}`;
+
+export const findLinkedTournament = (
+  db: Queryable,
+  viewer: Viewer,
+  token: string,
+): Promise<LinkedTournament | undefined> =>
+  db.first(sql`
+    select ${summaryColumns}, ${canScore(viewer.id)} as can_score,
+      ${personFor(viewer, sql`e.host_id`)} as organiser
+    from ${withEvent} where ${openedBy(viewer.id, token)}`);
+
 export const lockByToken = (
   tx: Transaction,
   userId: string,
@@ -34,9 +52,7 @@ export const lockByToken = (
 ): Promise<{id: string; name: string; organiserId: string} | undefined> =>
   tx.first(sql`
     select t.id, e.title as name, e.host_id as organiser_id from ${withEvent}
-    where t.scorekeeper_token = ${token} and t.status <> 'cancelled'
-      and ${seesEvent(userId)}
-    for no key update of t`);
+    where ${openedBy(userId, token)} for no key update of t`);
 
 export const selectScorekeepers = (
   db: Queryable,

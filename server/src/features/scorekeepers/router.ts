@@ -19,6 +19,9 @@ export function mountScorekeepers({
   api.serve(routes.revokeLink, ({viewer, input}) =>
     db.transaction(tx => service.revokeLink(tx, viewer.id, input.id)),
   );
+  api.serve(routes.previewLink, ({viewer, input}) =>
+    service.previewLink(context, viewer, input.token),
+  );
   api.serve(routes.join, ({viewer, input}) =>
     db.transaction(tx => service.joinByLink(tx, viewer.id, input.token)),
   );

@@ -2,6 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {LINK_PATH} from '@hitoase/contract/links';
 import {
   SCOREKEEPERS_MAX,
+  type LinkedTournament,
   type Scorekeepers,
 } from '@hitoase/contract/scorekeepers';
 import type {Context} from '../../platform/context';
@@ -20,6 +21,9 @@ export const scorekeepersChanged = defineTopic<{id: string; userIds: string[]}>(
 
 const urlOf = ({site}: Context, token: string): string =>
   `${site.publicUrl}${LINK_PATH}scorekeeper-invites/${token}`;
+
+const deadLink = (): Refusal =>
+  new Refusal('not-found', {context: 'scorekeeper-link'});
 
 export async function listScorekeepers(
   context: Context,
@@ -58,6 +62,18 @@ export async function revokeLink(
   await queries.clearToken(tx, id);
 }
 
+export async function previewLink(
+  {db}: Context,
+  viewer: Viewer,
+  token: string,
+): Promise<LinkedTournament> {
+  const tournament = await queries.findLinkedTournament(db, viewer, token);
+  if (!tournament) {
+    throw deadLink();
+  }
+  return tournament;
+}
+
 export async function joinByLink(
   tx: Transaction,
   userId: string,
@@ -65,7 +81,7 @@ export async function joinByLink(
 ): Promise<{tournamentId: string}> {
   const tournament = await queries.lockByToken(tx, userId, token);
   if (!tournament) {
-    throw new Refusal('not-found', {context: 'scorekeeper-link'});
+    throw deadLink();
   }
   const {id, name, organiserId} = tournament;
   const added =
