@@ -61,7 +61,7 @@ const closeRooms = (
   tx: Transaction,
   events: queries.PublishedEvent[],
 ): Promise<unknown> =>
-  accessChanged.announceAll(
+  accessChanged.publishAll(
     tx,
     events.flatMap(({id, tournamentId}) => [
       {type: 'event', id},
@@ -141,7 +141,7 @@ const suspend: Enforcer['suspend'] = async (tx, id, rule) => {
     events.filter(({goingAhead}) => goingAhead),
   );
   await refreshHolders(tx, id, events.length > 0 ? 'overviews' : 'nothing');
-  await accessChanged.announce(tx, {type: 'user', id});
+  await accessChanged.publish(tx, {type: 'user', id});
   await notifyHostsOfLeaver(tx, await freeFuturePlaces(tx, id));
   await suspensionMailJob.enqueue(tx, {userId: id, rule});
   return true;

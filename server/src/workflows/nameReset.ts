@@ -46,7 +46,7 @@ const resetOwnName: Enforcer['resetName'] = async (tx, profile, rule) => {
   await eraseFromNotifications(tx, profile, stillShown);
   await refreshHolders(tx, id);
   if (type === 'team') {
-    await teamChanged.announce(tx, {id});
+    await teamChanged.publish(tx, {id});
     await renameEverywhere(tx, {id, name});
   }
   await notify(tx, named.authorId ? [named.authorId] : [], {

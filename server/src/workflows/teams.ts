@@ -79,7 +79,7 @@ const updateTeam = (
       await renameInUndrawn(tx, {id, name: changes.name});
     }
     if (changes.photoId !== undefined && changes.photoId !== team.photoId) {
-      await teamPhotoChanged.announce(tx, {id});
+      await teamPhotoChanged.publish(tx, {id});
     }
     return selectTeam(tx, viewer, id);
   });

@@ -83,7 +83,7 @@ export async function postAnnouncement(
         fromUserId: viewer.id,
       },
     );
-    await announcementPosted.announce(tx, {id, tournamentId});
+    await announcementPosted.publish(tx, {id, tournamentId});
   }
 
   const announcementId = await createOrEdit(context, {

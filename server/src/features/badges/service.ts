@@ -35,7 +35,7 @@ export async function grantBadges(
       grants: grants.splice(0, GRANTS_PER_MESSAGE),
     });
   }
-  await badgesGranted.announceAll(tx, announcements);
+  await badgesGranted.publishAll(tx, announcements);
 }
 
 export async function revokeBadge(
@@ -44,7 +44,7 @@ export async function revokeBadge(
   code: BadgeCode,
 ): Promise<void> {
   const holderIds = await queries.deleteBadge(tx, userIds, code);
-  await badgeRevoked.announceAll(
+  await badgeRevoked.publishAll(
     tx,
     holderIds.map(id => ({id, code})),
   );

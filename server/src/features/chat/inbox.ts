@@ -75,7 +75,7 @@ export async function openDirectChat(
       eventId,
     );
     await spendNewChatQuota(context, tx, viewer.id, chat.id);
-    await inboxChanged.announce(tx, {id: chat.id, userId: viewer.id});
+    await inboxChanged.publish(tx, {id: chat.id, userId: viewer.id});
     return chat;
   });
   return readConversation(context, viewer, id);
@@ -88,7 +88,7 @@ export async function setMuted(
 ): Promise<ConversationDetail> {
   await context.db.transaction(async tx => {
     if (await members.updateMuted(tx, viewer.id, id, muted)) {
-      await inboxChanged.announce(tx, {id, userId: viewer.id, muted});
+      await inboxChanged.publish(tx, {id, userId: viewer.id, muted});
     }
   });
   return readConversation(context, viewer, id);
@@ -103,6 +103,6 @@ export const markRead = (
     const {lastSeq} = await selectSeqs(tx, userId, id);
     const readSeq = Math.min(seq, lastSeq);
     if (await members.updateReadSeq(tx, userId, id, readSeq)) {
-      await inboxChanged.announce(tx, {id, userId, readSeq});
+      await inboxChanged.publish(tx, {id, userId, readSeq});
     }
   });

@@ -24,7 +24,7 @@ interface CheckedMessage extends MessageIds {
 
 /** Has the message emitted and pushed once the statement commits. */
 const delivery = ({id, conversationId}: MessageIds): Sql => sql`
-  ${messagePosted.announcing({id: conversationId, messageId: id})},
+  ${messagePosted.publishing({id: conversationId, messageId: id})},
   ${pushMessageJob.enqueuing({messageId: id})}`;
 
 /**

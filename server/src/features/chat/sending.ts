@@ -78,7 +78,7 @@ export const releaseImageMessages = (
   db.transaction(async tx => {
     for (const message of await queries.lockChatsWithImage(tx, imageId)) {
       if (message.rejected && message.seq) {
-        await messagesRemoved.announce(tx, {id: message.conversationId});
+        await messagesRemoved.publish(tx, {id: message.conversationId});
       } else if (message.rejected) {
         await queries.deleteMessage(tx, message.id);
       } else {

@@ -53,7 +53,7 @@ export async function fillPlaces(
     })),
   );
   await queries.recountEntries(tx, idsOf(events));
-  await countsChanged.announceAll(
+  await countsChanged.publishAll(
     tx,
     events.map(({id}) => ({id})),
   );

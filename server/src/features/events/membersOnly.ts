@@ -27,7 +27,7 @@ export async function closeToOutsiders(
       words: {startsAt: before.startsAt},
     });
   }
-  await accessChanged.announce(tx, {type: 'event', id: after.id});
+  await accessChanged.publish(tx, {type: 'event', id: after.id});
   await refreshHolders(tx, after.id, 'overviews');
   await deleteFavouriteAlerts(tx, after.id);
 }

@@ -184,7 +184,7 @@ async function applyChanges(
   await setPhotos(tx, viewer.id, id, changes);
   await fillPlaces(tx, [after]);
   await grantVarietyBadges(tx, before, after);
-  await detailsChanged.announce(tx, {id});
+  await detailsChanged.publish(tx, {id});
   return {...after, changed: rules.noteworthyChanges(before, after)};
 }
 
@@ -245,8 +245,8 @@ export async function cancelEvents(
     words: {title, startsAt, ...(reason && {context: 'reason', reason})},
   }));
   const payloads = events.map(({id}) => ({id}));
-  await countsChanged.announceAll(tx, payloads);
-  await detailsChanged.announceAll(tx, payloads);
+  await countsChanged.publishAll(tx, payloads);
+  await detailsChanged.publishAll(tx, payloads);
 }
 
 export const cancelEvent = (

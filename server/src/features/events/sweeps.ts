@@ -32,7 +32,7 @@ export const finishEndedEvents = (db: Database): Promise<void> =>
       events.map(({hostId}) => hostId),
       'events-hosted',
     );
-    await countsChanged.announceAll(
+    await countsChanged.publishAll(
       tx,
       events.map(({id}) => ({id})),
     );

@@ -40,7 +40,7 @@ export async function handOverMembersOnlyEvents(
 ): Promise<void> {
   const events = await queries.lockMembersOnlyEvents(tx, [teamId]);
   await queries.updateHostsToOwners(tx, idsOf(events));
-  await detailsChanged.announceAll(
+  await detailsChanged.publishAll(
     tx,
     events.map(({id}) => ({id})),
   );

@@ -115,7 +115,7 @@ export async function scanImage(
     if (await updateScan(tx, id, outcome)) {
       await ('decision' in outcome
         ? recordVerdict(tx, id, outcome.decision)
-        : imageFlagged.announce(tx, {id, uploaderId: image.uploaderId}));
+        : imageFlagged.publish(tx, {id, uploaderId: image.uploaderId}));
     }
   });
 }

@@ -64,7 +64,7 @@ export async function recordVerdict(
   } else {
     await promoteIfApproved(tx, id);
   }
-  await imageDecided.announce(tx, {id, status: to, uploaderId});
+  await imageDecided.publish(tx, {id, status: to, uploaderId});
   await imageDecidedJob.enqueue(tx, {id});
   return true;
 }

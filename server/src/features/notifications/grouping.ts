@@ -58,7 +58,7 @@ export async function notifyGrouped(
 
   if (group && isRecent) {
     await queries.updateGroup(tx, group.id, notification);
-    await notificationsRead.announce(tx, {id: userId});
+    await notificationsRead.publish(tx, {id: userId});
     return;
   }
   if (group) {
@@ -81,6 +81,6 @@ export async function closeEntryNotifications(
     pendingTeamIds,
   );
   if (id) {
-    await notificationsRead.announce(tx, {id});
+    await notificationsRead.publish(tx, {id});
   }
 }

@@ -17,7 +17,7 @@ export const markRead = (
         ? await queries.updateOneRead(tx, userId, which.id)
         : await queries.updateRead(tx, userId, which.until);
     if (marked) {
-      await notificationsRead.announce(tx, {id: userId});
+      await notificationsRead.publish(tx, {id: userId});
     }
   });
 
@@ -34,7 +34,7 @@ export async function closeInviteNotifications(
     inviteeIds,
     outcome,
   );
-  await notificationsRead.announceAll(
+  await notificationsRead.publishAll(
     tx,
     userIds.map(id => ({id})),
   );

@@ -33,7 +33,7 @@ export async function notifyAll(
   if (batch.length > 0 && (await queries.insertBatch(tx, id, batch))) {
     await perform(
       tx,
-      batchStored.announcing({id}),
+      batchStored.publishing({id}),
       pushBatchJob.enqueuing({id}),
     );
   }

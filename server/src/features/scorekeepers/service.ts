@@ -90,7 +90,7 @@ export async function joinByLink(
     if (added.others >= SCOREKEEPERS_MAX) {
       throw new Refusal('too-many-scorekeepers');
     }
-    await scorekeepersChanged.announce(tx, {
+    await scorekeepersChanged.publish(tx, {
       id,
       userIds: [organiserId, userId],
     });
@@ -112,7 +112,7 @@ export async function removeScorekeeper(
   if (await queries.deleteScorekeeper(tx, id, userId)) {
     // They still have the link, which would let them straight back in.
     await queries.clearToken(tx, id);
-    await scorekeepersChanged.announce(tx, {
+    await scorekeepersChanged.publish(tx, {
       id,
       userIds: [organiserId, userId],
     });

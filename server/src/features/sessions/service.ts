@@ -64,7 +64,7 @@ async function endSession(
 ): Promise<void> {
   const ended = await queries.deleteSession(tx, key);
   if (ended) {
-    await accessChanged.announce(tx, {type: 'user', id: ended.userId});
+    await accessChanged.publish(tx, {type: 'user', id: ended.userId});
   }
 }
 
@@ -74,7 +74,7 @@ export async function endAllSessions(
   exceptId?: string,
 ): Promise<void> {
   await queries.deleteUserSessions(tx, userId, exceptId);
-  await accessChanged.announce(tx, {type: 'user', id: userId});
+  await accessChanged.publish(tx, {type: 'user', id: userId});
 }
 
 export const signOut = (

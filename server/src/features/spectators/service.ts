@@ -60,7 +60,7 @@ export const openLink = (
     const {token} = await ensureToken(tx, id, fresh);
     const url = spectatorBaseUrl(site) + token;
     if (token === fresh) {
-      await linkSwitched.announce(tx, {id, spectatorUrl: url});
+      await linkSwitched.publish(tx, {id, spectatorUrl: url});
     }
     return {url};
   });
@@ -73,6 +73,6 @@ export const revokeLink = (
   db.transaction(async tx => {
     await lockAsOrganiser(tx, userId, id);
     if (await clearToken(tx, id)) {
-      await linkSwitched.announce(tx, {id, spectatorUrl: null});
+      await linkSwitched.publish(tx, {id, spectatorUrl: null});
     }
   });

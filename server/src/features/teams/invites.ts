@@ -52,7 +52,7 @@ export const invitePerson = (
     const {spendQuota} = context.limiter;
     await spendQuota(tx, INVITE_QUOTA, ownerId, `${id}:${userId}`);
     await spendQuota(tx, quotaOfInvitesTo(userId), ownerId, id);
-    await teamChanged.announce(tx, {id, inviteeIds: [userId]});
+    await teamChanged.publish(tx, {id, inviteeIds: [userId]});
     await notify(tx, [userId], {
       kind: 'team-invited',
       fromUserId: ownerId,
@@ -77,7 +77,7 @@ export const withdrawInvite = (
     if (await queries.deleteInvite(tx, id, userId)) {
       const outcome = callerId === userId ? 'declined' : 'withdrawn';
       await closeInviteNotifications(tx, [id], [userId], outcome);
-      await teamChanged.announce(tx, {id, inviteeIds: [userId]});
+      await teamChanged.publish(tx, {id, inviteeIds: [userId]});
     }
   });
 

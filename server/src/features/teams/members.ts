@@ -70,7 +70,7 @@ export async function addMember(
   }
   await insertTeamChatMember(tx, teamId, userId);
   await grantBadges(tx, [userId], deed);
-  await teamChanged.announce(tx, {id: teamId});
+  await teamChanged.publish(tx, {id: teamId});
 }
 
 /**
@@ -88,7 +88,7 @@ export async function dropMembers(
   }
   const chatIds = teams.map(({conversationId}) => conversationId);
   await deleteChatMembers(tx, chatIds, userIds);
-  await membersDropped.announceAll(
+  await membersDropped.publishAll(
     tx,
     teams.map(({id, conversationId}) => ({
       id,
@@ -96,11 +96,11 @@ export async function dropMembers(
       userIds: leaversOf(id),
     })),
   );
-  await accessChanged.announceAll(
+  await accessChanged.publishAll(
     tx,
     userIds.map(id => ({type: 'user', id})),
   );
-  await teamChanged.announceAll(
+  await teamChanged.publishAll(
     tx,
     teams.map(({id}) => ({id})),
   );
@@ -133,7 +133,7 @@ export async function handOver(
 ): Promise<void> {
   await updateOwners(tx, teams);
   const inviteesOf = await selectInviteeIds(tx, idsOf(teams));
-  await teamChanged.announceAll(
+  await teamChanged.publishAll(
     tx,
     teams.map(({id}) => ({id, inviteeIds: inviteesOf(id)})),
   );

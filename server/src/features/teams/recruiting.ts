@@ -59,7 +59,7 @@ export const requestToJoin = (
     }
     if (await queries.insertRequest(tx, id, viewer.id)) {
       await limiter.spendQuota(tx, REQUEST_QUOTA, viewer.id, id);
-      await teamChanged.announce(tx, {id, inviteeIds: [viewer.id]});
+      await teamChanged.publish(tx, {id, inviteeIds: [viewer.id]});
       await notify(tx, [team.ownerId], {
         kind: 'join-requested',
         fromUserId: viewer.id,
@@ -106,7 +106,7 @@ export const declineRequest = (
       await assertOwner(tx, callerId, id);
     }
     if (await queries.deleteRequest(tx, id, userId)) {
-      await teamChanged.announce(tx, {id, inviteeIds: [userId]});
+      await teamChanged.publish(tx, {id, inviteeIds: [userId]});
       await notify(tx, byOwner ? [userId] : [], {
         kind: 'join-answered',
         fromUserId: callerId,

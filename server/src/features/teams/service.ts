@@ -42,7 +42,7 @@ export async function editTeam(
     await queries.updatePhoto(tx, id, photoId);
     await promoteIfApproved(tx, photoId);
   }
-  await teamChanged.announce(tx, {id});
+  await teamChanged.publish(tx, {id});
 }
 
 /** Erases the teams' members, invites and chats. Past results keep their names. */
@@ -55,7 +55,7 @@ export async function closeTeams(
   await dropMembers(tx, teams, ids.flatMap(membersOf));
   const inviteesOf = await deleteInvites(tx, ids);
   await closeInviteNotifications(tx, ids, ids.flatMap(inviteesOf), 'withdrawn');
-  await teamChanged.announceAll(
+  await teamChanged.publishAll(
     tx,
     ids.map(id => ({id, inviteeIds: inviteesOf(id)})),
   );

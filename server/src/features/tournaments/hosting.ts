@@ -33,8 +33,8 @@ export const editTournament = (
   asOrganiser(context, {viewer, input}, async (state, changes, now, tx) => {
     if (photoIds) {
       await setPhotos(tx, viewer.id, state.eventId, {photoIds});
-      await detailsChanged.announce(tx, {id: state.eventId});
-      await photosReplaced.announce(tx, {id: state.id});
+      await detailsChanged.publish(tx, {id: state.eventId});
+      await photosReplaced.publish(tx, {id: state.id});
     }
     return edit(state, changes, now);
   });

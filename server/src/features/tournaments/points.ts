@@ -18,7 +18,7 @@ export async function scorePoint(
   }
   const {tournamentId, id: matchId} = match;
   const live = nextLive(match, sent, clock.now());
-  const announcement = pointScored.announcing({
+  const announcement = pointScored.publishing({
     id: tournamentId,
     matchId,
     live,

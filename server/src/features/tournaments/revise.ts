@@ -58,9 +58,9 @@ async function storeDetails(tx: Transaction, steps: Step[]): Promise<void> {
   for (const {after} of steps.filter(decidesEntry)) {
     await closeEntryNotifications(tx, after.id, pendingTeamIds(after));
   }
-  await countsChanged.announceAll(tx, steps.map(eventOf));
+  await countsChanged.publishAll(tx, steps.map(eventOf));
   // A change to the entries alone affects only the count on the event's card.
-  await detailsChanged.announceAll(
+  await detailsChanged.publishAll(
     tx,
     steps
       .filter(
@@ -101,7 +101,7 @@ async function saveSteps(
   if (played.length > 0) {
     await queries.upsertMatches(tx, played, authorId);
   }
-  await tournamentRevised.announceAll(
+  await tournamentRevised.publishAll(
     tx,
     steps.map(({after: {id, revision}}) => ({id, revision})),
   );

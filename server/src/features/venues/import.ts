@@ -29,7 +29,7 @@ export function importVenues(
         counts[isNew ? 'added' : 'updated']++;
       }
     }
-    await venuesImported.announce(tx, {id: 'all'});
+    await venuesImported.publish(tx, {id: 'all'});
     return counts;
   });
 }

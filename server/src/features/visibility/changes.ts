@@ -22,8 +22,8 @@ export async function refreshViewers(
   userIds: string[],
 ): Promise<void> {
   const users = userIds.map(id => ({type: 'user', id}) as const);
-  await accessChanged.announceAll(tx, users);
-  await viewerChanged.announceAll(tx, users);
+  await accessChanged.publishAll(tx, users);
+  await viewerChanged.publishAll(tx, users);
 }
 
 /** Apps that hold this person, event or image drop it and refetch. Call it before erasing. */
@@ -42,8 +42,8 @@ export async function refreshHolders(
       readerIds: readerIds.splice(-READERS_AT_ONCE),
     });
   }
-  await readersChanged.announceAll(tx, batches);
-  await subjectChanged.announceAll(
+  await readersChanged.publishAll(tx, batches);
+  await subjectChanged.publishAll(
     tx,
     [subjectId, ...photoIds].map(id => ({id, otherwise})),
   );
@@ -53,7 +53,7 @@ export async function refreshHolders(
 export const refreshEveryone = (
   tx: Transaction,
   subjectId: string,
-): Promise<unknown> => subjectChanged.announce(tx, {id: subjectId});
+): Promise<unknown> => subjectChanged.publish(tx, {id: subjectId});
 
 export function mountVisibility({topics, sockets}: Platform): void {
   topics.on(viewerChanged, ({id}) =>

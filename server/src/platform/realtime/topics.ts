@@ -20,23 +20,23 @@ interface TopicPayload {
 /** Tells every server process of a change, if and when it commits. */
 export interface Topic<Payload extends TopicPayload> {
   name: string;
-  announce(tx: Queryable, payload: Payload): Promise<unknown>;
-  announceAll(tx: Queryable, payloads: Payload[]): Promise<unknown>;
-  /** `announce` as SQL, for a write that is a single statement. */
-  announcing(payload: Payload): Effect;
+  publish(tx: Queryable, payload: Payload): Promise<unknown>;
+  publishAll(tx: Queryable, payloads: Payload[]): Promise<unknown>;
+  /** `publish` as SQL, for a write that is a single statement. */
+  publishing(payload: Payload): Effect;
 }
 
 export function defineTopic<Payload extends TopicPayload = TopicPayload>(
   name: string,
 ): Topic<Payload> {
   const encode = (payload: Payload): string => JSON.stringify([name, payload]);
-  const announcing = (payload: Payload): Effect =>
+  const publishing = (payload: Payload): Effect =>
     notifyChannel(encode(payload));
   return {
     name,
-    announcing,
-    announce: (tx, payload) => perform(tx, announcing(payload)),
-    announceAll: async (tx, payloads) =>
+    publishing,
+    publish: (tx, payload) => perform(tx, publishing(payload)),
+    publishAll: async (tx, payloads) =>
       payloads.length > 0 && notifyChannelOfAll(tx, payloads.map(encode)),
   };
 }
