@@ -69,18 +69,23 @@ export const matchesInPlay = (matches: Match[], now: number): Match[] =>
 export const waitingMatches = (matches: Match[], now: number): Match[] =>
   upcomingMatches(matches.filter(match => !isInPlay(match, now)));
 
+function isRecent(moment: string | null, now: number): boolean {
+  const age = moment ? now - Date.parse(moment) : Infinity;
+  // A phone's clock may be a little behind the server's.
+  return age > -5 * MINUTE_MS && age < LONGEST_PAUSE_MS;
+}
+
 /** Whether a point, a result or a starting time lies in the last two hours. */
 export const isBeingPlayed = (
   state: Pick<TournamentState, 'status' | 'startsAt' | 'matches'>,
   now: number,
 ): boolean =>
   state.status === 'running' &&
-  (state.matches.some(match => isInPlay(match, now)) ||
-    state.matches
-      .map(({outcome, enteredAt, startsAt}) =>
-        outcome ? outcome === 'played' && enteredAt : startsAt,
-      )
-      .concat(state.startsAt)
-      .map(moment => (moment ? now - Date.parse(moment) : Infinity))
-      // A phone's clock may be a little behind the server's.
-      .some(age => age > -5 * MINUTE_MS && age < LONGEST_PAUSE_MS));
+  (isRecent(state.startsAt, now) ||
+    state.matches.some(
+      match =>
+        isInPlay(match, now) ||
+        (match.outcome
+          ? match.outcome === 'played' && isRecent(match.enteredAt, now)
+          : isRecent(match.startsAt, now)),
+    ));

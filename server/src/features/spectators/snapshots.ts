@@ -31,14 +31,6 @@ export interface Snapshots {
   clear(): void;
 }
 
-/** An edition, and when it was last found to be current. */
-interface Rendered {
-  edition: Edition;
-  moment: string;
-  state: TournamentState;
-  second: number;
-}
-
 const announcedAt = ({announcement}: Link): number =>
   announcement ? Date.parse(announcement.createdAt) : 0;
 
@@ -48,7 +40,7 @@ export function createSnapshots({db, clock, site, vault}: Context): Snapshots {
   const locks = new AsyncLock({maxPending: Infinity});
 
   async function load(link: Link): Promise<Snapshot> {
-    const rendered = new Map<string, Rendered>();
+    const rendered = new Map<string, {edition: Edition; moment: string}>();
     const announcement =
       link.announcement && openAnnouncement(vault, link.announcement);
     const snapshot: Snapshot = {
@@ -57,12 +49,7 @@ export function createSnapshots({db, clock, site, vault}: Context): Snapshots {
       edition(display, language) {
         const {state} = snapshot;
         const now = clock.now().getTime();
-        const second = Math.floor(now / 1000);
         const last = rendered.get(display + language);
-        // Checked once a second. On every visit, a large league would slow a rush by a quarter.
-        if (last?.state === state && last.second === second) {
-          return last.edition;
-        }
         // All that can change a board within one revision. Points aren't in its HTML.
         const moment = [
           japanDay(now),
@@ -77,7 +64,7 @@ export function createSnapshots({db, clock, site, vault}: Context): Snapshots {
                 boardOf(state, announcement, url, language, now),
                 display,
               );
-        rendered.set(display + language, {edition, moment, state, second});
+        rendered.set(display + language, {edition, moment});
         return edition;
       },
     };
