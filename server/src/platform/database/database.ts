@@ -58,13 +58,9 @@ const camelCase = (name: string): string =>
 
 function toRecords<Row>({fields, rows}: Rows): Row[] {
   const keys = fields.map(({name}) => camelCase(name));
-  // Rows are copied from this, since V8 makes a wide object slow if it grows key by key.
-  const blank = Object.fromEntries(keys.map(key => [key, null]));
-  return rows.map(row => {
-    const record: Record<string, unknown> = {...blank};
-    keys.forEach((key, index) => (record[key] = row[index]));
-    return record as Row;
-  });
+  return rows.map(
+    row => Object.fromEntries(keys.map((key, n) => [key, row[n]])) as Row,
+  );
 }
 
 function toLookup({rows}: Rows): Lookup {
