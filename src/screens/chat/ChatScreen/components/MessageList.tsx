@@ -45,6 +45,12 @@ const ANCHORING = {
   animateAutoScrollToBottom: false,
 };
 
+/**
+ * FlashList keeps scrolling to its opening offset for 100 ms. Older rows that
+ * arrived meanwhile would be shown in place of the first unread message.
+ */
+const POSITIONING_MS = 200;
+
 const seqOf = (row: Row): number =>
   ('message' in row && 'seq' in row.message && row.message.seq) || 0;
 
@@ -66,10 +72,12 @@ export function MessageList({
   // The newest message that was read before, or has been on the screen since.
   const [seenSeq, setSeenSeq] = useState(readSeq);
   const height = useRef(0);
+  const [positioned, setPositioned] = useState(false);
   // Unread messages that a saved copy lacked reopen the list, unless it was scrolled.
   const [openedAtId, setOpenedAtId] = useState(firstUnreadId);
   if (openedAtId !== firstUnreadId && !scrolledBack) {
     setOpenedAtId(firstUnreadId);
+    setPositioned(false);
   }
   const unreadIndex = rows.findIndex(({type}) => type === 'unread');
   const [held, setHeld] = useState<Message>();
@@ -130,7 +138,10 @@ export function MessageList({
         maintainVisibleContentPosition={ANCHORING}
         contentContainerStyle={{paddingHorizontal: GUTTER}}
         keyboardShouldPersistTaps="handled"
-        onStartReached={hasOlder && online ? older.load : undefined}
+        onLoad={() => setTimeout(() => setPositioned(true), POSITIONING_MS)}
+        onStartReached={
+          positioned && hasOlder && online ? older.load : undefined
+        }
         onStartReachedThreshold={1}
         onViewableItemsChanged={({viewableItems}) =>
           setSeenSeq(seq =>
