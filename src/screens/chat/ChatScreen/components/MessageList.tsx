@@ -72,13 +72,16 @@ export function MessageList({
   // The newest message that was read before, or has been on the screen since.
   const [seenSeq, setSeenSeq] = useState(readSeq);
   const height = useRef(0);
-  const [positioned, setPositioned] = useState(false);
   // Unread messages that a saved copy lacked reopen the list, unless it was scrolled.
   const [openedAtId, setOpenedAtId] = useState(firstUnreadId);
   if (openedAtId !== firstUnreadId && !scrolledBack) {
     setOpenedAtId(firstUnreadId);
-    setPositioned(false);
   }
+  // An id, so that the timer of a list that was since reopened doesn't count.
+  const [positionedAtId, setPositionedAtId] = useState<
+    string | null | undefined
+  >(null);
+  const positioned = positionedAtId === openedAtId;
   const unreadIndex = rows.findIndex(({type}) => type === 'unread');
   const [held, setHeld] = useState<Message>();
   const [menu, openMenu] = useSheet();
@@ -138,7 +141,9 @@ export function MessageList({
         maintainVisibleContentPosition={ANCHORING}
         contentContainerStyle={{paddingHorizontal: GUTTER}}
         keyboardShouldPersistTaps="handled"
-        onLoad={() => setTimeout(() => setPositioned(true), POSITIONING_MS)}
+        onLoad={() =>
+          setTimeout(() => setPositionedAtId(openedAtId), POSITIONING_MS)
+        }
         onStartReached={
           positioned && hasOlder && online ? older.load : undefined
         }
