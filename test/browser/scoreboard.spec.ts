@@ -133,7 +133,8 @@ test('neither a correction to its teams nor signing out drops a count silently',
   await play('C 1-0 B');
   await expect(shown(page, /^Who plays this match has changed/)).toBeVisible();
   await expect(pad(page, 'C', 0)).toBeDisabled();
-  await button(page, 'Back').click();
+  // The phone's own back, since the toast slides in over the header.
+  await page.goBack();
   await expect(shown(page, /A 2–1 B/)).toBeVisible();
 
   await page.goto('/settings');
